@@ -1,0 +1,17 @@
+import type { Page } from '../common/common.dto';
+
+export class DeletionRequestDto {
+  /** The member's id. */
+  id!: string;
+  email!: string;
+  nameLatin!: string | null;
+  requestedAt!: string;
+  /** Trips still ahead and refunds still owed; either blocks the erasure. */
+  tripsAhead!: number;
+  refundsOwed!: number;
+}
+
+export class DeletionRequestPageDto implements Page<DeletionRequestDto> {
+  items!: DeletionRequestDto[];
+  nextCursor!: string | null;
+}

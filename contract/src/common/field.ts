@@ -1,0 +1,50 @@
+import { Transform } from 'class-transformer';
+import { registerDecorator } from 'class-validator';
+import type { Problem } from './problems';
+
+export type FieldSchema = Record<string, unknown>;
+
+/** One kind of input: how it is tidied, judged and described in OpenAPI. */
+export interface FieldRule {
+  schema: FieldSchema;
+  clean?: (value: unknown) => unknown;
+  /** Never sees null or undefined. */
+  problem: (value: unknown) => Problem | null;
+}
+
+export interface DescribedField {
+  target: object;
+  key: string;
+  schema: FieldSchema;
+}
+
+/** The server turns these into OpenAPI, so that the app needs no Swagger. */
+export const describedFields: DescribedField[] = [];
+
+export function isBlank(value: unknown): boolean {
+  return value == null || (typeof value === 'string' && value.trim() === '');
+}
+
+export function judge(rule: FieldRule, value: unknown): Problem | null {
+  if (value == null) return 'required';
+  const problem = rule.problem(value);
+  return problem && isBlank(value) ? 'required' : problem;
+}
+
+/** Makes a property decorator of a rule. */
+export function Field(rule: FieldRule): PropertyDecorator {
+  return (target, key) => {
+    const { clean, schema } = rule;
+    describedFields.push({ target, key: String(key), schema });
+    if (clean) Transform(({ value }) => clean(value))(target, key);
+    registerDecorator({
+      name: 'field',
+      target: target.constructor,
+      propertyName: String(key),
+      validator: {
+        validate: (value: unknown) => judge(rule, value) === null,
+        defaultMessage: (failure) => judge(rule, failure?.value) ?? 'invalid',
+      },
+    });
+  };
+}
