@@ -43,3 +43,7 @@ export class StaffRecordDto {
   updatedBy!: string;
   updatedAt!: string;
 }
+
+export class HealthDto {
+  status!: string;
+}

@@ -1,0 +1,107 @@
+import {
+  Injectable,
+  type BeforeApplicationShutdown,
+  type OnApplicationBootstrap,
+} from '@nestjs/common';
+import type { Client, Notification } from 'pg';
+import { log } from '../common/log';
+import { Database } from './database';
+
+const CHANNEL = 'broadcast';
+const RETRY_MS = 500;
+
+type Handler = (payload: never) => unknown;
+
+/** Events for every node, this one included, through PostgreSQL's LISTEN and NOTIFY. */
+@Injectable()
+export class Broadcast
+  implements OnApplicationBootstrap, BeforeApplicationShutdown
+{
+  private readonly handlers = new Map<string, Handler[]>();
+  private readonly gapHandlers: Handler[] = [];
+  private listener?: Client;
+  private isStopped: boolean = false;
+
+  constructor(private readonly db: Database) {}
+
+  get isListening(): boolean {
+    return this.listener !== undefined;
+  }
+
+  /** Inside a transaction it is delivered on commit only. At most 8 kB. */
+  async publish(topic: string, payload: object): Promise<void> {
+    await this.db.query('select pg_notify($1, $2)', [
+      CHANNEL,
+      JSON.stringify([topic, payload]),
+    ]);
+  }
+
+  subscribe<Payload>(
+    topic: string,
+    handler: (payload: Payload) => unknown,
+  ): void {
+    this.handlers.set(topic, [...(this.handlers.get(topic) ?? []), handler]);
+  }
+
+  /** Called when listening resumes after a lost connection: events were missed. */
+  onGap(handler: () => unknown): void {
+    this.gapHandlers.push(handler);
+  }
+
+  onApplicationBootstrap(): Promise<void> {
+    return this.listen();
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    this.isStopped = true;
+    await this.release();
+  }
+
+  private async listen(): Promise<void> {
+    const connection: Client = await this.db.pool.acquireConnection();
+    try {
+      await connection.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      await this.db.pool.releaseConnection(connection);
+      throw error;
+    }
+    this.listener = connection;
+    connection.on('notification', ({ payload = '[]' }: Notification) => {
+      const [topic, event] = JSON.parse(payload) as [string, never];
+      this.deliver(this.handlers.get(topic) ?? [], event);
+    });
+    connection.once(
+      'end',
+      () => void this.release().then(() => this.listenAgain()),
+    );
+    // The embedded database has one connection, which also has to serve queries.
+    if (this.db.isEmbedded) await this.db.pool.releaseConnection(connection);
+    if (this.isStopped) await this.release();
+  }
+
+  private async release(): Promise<void> {
+    const connection = this.listener;
+    this.listener = undefined;
+    if (connection && !this.db.isEmbedded)
+      await this.db.pool.releaseConnection(connection);
+  }
+
+  private listenAgain(): void {
+    if (this.isStopped) return;
+    this.listen().then(
+      () => this.deliver(this.gapHandlers, undefined as never),
+      () => setTimeout(() => this.listenAgain(), RETRY_MS).unref(),
+    );
+  }
+
+  private deliver(handlers: Handler[], event: never): void {
+    if (this.isStopped) return;
+    for (const handler of handlers) {
+      Promise.resolve(event)
+        .then(handler)
+        .catch((error: unknown) =>
+          log.error({ error }, 'a broadcast handler failed'),
+        );
+    }
+  }
+}

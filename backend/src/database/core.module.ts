@@ -1,0 +1,33 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { Scheduler } from '../common/scheduler';
+import { Settings } from '../common/settings';
+import { Broadcast } from './broadcast';
+import { Database } from './database';
+import { RateLimits } from './rate-limits';
+
+export interface Core {
+  settings: Settings;
+  clock: Clock;
+  database: Database;
+}
+
+/** What every feature may inject without importing a module. */
+@Module({})
+export class CoreModule {
+  static of({ settings, clock, database }: Core): DynamicModule {
+    return {
+      module: CoreModule,
+      global: true,
+      providers: [
+        { provide: Settings, useValue: settings },
+        { provide: Clock, useValue: clock },
+        { provide: Database, useValue: database },
+        Scheduler,
+        Broadcast,
+        RateLimits,
+      ],
+      exports: [Settings, Clock, Database, Scheduler, Broadcast, RateLimits],
+    };
+  }
+}

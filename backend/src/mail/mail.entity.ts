@@ -1,0 +1,33 @@
+import { Entity, Property, type Opt } from '@mikro-orm/core';
+import { Row } from '../database/row';
+
+export interface MailAttachment {
+  filename: string;
+  contentType: string;
+  content: string;
+}
+
+/** A mail that waits to be sent. It is deleted once the SMTP server has taken it. */
+@Entity()
+export class Mail extends Row {
+  @Property({ type: 'text' })
+  recipient!: string;
+
+  @Property({ type: 'text' })
+  subject!: string;
+
+  @Property({ type: 'text' })
+  text!: string;
+
+  @Property({ type: 'jsonb' })
+  attachments!: MailAttachment[];
+
+  @Property({ type: 'integer' })
+  attempts: number & Opt = 0;
+
+  @Property({ type: 'timestamptz', index: true })
+  nextAttemptAt!: Date;
+
+  @Property({ type: 'timestamptz' })
+  createdAt!: Date;
+}

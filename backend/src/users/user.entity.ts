@@ -1,0 +1,67 @@
+import { Check, Entity, Index, Property, type Opt } from '@mikro-orm/core';
+import type {
+  Locale,
+  NotificationSettingsDto,
+  Role,
+} from '@travel-booking/contract';
+import { randomUUID } from 'node:crypto';
+import { Row } from '../database/row';
+
+/** The table is `account`, since `user` is a reserved word. */
+@Entity({ tableName: 'account' })
+@Check({ name: 'account_email_lower', expression: 'email = lower(email)' })
+@Index({
+  name: 'account_deletion_requested',
+  expression:
+    'create index account_deletion_requested on account (deletion_requested_at, id) where deletion_requested_at is not null',
+})
+export class User extends Row {
+  /** The subject of this person's tokens. */
+  @Property({ type: 'uuid' })
+  authId: string & Opt = randomUUID();
+
+  @Property({ type: 'text' })
+  role: Role & Opt = 'member';
+
+  @Property({ type: 'text', unique: true })
+  email!: string;
+
+  /** Set only together with a mailed code, so one without it has an unproved address. */
+  @Property({ type: 'text', nullable: true })
+  passwordHash: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  nameLatin: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  familyNameLatin: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  nameLocal: string | null = null;
+
+  @Property({ type: 'date', nullable: true })
+  birthDate: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  phone: string | null = null;
+
+  @Property({ type: 'text' })
+  locale: Locale & Opt = 'ja';
+
+  @Property({ type: 'text', nullable: true })
+  pushToken: string | null = null;
+
+  @Property({ type: 'jsonb' })
+  notifications: NotificationSettingsDto & Opt = {
+    bookings: true,
+    messages: true,
+    itinerary: true,
+    reminders: true,
+  };
+
+  @Property({ type: 'timestamptz', nullable: true })
+  deletionRequestedAt: Date | null = null;
+
+  @Property({ type: 'timestamptz' })
+  createdAt!: Date;
+}

@@ -1,0 +1,55 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+} from '@nestjs/common';
+import { UpdateProfileDto, UserDto } from '@travel-booking/contract';
+import { Access, CurrentActor, type Actor } from '../common/access';
+import { Clock } from '../common/clock';
+import { toUserDto, UsersService } from './users.service';
+
+@Controller('me')
+@Access('signed-in')
+export class UsersController {
+  constructor(
+    private readonly users: UsersService,
+    private readonly clock: Clock,
+  ) {}
+
+  @Get()
+  async profile(@CurrentActor() actor: Actor): Promise<UserDto> {
+    return toUserDto(await this.users.get(actor.id));
+  }
+
+  @Patch()
+  async updateProfile(
+    @CurrentActor() actor: Actor,
+    @Body() changes: UpdateProfileDto,
+  ): Promise<UserDto> {
+    return toUserDto(await this.users.updateProfile(actor.id, changes));
+  }
+
+  /** Asks the agency to erase the member's personal details. */
+  @Post('deletion-request')
+  @HttpCode(200)
+  async requestDeletion(@CurrentActor() actor: Actor): Promise<UserDto> {
+    return toUserDto(
+      await this.users.update(actor.id, {
+        deletionRequestedAt: this.clock.now(),
+      }),
+    );
+  }
+
+  @Delete('deletion-request')
+  async withdrawDeletionRequest(
+    @CurrentActor() actor: Actor,
+  ): Promise<UserDto> {
+    return toUserDto(
+      await this.users.update(actor.id, { deletionRequestedAt: null }),
+    );
+  }
+}

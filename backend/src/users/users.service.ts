@@ -1,0 +1,92 @@
+import { Injectable } from '@nestjs/common';
+import {
+  isPastDate,
+  splitLatinName,
+  type UpdateProfileDto,
+  type UserDto,
+} from '@travel-booking/contract';
+import { invalidInput } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Database } from '../database/database';
+import { User } from './user.entity';
+
+export function toUserDto(user: User): UserDto {
+  return {
+    id: user.id,
+    authId: user.authId,
+    role: user.role,
+    email: user.email,
+    nameLatin: user.nameLatin,
+    familyNameLatin: user.familyNameLatin,
+    nameLocal: user.nameLocal,
+    birthDate: user.birthDate,
+    phone: user.phone,
+    locale: user.locale,
+    notifications: user.notifications,
+    deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
+    createdAt: user.createdAt.toISOString(),
+  };
+}
+
+@Injectable()
+export class UsersService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  get(id: string): Promise<User> {
+    return this.db.em.findOneOrFail(User, id);
+  }
+
+  findByEmail(email: string): Promise<User | null> {
+    return this.db.em.findOne(User, { email: email.toLowerCase() });
+  }
+
+  /** A new account has no password: nobody can enter it until the address is proved. */
+  findOrCreateByEmail(email: string): Promise<User> {
+    return this.db.transaction(async (em) => {
+      const known = await this.findByEmail(email);
+      if (known) return known;
+      await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [
+        email.toLowerCase(),
+      ]);
+      return (
+        (await this.findByEmail(email)) ??
+        em.create(User, {
+          email: email.toLowerCase(),
+          createdAt: this.clock.now(),
+        })
+      );
+    });
+  }
+
+  updateProfile(id: string, changes: UpdateProfileDto): Promise<User> {
+    if (changes.birthDate && !isPastDate(changes.birthDate, this.clock.now())) {
+      throw invalidInput({ birthDate: 'not_past' });
+    }
+    return this.db.transaction(async (em) => {
+      const user = em.assign(
+        await this.get(id),
+        { ...changes },
+        { ignoreUndefined: true },
+      );
+      user.familyNameLatin =
+        user.nameLatin &&
+        splitLatinName(user.nameLatin, user.familyNameLatin).family;
+      return user;
+    });
+  }
+
+  /** For fields that the server sets, never a request. */
+  update(
+    id: string,
+    changes: Partial<
+      Pick<User, 'role' | 'passwordHash' | 'locale' | 'deletionRequestedAt'>
+    >,
+  ): Promise<User> {
+    return this.db.transaction(async () =>
+      Object.assign(await this.get(id), changes),
+    );
+  }
+}

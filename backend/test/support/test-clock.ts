@@ -1,0 +1,24 @@
+/** Keeps ticking from wherever a test puts it. */
+export class TestClock {
+  private offsetMs = 0;
+
+  now() {
+    return new Date(Date.now() + this.offsetMs);
+  }
+
+  after(ms: number) {
+    return new Date(this.now().getTime() + ms);
+  }
+
+  set(instant: Date | string) {
+    this.offsetMs = new Date(instant).getTime() - Date.now();
+  }
+
+  advance(ms: number) {
+    this.offsetMs += ms;
+  }
+
+  reset() {
+    this.offsetMs = 0;
+  }
+}
