@@ -1,1 +1,2 @@
-export {};
+export * from './picture-sizes';
+export * from './picture.dto';
