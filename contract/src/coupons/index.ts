@@ -1,1 +1,2 @@
-export {};
+export * from '../rules/coupons';
+export * from './coupon.dto';

@@ -1,1 +1,2 @@
-export {};
+export * from './message.dto';
+export * from './thread.dto';

@@ -1,1 +1,3 @@
-export {};
+export * from '../rules/reminders';
+export * from './announcement.dto';
+export * from './notice.dto';

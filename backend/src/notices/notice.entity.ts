@@ -1,0 +1,45 @@
+import { Entity, Index, Property, Unique } from '@mikro-orm/core';
+import type { NoticeKind } from '@travel-booking/contract';
+import { References, Row } from '../database/row';
+import { User } from '../users/user.entity';
+
+@Entity()
+@Index({ properties: ['userId', 'sentAt', 'id'] })
+@Index({
+  name: 'notice_unread',
+  expression:
+    'create index notice_unread on notice (user_id) where read_at is null',
+})
+@Unique({
+  name: 'notice_once',
+  expression:
+    'create unique index notice_once on notice (user_id, dedupe_key, booking_id) nulls not distinct where dedupe_key is not null',
+})
+export class Notice extends Row {
+  @References(() => User)
+  userId!: string;
+
+  @Property({ type: 'uuid', nullable: true })
+  bookingId!: string | null;
+
+  @Property({ type: 'text' })
+  kind!: NoticeKind;
+
+  @Property({ type: 'text' })
+  title!: string;
+
+  @Property({ type: 'text' })
+  body!: string;
+
+  @Property({ type: 'text', nullable: true })
+  dedupeKey!: string | null;
+
+  @Property({ type: 'boolean' })
+  pushed!: boolean;
+
+  @Property({ type: 'timestamptz' })
+  sentAt!: Date;
+
+  @Property({ type: 'timestamptz', nullable: true })
+  readAt!: Date | null;
+}

@@ -1,0 +1,176 @@
+import { Injectable } from '@nestjs/common';
+import {
+  idRule,
+  type Locale,
+  type NoticeDto,
+  type NoticeKind,
+  type NoticePageDto,
+  type NoticeText,
+  type NotificationSettingsDto,
+  type PageQueryDto,
+} from '@travel-booking/contract';
+import { randomUUID } from 'node:crypto';
+import { Clock } from '../common/clock';
+import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
+import { Database } from '../database/database';
+import { MailService } from '../mail/mail.service';
+import { RealtimeService } from '../realtime/realtime.service';
+import { Notice } from './notice.entity';
+import { PushGateway } from './push-gateway';
+
+export interface OutgoingNotice {
+  userId: string;
+  bookingId?: string | null;
+  kind: NoticeKind;
+  text: Record<Locale, NoticeText>;
+  /** Also mails the title and body to this address. */
+  emailTo?: string;
+  /** A member gets one notice for each booking and key, however often it is sent. */
+  dedupeKey?: string;
+}
+
+interface StoredNotice extends NoticeText {
+  pushToken: string | null;
+  notifications: NotificationSettingsDto;
+}
+
+const SETTING_OF: Record<NoticeKind, keyof NotificationSettingsDto> = {
+  booking_confirmed: 'bookings',
+  booking_cancelled: 'bookings',
+  payment_refunded: 'bookings',
+  announcement: 'bookings',
+  itinerary_changed: 'itinerary',
+  ticket_issued: 'itinerary',
+  agent_message: 'messages',
+  reminder: 'reminders',
+};
+
+function toNoticeDto(notice: Notice): NoticeDto {
+  const {
+    id,
+    userId,
+    bookingId,
+    kind,
+    title,
+    body,
+    dedupeKey,
+    pushed,
+    sentAt,
+    readAt,
+  } = notice;
+  return {
+    id,
+    userId,
+    bookingId,
+    kind,
+    title,
+    body,
+    dedupeKey,
+    pushed,
+    sentAt: sentAt.toISOString(),
+    readAt: readAt?.toISOString() ?? null,
+  };
+}
+
+@Injectable()
+export class NoticesService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly mail: MailService,
+    private readonly realtime: RealtimeService,
+    private readonly gateway: PushGateway,
+  ) {}
+
+  /** Writes the notice in the member's language, in the open transaction, and announces it on commit. */
+  send(notice: OutgoingNotice): Promise<void> {
+    const {
+      userId,
+      bookingId = null,
+      kind,
+      text,
+      emailTo,
+      dedupeKey = null,
+    } = notice;
+    const id = randomUUID();
+    return this.db.transaction(async () => {
+      const stored = await this.db.queryOne<StoredNotice>(
+        `with stored as (
+           insert into notice (id, user_id, booking_id, kind, title, body, dedupe_key, pushed, sent_at)
+           select $1, a.id, $3, $4, $5::jsonb -> a.locale ->> 'title', $5::jsonb -> a.locale ->> 'body', $6, false, $7
+           from account a where a.id = $2
+           on conflict do nothing
+           returning title, body
+         )
+         select title, body, a.push_token as "pushToken", a.notifications from stored, account a where a.id = $2`,
+        [
+          id,
+          userId,
+          bookingId,
+          kind,
+          JSON.stringify(text),
+          dedupeKey,
+          this.clock.now(),
+        ],
+      );
+      if (!stored) return;
+      const { title, body, pushToken, notifications } = stored;
+      if (notifications[SETTING_OF[kind]])
+        await this.gateway.push({ noticeId: id, pushToken, title, body });
+      if (emailTo)
+        await this.mail.queue({ to: emailTo, subject: title, text: body });
+      await this.realtime.toUser(userId, 'notice.new', { id, kind, bookingId });
+    });
+  }
+
+  async list(userId: string, query: PageQueryDto): Promise<NoticePageDto> {
+    const [sentAt, id] = readCursor<[string, string]>(query, [
+      cursorInstant,
+      idRule,
+    ]) ?? ['infinity', userId];
+    const notices = await this.db.query<Notice>(
+      `select id, user_id as "userId", booking_id as "bookingId", kind, title, body, dedupe_key as "dedupeKey",
+              pushed, sent_at as "sentAt", read_at as "readAt"
+       from notice where user_id = $1 and (sent_at, id) < ($2, $3)
+       order by sent_at desc, id desc limit $4`,
+      [userId, sentAt, id, pageSize(query) + 1],
+    );
+    const [{ unreadCount }] = await this.db.query<{ unreadCount: number }>(
+      'select count(*) as "unreadCount" from notice where user_id = $1 and read_at is null',
+      [userId],
+    );
+    return {
+      ...toPage(notices.map(toNoticeDto), query, (last) => [
+        last.sentAt,
+        last.id,
+      ]),
+      unreadCount,
+    };
+  }
+
+  async markRead(userId: string, ids?: string[]): Promise<void> {
+    await this.markReadWhere({ userId, ...(ids && { id: ids }) });
+  }
+
+  /** Reading a thread settles the notices that announced its replies. */
+  async markRepliesRead(userId: string, bookingId: string): Promise<void> {
+    await this.markReadWhere({ userId, bookingId, kind: 'agent_message' });
+  }
+
+  async eraseFor(userId: string): Promise<void> {
+    await this.db.em.nativeDelete(Notice, { userId });
+  }
+
+  private markReadWhere(which: {
+    userId: string;
+    id?: string[];
+    bookingId?: string;
+    kind?: NoticeKind;
+  }): Promise<number> {
+    return this.db.em.nativeUpdate(
+      Notice,
+      { ...which, readAt: null },
+      { readAt: this.clock.now() },
+    );
+  }
+}

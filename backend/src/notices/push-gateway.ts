@@ -1,0 +1,26 @@
+import { Injectable } from '@nestjs/common';
+import type { NoticeText } from '@travel-booking/contract';
+import { Database } from '../database/database';
+
+export interface Push extends NoticeText {
+  noticeId: string;
+  /** What the app's own `PushGateway.register()` returned. */
+  pushToken: string | null;
+}
+
+/** Called in the notice's transaction, so a version that uses the network waits for `db.afterCommit`. */
+export abstract class PushGateway {
+  abstract push(push: Push): Promise<void>;
+}
+
+/** Needs no vendor: it flags the notice, and the app raises flagged notices from its list. */
+@Injectable()
+export class LocalPushGateway implements PushGateway {
+  constructor(private readonly db: Database) {}
+
+  async push({ noticeId }: Push): Promise<void> {
+    await this.db.query('update notice set pushed = true where id = $1', [
+      noticeId,
+    ]);
+  }
+}

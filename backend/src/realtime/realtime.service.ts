@@ -1,0 +1,74 @@
+import { Injectable } from '@nestjs/common';
+import type { ServerEvents } from '@travel-booking/contract';
+import { Broadcast } from '../database/broadcast';
+import { Database } from '../database/database';
+import { OpenSockets, type Audience } from './open-sockets';
+
+const TOPIC = 'socket-event';
+
+/** A broadcast holds 8 kB, and one UTF-16 unit takes at most 3 bytes of it. */
+const PIECE_LENGTH = 2400;
+
+interface Piece {
+  to: Audience;
+  index: number;
+  isLast: boolean;
+  text: string;
+}
+
+/** Sends events to sockets on every node. Inside a transaction they leave on commit. */
+@Injectable()
+export class RealtimeService {
+  private assembled: string = '';
+
+  constructor(
+    private readonly db: Database,
+    private readonly broadcast: Broadcast,
+    private readonly sockets: OpenSockets,
+  ) {
+    broadcast.subscribe<Piece>(TOPIC, (piece) => this.receive(piece));
+  }
+
+  toUser<Event extends keyof ServerEvents>(
+    userId: string,
+    event: Event,
+    data: ServerEvents[Event],
+  ): Promise<void> {
+    return this.publish(
+      { userId, agents: false },
+      JSON.stringify({ event, data }),
+    );
+  }
+
+  toUserAndAgents<Event extends keyof ServerEvents>(
+    userId: string,
+    event: Event,
+    data: ServerEvents[Event],
+  ): Promise<void> {
+    return this.publish(
+      { userId, agents: true },
+      JSON.stringify({ event, data }),
+    );
+  }
+
+  /** PostgreSQL delivers one transaction's notifications together and in order, so pieces never mix. */
+  private publish(to: Audience, frame: string): Promise<void> {
+    return this.db.transaction(async () => {
+      for (let index = 0; index * PIECE_LENGTH < frame.length; index++) {
+        const end = (index + 1) * PIECE_LENGTH;
+        const piece: Piece = {
+          to,
+          index,
+          isLast: end >= frame.length,
+          text: frame.slice(index * PIECE_LENGTH, end),
+        };
+        await this.broadcast.publish(TOPIC, piece);
+      }
+    });
+  }
+
+  private receive({ to, index, isLast, text }: Piece): void {
+    this.assembled = index === 0 ? text : this.assembled + text;
+    if (isLast) this.sockets.deliver(to, this.assembled);
+  }
+}

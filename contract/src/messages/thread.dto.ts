@@ -1,0 +1,39 @@
+import type { Page } from '../common/common.dto';
+import type { ThreadSide } from './message.dto';
+
+export class LastMessageDto {
+  side!: ThreadSide;
+  excerpt!: string;
+  sentAt!: string;
+}
+
+export class ThreadDto {
+  bookingId!: string;
+  bookingNumber!: string;
+  title!: string;
+  titleJa!: string | null;
+  departureDate!: string;
+  isCancelled!: boolean;
+  lastMessage!: LastMessageDto | null;
+  /** Messages from the other side that the reader's side has not read. */
+  unreadCount!: number;
+}
+
+export class ThreadPageDto implements Page<ThreadDto> {
+  items!: ThreadDto[];
+  nextCursor!: string | null;
+  /** Over all pages. */
+  unreadCount!: number;
+}
+
+export class InboxThreadDto extends ThreadDto {
+  memberName!: string | null;
+  memberEmail!: string;
+  /** When the first message that has no answer yet was sent. */
+  waitingSince!: string | null;
+}
+
+export class InboxPageDto implements Page<InboxThreadDto> {
+  items!: InboxThreadDto[];
+  nextCursor!: string | null;
+}
