@@ -1,0 +1,60 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ConfirmHost, LoadingState, ToastHost } from './components/ui';
+import { useLocale } from './hooks/use-format';
+import { useFreshUser } from './hooks/use-fresh-user';
+import { RootNavigator } from './navigation/root-navigator';
+import { AREAS } from './navigation/routes';
+import { watchConnectivity } from './services/device/connectivity';
+import { setPageLanguage } from './services/device/page-language';
+import { takeGrantFromLaunch } from './services/device/sign-in-page';
+import { errorText } from './services/error-text';
+import { persistOptions, queryClient } from './services/query-client';
+import { registerWipe } from './stores/session.store';
+import { redeemGrant } from './stores/sign-in';
+import { showToast } from './stores/toast.store';
+
+onlineManager.setEventListener(watchConnectivity);
+AppState.addEventListener('change', (state) =>
+  focusManager.setFocused(state === 'active'),
+);
+for (const { wipe } of AREAS) if (wipe) registerWipe(wipe);
+
+const launchGrant = takeGrantFromLaunch();
+const launchSignIn =
+  launchGrant &&
+  redeemGrant(launchGrant).catch((error: unknown) =>
+    showToast(errorText(error)),
+  );
+
+function Content(): ReactElement {
+  const locale = useLocale();
+  const [signingIn, setSigningIn] = useState(Boolean(launchSignIn));
+  useEffect(() => void launchSignIn?.then(() => setSigningIn(false)), []);
+  useEffect(() => setPageLanguage(locale), [locale]);
+  useFreshUser();
+  return signingIn ? <LoadingState /> : <RootNavigator />;
+}
+
+export function App(): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={persistOptions}
+      >
+        <StatusBar style="dark" />
+        <Content />
+        <ConfirmHost />
+        <ToastHost />
+      </PersistQueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

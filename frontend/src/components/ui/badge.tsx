@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radius, spacing } from '../../styles';
+import { Icon, type IconName } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { type Tone, TONES } from './tones';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** A short status, such as "Confirmed" or "Only 3 left". */
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+}: BadgeProps): ReactElement {
+  const { fill, ink } = TONES[tone];
+  return (
+    <Row>
+      <Row gap="xs" style={[styles.badge, { backgroundColor: colors[fill] }]}>
+        {icon && <Icon name={icon} size={14} color={ink} />}
+        <Text variant="caption" bold color={ink}>
+          {label}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radius.sm,
+  },
+});

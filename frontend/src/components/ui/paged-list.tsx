@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
+import { colors, spacing, type SpacingName } from '../../styles';
+import { ErrorBanner } from './banner';
+import { QueryState } from './query-state';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }, unknown>>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  keyOf: (item: Item) => string;
+  empty: ReactElement;
+  header?: ReactElement;
+  skeleton?: ReactNode;
+  /** Between items; `none` suits `ListRow`s. */
+  gap?: SpacingName | 'none';
+}
+
+/** An endless, recycled list with every query state. Use it in `<Screen scroll={false}>`. */
+export function PagedList<Item>({
+  query,
+  renderItem,
+  keyOf,
+  empty,
+  header,
+  skeleton,
+  gap = 'lg',
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const refresh = usePullToRefresh(query.refetch);
+  const items = useMemo(
+    () => query.data?.pages.flatMap((page) => page.items) ?? [],
+    [query.data],
+  );
+  const Separator = useCallback(
+    () => <View style={{ height: gap === 'none' ? 0 : spacing[gap] }} />,
+    [gap],
+  );
+  const loadMore = (): void =>
+    void query.fetchNextPage({ cancelRefetch: false });
+  return (
+    <FlashList
+      {...refresh}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.header}
+      ListEmptyComponent={
+        <QueryState query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryState>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.isFetchingNextPage ? (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colors.secondaryText}
+            />
+          ) : (
+            query.isFetchNextPageError && (
+              <ErrorBanner error={query.error} onRetry={loadMore} />
+            )
+          )}
+        </View>
+      }
+      onEndReached={
+        query.hasNextPage && !query.isFetchNextPageError ? loadMore : undefined
+      }
+      onEndReachedThreshold={1.5}
+      // A new first item, as after a change of order, should show rather than hide above the fold.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  header: { paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.lg },
+});

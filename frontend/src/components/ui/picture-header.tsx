@@ -1,0 +1,75 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, pictureShade, spacing } from '../../styles';
+import { BackButton } from './header';
+import { Row } from './layout';
+import { Picture, type PictureProps } from './picture';
+import { Text } from './text';
+
+interface PictureHeaderProps {
+  picture?: PictureProps['picture'];
+  /** Drawn in place of the picture, such as a gallery or a saved file. */
+  background?: ReactNode;
+  title: string;
+  subtitle?: string;
+  /** Floating icon buttons at the top right. */
+  actions?: ReactNode;
+  height?: number;
+}
+
+/** The top of a detail screen. Use it as the first child of `<Screen header="none">`. */
+export function PictureHeader({
+  picture,
+  background,
+  title,
+  subtitle,
+  actions,
+  height = 260,
+}: PictureHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { minHeight: height + insets.top }]}>
+      <View style={StyleSheet.absoluteFill}>
+        {background ?? <Picture picture={picture} style={styles.picture} />}
+      </View>
+      <Row
+        justify="space-between"
+        style={[styles.bar, { marginTop: insets.top }]}
+      >
+        <BackButton floating />
+        <Row>{actions}</Row>
+      </Row>
+      <LinearGradient
+        colors={pictureShade}
+        locations={[0, 0.45, 1]}
+        style={styles.caption}
+      >
+        <Text role="heading" variant="title" color="inverse">
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="inverse">
+            {subtitle}
+          </Text>
+        ) : null}
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    justifyContent: 'space-between',
+    backgroundColor: colors.secondaryText,
+  },
+  picture: { flex: 1 },
+  bar: { padding: spacing.md, pointerEvents: 'box-none' },
+  caption: {
+    padding: spacing.lg,
+    paddingTop: 56,
+    gap: spacing.xs,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,69 @@
+import type { PictureDto } from '@travel-booking/contract';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { pictureUrl } from '../../services/picture-url';
+import { colors, radius, sizes } from '../../styles';
+import { Icon } from './icon';
+
+export interface PictureProps {
+  picture: PictureDto | null | undefined;
+  /** Leave out when the text beside the picture says the same. */
+  alt?: string;
+  /** About how wide it is drawn, in points; the screen's width by default. */
+  width?: number;
+  aspectRatio?: number;
+  rounded?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An uploaded picture at a size that fits, blurred until it has loaded. */
+export function Picture({
+  picture,
+  alt = '',
+  width,
+  aspectRatio,
+  rounded,
+  style,
+}: PictureProps): ReactElement {
+  const screenWidth = Math.min(
+    useWindowDimensions().width,
+    sizes.readableWidth,
+  );
+  return (
+    <View
+      aria-hidden={!alt}
+      style={[styles.frame, { aspectRatio }, rounded && styles.rounded, style]}
+    >
+      {picture ? (
+        <Image
+          source={pictureUrl(picture.id, width ?? screenWidth)}
+          placeholder={{ uri: picture.placeholder }}
+          placeholderContentFit="cover"
+          recyclingKey={picture.id}
+          accessibilityLabel={alt}
+          transition={150}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="image-filter-hdr" size={36} color="primary" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.info,
+  },
+  rounded: { borderRadius: radius.md },
+});

@@ -1,0 +1,127 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useEffect,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
+import { colors, readable, sizes, spacing } from '../../styles';
+import { OfflineBanner } from './banner';
+import { Header, type HeaderProps } from './header';
+
+export interface ScreenProps extends Omit<HeaderProps, 'variant'> {
+  children: ReactNode;
+  /** `none` leaves the top, status bar included, to a `PictureHeader`. Tab roots default to `large`. */
+  header?: HeaderProps['variant'] | 'none';
+  /** Stays in view below the header. */
+  top?: ReactNode;
+  /** Stays in view at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** Turn off when the content is a list that scrolls itself. */
+  scroll?: boolean;
+  /** A margin around the content and a gap between its children. */
+  padded?: boolean;
+  /** Lets tables and editors spread out at a desk. */
+  wide?: boolean;
+  /** Replaces the offline banner's text; `null` hides the banner. */
+  offlineMessage?: string | null;
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** The frame of every screen: header, safe areas, keyboard, offline banner and readable width. */
+export function Screen({
+  children,
+  header,
+  top,
+  footer,
+  scroll = true,
+  padded = scroll && header !== 'none',
+  wide,
+  offlineMessage,
+  onRefresh,
+  scrollRef,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const refresh = usePullToRefresh(onRefresh);
+  const { title } = headerProps;
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const variant = header ?? (inTab ? 'large' : 'bar');
+  const column = [readable, wide && styles.wide];
+  const content = [column, styles.content, padded && styles.padded];
+  const offline = offlineMessage !== null && (
+    <OfflineBanner message={offlineMessage} />
+  );
+  return (
+    <View style={[styles.screen, { paddingBottom: inTab ? 0 : insets.bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {variant !== 'none' && (
+          <>
+            <View
+              style={[
+                { paddingTop: insets.top },
+                variant === 'bar' && !top && styles.ruled,
+              ]}
+            >
+              <View style={column}>
+                <Header {...headerProps} variant={variant} />
+              </View>
+            </View>
+            {offline}
+          </>
+        )}
+        {top ? <View style={column}>{top}</View> : null}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            // Lets a keyboard scroll a page that has nothing to focus.
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={content}
+            refreshControl={onRefresh && <RefreshControl {...refresh} />}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[content, styles.fill]}>{children}</View>
+        )}
+        {variant === 'none' && offline}
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[column, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  wide: { maxWidth: sizes.wideWidth },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  content: { flexGrow: 1 },
+  padded: { padding: spacing.lg, paddingBottom: spacing.xxl, gap: spacing.xl },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider },
+  footerContent: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TappableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress'
+> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of everything that can be tapped: a button by default, dimmed while pressed. */
+export function Tappable({
+  style,
+  role = 'button',
+  onPress,
+  ...props
+}: TappableProps): ReactElement {
+  // A browser presses buttons on Space, but not radios, tabs, switches or check boxes.
+  const keyboard = role !== 'button' &&
+    role !== 'link' && {
+      onKeyDown: (
+        event: Pick<KeyboardEvent, 'key' | 'preventDefault'>,
+      ): void => {
+        if (event.key !== ' ' || props.disabled) return;
+        event.preventDefault();
+        onPress();
+      },
+    };
+  return (
+    <Pressable
+      {...props}
+      {...keyboard}
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -1,0 +1,4 @@
+export const articles = {
+  errors: {},
+  problems: {},
+};

@@ -1,0 +1,4 @@
+export const booking = {
+  errors: {},
+  problems: {},
+};

@@ -1,0 +1,4 @@
+export const ticketing = {
+  errors: {},
+  problems: {},
+};

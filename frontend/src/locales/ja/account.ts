@@ -1,0 +1,6 @@
+import type { account as english } from '../en/account';
+
+export const account: typeof english = {
+  errors: {},
+  problems: {},
+};

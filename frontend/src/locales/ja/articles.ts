@@ -1,0 +1,6 @@
+import type { articles as english } from '../en/articles';
+
+export const articles: typeof english = {
+  errors: {},
+  problems: {},
+};

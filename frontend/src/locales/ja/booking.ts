@@ -1,0 +1,6 @@
+import type { booking as english } from '../en/booking';
+
+export const booking: typeof english = {
+  errors: {},
+  problems: {},
+};

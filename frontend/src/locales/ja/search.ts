@@ -1,0 +1,6 @@
+import type { search as english } from '../en/search';
+
+export const search: typeof english = {
+  errors: {},
+  problems: {},
+};

@@ -1,0 +1,18 @@
+import type { Area } from '../area';
+import { UnbuiltScreen } from '../unbuilt-screen';
+
+export type StaffParams = {
+  Staff: undefined;
+  StaffBooking: { bookingId: string };
+};
+
+export const staffArea: Area<StaffParams> = {
+  routes: {
+    Staff: { path: 'staff', access: 'staff', screen: UnbuiltScreen },
+    StaffBooking: {
+      path: 'staff/bookings/:bookingId',
+      access: 'agent',
+      screen: UnbuiltScreen,
+    },
+  },
+};

@@ -1,0 +1,2 @@
+/** Only a browser needs telling: it picks fonts and a screen reader's voice by the page's language. */
+export function setPageLanguage(_language: string): void {}

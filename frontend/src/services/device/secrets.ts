@@ -1,0 +1,17 @@
+import * as SecureStore from 'expo-secure-store';
+
+const OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+/** Small values in the keychain. Reads are synchronous, so the first frame knows who is signed in. */
+export const secrets = {
+  read: (key: string): string | null => SecureStore.getItem(key, OPTIONS),
+  write: (key: string, value: string): void =>
+    SecureStore.setItem(key, value, OPTIONS),
+  remove: (key: string): Promise<void> =>
+    SecureStore.deleteItemAsync(key, OPTIONS),
+};
+
+/** Only a browser has other windows that share the session. */
+export function watchSecret(_key: string, _onChange: () => void): void {}

@@ -1,0 +1,11 @@
+export const secrets = {
+  read: (key: string): string | null => localStorage.getItem(key),
+  write: (key: string, value: string): void => localStorage.setItem(key, value),
+  remove: async (key: string): Promise<void> => localStorage.removeItem(key),
+};
+
+export function watchSecret(key: string, onChange: () => void): void {
+  window.addEventListener('storage', (event) => {
+    if (event.key === key) onChange();
+  });
+}

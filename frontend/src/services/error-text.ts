@@ -1,0 +1,38 @@
+import { parseProblem } from '@travel-booking/contract';
+import { en } from '../locales/en';
+import { currentLocale, i18n } from './i18n';
+import { RequestError } from './request-error';
+
+type Area = keyof typeof en;
+const AREAS = Object.keys(en) as Area[];
+
+function lookUp(
+  table: 'errors' | 'problems',
+  code: string | undefined,
+  preferred?: Area,
+): string | undefined {
+  for (const area of preferred ? [preferred, ...AREAS] : AREAS) {
+    const text: unknown = i18n.getResource(
+      currentLocale(),
+      'translation',
+      `${area}.${table}.${code}`,
+    );
+    if (typeof text === 'string') return text;
+  }
+  return undefined;
+}
+
+/** Words for a failed request, from the `errors` of `area`, or of any area that knows the code. */
+export function errorText(error: unknown, area?: Area): string {
+  const code = error instanceof RequestError ? error.code : undefined;
+  return lookUp('errors', code, area) ?? i18n.t('common.errors.unknown');
+}
+
+/** Words for a field's problem code, from any area's `problems`. */
+export function problemText(problem = 'invalid'): string {
+  const { code, limit = '' } = parseProblem(problem);
+  return (
+    lookUp('problems', code)?.replace('{{limit}}', limit) ??
+    i18n.t('common.problems.invalid')
+  );
+}

@@ -1,0 +1,19 @@
+/** Every failed request. `code` is the server's, or `offline`, `timeout` or `network` when no reply came. */
+export class RequestError extends Error {
+  constructor(
+    readonly code: string,
+    readonly status?: number,
+    /** Problem codes by field path. */
+    readonly fields: Record<string, string> = {},
+  ) {
+    super(code);
+    this.name = 'RequestError';
+  }
+}
+
+export function hasErrorCode(
+  error: unknown,
+  ...codes: string[]
+): error is RequestError {
+  return error instanceof RequestError && codes.includes(error.code);
+}

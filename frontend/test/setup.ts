@@ -1,0 +1,34 @@
+import 'reflect-metadata';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () =>
+  require('react-native-worklets/src/mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItem: (key) => keychain.get(key) ?? null,
+    setItem: (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    expoConfig: {
+      scheme: 'tabiji',
+      extra: { serverUrl: 'http://localhost:3000' },
+    },
+    executionEnvironment: 'bare',
+  },
+}));
