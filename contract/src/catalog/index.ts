@@ -1,1 +1,11 @@
-export {};
+export * from '../rules/availability';
+export * from '../rules/price';
+export * from '../rules/timetable';
+export * from './accommodation.dto';
+export * from './catalog-codes';
+export * from './catalog-query.dto';
+export * from './departure.dto';
+export * from './destination.dto';
+export * from './leg.dto';
+export * from './product.dto';
+export * from './search.dto';

@@ -1,0 +1,121 @@
+import type {
+  AccommodationDto,
+  AccommodationSummaryDto,
+  DepartureDto,
+  DestinationDto,
+  LegDto,
+  LegSummaryDto,
+  NamedPlaceDto,
+  OfferedLegDto,
+  OfferedRoomPlanDto,
+  ProductBasicsDto,
+  RoomPlanDto,
+} from '@travel-booking/contract';
+
+/** A SQL expression for every field of a reply, so that a forgotten field fails to compile. */
+export type SqlFields<Dto> = Record<keyof Dto, string>;
+
+export function jsonObject(fields: Record<string, string>): string {
+  const pairs = Object.entries(fields).map(([key, expression]) => `'${key}', ${expression}`);
+  return `json_build_object(${pairs.join(', ')})`;
+}
+
+/** The rows of a query as a JSON array, which is empty and not null when there are none. */
+export function jsonArray(element: string, orderBy: string): string {
+  return `coalesce(json_agg(${element} order by ${orderBy}), '[]')`;
+}
+
+export function columns<Field extends string>(alias: string, ...fields: Field[]): Record<Field, string> {
+  const entries = fields.map((field) => [
+    field,
+    `${alias}.${field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)}`,
+  ]);
+  return Object.fromEntries(entries) as Record<Field, string>;
+}
+
+export function seatsLeftSql(departure: string): string {
+  return `(${departure}.seats_total - ${departure}.seats_held - ${departure}.seats_sold)`;
+}
+
+/** The ids of a destination and of every place inside it. */
+export function placesWithinSql(destinationId: string): string {
+  return `array(
+    with recursive within (id) as (
+      select ${destinationId}
+      union
+      select child.id from destination child join within on child.parent_id = within.id
+    )
+    select id from within)`;
+}
+
+export function placeFields(alias: string): SqlFields<NamedPlaceDto> {
+  return columns(alias, 'id', 'name', 'nameJa');
+}
+
+export function destinationFields(alias: string): SqlFields<DestinationDto> {
+  return {
+    ...placeFields(alias),
+    ...columns(alias, 'country', 'region', 'timeZone', 'pictureId'),
+    market: `case when ${alias}.country = 'JP' then 'domestic' else 'overseas' end`,
+    parent: `(select ${jsonObject(placeFields('parent'))}
+      from destination parent where parent.id = ${alias}.parent_id)`,
+  };
+}
+
+export function departureFields(alias: string): SqlFields<DepartureDto> {
+  return {
+    ...columns(alias, 'id', 'productId', 'date', 'pricePerAdult', 'pricePerChild'),
+    ...columns(alias, 'seatsTotal', 'seatsHeld', 'seatsSold'),
+    seatsLeft: seatsLeftSql(alias),
+  };
+}
+
+export function accommodationSummaryFields(alias: string): SqlFields<AccommodationSummaryDto> {
+  return { ...placeFields(alias), ...columns(alias, 'facilities') };
+}
+
+export function accommodationFields(alias: string): SqlFields<AccommodationDto> {
+  return {
+    ...accommodationSummaryFields(alias),
+    ...columns(alias, 'address', 'addressJa', 'phone', 'checkInTime', 'checkOutTime', 'pictureId'),
+  };
+}
+
+export function legSummaryFields(alias: string): SqlFields<LegSummaryDto> {
+  return {
+    ...columns(alias, 'mode', 'serviceNumber', 'serviceNumberJa'),
+    ...columns(alias, 'fromName', 'fromNameJa', 'fromZone', 'departureTime'),
+    ...columns(alias, 'toName', 'toNameJa', 'toZone', 'arrivalTime', 'arrivalDayOffset'),
+  };
+}
+
+function legFields(alias: string): SqlFields<LegDto> {
+  return {
+    ...legSummaryFields(alias),
+    ...columns(alias, 'id', 'carrier', 'carrierJa', 'carrierCode', 'travelClass', 'travelClassJa'),
+    ...columns(alias, 'fromAirport', 'fromTerminal', 'toAirport', 'toTerminal', 'checkInUrl'),
+  };
+}
+
+export function offeredLegFields(leg: string, link: string): SqlFields<OfferedLegDto> {
+  return {
+    ...legFields(leg),
+    ...columns(link, 'direction', 'day', 'isDefault', 'extraPerAdult', 'extraPerChild'),
+  };
+}
+
+function roomPlanFields(alias: string): SqlFields<RoomPlanDto> {
+  return { ...placeFields(alias), ...columns(alias, 'description', 'descriptionJa', 'meals', 'sleeps') };
+}
+
+export function offeredRoomPlanFields(plan: string, link: string): SqlFields<OfferedRoomPlanDto> {
+  return { ...roomPlanFields(plan), ...columns(link, 'isDefault', 'extraPerAdult', 'extraPerChild') };
+}
+
+/** The orders in which choices are shown, for rows aliased `leg`, `plan` and `link`. */
+export const LEG_ORDER = 'link.direction, link.day, leg.departure_time, link.extra_per_adult, leg.id';
+export const ROOM_PLAN_ORDER = 'link.is_default desc, link.extra_per_adult, plan.id';
+
+export function productBasicsFields(alias: string): SqlFields<ProductBasicsDto> {
+  return columns(alias, 'id', 'market', 'type', 'title', 'titleJa', 'destinationId', 'nights', 'pictureIds');
+}

@@ -1,0 +1,23 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import { DepartureListDto, DepartureOfferDto, DepartureQueryDto } from '@travel-booking/contract';
+import { Access } from '../../common/access';
+import { IdParam } from '../../common/input';
+import { DeparturesService } from './departures.service';
+
+@Controller('departures')
+@Access('public')
+export class DeparturesController {
+  constructor(private readonly departures: DeparturesService) {}
+
+  /** Departures still on sale, sold out or not, in date order within each product. */
+  @Get()
+  list(@Query() query: DepartureQueryDto): Promise<DepartureListDto> {
+    return this.departures.list(query);
+  }
+
+  /** The trains, flights and rooms that can be chosen, with what is left of each. */
+  @Get(':id')
+  offer(@IdParam() id: string): Promise<DepartureOfferDto> {
+    return this.departures.offer(id, { publishedOnly: true });
+  }
+}

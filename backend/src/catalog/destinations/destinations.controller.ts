@@ -1,0 +1,43 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import {
+  DepartureAreaListDto,
+  DestinationDto,
+  DestinationListDto,
+  DestinationOfferListDto,
+  DestinationOfferQueryDto,
+  DestinationQueryDto,
+} from '@travel-booking/contract';
+import { Access } from '../../common/access';
+import { IdParam } from '../../common/input';
+import { DestinationsService } from './destinations.service';
+
+@Controller()
+@Access('public')
+export class DestinationsController {
+  constructor(private readonly destinations: DestinationsService) {}
+
+  /** Type-ahead: the best matches first, then the places inside them. */
+  @Get('destinations')
+  find(@Query() query: DestinationQueryDto): Promise<DestinationListDto> {
+    return this.destinations.find(query);
+  }
+
+  @Get('destinations/:id')
+  get(@IdParam() id: string): Promise<DestinationDto> {
+    return this.destinations.get(id);
+  }
+
+  /** The lowest bookable price and the types on sale at each destination. */
+  @Get('destination-offers')
+  async offers(@Query() query: DestinationOfferQueryDto): Promise<DestinationOfferListDto> {
+    const items = await (query.ids
+      ? this.destinations.offers(query.ids, query.departureAreaId)
+      : this.destinations.popularOffers(query));
+    return { items, nextCursor: null };
+  }
+
+  @Get('departure-areas')
+  async departureAreas(): Promise<DepartureAreaListDto> {
+    return { items: await this.destinations.departureAreas(), nextCursor: null };
+  }
+}

@@ -1,0 +1,33 @@
+import { Entity, Property, type Opt } from '@mikro-orm/core';
+import type { Facility } from '@travel-booking/contract';
+import { StaffRecord } from '../../database/row';
+
+@Entity()
+export class Accommodation extends StaffRecord {
+  @Property({ type: 'text' })
+  name!: string;
+
+  @Property({ type: 'text', nullable: true })
+  nameJa: string | null = null;
+
+  @Property({ type: 'text' })
+  address!: string;
+
+  @Property({ type: 'text', nullable: true })
+  addressJa: string | null = null;
+
+  @Property({ type: 'text' })
+  phone!: string;
+
+  @Property({ type: 'text' })
+  checkInTime!: string;
+
+  @Property({ type: 'text' })
+  checkOutTime: string & Opt = '10:00';
+
+  @Property({ type: 'array' })
+  facilities: Facility[] & Opt = [];
+
+  @Property({ type: 'uuid', nullable: true })
+  pictureId: string | null = null;
+}

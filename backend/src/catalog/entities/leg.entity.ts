@@ -1,0 +1,78 @@
+import { Check, Entity, Property, type Opt } from '@mikro-orm/core';
+import type { LegMode } from '@travel-booking/contract';
+import { StaffRecord } from '../../database/row';
+
+/** A daily train or flight in one class, which any product may offer. Times are local. */
+@Entity()
+@Check({ name: 'leg_arrival_day', expression: 'arrival_day_offset >= -1 and arrival_day_offset <= 2' })
+export class Leg extends StaffRecord {
+  @Property({ type: 'text' })
+  mode!: LegMode;
+
+  @Property({ type: 'text' })
+  carrier!: string;
+
+  @Property({ type: 'text', nullable: true })
+  carrierJa: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  carrierCode: string | null = null;
+
+  @Property({ type: 'text' })
+  serviceNumber!: string;
+
+  @Property({ type: 'text', nullable: true })
+  serviceNumberJa: string | null = null;
+
+  @Property({ type: 'text' })
+  travelClass!: string;
+
+  @Property({ type: 'text', nullable: true })
+  travelClassJa: string | null = null;
+
+  @Property({ type: 'text' })
+  fromName!: string;
+
+  @Property({ type: 'text', nullable: true })
+  fromNameJa: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  fromAirport: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  fromTerminal: string | null = null;
+
+  @Property({ type: 'text' })
+  fromZone!: string;
+
+  @Property({ type: 'text' })
+  departureTime!: string;
+
+  @Property({ type: 'text' })
+  toName!: string;
+
+  @Property({ type: 'text', nullable: true })
+  toNameJa: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  toAirport: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  toTerminal: string | null = null;
+
+  @Property({ type: 'text' })
+  toZone!: string;
+
+  @Property({ type: 'text' })
+  arrivalTime!: string;
+
+  @Property({ type: 'integer' })
+  arrivalDayOffset: number & Opt = 0;
+
+  @Property({ type: 'text', nullable: true })
+  checkInUrl: string | null = null;
+
+  /** Those who switch to it need seats in its allotment; a date with no row has none. */
+  @Property({ type: 'boolean' })
+  hasAllotment: boolean & Opt = false;
+}

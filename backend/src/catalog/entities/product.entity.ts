@@ -1,0 +1,75 @@
+import { Check, Entity, Index, Property, type Opt } from '@mikro-orm/core';
+import type { CancellationTier, Market, OutlineItem, ProductType } from '@travel-booking/contract';
+import { References, StaffRecord } from '../../database/row';
+import { Accommodation } from './accommodation.entity';
+import { DepartureArea } from './departure-area.entity';
+import { Destination } from './destination.entity';
+
+@Entity()
+@Check({ name: 'product_stay', expression: 'nights >= 0 and check_in_day >= 1' })
+@Check({ name: 'product_type_in_market', expression: `(market = 'domestic') = starts_with(type, 'stay')` })
+@Index({ name: 'product_by_destination', properties: ['destinationId', 'type', 'departureAreaId'] })
+@Index({ name: 'product_by_type', properties: ['type', 'departureAreaId'] })
+export class Product extends StaffRecord {
+  @Property({ type: 'text' })
+  market!: Market;
+
+  @Property({ type: 'text' })
+  type!: ProductType;
+
+  @Property({ type: 'text' })
+  title!: string;
+
+  @Property({ type: 'text', nullable: true })
+  titleJa: string | null = null;
+
+  @References(() => Destination)
+  destinationId!: string;
+
+  @References(() => DepartureArea, { nullable: true })
+  departureAreaId: string | null = null;
+
+  @References(() => Accommodation, { nullable: true, index: true })
+  accommodationId: string | null = null;
+
+  @Property({ type: 'integer' })
+  nights!: number;
+
+  /** The day of the trip on which the first night falls: 2 after an overnight flight. */
+  @Property({ type: 'integer' })
+  checkInDay: number & Opt = 1;
+
+  @Property({ type: 'text' })
+  description: string & Opt = '';
+
+  @Property({ type: 'text', nullable: true })
+  descriptionJa: string | null = null;
+
+  @Property({ type: 'text' })
+  cancellationTerms: string & Opt = '';
+
+  @Property({ type: 'text', nullable: true })
+  cancellationTermsJa: string | null = null;
+
+  /** Empty means the standard schedule for its market. */
+  @Property({ type: 'jsonb' })
+  cancellationSchedule: CancellationTier[] & Opt = [];
+
+  @Property({ type: 'text' })
+  ageBands: string & Opt = '';
+
+  @Property({ type: 'text', nullable: true })
+  ageBandsJa: string | null = null;
+
+  @Property({ type: 'jsonb' })
+  outline: OutlineItem[] & Opt = [];
+
+  @Property({ type: 'array', columnType: 'uuid[]' })
+  pictureIds: string[] & Opt = [];
+
+  @Property({ type: 'boolean' })
+  companionEligible: boolean & Opt = false;
+
+  @Property({ type: 'boolean' })
+  published: boolean & Opt = false;
+}

@@ -1,0 +1,32 @@
+import { RoomChoiceDto } from './accommodation.dto';
+import { LegChoiceDto } from './leg.dto';
+
+export class DepartureDto {
+  id!: string;
+  productId!: string;
+  date!: string;
+  pricePerAdult!: number;
+  pricePerChild!: number;
+  seatsTotal!: number;
+  seatsHeld!: number;
+  seatsSold!: number;
+  seatsLeft!: number;
+}
+
+export class DepartureListDto {
+  items!: DepartureDto[];
+  nextCursor!: string | null;
+}
+
+/** One departure with everything that can be chosen on it. */
+export class DepartureOfferDto {
+  departure!: DepartureDto;
+  /** In timetable order. */
+  outboundLegs!: LegChoiceDto[];
+  /** In timetable order. */
+  returnLegs!: LegChoiceDto[];
+  /** The default first, then by price. */
+  roomPlans!: RoomChoiceDto[];
+  /** The date of each night of the stay. */
+  nightDates!: string[];
+}

@@ -1,0 +1,60 @@
+import { AccommodationDto, OfferedRoomPlanDto } from './accommodation.dto';
+import type { Market, OutlineKind, ProductType } from './catalog-codes';
+import { DepartureAreaDto, DestinationDto } from './destination.dto';
+import { OfferedLegDto } from './leg.dto';
+
+/** A fee that applies until the next tier begins. Before the first tier there is none. */
+export class CancellationTier {
+  /** Calendar days before departure on which the tier begins; 0 is the day itself. */
+  fromDay!: number;
+  percent!: number;
+  /** Replaces `percent` when the trip starts in a peak season. */
+  peakPercent!: number | null;
+}
+
+/** A step of the trip other than the chosen legs and the hotel's check-in and check-out. */
+export class OutlineItem {
+  /** The day of the trip, from 1. */
+  day!: number;
+  /** Clock time at the destination, HH:mm. */
+  time!: string;
+  endTime!: string | null;
+  kind!: OutlineKind;
+  title!: string;
+  titleJa!: string | null;
+  detail!: string;
+  detailJa!: string | null;
+}
+
+export class ProductBasicsDto {
+  id!: string;
+  market!: Market;
+  type!: ProductType;
+  title!: string;
+  titleJa!: string | null;
+  destinationId!: string;
+  nights!: number;
+  /** The first is the cover. */
+  pictureIds!: string[];
+}
+
+export class ProductDto extends ProductBasicsDto {
+  description!: string;
+  descriptionJa!: string | null;
+  destination!: DestinationDto;
+  departureArea!: DepartureAreaDto | null;
+  accommodation!: AccommodationDto | null;
+  /** The day of the trip on which the first night falls: 2 after an overnight flight. */
+  checkInDay!: number;
+  outline!: OutlineItem[];
+  legs!: OfferedLegDto[];
+  roomPlans!: OfferedRoomPlanDto[];
+  cancellationTerms!: string;
+  cancellationTermsJa!: string | null;
+  cancellationSchedule!: CancellationTier[];
+  /** Who pays which price, in words: rules for infants differ by carrier. */
+  ageBands!: string;
+  ageBandsJa!: string | null;
+  companionEligible!: boolean;
+  published!: boolean;
+}

@@ -1,0 +1,27 @@
+import { addDays, instantInZone, MINUTE_MS } from './calendar';
+
+export interface Timetable {
+  fromZone: string;
+  departureTime: string;
+  toZone: string;
+  arrivalTime: string;
+  arrivalDayOffset: number;
+}
+
+/** Day 1 is the departure date. */
+export function dateOfTripDay(departureDate: string, day: number): string {
+  return addDays(departureDate, day - 1);
+}
+
+/** When a leg that leaves on the local `date` starts and ends. */
+export function legInstants(leg: Timetable, date: string): { start: Date; end: Date } {
+  return {
+    start: instantInZone(date, leg.departureTime, leg.fromZone),
+    end: instantInZone(addDays(date, leg.arrivalDayOffset), leg.arrivalTime, leg.toZone),
+  };
+}
+
+export function legMinutes(leg: Timetable, date: string): number {
+  const { start, end } = legInstants(leg, date);
+  return (end.getTime() - start.getTime()) / MINUTE_MS;
+}
