@@ -1,6 +1,7 @@
 import { Entity, Property, type Opt } from '@mikro-orm/core';
 import type { Facility } from '@travel-booking/contract';
-import { StaffRecord } from '../../database/row';
+import { References, StaffRecord } from '../../database/row';
+import { Picture } from '../../media/picture.entity';
 
 @Entity()
 export class Accommodation extends StaffRecord {
@@ -28,6 +29,6 @@ export class Accommodation extends StaffRecord {
   @Property({ type: 'array' })
   facilities: Facility[] & Opt = [];
 
-  @Property({ type: 'uuid', nullable: true })
+  @References(() => Picture, { nullable: true })
   pictureId: string | null = null;
 }

@@ -1,5 +1,13 @@
-import { BeforeCreate, BeforeUpdate, Check, Entity, Property, type Opt } from '@mikro-orm/core';
+import {
+  BeforeCreate,
+  BeforeUpdate,
+  Check,
+  Entity,
+  Property,
+  type Opt,
+} from '@mikro-orm/core';
 import { References, StaffRecord } from '../../database/row';
+import { Picture } from '../../media/picture.entity';
 import { searchKey, searchKeysOf } from '../destinations/search-keys';
 
 @Entity()
@@ -27,7 +35,7 @@ export class Destination extends StaffRecord {
   @Property({ type: 'text' })
   timeZone!: string;
 
-  @Property({ type: 'uuid', nullable: true })
+  @References(() => Picture, { nullable: true })
   pictureId: string | null = null;
 
   @Property({ type: 'array' })
