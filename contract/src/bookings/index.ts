@@ -1,1 +1,6 @@
-export {};
+export * from '../rules/ages';
+export * from '../rules/fees';
+export * from '../rules/status';
+export * from './booking-codes';
+export * from './booking.dto';
+export * from './payment.dto';

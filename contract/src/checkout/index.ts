@@ -1,1 +1,6 @@
-export {};
+export * from './cancellation.dto';
+export * from './checkout-errors';
+export * from './details.dto';
+export * from './hold.dto';
+export * from './pay.dto';
+export * from './staff-booking.dto';

@@ -1,0 +1,32 @@
+import { Entity, Index, Property, Unique } from '@mikro-orm/core';
+import { References, Row } from '../database/row';
+import { Booking } from './booking.entity';
+
+@Entity()
+@Unique({ name: 'traveller_position', properties: ['bookingId', 'position'] })
+@Index({
+  name: 'traveller_name_search',
+  expression:
+    'create index traveller_name_search on traveller using gin (ticket_name gin_trgm_ops)',
+})
+export class Traveller extends Row {
+  @References(() => Booking, { deleteRule: 'cascade' })
+  bookingId!: string;
+
+  @Property({ type: 'integer' })
+  position!: number;
+
+  /** Family name first, spelled as it was typed. */
+  @Property({ type: 'text' })
+  nameLatin!: string;
+
+  @Property({ type: 'text' })
+  familyName!: string;
+
+  /** The name in plain A–Z, by which agents find it. */
+  @Property({ type: 'text' })
+  ticketName!: string;
+
+  @Property({ type: 'date' })
+  birthDate!: string;
+}

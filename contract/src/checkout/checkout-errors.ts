@@ -1,0 +1,40 @@
+/** The `code` of each refusal that booking, paying and cancelling can meet, with its status. */
+export const CHECKOUT_ERRORS = {
+  sold_out: [409, 'There are not enough seats left for this party.'],
+  sales_closed: [409, 'This departure is no longer on sale.'],
+  too_many_holds: [
+    409,
+    'Finish or release one of your three held bookings first.',
+  ],
+  key_reused: [409, 'This Idempotency-Key was used for a different request.'],
+  choice_sold_out: [
+    409,
+    'That choice has just sold out. The rest of the booking is still held.',
+  ],
+  hold_expired: [409, 'The hold has ended and its seats were released.'],
+  already_confirmed: [409, 'This booking is already paid.'],
+  still_held: [409, 'This booking is still held.'],
+  travellers_missing: [409, "Enter every traveller's name before paying."],
+  total_changed: [409, 'The total has changed. Review it before paying.'],
+  fee_changed: [
+    409,
+    'The cancellation fee has changed. Review it before cancelling.',
+  ],
+  trip_started: [409, 'The trip has begun. Message the agency to cancel it.'],
+  trip_over: [409, 'The trip is over.'],
+  not_confirmed: [409, 'This booking is not confirmed.'],
+  ticket_issued: [
+    409,
+    'A ticket is already issued in this name. Message the agency to change it.',
+  ],
+  refund_is_automatic: [409, 'This refund goes through the payment service.'],
+  gateway_unavailable: [
+    503,
+    'The payment service did not answer. Nothing was charged; try again.',
+  ],
+} as const;
+
+export type CheckoutErrorCode = keyof typeof CHECKOUT_ERRORS;
+
+/** Problems that these routes put in `fields`, beside the common ones. */
+export type CheckoutProblem = 'child_too_old' | 'party_size' | 'sold_out';

@@ -1,0 +1,37 @@
+import { BookingDto } from '../bookings/booking.dto';
+import { PARTY_LIMITS } from '../catalog/catalog-codes';
+import { Id, WholeNumber } from '../common/fields';
+
+/**
+ * POST /bookings → 201 BookingDto. The same `Idempotency-Key` header gives the same booking.
+ * POST /bookings/:id/release → BookingDto gives a hold up, and never touches a paid booking.
+ */
+export class HoldSeatsDto {
+  @Id()
+  departureId!: string;
+
+  @WholeNumber(PARTY_LIMITS.adults)
+  adults!: number;
+
+  @WholeNumber(PARTY_LIMITS.children)
+  children: number = 0;
+}
+
+/** GET /holds: the member's live holds, the newest first. */
+export class HoldListDto {
+  items!: BookingDto[];
+  nextCursor!: string | null;
+}
+
+export const CHOICE_FIELDS = [
+  'outboundLegId',
+  'returnLegId',
+  'roomPlanId',
+] as const;
+export type ChoiceField = (typeof CHOICE_FIELDS)[number];
+
+/** POST /bookings/:id/hold-again: a new booking at today's price, with all that was entered. */
+export class HeldAgainDto extends BookingDto {
+  /** Choices that are no longer available and fell back to the default. */
+  lostChoices!: ChoiceField[];
+}
