@@ -1,0 +1,120 @@
+import { useMutation } from '@tanstack/react-query';
+import type { PictureDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { pickPhoto } from '../../services/device/photo-library';
+import { errorText } from '../../services/error-text';
+import { uploadPicture } from '../../services/pictures-service';
+import { RequestError } from '../../services/request-error';
+import { colors, radius, spacing } from '../../styles';
+import {
+  Button,
+  FieldFrame,
+  type FieldFrameProps,
+  Icon,
+  Picture,
+  Row,
+  Tappable,
+  Text,
+} from '../ui';
+
+const PREVIEW_WIDTH = 360;
+
+interface PictureFieldProps extends FieldFrameProps {
+  value: PictureDto | null | undefined;
+  /** Called once the upload has been stored, and with null on removal. */
+  onChange: (picture: PictureDto | null) => void;
+}
+
+/** Picks a photo, uploads it and shows it. For a list of pictures, add one with no value at its end. */
+export function PictureField({
+  value,
+  onChange,
+  error,
+  ...frame
+}: PictureFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const upload = useMutation({
+    mutationFn: uploadPicture,
+    onSuccess: onChange,
+  });
+  const pick = useMutation({
+    mutationFn: () =>
+      pickPhoto().catch(() => {
+        throw new RequestError('picture_format');
+      }),
+    onSuccess: (photo) => void (photo && upload.mutate(photo)),
+  });
+  const failure = pick.error ?? upload.error;
+  const choose = (): void => pick.mutate();
+  const named = (action: string): string => `${frame.label}: ${action}`;
+
+  return (
+    <FieldFrame {...frame} error={failure ? errorText(failure) : error}>
+      {value ? (
+        <>
+          <Picture
+            rounded
+            picture={value}
+            width={PREVIEW_WIDTH}
+            aspectRatio={3 / 2}
+            style={styles.preview}
+          />
+          <Row gap="lg">
+            <Button
+              compact
+              variant="link"
+              label={t('articles.picture.replace')}
+              accessibilityLabel={named(t('articles.picture.replace'))}
+              busy={upload.isPending}
+              onPress={choose}
+            />
+            <Button
+              compact
+              variant="dangerLink"
+              label={t('common.remove')}
+              accessibilityLabel={named(t('common.remove'))}
+              onPress={() => onChange(null)}
+            />
+          </Row>
+        </>
+      ) : (
+        <Tappable
+          aria-label={named(t('articles.picture.choose'))}
+          aria-busy={upload.isPending}
+          disabled={upload.isPending}
+          onPress={choose}
+          style={styles.well}
+        >
+          {upload.isPending ? (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          ) : (
+            <Icon name="image-plus" size={28} color="primary" />
+          )}
+          <Text bold color="primary">
+            {t(`articles.picture.${upload.isPending ? 'uploading' : 'choose'}`)}
+          </Text>
+          <Text variant="caption" color="secondaryText" align="center">
+            {t('articles.picture.formats')}
+          </Text>
+        </Tappable>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: '100%', maxWidth: PREVIEW_WIDTH },
+  well: {
+    minHeight: 132,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    borderRadius: radius.md,
+  },
+});
