@@ -1,4 +1,5 @@
 import type { Area } from '../area';
+import { onDemand } from '../on-demand';
 import { UnbuiltScreen } from '../unbuilt-screen';
 
 export type StaffParams = {
@@ -8,7 +9,11 @@ export type StaffParams = {
 
 export const staffArea: Area<StaffParams> = {
   routes: {
-    Staff: { path: 'staff', access: 'staff', screen: UnbuiltScreen },
+    Staff: {
+      path: 'staff',
+      access: 'staff',
+      screen: onDemand(() => import('../../screens/staff'), 'StaffMenuScreen'),
+    },
     StaffBooking: {
       path: 'staff/bookings/:bookingId',
       access: 'agent',

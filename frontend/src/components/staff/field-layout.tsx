@@ -1,0 +1,61 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../styles';
+import { type Bound, Row, TextField } from '../ui';
+
+interface FieldRowProps {
+  children: ReactNode;
+  /** For short values such as times and prices, which pair up on a phone too. */
+  narrow?: boolean;
+}
+
+/** Fields side by side where they fit, and one below another where they don't. */
+export function FieldRow({ children, narrow }: FieldRowProps): ReactElement {
+  return (
+    <Row wrap align="flex-start" style={styles.row}>
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <View style={[styles.cell, narrow && styles.narrow]}>{child}</View>
+          ),
+      )}
+    </Row>
+  );
+}
+
+interface BilingualFieldProps<
+  Values extends FieldValues,
+> extends Bound<Values> {
+  label: string;
+  hint?: string;
+  multiline?: boolean;
+}
+
+/** A text and its optional Japanese twin: `title` and `titleJa`. */
+export function BilingualField<Values extends FieldValues>({
+  name,
+  label,
+  hint,
+  ...props
+}: BilingualFieldProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FieldRow>
+      <TextField {...props} name={name} label={label} hint={hint} />
+      <TextField
+        {...props}
+        name={`${name}Ja` as FieldPath<Values>}
+        label={t('staff.form.inJapanese', { label })}
+      />
+    </FieldRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  narrow: { flexBasis: 130 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { DtoForm } from '../../hooks/use-dto-form';
+import { useUnsavedGuard } from '../../hooks/use-unsaved-guard';
+import { errorText } from '../../services/error-text';
+import { i18n } from '../../services/i18n';
+import { Banner, Button, confirm, Screen } from '../ui';
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: i18n.t('staff.form.discardTitle'),
+    message: i18n.t('staff.form.discardMessage'),
+    confirmLabel: i18n.t('staff.form.discard'),
+    cancelLabel: i18n.t('staff.form.keepEditing'),
+    destructive: true,
+  });
+}
+
+export interface FormScreenProps<Values extends FieldValues> {
+  title: string;
+  dtoForm: DtoForm<Values>;
+  /** Call `allowLeaving` before navigating away from saved work. */
+  onSubmit: (values: Values, allowLeaving: () => void) => Promise<unknown>;
+  submitLabel?: string;
+  /** Shown above the button, where it can't scroll out of view. */
+  notice?: ReactNode;
+  children: ReactNode;
+  /** Follows the fields, for an action that may leave the screen. */
+  renderEnd?: (allowLeaving: () => void) => ReactNode;
+}
+
+/** A screen that is one form: its button and failures stay in view, and leaving unsaved work asks first. */
+export function FormScreen<Values extends FieldValues>({
+  title,
+  dtoForm: { control, submit, submitting, error },
+  onSubmit,
+  submitLabel,
+  notice,
+  children,
+  renderEnd,
+}: FormScreenProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const { isDirty, errors, submitCount } = useFormState({ control });
+  const allowLeaving = useUnsavedGuard(isDirty, confirmDiscard);
+  const hasProblems = submitCount > 0 && Object.keys(errors).length > 0;
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {notice}
+          {error || (hasProblems && !notice) ? (
+            <Banner
+              tone="danger"
+              message={
+                error
+                  ? errorText(error, 'staff')
+                  : t('common.errors.invalid_input')
+              }
+            />
+          ) : null}
+          <Button
+            label={submitLabel ?? t('common.save')}
+            busy={submitting}
+            onPress={submit((values) => onSubmit(values, allowLeaving))}
+            style={styles.button}
+          />
+        </>
+      }
+    >
+      {children}
+      {renderEnd?.(allowLeaving)}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: '100%', maxWidth: 400, alignSelf: 'flex-end' },
+});

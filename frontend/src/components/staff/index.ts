@@ -1,0 +1,7 @@
+export * from './field-layout';
+export * from './form-screen';
+export * from './record-form';
+export * from './record-list';
+export * from './record-picker';
+export * from './repeating-rows';
+export * from './saved-by';

@@ -1,0 +1,161 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { StaffRecordDto } from '@travel-booking/contract';
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/use-format';
+import { useGoBack } from '../../hooks/use-navigation';
+import {
+  type RecordFormOptions,
+  type RecordFormState,
+  useRecordForm,
+} from '../../hooks/use-record-form';
+import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
+import { errorText } from '../../services/error-text';
+import { showToast } from '../../stores/toast.store';
+import { Banner, Button, Column, confirm, QueryState, Screen } from '../ui';
+import { FormScreen } from './form-screen';
+import { SavedBy } from './saved-by';
+
+/** Stands for the id in the address of a record that is not saved yet. */
+export const NEW_RECORD = 'new';
+
+export interface RecordFormProps<
+  Saved extends StaffRecordDto,
+  Input extends FieldValues,
+> extends RecordFormOptions<Saved, Input> {
+  title: string;
+  /** `NEW_RECORD` for a new one. */
+  id: string;
+  /** Keeps the screen open after a save, where it would go back. */
+  onSaved?: (record: Saved) => void;
+  children: (state: RecordFormState<Saved, Input>) => ReactNode;
+}
+
+function DeleteButton({
+  remove,
+  onDeleted,
+}: {
+  remove: () => Promise<unknown>;
+  onDeleted: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useMutation({ mutationFn: remove, onSuccess: onDeleted });
+  const ask = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('staff.form.deleteTitle'),
+      message: t('staff.form.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (sure) deletion.mutate();
+  };
+  return (
+    <>
+      {deletion.error && (
+        <Banner tone="danger" message={errorText(deletion.error, 'staff')} />
+      )}
+      <Button
+        variant="dangerLink"
+        icon="trash-can-outline"
+        label={t('common.delete')}
+        busy={deletion.isPending}
+        onPress={() => void ask()}
+        style={{ alignSelf: 'flex-start' }}
+      />
+    </>
+  );
+}
+
+function OpenRecordForm<
+  Saved extends StaffRecordDto,
+  Input extends FieldValues,
+>({
+  opened,
+  title,
+  onSaved,
+  children,
+  ...options
+}: RecordFormProps<Saved, Input> & { opened?: Saved }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const goBack = useGoBack();
+  const state = useRecordForm(options, opened);
+  const { record } = state;
+
+  const save = async (
+    values: Input,
+    allowLeaving: () => void,
+  ): Promise<void> => {
+    const saved = await state.save(values);
+    if (!saved) return;
+    showToast(t('common.saved'));
+    if (onSaved) return onSaved(saved);
+    allowLeaving();
+    goBack();
+  };
+
+  const closeDeleted = (allowLeaving: () => void): void => {
+    showToast(t('staff.form.deleted'));
+    refreshAfterStaffWrite();
+    allowLeaving();
+    goBack();
+  };
+
+  const conflict = record && state.conflicted && (
+    <Banner
+      tone="warning"
+      title={t('staff.form.conflictTitle', {
+        who: record.updatedBy,
+        when: format.dateTime(record.updatedAt),
+      })}
+      message={t('staff.form.conflictMessage')}
+      action={{ label: t('staff.form.useTheirs'), onPress: state.discardEdits }}
+    />
+  );
+
+  return (
+    <FormScreen
+      title={title}
+      dtoForm={state}
+      onSubmit={save}
+      notice={conflict}
+      renderEnd={(allowLeaving) =>
+        record && (
+          <Column gap="xs">
+            <SavedBy record={record} />
+            <DeleteButton
+              remove={() => options.resource.remove(record.id)}
+              onDeleted={() => closeDeleted(allowLeaving)}
+            />
+          </Column>
+        )
+      }
+    >
+      {children(state)}
+    </FormScreen>
+  );
+}
+
+/** The whole screen for making, editing and deleting one record. */
+export function RecordForm<
+  Saved extends StaffRecordDto,
+  Input extends FieldValues,
+>(props: RecordFormProps<Saved, Input>): ReactElement {
+  const { resource, id, title } = props;
+  // A form always opens on the newest version, and no refetch may change it under the typing.
+  const opened = useQuery({
+    queryKey: ['staff-form', resource.name, id],
+    queryFn: () => resource.get(id),
+    enabled: id !== NEW_RECORD,
+    gcTime: 0,
+    staleTime: 'static',
+  });
+  if (id === NEW_RECORD || opened.data)
+    return <OpenRecordForm key={id} {...props} opened={opened.data} />;
+  return (
+    <Screen title={title}>
+      <QueryState query={opened} />
+    </Screen>
+  );
+}

@@ -1,0 +1,179 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDebounced } from '../../hooks/use-debounced';
+import { useStaffList } from '../../hooks/use-staff-records';
+import type { ListParams, StaffSource } from '../../services/staff-service';
+import { colors, spacing } from '../../styles';
+import {
+  type Action,
+  Button,
+  Column,
+  EmptyState,
+  Icon,
+  type IconName,
+  Input,
+  PagedList,
+  Row,
+  Screen,
+  Tappable,
+  Text,
+} from '../ui';
+
+interface SearchBoxProps {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchBox({
+  label,
+  value,
+  onChange,
+}: SearchBoxProps): ReactElement {
+  return (
+    <Input
+      hideLabel
+      label={label}
+      placeholder={label}
+      icon="magnify"
+      value={value}
+      onChangeText={onChange}
+      maxLength={100}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+    />
+  );
+}
+
+/** What is typed in a `SearchBox`, and the `q` to send for it once the typing pauses. */
+export function useSearchText(): {
+  text: string;
+  setText: (text: string) => void;
+  q: string | undefined;
+} {
+  const [text, setText] = useState('');
+  return { text, setText, q: useDebounced(text.trim()) || undefined };
+}
+
+interface RecordRowProps {
+  title: string;
+  subtitle?: string;
+  /** A thumbnail. */
+  leading?: ReactNode;
+  /** Badges or figures, at the right. */
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function RecordRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+}: RecordRowProps): ReactElement {
+  return (
+    <Tappable onPress={onPress} style={styles.row}>
+      {leading}
+      <Column grow gap="none">
+        <Text bold>{title}</Text>
+        {subtitle ? (
+          <Text variant="small" color="secondaryText">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing ? (
+        <Column gap="xs" align="flex-end">
+          {trailing}
+        </Column>
+      ) : null}
+      <Icon name="chevron-right" color="secondaryText" />
+    </Tappable>
+  );
+}
+
+export interface RecordListProps<Item> {
+  title: string;
+  source: StaffSource<Item>;
+  /** Sent with every page, beside `q` and `cursor`. */
+  params?: ListParams;
+  /** Says what can be searched for. Leave out for a list with no search. */
+  searchLabel?: string;
+  /** Chips or a summary, which stay in view above the rows. */
+  filters?: ReactNode;
+  add?: Action;
+  empty: { icon: IconName; title: string; message?: string };
+  renderItem: (item: Item) => ReactElement;
+  keyOf?: (item: Item) => string;
+}
+
+/** The whole screen for a searchable, paged list. */
+export function RecordList<Item>({
+  title,
+  source,
+  params,
+  searchLabel,
+  filters,
+  add,
+  empty,
+  renderItem,
+  keyOf = (item) => (item as { id: string }).id,
+}: RecordListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { text, setText, q } = useSearchText();
+  const query = useStaffList(source, { ...params, q });
+  const tools = (searchLabel || add || filters) && (
+    <Column gap="sm" style={styles.tools}>
+      <Row wrap>
+        {searchLabel ? (
+          <View style={styles.search}>
+            <SearchBox label={searchLabel} value={text} onChange={setText} />
+          </View>
+        ) : null}
+        {add && (
+          <Button {...add} icon="plus" variant="secondary" style={styles.add} />
+        )}
+      </Row>
+      {filters}
+    </Column>
+  );
+  return (
+    <Screen title={title} scroll={false} top={tools}>
+      <PagedList
+        query={query}
+        gap="none"
+        keyOf={keyOf}
+        renderItem={renderItem}
+        empty={
+          q ? (
+            <EmptyState
+              icon="magnify"
+              title={t('staff.list.noMatch')}
+              message={t('staff.list.noMatchHint')}
+            />
+          ) : (
+            <EmptyState {...empty} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  search: { flexGrow: 100, flexBasis: 260 },
+  add: { flexGrow: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+});

@@ -1,0 +1,97 @@
+import type { DtoClass, StaffRecordDto } from '@travel-booking/contract';
+import { useState } from 'react';
+import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
+import { hasErrorCode } from '../services/request-error';
+import type { StaffResource } from '../services/staff-service';
+import { mergeEdits } from '../utils/merge-edits';
+import { type DtoForm, useDtoForm } from './use-dto-form';
+import { refreshAfterStaffWrite, rememberRecord } from './use-staff-records';
+
+export interface RecordFormOptions<
+  Saved extends StaffRecordDto,
+  Input extends FieldValues,
+> {
+  resource: StaffResource<Saved, Input>;
+  dto: DtoClass<Input>;
+  /** A new record's values. Its keys are the form's fields. */
+  blank: DefaultValues<Input>;
+  /** For a record whose fields are not named as the form's are. */
+  toValues?: (record: Saved) => DefaultValues<Input>;
+}
+
+export interface RecordFormState<
+  Saved,
+  Input extends FieldValues,
+> extends DtoForm<Input> {
+  /** What the edits are based on; undefined until a new record is first saved. */
+  record: Saved | undefined;
+  /** Someone else saved first. The form now shows their record with these edits laid over it. */
+  conflicted: boolean;
+  /** Gives undefined on a conflict. */
+  save: (values: Input) => Promise<Saved | undefined>;
+  discardEdits: () => void;
+}
+
+/** A form for one staff record, which never saves over a version that its user has not seen. */
+export function useRecordForm<
+  Saved extends StaffRecordDto,
+  Input extends FieldValues,
+>(
+  { resource, dto, blank, toValues }: RecordFormOptions<Saved, Input>,
+  opened: Saved | undefined,
+): RecordFormState<Saved, Input> {
+  const valuesOf = (saved: Saved | undefined): Input => {
+    if (!saved) return blank as Input;
+    if (toValues) return toValues(saved) as Input;
+    return Object.fromEntries(
+      Object.keys(blank).map((field) => [field, saved[field as keyof Saved]]),
+    ) as Input;
+  };
+  const [record, setRecord] = useState(opened);
+  const [conflicted, setConflicted] = useState(false);
+  const dtoForm = useDtoForm(dto, valuesOf(opened) as DefaultValues<Input>);
+  const { form } = dtoForm;
+
+  const adopt = (saved: Saved): void => {
+    rememberRecord(resource, saved);
+    setRecord(saved);
+    setConflicted(false);
+    form.reset(valuesOf(saved));
+  };
+
+  const layOver = (theirs: Saved, mine: Input): void => {
+    const { values, clashes } = mergeEdits(
+      valuesOf(record),
+      mine,
+      valuesOf(theirs),
+    );
+    adopt(theirs);
+    form.reset(values, { keepDefaultValues: true });
+    for (const field of clashes)
+      form.setError(field as FieldPath<Input>, { message: 'changed_by_other' });
+    setConflicted(true);
+  };
+
+  const save = async (values: Input): Promise<Saved | undefined> => {
+    try {
+      const saved = await (record
+        ? resource.update(record.id, { ...values, version: record.version })
+        : resource.create(values));
+      adopt(saved);
+      refreshAfterStaffWrite();
+      return saved;
+    } catch (failure) {
+      if (!record || !hasErrorCode(failure, 'edit_conflict')) throw failure;
+      layOver(await resource.get(record.id), values);
+      return undefined;
+    }
+  };
+
+  return {
+    ...dtoForm,
+    record,
+    conflicted,
+    save,
+    discardEdits: () => record && adopt(record),
+  };
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Role } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  type IconName,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+} from '../../components/ui';
+import { useSession } from '../../stores/session.store';
+
+const MENU = [
+  {
+    group: 'travellers',
+    role: 'agent',
+    entries: {
+      StaffInbox: 'inbox-outline',
+      StaffNotice: 'bullhorn-outline',
+      StaffDelays: 'airplane-clock',
+      StaffDeletions: 'account-remove-outline',
+    },
+  },
+  {
+    group: 'content',
+    role: 'editor',
+    entries: {
+      StaffArticles: 'newspaper-variant-outline',
+      StaffCoupons: 'ticket-percent-outline',
+    },
+  },
+] as const satisfies {
+  group: string;
+  role: Role;
+  entries: Record<string, IconName>;
+}[];
+
+type KeysOfEach<Union> = Union extends unknown ? keyof Union : never;
+type MenuRoute = KeysOfEach<(typeof MENU)[number]['entries']>;
+
+export function StaffMenuScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useSession((session) => session.user);
+  return (
+    <Screen title={t('staff.title')}>
+      {MENU.filter(({ role }) => role === user?.role).map(
+        ({ group, entries }) => (
+          <Section key={group} title={t(`staff.menuGroups.${group}`)}>
+            <Column gap="none">
+              {(Object.entries(entries) as [MenuRoute, IconName][]).map(
+                ([route, icon]) => (
+                  <ListRow
+                    key={route}
+                    icon={icon}
+                    title={t(`staff.menu.${route}.title`)}
+                    subtitle={t(`staff.menu.${route}.hint`)}
+                    onPress={() => navigation.navigate(route)}
+                  />
+                ),
+              )}
+            </Column>
+          </Section>
+        ),
+      )}
+      <Text variant="small" color="secondaryText">
+        {t('staff.signedInAs', { email: user?.email })}
+      </Text>
+    </Screen>
+  );
+}
