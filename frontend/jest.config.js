@@ -21,6 +21,7 @@ const project = (platform) => ({
   ],
   moduleNameMapper: {
     '^@travel-booking/contract$': '<rootDir>/../contract/src',
+    '^class-validator$': '<rootDir>/class-validator-subset',
     '^axios$': require.resolve('axios'),
   },
 });

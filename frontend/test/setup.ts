@@ -32,3 +32,19 @@ jest.mock('expo-constants', () => ({
     executionEnvironment: 'bare',
   },
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+// React Navigation's stack still reads InteractionManager, which warns in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual(
+    'react-native/Libraries/Utilities/warnOnce',
+  ).default;
+  return {
+    __esModule: true,
+    default: (key, text) =>
+      text.startsWith('InteractionManager') || warnOnce(key, text),
+  };
+});

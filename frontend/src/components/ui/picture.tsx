@@ -13,7 +13,8 @@ import { colors, radius, sizes } from '../../styles';
 import { Icon } from './icon';
 
 export interface PictureProps {
-  picture: PictureDto | null | undefined;
+  /** An id alone has no blurred copy, and shows a plain tint while it loads. */
+  picture: PictureDto | string | null | undefined;
   /** Leave out when the text beside the picture says the same. */
   alt?: string;
   /** About how wide it is drawn, in points; the screen's width by default. */
@@ -36,17 +37,19 @@ export function Picture({
     useWindowDimensions().width,
     sizes.readableWidth,
   );
+  const { id, placeholder }: Partial<PictureDto> =
+    typeof picture === 'string' ? { id: picture } : (picture ?? {});
   return (
     <View
       aria-hidden={!alt}
       style={[styles.frame, { aspectRatio }, rounded && styles.rounded, style]}
     >
-      {picture ? (
+      {id ? (
         <Image
-          source={pictureUrl(picture.id, width ?? screenWidth)}
-          placeholder={{ uri: picture.placeholder }}
+          source={pictureUrl(id, width ?? screenWidth)}
+          placeholder={placeholder && { uri: placeholder }}
           placeholderContentFit="cover"
-          recyclingKey={picture.id}
+          recyclingKey={id}
           accessibilityLabel={alt}
           transition={150}
           style={StyleSheet.absoluteFill}

@@ -1,0 +1,92 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { UpdateProfileDto } from '@travel-booking/contract';
+import { Platform } from 'react-native';
+import { renderScreen } from '../../../test/render';
+import { useDtoForm } from '../../hooks/use-dto-form';
+import { RequestError } from '../../services/request-error';
+import { Button, DateInput, QueryState, Screen, TextField } from '.';
+
+function ProfileForm({ save }) {
+  const { control, submit } = useDtoForm(UpdateProfileDto, {
+    nameLatin: '',
+    phone: '',
+  });
+  return (
+    <Screen title="Profile">
+      <TextField control={control} name="nameLatin" label="Name" />
+      <TextField control={control} name="phone" label="Phone" />
+      <Button label="Save" onPress={submit(save)} />
+    </Screen>
+  );
+}
+
+const query = (state) => ({
+  data: undefined,
+  error: null,
+  fetchStatus: 'idle',
+  refetch: jest.fn(),
+  ...state,
+});
+
+test('a form cleans by its DTO, saves once, and shows both sides’ problems beside the field', async () => {
+  const save = jest
+    .fn()
+    .mockRejectedValue(
+      new RequestError('invalid_input', 400, { phone: 'too_long:15' }),
+    );
+  renderScreen(<ProfileForm save={save} />);
+  fireEvent.changeText(screen.getByLabelText('Name'), '佐藤');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText(/Latin letters as in the passport/);
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'ＳＡＴＯ　ＨＡＮＡ');
+  await waitFor(() => expect(screen.queryByText(/Latin letters/)).toBeNull());
+  const button = screen.getByRole('button', { name: 'Save' });
+  for (let tap = 0; tap < 5; tap++) fireEvent.press(button);
+  await screen.findByText('Use at most 15 characters.');
+  expect(save.mock.calls).toEqual([
+    [expect.objectContaining({ nameLatin: 'SATO HANA' })],
+  ]);
+});
+
+test('a slow call shows a skeleton after 3 seconds', () => {
+  jest.useFakeTimers();
+  renderScreen(<QueryState query={query({ fetchStatus: 'fetching' })} />);
+  act(() => jest.advanceTimersByTime(2999));
+  expect(screen.queryByTestId('skeleton')).toBeNull();
+  act(() => jest.advanceTimersByTime(1));
+  expect(screen.getByTestId('skeleton')).toBeTruthy();
+  jest.useRealTimers();
+});
+
+test('a time-out offers a retry', () => {
+  const timedOut = query({ error: new RequestError('timeout') });
+  renderScreen(<QueryState query={timedOut} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(timedOut.refetch).toHaveBeenCalled();
+});
+
+test('the system date picker gives back the day that was picked, late at night too', () => {
+  const openOnAndroid = jest.mocked(DateTimePickerAndroid.open);
+  const onChange = jest.fn();
+  const picked = new Date(2027, 11, 3, 23, 30);
+  renderScreen(
+    <DateInput label="Departure" value="2027-12-01" onChange={onChange} />,
+  );
+  fireEvent.press(
+    screen.getByRole('button', { name: 'Departure: Wed 1 Dec 2027' }),
+  );
+  if (Platform.OS === 'android') {
+    act(() => openOnAndroid.mock.calls[0][0].onValueChange({}, picked));
+  } else {
+    fireEvent(
+      screen.UNSAFE_getByProps({ display: 'spinner' }),
+      'valueChange',
+      {},
+      picked,
+    );
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  }
+  expect(onChange).toHaveBeenCalledWith('2027-12-03');
+});
