@@ -7,7 +7,13 @@ const typescript = require('typescript-eslint');
 const tests = ['**/*.{spec,test}.{ts,tsx}', '**/{test,tests,e2e}/**'];
 
 module.exports = defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.data/',
+    '**/generated/',
+    'test-results/',
+  ]),
   js.configs.recommended,
   {
     files: ['frontend/**/*.{ts,tsx}'],

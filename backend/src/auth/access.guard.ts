@@ -5,8 +5,7 @@ import {
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { ROLES, type Role } from '@travel-booking/contract';
-import type { Request, Response } from 'express';
-import passport from 'passport';
+import type { Request } from 'express';
 import {
   ACCESS_LEVEL,
   type AccessLevel,
@@ -14,7 +13,7 @@ import {
 } from '../common/access';
 import { accessRefused } from '../common/api-error';
 import { BearerStrategy } from './bearer.strategy';
-import { signedOut } from './sessions.service';
+import { runStrategy } from './run-strategy';
 
 const ADMITTED: Record<Exclude<AccessLevel, 'public'>, readonly Role[]> = {
   'signed-in': ROLES,
@@ -38,25 +37,14 @@ export class AccessGuard implements CanActivate {
     );
     if (!level) throw accessRefused();
     if (level === 'public') return true;
-    const http = context.switchToHttp();
-    return this.admit(http.getRequest(), http.getResponse(), ADMITTED[level]);
+    return this.admit(context.switchToHttp().getRequest(), ADMITTED[level]);
   }
 
   private async admit(
     request: Request,
-    response: Response,
     roles: readonly Role[],
   ): Promise<boolean> {
-    const actor = await new Promise<SessionActor | false>((resolve, reject) => {
-      const settle = (error: unknown, found: SessionActor | false): void =>
-        error ? reject(error) : resolve(found);
-      passport.authenticate(this.bearer, { session: false }, settle)(
-        request,
-        response,
-        reject,
-      );
-    });
-    if (!actor) throw signedOut('sign_in_required');
+    const actor = await runStrategy<SessionActor>(this.bearer, request);
     if (!roles.includes(actor.role)) throw accessRefused();
     request.user = actor;
     return true;

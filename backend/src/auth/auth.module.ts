@@ -5,8 +5,14 @@ import { Settings } from '../common/settings';
 import { MailModule } from '../mail/mail.module';
 import { UsersModule } from '../users/users.module';
 import { AccessGuard } from './access.guard';
+import { AuthorizationCodesService } from './authorization-codes.service';
 import { BearerStrategy } from './bearer.strategy';
+import { CredentialsService } from './credentials.service';
+import { PasswordStrategy } from './password.strategy';
+import { SessionsController } from './sessions.controller';
 import { SessionsService } from './sessions.service';
+import { SignInPage } from './sign-in-page';
+import { SignInPageController } from './sign-in-page.controller';
 import { TOKEN_CHECKS, tokenKey } from './token-key';
 
 @Module({
@@ -21,12 +27,16 @@ import { TOKEN_CHECKS, tokenKey } from './token-key';
       }),
     }),
   ],
-  controllers: [],
+  controllers: [SessionsController, SignInPageController],
   providers: [
     SessionsService,
+    AuthorizationCodesService,
+    CredentialsService,
+    SignInPage,
+    PasswordStrategy,
     BearerStrategy,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
-  exports: [SessionsService],
+  exports: [SessionsService, CredentialsService, SignInPage],
 })
 export class AuthModule {}

@@ -14,6 +14,9 @@ import { Session } from './session.entity';
 /** Broadcast when sessions end early. With no `sessionId`, all of the user's have. */
 export const SESSIONS_ENDED = 'sessions-ended';
 
+/** Broadcast with `{ userId }`: what holds on to an actor must read it again. */
+export const ROLE_CHANGED = 'role-changed';
+
 export interface SessionsEnded {
   userId: string;
   sessionId?: string;

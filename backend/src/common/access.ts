@@ -1,9 +1,10 @@
 import {
+  applyDecorators,
   createParamDecorator,
   SetMetadata,
-  type CustomDecorator,
   type ExecutionContext,
 } from '@nestjs/common';
+import { ApiExtension } from '@nestjs/swagger';
 import type { Locale, Role } from '@travel-booking/contract';
 import type { Request } from 'express';
 
@@ -25,8 +26,11 @@ export interface SessionActor extends Actor {
 }
 
 /** Says who may call a route or controller. One that says nothing is refused. */
-export function Access(level: AccessLevel): CustomDecorator {
-  return SetMetadata(ACCESS_LEVEL, level);
+export function Access(level: AccessLevel): ClassDecorator & MethodDecorator {
+  return applyDecorators(
+    SetMetadata(ACCESS_LEVEL, level),
+    ApiExtension('x-access', level),
+  );
 }
 
 /** The `SessionActor`. Public routes have none. */

@@ -1,7 +1,7 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
-import type { NextFunction, Request, Response } from 'express';
+import type { RequestHandler } from 'express';
 import { AppModule } from '../app.module';
 import { Clock } from '../common/clock';
 import { DtoPipe } from '../common/input';
@@ -11,7 +11,9 @@ import type { Settings } from '../common/settings';
 import type { Core } from '../database/core.module';
 import { openDatabase, type DatabaseLocation } from '../database/open-database';
 import { ErrorFilter } from './error.filter';
+import { serveApiDocs } from './openapi';
 import { requestLog } from './request-log';
+import { requireFreePort } from './require-free-port';
 import { securityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
@@ -25,20 +27,21 @@ export interface StartOptions {
 
 export interface RunningServer {
   app: NestExpressApplication;
+  settings: Settings;
   /** Finishes the requests and jobs under way, then closes the database. */
   close: () => Promise<void>;
 }
 
-function privateByDefault(
-  _request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  response.setHeader('Cache-Control', 'no-store');
-  next();
+function defaultHeaders(clock: Clock): RequestHandler {
+  return (_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    // The app's countdowns follow this, so it must be the clock that holds expire by.
+    response.setHeader('Date', clock.now().toUTCString());
+    next();
+  };
 }
 
-export async function createApp(core: Core): Promise<NestExpressApplication> {
+async function createApp(core: Core): Promise<NestExpressApplication> {
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.of(core),
     {
@@ -55,10 +58,11 @@ export async function createApp(core: Core): Promise<NestExpressApplication> {
   app.use(
     requestLog,
     securityHeaders(core.settings),
-    privateByDefault,
+    defaultHeaders(core.clock),
     compression(),
   );
   serveWebApp(app);
+  serveApiDocs(app);
   app.useBodyParser('json', { limit: MAX_BODY });
   app.useBodyParser('urlencoded', { limit: '20kb', extended: false });
   app.useGlobalPipes(new DtoPipe()).useGlobalFilters(new ErrorFilter());
@@ -70,6 +74,7 @@ export async function startServer(
   { clock = new Clock(), prepare }: StartOptions = {},
 ): Promise<RunningServer> {
   log.level = settings.logLevel;
+  await requireFreePort(settings);
   const database = await openDatabase(settings as DatabaseLocation);
   let app: NestExpressApplication | undefined;
   const close = async (): Promise<void> => {
@@ -83,7 +88,7 @@ export async function startServer(
     await prepare?.(app);
     await app.listen(settings.port, settings.host);
     app.get(Scheduler).start();
-    return { app, close };
+    return { app, settings, close };
   } catch (error) {
     await close();
     throw error;

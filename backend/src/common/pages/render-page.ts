@@ -25,6 +25,7 @@ export interface PageFrame {
   locale: Locale;
   /** HTML from a `template`. */
   content: string;
+  head?: string;
 }
 
 /** Puts a page that the server draws itself in the app's look. */

@@ -1,0 +1,172 @@
+import { Injectable } from '@nestjs/common';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type Locale,
+} from '@travel-booking/contract';
+import { createHmac, randomInt } from 'node:crypto';
+import { invalidInput } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Scheduler } from '../common/scheduler';
+import { Settings } from '../common/settings';
+import { Database } from '../database/database';
+import { RateLimits, type RateLimit } from '../database/rate-limits';
+import { MailService } from '../mail/mail.service';
+import type { User } from '../users/user.entity';
+import { UsersService } from '../users/users.service';
+import { AuthorizationCodesService } from './authorization-codes.service';
+import { MailedCode } from './mailed-code.entity';
+import { hashPassword, passwordMatches } from './passwords';
+import { SessionsService, signedOut } from './sessions.service';
+import { SIGN_IN_TEXTS } from './sign-in-texts';
+
+const CODE_MINUTES = 15;
+const CODE_TRIES = 5;
+
+// Only failures count, and one address allows many, so a tour group on hotel Wi-Fi is never locked out.
+const FAILURES_BY_NETWORK: RateLimit = {
+  name: 'failures-network',
+  max: 500,
+  windowMs: 15 * MINUTE_MS,
+};
+const FAILURES_BY_PAIR: RateLimit = {
+  name: 'failures-pair',
+  max: 10,
+  windowMs: 15 * MINUTE_MS,
+};
+const FAILURES_BY_EMAIL: RateLimit = {
+  name: 'failures-email',
+  max: 100,
+  windowMs: HOUR_MS,
+};
+const CODES_BY_NETWORK: RateLimit = {
+  name: 'codes-network',
+  max: 300,
+  windowMs: HOUR_MS,
+};
+const CODES_BY_EMAIL: RateLimit = {
+  name: 'codes-email',
+  max: 5,
+  windowMs: HOUR_MS,
+};
+const CODES_BY_EMAIL_DAILY: RateLimit = {
+  name: 'codes-email-daily',
+  max: 15,
+  windowMs: DAY_MS,
+};
+
+export interface NewPassword {
+  email: string;
+  code: string;
+  password: string;
+  locale: Locale;
+}
+
+/** Passwords and mailed codes. Every answer is the same whether or not an account exists. */
+@Injectable()
+export class CredentialsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly settings: Settings,
+    private readonly limits: RateLimits,
+    private readonly mail: MailService,
+    private readonly users: UsersService,
+    private readonly sessions: SessionsService,
+    private readonly authorizationCodes: AuthorizationCodesService,
+    scheduler: Scheduler,
+  ) {
+    scheduler.every('forget-mailed-codes', HOUR_MS, () =>
+      db.em.nativeDelete(MailedCode, { expiresAt: { $lt: clock.now() } }),
+    );
+  }
+
+  async checkPassword(
+    email: string,
+    password: string,
+    network: string,
+  ): Promise<User> {
+    const counters: [RateLimit, string][] = [
+      [FAILURES_BY_PAIR, `${email} ${network}`],
+      [FAILURES_BY_NETWORK, network],
+      [FAILURES_BY_EMAIL, email],
+    ];
+    // Counted first and taken back on success, so that guesses sent together all count.
+    for (const [limit, subject] of counters)
+      await this.limits.consume(limit, subject);
+    const user = await this.users.findByEmail(email);
+    const matches = await passwordMatches(user?.passwordHash, password);
+    if (!user || !matches) throw signedOut('wrong_credentials');
+    for (const [limit, subject] of counters)
+      await this.limits.refund(limit, subject);
+    return user;
+  }
+
+  async mailCode(
+    email: string,
+    locale: Locale,
+    network: string,
+  ): Promise<void> {
+    await this.limits.consume(CODES_BY_NETWORK, network);
+    await this.limits.consume(CODES_BY_EMAIL, email);
+    await this.limits.consume(CODES_BY_EMAIL_DAILY, email);
+    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const expiresAt = this.clock.after(CODE_MINUTES * MINUTE_MS);
+    await this.db.transaction(async (em) => {
+      await em.upsert(MailedCode, {
+        email,
+        codeHash: this.hashCode(email, code),
+        tries: 0,
+        expiresAt,
+      });
+      await this.mail.queue({
+        to: email,
+        ...SIGN_IN_TEXTS[locale].codeMail(
+          this.settings.agency.name,
+          code,
+          CODE_MINUTES,
+        ),
+      });
+    });
+  }
+
+  /** Signing up and resetting are one act: prove the address, then choose its password. */
+  async setPassword({
+    email,
+    code,
+    password,
+    locale,
+  }: NewPassword): Promise<User> {
+    const codeHash = this.hashCode(email, code);
+    const tried = await this.db.queryOne<{ matches: boolean }>(
+      `update mailed_code set tries = tries + 1
+       where email = $1 and expires_at > $3 and tries < ${CODE_TRIES} returning code_hash = $2 as matches`,
+      [email, codeHash, this.clock.now()],
+    );
+    if (!tried) throw invalidInput({ code: 'expired' });
+    if (!tried.matches) throw invalidInput({ code: 'wrong' });
+    const passwordHash = await hashPassword(password);
+    return this.db.transaction(async (em) => {
+      if ((await em.nativeDelete(MailedCode, { email, codeHash })) === 0)
+        throw invalidInput({ code: 'expired' });
+      const user = await this.users.findOrCreateByEmail(email);
+      await this.signOutEverywhere(user.id);
+      return this.users.update(user.id, {
+        passwordHash,
+        locale: user.passwordHash ? user.locale : locale,
+      });
+    });
+  }
+
+  async signOutEverywhere(userId: string): Promise<void> {
+    await this.authorizationCodes.voidAllOf(userId);
+    await this.sessions.end({ userId });
+  }
+
+  private hashCode(email: string, code: string): string {
+    return createHmac('sha256', this.settings.jwtSecret)
+      .update(`${email} ${code}`)
+      .digest('base64url');
+  }
+}

@@ -1,0 +1,49 @@
+import { checkDto, type Role } from '@travel-booking/contract';
+import { ROLE_CHANGED } from '../auth/sessions.service';
+import { EmailForm } from '../auth/sign-in-forms';
+import { Clock } from '../common/clock';
+import { readDatabaseUrl } from '../common/read-settings';
+import { StartupError } from '../common/startup-error';
+import { Broadcast } from '../database/broadcast';
+import type { Database } from '../database/database';
+import { openDatabase } from '../database/open-database';
+import { UsersService } from '../users/users.service';
+
+async function withDatabase(
+  work: (db: Database) => Promise<void>,
+): Promise<void> {
+  const db = await openDatabase({ databaseUrl: readDatabaseUrl(process.env) });
+  try {
+    await work(db);
+  } finally {
+    await db.close();
+  }
+}
+
+export function migrate(): Promise<void> {
+  return withDatabase(async (db) => {
+    const applied = await db.migrate();
+    console.log(
+      applied.map((name) => `Applied ${name}`).join('\n') ||
+        'The database is up to date.',
+    );
+  });
+}
+
+export function grant(typedEmail: string, role: Role): Promise<void> {
+  const { value: form } = checkDto(EmailForm, { email: typedEmail });
+  if (!form) throw new StartupError(`${typedEmail} is not an e-mail address.`);
+  return withDatabase(async (db) => {
+    await db.migrate();
+    const users = new UsersService(db, new Clock());
+    const user = await db.transaction(async () => {
+      const { id } = await users.findOrCreateByEmail(form.email);
+      await new Broadcast(db).publish(ROLE_CHANGED, { userId: id });
+      return users.update(id, { role });
+    });
+    const nextStep = user.passwordHash
+      ? ''
+      : ' They get in by creating an account with this address in the app.';
+    console.log(`${user.email} now has the role ${role}.${nextStep}`);
+  });
+}

@@ -1,0 +1,64 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { startDemoServer, type DemoServer } from './demo-server';
+
+interface Fixtures {
+  /** `test.use({ emptyAgency: true })` starts from only the accounts. */
+  emptyAgency: boolean;
+  /** This test's own server. */
+  server: DemoServer;
+  /** Opens a window with storage of its own, as a second person's device. */
+  newWindow: () => Promise<Page>;
+}
+
+function collectFaults(page: Page, faults: string[]) {
+  page.on('pageerror', (error) => faults.push(String(error)));
+  page.on('console', (message) => {
+    // The browser logs every refused or offline request, which tests cause on purpose.
+    const isNetwork = /Failed to load resource|WebSocket connection/.test(
+      message.text(),
+    );
+    if (message.type() === 'error' && !isNetwork) faults.push(message.text());
+  });
+  return page;
+}
+
+export const test = base.extend<Fixtures & { pageFaults: string[] }>({
+  emptyAgency: [false, { option: true }],
+  server: async ({ emptyAgency }, use) => {
+    const server = await startDemoServer(
+      emptyAgency ? { empty: true } : { copyOf: process.env.SEEDED_DATA_DIR },
+    );
+    await use(server);
+    await server.stop();
+    await server.removeData();
+  },
+  baseURL: ({ server }, use) => use(server.url),
+  pageFaults: async ({ server: _server }, use) => {
+    const faults: string[] = [];
+    await use(faults);
+    expect(faults, 'errors in the browser console').toEqual([]);
+  },
+  page: ({ page, pageFaults }, use) => use(collectFaults(page, pageFaults)),
+  newWindow: async ({ browser, pageFaults }, use) => {
+    const pages: Page[] = [];
+    await use(async () => {
+      pages.push(collectFaults(await browser.newPage(), pageFaults));
+      return pages.at(-1)!;
+    });
+    for (const page of pages) await page.context().close();
+  },
+});
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(
+      ({ id, nodes }) =>
+        `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' | ')}`,
+    );
+  expect(serious).toEqual([]);
+}
+
+export { expect };

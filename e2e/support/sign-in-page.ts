@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+import { DEMO_PASSWORD, type DemoServer } from './demo-server';
+
+// These drive the server's own page, once the app has opened it, in either language.
+
+export async function submitPassword(
+  page: Page,
+  email: string,
+  password = DEMO_PASSWORD,
+) {
+  await page.waitForURL(/\/auth\//);
+  await page.locator('#email').fill(email);
+  await page.locator('#password').fill(password);
+  await page.locator('#password').press('Enter');
+}
+
+export async function signUp(page: Page, server: DemoServer, email: string) {
+  await page
+    .getByRole('link', { name: /Create an account|新規会員登録/ })
+    .click();
+  await page.waitForURL(/view=sign-up/);
+  await page.locator('#email').fill(email);
+  await page.locator('#email').press('Enter');
+  await page.locator('#code').waitFor();
+  const [mail] = await server.mailTo(email.toLowerCase());
+  await page.locator('#code').fill(/\d{6}/.exec(mail.text)![0]);
+  await page.locator('#password').fill(DEMO_PASSWORD);
+  await page.locator('#password').press('Enter');
+}
