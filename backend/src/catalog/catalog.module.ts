@@ -5,10 +5,26 @@ import { DestinationsController } from './destinations/destinations.controller';
 import { DestinationsService } from './destinations/destinations.service';
 import { ProductsController } from './products/products.controller';
 import { ProductsService } from './products/products.service';
+import { PriceCalendarService } from './search/price-calendar.service';
+import { SearchController } from './search/search.controller';
+import { SearchService } from './search/search.service';
+import { SuggestionsService } from './search/suggestions.service';
 
 @Module({
-  controllers: [DestinationsController, ProductsController, DeparturesController],
-  providers: [DestinationsService, ProductsService, DeparturesService],
+  controllers: [
+    SearchController,
+    DestinationsController,
+    ProductsController,
+    DeparturesController,
+  ],
+  providers: [
+    SearchService,
+    PriceCalendarService,
+    SuggestionsService,
+    DestinationsService,
+    ProductsService,
+    DeparturesService,
+  ],
   exports: [DestinationsService, ProductsService, DeparturesService],
 })
 export class CatalogModule {}

@@ -1,9 +1,15 @@
+export type Statement = [text: string, values: unknown[]];
+
 /** Collects a statement's parameters while its text is put together. */
 export class SqlValues {
-  readonly list: unknown[] = [];
+  private readonly values: unknown[] = [];
 
   /** The placeholder that stands for `value` in the text. */
   add(value: unknown, type: string): string {
-    return `$${this.list.push(value)}::${type}`;
+    return `$${this.values.push(value)}::${type}`;
+  }
+
+  statement(text: string): Statement {
+    return [text, this.values];
   }
 }

@@ -1,4 +1,5 @@
 export * from '../rules/availability';
+export * from '../rules/months';
 export * from '../rules/price';
 export * from '../rules/timetable';
 export * from './accommodation.dto';

@@ -88,17 +88,17 @@ export class DeparturesService {
     const conditions = [
       'product.published',
       `departure.date between ${values.add(from, 'date')} and ${values.add(to, 'date')}`,
-      query.productId && `departure.product_id = ${values.add(query.productId, 'uuid')}`,
+      query.productId &&
+        `departure.product_id = ${values.add(query.productId, 'uuid')}`,
       after &&
         `(departure.product_id, departure.date) > (${values.add(after[0], 'uuid')}, ${values.add(after[1], 'date')})`,
     ];
     const rows = await this.db.query<{ item: DepartureDto }>(
-      `select ${DEPARTURE_JSON} as item
+      ...values.statement(`select ${DEPARTURE_JSON} as item
        from departure join product on product.id = departure.product_id
        where ${conditions.filter(Boolean).join(' and ')}
        order by departure.product_id, departure.date
-       limit ${values.add(limit + 1, 'integer')}`,
-      values.list,
+       limit ${values.add(limit + 1, 'integer')}`),
     );
     return toPage(
       rows.map(({ item }) => item),
@@ -108,8 +108,14 @@ export class DeparturesService {
   }
 
   /** A hold outlives its product's publication, so unpublished ones are found unless excluded. */
-  async offer(id: string, { publishedOnly = false }: { publishedOnly?: boolean } = {}): Promise<DepartureOfferDto> {
-    const row = await this.db.queryOne<{ offer: DepartureOfferDto }>(OFFER, [id, publishedOnly]);
+  async offer(
+    id: string,
+    { publishedOnly = false }: { publishedOnly?: boolean } = {},
+  ): Promise<DepartureOfferDto> {
+    const row = await this.db.queryOne<{ offer: DepartureOfferDto }>(OFFER, [
+      id,
+      publishedOnly,
+    ]);
     if (!row) throw notFound('departure');
     return row.offer;
   }

@@ -1,0 +1,55 @@
+import { Controller, Get, Header, Query } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import {
+  DatedTripFilterDto,
+  PriceCalendarDto,
+  PriceCalendarQueryDto,
+  ProductSearchQueryDto,
+  SearchResultPageDto,
+  SearchSuggestionsDto,
+  TransportComparisonDto,
+} from '@travel-booking/contract';
+import { Access } from '../../common/access';
+import { PriceCalendarService } from './price-calendar.service';
+import { SearchService } from './search.service';
+import { SuggestionsService } from './suggestions.service';
+
+@Controller()
+@Access('public')
+export class SearchController {
+  constructor(
+    private readonly search: SearchService,
+    private readonly calendar: PriceCalendarService,
+    private readonly suggestions: SuggestionsService,
+  ) {}
+
+  /** Each product once, at its cheapest or earliest departure that has room for the party. */
+  @Get('products')
+  @Header('Content-Type', 'application/json; charset=utf-8')
+  @ApiOkResponse({ type: SearchResultPageDto })
+  products(@Query() query: ProductSearchQueryDto): Promise<string> {
+    return this.search.searchAsJson(query);
+  }
+
+  /** The party's lowest total for each day of a month. */
+  @Get('price-calendar')
+  priceCalendar(
+    @Query() query: PriceCalendarQueryDto,
+  ): Promise<PriceCalendarDto> {
+    return this.calendar.month(query);
+  }
+
+  /** The cheapest stay+rail beside the cheapest stay+flight; `market` and `type` are ignored. */
+  @Get('transport-comparison')
+  transportComparison(
+    @Query() filter: DatedTripFilterDto,
+  ): Promise<TransportComparisonDto> {
+    return this.search.compareTransport(filter);
+  }
+
+  /** Nearby dates and places in the same region, for a search that finds nothing. */
+  @Get('search-suggestions')
+  suggest(@Query() filter: DatedTripFilterDto): Promise<SearchSuggestionsDto> {
+    return this.suggestions.suggest(filter);
+  }
+}

@@ -1,0 +1,86 @@
+import { Injectable } from '@nestjs/common';
+import {
+  legMinutes,
+  type DatedTripFilterDto,
+  type LegSummaryDto,
+  type ProductSearchQueryDto,
+  type ProductType,
+  type TransportComparisonDto,
+} from '@travel-booking/contract';
+import { Clock } from '../../common/clock';
+import { toPage } from '../../common/paging';
+import { Database } from '../../database/database';
+import { jsonObject, legSummaryFields } from '../catalog-sql';
+import { saleWindow } from '../sale-window';
+import { SqlValues } from '../sql-values';
+import { searchStatement, type SearchRow } from './search-statement';
+import {
+  bestDeparturesSql,
+  defaultLegSql,
+  tripFilterSql,
+} from './trip-filter-sql';
+
+interface CheapestOfType {
+  type: ProductType;
+  lowestTotalYen: number;
+  date: string;
+  leg: LegSummaryDto | null;
+}
+
+const COMPARED_TYPES: ProductType[] = ['stay_rail', 'stay_flight'];
+const OUTBOUND_LEG = defaultLegSql(
+  jsonObject(legSummaryFields('leg')),
+  'cheapest.product_id',
+  'outbound',
+);
+
+@Injectable()
+export class SearchService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** A `SearchResultPageDto` as JSON text: parsing the rows only to print them would halve the rate. */
+  async searchAsJson(query: ProductSearchQueryDto): Promise<string> {
+    const rows = await this.db.query<SearchRow>(
+      ...searchStatement(query, this.clock.now()),
+    );
+    const { items, nextCursor } = toPage(
+      rows,
+      query,
+      ({ totalYen, date, productId }) => [totalYen, date, productId],
+    );
+    const results = items.map(({ item }) => item).join(',');
+    return `{"items":[${results}],"nextCursor":${JSON.stringify(nextCursor)},"total":${rows[0]?.matches ?? 0}}`;
+  }
+
+  async compareTransport(
+    filter: DatedTripFilterDto,
+  ): Promise<TransportComparisonDto> {
+    const values = new SqlValues();
+    const sql = tripFilterSql(
+      filter,
+      saleWindow(filter, this.clock.now()),
+      values,
+      COMPARED_TYPES,
+    );
+    const rows = await this.db.query<CheapestOfType>(
+      ...values.statement(`
+        select type, total_yen as "lowestTotalYen", date, ${OUTBOUND_LEG} as leg
+        from (
+          select distinct on (product.type) product.type, departure.product_id, departure.date, departure.total_yen
+          from ${bestDeparturesSql(sql, 'total_yen, date')}
+          order by product.type, departure.total_yen, departure.date, departure.product_id
+        ) cheapest
+        order by type desc`),
+    );
+    return {
+      options: rows.map(({ type, lowestTotalYen, date, leg }) => ({
+        type,
+        lowestTotalYen,
+        journeyMinutes: leg && legMinutes(leg, date),
+      })),
+    };
+  }
+}

@@ -1,0 +1,114 @@
+import { Injectable } from '@nestjs/common';
+import {
+  addDays,
+  daysBetween,
+  type DatedTripFilterDto,
+  type NearbyDateDto,
+  type NearbyPlaceDto,
+  type SearchSuggestionsDto,
+} from '@travel-booking/contract';
+import { Clock } from '../../common/clock';
+import { Database } from '../../database/database';
+import { destinationFields, jsonObject } from '../catalog-sql';
+import { saleWindow, type DateWindow } from '../sale-window';
+import { SqlValues } from '../sql-values';
+import { calendarStatement, type CalendarRow } from './calendar-statement';
+import { bestDeparturesSql, tripFilterSql } from './trip-filter-sql';
+
+const NEARBY_DAYS = 30;
+const MAX_DATES = 6;
+const MAX_PLACES = 4;
+
+const DESTINATION_JSON = jsonObject(destinationFields('place'));
+
+function daysOutside(date: string, { from, to }: DateWindow): number {
+  return Math.max(daysBetween(date, from), daysBetween(to, date));
+}
+
+/** Where to turn when a search finds nothing. Every suggestion can be booked by the party. */
+@Injectable()
+export class SuggestionsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async suggest(filter: DatedTripFilterDto): Promise<SearchSuggestionsDto> {
+    const asked = saleWindow(filter, this.clock.now());
+    const [dates, places] = await Promise.all([
+      this.nearbyDates(filter, asked),
+      this.nearbyPlaces(filter, asked),
+    ]);
+    return { dates, places };
+  }
+
+  /** The closest dates outside those asked for, with every other filter kept. */
+  private async nearbyDates(
+    filter: DatedTripFilterDto,
+    asked: DateWindow,
+  ): Promise<NearbyDateDto[]> {
+    const lastAsked = asked.to < asked.from ? asked.from : asked.to;
+    const around = saleWindow(
+      {
+        dateFrom: addDays(asked.from, -NEARBY_DAYS),
+        dateTo: addDays(lastAsked, NEARBY_DAYS),
+      },
+      this.clock.now(),
+    );
+    const rows = await this.db.query<CalendarRow>(
+      ...calendarStatement(filter, around),
+    );
+    return rows
+      .filter(
+        (row): row is NearbyDateDto =>
+          row.lowestTotalYen !== null && daysOutside(row.date, asked) > 0,
+      )
+      .sort(
+        (a, b) =>
+          daysOutside(a.date, asked) - daysOutside(b.date, asked) ||
+          a.date.localeCompare(b.date),
+      )
+      .slice(0, MAX_DATES)
+      .sort((a, b) => a.date.localeCompare(b.date));
+  }
+
+  /** Other places of the region, and other ways to the same place, from the first date asked for. */
+  private async nearbyPlaces(
+    filter: DatedTripFilterDto,
+    asked: DateWindow,
+  ): Promise<NearbyPlaceDto[]> {
+    const { destinationId, departureAreaId, adults, children, type } = filter;
+    if (!destinationId) return [];
+    const values = new SqlValues();
+    const onward = saleWindow({ dateFrom: asked.from }, this.clock.now());
+    const sql = tripFilterSql(
+      { departureAreaId, adults, children },
+      onward,
+      values,
+    );
+    const [origin, askedType, lastAsked] = [
+      values.add(destinationId, 'uuid'),
+      values.add(type, 'text'),
+      values.add(asked.to, 'date'),
+    ];
+    const neighbours = `array(
+      select neighbour.id from destination origin, destination neighbour
+      where origin.id = ${origin} and (neighbour.parent_id = origin.parent_id
+        or (neighbour.country = origin.country and neighbour.region_key = origin.region_key)))`;
+    const preference = `greatest(date, ${lastAsked}), type <> ${askedType}, total_yen, date`;
+    return this.db.query(
+      ...values.statement(`
+        select ${DESTINATION_JSON} as destination, type, date, total_yen as "totalYen"
+        from (
+          select distinct on (product.destination_id) product.destination_id, product.type, date, total_yen
+          from ${bestDeparturesSql(sql, 'date')}
+            and product.destination_id = any (${neighbours})
+            and (product.destination_id <> ${origin} or product.type <> ${askedType})
+          order by product.destination_id, ${preference}
+        ) best
+        join destination place on place.id = best.destination_id
+        order by place.id <> ${origin}, ${preference}
+        limit ${MAX_PLACES}`),
+    );
+  }
+}
