@@ -1,1 +1,3 @@
-export {};
+export * from './article-markup';
+export * from './article.dto';
+export * from './staff-article.dto';

@@ -1,0 +1,55 @@
+import { Entity, Index, Property } from '@mikro-orm/core';
+import type { Locale } from '@travel-booking/contract';
+import { References, StaffRecord } from '../database/row';
+import { Picture } from '../media/picture.entity';
+
+@Entity()
+@Index({ properties: ['publishedAt', 'id'] })
+@Index({ properties: ['updatedAt', 'id'] })
+@Index({ properties: ['linkedDestinationIds'], type: 'gin' })
+@Index({ properties: ['searchTerms'], type: 'gin' })
+export class Article extends StaffRecord {
+  @Property({ type: 'text' })
+  title!: string;
+
+  @Property({ type: 'text' })
+  summary!: string;
+
+  @Property({ type: 'text' })
+  body!: string;
+
+  @References(() => Picture, { nullable: true })
+  heroPictureId!: string | null;
+
+  @Property({ type: 'text' })
+  heroAlt!: string;
+
+  @Property({ type: 'array', columnType: 'uuid[]' })
+  destinationIds!: string[];
+
+  /** Null for a draft; in the future for a scheduled article. */
+  @Property({ type: 'timestamptz', nullable: true })
+  publishedAt!: Date | null;
+
+  @Property({ type: 'uuid' })
+  saveId!: string;
+
+  // The rest is worked out from the content on every save.
+
+  /** The destinations under the title, then those only in the text. */
+  @Property({ type: 'array', columnType: 'uuid[]' })
+  linkedDestinationIds!: string[];
+
+  /** The summary, or else the opening of the text. */
+  @Property({ type: 'text' })
+  teaser!: string;
+
+  @Property({ type: 'text' })
+  locale!: Locale;
+
+  @Property({ type: 'integer' })
+  readingMinutes!: number;
+
+  @Property({ type: 'text', columnType: 'tsvector', lazy: true })
+  searchTerms!: string;
+}

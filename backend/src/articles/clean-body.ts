@@ -1,0 +1,104 @@
+import {
+  ARTICLE_LINK,
+  bodyPicturePath,
+  chipMarkup,
+  isId,
+  pictureIdAt,
+  replaceChips,
+  replacePictures,
+} from '@travel-booking/contract';
+import { createRequire } from 'node:module';
+import type sanitizeHtml from 'sanitize-html';
+
+const load = createRequire(__filename);
+
+const MAX_NESTING = 24;
+const MAX_PASSES = 6;
+
+function keeping(
+  tagName: string,
+  pick: (given: sanitizeHtml.Attributes) => sanitizeHtml.Attributes,
+): sanitizeHtml.Transformer {
+  return (_tagName, given) => ({ tagName, attribs: pick(given) });
+}
+
+const ALLOW_LIST: sanitizeHtml.IOptions = {
+  allowedTags: [
+    ...['p', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote', 'br'],
+    ...['strong', 'em', 'a', 'span', 'figure', 'img', 'figcaption'],
+  ],
+  allowedAttributes: {
+    a: ['href'],
+    img: ['src', 'alt'],
+    span: ['data-destination'],
+  },
+  allowedSchemes: ['http', 'https', 'mailto', 'tel'],
+  nonTextTags: [
+    ...['script', 'style', 'title', 'template', 'noscript', 'iframe'],
+    ...['object', 'svg', 'textarea', 'option', 'xmp'],
+  ],
+  nestingLimit: MAX_NESTING,
+  transformTags: {
+    h1: 'h2',
+    h4: 'h3',
+    h5: 'h3',
+    h6: 'h3',
+    b: 'strong',
+    i: 'em',
+    a: keeping('a', ({ href = '' }) => ({ href: href.trim() })),
+    img: keeping('img', ({ src = '', alt = '' }) => {
+      const pictureId = pictureIdAt(src);
+      return { src: pictureId ? bodyPicturePath(pictureId) : '', alt };
+    }),
+    span: keeping('span', (given) => ({
+      'data-destination': given['data-destination']?.toLowerCase() ?? '',
+    })),
+  },
+  exclusiveFilter: ({ tag, attribs }) => {
+    if (tag === 'img') return !attribs.src;
+    const isBareText =
+      (tag === 'a' && !ARTICLE_LINK.test(attribs.href ?? '')) ||
+      (tag === 'span' && !isId(attribs['data-destination']));
+    return isBareText ? 'excludeTag' : false;
+  },
+};
+
+/**
+ * Keeps only what the allow-list names. Dropping a tag can leave a nesting that
+ * parses differently next time, so it repeats until another save would change nothing.
+ */
+export function cleanBody(html: string): string {
+  const sanitize: typeof sanitizeHtml = load('sanitize-html');
+  let body = html;
+  for (let pass = 0; pass < MAX_PASSES; pass += 1) {
+    const cleaned = sanitize(body, ALLOW_LIST).trim();
+    if (cleaned === body) break;
+    body = cleaned;
+  }
+  return body;
+}
+
+export interface KnownReferences {
+  destinationNames: ReadonlyMap<string, string>;
+  pictureIds: ReadonlySet<string>;
+}
+
+/** Gives each chip of a clean body its place's name, and drops what points at nothing. */
+export function resolveReferences(
+  cleaned: string,
+  known: KnownReferences,
+): string {
+  const withChips = replaceChips(cleaned, (id, label) => {
+    const name = known.destinationNames.get(id);
+    return name === undefined
+      ? label.replace(/<[^>]*>/g, '')
+      : chipMarkup(id, name);
+  });
+  return cleanBody(
+    replacePictures(withChips, (id, alt) =>
+      known.pictureIds.has(id)
+        ? `<img src="${bodyPicturePath(id)}" alt="${alt}" />`
+        : '',
+    ),
+  );
+}
