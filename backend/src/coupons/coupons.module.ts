@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { CouponsService } from './coupons.service';
+import { StaffCouponsController } from './staff-coupons.controller';
+import { StaffCouponsService } from './staff-coupons.service';
 
-@Module({})
+@Module({
+  controllers: [StaffCouponsController],
+  providers: [CouponsService, StaffCouponsService],
+  exports: [CouponsService, StaffCouponsService],
+})
 export class CouponsModule {}

@@ -1,5 +1,6 @@
 import { Entity, Index, Property, Unique } from '@mikro-orm/core';
 import type { NoticeKind } from '@travel-booking/contract';
+import { Booking } from '../bookings/booking.entity';
 import { References, Row } from '../database/row';
 import { User } from '../users/user.entity';
 
@@ -19,7 +20,7 @@ export class Notice extends Row {
   @References(() => User)
   userId!: string;
 
-  @Property({ type: 'uuid', nullable: true })
+  @References(() => Booking, { nullable: true })
   bookingId!: string | null;
 
   @Property({ type: 'text' })

@@ -15,6 +15,7 @@ import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { MailService } from '../mail/mail.service';
 import { RealtimeService } from '../realtime/realtime.service';
+import { Announcement } from './announcement.entity';
 import { Notice } from './notice.entity';
 import { PushGateway } from './push-gateway';
 
@@ -159,6 +160,7 @@ export class NoticesService {
 
   async eraseFor(userId: string): Promise<void> {
     await this.db.em.nativeDelete(Notice, { userId });
+    await this.db.em.nativeDelete(Announcement, { onlyUserId: userId });
   }
 
   private markReadWhere(which: {

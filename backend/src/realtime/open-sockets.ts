@@ -3,7 +3,7 @@ import type { SessionActor } from '../common/access';
 import type { Connection } from './connection';
 
 export interface Audience {
-  userId: string;
+  userId?: string;
   agents: boolean;
 }
 
@@ -31,7 +31,7 @@ export class OpenSockets {
 
   deliver({ userId, agents }: Audience, frame: string): void {
     const listeners = new Set([
-      ...this.of(userId),
+      ...(userId ? this.of(userId) : []),
       ...(agents ? this.agents : []),
     ]);
     for (const connection of listeners) connection.sendFrame(frame);

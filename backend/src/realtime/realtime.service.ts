@@ -11,6 +11,8 @@ const PIECE_LENGTH = 2400;
 
 interface Piece {
   to: Audience;
+  /** PostgreSQL would merge equal notifications of one transaction. */
+  serial: number;
   index: number;
   isLast: boolean;
   text: string;
@@ -19,6 +21,7 @@ interface Piece {
 /** Sends events to sockets on every node. Inside a transaction they leave on commit. */
 @Injectable()
 export class RealtimeService {
+  private published: number = 0;
   private assembled: string = '';
 
   constructor(
@@ -51,6 +54,13 @@ export class RealtimeService {
     );
   }
 
+  toAgents<Event extends keyof ServerEvents>(
+    event: Event,
+    data: ServerEvents[Event],
+  ): Promise<void> {
+    return this.publish({ agents: true }, JSON.stringify({ event, data }));
+  }
+
   /** PostgreSQL delivers one transaction's notifications together and in order, so pieces never mix. */
   private publish(to: Audience, frame: string): Promise<void> {
     return this.db.transaction(async () => {
@@ -58,6 +68,7 @@ export class RealtimeService {
         const end = (index + 1) * PIECE_LENGTH;
         const piece: Piece = {
           to,
+          serial: this.published++,
           index,
           isLast: end >= frame.length,
           text: frame.slice(index * PIECE_LENGTH, end),

@@ -22,6 +22,7 @@ import {
   type WebSocket,
 } from 'ws';
 import {
+  ROLE_CHANGED,
   SESSIONS_ENDED,
   SessionsService,
   signedOut,
@@ -84,6 +85,10 @@ export class SocketServer
     broadcast.subscribe<SessionsEnded>(SESSIONS_ENDED, (ended) =>
       this.signOut(ended),
     );
+    broadcast.subscribe<{ userId: string }>(ROLE_CHANGED, ({ userId }) => {
+      for (const connection of signedIn.of(userId))
+        connection.close(SOCKET_CLOSE.reconnect, 'role_changed');
+    });
     // Messages and sign-outs may have passed unheard; connecting again settles both.
     broadcast.onGap(() => this.closeAll());
     scheduler.every('socket-heartbeat', SOCKET_LIMITS.heartbeatMs, async () => {
@@ -161,8 +166,10 @@ export class SocketServer
     }
     connection.actor = actor;
     this.signedIn.add(connection, actor);
-    // A sign-out announced between the check above and `add` reached nobody.
-    await this.sessions.actorOf(actor.sessionId);
+    // A sign-out or a new role announced between the check above and `add` reached nobody.
+    const { role } = await this.sessions.actorOf(actor.sessionId);
+    if (role !== actor.role)
+      return connection.close(SOCKET_CLOSE.reconnect, 'role_changed');
     connection.send('session.ready', { userId: actor.id });
   }
 

@@ -12,6 +12,7 @@ export class ThreadDto {
   bookingNumber!: string;
   title!: string;
   titleJa!: string | null;
+  pictureId!: string | null;
   departureDate!: string;
   isCancelled!: boolean;
   lastMessage!: LastMessageDto | null;

@@ -40,7 +40,8 @@ export interface ServerEvents {
   'session.ready': { userId: string };
   heartbeat: Record<string, never>;
   'message.new': MessageDto;
-  'message.ack': { clientId: string; id: string; seq: number; sentAt: string };
+  /** To the sending socket alone: the stored message, with its `clientId` and `id`. */
+  'message.ack': MessageDto;
   'thread.read': {
     bookingId: string;
     by: ThreadSide;

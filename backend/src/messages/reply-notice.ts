@@ -1,0 +1,28 @@
+import { localized, type MessageDto } from '@travel-booking/contract';
+import type { Booking } from '../bookings/booking.entity';
+import type { OutgoingNotice } from '../notices/notices.service';
+
+export const EXCERPT_LENGTH = 120;
+
+export function replyNotice(
+  { id, userId, product }: Booking,
+  message: MessageDto,
+): OutgoingNotice {
+  const characters = [...message.body];
+  const body =
+    characters.length > EXCERPT_LENGTH
+      ? `${characters.slice(0, EXCERPT_LENGTH).join('')}…`
+      : message.body;
+  return {
+    userId,
+    bookingId: id,
+    kind: 'agent_message',
+    text: {
+      en: { title: `New message: ${localized(product, 'title', 'en')}`, body },
+      ja: {
+        title: `新着メッセージ：${localized(product, 'title', 'ja')}`,
+        body,
+      },
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { Injectable } from '@nestjs/common';
+import {
+  dateRule,
+  idRule,
+  type AudienceQueryDto,
+  type BookedDepartureDto,
+  type BookedDeparturePageDto,
+  type SearchPageQueryDto,
+} from '@travel-booking/contract';
+import { invalidInput } from '../common/api-error';
+import { Clock } from '../common/clock';
+import {
+  containsPattern,
+  pageSize,
+  readCursor,
+  toPage,
+} from '../common/paging';
+import { Database } from '../database/database';
+
+export interface Recipient {
+  userId: string;
+  /** The trip that a tap on the notice opens. */
+  bookingId: string | null;
+}
+
+const RECIPIENTS: Record<keyof AudienceQueryDto, string> = {
+  bookingNumber:
+    'select user_id as "userId", id as "bookingId" from booking where number = $1',
+  email:
+    'select id as "userId", null as "bookingId" from account where email = $1',
+  departureId: `select distinct on (user_id) user_id as "userId", id as "bookingId" from booking
+    where departure_id = $1 and status = 'confirmed' order by user_id, created_at`,
+};
+
+const TARGETS = Object.keys(RECIPIENTS) as (keyof AudienceQueryDto)[];
+
+/** Whom the composer can write to. */
+@Injectable()
+export class Audiences {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Never empty: an audience of nobody is refused, naming its field. */
+  async recipients(audience: AudienceQueryDto): Promise<Recipient[]> {
+    const [target, second] = TARGETS.filter((field) => audience[field]);
+    if (!target) throw invalidInput({ bookingNumber: 'required' });
+    if (second) throw invalidInput({ [second]: 'one_audience' });
+    const recipients = await this.db.query<Recipient>(RECIPIENTS[target], [
+      audience[target],
+    ]);
+    if (recipients.length === 0)
+      throw invalidInput({ [target]: 'no_recipient' });
+    return recipients;
+  }
+
+  /** Departures that have travellers and have not ended, soonest first. */
+  async departures(query: SearchPageQueryDto): Promise<BookedDeparturePageDto> {
+    const [date, id] = readCursor<[string, string]>(query, [
+      dateRule,
+      idRule,
+    ]) ?? ['-infinity', null];
+    const departures = await this.db.query<BookedDepartureDto>(
+      `select distinct on (departure_date, departure_id) departure_id as id, departure_date as date,
+              product ->> 'title' as title, product ->> 'titleJa' as "titleJa"
+       from booking
+       where status = 'confirmed' and ends_at > $1 and (departure_date, departure_id) > ($2, $3)
+         and ($4::text is null or concat_ws(' ', product ->> 'title', product ->> 'titleJa', departure_date) ilike $4)
+       order by departure_date, departure_id limit $5`,
+      [
+        this.clock.now(),
+        date,
+        id,
+        query.q && containsPattern(query.q),
+        pageSize(query) + 1,
+      ],
+    );
+    return toPage(departures, query, (last) => [last.date, last.id]);
+  }
+}
