@@ -34,6 +34,16 @@ import { User } from '../users/user.entity';
   expression:
     "create index booking_departing on booking (departure_date) where status = 'confirmed'",
 })
+@Index({
+  name: 'booking_to_start',
+  expression:
+    "create index booking_to_start on booking (starts_at) where status = 'confirmed'",
+})
+@Index({
+  name: 'booking_to_complete',
+  expression:
+    "create index booking_to_complete on booking (ends_at) where status = 'in_travel'",
+})
 export class Booking extends Row {
   @Property({ type: 'text', unique: true })
   number!: string;

@@ -1,4 +1,17 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module';
+import { NoticesModule } from '../notices/notices.module';
+import { RealtimeModule } from '../realtime/realtime.module';
+import { AirportDelaysService } from './airport-delays.service';
+import { ItinerariesService } from './itineraries.service';
+import { StaffAirportDelaysController } from './staff-airport-delays.controller';
+import { StaffItinerariesController } from './staff-itineraries.controller';
+import { TripAnnouncer } from './trip-announcer';
 
-@Module({})
+@Module({
+  imports: [BookingsModule, NoticesModule, RealtimeModule],
+  controllers: [StaffItinerariesController, StaffAirportDelaysController],
+  providers: [ItinerariesService, AirportDelaysService, TripAnnouncer],
+  exports: [ItinerariesService, AirportDelaysService, TripAnnouncer],
+})
 export class ItinerariesModule {}

@@ -1,0 +1,91 @@
+import {
+  daysBetween,
+  instantInZone,
+  type FieldProblems,
+  type ItineraryItemInputDto,
+  type LocalContactInputDto,
+} from '@travel-booking/contract';
+import type { Booking } from '../bookings/booking.entity';
+import { findAirport } from './airports';
+import { BLANK_ITEM, type ContactDraft, type ItemDraft } from './drafts';
+
+/** A date further than this from the departure is taken for a slip, such as the wrong year. */
+const MAX_DAYS_FROM_DEPARTURE = 120;
+
+/** Turns an item as typed into instants, naming by field whatever cannot be right. */
+export function readItem(
+  input: ItineraryItemInputDto,
+  booking: Pick<Booking, 'departureDate' | 'timeZone'>,
+): { draft: ItemDraft; problems: FieldProblems } {
+  const {
+    startDate,
+    startTime,
+    endDate,
+    endTime,
+    startZone: typedStartZone,
+    endZone: typedEndZone,
+    ...rest
+  } = input;
+  const problems: FieldProblems = {};
+
+  const zoneAt = (
+    field: 'airportIata' | 'arrivalIata',
+    typedZone?: string | null,
+  ): string | undefined => {
+    const zone = findAirport(input[field])?.zone ?? typedZone ?? undefined;
+    if (input[field] && !zone) problems[field] = 'unknown_airport';
+    return zone;
+  };
+  const startZone = zoneAt('airportIata', typedStartZone) ?? booking.timeZone;
+  const endZone = zoneAt('arrivalIata', typedEndZone) ?? booking.timeZone;
+  const start = instantInZone(startDate, startTime, startZone);
+  const end = endTime
+    ? instantInZone(endDate ?? startDate, endTime, endZone)
+    : null;
+
+  if (endDate && !endTime) problems.endTime = 'required';
+  if (end && end < start) problems.endTime = 'ends_before_start';
+  for (const [field, date] of Object.entries({ startDate, endDate })) {
+    if (
+      date &&
+      Math.abs(daysBetween(booking.departureDate, date)) >
+        MAX_DAYS_FROM_DEPARTURE
+    ) {
+      problems[field] = 'far_from_departure';
+    }
+  }
+
+  const given = Object.fromEntries(
+    Object.entries(rest).filter(([, value]) => value != null),
+  );
+  const { kind, title } = input;
+  return {
+    draft: {
+      ...BLANK_ITEM,
+      ...given,
+      kind,
+      title,
+      start,
+      startZone,
+      end,
+      endZone: end && endZone,
+    },
+    problems,
+  };
+}
+
+export function readContact({
+  label,
+  labelJa,
+  phone,
+  hours,
+  hoursJa,
+}: LocalContactInputDto): ContactDraft {
+  return {
+    label,
+    labelJa: labelJa ?? null,
+    phone,
+    hours: hours ?? '',
+    hoursJa: hoursJa ?? null,
+  };
+}

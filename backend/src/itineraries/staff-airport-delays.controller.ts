@@ -1,0 +1,46 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Put,
+  Query,
+} from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
+import {
+  AirportDelayDto,
+  AirportDelayListDto,
+  SaveAirportDelayDto,
+  SearchPageQueryDto,
+} from '@travel-booking/contract';
+import { Access, CurrentActor, type Actor } from '../common/access';
+import { IdParam } from '../common/input';
+import { AirportDelaysService } from './airport-delays.service';
+
+@ApiTags('staff')
+@Access('agent')
+@Controller('staff/airport-delays')
+export class StaffAirportDelaysController {
+  constructor(private readonly delays: AirportDelaysService) {}
+
+  @Get()
+  list(@Query() query: SearchPageQueryDto): Promise<AirportDelayListDto> {
+    return this.delays.list(query);
+  }
+
+  /** Sets a US airport's status, which members see for six hours. */
+  @Put()
+  save(
+    @Body() delay: SaveAirportDelayDto,
+    @CurrentActor() actor: Actor,
+  ): Promise<AirportDelayDto> {
+    return this.delays.save(delay, actor);
+  }
+
+  @Delete(':id')
+  @HttpCode(204)
+  remove(@IdParam() id: string): Promise<void> {
+    return this.delays.remove(id);
+  }
+}

@@ -1,0 +1,62 @@
+import {
+  Body,
+  Controller,
+  Post,
+  UploadedFile,
+  UseInterceptors,
+} from '@nestjs/common';
+import { FileInterceptor } from '@nestjs/platform-express';
+import { ApiBody, ApiConsumes, ApiTags } from '@nestjs/swagger';
+import {
+  BARCODE_FORMATS,
+  BARCODE_LIMITS,
+  PastedBarcodeDto,
+  ReadBarcodeListDto,
+} from '@travel-booking/contract';
+import { Access } from '../../common/access';
+import { invalidInput } from '../../common/api-error';
+import { BarcodesService } from './barcodes.service';
+
+@ApiTags('staff')
+@Access('agent')
+@Controller('staff/barcodes')
+export class StaffBarcodesController {
+  constructor(private readonly barcodes: BarcodesService) {}
+
+  /** Reads the codes in a picture or PDF (`file`), or draws pasted `text`. Boarding passes come first. */
+  @Post()
+  @ApiConsumes('multipart/form-data', 'application/json')
+  @ApiBody({
+    schema: {
+      type: 'object',
+      properties: {
+        file: { type: 'string', format: 'binary' },
+        text: { type: 'string', maxLength: BARCODE_LIMITS.pastedCharacters },
+        format: { type: 'string', enum: [...BARCODE_FORMATS] },
+      },
+    },
+  })
+  @UseInterceptors(
+    FileInterceptor('file', {
+      limits: { fileSize: BARCODE_LIMITS.bytes, files: 1, fields: 2 },
+    }),
+  )
+  async read(
+    @UploadedFile() file: { buffer: Buffer } | undefined,
+    @Body() { text, format = 'PDF417' }: PastedBarcodeDto,
+  ): Promise<ReadBarcodeListDto> {
+    if (file?.buffer.length)
+      return {
+        items: await this.barcodes.store({ kind: 'file', bytes: file.buffer }),
+      };
+    if (text)
+      return {
+        items: await this.barcodes.store({
+          kind: 'payload',
+          format,
+          payload: Buffer.from(text),
+        }),
+      };
+    throw invalidInput({ file: 'required' });
+  }
+}

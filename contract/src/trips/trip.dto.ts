@@ -1,0 +1,47 @@
+import { BookingDto } from '../bookings/booking.dto';
+import { AccommodationDto } from '../catalog/accommodation.dto';
+import { CompanionDto } from '../common/agency.dto';
+import { PageQueryDto, type Page } from '../common/common.dto';
+import { OneOf, Optional } from '../common/fields';
+import { CouponDto } from '../coupons';
+import {
+  ItineraryItemDto,
+  LocalContactDto,
+} from '../itineraries/itinerary.dto';
+import { TRIP_GROUPS, type TripGroup } from '../rules/status';
+import { TicketDto } from '../tickets/ticket.dto';
+
+/** All that Trip detail and Ticket view show, so that a saved copy needs no network. */
+export class TripDto extends BookingDto {
+  /** In order of time; empty until the booking is confirmed. */
+  itinerary!: ItineraryItemDto[];
+  accommodations!: AccommodationDto[];
+  /** In order of leg, then traveller. */
+  tickets!: TicketDto[];
+  /** Valid today at the destination. */
+  coupons!: CouponDto[];
+  /** Not valid yet, but will be before the trip ends: the phone judges them offline. */
+  laterCoupons!: CouponDto[];
+  /** Empty on a domestic trip. */
+  contacts!: LocalContactDto[];
+  /** Set while the trip is eligible; its link already holds the booking number. */
+  companion!: CompanionDto | null;
+}
+
+export class TripListQueryDto extends PageQueryDto {
+  /** Upcoming and in-travel trips come soonest first, any other list latest first. */
+  @Optional()
+  @OneOf(Object.keys(TRIP_GROUPS))
+  status?: TripGroup;
+}
+
+export class TripListDto implements Page<BookingDto> {
+  items!: BookingDto[];
+  nextCursor!: string | null;
+}
+
+export class TripSyncDto {
+  userId!: string;
+  /** Every upcoming and in-travel trip, soonest first. One that is absent is over or cancelled. */
+  trips!: TripDto[];
+}
