@@ -1,0 +1,156 @@
+import type { FilterQuery } from '@mikro-orm/core';
+import { Injectable } from '@nestjs/common';
+import {
+  canOpenCompanion,
+  couponState,
+  dateInZone,
+  DELAY_STATUS_LIFETIME_MS,
+  idRule,
+  isCouponValid,
+  type BookingDto,
+  type CompanionDto,
+  type CouponDto,
+  type TripDto,
+  type TripListDto,
+  type TripListQueryDto,
+  type TripSyncDto,
+} from '@travel-booking/contract';
+import { BookingAccess } from '../bookings/booking-access';
+import { BookingViews } from '../bookings/booking-views';
+import { Booking } from '../bookings/booking.entity';
+import type { Actor } from '../common/access';
+import { Clock } from '../common/clock';
+import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
+import { Settings } from '../common/settings';
+import { CouponsService } from '../coupons/coupons.service';
+import { Database } from '../database/database';
+import {
+  accommodationsJson,
+  contactsJson,
+  itemsJson,
+} from '../itineraries/itinerary-sql';
+import { ticketsJson } from '../tickets/ticket-sql';
+import { inGroupAt, LISTED, liveAt } from './trip-filters';
+
+type TripContent = Pick<
+  TripDto,
+  'itinerary' | 'accommodations' | 'tickets' | 'contacts'
+>;
+
+const CONTENT = `
+  select ${itemsJson('booking.id', '$2')} as itinerary,
+         ${accommodationsJson('booking.id')} as accommodations,
+         ${ticketsJson('booking')} as tickets,
+         ${contactsJson('booking.id')} as contacts
+  from unnest($1::uuid[]) with ordinality as asked (id, position)
+  join booking using (id)
+  order by asked.position`;
+
+/** The read model of trips. Each method makes the same number of queries for one trip as for many. */
+@Injectable()
+export class TripsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly settings: Settings,
+    private readonly access: BookingAccess,
+    private readonly views: BookingViews,
+    private readonly coupons: CouponsService,
+  ) {}
+
+  async list(userId: string, query: TripListQueryDto): Promise<TripListDto> {
+    const { status } = query;
+    const isSoonestFirst = status === 'upcoming' || status === 'in_travel';
+    const [order, beyond] = isSoonestFirst
+      ? (['asc', '$gt'] as const)
+      : (['desc', '$lt'] as const);
+    const filters: FilterQuery<Booking>[] = [{ userId }, LISTED];
+    if (status) filters.push(inGroupAt(status, this.clock.now()));
+    const cursor = readCursor<[string, string]>(query, [cursorInstant, idRule]);
+    if (cursor) {
+      const [startsAt, id] = [new Date(cursor[0]), cursor[1]];
+      filters.push({
+        $or: [
+          { startsAt: { [beyond]: startsAt } },
+          { startsAt, id: { [beyond]: id } },
+        ],
+      });
+    }
+    const bookings = await this.db.em.find(
+      Booking,
+      { $and: filters },
+      { orderBy: { startsAt: order, id: order }, limit: pageSize(query) + 1 },
+    );
+    const page = toPage(bookings, query, (last) => [last.startsAt, last.id]);
+    return { ...page, items: await this.views.ofMany(page.items) };
+  }
+
+  async detail(actor: Actor, bookingId: string): Promise<TripDto> {
+    const [trip] = await this.whole([
+      await this.access.readable(actor, bookingId),
+    ]);
+    return trip;
+  }
+
+  async sync(userId: string): Promise<TripSyncDto> {
+    const bookings = await this.db.em.find(
+      Booking,
+      { $and: [{ userId }, liveAt(this.clock.now())] },
+      { orderBy: { startsAt: 'asc', id: 'asc' } },
+    );
+    return { userId, trips: await this.whole(bookings) };
+  }
+
+  private async whole(bookings: Booking[]): Promise<TripDto[]> {
+    if (bookings.length === 0) return [];
+    const now = this.clock.now();
+    const [summaries, contents, coupons] = await Promise.all([
+      this.views.ofMany(bookings),
+      this.db.query<TripContent>(CONTENT, [
+        bookings.map(({ id }) => id),
+        this.clock.after(-DELAY_STATUS_LIFETIME_MS),
+      ]),
+      this.coupons.forDestinations(
+        bookings.map(({ product }) => product.destinationId),
+      ),
+    ]);
+    return summaries.map((booking, index) => ({
+      ...booking,
+      ...contents[index],
+      ...couponsFor(
+        booking,
+        coupons.get(booking.product.destinationId) ?? [],
+        now,
+      ),
+      companion: this.companionFor(booking, now),
+    }));
+  }
+
+  private companionFor(booking: BookingDto, now: Date): CompanionDto | null {
+    const { companion } = this.settings;
+    if (!companion || !canOpenCompanion(booking, now)) return null;
+    return {
+      ...companion,
+      link: companion.link.replaceAll('{booking}', booking.number),
+    };
+  }
+}
+
+function couponsFor(
+  booking: BookingDto,
+  all: CouponDto[],
+  now: Date,
+): Pick<TripDto, 'coupons' | 'laterCoupons'> {
+  // A hold is free to make, so it must not be a way to collect codes.
+  const offered =
+    booking.status === 'held' || booking.status === 'cancelled' ? [] : all;
+  const startsInTime = ({ validFrom, timeZone }: CouponDto): boolean =>
+    validFrom <= dateInZone(new Date(booking.endsAt), timeZone);
+  return {
+    coupons: offered.filter((coupon) => isCouponValid(coupon, now)),
+    laterCoupons: offered.filter(
+      (coupon) =>
+        couponState(coupon, now) === 'upcoming' && startsInTime(coupon),
+    ),
+  };
+}
