@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { buildServiceWorker } from './build-service-worker.mjs';
 import { subsetIcons } from './subset-icons.mjs';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
@@ -25,3 +26,5 @@ execFileSync(
     },
   },
 );
+
+await buildServiceWorker(path.join(root, 'dist'));

@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInPrompt } from '../../components/sign-in/sign-in-prompt';
-import { Button, Screen } from '../../components/ui';
-import { useGoBack, useOpenTab } from '../../hooks/use-navigation';
+import { SavedTicketsButton } from '../../components/trips/saved-tickets-button';
+import { Screen } from '../../components/ui';
+import { useGoBack } from '../../hooks/use-navigation';
 import { useSession } from '../../stores/session.store';
 
 export function SignInScreen(): ReactElement {
@@ -11,7 +12,6 @@ export function SignInScreen(): ReactElement {
   const status = useSession((session) => session.status);
   const focused = useIsFocused();
   const goBack = useGoBack();
-  const openTab = useOpenTab();
   useEffect(() => {
     if (focused && status === 'signed-in') goBack();
   }, [focused, status, goBack]);
@@ -23,12 +23,7 @@ export function SignInScreen(): ReactElement {
           title={t('common.signIn.expired')}
           message={t('common.signIn.expiredHint')}
         >
-          <Button
-            variant="secondary"
-            icon="barcode-scan"
-            label={t('common.signIn.savedTickets')}
-            onPress={() => openTab('Trips')}
-          />
+          <SavedTicketsButton />
         </SignInPrompt>
       ) : (
         <SignInPrompt title={t('common.signIn.welcome')} />

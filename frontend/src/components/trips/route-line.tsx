@@ -1,0 +1,120 @@
+import type { ItineraryItemDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../hooks/use-format';
+import { type ColorName, colors } from '../../styles';
+import { namesOf, type Place } from '../../utils/leg-names';
+import { timesOf } from '../../utils/trip-times';
+import { Column, Icon, Row, Text } from '../ui';
+import { KIND_ICONS } from './kind-icons';
+
+interface RouteLineProps {
+  item: ItineraryItemDto;
+  /** White, for a dark card. */
+  inverse?: boolean;
+  /** One end above the other, for a narrow column. */
+  stacked?: boolean;
+}
+
+interface EndProps {
+  place: Place;
+  time: string | null;
+  align: 'left' | 'right';
+  ink: ColorName;
+  quietInk: ColorName;
+}
+
+function End({ place, time, align, ink, quietInk }: EndProps): ReactElement {
+  return (
+    <>
+      <Text
+        variant={place.code ? 'display' : 'heading'}
+        color={ink}
+        align={align}
+      >
+        {place.code ?? place.name}
+      </Text>
+      {place.code && place.name ? (
+        <Text variant="caption" color={quietInk} align={align}>
+          {place.name}
+        </Text>
+      ) : null}
+      {time ? (
+        <Text variant="heading" tabular color={ink} align={align}>
+          {time}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+/** From and to, each with its local time, as on a boarding pass. */
+export function RouteLine({
+  item,
+  inverse,
+  stacked,
+}: RouteLineProps): ReactElement {
+  const locale = useLocale();
+  const { from, to } = namesOf(item, locale);
+  const { starts, ends, dayShift, duration } = timesOf(item, locale);
+  const inks = inverse
+    ? ({ ink: 'inverse', quietInk: 'inverse' } as const)
+    : ({ ink: 'text', quietInk: 'secondaryText' } as const);
+  const departure = <End {...inks} place={from} time={starts} align="left" />;
+  const arrival = (
+    <End
+      {...inks}
+      place={to}
+      time={ends && `${ends} ${dayShift}`.trim()}
+      align={stacked ? 'left' : 'right'}
+    />
+  );
+  const icon = (
+    <Icon
+      name={KIND_ICONS[item.kind]}
+      size={20}
+      color={inverse ? 'inverse' : 'primary'}
+    />
+  );
+  const length = (
+    <Text variant="caption" color={inks.quietInk}>
+      {duration}
+    </Text>
+  );
+  const rule = <View style={[styles.rule, inverse && styles.inverseRule]} />;
+
+  if (stacked) {
+    return (
+      <Column gap="sm">
+        <View>{departure}</View>
+        <Row gap="xs">
+          {icon}
+          {length}
+        </Row>
+        <View>{arrival}</View>
+      </Column>
+    );
+  }
+  return (
+    <Row align="flex-start">
+      <View style={styles.end}>{departure}</View>
+      <Column gap="none" align="center" style={styles.between}>
+        <Row gap="xs" style={styles.track}>
+          {rule}
+          {icon}
+          {rule}
+        </Row>
+        {length}
+      </Column>
+      <View style={styles.end}>{arrival}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { flex: 1 },
+  between: { flex: 0.9, paddingTop: 8 },
+  track: { alignSelf: 'stretch' },
+  rule: { flex: 1, height: 1, backgroundColor: colors.border },
+  inverseRule: { backgroundColor: colors.info },
+});

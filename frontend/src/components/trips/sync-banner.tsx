@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/use-format';
+import { useOnline } from '../../hooks/use-online';
+import { useSavedTrips } from '../../stores/saved-trips.store';
+import { useSession } from '../../stores/session.store';
+import { syncTrips } from '../../stores/trip-sync';
+import { Banner } from '../ui';
+
+function useLastSync(): string | undefined {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const syncedAt = useSavedTrips((state) => state.syncedAt);
+  return syncedAt
+    ? t('trips.sync.last', { time: format.dateTime(syncedAt) })
+    : undefined;
+}
+
+/** The text of the offline banner on screens that show saved trips. */
+export function useOfflineMessage(): string {
+  const { t } = useTranslation();
+  return [t('common.offline'), useLastSync()].filter(Boolean).join(' · ');
+}
+
+/** Says why saved trips may be out of date although the device has a network. */
+export function SyncBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const expired = useSession((session) => session.status === 'expired');
+  const failed = useSavedTrips((state) => Boolean(state.syncError));
+  const syncing = useSavedTrips((state) => state.syncing);
+  const lastSync = useLastSync();
+  if (!online || !(expired || failed)) return null;
+  return (
+    <Banner
+      icon="cloud-off-outline"
+      title={t(expired ? 'trips.sync.expired' : 'trips.sync.failed')}
+      message={lastSync}
+      action={
+        expired
+          ? {
+              label: t('common.signIn.action'),
+              onPress: () => navigation.navigate('SignIn'),
+            }
+          : { label: t('common.retry'), busy: syncing, onPress: syncTrips }
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { ItineraryItemDto, TicketDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BarcodeState } from '../../../hooks/use-barcode';
+import { useLocale } from '../../../hooks/use-format';
+import { useHandOff } from '../../../hooks/use-hand-off';
+import { eitherLanguage } from '../../../utils/leg-names';
+import { Banner, Button } from '../../ui';
+
+interface PassNoticeProps {
+  ticket: TicketDto;
+  item: ItineraryItemDto;
+  barcode: BarcodeState;
+}
+
+/** What to do besides scanning: collect, check in online, or go to the counter. */
+export function PassNotice({
+  ticket,
+  item,
+  barcode,
+}: PassNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const { open } = useHandOff();
+  const collection = eitherLanguage(
+    ticket.collection,
+    ticket.collectionJa,
+    useLocale(),
+  );
+  const link = ticket.checkInUrl ?? item.checkInUrl;
+  return (
+    <>
+      {barcode.kind === 'missing' && (
+        <Banner
+          tone="warning"
+          title={t(
+            barcode.changed ? 'trips.ticket.changed' : 'trips.ticket.notSaved',
+          )}
+          message={t('trips.ticket.useNumbers')}
+          action={{
+            label: t('common.retry'),
+            busy: barcode.busy,
+            onPress: barcode.retry,
+          }}
+        />
+      )}
+      {barcode.kind === 'none' && item.kind === 'flight' && !link && (
+        <Banner
+          icon="account-tie-outline"
+          title={t('trips.checkIn.counter')}
+          message={t('trips.ticket.useNumbers')}
+        />
+      )}
+      {collection && (
+        <Banner
+          icon="ticket-outline"
+          title={t('trips.ticket.collection')}
+          message={collection}
+        />
+      )}
+      {link && (
+        <Button
+          compact
+          variant={barcode.kind === 'none' ? 'primary' : 'outline'}
+          icon="open-in-new"
+          label={t('trips.checkIn.online')}
+          onPress={() => open(link)}
+        />
+      )}
+    </>
+  );
+}

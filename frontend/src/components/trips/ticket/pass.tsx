@@ -1,0 +1,154 @@
+import type { ItineraryItemDto, TicketDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import type { BarcodeState } from '../../../hooks/use-barcode';
+import { useFormat, useLocale } from '../../../hooks/use-format';
+import { colors, radius, spacing } from '../../../styles';
+import { fitBarcode, type Size } from '../../../utils/barcode-fit';
+import { namesOf } from '../../../utils/leg-names';
+import { timesOf } from '../../../utils/trip-times';
+import { Column, Row, Tappable, Text } from '../../ui';
+import { RouteLine } from '../route-line';
+import { BarcodeImage } from './barcode-image';
+import { PassNotice } from './pass-notice';
+import { PassField, Perforation } from './pass-parts';
+
+/** The passenger's name stands above the barcode, and both show without scrolling. */
+const NAME_HEIGHT = 84;
+/** Beside a turned barcode, the route needs this much. */
+const SIDE_WIDTH = 128;
+const NUMBERS_HEIGHT = 96;
+const SHORTEST_TURNED = 380;
+
+interface PassProps {
+  ticket: TicketDto;
+  item: ItineraryItemDto;
+  barcode: BarcodeState;
+  /** How much of the pass is in view at once. */
+  room: Size;
+  onEnlarge: () => void;
+}
+
+export function Pass({
+  ticket,
+  item,
+  barcode,
+  room,
+  onEnlarge,
+}: PassProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const format = useFormat();
+  const height = room.height - NAME_HEIGHT;
+  const fit =
+    barcode.kind === 'ready'
+      ? fitBarcode(
+          barcode.barcode,
+          { width: room.width - spacing.sm, height },
+          PixelRatio.get(),
+          {
+            width: room.width - SIDE_WIDTH - spacing.sm,
+            height: Math.min(
+              height,
+              Math.max(SHORTEST_TURNED, height - NUMBERS_HEIGHT),
+            ),
+          },
+        )
+      : null;
+
+  const code = barcode.kind === 'ready' && fit && (
+    <Tappable
+      aria-label={t('trips.ticket.enlarge')}
+      style={styles.code}
+      onPress={onEnlarge}
+    >
+      <BarcodeImage
+        png={barcode.png}
+        fit={fit}
+        label={t('trips.ticket.barcodeOf', { name: ticket.travellerName })}
+      />
+    </Tappable>
+  );
+  const service = (
+    <>
+      <PassField
+        label={item.kind === 'flight' ? 'flight' : 'train'}
+        value={namesOf(item, locale).service}
+      />
+      <PassField label="date" value={format.date(timesOf(item, locale).date)} />
+      <PassField label="terminal" value={item.terminal} />
+    </>
+  );
+
+  return (
+    <View style={styles.pass}>
+      <Row gap="lg" align="flex-start" style={styles.name}>
+        <Column grow>
+          <PassField
+            large={ticket.travellerName.length <= 16}
+            label="passenger"
+            value={ticket.travellerName}
+          />
+        </Column>
+        <PassField large label="car" value={ticket.car} align="right" />
+        <PassField large label="seat" value={ticket.seat} align="right" />
+      </Row>
+      {fit?.turned ? (
+        <Row gap="none" style={styles.turned}>
+          <Column grow justify="space-evenly" style={styles.side}>
+            <RouteLine item={item} stacked />
+            {service}
+          </Column>
+          {code}
+        </Row>
+      ) : (
+        code
+      )}
+      <Perforation />
+      <Column style={styles.stub}>
+        {!fit?.turned && (
+          <>
+            <RouteLine item={item} />
+            <Row gap="md" justify="space-between" align="flex-start" wrap>
+              {service}
+            </Row>
+          </>
+        )}
+        <Row gap="md" justify="space-between" align="flex-start" wrap>
+          <PassField
+            label="reservationNumber"
+            value={ticket.reservationNumber}
+          />
+          <PassField label="ticketNumber" value={ticket.ticketNumber} />
+        </Row>
+        <PassNotice ticket={ticket} item={item} barcode={barcode} />
+      </Column>
+      {ticket.barcode?.isSample && (
+        <View style={styles.sample}>
+          <Text variant="caption" bold color="warning" align="center">
+            {t('trips.ticket.sample')}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pass: {
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    backgroundColor: colors.background,
+  },
+  name: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  code: { alignSelf: 'center' },
+  turned: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  side: { alignSelf: 'stretch' },
+  stub: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  sample: { padding: spacing.xs, backgroundColor: colors.warningFill },
+});

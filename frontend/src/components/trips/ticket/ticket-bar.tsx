@@ -1,0 +1,105 @@
+import type { ItineraryItemDto, TicketDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../../hooks/use-format';
+import { useGoBack } from '../../../hooks/use-navigation';
+import { useOnline } from '../../../hooks/use-online';
+import { sharePass } from '../../../services/device/share-pass';
+import { showToast } from '../../../stores/toast.store';
+import { type ColorName, spacing } from '../../../styles';
+import { namesOf } from '../../../utils/leg-names';
+import { timesOf } from '../../../utils/trip-times';
+import { Column, IconButton, Row, Text } from '../../ui';
+import { useOfflineMessage } from '../sync-banner';
+
+interface TicketBarProps {
+  ticket: TicketDto;
+  item: ItineraryItemDto;
+  title: string;
+  ink: ColorName;
+  png?: Uint8Array<ArrayBuffer>;
+  onOtherLeg?: () => void;
+}
+
+export function TicketBar({
+  ticket,
+  item,
+  title,
+  ink,
+  png,
+  onOtherLeg,
+}: TicketBarProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const online = useOnline();
+  const offlineMessage = useOfflineMessage();
+  const locale = useLocale();
+  const fileName = [
+    ticket.travellerName,
+    namesOf(item, locale).service,
+    timesOf(item, locale).date,
+    ticket.seat,
+  ]
+    .filter(Boolean)
+    .join('_')
+    .replace(/[\s!-,./:-@[-^`{-~]+/g, '-');
+  return (
+    <Column gap="none" style={styles.bar}>
+      <Row gap="none">
+        <IconButton
+          icon="arrow-left"
+          color={ink}
+          label={t('common.back')}
+          onPress={goBack}
+        />
+        <Column grow>
+          <Text
+            role="heading"
+            variant="heading"
+            color={ink}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Text>
+        </Column>
+        {onOtherLeg && (
+          <IconButton
+            icon="swap-horizontal"
+            color={ink}
+            label={t('trips.ticket.otherLeg')}
+            onPress={onOtherLeg}
+          />
+        )}
+        {png && (
+          <IconButton
+            icon="export-variant"
+            color={ink}
+            label={t('trips.ticket.share')}
+            onPress={() =>
+              sharePass({ fileName: `${fileName}.png`, png }).catch(() =>
+                showToast(t('trips.ticket.cannotShare')),
+              )
+            }
+          />
+        )}
+      </Row>
+      {!online && (
+        <Text
+          role="status"
+          variant="caption"
+          color={ink}
+          align="center"
+          maxFontSizeMultiplier={1.3}
+        >
+          {offlineMessage}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: spacing.xs },
+});

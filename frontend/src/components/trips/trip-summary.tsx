@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { canOpenCompanion, tripStatusAt } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSession } from '../../stores/session.store';
+import { spacing } from '../../styles';
+import { Badge, Button, Column, Row, Text } from '../ui';
+import { CompanionButton } from './companion-button';
+import { SavedState } from './saved-state';
+import { SyncBanner } from './sync-banner';
+import type { TripPanelProps } from './trip-panel';
+import { TripStatusBadge } from './trip-status-badge';
+
+export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwn = useSession((session) => session.user?.id === trip.userId);
+  const params = { bookingId: trip.id };
+  return (
+    <Column style={styles.summary}>
+      <SyncBanner />
+      <Row justify="space-between" wrap>
+        <Column gap="none">
+          <Text variant="caption" color="secondaryText">
+            {t('trips.number')}
+          </Text>
+          <Text variant="heading" selectable style={styles.number}>
+            {trip.number}
+          </Text>
+        </Column>
+        <Row wrap>
+          <TripStatusBadge trip={trip} now={now} />
+          <Badge label={t(`trips.channel.${trip.channel}`)} />
+        </Row>
+      </Row>
+      <SavedState bookingId={trip.id} />
+      {isOwn && tripStatusAt(trip, now) === 'held' && (
+        <Button
+          label={t('trips.finishBooking')}
+          onPress={() => navigation.navigate('Booking', params)}
+        />
+      )}
+      <Row wrap>
+        <Button
+          compact
+          variant="secondary"
+          icon="message-text-outline"
+          label={t('trips.messageAgency')}
+          style={styles.action}
+          onPress={() =>
+            navigation.navigate(isOwn ? 'Thread' : 'StaffThread', params)
+          }
+        />
+        {trip.companion && canOpenCompanion(trip, now) && (
+          <CompanionButton companion={trip.companion} style={styles.action} />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: spacing.lg, paddingBottom: spacing.sm },
+  number: { letterSpacing: 1 },
+  action: { flexGrow: 1 },
+});

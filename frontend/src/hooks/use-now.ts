@@ -1,0 +1,20 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { serverNow } from '../services/server-clock';
+
+const TICK_MS = 15_000;
+
+/** The server's time, renewed a few times a minute and on return to the app. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date(serverNow()));
+  useEffect(() => {
+    const tick = (): void => setNow(new Date(serverNow()));
+    const timer = setInterval(tick, TICK_MS);
+    const stopWatching = focusManager.subscribe(tick);
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }, []);
+  return now;
+}

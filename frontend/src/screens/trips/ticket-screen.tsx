@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TicketDto } from '@travel-booking/contract';
+import { type ReactElement, useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOfflineMessage } from '../../components/trips/sync-banner';
+import { TicketView } from '../../components/trips/ticket/ticket-view';
+import { EmptyState, QueryState, Screen } from '../../components/ui';
+import { useParams } from '../../hooks/use-navigation';
+import { useTrip } from '../../hooks/use-trip';
+
+export function TicketScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bookingId, ticketId } = useParams<'Ticket'>();
+  const query = useTrip(bookingId);
+  const offlineMessage = useOfflineMessage();
+  const title = t('trips.ticket.title');
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const show = useCallback(
+    ({ id }: TicketDto) => navigation.setParams({ ticketId: id } as never),
+    [navigation],
+  );
+
+  const trip = query.data;
+  const cancelled = trip?.status === 'cancelled';
+  const ticket = trip?.tickets.find(({ id }) => id === ticketId);
+  const item = trip?.itinerary.find(({ id }) => id === ticket?.itineraryItemId);
+  if (trip && ticket && item && !cancelled)
+    return (
+      <TicketView trip={trip} ticket={ticket} item={item} onChange={show} />
+    );
+  return (
+    <Screen title={title} offlineMessage={offlineMessage}>
+      <QueryState query={query}>
+        {() => (
+          <EmptyState
+            icon="ticket-outline"
+            title={t(
+              cancelled
+                ? 'trips.ticket.tripCancelled'
+                : 'trips.ticket.withdrawn',
+            )}
+            message={t('trips.ticket.withdrawnHint')}
+            action={{
+              label: t('trips.ticket.openTrip'),
+              onPress: () =>
+                navigation.navigate(
+                  'Trip',
+                  { bookingId, tab: 'tickets' },
+                  { pop: true },
+                ),
+            }}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

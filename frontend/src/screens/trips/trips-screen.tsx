@@ -1,0 +1,73 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { tripGroupAt } from '@travel-booking/contract';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInPrompt } from '../../components/sign-in/sign-in-prompt';
+import { NextTicketCard } from '../../components/trips/next-ticket-card';
+import { useOfflineMessage } from '../../components/trips/sync-banner';
+import {
+  EndedTrips,
+  type ListedGroup,
+  LiveTrips,
+} from '../../components/trips/trip-lists';
+import { Screen, TextTabs } from '../../components/ui';
+import { useNow } from '../../hooks/use-now';
+import { useSavedTrips } from '../../stores/saved-trips.store';
+import { useSession } from '../../stores/session.store';
+import { syncTrips } from '../../stores/trip-sync';
+
+const GROUPS: ListedGroup[] = ['upcoming', 'in_travel', 'past', 'cancelled'];
+
+function MemberTrips(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const offlineMessage = useOfflineMessage();
+  const trips = useSavedTrips((state) => state.trips);
+  const [chosen, setChosen] = useState<ListedGroup>();
+  useFocusEffect(useCallback(() => void syncTrips(), []));
+
+  const has = (group: ListedGroup): boolean =>
+    trips.some((trip) => tripGroupAt(trip, now) === group);
+  const firstGroup =
+    (['in_travel', 'upcoming', 'past'] as const).find(has) ?? 'upcoming';
+  const group = chosen ?? firstGroup;
+  const ended = group === 'past' || group === 'cancelled';
+  return (
+    <Screen
+      title={t('common.tabs.Trips')}
+      offlineMessage={offlineMessage}
+      scroll={!ended}
+      onRefresh={syncTrips}
+      top={
+        <TextTabs
+          tabs={GROUPS.map((value) => ({
+            value,
+            label: t(`trips.groups.${value}`),
+          }))}
+          value={group}
+          onChange={setChosen}
+        />
+      }
+    >
+      {ended ? (
+        <EndedTrips key={group} group={group} now={now} />
+      ) : (
+        <>
+          {group === firstGroup && <NextTicketCard />}
+          <LiveTrips group={group} now={now} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function TripsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const userId = useSession((session) => session.user?.id);
+  if (userId) return <MemberTrips key={userId} />;
+  return (
+    <Screen title={t('common.tabs.Trips')}>
+      <SignInPrompt title={t('common.signIn.welcome')} />
+    </Screen>
+  );
+}

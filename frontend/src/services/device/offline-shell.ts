@@ -1,0 +1,2 @@
+/** A phone has the app's code installed already. */
+export function keepAppForOffline(): void {}
