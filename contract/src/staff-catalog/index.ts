@@ -1,1 +1,7 @@
-export {};
+export * from '../rules/date-range';
+export * from '../rules/product-shape';
+export * from './accommodation-input.dto';
+export * from './leg-input.dto';
+export * from './place-input.dto';
+export * from './product-input.dto';
+export * from './stock-input.dto';

@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import {
+  seatsLeft,
+  type DepartureInputDto,
+  type Page,
+  type StaffDepartureDto,
+  type StaffDepartureQueryDto,
+} from '@travel-booking/contract';
+import { Departure } from '../entities';
+import { DatedStock, type StockTable } from './dated-stock';
+
+@Injectable()
+export class StaffDeparturesService extends DatedStock<
+  Departure,
+  DepartureInputDto,
+  StaffDepartureDto
+> {
+  protected readonly entity = Departure;
+  protected readonly what = 'departure';
+  protected readonly table: StockTable<DepartureInputDto> = {
+    name: 'departure',
+    ownerTable: 'product',
+    owner: ['product_id', 'productId'],
+    total: ['seats_total', 'seatsTotal'],
+    prices: [
+      ['price_per_adult', 'pricePerAdult'],
+      ['price_per_child', 'pricePerChild'],
+    ],
+    taken: 'seats_held + seats_sold',
+  };
+
+  list(query: StaffDepartureQueryDto): Promise<Page<StaffDepartureDto>> {
+    return this.listDays({ productId: query.productId }, query);
+  }
+
+  protected present(departures: Departure[]): StaffDepartureDto[] {
+    return departures.map((departure) => ({
+      ...departure,
+      ...departure.staffFields(),
+      seatsLeft: seatsLeft(departure),
+    }));
+  }
+
+  protected override isBooked({ id }: Departure): Promise<boolean> {
+    return this.exists('seat_hold where departure_id = $1', id);
+  }
+}

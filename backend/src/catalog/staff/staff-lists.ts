@@ -1,0 +1,97 @@
+import type { EntityClass, EntityDictionary } from '@mikro-orm/core';
+import {
+  idRule,
+  plainWidth,
+  textRule,
+  type Page,
+  type SearchPageQueryDto,
+} from '@travel-booking/contract';
+import {
+  containsPattern,
+  pageSize,
+  readCursor,
+  toPage,
+} from '../../common/paging';
+import type { Database } from '../../database/database';
+import { SqlValues } from '../sql-values';
+
+const MAX_WORDS = 6;
+
+/** How one table, aliased `listed`, is listed. All of it is SQL. */
+export interface Listing {
+  table: string;
+  /** One text that orders the rows. */
+  sortKey: string;
+  /** The text in which each word of a search must appear. */
+  searched: string;
+  /** Columns that must equal a value, where one is given. */
+  filters?: Record<string, [value: unknown, type: string]>;
+  select?: (values: SqlValues) => string;
+}
+
+/** Joins columns that may be null into one text to search. */
+export function textOf(...columns: string[]): string {
+  return columns.map((column) => `coalesce(${column}, '')`).join(` || ' ' || `);
+}
+
+export async function listRows<Row extends object>(
+  db: Database,
+  { table, sortKey, searched, filters = {}, select = () => '*' }: Listing,
+  query: SearchPageQueryDto,
+): Promise<Page<Row>> {
+  const values = new SqlValues();
+  const after = readCursor<[string, string]>(query, [
+    textRule({ max: 1000, exact: true }),
+    idRule,
+  ]);
+  const words = plainWidth(query.q ?? '')
+    .split(' ')
+    .filter(Boolean)
+    .slice(0, MAX_WORDS);
+  const conditions = [
+    ...words.map(
+      (word) =>
+        `normalize(${searched}, nfkc) ilike ${values.add(containsPattern(word), 'text')}`,
+    ),
+    ...Object.entries(filters)
+      .filter(([, [value]]) => value !== undefined)
+      .map(
+        ([column, [value, type]]) => `${column} = ${values.add(value, type)}`,
+      ),
+    after
+      ? `(${sortKey}, id) > (${values.add(after[0], 'text')}, ${values.add(after[1], 'uuid')})`
+      : 'true',
+  ];
+  const rows = await db.query<{ id: string; sortKey: string }>(
+    ...values.statement(`select ${select(values)}, ${sortKey} as "sortKey" from ${table} listed
+     where ${conditions.join(' and ')}
+     order by ${sortKey}, listed.id limit ${values.add(pageSize(query) + 1, 'int')}`),
+  );
+  const { items, nextCursor } = toPage(rows, query, (row) => [
+    row.sortKey,
+    row.id,
+  ]);
+  return {
+    items: items.map(({ sortKey: _sortKey, ...row }) => row as Row),
+    nextCursor,
+  };
+}
+
+export async function listEntities<Saved extends object, Dto>(
+  db: Database,
+  entity: EntityClass<Saved>,
+  listing: Listing,
+  query: SearchPageQueryDto,
+  present: (records: Saved[]) => Dto[] | Promise<Dto[]>,
+): Promise<Page<Dto>> {
+  const { items, nextCursor } = await listRows<EntityDictionary<Saved>>(
+    db,
+    listing,
+    query,
+  );
+  const { em } = db;
+  return {
+    items: await present(items.map((row) => em.map(entity, row))),
+    nextCursor,
+  };
+}

@@ -1,0 +1,151 @@
+import {
+  LockMode,
+  type EntityClass,
+  type FilterQuery,
+  type RequiredEntityData,
+} from '@mikro-orm/core';
+import type { EntityManager } from '@mikro-orm/postgresql';
+import { Injectable } from '@nestjs/common';
+import type { FieldProblems } from '@travel-booking/contract';
+import type { Actor } from '../../common/access';
+import { ApiError, invalidInput, notFound } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { Database } from '../../database/database';
+import type { StaffRecord } from '../../database/row';
+
+export function refuseProblems(problems: FieldProblems): void {
+  if (Object.keys(problems).length > 0) throw invalidInput(problems);
+}
+
+/** How every catalog record is written: checked, stamped and saved in one transaction. */
+@Injectable()
+export abstract class StaffRecords<
+  Saved extends StaffRecord,
+  Input extends object,
+  Dto,
+> {
+  protected abstract readonly entity: EntityClass<Saved>;
+  /** Its name in messages. */
+  protected abstract readonly what: string;
+
+  constructor(
+    protected readonly db: Database,
+    protected readonly clock: Clock,
+  ) {}
+
+  async get(id: string): Promise<Dto> {
+    const [dto] = await this.present([await this.find(id)]);
+    return dto;
+  }
+
+  async create(actor: Actor, input: Input): Promise<Dto> {
+    const [id] = await this.createAll(actor, [input]);
+    return this.get(id);
+  }
+
+  /** Gives the new ids in the inputs' order. */
+  createAll(actor: Actor, inputs: Input[]): Promise<string[]> {
+    return this.db.transaction(async (em) => {
+      for (const input of inputs) refuseProblems(await this.problemsOf(input));
+      const records = inputs.map((input) =>
+        em.create(
+          this.entity,
+          this.columnsOf(input) as RequiredEntityData<Saved>,
+        ),
+      );
+      for (const record of records) record.stamp(actor, this.clock.now());
+      await em.flush();
+      records.forEach(({ id }, index) => this.addParts(em, id, inputs[index]));
+      return records.map(({ id }) => id);
+    });
+  }
+
+  async update(
+    actor: Actor,
+    id: string,
+    { version, ...fields }: Input & { version: number },
+  ): Promise<Dto> {
+    const input = fields as Input;
+    await this.db.transaction(async (em) => {
+      const record = await this.find(id, LockMode.PESSIMISTIC_WRITE);
+      const before = { ...record };
+      record.stamp(actor, this.clock.now(), version);
+      refuseProblems(await this.problemsOf(input, before));
+      Object.assign(record, this.columnsOf(input));
+      await this.removeParts(em, id);
+      this.addParts(em, id, input);
+    });
+    return this.get(id);
+  }
+
+  /** Foreign keys refuse the rest of what is in use. */
+  remove(id: string): Promise<void> {
+    return this.db.transaction(async (em) => {
+      const record = await this.find(id, LockMode.PESSIMISTIC_WRITE);
+      if (await this.isBooked(record))
+        throw new ApiError(
+          409,
+          'in_use',
+          `Bookings refer to this ${this.what}.`,
+        );
+      em.remove(record);
+    });
+  }
+
+  protected abstract present(records: Saved[]): Dto[] | Promise<Dto[]>;
+
+  /** What only the database can tell is wrong. An edit passes the locked record as it was. */
+  protected async problemsOf(
+    _input: Input,
+    _before?: Saved,
+  ): Promise<FieldProblems> {
+    return {};
+  }
+
+  protected columnsOf(input: Input): object {
+    return { ...input };
+  }
+
+  /** Writes the rows that are saved with the record and replaced on each edit. */
+  protected addParts(_em: EntityManager, _id: string, _input: Input): void {}
+
+  protected async removeParts(_em: EntityManager, _id: string): Promise<void> {}
+
+  protected async isBooked(_record: Saved): Promise<boolean> {
+    return false;
+  }
+
+  protected async exists(
+    fromWhere: string,
+    ...values: unknown[]
+  ): Promise<boolean> {
+    return (
+      (await this.db.query(`select from ${fromWhere} limit 1`, values)).length >
+      0
+    );
+  }
+
+  /** The problem `gone` at `path` when an id was given and `table` has no such row. */
+  protected async unknownReference(
+    path: string,
+    table: string,
+    id: string | null,
+  ): Promise<FieldProblems> {
+    return id === null || (await this.exists(`${table} where id = $1`, id))
+      ? {}
+      : { [path]: 'gone' };
+  }
+
+  private async find(
+    id: string,
+    lockMode?: LockMode.PESSIMISTIC_WRITE,
+  ): Promise<Saved> {
+    const record = await this.db.em.findOne(
+      this.entity,
+      { id } as FilterQuery<Saved>,
+      { lockMode, refresh: true },
+    );
+    if (!record) throw notFound(this.what);
+    return record;
+  }
+}

@@ -1,0 +1,90 @@
+import {
+  Code,
+  Id,
+  ListOf,
+  Nullable,
+  Text,
+  TimeZone,
+  WholeNumber,
+  textRule,
+} from '../common/fields';
+import { PictureDto } from '../media';
+import { Version } from './version';
+
+export class DestinationInputDto {
+  @Text({ max: 80 })
+  name!: string;
+
+  @Nullable()
+  @Text({ max: 80 })
+  nameJa: string | null = null;
+
+  /** Other names that people search by, such as the kana reading. */
+  @ListOf(textRule({ max: 80 }), { max: 30 })
+  aliases: string[] = [];
+
+  /** ISO 3166-1 alpha-2. */
+  @Code(/^[A-Z]{2}$/, 'country')
+  country!: string;
+
+  @Text({ max: 80 })
+  region!: string;
+
+  /** The wider place that holds this one: Kansai for Kyoto. */
+  @Nullable()
+  @Id()
+  parentId: string | null = null;
+
+  @TimeZone()
+  timeZone!: string;
+
+  @Nullable()
+  @Id()
+  pictureId: string | null = null;
+}
+
+export class DestinationEditDto extends DestinationInputDto {
+  @Version()
+  version!: number;
+}
+
+export class StaffDestinationDto extends DestinationEditDto {
+  id!: string;
+  updatedBy!: string;
+  updatedAt!: string;
+  picture!: PictureDto | null;
+}
+
+export class StaffDestinationPageDto {
+  items!: StaffDestinationDto[];
+  nextCursor!: string | null;
+}
+
+export class DepartureAreaInputDto {
+  @Text({ max: 80 })
+  name!: string;
+
+  @Nullable()
+  @Text({ max: 80 })
+  nameJa: string | null = null;
+
+  /** The lowest is listed first. */
+  @WholeNumber({ min: 0, max: 999 })
+  position: number = 0;
+}
+
+export class DepartureAreaEditDto extends DepartureAreaInputDto {
+  @Version()
+  version!: number;
+}
+
+export class StaffDepartureAreaDto extends DepartureAreaEditDto {
+  id!: string;
+  updatedBy!: string;
+  updatedAt!: string;
+}
+
+export class StaffDepartureAreaPageDto {
+  items!: StaffDepartureAreaDto[];
+  nextCursor!: string | null;
+}

@@ -1,0 +1,65 @@
+import type {
+  AccommodationInputDto,
+  AllotmentInputDto,
+  DateRangeDto,
+  DepartureAreaInputDto,
+  DepartureInputDto,
+  DestinationInputDto,
+  LegInputDto,
+  ProductInputDto,
+  RangeResultDto,
+  RoomPlanInputDto,
+  StaffAccommodationDto,
+  StaffAllotmentDto,
+  StaffDepartureAreaDto,
+  StaffDepartureDto,
+  StaffDestinationDto,
+  StaffLegDto,
+  StaffProductDto,
+  StaffProductRowDto,
+  StaffRoomPlanDto,
+} from '@travel-booking/contract';
+import { apiClient } from './api-client';
+import { staffResource, staffSource } from './staff-service';
+
+export const staffDestinations = staffResource<
+  StaffDestinationDto,
+  DestinationInputDto
+>('destinations');
+export const staffAreas = staffResource<
+  StaffDepartureAreaDto,
+  DepartureAreaInputDto
+>('departure-areas');
+export const staffAccommodations = staffResource<
+  StaffAccommodationDto,
+  AccommodationInputDto
+>('accommodations');
+export const staffRoomPlans = staffResource<StaffRoomPlanDto, RoomPlanInputDto>(
+  'room-plans',
+);
+export const staffLegs = staffResource<StaffLegDto, LegInputDto>('legs');
+export const staffDepartures = staffResource<
+  StaffDepartureDto,
+  DepartureInputDto
+>('departures');
+
+/** Products are listed as rows, which hold less than the record. */
+export const staffProductRows = staffSource<StaffProductRowDto>('products');
+export const staffProducts = staffResource<StaffProductDto, ProductInputDto>(
+  'products',
+);
+
+export const staffAllotments = {
+  leg: staffResource<StaffAllotmentDto, AllotmentInputDto>('leg-allotments'),
+  room: staffResource<StaffAllotmentDto, AllotmentInputDto>('room-allotments'),
+};
+export type AllotmentKind = keyof typeof staffAllotments;
+
+export async function saveRange(
+  stock: { name: string },
+  range: DateRangeDto,
+): Promise<RangeResultDto> {
+  return (
+    await apiClient.post<RangeResultDto>(`/staff/${stock.name}/range`, range)
+  ).data;
+}
