@@ -1,4 +1,70 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module';
+import { CatalogModule } from '../catalog/catalog.module';
+import { HoldsModule } from '../catalog/holds/holds.module';
+import { ItinerariesModule } from '../itineraries/itineraries.module';
+import { NoticesModule } from '../notices/notices.module';
+import { TicketsModule } from '../tickets/tickets.module';
+import { UsersModule } from '../users/users.module';
+import { BookingLock } from './booking-lock';
+import { CancellationService } from './cancellation/cancellation.service';
+import { CheckoutController } from './checkout.controller';
+import { Confirmation } from './confirmation';
+import { BookingEditor } from './details/booking-editor';
+import { DetailsService } from './details/details.service';
+import { DocumentsController } from './documents/documents.controller';
+import { DocumentsService } from './documents/documents.service';
+import { BookingHoldsService } from './holding/booking-holds.service';
+import { HoldPlacer } from './holding/hold-placer';
+import { BookingNotices } from './notices/booking-notices';
+import { GatewayClient } from './payments/gateway-client';
+import { OpenCheckouts } from './payments/open-checkouts';
+import { PaymentWatcher } from './payments/payment-watcher';
+import { PaymentsService } from './payments/payments.service';
+import { Settlement } from './payments/settlement';
+import { WebhookController } from './payments/webhook.controller';
+import { RefundsService } from './refunds/refunds.service';
+import { BookingLookup } from './staff/booking-lookup';
+import { RefundTasks } from './staff/refund-tasks';
+import { StaffBookingsController } from './staff/staff-bookings.controller';
+import { StaffBookingsService } from './staff/staff-bookings.service';
 
-@Module({})
+@Module({
+  imports: [
+    BookingsModule,
+    CatalogModule,
+    HoldsModule,
+    ItinerariesModule,
+    NoticesModule,
+    TicketsModule,
+    UsersModule,
+  ],
+  controllers: [
+    CheckoutController,
+    WebhookController,
+    DocumentsController,
+    StaffBookingsController,
+  ],
+  providers: [
+    BookingEditor,
+    BookingHoldsService,
+    BookingLock,
+    BookingLookup,
+    BookingNotices,
+    CancellationService,
+    Confirmation,
+    DetailsService,
+    DocumentsService,
+    GatewayClient,
+    HoldPlacer,
+    OpenCheckouts,
+    PaymentsService,
+    PaymentWatcher,
+    RefundsService,
+    RefundTasks,
+    Settlement,
+    StaffBookingsService,
+  ],
+  exports: [CancellationService, StaffBookingsService],
+})
 export class CheckoutModule {}

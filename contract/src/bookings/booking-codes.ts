@@ -13,7 +13,7 @@ export const BOOKING_STATUSES = [
 ] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
-/** `expired` and `released` end a hold that was never paid; `member` and `agent` end a paid trip. */
+/** `released`: the member left the booking steps. `member` and `agent` say who cancelled. */
 export const CANCEL_REASONS = [
   'expired',
   'released',

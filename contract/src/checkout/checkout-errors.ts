@@ -6,6 +6,10 @@ export const CHECKOUT_ERRORS = {
     409,
     'Finish or release one of your three held bookings first.',
   ],
+  too_many_requests: [
+    429,
+    'Too many holds were left unpaid. Wait a little and try again.',
+  ],
   key_reused: [409, 'This Idempotency-Key was used for a different request.'],
   choice_sold_out: [
     409,

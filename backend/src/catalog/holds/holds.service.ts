@@ -1,0 +1,127 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../../common/clock';
+import { Scheduler } from '../../common/scheduler';
+import { Database } from '../../database/database';
+import { applyMoves, movesOf } from './allotment-moves';
+import type { AllotmentClaim, HoldState, SeatHold } from './seat-hold.entity';
+
+export type LockedHold = Pick<
+  SeatHold,
+  'id' | 'departureId' | 'seats' | 'claims' | 'state'
+>;
+
+/** Runs in the transaction that releases the holds. */
+export type ExpiryListener = (holdIds: string[]) => Promise<void>;
+
+const SWEEP_MS = 1000;
+const SWEEP_BATCH = 500;
+const HOLD_COLUMNS = 'id, departure_id as "departureId", seats, claims, state';
+
+/** The only writer of the held and sold counters. Locks go hold, then allotments, then departure. */
+@Injectable()
+export class HoldsService {
+  private readonly expiryListeners: ExpiryListener[] = [];
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    scheduler: Scheduler,
+  ) {
+    scheduler.every('expire-holds', SWEEP_MS, () => this.releaseOverdue());
+  }
+
+  onExpired(listener: ExpiryListener): void {
+    this.expiryListeners.push(listener);
+  }
+
+  lock(id: string): Promise<LockedHold | undefined> {
+    return this.db.queryOne<LockedHold>(
+      `select ${HOLD_COLUMNS} from seat_hold where id = $1 for update`,
+      [id],
+    );
+  }
+
+  /** Returns the id of a leg or room plan that has too few left; the caller must then roll back. */
+  async swapClaims(
+    hold: LockedHold,
+    dropped: AllotmentClaim[],
+    added: AllotmentClaim[],
+  ): Promise<string | null> {
+    if (dropped.length + added.length === 0) return null;
+    const refused = await applyMoves(this.db, [
+      ...movesOf(dropped, { held: -1, sold: 0 }),
+      ...movesOf(added, { held: 1, sold: 0 }),
+    ]);
+    if (refused) return refused.id;
+    hold.claims = [
+      ...hold.claims.filter((claim) => !dropped.includes(claim)),
+      ...added,
+    ];
+    await this.db.query('update seat_hold set claims = $2 where id = $1', [
+      hold.id,
+      JSON.stringify(hold.claims),
+    ]);
+    return null;
+  }
+
+  /** Call it last: the departure's row stays locked until the commit. */
+  sell(hold: LockedHold): Promise<void> {
+    return this.move([hold], 'sold');
+  }
+
+  release(hold: LockedHold): Promise<void> {
+    return this.move([hold], 'released');
+  }
+
+  async releaseOverdue(): Promise<void> {
+    const now = this.clock.now();
+    const overdue = `from seat_hold where state = 'held' and expires_at <= $1`;
+    for (;;) {
+      const departures = await this.db.query<{ id: string }>(
+        `select distinct departure_id as id ${overdue}`,
+        [now],
+      );
+      if (departures.length === 0) return;
+      for (const departure of departures) {
+        await this.db.transaction(async () => {
+          const holds = await this.db.query<LockedHold>(
+            `select ${HOLD_COLUMNS} ${overdue} and departure_id = $2 order by id limit ${SWEEP_BATCH} for update`,
+            [now, departure.id],
+          );
+          if (holds.length === 0) return;
+          for (const listener of this.expiryListeners)
+            await listener(holds.map(({ id }) => id));
+          await this.move(holds, 'released');
+        });
+      }
+    }
+  }
+
+  /** `holds` are of one departure and in one state. */
+  private async move(holds: LockedHold[], to: HoldState): Promise<void> {
+    const [{ departureId, state: from }] = holds;
+    const change = (counter: HoldState): number =>
+      Number(to === counter) - Number(from === counter);
+    const perUnit = { held: change('held'), sold: change('sold') };
+    const seats = holds.reduce((sum, hold) => sum + hold.seats, 0);
+    await applyMoves(
+      this.db,
+      movesOf(
+        holds.flatMap(({ claims }) => claims),
+        perUnit,
+      ),
+    );
+    await this.db.query(
+      `with holds as (update seat_hold set state = $2 where id = any ($1))
+       update departure set seats_held = seats_held + $4, seats_sold = seats_sold + $5 where id = $3`,
+      [
+        holds.map(({ id }) => id),
+        to,
+        departureId,
+        seats * perUnit.held,
+        seats * perUnit.sold,
+      ],
+    );
+    for (const hold of holds) hold.state = to;
+  }
+}

@@ -1,0 +1,132 @@
+import { Injectable } from '@nestjs/common';
+import {
+  tripStatusAt,
+  type CancelBookingDto,
+  type CancellationQuoteDto,
+  type CancelReason,
+  type StaffCancelBookingDto,
+} from '@travel-booking/contract';
+import { BookingAccess } from '../../bookings/booking-access';
+import type { Booking } from '../../bookings/booking.entity';
+import { Payment } from '../../bookings/payment.entity';
+import type { Refund } from '../../bookings/refund.entity';
+import { HoldsService } from '../../catalog/holds/holds.service';
+import type { Actor } from '../../common/access';
+import { Clock } from '../../common/clock';
+import { Database } from '../../database/database';
+import { BookingLock, type Sale } from '../booking-lock';
+import { checkoutError } from '../checkout-error';
+import { BookingNotices } from '../notices/booking-notices';
+import { OpenCheckouts } from '../payments/open-checkouts';
+import { PaymentWatcher } from '../payments/payment-watcher';
+import { RefundsService } from '../refunds/refunds.service';
+import { quoteCancellation } from './cancellation-quote';
+
+function requireCancellable(booking: Booking, actor: Actor, now: Date): void {
+  const status = tripStatusAt(booking, now);
+  if (status === 'completed') throw checkoutError('trip_over');
+  if (status === 'in_travel' && actor.role !== 'agent')
+    throw checkoutError('trip_started');
+}
+
+@Injectable()
+export class CancellationService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly access: BookingAccess,
+    private readonly lock: BookingLock,
+    private readonly holds: HoldsService,
+    private readonly checkouts: OpenCheckouts,
+    private readonly watcher: PaymentWatcher,
+    private readonly refunds: RefundsService,
+    private readonly notices: BookingNotices,
+  ) {}
+
+  async quote(actor: Actor, id: string): Promise<CancellationQuoteDto> {
+    const booking = await this.access.readable(actor, id);
+    const now = this.clock.now();
+    if (tripStatusAt(booking, now) === 'cancelled')
+      throw checkoutError('not_confirmed');
+    requireCancellable(booking, actor, now);
+    return quoteCancellation(booking, now);
+  }
+
+  /** Leaving the booking steps must never cancel a trip that has just been paid for. */
+  async release(member: Actor, id: string): Promise<Booking> {
+    await this.access.owned(member, id);
+    await this.watcher.checkOpen(id);
+    return this.lock.asOwner(member, id, async (sale) => {
+      const status = tripStatusAt(sale.booking, this.clock.now());
+      if (status === 'held') await this.endHold(sale, 'released');
+      else if (status !== 'cancelled') throw checkoutError('already_confirmed');
+      return sale.booking;
+    });
+  }
+
+  /** By the owner or an agent. Cancelling what is already cancelled changes nothing. */
+  async cancel(
+    actor: Actor,
+    id: string,
+    request: CancelBookingDto | StaffCancelBookingDto,
+  ): Promise<Booking> {
+    const { booking, refund } = await this.lock.asOwnerOrAgent(
+      actor,
+      id,
+      async (sale) => ({
+        booking: sale.booking,
+        refund: await this.end(sale, actor, request),
+      }),
+    );
+    if (refund?.method === 'gateway') await this.refunds.sendNow(refund.id);
+    return booking;
+  }
+
+  private async end(
+    sale: Sale,
+    actor: Actor,
+    { feeYen, waiveFee }: StaffCancelBookingDto,
+  ): Promise<Refund | null> {
+    const { booking } = sale;
+    const now = this.clock.now();
+    if (tripStatusAt(booking, now) === 'cancelled') return null;
+    requireCancellable(booking, actor, now);
+    const quote = quoteCancellation(booking, now, waiveFee);
+    if (!waiveFee && feeYen !== undefined && feeYen !== quote.feeYen)
+      throw checkoutError('fee_changed');
+    const reason = actor.role === 'agent' ? 'agent' : 'member';
+    if (reason === 'agent')
+      Object.assign(booking, { updatedBy: actor.email, updatedAt: now });
+    if (!booking.confirmedAt) {
+      await this.endHold(sale, reason);
+      return null;
+    }
+    Object.assign(booking, {
+      status: 'cancelled',
+      cancelReason: reason,
+      cancelledAt: now,
+      cancellationFeeYen: quote.feeYen,
+    });
+    const payment = await this.db.em.findOneOrFail(Payment, {
+      bookingId: booking.id,
+      accepted: true,
+    });
+    const refund = this.refunds.owe(payment, quote.refundYen, 'cancellation');
+    await this.notices.cancelled(booking, quote);
+    await this.holds.release(sale.hold);
+    return refund;
+  }
+
+  private async endHold(
+    { booking, hold }: Sale,
+    reason: CancelReason,
+  ): Promise<void> {
+    Object.assign(booking, {
+      status: 'cancelled',
+      cancelReason: reason,
+      cancelledAt: this.clock.now(),
+    });
+    await this.checkouts.close([booking.id], 'voided');
+    await this.holds.release(hold);
+  }
+}

@@ -1,0 +1,65 @@
+import { Injectable } from '@nestjs/common';
+import type { BookingFileDto } from '@travel-booking/contract';
+import { BookingAccess } from '../../bookings/booking-access';
+import { BookingViews } from '../../bookings/booking-views';
+import type { Actor } from '../../common/access';
+import { Clock } from '../../common/clock';
+import { Settings } from '../../common/settings';
+import { ItinerariesService } from '../../itineraries/itineraries.service';
+import { UsersService } from '../../users/users.service';
+import { checkoutError } from '../checkout-error';
+import { tripCalendar } from './calendar';
+import { receiptPage } from './receipt';
+
+@Injectable()
+export class DocumentsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly settings: Settings,
+    private readonly access: BookingAccess,
+    private readonly views: BookingViews,
+    private readonly itineraries: ItinerariesService,
+    private readonly users: UsersService,
+  ) {}
+
+  async receipt(
+    actor: Actor,
+    id: string,
+    addressee?: string,
+  ): Promise<BookingFileDto> {
+    const stored = await this.access.readable(actor, id);
+    if (!stored.confirmedAt) throw checkoutError('not_confirmed');
+    const booking = await this.views.of(stored);
+    const member = await this.users.get(booking.userId);
+    const content = receiptPage({
+      booking,
+      addressee:
+        addressee ??
+        member.nameLocal ??
+        member.nameLatin ??
+        booking.travellers[0]?.nameLatin ??
+        '',
+      agency: this.settings.agency,
+      paidAt: stored.confirmedAt,
+      now: this.clock.now(),
+    });
+    return {
+      fileName: `receipt-${booking.number}.html`,
+      contentType: 'text/html',
+      content,
+    };
+  }
+
+  async calendar(actor: Actor, id: string): Promise<BookingFileDto> {
+    const booking = await this.access.readable(actor, id);
+    if (!booking.confirmedAt || booking.status === 'cancelled')
+      throw checkoutError('not_confirmed');
+    const itinerary = await this.itineraries.read(id);
+    const content = tripCalendar(booking, itinerary, actor.locale);
+    return {
+      fileName: `trip-${booking.number}.ics`,
+      contentType: 'text/calendar',
+      content,
+    };
+  }
+}

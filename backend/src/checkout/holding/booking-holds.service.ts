@@ -1,0 +1,143 @@
+import { Injectable } from '@nestjs/common';
+import {
+  CHOICE_FIELDS,
+  tripStatusAt,
+  type BookingDto,
+  type ChoiceField,
+  type HeldAgainDto,
+  type HoldSeatsDto,
+} from '@travel-booking/contract';
+import { BookingAccess } from '../../bookings/booking-access';
+import { toBookingDto } from '../../bookings/booking-dto';
+import { BookingViews } from '../../bookings/booking-views';
+import { Booking } from '../../bookings/booking.entity';
+import { HoldsService } from '../../catalog/holds/holds.service';
+import type { Actor } from '../../common/access';
+import { ApiError } from '../../common/api-error';
+import { Clock } from '../../common/clock';
+import { Database } from '../../database/database';
+import { BookingLock } from '../booking-lock';
+import { checkoutError } from '../checkout-error';
+import { BookingEditor } from '../details/booking-editor';
+import { chosenId } from '../details/choices';
+import { OpenCheckouts } from '../payments/open-checkouts';
+import { HoldPlacer, type PlacedHold } from './hold-placer';
+
+const NOTHING_YET = { travellers: [], payments: [], refunds: [] };
+
+/** A member's holds: taking one, finding it again, its expiry, and holding again. */
+@Injectable()
+export class BookingHoldsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly placer: HoldPlacer,
+    private readonly access: BookingAccess,
+    private readonly lock: BookingLock,
+    private readonly editor: BookingEditor,
+    private readonly checkouts: OpenCheckouts,
+    private readonly views: BookingViews,
+    private readonly holds: HoldsService,
+  ) {
+    holds.onExpired((ids) => this.expire(ids));
+  }
+
+  async hold(
+    member: Actor,
+    seats: HoldSeatsDto,
+    requestKey: string | null,
+  ): Promise<BookingDto> {
+    const { booking, isNew } = await this.place(member, seats, requestKey);
+    return isNew
+      ? toBookingDto(booking, NOTHING_YET, booking.createdAt)
+      : this.views.of(booking);
+  }
+
+  async liveHolds(member: Actor): Promise<BookingDto[]> {
+    const where = {
+      userId: member.id,
+      status: 'held' as const,
+      holdExpiresAt: { $gt: this.clock.now() },
+    };
+    return this.views.ofMany(
+      await this.db.em.find(Booking, where, { orderBy: { createdAt: 'desc' } }),
+    );
+  }
+
+  /** Repeating it gives the same new booking. */
+  async holdAgain(member: Actor, id: string): Promise<HeldAgainDto> {
+    const old = await this.access.owned(member, id);
+    if (old.confirmedAt) throw checkoutError('already_confirmed');
+    if (tripStatusAt(old, this.clock.now()) === 'held')
+      throw checkoutError('still_held');
+    await this.holds.releaseOverdue();
+    const { booking: placed, isNew } = await this.place(
+      member,
+      old,
+      `again:${old.id}`,
+    );
+    if (isNew) await this.carryOver(old, placed.id);
+    const booking = await this.db.em.findOneOrFail(Booking, placed.id);
+    const lostChoices = CHOICE_FIELDS.filter(
+      (field) => chosenId(booking, field) !== chosenId(old, field),
+    );
+    return { ...(await this.views.of(booking)), lostChoices };
+  }
+
+  private place(
+    member: Actor,
+    { departureId, adults, children }: HoldSeatsDto,
+    requestKey: string | null,
+  ): Promise<PlacedHold> {
+    return this.placer.place(
+      {
+        departureId,
+        adults,
+        children,
+        userId: member.id,
+        createdBy: member.id,
+        channel: 'app',
+        requestKey,
+      },
+      this.clock.now(),
+    );
+  }
+
+  private async carryOver(old: Booking, id: string): Promise<void> {
+    const { travellers, contact, options } = await this.views.of(old);
+    await this.lock.asSystem(id, (sale) =>
+      this.editor.apply(sale, {
+        travellers: travellers.length > 0 ? travellers : undefined,
+        contact: contact ?? undefined,
+        options: {
+          seatPreference: options.seatPreference,
+          request: options.request,
+        },
+      }),
+    );
+    for (const field of CHOICE_FIELDS)
+      await this.chooseIfAvailable(id, field, chosenId(old, field));
+  }
+
+  private async chooseIfAvailable(
+    id: string,
+    field: ChoiceField,
+    choiceId: string | undefined,
+  ): Promise<void> {
+    try {
+      await this.lock.asSystem(id, (sale) =>
+        this.editor.apply(sale, { options: { [field]: choiceId } }),
+      );
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+    }
+  }
+
+  private async expire(ids: string[]): Promise<void> {
+    await this.db.query(
+      `update booking set status = 'cancelled', cancel_reason = 'expired', cancelled_at = hold_expires_at where id = any ($1)`,
+      [ids],
+    );
+    await this.checkouts.close(ids, 'expired');
+  }
+}

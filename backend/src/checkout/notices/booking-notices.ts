@@ -1,0 +1,64 @@
+import { Injectable } from '@nestjs/common';
+import type {
+  CancellationQuoteDto,
+  NoticeKind,
+} from '@travel-booking/contract';
+import type { Booking } from '../../bookings/booking.entity';
+import type { Payment } from '../../bookings/payment.entity';
+import { Clock } from '../../common/clock';
+import { NoticesService } from '../../notices/notices.service';
+import { UsersService } from '../../users/users.service';
+import {
+  cancelledText,
+  confirmedText,
+  strayPaymentText,
+  type Bilingual,
+  type StrayReason,
+} from './notice-texts';
+
+/** Tells the member by notice and e-mail, in the transaction that gives cause. */
+@Injectable()
+export class BookingNotices {
+  constructor(
+    private readonly clock: Clock,
+    private readonly notices: NoticesService,
+    private readonly users: UsersService,
+  ) {}
+
+  confirmed(booking: Booking): Promise<void> {
+    return this.send(
+      booking,
+      'booking_confirmed',
+      confirmedText(booking, this.clock.now()),
+    );
+  }
+
+  cancelled(booking: Booking, quote: CancellationQuoteDto): Promise<void> {
+    return this.send(
+      booking,
+      'booking_cancelled',
+      cancelledText(booking, quote),
+    );
+  }
+
+  strayPayment(
+    booking: Booking,
+    payment: Payment,
+    reason: StrayReason,
+  ): Promise<void> {
+    return this.send(
+      booking,
+      'payment_refunded',
+      strayPaymentText(booking, payment.amountYen, reason),
+    );
+  }
+
+  private async send(
+    { id, userId, contactEmail }: Booking,
+    kind: NoticeKind,
+    text: Bilingual,
+  ): Promise<void> {
+    const emailTo = contactEmail ?? (await this.users.get(userId)).email;
+    await this.notices.send({ userId, bookingId: id, kind, text, emailTo });
+  }
+}
