@@ -14,10 +14,27 @@ function requireOurs(isOurs: boolean): void {
   if (!isOurs) throw new RequestError('network');
 }
 
-export async function fetchLiveTrips(userId: string): Promise<TripDto[]> {
-  const { data } = await apiClient.get<TripSyncDto | null>('/trips');
+export interface LiveTrips {
+  trips: TripDto[];
+  etag: string | null;
+}
+
+/** Every upcoming and in-travel trip; `known` itself when nothing has changed. */
+export async function fetchLiveTrips(
+  userId: string,
+  known: LiveTrips,
+): Promise<LiveTrips> {
+  const { status, headers, data } = await apiClient.get<TripSyncDto | null>(
+    '/trips',
+    {
+      headers: { 'If-None-Match': known.etag },
+      validateStatus: (code) =>
+        code === 200 || (code === 304 && known.etag !== null),
+    },
+  );
+  if (status === 304) return known;
   requireOurs(data?.userId === userId);
-  return data!.trips;
+  return { trips: data!.trips, etag: headers.etag ?? null };
 }
 
 export async function fetchTrip(bookingId: string): Promise<TripDto> {

@@ -21,6 +21,8 @@ export interface SavedTripsState {
   unsavedIds: string[];
   /** By SHA-256, and only images that match it. */
   barcodes: Partial<Record<string, BarcodeImage>>;
+  /** The server's tag for `trips`. Never saved, so each launch checks the files against the whole reply. */
+  etag: string | null;
   syncedAt: number | null;
   syncing: boolean;
   /** Why the last sync failed or left a barcode behind. */
@@ -32,6 +34,7 @@ const EMPTY: SavedTripsState = {
   trips: [],
   unsavedIds: [],
   barcodes: {},
+  etag: null,
   syncedAt: null,
   syncing: false,
   syncError: null,

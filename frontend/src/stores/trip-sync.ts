@@ -120,8 +120,12 @@ async function syncOnce(): Promise<void> {
   updateSavedTrips(archive, () => ({ syncing: true }));
   let syncError: unknown = null;
   try {
-    const trips = await fetchLiveTrips(archive.userId);
+    const { trips, etag } = await fetchLiveTrips(
+      archive.userId,
+      useSavedTrips.getState(),
+    );
     await saveTrips(archive, trips);
+    updateSavedTrips(archive, () => ({ etag }));
     await saveBarcodes(archive, trips);
   } catch (error) {
     syncError = error;

@@ -1,0 +1,329 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Brightness from 'expo-brightness';
+import { setStringAsync } from 'expo-clipboard';
+import { File } from 'expo-file-system';
+import { notificationAsync } from 'expo-haptics';
+import { canOpenURL, openURL } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
+import { AppState, Platform } from 'react-native';
+import { renderScreen } from '../../../test/render';
+import {
+  flight,
+  flightHome,
+  HANA,
+  imageOf,
+  KEN,
+  ticket,
+  trip,
+} from '../../../test/trip-samples';
+import {
+  dropConnection,
+  network,
+  resetDevice,
+  restartApp,
+  savedFiles,
+  setTime,
+} from '../../../test/trips-device';
+import { queryClient } from '../../services/query-client';
+import { wipeSavedTrips } from '../../stores/saved-trips.store';
+import { syncTrips } from '../../stores/trip-sync';
+import { TicketScreen } from './ticket-screen';
+import { TripScreen } from './trip-screen';
+import { TripsScreen } from './trips-screen';
+
+/** `level` is null while the system is in charge of it. */
+const mockDisplay = { level: null, system: 0.4, awake: new Set() };
+jest.mock('expo-brightness', () => ({
+  getBrightnessAsync: async () => mockDisplay.level ?? mockDisplay.system,
+  setBrightnessAsync: jest.fn(),
+  restoreSystemBrightnessAsync: async () => void (mockDisplay.level = null),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => void mockDisplay.awake.add(tag),
+  deactivateKeepAwake: async (tag) => void mockDisplay.awake.delete(tag),
+}));
+jest.mock('expo-clipboard');
+jest.mock('expo-haptics');
+jest.mock('expo-linking');
+jest.mock('expo-sharing');
+
+const NAMES = ['hana', 'taro', 'yui', 'ren'];
+const family = trip('hawaii', {
+  tickets: NAMES.map((name) => ticket(name, name)),
+});
+const appStateListeners = new Set();
+
+function setAppState(state) {
+  AppState.currentState = state;
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+}
+
+async function saveThenGoOffline(...trips) {
+  network.trips = trips;
+  await syncTrips();
+  onlineManager.setOnline(false);
+  await restartApp();
+}
+
+async function show(ui, params, user = HANA) {
+  const view = renderScreen(ui, { params, user, otherRoutes: ['Ticket'] });
+  await act(syncTrips);
+  return view;
+}
+
+async function showTicket() {
+  const view = await show(<TicketScreen />, {
+    bookingId: 'hawaii',
+    ticketId: 'hana',
+  });
+  act(() =>
+    screen
+      .getByTestId('pass-area')
+      .props.onLayout({ nativeEvent: { layout: { width: 390, height: 700 } } }),
+  );
+  return view;
+}
+
+afterAll(() => queryClient.clear());
+beforeEach(async () => {
+  await resetDevice();
+  jest.clearAllMocks();
+  jest
+    .mocked(Brightness.setBrightnessAsync)
+    .mockImplementation(async (level) => void (mockDisplay.level = level));
+  mockDisplay.level = null;
+  AppState.currentState = 'active';
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+describe('scan mode', () => {
+  const expectDisplay = (level, awake) =>
+    waitFor(() =>
+      expect([mockDisplay.level, mockDisplay.awake.size]).toEqual([
+        level,
+        awake,
+      ]),
+    );
+  const expectRaised = () => expectDisplay(1, 1);
+  const expectRestored = () =>
+    expectDisplay(Platform.OS === 'ios' ? 0.4 : null, 0);
+
+  beforeEach(() => saveThenGoOffline(family));
+
+  it('returns to the first brightness after the background and four passes', async () => {
+    const { navigation } = await showTicket();
+    await expectRaised();
+    setAppState('inactive');
+    await expectRestored();
+    for (const state of ['active', 'background', 'active']) setAppState(state);
+    for (const name of ['TARO', 'YUI', 'REN']) {
+      fireEvent.press(screen.getByLabelText('Next ticket'));
+      expect(screen.getByLabelText(`Barcode for SATO ${name}`)).toBeTruthy();
+      await expectRaised();
+    }
+    act(() => navigation.navigate('Ticket'));
+    await expectRestored();
+  });
+
+  it.each([
+    ['the screen closes', (view) => view.unmount()],
+    ['the member signs out', () => act(wipeSavedTrips)],
+  ])('ends when %s', async (_, leave) => {
+    const view = await showTicket();
+    await expectRaised();
+    await leave(view);
+    await expectRestored();
+  });
+
+  it('still shows the barcode and stays awake if brightness is refused', async () => {
+    jest
+      .mocked(Brightness.setBrightnessAsync)
+      .mockRejectedValue(new Error('No activity'));
+    await showTicket();
+    await expectDisplay(null, 1);
+    expect(screen.getByLabelText('Barcode for SATO HANA')).toBeTruthy();
+  });
+});
+
+describe('Ticket view', () => {
+  it('shares the saved image under the traveller’s name', async () => {
+    await saveThenGoOffline(family);
+    await showTicket();
+    fireEvent.press(screen.getByLabelText('Send this pass'));
+    const [uri] = jest.mocked(shareAsync).mock.calls[0];
+    expect(uri).toMatch(/\/SATO-HANA_NH-186_2027-03-10_23A\.png$/);
+    expect(new File(uri).bytesSync()).toEqual(imageOf('hana'));
+    await act(wipeSavedTrips);
+    expect(new File(uri).exists).toBe(false);
+  });
+
+  it('takes a void barcode off the screen, though its successor cannot be fetched', async () => {
+    await saveThenGoOffline(family);
+    await showTicket();
+    expect(screen.getByTestId('barcode')).toBeTruthy();
+    network.trips = [
+      { ...family, tickets: [ticket('hana', 'new', { version: 2 })] },
+    ];
+    network.intercept = (config) =>
+      config.url === '/trips' ? undefined : dropConnection(config);
+    act(() => onlineManager.setOnline(true));
+    await act(syncTrips);
+    expect(
+      screen.getByText('Ticket changed: connect or go to the counter'),
+    ).toBeTruthy();
+    expect(screen.queryByTestId('barcode')).toBeNull();
+    expect(screen.getByText('K7QX2M')).toBeTruthy();
+  });
+
+  it('shows a train’s car, seat and how to collect', async () => {
+    const train = flight({
+      kind: 'rail',
+      airportIata: null,
+      arrivalIata: null,
+      serviceNumber: 'Nozomi 21',
+    });
+    await saveThenGoOffline(
+      trip('hawaii', {
+        itinerary: [train],
+        tickets: [
+          ticket('hana', null, {
+            car: '7',
+            seat: '12E',
+            collection: 'Collect at any JR machine.',
+          }),
+        ],
+      }),
+    );
+    await showTicket();
+    for (const text of ['Nozomi 21', '7', '12E', 'Collect at any JR machine.'])
+      expect(screen.getByText(text)).toBeTruthy();
+    expect(mockDisplay.level).toBeNull();
+  });
+});
+
+describe('offline, as time passes', () => {
+  const coupon = (code, validFrom, validTo) => ({
+    id: code,
+    code,
+    title: 'Offer',
+    conditions: '',
+    validFrom,
+    validTo,
+    timeZone: 'Pacific/Honolulu',
+  });
+
+  it('lists a trip that has begun since the last sync as in travel', async () => {
+    await saveThenGoOffline(family);
+    setTime('2027-03-09T15:00:00Z');
+    await show(<TripsScreen />);
+    expect(
+      screen.getByRole('tab', { name: 'In travel', selected: true }),
+    ).toBeTruthy();
+    expect(screen.getByText('Trip to hawaii')).toBeTruthy();
+    expect(screen.getByText('Saved for offline')).toBeTruthy();
+  });
+
+  it('keeps the last evening in Honolulu in travel, with that day’s coupon to copy', async () => {
+    jest.mocked(setStringAsync).mockResolvedValue(true);
+    jest.mocked(notificationAsync).mockResolvedValue();
+    await saveThenGoOffline(
+      trip('hawaii', {
+        endsAt: '2027-03-14T10:00:00.000Z',
+        coupons: [coupon('OVER', '2027-03-01', '2027-03-12')],
+        laterCoupons: [
+          coupon('TONIGHT', '2027-03-13', '2027-03-13'),
+          coupon('TOMORROW', '2027-03-14', '2027-03-20'),
+        ],
+      }),
+    );
+    setTime('2027-03-14T07:00:00Z');
+    await show(<TripScreen />, { bookingId: 'hawaii', tab: 'coupons' });
+    expect(screen.getByText('In travel')).toBeTruthy();
+    expect(screen.queryByText(/OVER|TOMORROW/)).toBeNull();
+    fireEvent.press(screen.getByText('TONIGHT'));
+    await screen.findByText('Copied');
+    expect(setStringAsync).toHaveBeenCalledWith('TONIGHT');
+    expect(notificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['2027-03-13T21:00:00Z', 1],
+    ['2027-03-13T21:01:00Z', 0],
+  ])('at %s shows a six-hour-old delay %i times', async (instant, count) => {
+    const delayStatus = {
+      status: 'delayed',
+      delayMinutes: 45,
+      updatedAt: '2027-03-13T15:00:00Z',
+    };
+    await saveThenGoOffline(
+      trip('hawaii', { itinerary: [flightHome({ delayStatus })] }),
+    );
+    setTime(instant);
+    await show(<TripScreen />, { bookingId: 'hawaii' });
+    expect(
+      screen.queryAllByText('HNL: departures delayed about 45 min'),
+    ).toHaveLength(count);
+  });
+});
+
+describe('Trip detail', () => {
+  it('says whose barcode is not saved', async () => {
+    network.intercept = (config) =>
+      config.url === '/barcodes/yui' ? dropConnection(config) : undefined;
+    await saveThenGoOffline(family);
+    await show(<TripScreen />, { bookingId: 'hawaii' });
+    expect(
+      screen.getByText('Barcode not saved for SATO YUI. Connect to save it.'),
+    ).toBeTruthy();
+    expect(screen.queryByText('Saved for offline')).toBeNull();
+  });
+
+  it('saves nothing of a member’s booking on an agent’s device', async () => {
+    network.intercept = ({ url }) =>
+      url === '/bookings/hawaii'
+        ? { data: { ...family, status: 'completed' } }
+        : undefined;
+    await show(
+      <TripScreen />,
+      { bookingId: 'hawaii' },
+      { ...KEN, role: 'agent' },
+    );
+    await screen.findByText('Trip to hawaii');
+    await act(syncTrips);
+    expect(savedFiles().map(({ name }) => name)).toEqual([
+      expect.stringMatching(/^synced-at/),
+    ]);
+  });
+
+  it('hands the booking to an installed companion, and otherwise leads to this phone’s store', async () => {
+    const companion = {
+      link: 'resortcompanion://booking/AC3479XY',
+      iosStoreUrl: 'https://store.example/ios',
+      androidStoreUrl: 'https://store.example/android',
+    };
+    await saveThenGoOffline({
+      ...family,
+      companion,
+      product: { ...family.product, companionEligible: true },
+    });
+    await show(<TripScreen />, { bookingId: 'hawaii' });
+    jest
+      .mocked(canOpenURL)
+      .mockResolvedValueOnce(true)
+      .mockResolvedValueOnce(false);
+
+    fireEvent.press(screen.getByText('Open resort companion'));
+    await waitFor(() =>
+      expect(openURL).toHaveBeenLastCalledWith(companion.link),
+    );
+    fireEvent.press(screen.getByText('Open resort companion'));
+    fireEvent.press(await screen.findByText(/^Get it on/));
+    expect(openURL).toHaveBeenLastCalledWith(
+      `https://store.example/${Platform.OS}`,
+    );
+  });
+});
