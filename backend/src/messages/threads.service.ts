@@ -32,7 +32,7 @@ type ThreadRow = Omit<ThreadDto, 'lastMessage'> & {
   activeAt: Date;
 };
 type InboxRow = ThreadRow &
-  Pick<InboxThreadDto, 'memberName' | 'memberEmail'> & {
+  Omit<InboxThreadDto, 'lastMessage' | 'waitingSince'> & {
     waitingSince: Date | null;
   };
 
@@ -46,7 +46,8 @@ const LAST_MESSAGE =
   'message m on m.booking_id = t.booking_id and m.seq = t.last_seq';
 
 const SELECT_INBOX = `select ${THREAD_COLUMNS}, coalesce(t.agency_unread, 0) as "unreadCount", t.waiting_since as "waitingSince",
-    coalesce(a.name_local, a.name_latin) as "memberName", a.email as "memberEmail"
+    coalesce(a.name_local, a.name_latin) as "memberName", a.email as "memberEmail",
+    coalesce(b.contact_phone, a.phone) as "contactPhone", b.adults, b.children, b.total_yen as "totalYen"
   from booking b join account a on a.id = b.user_id
     left join thread t on t.booking_id = b.id left join ${LAST_MESSAGE}`;
 

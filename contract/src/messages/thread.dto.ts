@@ -30,6 +30,10 @@ export class ThreadPageDto implements Page<ThreadDto> {
 export class InboxThreadDto extends ThreadDto {
   memberName!: string | null;
   memberEmail!: string;
+  contactPhone!: string | null;
+  adults!: number;
+  children!: number;
+  totalYen!: number;
   /** When the first message that has no answer yet was sent. */
   waitingSince!: string | null;
 }

@@ -1,40 +1,72 @@
+import { useLiveUpdates } from '../../hooks/use-live-updates';
+import { useUnreadMessages } from '../../hooks/use-threads';
+import { MessagesScreen } from '../../screens/messages/messages-screen';
+import { NoticesScreen } from '../../screens/messages/notices-screen';
+import { ThreadScreen } from '../../screens/messages/thread-screen';
+import { pushGateway } from '../../services/push-gateway';
+import { wipeOutbox } from '../../stores/outbox.store';
 import type { Area, Tab } from '../area';
-import { UnbuiltScreen } from '../unbuilt-screen';
+import { onDemand } from '../on-demand';
 
 export type MessagesParams = {
   Thread: { bookingId: string };
   Notices: undefined;
   StaffInbox: undefined;
   StaffThread: { bookingId: string };
-  StaffNotice: undefined;
+  StaffNotice: { bookingNumber?: string } | undefined;
+  StaffSentNotices: undefined;
   StaffCoupons: undefined;
+  StaffCoupon: { couponId: string };
 };
 
-export const messagesTab: Tab = { screen: UnbuiltScreen };
+const staffScreens = (): Promise<
+  typeof import('../../screens/messages/staff')
+> => import('../../screens/messages/staff');
+
+export const messagesTab: Tab = {
+  screen: MessagesScreen,
+  useBadge: useUnreadMessages,
+};
 
 export const messagesArea: Area<MessagesParams> = {
   routes: {
     Thread: {
       path: 'messages/:bookingId',
       access: 'signed-in',
-      screen: UnbuiltScreen,
+      screen: ThreadScreen,
     },
-    Notices: { path: 'notices', access: 'signed-in', screen: UnbuiltScreen },
-    StaffInbox: { path: 'staff/inbox', access: 'agent', screen: UnbuiltScreen },
+    Notices: { path: 'notices', access: 'signed-in', screen: NoticesScreen },
+    StaffInbox: {
+      path: 'staff/inbox',
+      access: 'agent',
+      screen: onDemand(staffScreens, 'InboxScreen'),
+    },
     StaffThread: {
       path: 'staff/inbox/:bookingId',
       access: 'agent',
-      screen: UnbuiltScreen,
+      screen: onDemand(staffScreens, 'InboxThreadScreen'),
     },
     StaffNotice: {
       path: 'staff/notice',
       access: 'agent',
-      screen: UnbuiltScreen,
+      screen: onDemand(staffScreens, 'NoticeComposerScreen'),
+    },
+    StaffSentNotices: {
+      path: 'staff/notices',
+      access: 'agent',
+      screen: onDemand(staffScreens, 'SentNoticesScreen'),
     },
     StaffCoupons: {
       path: 'staff/coupons',
       access: 'editor',
-      screen: UnbuiltScreen,
+      screen: onDemand(staffScreens, 'StaffCouponsScreen'),
+    },
+    StaffCoupon: {
+      path: 'staff/coupons/:couponId',
+      access: 'editor',
+      screen: onDemand(staffScreens, 'CouponFormScreen'),
     },
   },
+  useBackground: useLiveUpdates,
+  wipe: () => Promise.all([wipeOutbox(), pushGateway.wipe()]),
 };

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PermissionBanner } from '../../components/messages/permission-banner';
+import { StaffHours } from '../../components/messages/staff-hours';
+import { ThreadRow } from '../../components/messages/thread-row';
+import { SignInPrompt } from '../../components/sign-in/sign-in-prompt';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Row,
+  Screen,
+} from '../../components/ui';
+import { useOpenTab } from '../../hooks/use-navigation';
+import { useUnreadNotices } from '../../hooks/use-notices';
+import { useNotificationPermission } from '../../hooks/use-notification-permission';
+import { useThreads } from '../../hooks/use-threads';
+import { useSession } from '../../stores/session.store';
+
+function HeaderActions(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAgent = useSession(({ user }) => user?.role === 'agent');
+  const unread = useUnreadNotices();
+  const label = t('messages.notices.title');
+  return (
+    <Row>
+      {isAgent && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('messages.inbox.title')}
+          onPress={() => navigation.navigate('StaffInbox')}
+        />
+      )}
+      <IconButton
+        icon={unread ? 'bell-badge' : 'bell-outline'}
+        color={unread ? 'accent' : 'text'}
+        label={unread ? t('common.withUnread', { label, unread }) : label}
+        onPress={() => navigation.navigate('Notices')}
+      />
+    </Row>
+  );
+}
+
+export function MessagesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const isGuest = useSession(({ user }) => user === null);
+  const threads = useThreads();
+  const { permission } = useNotificationPermission();
+
+  if (isGuest) {
+    return (
+      <Screen title={t('messages.title')}>
+        <SignInPrompt title={t('messages.list.signIn')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('messages.title')}
+      scroll={false}
+      actions={<HeaderActions />}
+      top={<StaffHours />}
+    >
+      <PagedList
+        query={threads}
+        gap="none"
+        keyOf={({ bookingId }) => bookingId}
+        renderItem={(thread) => <ThreadRow thread={thread} />}
+        header={
+          permission === 'undetermined' ? <PermissionBanner /> : undefined
+        }
+        empty={
+          <EmptyState
+            icon="message-text-outline"
+            title={t('messages.list.empty')}
+            message={t('messages.list.emptyHint')}
+            action={{
+              label: t('messages.list.findTrip'),
+              onPress: () => openTab('Home'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export * from './coupon-form-screen';
+export * from './coupons-screen';
+export * from './inbox-screen';
+export * from './inbox-thread-screen';
+export * from './notice-composer-screen';
+export * from './sent-notices-screen';

@@ -1,0 +1,45 @@
+import type {
+  AnnouncementDto,
+  AudienceDto,
+  AudienceQueryDto,
+  BookedDepartureDto,
+  CreateCouponDto,
+  InboxThreadDto,
+  SendAnnouncementDto,
+  StaffCouponDto,
+} from '@travel-booking/contract';
+import { apiClient } from './api-client';
+import { staffResource, staffSource } from './staff-service';
+
+export const inboxThreads = {
+  ...staffSource<InboxThreadDto>('threads'),
+  get: async (bookingId: string): Promise<InboxThreadDto> =>
+    (await apiClient.get<InboxThreadDto>(`/staff/threads/${bookingId}`)).data,
+};
+export const announcements = staffSource<AnnouncementDto>('notices');
+export const bookedDepartures =
+  staffSource<BookedDepartureDto>('notices/departures');
+export const coupons = staffResource<StaffCouponDto, CreateCouponDto>(
+  'coupons',
+);
+
+export async function closeThread(
+  bookingId: string,
+  seq: number,
+): Promise<void> {
+  await apiClient.post(`/staff/threads/${bookingId}/close`, { seq });
+}
+
+export async function countAudience(
+  audience: AudienceQueryDto,
+): Promise<number> {
+  return (
+    await apiClient.post<AudienceDto>('/staff/notices/audience', audience)
+  ).data.count;
+}
+
+export async function sendAnnouncement(
+  request: SendAnnouncementDto,
+): Promise<void> {
+  await apiClient.post('/staff/notices', request);
+}
