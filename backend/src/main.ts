@@ -37,6 +37,11 @@ program
     (await import('./cli/database-commands.js')).grant(email, role),
   );
 
+program
+  .command('sandbox')
+  .description('run a payment service that moves no money')
+  .action(async () => (await import('./sandbox/run-sandbox.js')).runSandbox());
+
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);

@@ -7,12 +7,14 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/error-boundary';
 import { ConfirmHost, LoadingState, ToastHost } from './components/ui';
 import { useLocale } from './hooks/use-format';
 import { useFreshUser } from './hooks/use-fresh-user';
 import { RootNavigator } from './navigation/root-navigator';
 import { AREAS } from './navigation/routes';
 import { watchConnectivity } from './services/device/connectivity';
+import { startCrashReports } from './services/device/crash-reports';
 import { setPageLanguage } from './services/device/page-language';
 import { takeGrantFromLaunch } from './services/device/sign-in-page';
 import { errorText } from './services/error-text';
@@ -21,6 +23,7 @@ import { registerWipe } from './stores/session.store';
 import { redeemGrant } from './stores/sign-in';
 import { showToast } from './stores/toast.store';
 
+startCrashReports();
 onlineManager.setEventListener(watchConnectivity);
 AppState.addEventListener('change', (state) =>
   focusManager.setFocused(state === 'active'),
@@ -51,7 +54,9 @@ export function App(): ReactElement {
         persistOptions={persistOptions}
       >
         <StatusBar style="dark" />
-        <Content />
+        <ErrorBoundary>
+          <Content />
+        </ErrorBoundary>
         <ConfirmHost />
         <ToastHost />
       </PersistQueryClientProvider>

@@ -14,6 +14,7 @@ import {
 import { accessRefused } from '../common/api-error';
 import { BearerStrategy } from './bearer.strategy';
 import { runStrategy } from './run-strategy';
+import { StaffActionsService } from './staff-actions.service';
 
 const ADMITTED: Record<Exclude<AccessLevel, 'public'>, readonly Role[]> = {
   'signed-in': ROLES,
@@ -28,6 +29,7 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly bearer: BearerStrategy,
+    private readonly staffActions: StaffActionsService,
   ) {}
 
   canActivate(context: ExecutionContext): boolean | Promise<boolean> {
@@ -46,6 +48,8 @@ export class AccessGuard implements CanActivate {
   ): Promise<boolean> {
     const actor = await runStrategy<SessionActor>(this.bearer, request);
     if (!roles.includes(actor.role)) throw accessRefused();
+    if (!roles.includes('member'))
+      await this.staffActions.record(actor, request);
     request.user = actor;
     return true;
   }

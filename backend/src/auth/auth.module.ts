@@ -13,6 +13,7 @@ import { SessionsController } from './sessions.controller';
 import { SessionsService } from './sessions.service';
 import { SignInPage } from './sign-in-page';
 import { SignInPageController } from './sign-in-page.controller';
+import { StaffActionsService } from './staff-actions.service';
 import { TOKEN_CHECKS, tokenKey } from './token-key';
 
 @Module({
@@ -35,6 +36,7 @@ import { TOKEN_CHECKS, tokenKey } from './token-key';
     SignInPage,
     PasswordStrategy,
     BearerStrategy,
+    StaffActionsService,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
   exports: [SessionsService, CredentialsService, SignInPage],

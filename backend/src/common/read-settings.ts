@@ -104,6 +104,8 @@ function demoEnvironment(given: Environment, dataDir: string): Environment {
     PAYMENT_WEBHOOK_SECRET: `whsec_${derived('webhook secret')}`,
     MAIL_FROM: 'Tabiji Travel <trips@example.com>',
     AGENCY_NAME: 'Tabiji Travel',
+    AGENCY_ADDRESS: '東京都千代田区丸の内0-0-0',
+    AGENCY_INVOICE_NUMBER: 'T0000000000000',
     COMPANION_LINK: 'resortcompanion://booking/{booking}',
     COMPANION_IOS_STORE_URL: 'https://store.example.com/ios/resort-companion',
     COMPANION_ANDROID_STORE_URL:

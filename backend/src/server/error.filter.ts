@@ -14,7 +14,7 @@ const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large' };
 
 /** Connection, resource and shutdown classes of SQLSTATE, and their network causes. */
 const UNAVAILABLE =
-  /^(08...|53...|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+  /^(0800.|53...|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
 
 function asApiError(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;

@@ -15,6 +15,11 @@ import { Row } from '../database/row';
   expression:
     'create index account_deletion_requested on account (deletion_requested_at, id) where deletion_requested_at is not null',
 })
+@Index({
+  name: 'account_search',
+  expression:
+    'create index account_search on account using gin (email gin_trgm_ops, name_local gin_trgm_ops)',
+})
 export class User extends Row {
   /** The subject of this person's tokens. */
   @Property({ type: 'uuid' })

@@ -1,10 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import {
+  isLatinName,
   isPastDate,
+  joinLatinName,
   splitLatinName,
   type UpdateProfileDto,
   type UserDto,
 } from '@travel-booking/contract';
+import { randomUUID } from 'node:crypto';
 import { invalidInput } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
@@ -26,6 +29,17 @@ export function toUserDto(user: User): UserDto {
     deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
     createdAt: user.createdAt.toISOString(),
   };
+}
+
+function wholeName(
+  family: string | null | undefined,
+  given: string | null,
+): string | null {
+  if (!family && given) throw invalidInput({ familyNameLatin: 'required' });
+  if (!family) return null;
+  const name = joinLatinName({ family, given: given ?? '' });
+  if (!isLatinName(name)) throw invalidInput({ givenNameLatin: 'latin_name' });
+  return name;
 }
 
 @Injectable()
@@ -61,20 +75,40 @@ export class UsersService {
     });
   }
 
-  updateProfile(id: string, changes: UpdateProfileDto): Promise<User> {
+  updateProfile(
+    id: string,
+    { givenNameLatin, ...changes }: UpdateProfileDto,
+  ): Promise<User> {
     if (changes.birthDate && !isPastDate(changes.birthDate, this.clock.now())) {
       throw invalidInput({ birthDate: 'not_past' });
     }
+    if (givenNameLatin !== undefined)
+      changes.nameLatin = wholeName(changes.familyNameLatin, givenNameLatin);
     return this.db.transaction(async (em) => {
-      const user = em.assign(
-        await this.get(id),
-        { ...changes },
-        { ignoreUndefined: true },
-      );
+      const user = em.assign(await this.get(id), changes, {
+        ignoreUndefined: true,
+      });
       user.familyNameLatin =
         user.nameLatin &&
         splitLatinName(user.nameLatin, user.familyNameLatin).family;
       return user;
+    });
+  }
+
+  /** Leaves an account that names nobody and that nobody can enter. */
+  async anonymise(id: string): Promise<void> {
+    await this.db.em.nativeUpdate(User, id, {
+      email: `erased-${id}@erased.invalid`,
+      authId: randomUUID(),
+      role: 'member',
+      passwordHash: null,
+      nameLatin: null,
+      familyNameLatin: null,
+      nameLocal: null,
+      birthDate: null,
+      phone: null,
+      pushToken: null,
+      deletionRequestedAt: null,
     });
   }
 

@@ -54,6 +54,11 @@ export class UpdateProfileDto {
   @LatinName()
   familyNameLatin?: string | null;
 
+  /** With `familyNameLatin`, in place of `nameLatin`. */
+  @Nullable()
+  @LatinName()
+  givenNameLatin?: string | null;
+
   @Nullable()
   @Text({ max: 60 })
   nameLocal?: string | null;

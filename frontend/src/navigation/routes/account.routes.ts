@@ -1,18 +1,45 @@
+import { useLanguageSync } from '../../hooks/use-account';
+import { AccountScreen } from '../../screens/account/account-screen';
+import { DeletionScreen } from '../../screens/account/deletion-screen';
+import { NotificationSettingsScreen } from '../../screens/account/notification-settings-screen';
+import { ProfileScreen } from '../../screens/account/profile-screen';
 import type { Area, Tab } from '../area';
-import { UnbuiltScreen } from '../unbuilt-screen';
+import { onDemand } from '../on-demand';
 
 export type AccountParams = {
+  Profile: undefined;
+  NotificationSettings: undefined;
+  Deletion: undefined;
   StaffDeletions: undefined;
 };
 
-export const accountTab: Tab = { screen: UnbuiltScreen };
+export const accountTab: Tab = { screen: AccountScreen };
 
 export const accountArea: Area<AccountParams> = {
   routes: {
+    Profile: {
+      path: 'account/profile',
+      access: 'signed-in',
+      screen: ProfileScreen,
+    },
+    NotificationSettings: {
+      path: 'account/notifications',
+      access: 'signed-in',
+      screen: NotificationSettingsScreen,
+    },
+    Deletion: {
+      path: 'account/deletion',
+      access: 'signed-in',
+      screen: DeletionScreen,
+    },
     StaffDeletions: {
       path: 'staff/deletions',
       access: 'agent',
-      screen: UnbuiltScreen,
+      screen: onDemand(
+        () => import('../../screens/account/deletion-requests-screen'),
+        'DeletionRequestsScreen',
+      ),
     },
   },
+  useBackground: useLanguageSync,
 };

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Locale, UserDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignInPrompt } from '../../components/sign-in/sign-in-prompt';
+import {
+  Badge,
+  Button,
+  Card,
+  ChipGroup,
+  Column,
+  confirm,
+  ListRow,
+  type Option,
+  Screen,
+  Section,
+  Text,
+} from '../../components/ui';
+import { useLocale } from '../../hooks/use-format';
+import { setLocale } from '../../services/i18n';
+import { signOut, useSession } from '../../stores/session.store';
+
+// Each in its own language, for whoever can't read the current one.
+const LANGUAGES: Option<Locale>[] = [
+  { value: 'en', label: 'English' },
+  { value: 'ja', label: '日本語' },
+];
+
+function Identity({ user }: { user: UserDto }): ReactElement {
+  const { t } = useTranslation();
+  const names =
+    useLocale() === 'ja'
+      ? [user.nameLocal, user.nameLatin]
+      : [user.nameLatin, user.nameLocal];
+  return (
+    <Card variant="quiet">
+      <Column gap="xs" align="flex-start">
+        <Text variant="heading">
+          {names.find(Boolean) ?? t('account.welcome')}
+        </Text>
+        <Text color="secondaryText">{user.email}</Text>
+        <Badge label={t(`account.roles.${user.role}`)} tone="info" />
+      </Column>
+    </Card>
+  );
+}
+
+function Menu({ user }: { user: UserDto }): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Column gap="none">
+      {user.role !== 'member' && (
+        <ListRow
+          icon="briefcase-outline"
+          title={t('account.console')}
+          onPress={() => navigate('Staff')}
+        />
+      )}
+      <ListRow
+        icon="account-outline"
+        title={t('account.profile.title')}
+        subtitle={user.nameLatin ? undefined : t('account.profile.invitation')}
+        onPress={() => navigate('Profile')}
+      />
+      <ListRow
+        icon="bell-outline"
+        title={t('account.notices')}
+        onPress={() => navigate('Notices')}
+      />
+      <ListRow
+        icon="tune-variant"
+        title={t('account.notifications.title')}
+        onPress={() => navigate('NotificationSettings')}
+      />
+      <ListRow
+        icon="shield-account-outline"
+        title={t('account.deletion.title')}
+        value={
+          user.deletionRequestedAt ? t('account.deletion.requested') : undefined
+        }
+        onPress={() => navigate('Deletion')}
+      />
+    </Column>
+  );
+}
+
+function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const ask = async (): Promise<void> => {
+    const question = {
+      title: t('account.signOutTitle'),
+      message: t('account.signOutMessage'),
+      confirmLabel: t('account.signOut'),
+      destructive: true,
+    };
+    if (await confirm(question)) await signOut();
+  };
+  return (
+    <Button
+      label={t('account.signOut')}
+      icon="logout"
+      variant="outline"
+      onPress={() => void ask()}
+    />
+  );
+}
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { user, status } = useSession();
+  const locale = useLocale();
+  return (
+    <Screen title={t('common.tabs.Account')}>
+      {user && <Identity user={user} />}
+      {user && status === 'signed-in' ? <Menu user={user} /> : <SignInPrompt />}
+      <Section title={t('account.language')}>
+        <ChipGroup
+          label={t('account.language')}
+          options={LANGUAGES}
+          value={locale}
+          onChange={setLocale}
+        />
+      </Section>
+      {user && <SignOutButton />}
+    </Screen>
+  );
+}

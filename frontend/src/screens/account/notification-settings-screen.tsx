@@ -1,0 +1,47 @@
+import type { NotificationSettingsDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  ErrorBanner,
+  Screen,
+  SwitchRow,
+  Text,
+} from '../../components/ui';
+import { useAccountChange } from '../../hooks/use-account';
+import { updateMe } from '../../services/session-service';
+import { useSession } from '../../stores/session.store';
+
+const KINDS: (keyof NotificationSettingsDto)[] = [
+  'bookings',
+  'messages',
+  'itinerary',
+  'reminders',
+];
+
+export function NotificationSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const saved = useSession((session) => session.user?.notifications);
+  const change = useAccountChange(updateMe);
+  const shown = change.isPending ? change.variables.notifications : saved;
+  return (
+    <Screen title={t('account.notifications.title')}>
+      <Text color="secondaryText">{t('account.notifications.lead')}</Text>
+      <ErrorBanner error={change.error} />
+      <Column gap="sm">
+        {shown &&
+          KINDS.map((kind) => (
+            <SwitchRow
+              key={kind}
+              label={t(`account.notifications.${kind}`)}
+              hint={t(`account.notifications.${kind}Hint`)}
+              value={shown[kind]}
+              onChange={(on) =>
+                change.mutate({ notifications: { ...shown, [kind]: on } })
+              }
+            />
+          ))}
+      </Column>
+    </Screen>
+  );
+}
