@@ -1,5 +1,9 @@
 import { toNestErrors } from '@hookform/resolvers';
-import { checkDto, type DtoClass } from '@travel-booking/contract';
+import {
+  checkDto,
+  type DtoClass,
+  type FieldProblems,
+} from '@travel-booking/contract';
 import { useRef, useState } from 'react';
 import {
   type DefaultValues,
@@ -21,16 +25,22 @@ export interface DtoForm<Dto extends FieldValues> {
   error: unknown;
 }
 
-function dtoResolver<Dto extends FieldValues>(
-  dto: DtoClass<Dto>,
-): Resolver<Dto> {
+/** Gives the cleaned values, or problem codes by field path. */
+type Check<Values> = (input: Values) => {
+  value?: Values;
+  fields?: FieldProblems;
+};
+
+function resolverOf<Values extends FieldValues>(
+  check: Check<Values>,
+): Resolver<Values> {
   return (input, _context, options) => {
-    const { value, fields } = checkDto(dto, input);
-    if (!fields) return { values: value, errors: {} };
+    const { value = input, fields = {} } = check(input);
     const errors = Object.entries(fields).map(([path, message]) => [
       path,
-      { type: 'dto', message },
+      { type: 'check', message },
     ]);
+    if (errors.length === 0) return { values: value, errors: {} };
     return {
       values: {},
       errors: toNestErrors(Object.fromEntries(errors), options),
@@ -43,8 +53,16 @@ export function useDtoForm<Dto extends FieldValues>(
   dto: DtoClass<Dto>,
   defaultValues: DefaultValues<Dto>,
 ): DtoForm<Dto> {
+  return useCheckedForm<Dto>((input) => checkDto(dto, input), defaultValues);
+}
+
+/** For a form whose inputs don't map one to one onto a DTO. */
+export function useCheckedForm<Dto extends FieldValues>(
+  check: Check<Dto>,
+  defaultValues: DefaultValues<Dto>,
+): DtoForm<Dto> {
   const form = useForm<Dto>({
-    resolver: dtoResolver(dto),
+    resolver: resolverOf(check),
     defaultValues,
     mode: 'onTouched',
   });

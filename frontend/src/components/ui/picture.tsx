@@ -44,6 +44,7 @@ export function Picture({
       aria-hidden={!alt}
       style={[styles.frame, { aspectRatio }, rounded && styles.rounded, style]}
     >
+      <Icon name="image-filter-hdr" size={36} color="primary" />
       {id ? (
         <Image
           source={pictureUrl(id, width ?? screenWidth)}
@@ -54,9 +55,7 @@ export function Picture({
           transition={150}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Icon name="image-filter-hdr" size={36} color="primary" />
-      )}
+      ) : null}
     </View>
   );
 }

@@ -1,4 +1,205 @@
+import type {
+  CheckoutErrorCode,
+  CheckoutProblem,
+} from '@travel-booking/contract';
+
 export const booking = {
-  errors: {},
-  problems: {},
+  title: 'Booking',
+  offline: 'You’re offline. Booking needs a connection.',
+  unavailable: 'This date isn’t available',
+  otherDates: 'See other dates',
+  stepOf: 'Step {{step}} of {{steps}}',
+  steps: {
+    names: 'Travellers',
+    contact: 'Contact',
+    options: 'Options',
+    payment: 'Review and pay',
+  },
+  hold: { held: 'Held for you', ending: 'Your hold ends soon' },
+  resume: { action: 'Continue booking' },
+  leave: {
+    button: 'Leave booking',
+    title: 'Leave this booking?',
+    message: 'We’ll stop holding your places, and someone else may take them.',
+    release: 'Leave and release',
+    stay: 'Keep booking',
+  },
+  names: {
+    intro: {
+      domestic:
+        'Enter each name in Latin letters. Tickets are issued exactly as you spell them here.',
+      overseas:
+        'Enter each name in Latin letters, exactly as in the passport. One wrong letter can stop someone boarding.',
+    },
+    adult: 'Adult {{number}}',
+    child: 'Child {{number}}',
+    family: 'Family name',
+    given: 'Given name',
+    familyExample: 'e.g. SATO',
+    givenExample: 'e.g. HANA',
+    onTicket: 'On the ticket: {{name}}',
+    oneName: 'Only one name? Enter it as the family name.',
+    birthDate: 'Date of birth',
+    birthDateExample: 'YYYYMMDD',
+    birthDateHint: 'Eight digits, year first: 19900423',
+    born: '{{date}} · age {{age}} on departure',
+    adultPrice:
+      'The adult price is {{price}} ({{difference}}). Your places stay held.',
+    bookAsAdult: 'Book as an adult',
+  },
+  contact: {
+    question: 'How can we reach you?',
+    email: 'E-mail',
+    emailHint: 'We’ll send the confirmation here.',
+    phone: 'Phone',
+    phoneHint: 'A number that works while you travel, in case plans change.',
+  },
+  options: {
+    intro: 'Price differences are for your whole party.',
+    outbound: 'Outbound',
+    return: 'Return',
+    room: 'Room',
+    included: 'Included',
+    soldOut: 'Sold out',
+    notEnough: 'Not enough left for your party',
+    seatsLeft_one: '{{count}} seat left',
+    seatsLeft_other: '{{count}} seats left',
+    roomsLeft_one: '{{count}} room left',
+    roomsLeft_other: '{{count}} rooms left',
+    rooms_one: '{{count}} room, sleeps {{sleeps}}',
+    rooms_other: '{{count}} rooms, each sleeps {{sleeps}}',
+    wishes: 'Requests',
+    wishesHint: 'Optional. We pass them on, but can’t promise them.',
+    seatPreference: 'Seat preference',
+    requestToInn: 'Request to the inn or hotel',
+    request: 'Anything we should know',
+    requestExample: 'e.g. an allergy, or help with stairs',
+    review: 'Review',
+  },
+  seats: {
+    none: 'No preference',
+    window: 'Window',
+    aisle: 'Aisle',
+    together: 'Together',
+  },
+  price: {
+    title: 'Price details',
+    total: 'Total',
+    paid: 'Paid',
+    showDetails: 'Total {{total}}. Show price details',
+    adults: 'Adult {{price}} × {{people}}',
+    children: 'Child {{price}} × {{people}}',
+  },
+  review: {
+    change: 'Change',
+    changeStep: 'Change: {{step}}',
+    born: 'Born {{date}}',
+    noRequest: 'No special request',
+    terms: 'Cancellation terms',
+  },
+  payment: {
+    pay: 'Pay now',
+    secure:
+      'You’ll pay on a secure payment page; we never see your card number. By paying, you accept the cancellation terms.',
+    declined: 'The payment was declined',
+    declinedHint:
+      'Nothing was charged, and your places are still held. Try again, or use another card.',
+    unfinished: 'Payment isn’t finished',
+    unfinishedHint:
+      'If you have just paid, this page will update by itself. Otherwise pay now; you won’t be charged twice.',
+  },
+  ended: {
+    expired: 'Your hold has expired',
+    released: 'This hold was released',
+    message:
+      'The booking wasn’t completed. We’ve kept everything you entered, so you can carry on where you were.',
+    holdAgain: 'Hold again',
+    lostChoices:
+      'A choice of yours has sold out, so we’ve gone back to the standard one. Please check your options.',
+    newTotal: 'The price has changed. Your total is now {{total}}.',
+  },
+  done: {
+    title: 'Booking confirmed',
+    heading: 'You’re booked!',
+    mailed:
+      'Your itinerary is ready, and a confirmation is on its way to {{email}}.',
+    ready: 'Your itinerary is ready.',
+    number: 'Booking number',
+    copyNumber: 'Copy the booking number',
+    viewTrip: 'View trip',
+  },
+  actions: { calendar: 'Add to calendar', bookAgain: 'Book this again' },
+  receipt: {
+    title: 'Receipt',
+    addressee: 'Made out to (optional)',
+    addresseeHint: 'A person or a company. Left blank, it carries your name.',
+    share: 'Save or share',
+    print: 'Print',
+  },
+  correction: {
+    title: 'Correct a name',
+    intro:
+      'You can correct a spelling until that traveller’s ticket is issued.',
+    saved: 'Name corrected',
+  },
+  cancel: {
+    title: 'Cancel trip',
+    today: 'If you cancel today',
+    fee: 'Cancellation fee',
+    feeAt: 'Cancellation fee ({{percent}}%)',
+    refund: 'Refund',
+    action: 'Cancel this trip',
+    keep: 'Keep my trip',
+    question: 'Cancel for everyone?',
+    questionHint:
+      'The fee is {{fee}} and you get {{refund}} back. This can’t be undone.',
+    yes: 'Yes, cancel it',
+    messageAgency: 'Message agency',
+    doneTitle: 'Cancelled',
+    done: 'Your trip is cancelled',
+    toTrips: 'Go to Trips',
+  },
+  refund: {
+    pending: 'Refund of {{amount}} pending',
+    succeeded: '{{amount}} refunded',
+    gateway:
+      'Refunds go back to the way you paid, and can take a few days to show.',
+    elsewhere:
+      'You paid in a store or on the website, so our staff handle the refund.',
+    late: 'This payment arrived after the booking had ended.',
+    duplicate:
+      'The booking was already paid, so we don’t keep this second payment.',
+    old_total:
+      'This payment was for an earlier total, so it didn’t confirm the booking.',
+  },
+  errors: {
+    sold_out: 'There aren’t enough places left for your party.',
+    sales_closed: 'This departure is no longer on sale.',
+    too_many_holds:
+      'You already have three bookings on hold. Finish or leave one of them first.',
+    key_reused:
+      'That request was already used for another booking. Go back and try again.',
+    choice_sold_out:
+      'That choice has just sold out. The rest of your booking is still held.',
+    hold_expired: 'The hold has ended and its places were released.',
+    already_confirmed: 'This booking is already paid.',
+    still_held: 'This booking is still held. Try again in a moment.',
+    travellers_missing: 'Enter every traveller’s name before paying.',
+    total_changed: 'The total has changed. Check it, then try again.',
+    fee_changed: 'The cancellation fee has changed. Check it, then try again.',
+    trip_started: 'The trip has begun, so only our staff can cancel it.',
+    trip_over: 'This trip is over.',
+    not_confirmed: 'This booking isn’t confirmed.',
+    ticket_issued:
+      'A ticket is already issued in this name. Message us to change it.',
+    refund_is_automatic: 'This refund goes through the payment service.',
+    gateway_unavailable:
+      'The payment service didn’t answer. Nothing was charged; please try again.',
+  } satisfies Record<Exclude<CheckoutErrorCode, 'too_many_requests'>, string>,
+  problems: {
+    child_too_old:
+      'This traveller is 12 or older on the departure date, so the child price doesn’t apply.',
+    party_size: 'Enter one traveller for each place.',
+    sold_out: 'This has sold out.',
+  } satisfies Record<CheckoutProblem, string>,
 };

@@ -1,6 +1,198 @@
 import type { booking as english } from '../en/booking';
 
 export const booking: typeof english = {
-  errors: {},
-  problems: {},
+  title: 'ご予約',
+  offline: 'オフラインです。ご予約には接続が必要です。',
+  unavailable: 'この日程はご予約いただけません',
+  otherDates: 'ほかの日程を見る',
+  stepOf: 'ステップ {{step}} / {{steps}}',
+  steps: {
+    names: 'ご旅行者',
+    contact: 'ご連絡先',
+    options: 'オプション',
+    payment: '確認・お支払い',
+  },
+  hold: { held: '仮押さえ中', ending: 'まもなく仮押さえの期限です' },
+  resume: { action: '予約を続ける' },
+  leave: {
+    button: '予約をやめる',
+    title: '予約をやめますか？',
+    message: '仮押さえを解除します。解除後は満席・満室になる場合があります。',
+    release: '解除してやめる',
+    stay: '予約を続ける',
+  },
+  names: {
+    intro: {
+      domestic:
+        'お名前はローマ字でご入力ください。ご入力のつづりでチケットを発行します。',
+      overseas:
+        'お名前はパスポートと同じローマ字でご入力ください。1文字でも異なると搭乗できない場合があります。',
+    },
+    adult: '大人 {{number}}人目',
+    child: '子ども {{number}}人目',
+    family: '姓（ローマ字）',
+    given: '名（ローマ字）',
+    familyExample: '例：SATO',
+    givenExample: '例：HANA',
+    onTicket: 'チケットの表記：{{name}}',
+    oneName: '姓名の区別がない方は「姓」にご入力ください。',
+    birthDate: '生年月日',
+    birthDateExample: '例：19900423',
+    birthDateHint: '西暦から8桁の数字でご入力ください。',
+    born: '{{date}}・出発日時点で{{age}}歳',
+    adultPrice:
+      '大人料金は{{price}}（{{difference}}）です。仮押さえはそのまま続きます。',
+    bookAsAdult: '大人料金に変更する',
+  },
+  contact: {
+    question: 'ご連絡先を教えてください',
+    email: 'メールアドレス',
+    emailHint: '予約確認メールをお送りします。',
+    phone: '電話番号',
+    phoneHint: 'ご旅行中もつながる番号をご入力ください。',
+  },
+  options: {
+    intro: '差額は全員分の合計です。',
+    outbound: '往路',
+    return: '復路',
+    room: 'お部屋',
+    included: '追加料金なし',
+    soldOut: '完売',
+    notEnough: '人数分の空きがありません',
+    seatsLeft_one: '残り{{count}}席',
+    seatsLeft_other: '残り{{count}}席',
+    roomsLeft_one: '残り{{count}}室',
+    roomsLeft_other: '残り{{count}}室',
+    rooms_one: '{{count}}室（定員{{sleeps}}名）',
+    rooms_other: '{{count}}室（各室定員{{sleeps}}名）',
+    wishes: 'ご要望',
+    wishesHint: '任意です。ご希望に添えない場合もございます。',
+    seatPreference: '座席のご希望',
+    requestToInn: '宿へのご要望',
+    request: 'その他のご要望',
+    requestExample: '例：アレルギー、階段の介助など',
+    review: '確認へ進む',
+  },
+  seats: {
+    none: '指定なし',
+    window: '窓側',
+    aisle: '通路側',
+    together: '並び席',
+  },
+  price: {
+    title: '料金の内訳',
+    total: '合計',
+    paid: 'お支払い額',
+    showDetails: '合計{{total}}。料金の内訳を表示',
+    adults: '大人 {{price}} × {{people}}名',
+    children: '子ども {{price}} × {{people}}名',
+  },
+  review: {
+    change: '変更',
+    changeStep: '{{step}}を変更',
+    born: '{{date}}生まれ',
+    noRequest: 'ご要望なし',
+    terms: '取消料',
+  },
+  payment: {
+    pay: 'お支払いへ',
+    secure:
+      'お支払いは安全な決済ページで行われ、カード番号が当社に伝わることはありません。お支払いをもって取消条件に同意いただいたものとします。',
+    declined: 'お支払いが承認されませんでした',
+    declinedHint:
+      'ご請求は発生しておらず、仮押さえも続いています。もう一度お試しいただくか、別のカードをご利用ください。',
+    unfinished: 'お支払いが完了していません',
+    unfinishedHint:
+      'お支払い直後の場合は自動で更新されます。まだの場合はお支払いへお進みください。二重に請求されることはありません。',
+  },
+  ended: {
+    expired: '仮押さえの期限が切れました',
+    released: '仮押さえは解除されています',
+    message:
+      'ご予約は完了していません。ご入力内容は残っていますので、続きから進められます。',
+    holdAgain: 'もう一度仮押さえする',
+    lostChoices:
+      '完売したオプションを基本の内容に戻しました。内容をご確認ください。',
+    newTotal: '料金が変わりました。新しい合計は{{total}}です。',
+  },
+  done: {
+    title: '予約完了',
+    heading: 'ご予約が完了しました',
+    mailed: '旅程をご用意しました。確認メールを {{email}} にお送りします。',
+    ready: '旅程をご用意しました。',
+    number: '予約番号',
+    copyNumber: '予約番号をコピー',
+    viewTrip: '旅程を見る',
+  },
+  actions: { calendar: 'カレンダーに追加', bookAgain: '同じ内容で予約する' },
+  receipt: {
+    title: '領収書',
+    addressee: '宛名（任意）',
+    addresseeHint: '個人名または会社名。空欄の場合は会員のお名前になります。',
+    share: '保存・共有',
+    print: '印刷',
+  },
+  correction: {
+    title: 'お名前の訂正',
+    intro: 'チケットの発行前であれば、つづりを訂正できます。',
+    saved: 'お名前を訂正しました',
+  },
+  cancel: {
+    title: '予約の取消',
+    today: '本日取り消す場合',
+    fee: '取消料',
+    feeAt: '取消料（{{percent}}%）',
+    refund: 'ご返金額',
+    action: 'この予約を取り消す',
+    keep: '取り消さない',
+    question: '全員分の予約を取り消しますか？',
+    questionHint:
+      '取消料は{{fee}}、ご返金額は{{refund}}です。この操作は元に戻せません。',
+    yes: '取消を確定する',
+    messageAgency: '旅行会社に連絡する',
+    doneTitle: '取消完了',
+    done: 'ご予約を取り消しました',
+    toTrips: '旅行一覧へ',
+  },
+  refund: {
+    pending: '{{amount}}の返金を手続き中です',
+    succeeded: '{{amount}}を返金しました',
+    gateway:
+      'お支払いと同じ方法で返金します。明細への反映には数日かかる場合があります。',
+    elsewhere:
+      '店舗またはウェブサイトでのお支払いのため、スタッフが返金を承ります。',
+    late: '予約の終了後に届いたお支払いです。',
+    duplicate: 'お支払い済みの予約に重ねて届いたお支払いです。',
+    old_total: '変更前の金額でのお支払いのため、予約は確定していません。',
+  },
+  errors: {
+    sold_out: '人数分の空きがありません。',
+    sales_closed: 'この出発日の販売は終了しました。',
+    too_many_holds:
+      '仮押さえは3件までです。いずれかの予約を完了するか、解除してください。',
+    key_reused:
+      '別の予約で使用済みのリクエストです。前の画面からやり直してください。',
+    choice_sold_out:
+      'お選びの内容は完売しました。そのほかの仮押さえは続いています。',
+    hold_expired: '期限が過ぎたため、仮押さえは解除されました。',
+    already_confirmed: 'この予約はお支払い済みです。',
+    still_held: 'この予約はまだ仮押さえ中です。少し待ってからお試しください。',
+    travellers_missing: 'お支払いの前に、全員のお名前をご入力ください。',
+    total_changed:
+      '合計金額が変わりました。ご確認のうえ、もう一度お試しください。',
+    fee_changed: '取消料が変わりました。ご確認のうえ、もう一度お試しください。',
+    trip_started: '旅行開始後の取消はスタッフが承ります。',
+    trip_over: 'この旅行は終了しています。',
+    not_confirmed: 'この予約は確定していません。',
+    ticket_issued:
+      'このお名前でチケットを発行済みです。変更はメッセージでご相談ください。',
+    refund_is_automatic: 'この返金は決済サービスを通じて行われます。',
+    gateway_unavailable:
+      '決済サービスに接続できませんでした。ご請求は発生していません。もう一度お試しください。',
+  },
+  problems: {
+    child_too_old: '出発日に12歳以上の方には、子ども料金は適用されません。',
+    party_size: '人数分のご旅行者を入力してください。',
+    sold_out: '完売しました。',
+  },
 };
