@@ -16,7 +16,9 @@ import type {
 export type SqlFields<Dto> = Record<keyof Dto, string>;
 
 export function jsonObject(fields: Record<string, string>): string {
-  const pairs = Object.entries(fields).map(([key, expression]) => `'${key}', ${expression}`);
+  const pairs = Object.entries(fields).map(
+    ([key, expression]) => `'${key}', ${expression}`,
+  );
   return `json_build_object(${pairs.join(', ')})`;
 }
 
@@ -25,7 +27,10 @@ export function jsonArray(element: string, orderBy: string): string {
   return `coalesce(json_agg(${element} order by ${orderBy}), '[]')`;
 }
 
-export function columns<Field extends string>(alias: string, ...fields: Field[]): Record<Field, string> {
+export function columns<Field extends string>(
+  alias: string,
+  ...fields: Field[]
+): Record<Field, string> {
   const entries = fields.map((field) => [
     field,
     `${alias}.${field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)}`,
@@ -64,20 +69,39 @@ export function destinationFields(alias: string): SqlFields<DestinationDto> {
 
 export function departureFields(alias: string): SqlFields<DepartureDto> {
   return {
-    ...columns(alias, 'id', 'productId', 'date', 'pricePerAdult', 'pricePerChild'),
+    ...columns(
+      alias,
+      'id',
+      'productId',
+      'date',
+      'pricePerAdult',
+      'pricePerChild',
+    ),
     ...columns(alias, 'seatsTotal', 'seatsHeld', 'seatsSold'),
     seatsLeft: seatsLeftSql(alias),
   };
 }
 
-export function accommodationSummaryFields(alias: string): SqlFields<AccommodationSummaryDto> {
+export function accommodationSummaryFields(
+  alias: string,
+): SqlFields<AccommodationSummaryDto> {
   return { ...placeFields(alias), ...columns(alias, 'facilities') };
 }
 
-export function accommodationFields(alias: string): SqlFields<AccommodationDto> {
+export function accommodationFields(
+  alias: string,
+): SqlFields<AccommodationDto> {
   return {
     ...accommodationSummaryFields(alias),
-    ...columns(alias, 'address', 'addressJa', 'phone', 'checkInTime', 'checkOutTime', 'pictureId'),
+    ...columns(
+      alias,
+      'address',
+      'addressJa',
+      'phone',
+      'checkInTime',
+      'checkOutTime',
+      'pictureId',
+    ),
   };
 }
 
@@ -85,37 +109,93 @@ export function legSummaryFields(alias: string): SqlFields<LegSummaryDto> {
   return {
     ...columns(alias, 'mode', 'serviceNumber', 'serviceNumberJa'),
     ...columns(alias, 'fromName', 'fromNameJa', 'fromZone', 'departureTime'),
-    ...columns(alias, 'toName', 'toNameJa', 'toZone', 'arrivalTime', 'arrivalDayOffset'),
+    ...columns(
+      alias,
+      'toName',
+      'toNameJa',
+      'toZone',
+      'arrivalTime',
+      'arrivalDayOffset',
+    ),
   };
 }
 
 function legFields(alias: string): SqlFields<LegDto> {
   return {
     ...legSummaryFields(alias),
-    ...columns(alias, 'id', 'carrier', 'carrierJa', 'carrierCode', 'travelClass', 'travelClassJa'),
-    ...columns(alias, 'fromAirport', 'fromTerminal', 'toAirport', 'toTerminal', 'checkInUrl'),
+    ...columns(
+      alias,
+      'id',
+      'carrier',
+      'carrierJa',
+      'carrierCode',
+      'travelClass',
+      'travelClassJa',
+    ),
+    ...columns(
+      alias,
+      'fromAirport',
+      'fromTerminal',
+      'toAirport',
+      'toTerminal',
+      'checkInUrl',
+    ),
   };
 }
 
-export function offeredLegFields(leg: string, link: string): SqlFields<OfferedLegDto> {
+export function offeredLegFields(
+  leg: string,
+  link: string,
+): SqlFields<OfferedLegDto> {
   return {
     ...legFields(leg),
-    ...columns(link, 'direction', 'day', 'isDefault', 'extraPerAdult', 'extraPerChild'),
+    ...columns(
+      link,
+      'direction',
+      'day',
+      'isDefault',
+      'extraPerAdult',
+      'extraPerChild',
+    ),
   };
 }
 
 function roomPlanFields(alias: string): SqlFields<RoomPlanDto> {
-  return { ...placeFields(alias), ...columns(alias, 'description', 'descriptionJa', 'meals', 'sleeps') };
+  return {
+    ...placeFields(alias),
+    ...columns(alias, 'description', 'descriptionJa', 'meals', 'sleeps'),
+  };
 }
 
-export function offeredRoomPlanFields(plan: string, link: string): SqlFields<OfferedRoomPlanDto> {
-  return { ...roomPlanFields(plan), ...columns(link, 'isDefault', 'extraPerAdult', 'extraPerChild') };
+export function offeredRoomPlanFields(
+  plan: string,
+  link: string,
+): SqlFields<OfferedRoomPlanDto> {
+  return {
+    ...roomPlanFields(plan),
+    ...columns(link, 'isDefault', 'extraPerAdult', 'extraPerChild'),
+  };
 }
 
 /** The orders in which choices are shown, for rows aliased `leg`, `plan` and `link`. */
-export const LEG_ORDER = 'link.direction, link.day, leg.departure_time, link.extra_per_adult, leg.id';
-export const ROOM_PLAN_ORDER = 'link.is_default desc, link.extra_per_adult, plan.id';
+export const LEG_ORDER =
+  'link.direction, link.day, leg.departure_time, link.extra_per_adult, leg.id';
+export const ROOM_PLAN_ORDER =
+  'link.is_default desc, link.extra_per_adult, plan.id';
 
-export function productBasicsFields(alias: string): SqlFields<ProductBasicsDto> {
-  return columns(alias, 'id', 'market', 'type', 'title', 'titleJa', 'destinationId', 'nights', 'pictureIds');
+export function productBasicsFields(
+  alias: string,
+): SqlFields<ProductBasicsDto> {
+  return columns(
+    alias,
+    'id',
+    'market',
+    'type',
+    'title',
+    'titleJa',
+    'destinationId',
+    'nights',
+    'checkInDay',
+    'pictureIds',
+  );
 }

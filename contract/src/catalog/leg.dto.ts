@@ -22,6 +22,12 @@ export class LegSummaryDto {
   arrivalDayOffset!: number;
 }
 
+/** The leg that a result's price includes. */
+export class IncludedLegDto extends LegSummaryDto {
+  /** The day of the trip on which it leaves, from 1. */
+  day!: number;
+}
+
 export class LegDto extends LegSummaryDto {
   id!: string;
   carrier!: string;

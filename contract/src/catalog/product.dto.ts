@@ -34,6 +34,8 @@ export class ProductBasicsDto {
   titleJa!: string | null;
   destinationId!: string;
   nights!: number;
+  /** The day of the trip on which the first night falls: 2 after an overnight flight. */
+  checkInDay!: number;
   /** The first is the cover. */
   pictureIds!: string[];
 }
@@ -44,8 +46,6 @@ export class ProductDto extends ProductBasicsDto {
   destination!: DestinationDto;
   departureArea!: DepartureAreaDto | null;
   accommodation!: AccommodationDto | null;
-  /** The day of the trip on which the first night falls: 2 after an overnight flight. */
-  checkInDay!: number;
   outline!: OutlineItem[];
   legs!: OfferedLegDto[];
   roomPlans!: OfferedRoomPlanDto[];

@@ -2,7 +2,7 @@ import { AccommodationSummaryDto } from './accommodation.dto';
 import type { MealPlan, ProductType } from './catalog-codes';
 import { DepartureDto } from './departure.dto';
 import { DestinationDto, NamedPlaceDto } from './destination.dto';
-import { LegSummaryDto } from './leg.dto';
+import { IncludedLegDto } from './leg.dto';
 import { ProductBasicsDto } from './product.dto';
 
 /** A product at its best departure for the search, with what that price includes. */
@@ -10,8 +10,8 @@ export class SearchResultDto extends ProductBasicsDto {
   destination!: NamedPlaceDto;
   accommodation!: AccommodationSummaryDto | null;
   meals!: MealPlan | null;
-  outboundLeg!: LegSummaryDto | null;
-  returnLeg!: LegSummaryDto | null;
+  outboundLeg!: IncludedLegDto | null;
+  returnLeg!: IncludedLegDto | null;
   departure!: DepartureDto;
   /** For the whole party. */
   totalYen!: number;
@@ -29,7 +29,11 @@ export class HolidayDto {
   nameJa!: string;
 }
 
-export const CALENDAR_DAY_STATES = ['available', 'sold_out', 'no_departure'] as const;
+export const CALENDAR_DAY_STATES = [
+  'available',
+  'sold_out',
+  'no_departure',
+] as const;
 export type CalendarDayState = (typeof CALENDAR_DAY_STATES)[number];
 
 export class PriceCalendarDayDto {

@@ -14,14 +14,33 @@ export function dateOfTripDay(departureDate: string, day: number): string {
 }
 
 /** When a leg that leaves on the local `date` starts and ends. */
-export function legInstants(leg: Timetable, date: string): { start: Date; end: Date } {
+export function legInstants(
+  leg: Timetable,
+  date: string,
+): { start: Date; end: Date } {
   return {
     start: instantInZone(date, leg.departureTime, leg.fromZone),
-    end: instantInZone(addDays(date, leg.arrivalDayOffset), leg.arrivalTime, leg.toZone),
+    end: instantInZone(
+      addDays(date, leg.arrivalDayOffset),
+      leg.arrivalTime,
+      leg.toZone,
+    ),
   };
 }
 
 export function legMinutes(leg: Timetable, date: string): number {
   const { start, end } = legInstants(leg, date);
   return (end.getTime() - start.getTime()) / MINUTE_MS;
+}
+
+/** The day on which the travellers are back: 5 for three nights and an overnight flight home. */
+export function lastTripDay(
+  product: { nights: number; checkInDay: number },
+  returnLeg: { day: number; arrivalDayOffset: number } | null | undefined,
+): number {
+  const checkOutDay = product.checkInDay + product.nights;
+  return Math.max(
+    checkOutDay,
+    returnLeg ? returnLeg.day + returnLeg.arrivalDayOffset : 0,
+  );
 }

@@ -19,9 +19,20 @@ import {
 
 const productFields: SqlFields<ProductDto> = {
   ...productBasicsFields('product'),
-  ...columns('product', 'description', 'descriptionJa', 'checkInDay', 'outline'),
-  ...columns('product', 'cancellationTerms', 'cancellationTermsJa', 'cancellationSchedule'),
-  ...columns('product', 'ageBands', 'ageBandsJa', 'companionEligible', 'published'),
+  ...columns('product', 'description', 'descriptionJa', 'outline'),
+  ...columns(
+    'product',
+    'cancellationTerms',
+    'cancellationTermsJa',
+    'cancellationSchedule',
+  ),
+  ...columns(
+    'product',
+    'ageBands',
+    'ageBandsJa',
+    'companionEligible',
+    'published',
+  ),
   destination: `(select ${jsonObject(destinationFields('place'))}
     from destination place where place.id = product.destination_id)`,
   departureArea: `(select ${jsonObject(placeFields('area'))}

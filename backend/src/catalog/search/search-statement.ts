@@ -31,7 +31,7 @@ export interface SearchRow {
   productId: string;
 }
 
-const LEG_JSON = jsonObject(legSummaryFields('leg'));
+const LEG_JSON = jsonObject({ ...legSummaryFields('leg'), day: 'link.day' });
 
 const resultFields: SqlFields<SearchResultDto> = {
   ...productBasicsFields('product'),

@@ -1,15 +1,15 @@
+import type { ResultsParams } from '../../hooks/use-results';
+import type { SearchFormParams } from '../../hooks/use-search-form';
+import { HomeScreen } from '../../screens/search/home-screen';
+import { ProductScreen } from '../../screens/search/product-screen';
+import { ResultsScreen } from '../../screens/search/results-screen';
+import { SearchFormScreen } from '../../screens/search/search-form-screen';
+import { wipeSearches } from '../../stores/search.store';
 import type { Area, Tab } from '../area';
-import { UnbuiltScreen } from '../unbuilt-screen';
 
 export type SearchParams = {
-  SearchForm:
-    | {
-        market?: 'domestic' | 'overseas';
-        type?: string;
-        destinationId?: string;
-      }
-    | undefined;
-  Results: undefined;
+  SearchForm: SearchFormParams | undefined;
+  Results: ResultsParams | undefined;
   Product: {
     productId: string;
     departureId?: string;
@@ -18,17 +18,25 @@ export type SearchParams = {
   };
 };
 
-export const homeTab: Tab = { screen: UnbuiltScreen };
+const PARTY = { adults: Number, children: Number };
+
+export const homeTab: Tab = { screen: HomeScreen };
 
 export const searchArea: Area<SearchParams> = {
   routes: {
-    SearchForm: { path: 'search', access: 'public', screen: UnbuiltScreen },
-    Results: { path: 'results', access: 'public', screen: UnbuiltScreen },
+    SearchForm: { path: 'search', access: 'public', screen: SearchFormScreen },
+    Results: {
+      path: 'results',
+      access: 'public',
+      screen: ResultsScreen,
+      parse: { ...PARTY, nights: Number, maxTotalYen: Number },
+    },
     Product: {
       path: 'products/:productId',
       access: 'public',
-      screen: UnbuiltScreen,
-      parse: { adults: Number, children: Number },
+      screen: ProductScreen,
+      parse: PARTY,
     },
   },
+  wipe: wipeSearches,
 };

@@ -1,0 +1,127 @@
+import { weekdayOf, type PriceCalendarDayDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCatalogText } from '../../../hooks/use-catalog-text';
+import { useFormat, useLocale } from '../../../hooks/use-format';
+import { type ColorName, colors, radius } from '../../../styles';
+import { Tappable, Text } from '../../ui';
+
+const MILLION = 1_000_000;
+
+export const CALENDAR_COLUMN = { width: `${100 / 7}%` } as const;
+
+/** As on every Japanese calendar: Saturdays blue, Sundays and holidays red. */
+export function weekdayColor(date: string): ColorName {
+  const weekday = weekdayOf(date);
+  if (weekday === 0) return 'danger';
+  return weekday === 6 ? 'primary' : 'text';
+}
+
+interface CalendarDayProps {
+  date: string;
+  /** Undefined while prices load. */
+  day: PriceCalendarDayDto | undefined;
+  mark: 'chosen' | 'included' | undefined;
+  isCheapest: boolean;
+  isPast: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+export function CalendarDay({
+  date,
+  day,
+  mark,
+  isCheapest,
+  isPast,
+  disabled,
+  onPress,
+}: CalendarDayProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const locale = useLocale();
+  const { read } = useCatalogText();
+  const total = day?.lowestTotalYen ?? null;
+  const chosen = mark === 'chosen';
+
+  /** Seven digits don't fit a cell; rounding up never promises too low a price. */
+  const shortPrice = (yen: number): string => {
+    if (yen < MILLION) return format.yen(yen).slice(1);
+    const tenThousands = Math.ceil(yen / 10_000);
+    return locale === 'ja'
+      ? `${tenThousands}万`
+      : `${(tenThousands / 100).toFixed(2)}M`;
+  };
+  let [note, spokenNote] = ['', ''];
+  if (total !== null)
+    [note, spokenNote] = [shortPrice(total), format.yen(total)];
+  else if (day?.state === 'sold_out')
+    [note, spokenNote] = [t('search.calendar.full'), t('search.soldOut')];
+  else if (day && !isPast)
+    [note, spokenNote] = ['–', t('search.calendar.noDeparture')];
+  const label = [
+    format.date(date),
+    day?.holiday && read(day.holiday, 'name'),
+    spokenNote,
+    isCheapest && t('search.calendar.cheapest'),
+  ];
+
+  const dayColor = day?.holiday ? 'danger' : weekdayColor(date);
+  const noteColor = isCheapest ? 'success' : 'secondaryText';
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={label.filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.cell, mark && styles[mark], isPast && styles.past]}
+    >
+      <Text
+        bold={total !== null}
+        tabular
+        maxFontSizeMultiplier={1.3}
+        color={chosen ? 'text' : dayColor}
+      >
+        {Number(date.slice(8))}
+      </Text>
+      <Text
+        bold={isCheapest}
+        color={chosen ? 'text' : noteColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+        style={styles.note}
+      >
+        {note}
+      </Text>
+      {day?.holiday && <View style={styles.holiday} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    ...CALENDAR_COLUMN,
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.background,
+  },
+  chosen: { backgroundColor: colors.sage, borderColor: colors.text },
+  included: { backgroundColor: colors.sageFill },
+  past: { opacity: 0.35 },
+  note: { fontSize: 11, lineHeight: 15, minHeight: 15, letterSpacing: -0.3 },
+  holiday: {
+    position: 'absolute',
+    top: 7,
+    right: 6,
+    width: 5,
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  MARKETS,
+  PRODUCT_TYPES_BY_MARKET,
+  type Market,
+} from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePopularOffers } from '../../../hooks/use-search-form';
+import { colors, radius, shadows, sizes, spacing } from '../../../styles';
+import { Column, Icon, Row, Tappable, Text } from '../../ui';
+import { TYPE_ICONS } from '../catalog-icons';
+import { PictureTile } from './picture-tile';
+
+function MarketTile({ market }: { market: Market }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cover = usePopularOffers(market)?.find(
+    ({ destination }) => destination.pictureId,
+  );
+  return (
+    <PictureTile
+      pictureId={cover?.destination.pictureId}
+      title={t(`common.markets.${market}`)}
+      subtitle={t(`search.home.${market}`)}
+      onPress={() => navigation.navigate('SearchForm', { market })}
+      style={styles.market}
+    />
+  );
+}
+
+export function SearchEntries(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Column gap="lg">
+      <Tappable
+        onPress={() => navigation.navigate('SearchForm')}
+        style={styles.prompt}
+      >
+        <Icon name="magnify" size={24} color="accent" />
+        <Text color="secondaryText">{t('search.home.prompt')}</Text>
+      </Tappable>
+      <Row align="stretch">
+        {MARKETS.map((market) => (
+          <MarketTile key={market} market={market} />
+        ))}
+      </Row>
+      <Row align="flex-start" gap="xs">
+        {PRODUCT_TYPES_BY_MARKET.domestic.map((type) => (
+          <Tappable
+            key={type}
+            onPress={() => navigation.navigate('SearchForm', { type })}
+            style={styles.shortcut}
+          >
+            <View style={styles.disc}>
+              <Icon name={TYPE_ICONS[type]} size={26} color="primary" />
+            </View>
+            <Text variant="caption" bold align="center">
+              {t(`common.productTypes.${type}`)}
+            </Text>
+          </Tappable>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.md,
+    backgroundColor: colors.background,
+    ...shadows.card,
+  },
+  market: { flex: 1, minHeight: 168 },
+  shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  disc: {
+    padding: 13,
+    borderRadius: radius.pill,
+    backgroundColor: colors.infoFill,
+  },
+});

@@ -1,0 +1,89 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { colors, radius, shadows, sizes, spacing } from '../../../styles';
+import { Icon, Picture, PictureHeader, Tappable, Text } from '../../ui';
+
+interface ProductGalleryProps {
+  pictureIds: string[];
+  title: string;
+  subtitle: string;
+}
+
+/** The picture header, whose pictures turn by a swipe or by its counter. */
+export function ProductGallery({
+  pictureIds,
+  title,
+  subtitle,
+}: ProductGalleryProps): ReactElement {
+  const { t } = useTranslation();
+  const width = Math.min(useWindowDimensions().width, sizes.readableWidth);
+  const pager = useRef<ScrollView>(null);
+  const [shown, setShown] = useState(0);
+  const count = pictureIds.length;
+  if (count < 2)
+    return (
+      <PictureHeader
+        picture={pictureIds[0]}
+        title={title}
+        subtitle={subtitle}
+      />
+    );
+
+  const pictures = (
+    <ScrollView
+      ref={pager}
+      horizontal
+      pagingEnabled
+      tabIndex={0}
+      role="group"
+      aria-label={t('search.product.pictures')}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) =>
+        setShown(Math.round(nativeEvent.contentOffset.x / width))
+      }
+    >
+      {pictureIds.map((id) => (
+        <Picture key={id} picture={id} style={[styles.picture, { width }]} />
+      ))}
+    </ScrollView>
+  );
+  const counter = (
+    <Tappable
+      aria-label={t('search.product.nextPicture', {
+        shown: shown + 1,
+        total: count,
+      })}
+      onPress={() =>
+        pager.current?.scrollTo({ x: ((shown + 1) % count) * width })
+      }
+      style={styles.counter}
+    >
+      <Icon name="image-multiple-outline" size={18} />
+      <Text variant="small" bold tabular>{`${shown + 1} / ${count}`}</Text>
+    </Tappable>
+  );
+  return (
+    <PictureHeader
+      background={pictures}
+      actions={counter}
+      title={title}
+      subtitle={subtitle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { height: '100%' },
+  counter: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.background,
+    ...shadows.card,
+  },
+});

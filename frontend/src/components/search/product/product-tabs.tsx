@@ -1,0 +1,72 @@
+import type { ProductDto } from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ProductChoice } from '../../../hooks/use-product-choice';
+import { spacing } from '../../../styles';
+import { Column, TextTabs } from '../../ui';
+import { DepartureCalendar } from './departure-calendar';
+import { HotelTab } from './hotel-tab';
+import { OutlineTab } from './outline-tab';
+import { PriceBreakdown, TermsTab } from './terms-tab';
+import { TransportTab } from './transport-tab';
+
+const TABS = ['outline', 'hotel', 'transport', 'prices', 'terms'] as const;
+type ProductTab = (typeof TABS)[number];
+
+export function ProductTabs({
+  product,
+  choice,
+}: {
+  product: ProductDto;
+  choice: ProductChoice;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<ProductTab>('outline');
+  const { departure, party } = choice;
+  const { accommodation, legs } = product;
+  const tabs = TABS.filter(
+    (value) =>
+      (value !== 'hotel' || accommodation) &&
+      (value !== 'transport' || legs.length > 0),
+  );
+  return (
+    <>
+      <TextTabs
+        tabs={tabs.map((value) => ({
+          value,
+          label: t(`search.product.tabs.${value}`),
+        }))}
+        value={tab}
+        onChange={setTab}
+      />
+      <Column role="tabpanel" gap="xl" style={styles.panel}>
+        {tab === 'outline' && (
+          <OutlineTab product={product} date={departure?.date} />
+        )}
+        {tab === 'hotel' && accommodation && (
+          <HotelTab
+            product={product}
+            hotel={accommodation}
+            departureId={departure?.id}
+            party={party}
+          />
+        )}
+        {tab === 'transport' && (
+          <TransportTab product={product} departure={departure} party={party} />
+        )}
+        {tab === 'prices' && <DepartureCalendar choice={choice} />}
+        {tab === 'prices' && departure && (
+          <PriceBreakdown departure={departure} party={party} />
+        )}
+        {tab === 'terms' && (
+          <TermsTab product={product} departure={departure} party={party} />
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.lg, paddingBottom: spacing.xxl },
+});

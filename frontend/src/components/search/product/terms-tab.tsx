@@ -1,0 +1,92 @@
+import {
+  feePeriods,
+  feeScheduleOf,
+  partyTotal,
+  type DepartureDto,
+  type Party,
+  type ProductDto,
+} from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalogText } from '../../../hooks/use-catalog-text';
+import { useFormat } from '../../../hooks/use-format';
+import { Column, DetailRow, Divider, Section, Text } from '../../ui';
+import { FeeSchedule } from '../fee-schedule';
+
+interface PriceProps {
+  departure: DepartureDto;
+  party: Party;
+}
+
+export function PriceBreakdown({ departure, party }: PriceProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const line = (label: string, price: number, count: number): ReactElement => (
+    <DetailRow
+      label={`${label} ${format.yen(price)} × ${count}`}
+      value={format.yen(price * count)}
+    />
+  );
+  return (
+    <Section
+      title={t('search.product.priceOn', { date: format.date(departure.date) })}
+    >
+      <Column gap="sm">
+        {line(t('search.party.adults'), departure.pricePerAdult, party.adults)}
+        {party.children > 0 &&
+          line(
+            t('search.party.children'),
+            departure.pricePerChild,
+            party.children,
+          )}
+        <Divider />
+        <DetailRow
+          strong
+          label={t('search.product.total')}
+          value={format.yen(partyTotal(departure, party))}
+        />
+      </Column>
+    </Section>
+  );
+}
+
+export function TermsTab({
+  product,
+  departure,
+  party,
+}: {
+  product: ProductDto;
+  departure: DepartureDto | undefined;
+  party: Party;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { read } = useCatalogText();
+  return (
+    <>
+      <Section
+        title={t('search.fees.title')}
+        hint={t(departure ? 'search.fees.hint' : 'search.fees.needsDate')}
+      >
+        {departure && (
+          <FeeSchedule
+            periods={feePeriods(
+              feeScheduleOf(product),
+              departure.date,
+              partyTotal(departure, party),
+            )}
+          />
+        )}
+        {product.cancellationTerms ? (
+          <Text variant="small" color="secondaryText">
+            {read(product, 'cancellationTerms')}
+          </Text>
+        ) : null}
+      </Section>
+      {product.ageBands ? (
+        <Section title={t('search.product.ageBands')}>
+          <Text variant="small">{read(product, 'ageBands')}</Text>
+        </Section>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,167 @@
+import {
+  DAY_PARTS,
+  FACILITIES,
+  marketOfType,
+  MEAL_PLANS,
+  partySize,
+  usesDepartureArea,
+  type Market,
+} from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../../hooks/use-format';
+import {
+  countRefinements,
+  NO_REFINEMENTS,
+  type Refinements,
+  type TripSearch,
+} from '../../../utils/trip-search';
+import { Button, Chip, ChipGroup, FieldFrame, Row, Sheet } from '../../ui';
+
+const BUDGETS_PER_PERSON: Record<Market, number[]> = {
+  domestic: [20_000, 30_000, 40_000, 50_000, 70_000],
+  overseas: [100_000, 150_000, 200_000, 300_000, 500_000],
+};
+
+interface CodeChipsProps<Code> {
+  label: string;
+  codes: readonly Code[];
+  labelOf: (code: Code) => string;
+  chosen: Code[];
+  onChange: (chosen: Code[]) => void;
+}
+
+function CodeChips<Code extends string>({
+  label,
+  codes,
+  labelOf,
+  chosen,
+  onChange,
+}: CodeChipsProps<Code>): ReactElement {
+  return (
+    <FieldFrame label={label}>
+      <Row wrap role="group" aria-label={label} style={styles.chips}>
+        {codes.map((code) => {
+          const selected = chosen.includes(code);
+          const toggle = (): void =>
+            onChange(
+              selected
+                ? chosen.filter((other) => other !== code)
+                : [...chosen, code],
+            );
+          return (
+            <Chip
+              key={code}
+              label={labelOf(code)}
+              selected={selected}
+              onPress={toggle}
+            />
+          );
+        })}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+interface FilterSheetProps {
+  search: TripSearch;
+  refinements: Refinements;
+  /** Undefined while it is being counted. */
+  matchCount: number | undefined;
+  onChange: (refinements: Refinements) => void;
+  onClose: () => void;
+}
+
+/** Filters apply as they are tapped, and the button counts what is left. */
+export function FilterSheet({
+  search,
+  refinements,
+  matchCount,
+  onChange,
+  onClose,
+}: FilterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { type } = search;
+  const change = (changes: Partial<Refinements>): void =>
+    onChange({ ...refinements, ...changes });
+  const budgetLabel = t('search.filters.budget', {
+    party: format.party(search.adults, search.children),
+  });
+  const budgets = BUDGETS_PER_PERSON[marketOfType(type)].map(
+    (each) => each * partySize(search),
+  );
+
+  const footer = (
+    <Row gap="lg">
+      <Button
+        variant="link"
+        label={t('search.filters.clear')}
+        disabled={countRefinements(refinements) === 0}
+        onPress={() => onChange(NO_REFINEMENTS)}
+      />
+      <Button
+        label={
+          matchCount === undefined
+            ? t('search.filters.show')
+            : t('search.filters.showCount', { count: matchCount })
+        }
+        onPress={onClose}
+        style={styles.show}
+      />
+    </Row>
+  );
+  return (
+    <Sheet
+      visible
+      title={t('search.filters.title')}
+      onClose={onClose}
+      footer={footer}
+    >
+      <FieldFrame label={budgetLabel}>
+        <ChipGroup<number | undefined>
+          label={budgetLabel}
+          options={[
+            { value: undefined, label: t('search.filters.anyBudget') },
+            ...budgets.map((value) => ({
+              value,
+              label: t('search.filters.upTo', { price: format.yen(value) }),
+            })),
+          ]}
+          value={refinements.maxTotalYen}
+          onChange={(maxTotalYen) => change({ maxTotalYen })}
+        />
+      </FieldFrame>
+      {usesDepartureArea(type) && type !== 'stay_car' && (
+        <CodeChips
+          label={t('search.filters.timeOfDay')}
+          codes={DAY_PARTS}
+          labelOf={(part) => t(`search.dayPart.${part}`)}
+          chosen={refinements.timeOfDay}
+          onChange={(timeOfDay) => change({ timeOfDay })}
+        />
+      )}
+      {type !== 'flight' && (
+        <>
+          <CodeChips
+            label={t('search.filters.meals')}
+            codes={MEAL_PLANS}
+            labelOf={(meals) => t(`search.meals.${meals}`)}
+            chosen={refinements.meals}
+            onChange={(meals) => change({ meals })}
+          />
+          <CodeChips
+            label={t('search.product.facilities')}
+            codes={FACILITIES}
+            labelOf={(facility) => t(`search.facility.${facility}`)}
+            chosen={refinements.facilities}
+            onChange={(facilities) => change({ facilities })}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 2 }, show: { flex: 1 } });

@@ -1,0 +1,147 @@
+import {
+  dateOfTripDay,
+  lastTripDay,
+  type IncludedLegDto,
+  type Party,
+  type SearchResultDto,
+} from '@travel-booking/contract';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCatalogText } from '../../../hooks/use-catalog-text';
+import { useFormat } from '../../../hooks/use-format';
+import { colors, spacing } from '../../../styles';
+import { Badge, Card, Column, Fact, Picture, Row, Text } from '../../ui';
+import { KIND_ICONS } from '../catalog-icons';
+import { arrivalClock } from '../leg-times';
+import { SeatsLeft } from '../seats-left';
+
+function IncludedLeg({ leg }: { leg: IncludedLegDto }): ReactElement {
+  const { read } = useCatalogText();
+  const route = `${read(leg, 'fromName')} ${leg.departureTime} → ${read(leg, 'toName')} ${arrivalClock(leg)}`;
+  return (
+    <Fact
+      icon={KIND_ICONS[leg.mode]}
+      text={`${route} · ${read(leg, 'serviceNumber')}`}
+    />
+  );
+}
+
+function IncludedFacts({ result }: { result: SearchResultDto }): ReactElement {
+  const { t } = useTranslation();
+  const { read } = useCatalogText();
+  const { outboundLeg, returnLeg, accommodation, meals } = result;
+  const stay = [
+    accommodation && read(accommodation, 'name'),
+    meals && t(`search.meals.${meals}`),
+  ];
+  return (
+    <>
+      {outboundLeg && <IncludedLeg leg={outboundLeg} />}
+      {returnLeg && <IncludedLeg leg={returnLeg} />}
+      {result.type === 'stay_car' && (
+        <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />
+      )}
+      {accommodation && (
+        <Fact icon={KIND_ICONS.stay} text={stay.filter(Boolean).join(' · ')} />
+      )}
+    </>
+  );
+}
+
+export const ResultCard = memo(function ResultCard({
+  result,
+  party: { adults, children },
+}: {
+  result: SearchResultDto;
+  party: Party;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const text = useCatalogText();
+  const { departure } = result;
+  const days = lastTripDay(result, result.returnLeg);
+  const open = (): void =>
+    navigation.navigate('Product', {
+      productId: result.id,
+      departureId: departure.id,
+      adults,
+      children,
+    });
+
+  return (
+    <Card flush testID="result-card" onPress={open}>
+      <Picture picture={result.pictureIds[0]} aspectRatio={2.1} />
+      <Column gap="sm" style={styles.body}>
+        <Text variant="heading">{text.read(result, 'title')}</Text>
+        <Column gap="xs">
+          <Fact
+            icon="calendar-blank-outline"
+            text={format.dateRange(
+              departure.date,
+              dateOfTripDay(departure.date, days),
+            )}
+          />
+          <IncludedFacts result={result} />
+        </Column>
+        <Row
+          wrap
+          justify="space-between"
+          align="flex-end"
+          style={styles.prices}
+        >
+          <Column gap="none">
+            <Text variant="small">
+              {t('search.perAdult', {
+                price: format.yen(departure.pricePerAdult),
+              })}
+            </Text>
+            {children > 0 && (
+              <Text variant="small">
+                {t('search.perChild', {
+                  price: format.yen(departure.pricePerChild),
+                })}
+              </Text>
+            )}
+          </Column>
+          <Column gap="none" align="flex-end" style={styles.total}>
+            <Text variant="caption" color="secondaryText">
+              {t('search.totalFor', { party: format.party(adults, children) })}
+            </Text>
+            <Text variant="title" tabular>
+              {format.yen(result.totalYen)}
+            </Text>
+          </Column>
+        </Row>
+      </Column>
+      <View style={styles.badges}>
+        <Badge
+          label={`${text.place(result.destination)} · ${text.length(result.nights, days)}`}
+        />
+        <SeatsLeft seats={departure.seatsLeft} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: { padding: spacing.md },
+  prices: {
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  total: { flexGrow: 1 },
+  badges: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCatalogText } from '../../../hooks/use-catalog-text';
+import { useFormat } from '../../../hooks/use-format';
+import type { Results } from '../../../hooks/use-results';
+import { colors, spacing } from '../../../styles';
+import { countRefinements, refinementParams } from '../../../utils/trip-search';
+import { Chip } from '../../ui';
+import { DatesSheet } from '../calendar/dates-sheet';
+import { SidewaysRow } from '../sideways-row';
+import { FilterSheet } from './filter-sheet';
+
+/** Stays above the list, so dates and filters change without going back to the form. */
+export function ResultsToolbar({
+  results: { search, refinements, list, change },
+}: {
+  results: Results;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const text = useCatalogText();
+  const [sheet, setSheet] = useState<'dates' | 'filters'>();
+  const close = (): void => setSheet(undefined);
+  const filterCount = countRefinements(refinements);
+  return (
+    <View style={styles.bar}>
+      <SidewaysRow>
+        <Chip
+          icon="calendar-blank-outline"
+          label={text.dates(search)}
+          accessibilityLabel={`${t('search.form.dates')}: ${text.dates(search)}`}
+          onPress={() => setSheet('dates')}
+        />
+        <Chip
+          role="button"
+          icon="tune-variant"
+          selected={filterCount > 0}
+          label={
+            filterCount > 0
+              ? t('search.filters.active', { filters: filterCount })
+              : t('search.filters.title')
+          }
+          onPress={() => setSheet('filters')}
+        />
+        {search.nights !== undefined && (
+          <Chip
+            selected
+            label={format.nights(search.nights)}
+            onPress={() => change({ nights: undefined })}
+          />
+        )}
+      </SidewaysRow>
+      {sheet === 'dates' && (
+        <DatesSheet
+          search={search}
+          refinements={refinements}
+          onChange={change}
+          onClose={close}
+        />
+      )}
+      {sheet === 'filters' && (
+        <FilterSheet
+          search={search}
+          refinements={refinements}
+          matchCount={list.data?.pages[0].total}
+          onChange={(changed) => change(refinementParams(changed))}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+});

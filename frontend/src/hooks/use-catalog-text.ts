@@ -1,0 +1,45 @@
+import { localized, type NamedPlaceDto } from '@travel-booking/contract';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NEAR_DAYS, type SearchDates } from '../utils/trip-search';
+import { useFormat, useLocale } from './use-format';
+
+export interface CatalogText {
+  /** A bilingual field in the reader's language. */
+  read: <Key extends string>(
+    record: Parameters<typeof localized<Key>>[0],
+    key: Key,
+  ) => string;
+  /** "Anywhere" when there is no place. */
+  place: (place: NamedPlaceDto | null | undefined) => string;
+  dates: (dates: SearchDates) => string;
+  /** `3泊5日` where an overnight flight adds a day. */
+  length: (nights: number, days: number) => string;
+}
+
+export function useCatalogText(): CatalogText {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const format = useFormat();
+  return useMemo(
+    () => ({
+      read: (record, key) => localized(record, key, locale),
+      place: (place) =>
+        place ? localized(place, 'name', locale) : t('search.form.anywhere'),
+      dates: ({ date, flex }) => {
+        if (flex === 'month') return format.month(date);
+        return flex === 'near'
+          ? t('search.dates.around', {
+              date: format.date(date),
+              days: NEAR_DAYS,
+            })
+          : format.date(date);
+      },
+      length: (nights, days) =>
+        days === nights + 1
+          ? format.nights(nights)
+          : t('search.longerTrip', { count: nights, days }),
+    }),
+    [t, locale, format],
+  );
+}

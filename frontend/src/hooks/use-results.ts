@@ -1,0 +1,74 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  usesDepartureArea,
+  type DatedTripFilterDto,
+  type DepartureAreaDto,
+  type DestinationDto,
+  type SearchSort,
+} from '@travel-booking/contract';
+import { useEffect, useMemo } from 'react';
+import { editDraft, rememberSearch } from '../stores/search.store';
+import {
+  datedTripFilter,
+  readRefinements,
+  readSearch,
+  type RefinementParams,
+  type Refinements,
+  type TripSearch,
+} from '../utils/trip-search';
+import {
+  firstOnSale,
+  type ResultPages,
+  useDepartureAreas,
+  useDestination,
+  useSearchResults,
+} from './use-catalog';
+import { useParams } from './use-navigation';
+
+export type ResultsParams = Partial<TripSearch> &
+  RefinementParams & { sort?: SearchSort };
+
+export interface Results {
+  search: TripSearch;
+  refinements: Refinements;
+  sort: SearchSort;
+  filter: DatedTripFilterDto;
+  list: UseInfiniteQueryResult<ResultPages>;
+  destination: DestinationDto | undefined;
+  area: DepartureAreaDto | undefined;
+  change: (params: ResultsParams) => void;
+  edit: () => void;
+}
+
+/** The whole search lives in the route, so results can be reloaded and shared. */
+export function useResults(): Results {
+  const navigation = useNavigation();
+  const params = useParams<'Results'>();
+  const search = useMemo(() => readSearch(params, firstOnSale()), [params]);
+  const refinements = readRefinements(params);
+  const sort = params.sort === 'departure' ? 'departure' : 'price';
+  const filter = datedTripFilter(search, refinements);
+  const destination = useDestination(search.destinationId).data;
+  const area = useDepartureAreas().data?.find(
+    ({ id }) => id === search.departureAreaId,
+  );
+
+  useEffect(() => {
+    if (search.destinationId && !destination) return;
+    editDraft({ ...search, typeChosen: true });
+    rememberSearch({ search, destination: destination ?? null });
+  }, [search, destination]);
+
+  return {
+    search,
+    refinements,
+    sort,
+    filter,
+    list: useSearchResults({ ...filter, sort }),
+    destination,
+    area: usesDepartureArea(search.type) ? area : undefined,
+    change: (changes) => navigation.setParams(changes as never),
+    edit: () => navigation.dispatch(StackActions.popTo('SearchForm')),
+  };
+}

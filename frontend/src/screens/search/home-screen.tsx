@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PopularDestinations } from '../../components/search/home/popular-destinations';
+import { SearchEntries } from '../../components/search/home/search-entries';
+import { RecentSearches } from '../../components/search/recent-searches';
+import { NextTicketCard } from '../../components/trips/next-ticket-card';
+import { UpcomingTrips } from '../../components/trips/upcoming-trips';
+import { Screen } from '../../components/ui';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('search.home.title')}
+      offlineMessage={t('search.home.offline')}
+    >
+      <NextTicketCard />
+      <SearchEntries />
+      <RecentSearches />
+      <UpcomingTrips />
+      <PopularDestinations />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { SEARCH_SORTS } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoResults } from '../../components/search/results/no-results';
+import { ResultCard } from '../../components/search/results/result-card';
+import { ResultsToolbar } from '../../components/search/results/results-toolbar';
+import { TransportSwitch } from '../../components/search/results/transport-switch';
+import {
+  ChipGroup,
+  Column,
+  ErrorBanner,
+  IconButton,
+  PagedList,
+  Row,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { useCatalogText } from '../../hooks/use-catalog-text';
+import { useFormat } from '../../hooks/use-format';
+import { useResults } from '../../hooks/use-results';
+import { NO_REFINEMENTS, refinementParams } from '../../utils/trip-search';
+
+export function ResultsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const text = useCatalogText();
+  const results = useResults();
+  const { search, list, destination, area, change, edit } = results;
+  const total = list.data?.pages[0].total;
+  const place =
+    search.destinationId && !destination ? '…' : text.place(destination);
+
+  const header = (
+    <Column gap="sm">
+      <ErrorBanner
+        error={list.isRefetchError && list.error}
+        onRetry={() => void list.refetch()}
+      />
+      <TransportSwitch
+        filter={results.filter}
+        onSwitch={(type) => change({ type })}
+      />
+      <Row wrap justify="space-between">
+        <Text bold aria-live="polite">
+          {total ? t('search.results.count', { count: total }) : ''}
+        </Text>
+        <ChipGroup
+          label={t('search.results.sort')}
+          options={SEARCH_SORTS.map((value) => ({
+            value,
+            label: t(`search.results.sorts.${value}`),
+          }))}
+          value={results.sort}
+          onChange={(sort) => change({ sort })}
+        />
+      </Row>
+    </Column>
+  );
+  const empty = (
+    <NoResults
+      search={search}
+      refinements={results.refinements}
+      onChangeDate={(date) => change({ date, flex: 'exact' })}
+      onSearchInstead={(changes) =>
+        change({
+          ...refinementParams(NO_REFINEMENTS),
+          nights: undefined,
+          ...changes,
+        })
+      }
+      onEdit={edit}
+    />
+  );
+
+  return (
+    <Screen
+      title={area ? `${text.place(area)} → ${place}` : place}
+      subtitle={`${t(`common.productTypes.${search.type}`)} · ${format.party(search.adults, search.children)}`}
+      actions={
+        <IconButton
+          icon="pencil-outline"
+          label={t('search.results.edit')}
+          onPress={edit}
+        />
+      }
+      top={<ResultsToolbar results={results} />}
+      offlineMessage={t('search.offlinePrices')}
+      scroll={false}
+    >
+      <PagedList
+        query={list}
+        keyOf={({ id }) => id}
+        renderItem={(result) => <ResultCard result={result} party={search} />}
+        header={total === 0 ? undefined : header}
+        empty={empty}
+      />
+    </Screen>
+  );
+}
