@@ -2,7 +2,8 @@
 const BACKEND = [
   ['common'],
   ['database'],
-  ['mail', 'users', 'media', 'sandbox'],
+  ['mail', 'users', 'sandbox'],
+  ['media'],
   ['catalog', 'auth'],
   ['articles', 'coupons', 'realtime', 'bookings'],
   ['notices'],

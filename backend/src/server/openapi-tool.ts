@@ -2,14 +2,21 @@ import { NestFactory } from '@nestjs/core';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { AppModule } from '../app.module';
+import type { Core } from '../database/core.module';
 import { describeApi } from './openapi';
 
 // `write` saves the document; `check` fails when the saved one is out of date.
 
+// A preview finds the routes without making any service.
+const UNUSED_CORE = {
+  settings: { mode: 'service' },
+  clock: {},
+  database: {},
+} as Core;
 const FILE = join(__dirname, '../../openapi.json');
 
 async function run(command: string): Promise<void> {
-  const app = await NestFactory.create(AppModule, {
+  const app = await NestFactory.create(AppModule.of(UNUSED_CORE), {
     preview: true,
     logger: ['error'],
   });
