@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@travel-booking/contract';
 import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { signIn } from './support/sign-in';
+import { openAs } from './support/sign-in';
 import {
   appIsKeptOffline,
   bookTrip,
@@ -29,7 +29,7 @@ async function familyWithTickets(page: Page, server: DemoServer) {
     names: FAMILY,
   });
   const trip = await issueBarcodes(agent, booked);
-  await signIn(page, server, EMAIL);
+  await openAs(page, await server.as(EMAIL));
   await expect
     .poll(async () =>
       (await savedFileNames(page)).filter((name) => name.endsWith('.png')),

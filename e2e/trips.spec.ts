@@ -2,7 +2,7 @@ import { addDays, DAY_MS, todayInJapan } from '@travel-booking/contract';
 import type { Page } from '@playwright/test';
 import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { signIn } from './support/sign-in';
+import { openAs } from './support/sign-in';
 import { bookTrip } from './support/trip-scenes';
 
 const email = 'traveller@example.com';
@@ -43,7 +43,7 @@ test('Acceptance check 7: local contacts appear only on the overseas booking', a
       { label: 'Waikiki desk', phone: '+1 808 555 0142', hours: '08:00–20:00' },
     ],
   });
-  await signIn(page, server, email, '/app/trips');
+  await openAs(page, await server.as(email), 'trips');
 
   await openFromList(page, domestic);
   await expect(page.getByRole('tab', { name: 'Local contacts' })).toHaveCount(
@@ -82,7 +82,7 @@ test('Acceptance check 8: a coupon that ended yesterday is not listed', async ({
       validTo,
     });
   }
-  await signIn(page, server, email, `/app/trips/${trip.id}`);
+  await openAs(page, await server.as(email), `trips/${trip.id}`);
   await page.getByRole('tab', { name: 'Coupons' }).click();
   await expect(page.getByText('ENDS-FIRST')).toBeVisible();
 
@@ -108,7 +108,7 @@ test('Acceptance check 10: without the companion app, the handoff explains and l
     await bookTrip(server, agent, HONOLULU),
   ];
   const handOff = page.getByRole('button', { name: 'Open resort companion' });
-  await signIn(page, server, email, '/app/trips');
+  await openAs(page, await server.as(email), 'trips');
   await openFromList(page, other);
   await expect(handOff).toHaveCount(0);
   await page.getByRole('button', { name: 'Back' }).click();

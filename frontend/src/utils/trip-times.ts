@@ -3,12 +3,12 @@ import {
   type BookingDto,
   dateInZone,
   daysBetween,
+  FORMATS,
   type ItineraryItemDto,
   type Locale,
   MINUTE_MS,
   todayInJapan,
 } from '@travel-booking/contract';
-import { FORMATS } from './format';
 
 export interface ItemTimes {
   /** The local date of the start. */
