@@ -3,7 +3,9 @@ import {
   ARTICLE_LIMITS,
   articleBodyRule,
   chipIdsIn,
+  factsOf,
   judge,
+  openingOf,
   localized,
   pictureIdsIn,
   plainTextOf,
@@ -19,7 +21,6 @@ import { placesJson } from './article-sql';
 import type { Article } from './article.entity';
 import { cleanBody, resolveReferences } from './clean-body';
 import { toSearchVector } from './search-terms';
-import { factsOf, openingOf } from './text-facts';
 
 export type ComposedArticle = Omit<
   Article,

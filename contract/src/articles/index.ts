@@ -1,3 +1,4 @@
 export * from './article-markup';
 export * from './article.dto';
 export * from './staff-article.dto';
+export * from './text-facts';

@@ -14,6 +14,7 @@ import {
   type FieldFrameProps,
   Icon,
   Picture,
+  type PictureProps,
   Row,
   Tappable,
   Text,
@@ -22,7 +23,8 @@ import {
 const PREVIEW_WIDTH = 360;
 
 interface PictureFieldProps extends FieldFrameProps {
-  value: PictureDto | null | undefined;
+  /** A picture or its id. */
+  value: PictureProps['picture'];
   /** Called once the upload has been stored, and with null on removal. */
   onChange: (picture: PictureDto | null) => void;
 }

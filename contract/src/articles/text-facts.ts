@@ -1,7 +1,7 @@
-import type { Locale } from '@travel-booking/contract';
+import type { Locale } from '../common/locale';
 
-const JAPANESE_CHARACTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]/gu;
-const LATIN_WORD = /[\p{sc=Latin}\d]+(?:['’-][\p{sc=Latin}\d]+)*/gu;
+const JAPANESE_CHARACTER = /[々\u3040-\u30ff\u3400-\u9fff]/g;
+const LATIN_WORD = /[\w\u00c0-\u024f][\w\u00c0-\u024f'’-]*/g;
 const WORDS_A_MINUTE = 220;
 const JAPANESE_CHARACTERS_A_MINUTE = 500;
 const OPENING_LENGTH: Record<Locale, number> = { en: 160, ja: 80 };
