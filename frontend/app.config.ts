@@ -1,20 +1,16 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import {
   type ConfigPlugin,
   withAndroidManifest,
   withEntitlementsPlist,
+  withPodfileProperties,
 } from 'expo/config-plugins';
+import firebaseFiles from './firebase-files';
 
 const appId = process.env.APP_ID ?? 'com.example.tabiji';
-const companionScheme = process.env.COMPANION_SCHEME ?? 'resortcompanion';
-
-const FIREBASE_ANDROID = './google-services.json';
-const FIREBASE_IOS = './GoogleService-Info.plist';
-const hasFirebase = [FIREBASE_ANDROID, FIREBASE_IOS].every((file) =>
-  existsSync(path.join(__dirname, file)),
-);
+// The same setting as the server's, which hands the link to the app.
+const companionScheme =
+  process.env.COMPANION_LINK?.split(':')[0] ?? 'resortcompanion';
 
 /** Android answers "can this link be opened?" only for schemes that the manifest lists. */
 const withCompanionQuery: ConfigPlugin = (config) =>
@@ -37,6 +33,13 @@ const withoutRemotePush: ConfigPlugin = (config) =>
     return mod;
   });
 
+/** Firebase's iOS SDK comes through Swift Package Manager, which needs dynamic frameworks. */
+const withFirebaseLinkage: ConfigPlugin = (config) =>
+  withPodfileProperties(config, (mod) => {
+    if (firebaseFiles) mod.modResults['ios.useFrameworks'] = 'dynamic';
+    return mod;
+  });
+
 const config: ExpoConfig = {
   name: 'Tabiji',
   slug: 'tabiji',
@@ -49,13 +52,13 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     requireFullScreen: true,
-    googleServicesFile: hasFirebase ? FIREBASE_IOS : undefined,
+    googleServicesFile: firebaseFiles?.ios,
     config: { usesNonExemptEncryption: false },
     infoPlist: { LSApplicationQueriesSchemes: [companionScheme] },
   },
   android: {
     package: appId,
-    googleServicesFile: hasFirebase ? FIREBASE_ANDROID : undefined,
+    googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: '#FFFFFF',
@@ -66,6 +69,14 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECORD_AUDIO',
     ],
+  },
+  locales: {
+    ja: {
+      ios: {
+        NSPhotoLibraryUsageDescription:
+          'スタッフが商品・記事・チケットに載せる写真を選ぶために使用します。',
+      },
+    },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   // Set for the web build alone: a base path would also move a phone build's assets.
@@ -92,11 +103,16 @@ const config: ExpoConfig = {
     ],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
-    ...(hasFirebase
+    ...(firebaseFiles
       ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
       : []),
   ],
-  extra: { serverUrl: process.env.SERVER_URL, crashReports: hasFirebase },
+  extra: {
+    serverUrl: process.env.SERVER_URL,
+    crashReports: Boolean(firebaseFiles),
+  },
 };
 
-export default withoutRemotePush(withCompanionQuery(config));
+export default withFirebaseLinkage(
+  withoutRemotePush(withCompanionQuery(config)),
+);

@@ -1,5 +1,8 @@
+import { BookScreen } from '../../screens/booking/book-screen';
+import { BookingScreen } from '../../screens/booking/booking-screen';
+import { CancelTripScreen } from '../../screens/booking/cancel-trip-screen';
+import { wipeBookingDrafts } from '../../stores/booking-drafts.store';
 import type { Area } from '../area';
-import { UnbuiltScreen } from '../unbuilt-screen';
 
 export type BookingParams = {
   Book: {
@@ -17,18 +20,19 @@ export const bookingArea: Area<BookingParams> = {
     Book: {
       path: 'products/:productId/book',
       access: 'signed-in',
-      screen: UnbuiltScreen,
+      screen: BookScreen,
       parse: { adults: Number, children: Number },
     },
     Booking: {
       path: 'booking/:bookingId',
       access: 'signed-in',
-      screen: UnbuiltScreen,
+      screen: BookingScreen,
     },
     CancelTrip: {
       path: 'trips/:bookingId/cancel',
       access: 'signed-in',
-      screen: UnbuiltScreen,
+      screen: CancelTripScreen,
     },
   },
+  wipe: wipeBookingDrafts,
 };

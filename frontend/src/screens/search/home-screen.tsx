@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ResumeBookingCard } from '../../components/booking/resume-booking-card';
 import { PopularDestinations } from '../../components/search/home/popular-destinations';
 import { SearchEntries } from '../../components/search/home/search-entries';
 import { RecentSearches } from '../../components/search/recent-searches';
@@ -15,6 +16,7 @@ export function HomeScreen(): ReactElement {
       offlineMessage={t('search.home.offline')}
     >
       <NextTicketCard />
+      <ResumeBookingCard />
       <SearchEntries />
       <RecentSearches />
       <UpcomingTrips />

@@ -1,0 +1,129 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import type { BookingDto } from '@travel-booking/contract';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { refreshEverything } from '../../hooks/use-booking';
+import { useFormat } from '../../hooks/use-format';
+import { useOpenTab } from '../../hooks/use-navigation';
+import { copyText } from '../../services/device/clipboard';
+import { dropDraft } from '../../stores/booking-drafts.store';
+import { showToast } from '../../stores/toast.store';
+import { colors, radius, spacing } from '../../styles';
+import {
+  Button,
+  Card,
+  Column,
+  DetailRow,
+  Divider,
+  Icon,
+  IconButton,
+  Row,
+  Screen,
+  Text,
+} from '../ui';
+import { BookingDocuments } from './booking-documents';
+import { BookingSummary } from './booking-summary';
+import { RefundLines } from './refund-lines';
+
+export function Confirmation({
+  booking,
+}: {
+  booking: BookingDto;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    dropDraft(booking.id);
+    refreshEverything(queryClient);
+  }, [booking.id, queryClient]);
+
+  // The search that led here is over, so Back from the trip goes to Trips.
+  const openTrip = (): void =>
+    navigation.dispatch(
+      CommonActions.reset({
+        index: 1,
+        routes: [
+          { name: 'Tabs', state: { routes: [{ name: 'Trips' }] } },
+          { name: 'Trip', params: { bookingId: booking.id } },
+        ],
+      }),
+    );
+  const copyNumber = async (): Promise<void> => {
+    if (await copyText(booking.number)) showToast(t('common.copied'));
+  };
+
+  return (
+    <Screen
+      title={t('booking.done.title')}
+      onBack={() => openTab('Home')}
+      footer={<Button label={t('booking.done.viewTrip')} onPress={openTrip} />}
+    >
+      <Column align="center" gap="sm" style={styles.hero}>
+        <View style={styles.disc}>
+          <Icon name="check-bold" size={36} color="inverse" />
+        </View>
+        <Text variant="title" align="center" role="heading" aria-level={2}>
+          {t('booking.done.heading')}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {booking.contact
+            ? t('booking.done.mailed', { email: booking.contact.email })
+            : t('booking.done.ready')}
+        </Text>
+      </Column>
+      <Card>
+        <Row>
+          <Column grow gap="none">
+            <Text variant="small" color="secondaryText">
+              {t('booking.done.number')}
+            </Text>
+            <Text
+              selectable
+              variant="display"
+              testID="booking-number"
+              style={styles.number}
+            >
+              {booking.number}
+            </Text>
+          </Column>
+          <IconButton
+            icon="content-copy"
+            color="primary"
+            label={t('booking.done.copyNumber')}
+            onPress={() => void copyNumber()}
+          />
+        </Row>
+        <Divider />
+        <View style={styles.summary}>
+          <BookingSummary booking={booking} />
+        </View>
+        <Divider />
+        <DetailRow
+          strong
+          label={t('booking.price.paid')}
+          value={format.yen(booking.totalYen)}
+        />
+      </Card>
+      <RefundLines refunds={booking.refunds} />
+      <View>
+        <BookingDocuments booking={booking} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: spacing.sm },
+  disc: {
+    padding: spacing.lg,
+    borderRadius: radius.pill,
+    backgroundColor: colors.success,
+  },
+  number: { letterSpacing: 2 },
+  summary: { paddingVertical: spacing.sm },
+});

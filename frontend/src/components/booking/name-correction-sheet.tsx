@@ -1,0 +1,90 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { TravellerDto, TripDto } from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { refreshEverything } from '../../hooks/use-booking';
+import { useCheckedForm } from '../../hooks/use-dto-form';
+import { correctName } from '../../services/booking-service';
+import { showToast } from '../../stores/toast.store';
+import {
+  type NameEntry,
+  nameInput,
+  nameProblems,
+} from '../../utils/traveller-entry';
+import { Button, Column, ErrorBanner, ListRow, Sheet, Text } from '../ui';
+import { NameFields } from './name-fields';
+
+function NameForm({
+  bookingId,
+  traveller,
+  onSaved,
+}: {
+  bookingId: string;
+  traveller: TravellerDto;
+  onSaved: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { id, familyName, givenName } = traveller;
+  const { control, submit, submitting, error } = useCheckedForm<NameEntry>(
+    (value) => ({ value, fields: nameProblems(value) }),
+    { familyName, givenName },
+  );
+  const save = submit(async (name) => {
+    await correctName(bookingId, id, nameInput(name));
+    refreshEverything(queryClient);
+    showToast(t('booking.correction.saved'));
+    onSaved();
+  });
+  return (
+    <Column>
+      <NameFields control={control} family="familyName" given="givenName" />
+      <ErrorBanner error={error} />
+      <Button label={t('common.save')} busy={submitting} onPress={save} />
+    </Column>
+  );
+}
+
+export function NameCorrectionSheet({
+  trip,
+  onClose,
+}: {
+  trip: TripDto;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState<TravellerDto | null>(null);
+  return (
+    <Sheet visible title={t('booking.correction.title')} onClose={onClose}>
+      <Text variant="small" color="secondaryText">
+        {t('booking.correction.intro')}
+      </Text>
+      {chosen ? (
+        <NameForm bookingId={trip.id} traveller={chosen} onSaved={onClose} />
+      ) : (
+        <View>
+          {trip.travellers.map((traveller) =>
+            trip.tickets.some(
+              ({ travellerId }) => travellerId === traveller.id,
+            ) ? (
+              <ListRow
+                key={traveller.id}
+                icon="lock-outline"
+                title={traveller.nameLatin}
+                subtitle={t('booking.errors.ticket_issued')}
+              />
+            ) : (
+              <ListRow
+                key={traveller.id}
+                icon="account-edit-outline"
+                title={traveller.nameLatin}
+                onPress={() => setChosen(traveller)}
+              />
+            ),
+          )}
+        </View>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { ticketName } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useWatch,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { nameProblems } from '../../utils/traveller-entry';
+import { Fact, TextField } from '../ui';
+
+interface NameFieldsProps<Values extends FieldValues> {
+  control: Control<Values>;
+  family: FieldPath<Values>;
+  given: FieldPath<Values>;
+}
+
+// A keyboard's suggestions must never change the spelling of a name.
+const AS_TYPED = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
+
+/** Family and given name, with the plain A–Z form that the ticket will carry. */
+export function NameFields<Values extends FieldValues>({
+  control,
+  family,
+  given,
+}: NameFieldsProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const [familyName, givenName]: string[] = useWatch({
+    control,
+    name: [family, given],
+  });
+  const valid =
+    Object.keys(nameProblems({ familyName, givenName })).length === 0;
+  const onTicket = [familyName, givenName]
+    .map(ticketName)
+    .filter(Boolean)
+    .join('/');
+  return (
+    <>
+      <TextField
+        {...AS_TYPED}
+        control={control}
+        name={family}
+        label={t('booking.names.family')}
+        placeholder={t('booking.names.familyExample')}
+      />
+      <TextField
+        {...AS_TYPED}
+        control={control}
+        name={given}
+        label={t('booking.names.given')}
+        placeholder={t('booking.names.givenExample')}
+      />
+      <Fact
+        icon="ticket-outline"
+        text={
+          valid
+            ? t('booking.names.onTicket', { name: onTicket })
+            : t('booking.names.oneName')
+        }
+      />
+    </>
+  );
+}

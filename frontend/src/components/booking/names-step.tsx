@@ -1,0 +1,102 @@
+import { useQuery } from '@tanstack/react-query';
+import { type BookingDto, partySize } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUpdateBooking } from '../../hooks/use-booking';
+import { useKeepTyped } from '../../hooks/use-booking-draft';
+import { useCheckedForm } from '../../hooks/use-dto-form';
+import { fetchPastTravellers } from '../../services/booking-service';
+import { serverNow } from '../../services/server-clock';
+import { type BookingDraft, draftOf } from '../../stores/booking-drafts.store';
+import { useSession } from '../../stores/session.store';
+import {
+  BLANK_TRAVELLER,
+  entryFromProfile,
+  entryOf,
+  movedToAdults,
+  type TravellerEntry,
+  travellerInput,
+  travellerProblems,
+} from '../../utils/traveller-entry';
+import { Column, Text } from '../ui';
+import { BookingSummary } from './booking-summary';
+import { StepFrame, type StepProps } from './step-frame';
+import { type NamesForm, TravellerFields } from './traveller-fields';
+
+const toDraft = ({ travellers }: NamesForm): BookingDraft => ({ travellers });
+
+function startingEntries(booking: BookingDto): TravellerEntry[] {
+  const { user } = useSession.getState();
+  const saved = draftOf(booking.id).travellers ?? booking.travellers;
+  const known = saved.length === 0 && user ? [entryFromProfile(user)] : saved;
+  return Array.from({ length: partySize(booking) }, (_, index) =>
+    entryOf(known[index] ?? BLANK_TRAVELLER),
+  );
+}
+
+export function NamesStep(props: StepProps): ReactElement {
+  const { booking, goTo } = props;
+  const { t } = useTranslation();
+  const update = useUpdateBooking(booking.id);
+  const past = useQuery({
+    queryKey: ['past-travellers'],
+    queryFn: fetchPastTravellers,
+  });
+  const { form, submit, submitting } = useCheckedForm<NamesForm>(
+    (value) => ({
+      value,
+      fields: travellerProblems(
+        value.travellers,
+        booking,
+        new Date(serverNow()),
+      ),
+    }),
+    { travellers: startingEntries(booking) },
+  );
+  useKeepTyped(booking.id, form, toDraft);
+
+  const save = submit(async ({ travellers }) => {
+    await update.mutateAsync({ travellers: travellers.map(travellerInput) });
+    goTo('contact');
+  });
+
+  const bookAsAdult = (index: number): void =>
+    update.mutate(
+      { adults: booking.adults + 1, children: booking.children - 1 },
+      {
+        onSuccess: () => {
+          form.setValue(
+            'travellers',
+            movedToAdults(form.getValues('travellers'), index, booking.adults),
+          );
+          form.clearErrors();
+        },
+      },
+    );
+
+  return (
+    <StepFrame
+      {...props}
+      step="names"
+      error={update.error}
+      action={{ label: t('common.continue'), busy: submitting, onPress: save }}
+    >
+      <BookingSummary booking={booking} />
+      <Column gap="lg">
+        <Text variant="small" color="secondaryText">
+          {t(`booking.names.intro.${booking.product.market}`)}
+        </Text>
+        {Array.from({ length: partySize(booking) }, (_, index) => (
+          <TravellerFields
+            key={index}
+            form={form}
+            index={index}
+            booking={booking}
+            pastTravellers={past.data ?? []}
+            onBookAsAdult={() => bookAsAdult(index)}
+          />
+        ))}
+      </Column>
+    </StepFrame>
+  );
+}

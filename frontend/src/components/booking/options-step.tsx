@@ -1,0 +1,114 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  type ChoiceField,
+  OptionsInputDto,
+  partySize,
+  SEAT_PREFERENCES,
+} from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUpdateBooking } from '../../hooks/use-booking';
+import { useKeepTyped } from '../../hooks/use-booking-draft';
+import { useDtoForm } from '../../hooks/use-dto-form';
+import { fetchChoices } from '../../services/booking-service';
+import { type BookingDraft, draftOf } from '../../stores/booking-drafts.store';
+import { ChipsField, QueryState, Section, Text, TextField } from '../ui';
+import { PriceBreakdown } from './price-breakdown';
+import { StepFrame, type StepProps } from './step-frame';
+import { TripChoices } from './trip-choices';
+
+const toDraft = (wishes: OptionsInputDto): BookingDraft => ({ wishes });
+
+export function OptionsStep(props: StepProps): ReactElement {
+  const { booking, goTo } = props;
+  const { t } = useTranslation();
+  const update = useUpdateBooking(booking.id);
+  const offer = useQuery({
+    queryKey: ['booking-choices', booking.departureId],
+    queryFn: () => fetchChoices(booking.departureId),
+    staleTime: 0,
+  });
+  const { seatPreference, request, outboundLeg, returnLeg, roomPlan } =
+    booking.options;
+  const { form, control, submit, submitting } = useDtoForm(
+    OptionsInputDto,
+    draftOf(booking.id).wishes ?? { seatPreference, request },
+  );
+  useKeepTyped(booking.id, form, toDraft);
+
+  // A choice is taken as it is tapped, since its seats or rooms must be held too.
+  const choose = (field: ChoiceField, id: string): void =>
+    update.mutate(
+      { options: { [field]: id } },
+      { onSettled: () => void offer.refetch() },
+    );
+  const save = submit(async (wishes) => {
+    await update.mutateAsync({ options: wishes });
+    goTo('payment');
+  });
+
+  const preferences = SEAT_PREFERENCES.filter(
+    (value) => value !== 'together' || partySize(booking) > 1,
+  );
+  const requestLabel = t(
+    roomPlan ? 'booking.options.requestToInn' : 'booking.options.request',
+  );
+  return (
+    <StepFrame
+      {...props}
+      step="options"
+      error={update.error}
+      action={{
+        label: t('booking.options.review'),
+        busy: submitting || update.isPending,
+        onPress: save,
+      }}
+    >
+      <QueryState query={offer}>
+        {(data) => (
+          <>
+            {[data.outboundLegs, data.returnLegs, data.roomPlans].some(
+              (choices) => choices.length > 1,
+            ) && (
+              <Text variant="small" color="secondaryText">
+                {t('booking.options.intro')}
+              </Text>
+            )}
+            <TripChoices
+              booking={booking}
+              offer={data}
+              pending={update.isPending ? update.variables.options : undefined}
+              onChoose={choose}
+            />
+          </>
+        )}
+      </QueryState>
+      <Section
+        title={t('booking.options.wishes')}
+        hint={t('booking.options.wishesHint')}
+      >
+        {(outboundLeg ?? returnLeg) && (
+          <ChipsField
+            control={control}
+            name="seatPreference"
+            label={t('booking.options.seatPreference')}
+            options={preferences.map((value) => ({
+              value,
+              label: t(`booking.seats.${value}`),
+            }))}
+          />
+        )}
+        <TextField
+          multiline
+          control={control}
+          name="request"
+          label={requestLabel}
+          placeholder={t('booking.options.requestExample')}
+        />
+      </Section>
+      <Section title={t('booking.price.title')}>
+        <PriceBreakdown booking={booking} />
+      </Section>
+    </StepFrame>
+  );
+}

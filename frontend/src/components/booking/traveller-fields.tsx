@@ -1,0 +1,124 @@
+import {
+  ageOn,
+  isCalendarDate,
+  isChildOn,
+  type PastTravellerDto,
+  readDate,
+} from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TimedBooking } from '../../hooks/use-booking';
+import { useFormat } from '../../hooks/use-format';
+import {
+  entryOf,
+  nameInput,
+  type TravellerEntry,
+} from '../../utils/traveller-entry';
+import { Banner, Card, Chip, Column, Row, Text, TextField } from '../ui';
+import { NameFields } from './name-fields';
+
+export interface NamesForm {
+  travellers: TravellerEntry[];
+}
+
+interface TravellerFieldsProps {
+  form: UseFormReturn<NamesForm>;
+  index: number;
+  booking: TimedBooking;
+  pastTravellers: PastTravellerDto[];
+  onBookAsAdult: () => void;
+}
+
+const MAX_SUGGESTIONS = 6;
+
+export function TravellerFields({
+  form,
+  index,
+  booking,
+  pastTravellers,
+  onBookAsAdult,
+}: TravellerFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control } = form;
+  const entries = useWatch({ control, name: 'travellers' });
+  const { errors } = useFormState({ control });
+
+  const isChild = index >= booking.adults;
+  const title = isChild
+    ? t('booking.names.child', { number: index - booking.adults + 1 })
+    : t('booking.names.adult', { number: index + 1 });
+  const birthDate = readDate(entries[index].birthDate);
+  const age = isCalendarDate(birthDate)
+    ? ageOn(birthDate, booking.departureDate)
+    : -1;
+  const entered = entries.map((entry) => nameInput(entry).nameLatin);
+  const suggestions = pastTravellers
+    .filter(
+      (person) =>
+        !entered.includes(person.nameLatin) &&
+        (!isChild || isChildOn(person.birthDate, booking.departureDate)),
+    )
+    .slice(0, MAX_SUGGESTIONS);
+
+  return (
+    <Card variant="outline">
+      <Column role="group" aria-label={title}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        {!entered[index] && suggestions.length > 0 && (
+          <Row wrap style={{ rowGap: 0 }}>
+            {suggestions.map((person) => (
+              <Chip
+                key={person.nameLatin + person.birthDate}
+                icon="account-plus-outline"
+                label={person.nameLatin}
+                onPress={() =>
+                  form.setValue(`travellers.${index}`, entryOf(person), {
+                    shouldValidate: true,
+                  })
+                }
+              />
+            ))}
+          </Row>
+        )}
+        <NameFields
+          control={control}
+          family={`travellers.${index}.familyName`}
+          given={`travellers.${index}.givenName`}
+        />
+        <TextField
+          control={control}
+          name={`travellers.${index}.birthDate`}
+          label={t('booking.names.birthDate')}
+          placeholder={t('booking.names.birthDateExample')}
+          inputMode="numeric"
+          hint={
+            age >= 0
+              ? t('booking.names.born', {
+                  date: format.birthDate(birthDate),
+                  age,
+                })
+              : t('booking.names.birthDateHint')
+          }
+        />
+        {errors.travellers?.[index]?.birthDate?.message === 'child_too_old' && (
+          <Banner
+            message={t('booking.names.adultPrice', {
+              price: format.yen(booking.pricePerAdult),
+              difference: format.yenDifference(
+                booking.pricePerAdult - booking.pricePerChild,
+              ),
+            })}
+            action={{
+              label: t('booking.names.bookAsAdult'),
+              onPress: onBookAsAdult,
+            }}
+          />
+        )}
+      </Column>
+    </Card>
+  );
+}

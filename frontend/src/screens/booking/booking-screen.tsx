@@ -1,0 +1,38 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CancelledBooking } from '../../components/booking/cancelled-booking';
+import { Confirmation } from '../../components/booking/confirmation';
+import { EndedHold } from '../../components/booking/ended-hold';
+import { HeldBooking } from '../../components/booking/held-booking';
+import { QueryState, Screen } from '../../components/ui';
+import { useBooking } from '../../hooks/use-booking';
+import { useDraftsLoaded } from '../../hooks/use-booking-draft';
+import { useHasPassed } from '../../hooks/use-countdown';
+import { useParams } from '../../hooks/use-navigation';
+
+/** One address for the whole flow. The server's word on the booking decides what it shows. */
+export function BookingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useBooking(useParams<'Booking'>().bookingId);
+  const { data: booking, refetch } = query;
+  const draftsLoaded = useDraftsLoaded();
+  const timeIsUp = useHasPassed(booking?.holdEndsAt ?? null);
+  useEffect(() => {
+    if (timeIsUp) void refetch();
+  }, [timeIsUp, refetch]);
+
+  if (!booking || !draftsLoaded) {
+    return (
+      <Screen title={t('booking.title')}>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+  if (timeIsUp || booking.cancellation?.neverPaid)
+    return <EndedHold booking={booking} />;
+  if (booking.status === 'held')
+    return <HeldBooking key={booking.id} booking={booking} />;
+  if (booking.status === 'cancelled')
+    return <CancelledBooking booking={booking} />;
+  return <Confirmation booking={booking} />;
+}

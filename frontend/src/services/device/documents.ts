@@ -1,0 +1,28 @@
+import type { BookingFileDto } from '@travel-booking/contract';
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareFile } from './share-file';
+
+export async function printDocument({
+  content,
+}: BookingFileDto): Promise<void> {
+  await printAsync({ html: content }).catch((error: { code?: string }) => {
+    // iOS reports closing the print dialog as a failure.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
+}
+
+/** Shares an HTML page as a PDF, which any app can open. */
+export async function shareDocument({
+  fileName,
+  content,
+}: BookingFileDto): Promise<void> {
+  const printed = new File((await printToFileAsync({ html: content })).uri);
+  const pdf = await printed.bytes();
+  printed.delete();
+  await shareFile({
+    fileName: fileName.replace(/\.html$/, '.pdf'),
+    content: pdf,
+    mimeType: 'application/pdf',
+  });
+}
