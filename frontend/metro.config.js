@@ -1,14 +1,13 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { buildEditorPage } = require('./editor-page/build');
 
 const config = getDefaultConfig(__dirname);
 
 const ALIASES = {
   'class-validator': require.resolve('./class-validator-subset'),
 };
-const WEB_ALIASES = {
-  'react-native-webview': '@10play/react-native-web-webview',
-};
+const EDITOR_PAGE = buildEditorPage();
 const ICON_FILE = /\/MaterialDesignIcons\.(json|ttf)$/;
 
 config.resolver.resolveRequest = (context, name, platform) => {
@@ -18,8 +17,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
     return context.resolveRequest(context, file, platform);
   }
 
-  const alias = ALIASES[name] ?? (platform === 'web' && WEB_ALIASES[name]);
-  return context.resolveRequest(context, alias || name, platform);
+  const alias = name.endsWith('/editor-page/page-html')
+    ? EDITOR_PAGE
+    : ALIASES[name];
+  return context.resolveRequest(context, alias ?? name, platform);
 };
 
 module.exports = config;

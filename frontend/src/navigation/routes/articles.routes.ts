@@ -1,24 +1,45 @@
+import { ArticleScreen } from '../../screens/articles/article-screen';
+import { ArticlesScreen } from '../../screens/articles/articles-screen';
+import { localDrafts } from '../../services/local-drafts';
+import { wipeSavedArticles } from '../../services/saved-articles';
 import type { Area, Tab } from '../area';
-import { UnbuiltScreen } from '../unbuilt-screen';
+import { onDemand } from '../on-demand';
 
 export type ArticlesParams = {
   Article: { articleId: string };
   StaffArticles: undefined;
+  StaffArticle: { articleId: string };
+  StaffArticlePreview: { articleId: string };
 };
 
-export const articlesTab: Tab = { screen: UnbuiltScreen };
+const staffScreens = (): Promise<
+  typeof import('../../screens/articles/staff')
+> => import('../../screens/articles/staff');
+
+export const articlesTab: Tab = { screen: ArticlesScreen };
 
 export const articlesArea: Area<ArticlesParams> = {
   routes: {
     Article: {
       path: 'articles/:articleId',
       access: 'public',
-      screen: UnbuiltScreen,
+      screen: ArticleScreen,
     },
     StaffArticles: {
       path: 'staff/articles',
       access: 'editor',
-      screen: UnbuiltScreen,
+      screen: onDemand(staffScreens, 'StaffArticlesScreen'),
+    },
+    StaffArticle: {
+      path: 'staff/articles/:articleId',
+      access: 'editor',
+      screen: onDemand(staffScreens, 'ArticleEditorScreen'),
+    },
+    StaffArticlePreview: {
+      path: 'staff/articles/:articleId/preview',
+      access: 'editor',
+      screen: onDemand(staffScreens, 'ArticlePreviewScreen'),
     },
   },
+  wipe: () => Promise.all([wipeSavedArticles(), localDrafts.clear()]),
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResumeBookingCard } from '../../components/booking/resume-booking-card';
+import { LatestArticles } from '../../components/articles/latest-articles';
 import { PopularDestinations } from '../../components/search/home/popular-destinations';
 import { SearchEntries } from '../../components/search/home/search-entries';
 import { RecentSearches } from '../../components/search/recent-searches';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
       <RecentSearches />
       <UpcomingTrips />
       <PopularDestinations />
+      <LatestArticles />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ProductChoice } from '../../../hooks/use-product-choice';
 import { spacing } from '../../../styles';
+import { DestinationArticles } from '../../articles/destination-articles';
 import { Column, TextTabs } from '../../ui';
 import { DepartureCalendar } from './departure-calendar';
 import { HotelTab } from './hotel-tab';
@@ -43,6 +44,9 @@ export function ProductTabs({
       <Column role="tabpanel" gap="xl" style={styles.panel}>
         {tab === 'outline' && (
           <OutlineTab product={product} date={departure?.date} />
+        )}
+        {tab === 'outline' && (
+          <DestinationArticles destinationId={product.destinationId} />
         )}
         {tab === 'hotel' && accommodation && (
           <HotelTab

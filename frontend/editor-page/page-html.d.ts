@@ -1,0 +1,2 @@
+/** Metro resolves this to the page that `build.js` makes. */
+export const editorPage: string;

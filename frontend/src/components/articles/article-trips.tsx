@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueries } from '@tanstack/react-query';
+import {
+  type DestinationOfferDto,
+  lastTripDay,
+  type Party,
+  type SearchResultDto,
+} from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useCatalogText } from '../../hooks/use-catalog-text';
+import { useFormat } from '../../hooks/use-format';
+import { useDepartureArea } from '../../hooks/use-search-form';
+import { searchProducts } from '../../services/catalog-service';
+import { useSearchStore } from '../../stores/search.store';
+import { spacing } from '../../styles';
+import { readParty } from '../../utils/trip-search';
+import { SidewaysRow } from '../search/sideways-row';
+import { Card, Column, Picture, Section, Text } from '../ui';
+
+const PLACES = 2;
+const TRIPS_A_PLACE = 3;
+const CARD_WIDTH = 232;
+
+function TripCard({
+  trip,
+  party,
+}: {
+  trip: SearchResultDto;
+  party: Party;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const text = useCatalogText();
+  const { id: productId, departure, nights, returnLeg } = trip;
+  return (
+    <Card
+      flush
+      variant="outline"
+      testID="article-trip"
+      style={styles.card}
+      onPress={() =>
+        navigation.navigate('Product', {
+          productId,
+          departureId: departure.id,
+          ...party,
+        })
+      }
+    >
+      <Picture
+        picture={trip.pictureIds[0]}
+        width={CARD_WIDTH}
+        aspectRatio={2}
+      />
+      <Column grow gap="xs" justify="space-between" style={styles.words}>
+        <Column gap="xs">
+          <Text variant="caption" color="secondaryText">
+            {t(`common.productTypes.${trip.type}`)} ·{' '}
+            {text.length(nights, lastTripDay(trip, returnLeg))} ·{' '}
+            {format.date(departure.date)}
+          </Text>
+          <Text variant="small" bold numberOfLines={3}>
+            {text.read(trip, 'title')}
+          </Text>
+        </Column>
+        <Text bold color="accentText">
+          {t('search.perAdult', { price: format.yen(departure.pricePerAdult) })}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+/** The cheapest trips to an article's first places that have room for the reader's party. */
+export function ArticleTrips({
+  offers,
+}: {
+  offers: DestinationOfferDto[];
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const departureAreaId = useDepartureArea()?.id;
+  const draft = useSearchStore((state) => state.draft);
+  const { adults, children } = readParty(draft);
+  const searches = useQueries({
+    queries: offers
+      .filter(({ lowestPricePerAdult }) => lowestPricePerAdult !== null)
+      .slice(0, PLACES)
+      .map(({ destination }) => {
+        const query = {
+          destinationId: destination.id,
+          departureAreaId,
+          adults,
+          children,
+          sort: 'price' as const,
+          limit: TRIPS_A_PLACE,
+        };
+        return {
+          queryKey: ['articles', 'trips', query],
+          queryFn: () => searchProducts(query),
+          gcTime: 0,
+        };
+      }),
+  });
+  // A region and a town inside it can bring the same trip.
+  const trips = new Map(
+    searches
+      .flatMap(({ data }) => data?.items ?? [])
+      .map((trip) => [trip.id, trip]),
+  );
+  if (trips.size === 0) return null;
+  return (
+    <Section title={t('articles.trips')}>
+      <SidewaysRow>
+        {[...trips.values()].map((trip) => (
+          <TripCard key={trip.id} trip={trip} party={{ adults, children }} />
+        ))}
+      </SidewaysRow>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: CARD_WIDTH },
+  words: { flexBasis: 'auto', padding: spacing.md },
+});

@@ -1,0 +1,86 @@
+import { ARTICLE_LIMITS } from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { problemText } from '../../../services/error-text';
+import type {
+  BodyPicture,
+  EditorCommand,
+} from '../../../services/rich-text/editor-protocol';
+import { Button, Column, Input, Sheet } from '../../ui';
+import { PictureField } from '../picture-field';
+
+interface PictureSheetProps {
+  /** The picture to change; null to insert one. */
+  selected: BodyPicture | null;
+  onCommand: (command: EditorCommand) => void;
+  onClose: () => void;
+}
+
+export function PictureSheet({
+  selected,
+  onCommand,
+  onClose,
+}: PictureSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [pictureId, setPictureId] = useState(selected?.pictureId);
+  const [alt, setAlt] = useState(selected?.alt ?? '');
+  const [caption, setCaption] = useState(selected?.caption ?? '');
+  const [wasSubmitted, setSubmitted] = useState(false);
+  const required = wasSubmitted ? problemText('required') : undefined;
+
+  const submit = (): void => {
+    setSubmitted(true);
+    if (!pictureId || !alt.trim()) return;
+    onCommand({
+      kind: 'setPicture',
+      picture: { pictureId, alt: alt.trim(), caption: caption.trim() },
+    });
+  };
+
+  return (
+    <Sheet
+      visible
+      title={t(`articles.editor.${selected ? 'edit' : 'insert'}Picture`)}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={t(selected ? 'common.done' : 'articles.editor.insert')}
+            onPress={submit}
+          />
+          {selected && (
+            <Button
+              variant="dangerLink"
+              label={t('articles.editor.removePicture')}
+              onPress={() => onCommand({ kind: 'removePicture' })}
+            />
+          )}
+        </>
+      }
+    >
+      <Column>
+        <PictureField
+          hideLabel
+          label={t('articles.editor.picture')}
+          value={pictureId}
+          onChange={(picture) => setPictureId(picture?.id)}
+          error={pictureId ? undefined : required}
+        />
+        <Input
+          label={t('articles.editor.alt')}
+          hint={t('articles.editor.altHint')}
+          value={alt}
+          onChangeText={setAlt}
+          maxLength={ARTICLE_LIMITS.pictureText}
+          error={alt.trim() ? undefined : required}
+        />
+        <Input
+          label={t('articles.editor.caption')}
+          value={caption}
+          onChangeText={setCaption}
+          maxLength={ARTICLE_LIMITS.pictureText}
+        />
+      </Column>
+    </Sheet>
+  );
+}

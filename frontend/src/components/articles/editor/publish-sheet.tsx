@@ -1,0 +1,180 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  AGENCY_ZONE,
+  addDays,
+  instantInZone,
+  isCalendarDate,
+  plainTextOf,
+  todayInJapan,
+} from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/use-format';
+import { useGoBack } from '../../../hooks/use-navigation';
+import { refreshAfterStaffWrite } from '../../../hooks/use-staff-records';
+import type { Draft } from '../../../services/local-drafts';
+import { serverNow } from '../../../services/server-clock';
+import type { DraftSession } from '../../../stores/draft-session';
+import { showToast } from '../../../stores/toast.store';
+import {
+  Banner,
+  Button,
+  Column,
+  confirm,
+  DateInput,
+  Divider,
+  Row,
+  Sheet,
+  Text,
+} from '../../ui';
+import { SaveFailure } from './save-notices';
+
+const USUAL_TIME = '09:00';
+
+interface ScheduleFormProps {
+  scheduledAt: string | null;
+  disabled: boolean;
+  onSchedule: (instant: string) => void;
+}
+
+function ScheduleForm({
+  scheduledAt,
+  disabled,
+  onSchedule,
+}: ScheduleFormProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = todayInJapan(new Date(serverNow()));
+  const [date, setDate] = useState(
+    scheduledAt ? todayInJapan(new Date(scheduledAt)) : addDays(today, 1),
+  );
+  const [time, setTime] = useState(
+    scheduledAt ? format.time(scheduledAt, AGENCY_ZONE) : USUAL_TIME,
+  );
+  const instant =
+    isCalendarDate(date) && time
+      ? instantInZone(date, time, AGENCY_ZONE)
+      : null;
+  const isToCome = instant !== null && instant > new Date(serverNow());
+  return (
+    <Column>
+      <Text bold>{t('articles.publishing.when')}</Text>
+      <Row align="flex-start" gap="md">
+        <Column grow>
+          <DateInput
+            label={t('articles.publishing.date')}
+            min={today}
+            value={date}
+            onChange={setDate}
+            error={isToCome ? undefined : t('articles.publishing.notFuture')}
+          />
+        </Column>
+        <DateInput
+          mode="time"
+          label={t('articles.publishing.time')}
+          value={time}
+          onChange={setTime}
+        />
+      </Row>
+      <Button
+        variant="secondary"
+        icon="clock-outline"
+        label={t(
+          `articles.publishing.${scheduledAt ? 'reschedule' : 'schedule'}`,
+        )}
+        disabled={disabled || !isToCome}
+        onPress={() => instant && onSchedule(instant.toISOString())}
+      />
+    </Column>
+  );
+}
+
+interface PublishSheetProps {
+  session: DraftSession;
+  draft: Draft;
+  onClose: () => void;
+}
+
+export function PublishSheet({
+  session,
+  draft: { state, publishedAt, content },
+  onClose,
+}: PublishSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const goBack = useGoBack();
+  const change = useMutation({
+    mutationFn: (request: () => Promise<void>) => request(),
+    onSuccess: () => {
+      refreshAfterStaffWrite();
+      onClose();
+    },
+  });
+  const move = (request: () => Promise<void>): void =>
+    change.mutate(async () => {
+      await request();
+      showToast(t(`articles.publishing.done.${session.state.draft.state}`));
+    });
+  const remove = async (): Promise<void> => {
+    const isSure = await confirm({
+      title: t('articles.publishing.deleteQuestion'),
+      message: t('articles.publishing.cannotUndo'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (isSure) change.mutate(() => session.remove().then(goBack));
+  };
+
+  const missing = !content.title.trim()
+    ? t('articles.publishing.needsTitle')
+    : !plainTextOf(content.body) && t('articles.publishing.needsBody');
+  const isBlocked = Boolean(missing) || change.isPending;
+  const when = publishedAt && format.dateTime(publishedAt, AGENCY_ZONE);
+
+  return (
+    <Sheet visible title={t('articles.publishing.title')} onClose={onClose}>
+      <Column gap="lg">
+        <SaveFailure error={change.error} />
+        {state === 'scheduled' && (
+          <Banner message={t('articles.desk.goesLive', { when })} />
+        )}
+        {state === 'published' ? (
+          <Banner
+            tone="success"
+            message={t('articles.publishing.liveSince', { when })}
+          />
+        ) : (
+          <>
+            {missing ? <Banner tone="warning" message={missing} /> : null}
+            <Button
+              label={t('articles.publishing.now')}
+              disabled={Boolean(missing)}
+              busy={change.isPending}
+              onPress={() => move(() => session.publish())}
+            />
+            <ScheduleForm
+              scheduledAt={publishedAt}
+              disabled={isBlocked}
+              onSchedule={(instant) => move(() => session.publish(instant))}
+            />
+            <Divider />
+          </>
+        )}
+        {state !== 'draft' && (
+          <Button
+            variant="outline"
+            label={t('articles.publishing.unpublish')}
+            disabled={change.isPending}
+            onPress={() => move(() => session.unpublish())}
+          />
+        )}
+        <Button
+          variant="dangerLink"
+          label={t('articles.publishing.delete')}
+          disabled={change.isPending}
+          onPress={() => void remove()}
+        />
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,126 @@
+import {
+  ARTICLE_LIMITS,
+  type DestinationDto,
+  factsOf,
+  localized,
+  plainTextOf,
+} from '@travel-booking/contract';
+import { lazy, type ReactElement, Suspense, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { serverUrl } from '../../../services/device/server-address';
+import type { DraftContent } from '../../../services/local-drafts';
+import {
+  type BodyChip,
+  type EditorCommand,
+  NOTHING_SELECTED,
+} from '../../../services/rich-text/editor-protocol';
+import { colors, sizes, spacing, typography } from '../../../styles';
+import { LoadingState } from '../../ui';
+import { EditorToolbar, type ToolSheet } from './editor-toolbar';
+import { LinkSheet } from './link-sheet';
+import { PictureSheet } from './picture-sheet';
+import { PlaceSheet } from './place-sheet';
+import { SuggestedPlaces } from './suggested-places';
+import type { TextAreaHandle } from './text-area-props';
+
+const TextArea = lazy(async () => ({
+  default: (await import('./text-area')).TextArea,
+}));
+
+export interface PaneProps {
+  content: DraftContent;
+  onEdit: (changes: Partial<DraftContent>) => void;
+}
+
+export function TextPane({ content, onEdit }: PaneProps): ReactElement {
+  const { t } = useTranslation();
+  const textArea = useRef<TextAreaHandle>(null);
+  const [selection, setSelection] = useState(NOTHING_SELECTED);
+  const [sheet, setSheet] = useState<ToolSheet | null>(null);
+  const close = (): void => setSheet(null);
+
+  const run = (command: EditorCommand): void => {
+    close();
+    textArea.current?.run(command);
+  };
+
+  /** A place that gets a chip in the text also goes under the title, while there is room. */
+  const adopt = (place: DestinationDto): BodyChip => {
+    const { title, body, destinationIds } = content;
+    if (
+      !destinationIds.includes(place.id) &&
+      destinationIds.length < ARTICLE_LIMITS.destinations
+    )
+      onEdit({ destinationIds: [...destinationIds, place.id] });
+    const { locale } = factsOf(`${title}\n${plainTextOf(body)}`);
+    return {
+      destinationId: place.id,
+      label: localized(place, 'name', locale),
+    };
+  };
+
+  return (
+    <>
+      <TextInput
+        aria-label={t('articles.editor.headline')}
+        placeholder={t('articles.editor.headline')}
+        placeholderTextColor={colors.secondaryText}
+        value={content.title}
+        onChangeText={(title) => onEdit({ title })}
+        maxLength={ARTICLE_LIMITS.title}
+        style={styles.title}
+      />
+      <EditorToolbar selection={selection} onCommand={run} onOpen={setSheet} />
+      <View style={styles.text}>
+        <Suspense fallback={<LoadingState />}>
+          <TextArea
+            ref={textArea}
+            setup={{
+              body: content.body,
+              label: t('articles.editor.body'),
+              placeholder: t('articles.editor.bodyPlaceholder'),
+              apiUrl: serverUrl,
+            }}
+            onChange={(body) => onEdit({ body })}
+            onSelect={setSelection}
+          />
+        </Suspense>
+      </View>
+      <SuggestedPlaces
+        body={content.body}
+        onPick={(place, places) =>
+          run({ kind: 'chipFirstMention', chip: adopt(place), places })
+        }
+      />
+      {sheet === 'chip' && (
+        <PlaceSheet
+          title={t('articles.editor.insertChip')}
+          onPick={(place) => run({ kind: 'insertChip', chip: adopt(place) })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'picture' && (
+        <PictureSheet
+          selected={selection.picture}
+          onCommand={run}
+          onClose={close}
+        />
+      )}
+      {sheet === 'link' && (
+        <LinkSheet selected={selection.link} onCommand={run} onClose={close} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: sizes.input + spacing.xs,
+    paddingHorizontal: spacing.lg,
+    color: colors.text,
+    fontSize: typography.heading.fontSize + 2,
+    fontWeight: typography.heading.fontWeight,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ArticleDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ArticlePage } from '../../components/articles/article-page';
+import { IconButton } from '../../components/ui';
+import { useArticle } from '../../hooks/use-article';
+import { useParams } from '../../hooks/use-navigation';
+import { shareLink } from '../../services/device/share-link';
+import { showToast } from '../../stores/toast.store';
+
+export function ArticleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const article = useArticle(useParams<'Article'>().articleId);
+  const { data, card, isSavedCopy } = article;
+
+  const share = async ({ title, shareUrl }: ArticleDto): Promise<void> => {
+    const outcome = await shareLink(title, shareUrl);
+    if (outcome === 'copied') showToast(t('articles.linkCopied'));
+    if (outcome === 'refused') showToast(t('common.errors.unknown'));
+  };
+
+  return (
+    <ArticlePage
+      query={article}
+      card={card}
+      isSavedCopy={isSavedCopy}
+      actions={
+        data && (
+          <IconButton
+            variant="floating"
+            icon="share-variant-outline"
+            label={t('common.share')}
+            onPress={() => void share(data)}
+          />
+        )
+      }
+    />
+  );
+}

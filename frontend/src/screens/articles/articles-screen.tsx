@@ -1,0 +1,145 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { localized } from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  ArticlePost,
+  ArticleRow,
+  ArticleRows,
+} from '../../components/articles/article-cards';
+import {
+  ChipGroup,
+  Column,
+  EmptyState,
+  ErrorBanner,
+  Input,
+  PagedList,
+  Screen,
+  Section,
+} from '../../components/ui';
+import {
+  useArticlePlaces,
+  useArticles,
+  useSavedArticleCards,
+} from '../../hooks/use-articles';
+import { useDebounced } from '../../hooks/use-debounced';
+import { useLocale } from '../../hooks/use-format';
+import { useOnline } from '../../hooks/use-online';
+import { spacing } from '../../styles';
+
+const EVERY_PLACE = '';
+/** A full-width picture, then three rows, gives the list a magazine's rhythm. */
+const POST_EVERY = 4;
+
+export function ArticlesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const [text, setText] = useState('');
+  const [placeId, setPlaceId] = useState(EVERY_PLACE);
+  const q = useDebounced(text.trim()) || undefined;
+  const articles = useArticles({ q, destinationId: placeId || undefined });
+  const places = useArticlePlaces();
+  const online = useOnline();
+  const isUnreachable = !online || articles.isLoadingError;
+  const saved = useSavedArticleCards(useIsFocused() && isUnreachable);
+
+  if (isUnreachable && saved.length > 0) {
+    return (
+      <Screen title={t('articles.title')}>
+        {online && (
+          <ErrorBanner
+            error={articles.error}
+            onRetry={() => void articles.refetch()}
+          />
+        )}
+        <Section
+          title={t('articles.savedHere')}
+          hint={t('articles.savedHereHint')}
+        >
+          <ArticleRows articles={saved} />
+        </Section>
+      </Screen>
+    );
+  }
+
+  const filters = (
+    <Column gap="xs" style={styles.filters}>
+      <Input
+        hideLabel
+        icon="magnify"
+        label={t('articles.searchLabel')}
+        placeholder={t('articles.searchPlaceholder')}
+        value={text}
+        onChangeText={setText}
+        maxLength={100}
+        autoCapitalize="none"
+        returnKeyType="search"
+        clearButtonMode="while-editing"
+      />
+      <ChipGroup
+        scroll
+        label={t('articles.filterLabel')}
+        value={placeId}
+        onChange={setPlaceId}
+        options={[
+          { value: EVERY_PLACE, label: t('articles.allPlaces') },
+          ...(places.data ?? []).map((place) => ({
+            value: place.id,
+            label: localized(place, 'name', locale),
+          })),
+        ]}
+      />
+    </Column>
+  );
+
+  const empty =
+    q || placeId ? (
+      <EmptyState
+        icon="magnify"
+        title={t('articles.noMatches')}
+        message={t('articles.noMatchesHint')}
+        action={{
+          label: t('articles.clearFilters'),
+          onPress: () => {
+            setText('');
+            setPlaceId(EVERY_PLACE);
+          },
+        }}
+      />
+    ) : (
+      <EmptyState
+        icon="book-open-page-variant-outline"
+        title={t('articles.none')}
+        message={t('articles.noneHint')}
+        action={{
+          label: t('articles.findTrip'),
+          onPress: () => navigation.navigate('SearchForm'),
+        }}
+      />
+    );
+
+  return (
+    <Screen title={t('articles.title')} scroll={false} top={filters}>
+      <PagedList
+        // A new search starts at the top.
+        key={`${placeId} ${q}`}
+        query={articles}
+        keyOf={(article) => article.id}
+        empty={empty}
+        renderItem={(article, index) =>
+          !q && index % POST_EVERY === 0 ? (
+            <ArticlePost article={article} lead={index === 0} />
+          ) : (
+            <ArticleRow article={article} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,3 @@
+export * from './article-editor-screen';
+export * from './article-preview-screen';
+export * from './staff-articles-screen';

@@ -1,0 +1,144 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import {
+  AGENCY_ZONE,
+  ARTICLE_STATES,
+  type ArticleState,
+  type StaffArticleRowDto,
+} from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RecordList, RecordRow } from '../../../components/staff';
+import {
+  Badge,
+  Banner,
+  ChipGroup,
+  ListRow,
+  Picture,
+  type Tone,
+} from '../../../components/ui';
+import { useFormat } from '../../../hooks/use-format';
+import { localDrafts } from '../../../services/local-drafts';
+import { staffSource } from '../../../services/staff-service';
+import { startDraft } from '../../../stores/open-drafts';
+
+const THUMBNAIL = 56;
+const ROWS = staffSource<StaffArticleRowDto>('articles');
+const TONES: Record<ArticleState, Tone> = {
+  draft: 'neutral',
+  scheduled: 'info',
+  published: 'success',
+};
+
+type Open = (articleId: string) => void;
+
+function UnsentDrafts({ open }: { open: Open }): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: drafts } = useQuery({
+    queryKey: ['staff', 'articles', 'unsent'],
+    queryFn: localDrafts.list,
+    networkMode: 'always',
+    staleTime: 0,
+  });
+  if (!drafts?.length) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off-outline"
+      title={t('articles.desk.unsent')}
+    >
+      {drafts.map(({ id, content }) => (
+        <ListRow
+          key={id}
+          title={content.title || t('articles.desk.untitled')}
+          onPress={() => open(id)}
+        />
+      ))}
+    </Banner>
+  );
+}
+
+function ArticleRecord({
+  article,
+  open,
+}: {
+  article: StaffArticleRowDto;
+  open: Open;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { state, publishedAt } = article;
+  return (
+    <RecordRow
+      title={article.title || t('articles.desk.untitled')}
+      subtitle={
+        state === 'scheduled' && publishedAt
+          ? t('articles.desk.goesLive', {
+              when: format.dateTime(publishedAt, AGENCY_ZONE),
+            })
+          : t('articles.desk.edited', {
+              when: format.dateTime(article.updatedAt),
+              who: article.updatedBy,
+            })
+      }
+      leading={
+        <Picture
+          rounded
+          picture={article.hero}
+          width={THUMBNAIL}
+          style={styles.thumbnail}
+        />
+      }
+      trailing={
+        <Badge tone={TONES[state]} label={t(`articles.desk.states.${state}`)} />
+      }
+      onPress={() => open(article.id)}
+    />
+  );
+}
+
+export function StaffArticlesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [state, setState] = useState<ArticleState | ''>('');
+  const open: Open = (articleId) =>
+    navigation.navigate('StaffArticle', { articleId });
+  return (
+    <RecordList
+      title={t('articles.title')}
+      source={ROWS}
+      params={{ state: state || undefined }}
+      searchLabel={t('articles.searchLabel')}
+      add={{ label: t('articles.desk.new'), onPress: () => open(startDraft()) }}
+      filters={
+        <>
+          <ChipGroup
+            scroll
+            label={t('articles.desk.stateFilter')}
+            value={state}
+            onChange={setState}
+            options={[
+              { value: '' as const, label: t('articles.allPlaces') },
+              ...ARTICLE_STATES.map((value) => ({
+                value,
+                label: t(`articles.desk.states.${value}`),
+              })),
+            ]}
+          />
+          <UnsentDrafts open={open} />
+        </>
+      }
+      empty={{
+        icon: 'book-open-page-variant-outline',
+        title: t('articles.desk.empty'),
+        message: t('articles.desk.emptyHint'),
+      }}
+      renderItem={(article) => <ArticleRecord article={article} open={open} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: THUMBNAIL, height: THUMBNAIL },
+});
