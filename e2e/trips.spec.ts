@@ -46,15 +46,15 @@ test('Acceptance check 7: local contacts appear only on the overseas booking', a
   await openAs(page, await server.as(email), 'trips');
 
   await openFromList(page, domestic);
-  await expect(page.getByRole('tab', { name: 'Local contacts' })).toHaveCount(
-    0,
-  );
+  await expect(
+    page.getByRole('button', { name: 'Local contacts' }),
+  ).toHaveCount(0);
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await expectAccessible(page);
 
   await openFromList(page, overseas);
-  await page.getByRole('tab', { name: 'Local contacts' }).click();
+  await page.getByRole('button', { name: 'Local contacts' }).click();
   await expect(
     page.getByRole('button', { name: /Call Waikiki desk/ }),
   ).toContainText('08:00–20:00');

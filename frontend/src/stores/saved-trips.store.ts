@@ -1,6 +1,6 @@
 import type { TripDto } from '@travel-booking/contract';
 import { create } from 'zustand';
-import { removeSharedPasses } from '../services/device/share-pass';
+import { removeSharedFiles } from '../services/device/share-file';
 import { tripFiles } from '../services/device/trip-files';
 import { TripArchive } from '../services/trip-archive';
 import { bySoonest, ticketsByBarcode } from '../utils/trip-tickets';
@@ -96,5 +96,5 @@ export async function openSavedTrips(): Promise<TripArchive | null> {
 export async function wipeSavedTrips(): Promise<void> {
   closeSavedTrips();
   await tripFiles.clear();
-  removeSharedPasses();
+  removeSharedFiles();
 }

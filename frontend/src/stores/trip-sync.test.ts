@@ -329,6 +329,39 @@ describe('the stored format', () => {
   });
   const migrations = [append('second'), append('third')];
 
+  it('opens a store that version 1 wrote', async () => {
+    const fixture = join(__dirname, '../../test/fixtures/saved-trips-v1');
+    await wipeSavedTrips();
+    for (const name of readdirSync(fixture))
+      await tripFiles.write(
+        name,
+        new Uint8Array(readFileSync(join(fixture, name))),
+      );
+    useSession.setState({
+      user: { id: '698eb93b-a2b4-4c57-8ac8-1e14eaf50e22' },
+    });
+
+    const { trips, barcodes, syncedAt } = await restartApp();
+    const archive = await openSavedTrips();
+    const [cancelled] = await archive.read('list_cancelled');
+    expect(syncedAt).toBe(1799216609500);
+    expect(trips).toMatchObject([
+      {
+        product: { destinationNameJa: expect.stringContaining('沖縄') },
+        tickets: [
+          { travellerName: 'SATO HANA', seat: '23A' },
+          { travellerName: 'SATO TARO', seat: '23B' },
+        ],
+      },
+    ]);
+    expect(
+      trips[0].tickets.map(({ barcode }) => barcodes[barcode.sha256].saved),
+    ).toEqual([true, true]);
+    expect(await archive.read(`ended_${cancelled.id}`)).toMatchObject({
+      status: 'cancelled',
+    });
+  });
+
   it('runs the migrations that a record has missed, in order', async () => {
     expect(
       (await decodeRecord(await encodeRecord(record, []), migrations)).data,

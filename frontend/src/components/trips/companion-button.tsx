@@ -1,21 +1,18 @@
 import type { CompanionDto } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+
 import { useHandOff } from '../../hooks/use-hand-off';
 import { APP_STORES, isAppInstalled } from '../../services/device/outside-apps';
 import { Button, Column, Sheet, Text } from '../ui';
-
-interface CompanionButtonProps {
-  companion: CompanionDto;
-  style?: StyleProp<ViewStyle>;
-}
+import { ActionTile } from './action-tile';
 
 /** Hands the booking to the resort's app, or explains that it must be installed first. */
 export function CompanionButton({
   companion,
-  style,
-}: CompanionButtonProps): ReactElement {
+}: {
+  companion: CompanionDto;
+}): ReactElement {
   const { t } = useTranslation();
   const { open } = useHandOff();
   const [explaining, setExplaining] = useState(false);
@@ -25,12 +22,9 @@ export function CompanionButton({
   };
   return (
     <>
-      <Button
-        compact
-        variant="secondary"
+      <ActionTile
         icon="palm-tree"
         label={t('trips.companion.open')}
-        style={style}
         onPress={handOff}
       />
       <Sheet

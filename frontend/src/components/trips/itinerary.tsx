@@ -13,7 +13,7 @@ import { daysOf, nextItemOf, timesOf } from '../../utils/trip-times';
 import { Badge, Column, Icon, Row, Section, Text, Timeline } from '../ui';
 import { CheckIn } from './check-in';
 import { DelayStatus } from './delay-status';
-import { KIND_ICONS } from './kind-icons';
+import { KIND_ICONS } from '../search/catalog-icons';
 import type { TripPanelProps } from './trip-panel';
 
 interface ItemProps {

@@ -6,7 +6,7 @@ import { type ColorName, colors } from '../../styles';
 import { namesOf, type Place } from '../../utils/leg-names';
 import { timesOf } from '../../utils/trip-times';
 import { Column, Icon, Row, Text } from '../ui';
-import { KIND_ICONS } from './kind-icons';
+import { KIND_ICONS } from '../search/catalog-icons';
 
 interface RouteLineProps {
   item: ItineraryItemDto;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/use-format';
 import { useHandOff } from '../../hooks/use-hand-off';
 import { spacing } from '../../styles';
+import { FacilityList } from '../search/facility-list';
 import { Card, Column, Fact, Icon, ListRow, Picture, Text } from '../ui';
 import type { TripPanelProps } from './trip-panel';
 
@@ -39,6 +40,7 @@ export function StayCards({ trip }: TripPanelProps): ReactElement {
                   text={localized(roomPlan, 'name', locale)}
                 />
               )}
+              <FacilityList facilities={stay.facilities} />
               <View>
                 <ListRow
                   icon="map-marker-outline"

@@ -1,16 +1,17 @@
-import { localized } from '@travel-booking/contract';
+import { tripStatusAt } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat, useLocale } from '../../hooks/use-format';
-import { DetailRow, Divider, Fact, Section, Text } from '../ui';
+import { useFormat } from '../../hooks/use-format';
+import { BookedTerms } from '../booking/booked-terms';
+import { BookingActions } from '../booking/booking-actions';
+import { PriceBreakdown } from '../booking/price-breakdown';
+import { Fact, Section } from '../ui';
 import type { TripPanelProps } from './trip-panel';
 
-export function TripDetails({ trip }: TripPanelProps): ReactElement {
+export function TripDetails({ trip, now }: TripPanelProps): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
   const format = useFormat();
-  const { cancellation } = trip;
-  const terms = localized(trip.terms, 'text', locale);
+  const { type, nights } = trip.product;
   return (
     <>
       {trip.travellers.length > 0 && (
@@ -22,44 +23,14 @@ export function TripDetails({ trip }: TripPanelProps): ReactElement {
       )}
       <Section
         title={t('trips.details.price')}
-        hint={`${t(`common.productTypes.${trip.product.type}`)} · ${format.nights(trip.product.nights)}`}
+        hint={`${t(`common.productTypes.${type}`)} · ${format.nights(nights)}`}
       >
-        <DetailRow
-          label={t('trips.details.adults')}
-          value={`${format.yen(trip.pricePerAdult)} × ${trip.adults}`}
-        />
-        {trip.children > 0 && (
-          <DetailRow
-            label={t('trips.details.children')}
-            value={`${format.yen(trip.pricePerChild)} × ${trip.children}`}
-          />
-        )}
-        <Divider />
-        <DetailRow
-          strong
-          label={t('trips.details.total')}
-          value={format.yen(trip.totalYen)}
-        />
-        {cancellation && !cancellation.neverPaid && (
-          <>
-            <DetailRow
-              label={t('trips.details.fee')}
-              value={format.yen(cancellation.feeYen)}
-            />
-            <DetailRow
-              label={t('trips.details.refund')}
-              value={format.yen(cancellation.refundYen)}
-            />
-          </>
-        )}
+        <PriceBreakdown booking={trip} />
       </Section>
-      {terms ? (
-        <Section title={t('trips.details.terms')}>
-          <Text variant="small" color="secondaryText">
-            {terms}
-          </Text>
-        </Section>
-      ) : null}
+      <BookingActions booking={trip} />
+      {tripStatusAt(trip, now) === 'confirmed' && (
+        <BookedTerms booking={trip} />
+      )}
     </>
   );
 }

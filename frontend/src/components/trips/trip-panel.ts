@@ -5,3 +5,8 @@ export interface TripPanelProps {
   trip: TripDto;
   now: Date;
 }
+
+/** Paid for and not cancelled, so that its itinerary means something. */
+export function goesAhead({ status }: TripDto): boolean {
+  return status !== 'held' && status !== 'cancelled';
+}

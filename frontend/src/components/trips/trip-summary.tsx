@@ -1,22 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { canOpenCompanion, tripStatusAt } from '@travel-booking/contract';
+import { canOpenCompanion } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../stores/session.store';
 import { spacing } from '../../styles';
-import { Badge, Button, Column, Row, Text } from '../ui';
+import { Badge, Column, Row, Text } from '../ui';
+import { ActionTile } from './action-tile';
 import { CompanionButton } from './companion-button';
+import { ContactsButton } from './contacts-button';
 import { SavedState } from './saved-state';
 import { SyncBanner } from './sync-banner';
-import type { TripPanelProps } from './trip-panel';
+import { goesAhead, type TripPanelProps } from './trip-panel';
 import { TripStatusBadge } from './trip-status-badge';
 
 export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwn = useSession((session) => session.user?.id === trip.userId);
-  const params = { bookingId: trip.id };
+
   return (
     <Column style={styles.summary}>
       <SyncBanner />
@@ -35,25 +37,21 @@ export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
         </Row>
       </Row>
       <SavedState bookingId={trip.id} />
-      {isOwn && tripStatusAt(trip, now) === 'held' && (
-        <Button
-          label={t('trips.finishBooking')}
-          onPress={() => navigation.navigate('Booking', params)}
-        />
-      )}
-      <Row wrap>
-        <Button
-          compact
-          variant="secondary"
+      <Row align="stretch">
+        <ActionTile
           icon="message-text-outline"
           label={t('trips.messageAgency')}
-          style={styles.action}
           onPress={() =>
-            navigation.navigate(isOwn ? 'Thread' : 'StaffThread', params)
+            navigation.navigate(isOwn ? 'Thread' : 'StaffThread', {
+              bookingId: trip.id,
+            })
           }
         />
+        {trip.product.market === 'overseas' && goesAhead(trip) && (
+          <ContactsButton contacts={trip.contacts} />
+        )}
         {trip.companion && canOpenCompanion(trip, now) && (
-          <CompanionButton companion={trip.companion} style={styles.action} />
+          <CompanionButton companion={trip.companion} />
         )}
       </Row>
     </Column>
@@ -63,5 +61,4 @@ export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
 const styles = StyleSheet.create({
   summary: { padding: spacing.lg, paddingBottom: spacing.sm },
   number: { letterSpacing: 1 },
-  action: { flexGrow: 1 },
 });

@@ -4,31 +4,20 @@ import {
   localized,
   tripStatusAt,
 } from '@travel-booking/contract';
-import { LinearGradient } from 'expo-linear-gradient';
+
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useOpenTab } from '../../hooks/use-navigation';
 import { useNow } from '../../hooks/use-now';
 import { useSavedTrips } from '../../stores/saved-trips.store';
 import { useSession } from '../../stores/session.store';
-import { pictureShade, radius, spacing } from '../../styles';
-import {
-  Button,
-  Card,
-  Column,
-  Icon,
-  Picture,
-  Row,
-  Section,
-  Tappable,
-  Text,
-} from '../ui';
+import { PictureTile } from '../search/home/picture-tile';
+import { SidewaysRow } from '../search/sideways-row';
+import { Button, Card, Column, Icon, Row, Section, Text } from '../ui';
 import type { TripPanelProps } from './trip-panel';
 import { useCountdown } from './trip-status-badge';
-
-const TILE = 156;
 
 function TripTile({ trip, now }: TripPanelProps): ReactElement {
   const navigation = useNavigation();
@@ -36,30 +25,13 @@ function TripTile({ trip, now }: TripPanelProps): ReactElement {
   const date = useFormat().date(trip.departureDate);
   const countdown = useCountdown(trip, now);
   return (
-    <Tappable
-      aria-label={`${localized(trip.product, 'title', locale)}, ${date}, ${countdown}`}
+    <PictureTile
+      pictureId={trip.product.pictureId}
+      title={localized(trip.product, 'destinationName', locale)}
+      subtitle={`${date} · ${countdown}`}
       style={styles.tile}
       onPress={() => navigation.navigate('Trip', { bookingId: trip.id })}
-    >
-      {/* At the screen's width, so that Trips and Trip detail find the same file cached when offline. */}
-      <Picture
-        picture={trip.product.pictureId}
-        style={StyleSheet.absoluteFill}
-      />
-      <LinearGradient
-        colors={pictureShade}
-        locations={[0, 0.4, 1]}
-        style={styles.caption}
-      >
-        <Text bold color="inverse" numberOfLines={2}>
-          {localized(trip.product, 'destinationName', locale)}
-        </Text>
-        <Text
-          variant="caption"
-          color="inverse"
-        >{`${date} · ${countdown}`}</Text>
-      </LinearGradient>
-    </Tappable>
+    />
   );
 }
 
@@ -111,29 +83,13 @@ export function UpcomingTrips(): ReactElement | null {
         onPress: () => openTab('Trips'),
       }}
     >
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.row}
-        contentContainerStyle={styles.tiles}
-      >
+      <SidewaysRow>
         {trips.map((trip) => (
           <TripTile key={trip.id} trip={trip} now={now} />
         ))}
-      </ScrollView>
+      </SidewaysRow>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.lg },
-  tiles: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  tile: {
-    width: TILE,
-    minHeight: TILE,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    borderRadius: radius.md,
-  },
-  caption: { padding: spacing.sm, paddingTop: spacing.xl },
-});
+const styles = StyleSheet.create({ tile: { width: 164, minHeight: 164 } });

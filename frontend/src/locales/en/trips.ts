@@ -41,13 +41,13 @@ export const trips = {
   nextTrain: 'Next train',
   number: 'Booking number',
   numbered: 'Booking {{number}}',
-  finishBooking: 'Finish booking',
+
   messageAgency: 'Message agency',
   tabs: {
     itinerary: 'Itinerary',
     tickets: 'Tickets',
     stay: 'Stay',
-    contacts: 'Local contacts',
+
     coupons: 'Coupons',
     details: 'Details',
   },
@@ -122,7 +122,7 @@ export const trips = {
   },
   call: 'Call {{name}}: {{phone}}',
   contacts: {
-    title: 'Help at your destination',
+    title: 'Local contacts',
     hint: 'Tap to call. Hours are local.',
     none: 'We add local contacts before you leave. Until then, message us.',
   },
@@ -136,12 +136,6 @@ export const trips = {
   details: {
     travellers: 'Travellers',
     price: 'Price',
-    adults: 'Adults',
-    children: 'Children',
-    total: 'Total',
-    fee: 'Cancellation fee',
-    refund: 'Refund',
-    terms: 'Cancellation terms',
   },
   companion: {
     open: 'Open resort companion',

@@ -40,13 +40,13 @@ export const trips: typeof english = {
   nextTrain: '次のご乗車',
   number: '予約番号',
   numbered: '予約番号 {{number}}',
-  finishBooking: '予約手続きを続ける',
-  messageAgency: '担当者にメッセージ',
+
+  messageAgency: 'メッセージを送る',
   tabs: {
     itinerary: '旅程',
     tickets: 'チケット',
     stay: '宿泊',
-    contacts: '現地連絡先',
+
     coupons: 'クーポン',
     details: '予約内容',
   },
@@ -121,7 +121,7 @@ export const trips: typeof english = {
   },
   call: '{{name}}に電話：{{phone}}',
   contacts: {
-    title: '現地でお困りのときは',
+    title: '現地連絡先',
     hint: 'タップすると発信します。受付時間は現地時間です。',
     none: '現地連絡先はご出発までにご案内します。お急ぎの場合はメッセージをお送りください。',
   },
@@ -134,12 +134,6 @@ export const trips: typeof english = {
   details: {
     travellers: 'ご旅行者',
     price: '旅行代金',
-    adults: '大人',
-    children: '子ども',
-    total: '合計',
-    fee: '取消料',
-    refund: '返金額',
-    terms: '取消条件',
   },
   companion: {
     open: 'リゾートアプリを開く',

@@ -3,13 +3,14 @@ import { localized, type TripDto } from '@travel-booking/contract';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ContactList } from '../../components/trips/contact-list';
+
 import { CouponList } from '../../components/trips/coupon-list';
 import { Itinerary } from '../../components/trips/itinerary';
 import { LegList } from '../../components/trips/leg-list';
 import { StayCards } from '../../components/trips/stay-cards';
 import { useOfflineMessage } from '../../components/trips/sync-banner';
 import { TripDetails } from '../../components/trips/trip-details';
+import { goesAhead } from '../../components/trips/trip-panel';
 import { TripSummary } from '../../components/trips/trip-summary';
 import {
   Column,
@@ -31,7 +32,7 @@ const PANELS = {
   itinerary: Itinerary,
   tickets: LegList,
   stay: StayCards,
-  contacts: ContactList,
+
   coupons: CouponList,
   details: TripDetails,
 };
@@ -39,13 +40,12 @@ const PANELS = {
 export type TripTab = keyof typeof PANELS;
 
 function tabsOf(trip: TripDto): TripTab[] {
-  const goesAhead = trip.status !== 'held' && trip.status !== 'cancelled';
+  if (!goesAhead(trip)) return ['details'];
   const shown: Record<TripTab, boolean> = {
-    itinerary: goesAhead,
-    tickets: goesAhead && legsOf(trip).length > 0,
-    stay: goesAhead && trip.accommodations.length > 0,
-    contacts: goesAhead && trip.product.market === 'overseas',
-    coupons: goesAhead,
+    itinerary: true,
+    tickets: legsOf(trip).length > 0,
+    stay: trip.accommodations.length > 0,
+    coupons: true,
     details: true,
   };
   return (Object.keys(PANELS) as TripTab[]).filter((tab) => shown[tab]);

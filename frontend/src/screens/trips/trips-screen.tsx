@@ -26,10 +26,15 @@ function MemberTrips(): ReactElement {
   const [chosen, setChosen] = useState<ListedGroup>();
   useFocusEffect(useCallback(() => void syncTrips(), []));
 
-  const has = (group: ListedGroup): boolean =>
-    trips.some((trip) => tripGroupAt(trip, now) === group);
-  const firstGroup =
-    (['in_travel', 'upcoming', 'past'] as const).find(has) ?? 'upcoming';
+  const countOf = (group: ListedGroup): number =>
+    trips.filter((trip) => tripGroupAt(trip, now) === group).length;
+  const firstGroup = GROUPS.find((group) => countOf(group) > 0) ?? 'upcoming';
+  const labelOf = (group: ListedGroup): string => {
+    const name = t(`trips.groups.${group}`);
+    return group === 'in_travel' && countOf(group) > 0
+      ? `${name} (${countOf(group)})`
+      : name;
+  };
   const group = chosen ?? firstGroup;
   const ended = group === 'past' || group === 'cancelled';
   return (
@@ -42,7 +47,7 @@ function MemberTrips(): ReactElement {
         <TextTabs
           tabs={GROUPS.map((value) => ({
             value,
-            label: t(`trips.groups.${value}`),
+            label: labelOf(value),
           }))}
           value={group}
           onChange={setChosen}

@@ -221,7 +221,7 @@ describe('offline, as time passes', () => {
     setTime('2027-03-09T15:00:00Z');
     await show(<TripsScreen />);
     expect(
-      screen.getByRole('tab', { name: 'In travel', selected: true }),
+      screen.getByRole('tab', { name: 'In travel (1)', selected: true }),
     ).toBeTruthy();
     expect(screen.getByText('Trip to hawaii')).toBeTruthy();
     expect(screen.getByText('Saved for offline')).toBeTruthy();

@@ -141,14 +141,21 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.background,
   },
-  name: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  name: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   code: { alignSelf: 'center' },
   turned: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
-    paddingTop: spacing.sm,
   },
   side: { alignSelf: 'stretch' },
-  stub: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  stub: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
   sample: { padding: spacing.xs, backgroundColor: colors.warningFill },
 });

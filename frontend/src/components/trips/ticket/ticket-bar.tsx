@@ -5,13 +5,15 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
 import { useOnline } from '../../../hooks/use-online';
-import { sharePass } from '../../../services/device/share-pass';
+import { shareFile } from '../../../services/device/share-file';
 import { showToast } from '../../../stores/toast.store';
 import { type ColorName, spacing } from '../../../styles';
 import { namesOf } from '../../../utils/leg-names';
 import { timesOf } from '../../../utils/trip-times';
 import { Column, IconButton, Row, Text } from '../../ui';
 import { useOfflineMessage } from '../sync-banner';
+
+const UNSAFE_IN_FILE_NAMES = /[\s"#%*/:<>?\\|]+/g;
 
 interface TicketBarProps {
   ticket: TicketDto;
@@ -43,7 +45,7 @@ export function TicketBar({
   ]
     .filter(Boolean)
     .join('_')
-    .replace(/[\s!-,./:-@[-^`{-~]+/g, '-');
+    .replace(UNSAFE_IN_FILE_NAMES, '-');
   return (
     <Column gap="none" style={styles.bar}>
       <Row gap="none">
@@ -78,9 +80,11 @@ export function TicketBar({
             color={ink}
             label={t('trips.ticket.share')}
             onPress={() =>
-              sharePass({ fileName: `${fileName}.png`, png }).catch(() =>
-                showToast(t('trips.ticket.cannotShare')),
-              )
+              shareFile({
+                fileName: `${fileName}.png`,
+                content: png,
+                mimeType: 'image/png',
+              }).catch(() => showToast(t('trips.ticket.cannotShare')))
             }
           />
         )}

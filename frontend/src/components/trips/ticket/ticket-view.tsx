@@ -144,5 +144,10 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: WIDEST, alignSelf: 'center' },
   area: { flex: 1, userSelect: 'none' },
   bare: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  scroll: { paddingHorizontal: MARGIN, paddingBottom: spacing.xs },
+  scroll: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: MARGIN,
+    paddingBottom: spacing.xs,
+  },
 });
