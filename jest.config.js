@@ -9,7 +9,10 @@ module.exports = {
       displayName: 'api',
       rootDir: 'backend',
       roots: ['src', 'test'],
-      testMatch: ['**/*.spec.ts'],
+      testMatch: [
+        '**/*.spec.ts',
+        ...(process.env.TEST_DATABASE_URL ? ['**/*.postgres.ts'] : []),
+      ],
       transform,
       globalSetup: '<rootDir>/test/support/create-blank-database.js',
       moduleNameMapper: {

@@ -43,7 +43,8 @@ export const test = base.extend<Fixtures & { pageFaults: string[] }>({
   newWindow: async ({ browser, pageFaults }, use) => {
     const pages: Page[] = [];
     await use(async () => {
-      pages.push(collectFaults(await browser.newPage(), pageFaults));
+      const context = await browser.newContext();
+      pages.push(collectFaults(await context.newPage(), pageFaults));
       return pages.at(-1)!;
     });
     for (const page of pages) await page.context().close();

@@ -36,14 +36,12 @@ function visit(overrides = {}) {
     post: (step: string, form: object) =>
       app.guest.post(`/auth/${step}`).query(query).type('form').send(form),
     redeem: (location: string, changes = {}) =>
-      app.guest
-        .post('/auth/session')
-        .send({
-          code: new URL(location).searchParams.get('code'),
-          codeVerifier,
-          redirectUri: REDIRECT,
-          ...changes,
-        }),
+      app.guest.post('/auth/session').send({
+        code: new URL(location).searchParams.get('code'),
+        codeVerifier,
+        redirectUri: REDIRECT,
+        ...changes,
+      }),
   };
 }
 
@@ -221,6 +219,21 @@ describe('a session', () => {
     expect(await refusal(token)).toBe('session_revoked');
     await signIn(email).expect(401);
     await signIn(email, 'another password').expect(200);
+  });
+
+  test('stays its own among requests that arrive together', async () => {
+    const people = [
+      await app.signIn(),
+      await app.signIn(),
+      await app.signIn('agent'),
+    ];
+    const callers = Array.from({ length: 60 }, (_, turn) => people[turn % 3]);
+    const answers = await Promise.all(
+      callers.map(
+        async ({ http }) => (await http.get('/me').timeout(30_000)).body.id,
+      ),
+    );
+    expect(answers).toEqual(callers.map(({ id }) => id));
   });
 
   test('follows a change of role at once', async () => {

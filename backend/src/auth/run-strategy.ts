@@ -10,10 +10,11 @@ export function runStrategy<Person>(
   return new Promise((resolve, reject) => {
     const settle = (error: unknown, person: Person | false): void =>
       person ? resolve(person) : reject(error ?? signedOut('sign_in_required'));
-    passport.authenticate(strategy, { session: false }, settle)(
-      request,
-      request.res,
-      reject,
-    );
+    // passport writes this request's callbacks onto the strategy, so each request needs its own.
+    passport.authenticate(
+      Object.create(strategy) as Strategy,
+      { session: false },
+      settle,
+    )(request, request.res, reject);
   });
 }

@@ -27,7 +27,7 @@ export interface TestAppOptions {
 }
 
 /** A database of its own on the server that `npm run test:postgres` started. */
-async function createServerDatabase(serverUrl: string) {
+export async function createServerDatabase(serverUrl: string) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const client = new Client(serverUrl);
   await client.connect();

@@ -4,16 +4,21 @@ import type { DtoClass } from './fields';
 import type { FieldProblems } from './problems';
 
 export const MAX_NESTING = 12;
+const MAX_FIELDS = 100;
+const MAX_ENTRIES = 1000;
 const MAX_PROBLEMS = 50;
 
 export type Checked<Dto> =
   | { value: Dto; fields?: undefined }
   | { value?: undefined; fields: FieldProblems };
 
-/** Finds what class-transformer would overflow on, trip over or silently drop. */
+/** Finds what class-transformer would overflow on, be slow over or silently drop. */
 function shapeProblems(value: unknown, path: string[]): FieldProblems | null {
   if (typeof value !== 'object' || value === null) return null;
   if (path.length > MAX_NESTING) return { [path[0]]: 'invalid' };
+  const most = Array.isArray(value) ? MAX_ENTRIES : MAX_FIELDS;
+  if (Object.keys(value).length > most)
+    return { [path.join('.') || 'body']: `too_many:${most}` };
   for (const [key, child] of Object.entries(value)) {
     if (key in Object.prototype)
       return { [[...path, key].join('.')]: 'unknown_field' };
