@@ -18,9 +18,12 @@ export function replyNotice(
     bookingId: id,
     kind: 'agent_message',
     text: {
-      en: { title: `New message: ${localized(product, 'title', 'en')}`, body },
+      en: {
+        title: `New message about your ${product.destinationName} trip`,
+        body,
+      },
       ja: {
-        title: `新着メッセージ：${localized(product, 'title', 'ja')}`,
+        title: `${localized(product, 'destinationName', 'ja')}旅行についての新着メッセージ`,
         body,
       },
     },

@@ -39,6 +39,7 @@ type InboxRow = ThreadRow &
 /** From `booking b`, its `thread t` and that thread's last `message m`. */
 const THREAD_COLUMNS = `b.id as "bookingId", b.number as "bookingNumber", b.product ->> 'title' as title,
   b.product ->> 'titleJa' as "titleJa", b.product ->> 'pictureId' as "pictureId",
+  b.product ->> 'destinationName' as "destinationName", b.product ->> 'destinationNameJa' as "destinationNameJa",
   b.departure_date as "departureDate", b.status = 'cancelled' as "isCancelled",
   m.side, left(m.body, ${EXCERPT_LENGTH}) as excerpt, coalesce(t.last_message_at, b.created_at) as "activeAt"`;
 

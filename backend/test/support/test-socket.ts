@@ -12,7 +12,7 @@ export async function openSocket(serverUrl: string, query = '') {
   );
   const frames: { event: Event; data: unknown }[] = [];
   const taken = new Set<object>();
-  const changes = new EventEmitter();
+  const changes = new EventEmitter().setMaxListeners(0);
   let closure: { code: number; reason: string } | undefined;
   raw.on('message', (text) => {
     frames.push(JSON.parse(String(text)));

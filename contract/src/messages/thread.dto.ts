@@ -12,6 +12,8 @@ export class ThreadDto {
   bookingNumber!: string;
   title!: string;
   titleJa!: string | null;
+  destinationName!: string;
+  destinationNameJa!: string | null;
   pictureId!: string | null;
   departureDate!: string;
   isCancelled!: boolean;

@@ -11,6 +11,7 @@ interface FeedRowProps {
   /** Takes the icon's place. */
   picture?: ReactNode;
   title: string;
+
   at?: string;
   /** A count, or `true` for a plain dot. */
   unread: number | boolean;
@@ -40,9 +41,7 @@ export function FeedRow({
       )}
       <Column grow gap="none">
         <Row align="baseline" justify="space-between">
-          <Text bold numberOfLines={2}>
-            {title}
-          </Text>
+          <Text bold>{title}</Text>
           {at && day ? (
             <Text variant="caption" color="secondaryText" style={styles.when}>
               {day === localDay(Date.now())

@@ -55,7 +55,10 @@ export function ThreadRow({ thread }: { thread: ThreadDto }): ReactElement {
           <Picture picture={pictureId} width={56} style={styles.picture} />
         ) : undefined
       }
-      title={localized(thread, 'title', locale)}
+      title={t('messages.tripTo', {
+        place: localized(thread, 'destinationName', locale),
+      })}
+
       at={lastMessage?.sentAt}
       unread={unreadCount}
       onPress={() => navigation.navigate('Thread', { bookingId })}

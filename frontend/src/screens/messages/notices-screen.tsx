@@ -48,7 +48,12 @@ export function NoticesScreen(): ReactElement {
       unread={!notice.readAt}
       onPress={() => open(notice)}
     >
-      <Text variant="small" color={notice.readAt ? 'secondaryText' : 'text'}>
+      <Text
+        variant="small"
+        color={notice.readAt ? 'secondaryText' : 'text'}
+        // The rest of a confirmation is on the trip that it opens.
+        numberOfLines={notice.kind === 'booking_confirmed' ? 3 : undefined}
+      >
         {notice.body}
       </Text>
     </FeedRow>

@@ -25,7 +25,13 @@ export function ThreadScreen(): ReactElement {
     <ConversationFrame
       bookingId={bookingId}
       conversation={useConversation(bookingId, 'member')}
-      title={thread ? localized(thread, 'title', locale) : t('messages.title')}
+      title={
+        thread
+          ? t('messages.tripTo', {
+              place: localized(thread, 'destinationName', locale),
+            })
+          : t('messages.title')
+      }
       subtitle={thread && bookingLine(thread)}
       actions={
         <IconButton

@@ -29,10 +29,14 @@ export function StaffCouponsScreen(): ReactElement {
 
   const renderCoupon = (coupon: StaffCouponDto): ReactElement => {
     const state = couponState(coupon, new Date(serverNow()));
+    const period = t('messages.coupons.period', {
+      from: format.fullDate(coupon.validFrom),
+      to: format.fullDate(coupon.validTo),
+    });
     return (
       <RecordRow
         title={localized(coupon, 'title', locale)}
-        subtitle={`${localized(coupon, 'destinationName', locale)} · ${coupon.code}\n${format.dateRange(coupon.validFrom, coupon.validTo)}`}
+        subtitle={`${localized(coupon, 'destinationName', locale)} · ${coupon.code}\n${period}`}
         trailing={
           <Badge
             tone={TONES[state]}
