@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { serverNow } from '../services/server-clock';
+import { useSavedTrips } from '../stores/saved-trips.store';
 
 const TICK_MS = 15_000;
 
@@ -11,7 +12,12 @@ export function useNow(): Date {
     const tick = (): void => setNow(new Date(serverNow()));
     const timer = setInterval(tick, TICK_MS);
     const stopWatching = focusManager.subscribe(tick);
+    // A sync's reply may have shown that the device's clock is wrong.
+    const stopListening = useSavedTrips.subscribe((state, before) => {
+      if (state.syncedAt !== before.syncedAt) tick();
+    });
     return () => {
+      stopListening();
       clearInterval(timer);
       stopWatching();
     };

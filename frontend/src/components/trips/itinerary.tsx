@@ -10,6 +10,7 @@ import { useFormat, useLocale } from '../../hooks/use-format';
 import { namesOf } from '../../utils/leg-names';
 import { legsOf } from '../../utils/trip-tickets';
 import { daysOf, nextItemOf, timesOf } from '../../utils/trip-times';
+import { DestinationArticles } from '../articles/destination-articles';
 import { Badge, Column, Icon, Row, Section, Text, Timeline } from '../ui';
 import { CheckIn } from './check-in';
 import { DelayStatus } from './delay-status';
@@ -110,6 +111,7 @@ export function Itinerary({ trip, now }: TripPanelProps): ReactElement {
       <Text variant="small" color="secondaryText">
         {t('trips.localTimes')}
       </Text>
+      <DestinationArticles destinationId={trip.product.destinationId} />
     </>
   );
 }

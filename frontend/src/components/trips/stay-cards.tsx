@@ -28,11 +28,12 @@ export function StayCards({ trip }: TripPanelProps): ReactElement {
                 {localized(stay, 'name', locale)}
               </Text>
               <Fact
-                icon="clock-outline"
-                text={t('trips.stay.times', {
-                  checkIn: stay.checkInTime,
-                  checkOut: stay.checkOutTime,
-                })}
+                icon="login"
+                text={t('trips.stay.checkIn', { time: stay.checkInTime })}
+              />
+              <Fact
+                icon="logout"
+                text={t('trips.stay.checkOut', { time: stay.checkOutTime })}
               />
               {roomPlan && stay.id === trip.product.accommodationId && (
                 <Fact

@@ -8,7 +8,7 @@ import { useSession } from '../../stores/session.store';
 import { syncTrips } from '../../stores/trip-sync';
 import { Banner } from '../ui';
 
-function useLastSync(): string | undefined {
+export function useLastSync(): string | undefined {
   const { t } = useTranslation();
   const format = useFormat();
   const syncedAt = useSavedTrips((state) => state.syncedAt);

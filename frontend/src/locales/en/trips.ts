@@ -117,7 +117,8 @@ export const trips = {
     asOf: 'As of {{time}}, local time',
   },
   stay: {
-    times: 'Check-in from {{checkIn}} · check-out by {{checkOut}}',
+    checkIn: 'Check-in from {{time}}',
+    checkOut: 'Check-out by {{time}}',
     copyAddress: 'Copy address: {{address}}',
   },
   call: 'Call {{name}}: {{phone}}',

@@ -48,7 +48,7 @@ export const trips: typeof english = {
     stay: '宿泊',
 
     coupons: 'クーポン',
-    details: '予約内容',
+    details: '詳細',
   },
   day: '{{day}}日目　{{date}}',
   next: '次の予定',
@@ -116,7 +116,8 @@ export const trips: typeof english = {
     asOf: '現地時間 {{time}} 時点',
   },
   stay: {
-    times: 'チェックイン {{checkIn}}／チェックアウト {{checkOut}}',
+    checkIn: 'チェックイン {{time}}から',
+    checkOut: 'チェックアウト {{time}}まで',
     copyAddress: '住所をコピー：{{address}}',
   },
   call: '{{name}}に電話：{{phone}}',

@@ -5,13 +5,14 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
 import { useOnline } from '../../../hooks/use-online';
+import { useConnected } from '../../../hooks/use-trip-sync';
 import { shareFile } from '../../../services/device/share-file';
 import { showToast } from '../../../stores/toast.store';
 import { type ColorName, spacing } from '../../../styles';
 import { namesOf } from '../../../utils/leg-names';
 import { timesOf } from '../../../utils/trip-times';
 import { Column, IconButton, Row, Text } from '../../ui';
-import { useOfflineMessage } from '../sync-banner';
+import { useLastSync, useOfflineMessage } from '../sync-banner';
 
 const UNSAFE_IN_FILE_NAMES = /[\s"#%*/:<>?\\|]+/g;
 
@@ -36,6 +37,8 @@ export function TicketBar({
   const goBack = useGoBack();
   const online = useOnline();
   const offlineMessage = useOfflineMessage();
+  const lastSync = useLastSync();
+  const connected = useConnected();
   const locale = useLocale();
   const fileName = [
     ticket.travellerName,
@@ -89,7 +92,7 @@ export function TicketBar({
           />
         )}
       </Row>
-      {!online && (
+      {!connected && (
         <Text
           role="status"
           variant="caption"
@@ -97,7 +100,7 @@ export function TicketBar({
           align="center"
           maxFontSizeMultiplier={1.3}
         >
-          {offlineMessage}
+          {online ? lastSync : offlineMessage}
         </Text>
       )}
     </Column>
