@@ -142,7 +142,8 @@ export class ItinerariesService {
     const fields: FieldProblems = {};
     const drafts = edit.items.map((input, index) => {
       const { draft, problems } = readItem(input, booking);
-      if (draft.id && !unclaimedIds.delete(draft.id)) problems.id = 'invalid';
+      // An item that someone else removed meanwhile comes back as a new one.
+      if (draft.id && !unclaimedIds.delete(draft.id)) delete draft.id;
       if (
         draft.accommodationId &&
         !lodgings.some(({ id }) => id === draft.accommodationId)

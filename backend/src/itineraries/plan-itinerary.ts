@@ -35,10 +35,10 @@ const LEEWAY = {
 };
 
 const MEALS: Record<MealPlan, Record<Locale, string>> = {
-  room_only: { en: 'No meals', ja: '食事なし' },
-  breakfast: { en: 'Breakfast included', ja: '朝食付き' },
-  half_board: { en: 'Dinner and breakfast included', ja: '夕・朝食付き' },
-  full_board: { en: 'All meals included', ja: '3食付き' },
+  room_only: { en: 'none', ja: 'なし' },
+  breakfast: { en: 'breakfast', ja: '朝食' },
+  half_board: { en: 'dinner and breakfast', ja: '夕食・朝食' },
+  full_board: { en: 'all three', ja: '3食' },
 };
 
 /** The itinerary of a newly confirmed booking: its legs, its stay and the product's outline. */
@@ -151,10 +151,12 @@ function stayItems(booking: PlannedBooking, lodging: Lodging): ItemDraft[] {
       ...at(booking, product.checkInDay, lodging.checkInTime),
       title: `Check in at ${lodging.name}`,
       titleJa: `${nameJa} チェックイン`,
-      detail: roomPlan ? `${roomPlan.name} · ${MEALS[roomPlan.meals].en}` : '',
+      detail: roomPlan
+        ? `Plan: ${roomPlan.name}\nMeals: ${MEALS[roomPlan.meals].en}`
+        : '',
       detailJa:
         roomPlan &&
-        `${localized(roomPlan, 'name', 'ja')}・${MEALS[roomPlan.meals].ja}`,
+        `プラン：${localized(roomPlan, 'name', 'ja')}\n食事：${MEALS[roomPlan.meals].ja}`,
     },
     {
       ...stay,

@@ -138,14 +138,16 @@ export class LocalContactInputDto {
 }
 
 /** Replaces the whole itinerary: an item left out is removed. */
-export class SaveItineraryDto {
-  @WholeNumber({ min: 1, max: 2 ** 31 - 1 })
-  version!: number;
-
+export class ItineraryInputDto {
   @ListOf(() => ItineraryItemInputDto, { min: 1, max: MAX_ITINERARY_ITEMS })
   items!: ItineraryItemInputDto[];
 
   /** Overseas trips only. */
   @ListOf(() => LocalContactInputDto, { max: MAX_LOCAL_CONTACTS })
   contacts!: LocalContactInputDto[];
+}
+
+export class SaveItineraryDto extends ItineraryInputDto {
+  @WholeNumber({ min: 1, max: 2 ** 31 - 1 })
+  version!: number;
 }

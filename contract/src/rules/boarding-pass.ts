@@ -3,6 +3,7 @@ import type {
   BoardingPassDto,
   BoardingPassLegDto,
 } from '../tickets/barcode.dto';
+import { addDays, daysBetween } from './calendar';
 import { ticketName } from './names';
 
 export type PassMismatch = 'name' | 'flight' | 'date';
@@ -76,6 +77,18 @@ export function passFlightNumber({
 /** `023A` → `23A`. */
 export function passSeat({ seat }: BoardingPassLegDto): string | null {
   return seat?.replace(/^0+(?=\d)/, '') ?? null;
+}
+
+/** The date of a pass, in whichever year puts it nearest to the flight's. */
+export function passDate(
+  { dayOfYear }: BoardingPassLegDto,
+  flightDate: string,
+): string {
+  const year = Number(flightDate.slice(0, 4));
+  const dates = [year, year - 1, year + 1].map((each) =>
+    addDays(`${each}-01-01`, dayOfYear - 1),
+  );
+  return best(dates, (date) => -Math.abs(daysBetween(flightDate, date)));
 }
 
 function isSameService(leg: BoardingPassLegDto, item: PassFlight): boolean {

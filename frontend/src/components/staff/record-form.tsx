@@ -30,6 +30,8 @@ export interface RecordFormProps<
   /** Keeps the screen open after a save, where it would go back. */
   onSaved?: (record: Saved) => void;
   children: (state: RecordFormState<Saved, Input>) => ReactNode;
+  /** The record can't be deleted. */
+  permanent?: boolean;
 }
 
 function DeleteButton({
@@ -74,6 +76,7 @@ function OpenRecordForm<
   opened,
   title,
   onSaved,
+  permanent,
   children,
   ...options
 }: RecordFormProps<Saved, Input> & { opened?: Saved }): ReactElement {
@@ -123,11 +126,13 @@ function OpenRecordForm<
       renderEnd={(allowLeaving) =>
         record && (
           <Column gap="xs">
-            <SavedBy record={record} />
-            <DeleteButton
-              remove={() => options.resource.remove(record.id)}
-              onDeleted={() => closeDeleted(allowLeaving)}
-            />
+            {record.updatedBy ? <SavedBy record={record} /> : null}
+            {!permanent && (
+              <DeleteButton
+                remove={() => options.resource.remove(record.id)}
+                onDeleted={() => closeDeleted(allowLeaving)}
+              />
+            )}
           </Column>
         )
       }

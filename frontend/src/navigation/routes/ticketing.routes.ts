@@ -1,5 +1,5 @@
 import type { Area } from '../area';
-import { UnbuiltScreen } from '../unbuilt-screen';
+import { onDemand } from '../on-demand';
 
 export type TicketingParams = {
   StaffItinerary: { bookingId: string };
@@ -12,17 +12,26 @@ export const ticketingArea: Area<TicketingParams> = {
     StaffItinerary: {
       path: 'staff/bookings/:bookingId/itinerary',
       access: 'agent',
-      screen: UnbuiltScreen,
+      screen: onDemand(
+        () => import('../../screens/ticketing'),
+        'StaffItineraryScreen',
+      ),
     },
     StaffTickets: {
       path: 'staff/bookings/:bookingId/tickets',
       access: 'agent',
-      screen: UnbuiltScreen,
+      screen: onDemand(
+        () => import('../../screens/ticketing'),
+        'StaffTicketsScreen',
+      ),
     },
     StaffDelays: {
       path: 'staff/delays',
       access: 'agent',
-      screen: UnbuiltScreen,
+      screen: onDemand(
+        () => import('../../screens/ticketing'),
+        'StaffDelaysScreen',
+      ),
     },
   },
 };

@@ -1,0 +1,110 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  AIRPORT_STATUSES,
+  SaveAirportDelayDto,
+  type AirportDelayDto,
+} from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDtoForm } from '../../hooks/use-dto-form';
+import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
+import { hasErrorCode, RequestError } from '../../services/request-error';
+import {
+  airportDelays,
+  saveAirportDelay,
+} from '../../services/ticketing-service';
+import { showToast } from '../../stores/toast.store';
+import { SavedBy } from '../staff';
+import { Button, ChipsField, ErrorBanner, Row, TextField } from '../ui';
+import { FormSheet } from './form-sheet';
+
+interface DelaySheetProps {
+  /** Left out for an airport that is not listed yet. */
+  delay?: AirportDelayDto;
+  onClose: () => void;
+}
+
+export function DelaySheet({ delay, onClose }: DelaySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dtoForm = useDtoForm(SaveAirportDelayDto, {
+    airportIata: delay?.airportIata ?? '',
+    status: delay?.status ?? 'delayed',
+    delayMinutes: delay?.delayMinutes ?? null,
+    version: delay?.version ?? 0,
+  });
+  const { control } = dtoForm;
+  const status = useWatch({ control, name: 'status' });
+  const removal = useMutation({
+    mutationFn: airportDelays.remove,
+    onSuccess: () => {
+      refreshAfterStaffWrite();
+      onClose();
+    },
+  });
+
+  const save = async (values: SaveAirportDelayDto): Promise<void> => {
+    try {
+      await saveAirportDelay(values);
+      showToast(t('common.saved'));
+    } catch (failure) {
+      throw hasErrorCode(failure, 'edit_conflict')
+        ? new RequestError('delay_changed')
+        : failure;
+    } finally {
+      refreshAfterStaffWrite();
+    }
+  };
+
+  return (
+    <FormSheet
+      title={delay?.airportIata ?? t('ticketing.delays.add')}
+      dtoForm={dtoForm}
+      submitLabel={t('common.save')}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      {!delay && (
+        <TextField
+          control={control}
+          name="airportIata"
+          label={t('ticketing.delays.airport')}
+          hint={t('ticketing.delays.airportHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      <ChipsField
+        control={control}
+        name="status"
+        label={t('ticketing.delays.status')}
+        hint={t('ticketing.delays.lifetime')}
+        options={AIRPORT_STATUSES.map((value) => ({
+          value,
+          label: t(`ticketing.delays.statuses.${value}`),
+        }))}
+      />
+      {status === 'delayed' && (
+        <TextField
+          control={control}
+          name="delayMinutes"
+          label={t('ticketing.delays.minutes')}
+          inputMode="numeric"
+        />
+      )}
+      {delay && (
+        <Row wrap justify="space-between">
+          <SavedBy record={delay} />
+          <Button
+            compact
+            variant="dangerLink"
+            label={t('common.remove')}
+            busy={removal.isPending}
+            onPress={() => removal.mutate(delay.id)}
+          />
+        </Row>
+      )}
+      <ErrorBanner error={removal.error} />
+    </FormSheet>
+  );
+}

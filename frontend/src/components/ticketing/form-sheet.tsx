@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import type { DtoForm } from '../../hooks/use-dto-form';
+import { errorText } from '../../services/error-text';
+import { RequestError } from '../../services/request-error';
+import { confirmDiscard } from '../staff';
+import { Banner, Button, Column, Sheet } from '../ui';
+
+interface FormSheetProps<Values extends FieldValues> {
+  title: string;
+  dtoForm: DtoForm<Values>;
+  submitLabel: string;
+  onSubmit: (values: Values) => Promise<unknown> | void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form in a sheet, which closes once it is sent and asks before dropping what was typed. */
+export function FormSheet<Values extends FieldValues>({
+  title,
+  dtoForm: { control, submit, submitting, error },
+  submitLabel,
+  onSubmit,
+  onClose,
+  children,
+}: FormSheetProps<Values>): ReactElement {
+  const { isDirty } = useFormState({ control });
+  const leave = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+  const send = submit(async (values) => {
+    await onSubmit(values);
+    onClose();
+  });
+  const isShownAtField =
+    error instanceof RequestError && Object.keys(error.fields).length > 0;
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={() => void leave()}
+      footer={
+        <Column gap="sm">
+          {error && !isShownAtField ? (
+            <Banner tone="danger" message={errorText(error, 'ticketing')} />
+          ) : null}
+          <Button label={submitLabel} busy={submitting} onPress={send} />
+        </Column>
+      }
+    >
+      <Column>{children}</Column>
+    </Sheet>
+  );
+}

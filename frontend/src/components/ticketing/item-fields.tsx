@@ -1,0 +1,112 @@
+import {
+  localized,
+  OUTLINE_KINDS,
+  takesTickets,
+  type ItineraryInputDto,
+  type ItineraryItemInputDto,
+  type TripDto,
+} from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/use-format';
+import { staffAccommodations } from '../../services/staff-catalog-service';
+import { BilingualField, FieldRow, RecordField } from '../staff';
+import { ChipsField, Column, DateField, TextField, type Bound } from '../ui';
+import { KIND_ICONS } from '../trips/kind-icons';
+
+interface ItemFieldsProps {
+  form: UseFormReturn<ItineraryInputDto>;
+  index: number;
+  trip: TripDto;
+}
+
+type ItemField = Exclude<keyof ItineraryItemInputDto, 'id' | `${string}Ja`>;
+
+const CODE_INPUT = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+} as const;
+const PLAIN_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+/** The fields of one itinerary item, which follow its kind. */
+export function ItemFields({
+  form: { control },
+  index,
+  trip,
+}: ItemFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const kind = useWatch({ control, name: `items.${index}.kind` });
+  const field = (
+    name: ItemField,
+  ): Bound<ItineraryInputDto> & { label: string } => ({
+    control,
+    name: `items.${index}.${name}`,
+    label: t(`ticketing.item.${name}`),
+  });
+  const isFlight = kind === 'flight';
+  const zone = {
+    ...PLAIN_INPUT,
+    placeholder: trip.timeZone,
+    hint: isFlight ? t('ticketing.item.zoneHint') : undefined,
+  };
+  const isOverseas = trip.product.market === 'overseas';
+
+  return (
+    <Column>
+      <ChipsField
+        {...field('kind')}
+        options={OUTLINE_KINDS.map((value) => ({
+          value,
+          label: t(`ticketing.kinds.${value}`),
+          icon: KIND_ICONS[value],
+        }))}
+      />
+      <BilingualField {...field('title')} />
+      <FieldRow narrow>
+        <DateField {...field('startDate')} />
+        <DateField {...field('startTime')} mode="time" />
+        {isOverseas && <TextField {...field('startZone')} {...zone} />}
+      </FieldRow>
+      <FieldRow narrow>
+        <DateField {...field('endDate')} />
+        <DateField {...field('endTime')} mode="time" />
+        {isOverseas && <TextField {...field('endZone')} {...zone} />}
+      </FieldRow>
+      {takesTickets({ kind }) && (
+        <>
+          <BilingualField {...field('serviceNumber')} />
+          <BilingualField {...field('fromName')} />
+          <BilingualField {...field('toName')} />
+        </>
+      )}
+      {isFlight && (
+        <>
+          <FieldRow narrow>
+            <TextField {...field('airportIata')} {...CODE_INPUT} />
+            <TextField {...field('arrivalIata')} {...CODE_INPUT} />
+            <TextField {...field('carrierCode')} {...CODE_INPUT} />
+            <TextField {...field('terminal')} />
+          </FieldRow>
+          <TextField
+            {...field('checkInUrl')}
+            {...PLAIN_INPUT}
+            inputMode="url"
+          />
+        </>
+      )}
+      {kind === 'stay' && (
+        <RecordField
+          {...field('accommodationId')}
+          clearable
+          source={staffAccommodations}
+          describe={(lodging) => ({
+            title: localized(lodging, 'name', locale),
+          })}
+        />
+      )}
+      <BilingualField {...field('detail')} multiline />
+    </Column>
+  );
+}

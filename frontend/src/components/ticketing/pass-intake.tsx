@@ -1,0 +1,84 @@
+import type { ReadBarcodeDto } from '@travel-booking/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useBarcodeReader } from '../../hooks/use-ticketing';
+import { pickDocument } from '../../services/device/file-picker';
+import {
+  pickPhoto,
+  type PickedPhoto,
+} from '../../services/device/photo-library';
+import { errorText } from '../../services/error-text';
+import { showToast } from '../../stores/toast.store';
+import { Banner, Button, Card, Column, Row, Text } from '../ui';
+import { PasteSheet } from './paste-sheet';
+
+/** Takes in what the airline or railway sent. */
+export function PassIntake({
+  onRead,
+}: {
+  onRead: (barcodes: ReadBarcodeDto[]) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [pasting, setPasting] = useState(false);
+  const accept = (barcodes: ReadBarcodeDto[]): void => {
+    onRead(barcodes);
+    showToast(t('ticketing.intake.read', { count: barcodes.length }));
+  };
+  const reader = useBarcodeReader(accept);
+  const readFrom = (pick: () => Promise<PickedPhoto | null>) => (): void => {
+    void pick().then((file) => file && reader.mutate(file));
+  };
+
+  return (
+    <Card variant="quiet">
+      <Column>
+        <Column gap="xs">
+          <Text bold>{t('ticketing.intake.title')}</Text>
+          <Text variant="small" color="secondaryText">
+            {t('ticketing.intake.hint')}
+          </Text>
+        </Column>
+        <Row wrap>
+          <Button
+            variant="secondary"
+            icon="file-upload-outline"
+            label={t('ticketing.intake.file')}
+            busy={reader.isPending}
+            onPress={readFrom(pickDocument)}
+            style={styles.main}
+          />
+          <Button
+            variant="outline"
+            icon="image-outline"
+            label={t('ticketing.intake.photo')}
+            disabled={reader.isPending}
+            onPress={readFrom(pickPhoto)}
+            style={styles.other}
+          />
+          <Button
+            variant="outline"
+            icon="content-paste"
+            label={t('ticketing.intake.paste')}
+            onPress={() => setPasting(true)}
+            style={styles.other}
+          />
+        </Row>
+        {reader.error && (
+          <Banner
+            tone="danger"
+            message={errorText(reader.error, 'ticketing')}
+          />
+        )}
+      </Column>
+      {pasting && (
+        <PasteSheet onRead={accept} onClose={() => setPasting(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flexGrow: 2, flexBasis: 260 },
+  other: { flexGrow: 1 },
+});

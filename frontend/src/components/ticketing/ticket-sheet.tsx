@@ -1,0 +1,151 @@
+import { TicketInputDto, type ReadBarcodeDto } from '@travel-booking/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDtoForm } from '../../hooks/use-dto-form';
+import { useLocale } from '../../hooks/use-format';
+import { useBarcodeReader } from '../../hooks/use-ticketing';
+import { pickDocument } from '../../services/device/file-picker';
+import { errorText } from '../../services/error-text';
+import { RequestError } from '../../services/request-error';
+import {
+  lacksNumber,
+  mismatchesOf,
+  withBarcode,
+  type Slot,
+  type TicketDraft,
+} from '../../utils/ticket-drafts';
+import { BilingualField, FieldRow } from '../staff';
+import { Banner, Button, Row, Text, TextField } from '../ui';
+import { BarcodeThumbnail } from './barcode-thumbnail';
+import { FormSheet } from './form-sheet';
+import { serviceAndTime } from './leg-text';
+
+interface TicketSheetProps {
+  slot: Slot;
+  draft: TicketDraft;
+  onDone: (draft: TicketDraft) => void;
+  onClose: () => void;
+}
+
+const CODE_INPUT = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+} as const;
+
+/** One ticket's details, typed in or corrected. Nothing is issued until the whole batch is. */
+export function TicketSheet({
+  slot,
+  draft,
+  onDone,
+  onClose,
+}: TicketSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const dtoForm = useDtoForm(TicketInputDto, draft.input);
+  const { control, form } = dtoForm;
+  const [barcode, setBarcode] = useState(draft.barcode);
+
+  const attach = (found: ReadBarcodeDto[]): void => {
+    const fitting = found.find(
+      ({ boardingPass }) =>
+        boardingPass && mismatchesOf(boardingPass, slot).length === 0,
+    );
+    const attached = withBarcode(
+      { input: form.getValues(), barcode },
+      fitting ?? found[0],
+      slot.item,
+    );
+    form.reset(attached.input, { keepDefaultValues: true });
+    setBarcode(attached.barcode);
+  };
+  const reader = useBarcodeReader(attach);
+
+  const finish = (input: TicketInputDto): void => {
+    if (lacksNumber(input))
+      throw new RequestError('invalid_input', 400, {
+        ticketNumber: 'ticket_or_reservation',
+      });
+    onDone({ input, barcode });
+  };
+  const codeField = (
+    name: 'ticketNumber' | 'reservationNumber' | 'airlineCode' | 'car' | 'seat',
+  ): ReactElement => (
+    <TextField
+      {...CODE_INPUT}
+      control={control}
+      name={name}
+      label={t(`ticketing.fields.${name}`)}
+    />
+  );
+  const isRail = slot.item.kind === 'rail';
+
+  return (
+    <FormSheet
+      title={slot.traveller.nameLatin}
+      dtoForm={dtoForm}
+      submitLabel={t('ticketing.sheet.done')}
+      onSubmit={finish}
+      onClose={onClose}
+    >
+      <Text color="secondaryText">{serviceAndTime(slot.item, locale)}</Text>
+      <Row wrap>
+        {barcode && <BarcodeThumbnail barcode={barcode} />}
+        <Button
+          compact
+          variant="outline"
+          icon="qrcode"
+          label={t(
+            barcode
+              ? 'ticketing.sheet.replaceBarcode'
+              : 'ticketing.sheet.addBarcode',
+          )}
+          busy={reader.isPending}
+          onPress={() =>
+            void pickDocument().then((file) => file && reader.mutate(file))
+          }
+        />
+        {barcode && (
+          <Button
+            compact
+            variant="dangerLink"
+            label={t('common.remove')}
+            onPress={() => setBarcode(null)}
+          />
+        )}
+      </Row>
+      {reader.error && (
+        <Banner tone="danger" message={errorText(reader.error, 'ticketing')} />
+      )}
+      <FieldRow narrow>
+        {codeField('ticketNumber')}
+        {codeField('reservationNumber')}
+      </FieldRow>
+      <FieldRow narrow>
+        {codeField(isRail ? 'car' : 'airlineCode')}
+        {codeField('seat')}
+      </FieldRow>
+      {isRail ? (
+        <BilingualField
+          control={control}
+          name="collection"
+          label={t('ticketing.fields.collection')}
+          multiline
+        />
+      ) : (
+        <TextField
+          control={control}
+          name="checkInUrl"
+          label={t('ticketing.fields.checkInUrl')}
+          hint={
+            slot.item.checkInUrl
+              ? t('ticketing.sheet.checkInUrlHint')
+              : undefined
+          }
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,143 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  ReadBarcodeDto,
+  StaffTicketDto,
+  TripDto,
+} from '@travel-booking/contract';
+import { useState } from 'react';
+import type { PickedPhoto } from '../services/device/photo-library';
+import { hasErrorCode } from '../services/request-error';
+import {
+  fetchStaffTickets,
+  issueTickets,
+  readBarcodeFile,
+  withdrawTicket,
+} from '../services/ticketing-service';
+import { fetchTrip } from '../services/trips-service';
+import {
+  addBarcodes,
+  NO_DRAFTS,
+  placeCode,
+  slotsOf,
+  type Drafts,
+  type LooseCode,
+  type Slot,
+  type TicketDraft,
+} from '../utils/ticket-drafts';
+import { refreshAfterStaffWrite } from './use-staff-records';
+
+export interface TicketedTrip {
+  trip: TripDto;
+  tickets: StaffTicketDto[];
+}
+
+export function useTicketedTrip(
+  bookingId: string,
+): UseQueryResult<TicketedTrip> {
+  return useQuery({
+    queryKey: ['staff', 'ticketed-trip', bookingId],
+    queryFn: async () => {
+      const [trip, tickets] = await Promise.all([
+        fetchTrip(bookingId),
+        fetchStaffTickets(bookingId),
+      ]);
+      return { trip, tickets };
+    },
+    gcTime: 0,
+    // A colleague's reissue must surface as a conflict, not slip in under the drafts.
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
+  });
+}
+
+export function useBarcodeReader(
+  onRead: (barcodes: ReadBarcodeDto[]) => void,
+): UseMutationResult<ReadBarcodeDto[], Error, PickedPhoto> {
+  return useMutation({
+    mutationFn: readBarcodeFile,
+    onSuccess: (barcodes) => onRead(barcodes),
+  });
+}
+
+export interface TicketDesk {
+  slots: Slot[];
+  drafts: Drafts;
+  /** The slots that have a draft, in the order in which they are sent. */
+  drafted: Slot[];
+  add: (barcodes: ReadBarcodeDto[]) => void;
+  place: (code: LooseCode, slot: Slot) => void;
+  dropLoose: (code: LooseCode) => void;
+  /** Null removes the draft. */
+  setDraft: (slot: Slot, draft: TicketDraft | null) => void;
+  issue: UseMutationResult<void, Error, void>;
+  withdraw: UseMutationResult<void, Error, StaffTicketDto>;
+}
+
+function reloadOnConflict(error: Error): void {
+  if (
+    ['edit_conflict', 'not_found', 'pass_mismatch'].some((code) =>
+      hasErrorCode(error, code),
+    )
+  )
+    refreshAfterStaffWrite();
+}
+
+/** A booking's tickets, and the drafts that an agent gathers to issue together. */
+export function useTicketDesk({ trip, tickets }: TicketedTrip): TicketDesk {
+  const [drafts, setDrafts] = useState(NO_DRAFTS);
+  const slots = slotsOf(trip, tickets);
+  const drafted = slots.filter(({ key }) => key in drafts.bySlot);
+
+  const issue = useMutation({
+    mutationFn: () =>
+      issueTickets({
+        bookingId: trip.id,
+        tickets: drafted.map(({ key, ticket }) => {
+          const { input, barcode } = drafts.bySlot[key];
+          return { ...input, barcodeId: barcode?.id, version: ticket?.version };
+        }),
+      }),
+    onSuccess: () => {
+      setDrafts(({ loose }) => ({ bySlot: {}, loose }));
+      refreshAfterStaffWrite();
+    },
+    onError: reloadOnConflict,
+  });
+  const withdraw = useMutation({
+    mutationFn: withdrawTicket,
+    onSuccess: refreshAfterStaffWrite,
+    onError: reloadOnConflict,
+  });
+
+  const change = (next: (current: Drafts) => Drafts): void => {
+    issue.reset();
+    withdraw.reset();
+    setDrafts(next);
+  };
+
+  return {
+    slots,
+    drafts,
+    drafted,
+    issue,
+    withdraw,
+    add: (barcodes) =>
+      change((current) => addBarcodes(current, barcodes, trip, slots)),
+    place: (code, slot) => change((current) => placeCode(current, code, slot)),
+    dropLoose: (code) =>
+      change((current) => ({
+        ...current,
+        loose: current.loose.filter(({ key }) => key !== code.key),
+      })),
+    setDraft: ({ key }, draft) =>
+      change(({ bySlot: { [key]: _replaced, ...others }, loose }) => ({
+        loose,
+        bySlot: draft ? { ...others, [key]: draft } : others,
+      })),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './staff-delays-screen';
+export * from './staff-itinerary-screen';
+export * from './staff-tickets-screen';
