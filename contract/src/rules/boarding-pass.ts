@@ -55,9 +55,13 @@ function lettersOf(name: string): string {
 export function isPassFor(passName: string, nameLatin: string): boolean {
   const [family, given = ''] = passName.split('/').map(lettersOf);
   const name = lettersOf(nameLatin);
+  if (!family) return false;
   const mayBeCut = passName.length >= CUT_NAME_LENGTH;
   if (passName.indexOf('/') === CUT_FAMILY_LENGTH && name.startsWith(family)) {
-    return name.includes(given, family.length);
+    return ticketName(nameLatin)
+      .split(' ')
+      .slice(1)
+      .some((word) => word.startsWith(given));
   }
   return TITLES.some((title) =>
     mayBeCut

@@ -12,7 +12,7 @@ import { useFormat, useLocale } from '../../hooks/use-format';
 import { colors, spacing } from '../../styles';
 import { Badge, Button, Card, Column, Icon, Row, Tappable, Text } from '../ui';
 import { ItemFields } from './item-fields';
-import { KIND_ICONS } from '../trips/kind-icons';
+import { KIND_ICONS } from '../search/catalog-icons';
 
 interface ItemCardProps {
   form: UseFormReturn<ItineraryInputDto>;

@@ -13,7 +13,7 @@ import { useLocale } from '../../hooks/use-format';
 import { staffAccommodations } from '../../services/staff-catalog-service';
 import { BilingualField, FieldRow, RecordField } from '../staff';
 import { ChipsField, Column, DateField, TextField, type Bound } from '../ui';
-import { KIND_ICONS } from '../trips/kind-icons';
+import { KIND_ICONS } from '../search/catalog-icons';
 
 interface ItemFieldsProps {
   form: UseFormReturn<ItineraryInputDto>;

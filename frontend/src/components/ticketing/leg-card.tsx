@@ -6,7 +6,7 @@ import { useLocale } from '../../hooks/use-format';
 import { colors, spacing } from '../../styles';
 import type { Slot } from '../../utils/ticket-drafts';
 import { Card, Column, Divider, Icon, Row, Text } from '../ui';
-import { KIND_ICONS } from '../trips/kind-icons';
+import { KIND_ICONS } from '../search/catalog-icons';
 import { serviceAndTime } from './leg-text';
 
 interface LegCardProps {

@@ -1,12 +1,13 @@
 import { parseBoardingPass } from '../boarding-pass';
-import { edit, type GreyImage, scaleWithin, toGrey, WHITE } from './grey-image';
+import { edit, type GreyImage, toGrey, WHITE } from './grey-image';
 import { scan, type Sighting } from './scan';
 
 /** Degrees to turn a page by: the PDF417 reader follows rows only when they are nearly level. */
 export const PHOTO_TILTS = [3, 6, 9, 12, 16, 20, 25, 30, 35, 40, 45];
 export const SCAN_TILTS = [2, 5];
 
-const MAX_TILTED_PIXELS = 3_000_000;
+/** Bounds the side and not the area, since turning a long picture makes it a square. */
+const MAX_TILTED_SIDE = 2200;
 const SMALL_PICTURE_PIXELS = 1_000_000;
 
 export function isBoardingPass({ result }: Sighting): boolean {
@@ -38,8 +39,12 @@ async function searchForPdf417(
   const negative = await scan(await toGrey(edit(page).negate()), ['PDF417']);
   if (negative.length) return inReadingOrder(negative);
 
-  const width = Math.ceil(page.width * scaleWithin(page, MAX_TILTED_PIXELS));
-  const small = await toGrey(edit(page).resize(width));
+  const small = await toGrey(
+    edit(page).resize(MAX_TILTED_SIDE, MAX_TILTED_SIDE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    }),
+  );
   const isDark = (await edit(small).stats()).channels[0].mean < 96;
   const views = isDark ? [small, await toGrey(edit(small).negate())] : [small];
 
