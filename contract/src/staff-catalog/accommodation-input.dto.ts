@@ -18,7 +18,6 @@ import {
   type MealPlan,
 } from '../catalog/catalog-codes';
 import { SearchPageQueryDto } from '../common/common.dto';
-import { PictureDto } from '../media';
 import { Version } from './version';
 
 export class AccommodationInputDto {
@@ -62,7 +61,6 @@ export class StaffAccommodationDto extends AccommodationEditDto {
   id!: string;
   updatedBy!: string;
   updatedAt!: string;
-  picture!: PictureDto | null;
 }
 
 export class StaffAccommodationPageDto {

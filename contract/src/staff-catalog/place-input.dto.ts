@@ -8,7 +8,6 @@ import {
   WholeNumber,
   textRule,
 } from '../common/fields';
-import { PictureDto } from '../media';
 import { Version } from './version';
 
 export class DestinationInputDto {
@@ -52,7 +51,6 @@ export class StaffDestinationDto extends DestinationEditDto {
   id!: string;
   updatedBy!: string;
   updatedAt!: string;
-  picture!: PictureDto | null;
 }
 
 export class StaffDestinationPageDto {

@@ -23,7 +23,6 @@ import {
 } from '../catalog/catalog-codes';
 import { NamedPlaceDto } from '../catalog/destination.dto';
 import { SearchPageQueryDto } from '../common/common.dto';
-import { PictureDto } from '../media';
 import { Version } from './version';
 
 const TRIP_DAY = { min: 1, max: MAX_NIGHTS + 5 };
@@ -186,7 +185,6 @@ export class StaffProductDto extends ProductEditDto {
   updatedBy!: string;
   updatedAt!: string;
   market!: Market;
-  pictures!: PictureDto[];
 }
 
 export class StaffProductQueryDto extends SearchPageQueryDto {
@@ -203,7 +201,7 @@ export class StaffProductRowDto {
   nights!: number;
   published!: boolean;
   destination!: NamedPlaceDto;
-  picture!: PictureDto | null;
+  pictureId!: string | null;
   /** Null when no departure is still on sale. */
   lastDepartureDate!: string | null;
 }

@@ -32,21 +32,31 @@ export interface RecordFormState<
   discardEdits: () => void;
 }
 
+export function formValues<
+  Saved extends StaffRecordDto,
+  Input extends FieldValues,
+>(
+  { blank, toValues }: RecordFormOptions<Saved, Input>,
+  saved: Saved | undefined,
+): Input {
+  if (!saved) return blank as Input;
+  if (toValues) return toValues(saved) as Input;
+  return Object.fromEntries(
+    Object.keys(blank).map((field) => [field, saved[field as keyof Saved]]),
+  ) as Input;
+}
+
 /** A form for one staff record, which never saves over a version that its user has not seen. */
 export function useRecordForm<
   Saved extends StaffRecordDto,
   Input extends FieldValues,
 >(
-  { resource, dto, blank, toValues }: RecordFormOptions<Saved, Input>,
+  options: RecordFormOptions<Saved, Input>,
   opened: Saved | undefined,
 ): RecordFormState<Saved, Input> {
-  const valuesOf = (saved: Saved | undefined): Input => {
-    if (!saved) return blank as Input;
-    if (toValues) return toValues(saved) as Input;
-    return Object.fromEntries(
-      Object.keys(blank).map((field) => [field, saved[field as keyof Saved]]),
-    ) as Input;
-  };
+  const { resource, dto } = options;
+  const valuesOf = (saved: Saved | undefined): Input =>
+    formValues(options, saved);
   const [record, setRecord] = useState(opened);
   const [conflicted, setConflicted] = useState(false);
   const dtoForm = useDtoForm(dto, valuesOf(opened) as DefaultValues<Input>);

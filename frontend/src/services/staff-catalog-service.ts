@@ -20,7 +20,7 @@ import type {
   StaffRoomPlanDto,
 } from '@travel-booking/contract';
 import { apiClient } from './api-client';
-import { staffResource, staffSource } from './staff-service';
+import { staffResource, staffSource, type StaffSource } from './staff-service';
 
 export const staffDestinations = staffResource<
   StaffDestinationDto,
@@ -48,6 +48,14 @@ export const staffProductRows = staffSource<StaffProductRowDto>('products');
 export const staffProducts = staffResource<StaffProductDto, ProductInputDto>(
   'products',
 );
+
+export type ProductTitle = Pick<
+  StaffProductRowDto,
+  'id' | 'title' | 'titleJa' | 'type' | 'nights'
+>;
+export const staffProductTitles: StaffSource<ProductTitle> & {
+  get: (id: string) => Promise<ProductTitle>;
+} = { ...staffProductRows, get: staffProducts.get };
 
 export const staffAllotments = {
   leg: staffResource<StaffAllotmentDto, AllotmentInputDto>('leg-allotments'),

@@ -1,9 +1,10 @@
-import { Entity, Property, type Opt } from '@mikro-orm/core';
+import { Entity, Index, Property, type Opt } from '@mikro-orm/core';
 import type { Facility } from '@travel-booking/contract';
 import { References, StaffRecord } from '../../database/row';
 import { Picture } from '../../media/picture.entity';
 
 @Entity()
+@Index({ name: 'accommodation_by_name', properties: ['name', 'id'] })
 export class Accommodation extends StaffRecord {
   @Property({ type: 'text' })
   name!: string;

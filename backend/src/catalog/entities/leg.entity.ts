@@ -1,10 +1,17 @@
-import { Check, Entity, Property, type Opt } from '@mikro-orm/core';
+import { Check, Entity, Index, Property, type Opt } from '@mikro-orm/core';
 import type { LegMode } from '@travel-booking/contract';
 import { StaffRecord } from '../../database/row';
 
 /** A daily train or flight in one class, which any product may offer. Times are local. */
 @Entity()
-@Check({ name: 'leg_arrival_day', expression: 'arrival_day_offset >= -1 and arrival_day_offset <= 2' })
+@Check({
+  name: 'leg_arrival_day',
+  expression: 'arrival_day_offset >= -1 and arrival_day_offset <= 2',
+})
+@Index({
+  name: 'leg_by_route',
+  expression: `create index leg_by_route on leg ((from_name || ' ' || to_name || ' ' || departure_time), id)`,
+})
 export class Leg extends StaffRecord {
   @Property({ type: 'text' })
   mode!: LegMode;

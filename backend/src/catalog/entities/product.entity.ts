@@ -1,15 +1,34 @@
 import { Check, Entity, Index, Property, type Opt } from '@mikro-orm/core';
-import type { CancellationTier, Market, OutlineItem, ProductType } from '@travel-booking/contract';
+import type {
+  CancellationTier,
+  Market,
+  OutlineItem,
+  ProductType,
+} from '@travel-booking/contract';
 import { References, StaffRecord } from '../../database/row';
 import { Accommodation } from './accommodation.entity';
 import { DepartureArea } from './departure-area.entity';
 import { Destination } from './destination.entity';
 
 @Entity()
-@Check({ name: 'product_stay', expression: 'nights >= 0 and check_in_day >= 1' })
-@Check({ name: 'product_type_in_market', expression: `(market = 'domestic') = starts_with(type, 'stay')` })
-@Index({ name: 'product_by_destination', properties: ['destinationId', 'type', 'departureAreaId'] })
+@Check({
+  name: 'product_stay',
+  expression: 'nights >= 0 and check_in_day >= 1',
+})
+@Check({
+  name: 'product_type_in_market',
+  expression: `(market = 'domestic') = starts_with(type, 'stay')`,
+})
+@Index({
+  name: 'product_by_destination',
+  properties: ['destinationId', 'type', 'departureAreaId'],
+})
 @Index({ name: 'product_by_type', properties: ['type', 'departureAreaId'] })
+@Index({ name: 'product_by_title', properties: ['title', 'id'] })
+@Index({
+  name: 'product_title_search',
+  expression: `create index product_title_search on product using gin (normalize(coalesce(title, '') || ' ' || coalesce(title_ja, ''), nfkc) gin_trgm_ops)`,
+})
 export class Product extends StaffRecord {
   @Property({ type: 'text' })
   market!: Market;

@@ -9,7 +9,6 @@ import type {
 import { Accommodation } from '../entities';
 import { listEntities, textOf, type Listing } from './staff-lists';
 import { StaffRecords } from './staff-records';
-import { withPictures } from './with-pictures';
 
 const LISTING: Listing = {
   table: 'accommodation',
@@ -27,18 +26,14 @@ export class StaffAccommodationsService extends StaffRecords<
   protected readonly what = 'accommodation';
 
   list(query: SearchPageQueryDto): Promise<Page<StaffAccommodationDto>> {
-    return listEntities(this.db, Accommodation, LISTING, query, (found) =>
-      this.present(found),
-    );
+    return listEntities(this.db, Accommodation, LISTING, query, this.present);
   }
 
-  protected present(
-    accommodations: Accommodation[],
-  ): Promise<StaffAccommodationDto[]> {
-    return withPictures(
-      this.db,
-      accommodations.map((house) => ({ ...house, ...house.staffFields() })),
-    );
+  protected present(accommodations: Accommodation[]): StaffAccommodationDto[] {
+    return accommodations.map((house) => ({
+      ...house,
+      ...house.staffFields(),
+    }));
   }
 
   protected override problemsOf({
@@ -52,9 +47,6 @@ export class StaffAccommodationsService extends StaffRecords<
   }
 
   protected override isBooked({ id }: Accommodation): Promise<boolean> {
-    return this.exists(
-      `booking where product -> 'accommodation' ->> 'id' = $1`,
-      id,
-    );
+    return this.exists(`booking where product ->> 'accommodationId' = $1`, id);
   }
 }

@@ -25,6 +25,7 @@ import {
   StaffRoomAllotmentsService,
 } from './staff-allotments.service';
 
+@Access('agent')
 abstract class AllotmentsController {
   protected constructor(private readonly allotments: StaffAllotmentsService) {}
 
@@ -73,7 +74,6 @@ abstract class AllotmentsController {
 }
 
 @Controller('staff/leg-allotments')
-@Access('agent')
 export class StaffLegAllotmentsController extends AllotmentsController {
   constructor(allotments: StaffLegAllotmentsService) {
     super(allotments);
@@ -81,7 +81,6 @@ export class StaffLegAllotmentsController extends AllotmentsController {
 }
 
 @Controller('staff/room-allotments')
-@Access('agent')
 export class StaffRoomAllotmentsController extends AllotmentsController {
   constructor(allotments: StaffRoomAllotmentsService) {
     super(allotments);

@@ -11,7 +11,6 @@ import { placesWithinSql } from '../catalog-sql';
 import { Destination } from '../entities';
 import { listEntities, textOf } from './staff-lists';
 import { StaffRecords } from './staff-records';
-import { withPictures } from './with-pictures';
 
 @Injectable()
 export class StaffDestinationsService extends StaffRecords<
@@ -34,20 +33,15 @@ export class StaffDestinationsService extends StaffRecords<
       Destination,
       { table: 'destination', sortKey: 'name', searched },
       query,
-      (found) => this.present(found),
+      this.present,
     );
   }
 
-  protected present(
-    destinations: Destination[],
-  ): Promise<StaffDestinationDto[]> {
-    return withPictures(
-      this.db,
-      destinations.map((destination) => {
-        const { searchKeys, regionKey, ...fields } = destination;
-        return { ...fields, ...destination.staffFields() };
-      }),
-    );
+  protected present(destinations: Destination[]): StaffDestinationDto[] {
+    return destinations.map((destination) => {
+      const { searchKeys, regionKey, ...fields } = destination;
+      return { ...fields, ...destination.staffFields() };
+    });
   }
 
   protected override async problemsOf(

@@ -14,7 +14,6 @@ import {
   type StaffProductQueryDto,
   type StaffProductRowDto,
 } from '@travel-booking/contract';
-import { pictureJson, picturesJson } from '../../media/picture-sql';
 import {
   columns,
   jsonArray,
@@ -29,13 +28,13 @@ import { StaffRecords } from './staff-records';
 
 const CHOICE = columns('link', 'isDefault', 'extraPerAdult', 'extraPerChild');
 
-const PARTS = `select ${picturesJson('$2')} as pictures,
+const PARTS = `select 
   (select ${jsonArray(jsonObject({ ...columns('link', 'legId', 'direction', 'day'), ...CHOICE }), LEG_ORDER)}
    from product_leg link join leg on leg.id = link.leg_id where link.product_id = $1) as legs,
   (select ${jsonArray(jsonObject({ ...columns('link', 'roomPlanId'), ...CHOICE }), ROOM_PLAN_ORDER)}
    from product_room_plan link join room_plan plan on plan.id = link.room_plan_id where link.product_id = $1) as "roomPlans"`;
 
-type Parts = Pick<StaffProductDto, 'pictures' | 'legs' | 'roomPlans'>;
+type Parts = Pick<StaffProductDto, 'legs' | 'roomPlans'>;
 
 const REFERENCES = `select
   (select country from destination where id = $1) as country,
@@ -90,7 +89,7 @@ export class StaffProductsService extends StaffRecords<
       select: (
         values,
       ) => `id, type, title, title_ja as "titleJa", nights, published,
-        ${pictureJson('listed.picture_ids[1]')} as picture,
+        picture_ids[1] as "pictureId",
         (select ${jsonObject(placeFields('place'))} from destination place where place.id = listed.destination_id) as destination,
         (select max(date) from departure
          where product_id = listed.id and date >= ${values.add(firstDateOnSale(this.clock.now()), 'date')}) as "lastDepartureDate"`,
@@ -101,10 +100,7 @@ export class StaffProductsService extends StaffRecords<
   protected present(products: Product[]): Promise<StaffProductDto[]> {
     return Promise.all(
       products.map(async (product) => {
-        const [parts] = await this.db.query<Parts>(PARTS, [
-          product.id,
-          product.pictureIds,
-        ]);
+        const [parts] = await this.db.query<Parts>(PARTS, [product.id]);
         return { ...product, ...product.staffFields(), ...parts };
       }),
     );

@@ -8,7 +8,12 @@ import type { EntityManager } from '@mikro-orm/postgresql';
 import { Injectable } from '@nestjs/common';
 import type { FieldProblems } from '@travel-booking/contract';
 import type { Actor } from '../../common/access';
-import { ApiError, invalidInput, notFound } from '../../common/api-error';
+import {
+  ApiError,
+  editConflict,
+  invalidInput,
+  notFound,
+} from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import type { StaffRecord } from '../../database/row';
@@ -68,11 +73,11 @@ export abstract class StaffRecords<
     const input = fields as Input;
     await this.db.transaction(async (em) => {
       const record = await this.find(id, LockMode.PESSIMISTIC_WRITE);
-      const before = { ...record };
-      record.stamp(actor, this.clock.now(), version);
-      refuseProblems(await this.problemsOf(input, before));
-      Object.assign(record, this.columnsOf(input));
+      if (record.version !== version) throw editConflict();
+      refuseProblems(await this.problemsOf(input, record));
       await this.removeParts(em, id);
+      record.stamp(actor, this.clock.now());
+      Object.assign(record, this.columnsOf(input));
       this.addParts(em, id, input);
     });
     return this.get(id);

@@ -1,11 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import type { StaffRecordDto } from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useGoBack } from '../../hooks/use-navigation';
 import {
+  formValues,
   type RecordFormOptions,
   type RecordFormState,
   useRecordForm,
@@ -27,6 +28,10 @@ export interface RecordFormProps<
   title: string;
   /** `NEW_RECORD` for a new one. */
   id: string;
+  /** A new record starts as a copy of this one, but for the `changes`. */
+  copyOf?: { id: string | undefined; changes?: Partial<Input> };
+  /** Can't be deleted. */
+  permanent?: boolean;
   /** Keeps the screen open after a save, where it would go back. */
   onSaved?: (record: Saved) => void;
   children: (state: RecordFormState<Saved, Input>) => ReactNode;
@@ -75,6 +80,7 @@ function OpenRecordForm<
 >({
   opened,
   title,
+  permanent,
   onSaved,
   permanent,
   children,
@@ -147,20 +153,30 @@ export function RecordForm<
   Saved extends StaffRecordDto,
   Input extends FieldValues,
 >(props: RecordFormProps<Saved, Input>): ReactElement {
-  const { resource, id, title } = props;
+  const { resource, id, title, copyOf } = props;
+  const isNew = id === NEW_RECORD;
+  const loadedId = isNew ? copyOf?.id : id;
   // A form always opens on the newest version, and no refetch may change it under the typing.
   const opened = useQuery({
-    queryKey: ['staff-form', resource.name, id],
-    queryFn: () => resource.get(id),
-    enabled: id !== NEW_RECORD,
+    queryKey: ['staff-form', resource.name, id, loadedId],
+    queryFn: loadedId ? () => resource.get(loadedId) : skipToken,
     gcTime: 0,
     staleTime: 'static',
   });
-  if (id === NEW_RECORD || opened.data)
+  if (loadedId && !opened.data) {
+    return (
+      <Screen title={title}>
+        <QueryState query={opened} />
+      </Screen>
+    );
+  }
+  if (!isNew)
     return <OpenRecordForm key={id} {...props} opened={opened.data} />;
-  return (
-    <Screen title={title}>
-      <QueryState query={opened} />
-    </Screen>
-  );
+  const blank = opened.data
+    ? ({
+        ...formValues(props, opened.data),
+        ...copyOf?.changes,
+      } as DefaultValues<Input>)
+    : props.blank;
+  return <OpenRecordForm key={id} {...props} blank={blank} />;
 }

@@ -62,7 +62,9 @@ interface RecordRowProps {
   subtitle?: string;
   /** A thumbnail. */
   leading?: ReactNode;
-  /** Badges or figures, at the right. */
+  /** Below the text. */
+  badges?: ReactNode;
+  /** Figures or a short badge, at the right. */
   trailing?: ReactNode;
   onPress: () => void;
 }
@@ -71,6 +73,7 @@ export function RecordRow({
   title,
   subtitle,
   leading,
+  badges,
   trailing,
   onPress,
 }: RecordRowProps): ReactElement {
@@ -84,6 +87,7 @@ export function RecordRow({
             {subtitle}
           </Text>
         ) : null}
+        {badges ? <View style={styles.badges}>{badges}</View> : null}
       </Column>
       {trailing ? (
         <Column gap="xs" align="flex-end">
@@ -166,6 +170,7 @@ export function RecordList<Item>({
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   search: { flexGrow: 100, flexBasis: 260 },
+  badges: { paddingTop: spacing.xs },
   add: { flexGrow: 1 },
   row: {
     flexDirection: 'row',

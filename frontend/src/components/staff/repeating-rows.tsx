@@ -33,12 +33,14 @@ export function ListError<Values extends FieldValues>({
 
 interface RowCardProps {
   title: string;
+  subtitle?: string;
   onRemove?: () => void;
   children: ReactNode;
 }
 
 export function RowCard({
   title,
+  subtitle,
   onRemove,
   children,
 }: RowCardProps): ReactElement {
@@ -46,8 +48,15 @@ export function RowCard({
   return (
     <Card variant="outline">
       <Column role="group" aria-label={title}>
-        <Row justify="space-between">
-          <Text bold>{title}</Text>
+        <Row align="flex-start">
+          <Column grow gap="none">
+            <Text bold>{title}</Text>
+            {subtitle ? (
+              <Text variant="small" color="secondaryText">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
           {onRemove && (
             <Row style={{ margin: -10 }}>
               <IconButton

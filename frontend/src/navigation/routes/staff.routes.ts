@@ -1,23 +1,100 @@
-import type { Area } from '../area';
+import type * as StaffScreens from '../../screens/staff';
+import type { AllotmentKind } from '../../services/staff-catalog-service';
+import type { Access, Area, Route } from '../area';
 import { onDemand } from '../on-demand';
-import { UnbuiltScreen } from '../unbuilt-screen';
 
+type AllotmentOwner = { kind: AllotmentKind; ownerId: string };
+
+/** An `id` of "new" opens an empty form. */
 export type StaffParams = {
   Staff: undefined;
+  StaffBookings: { departureId?: string } | undefined;
   StaffBooking: { bookingId: string };
+  StaffNewBooking: undefined;
+  StaffRefunds: undefined;
+  StaffProducts: undefined;
+  StaffProduct: { id: string; copyOf?: string };
+  StaffDepartures: { productId: string };
+  StaffDeparture: { productId: string; id: string };
+  StaffDepartureRange: { productId: string };
+  StaffLegs: undefined;
+  StaffLeg: { id: string; copyOf?: string };
+  StaffAccommodations: undefined;
+  StaffAccommodation: { id: string };
+  StaffRoomPlans: { accommodationId: string };
+  StaffRoomPlan: { accommodationId: string; id: string };
+  StaffAllotments: AllotmentOwner;
+  StaffAllotment: AllotmentOwner & { id: string };
+  StaffAllotmentRange: AllotmentOwner;
+  StaffDestinations: undefined;
+  StaffDestination: { id: string };
+  StaffAreas: undefined;
+  StaffArea: { id: string };
 };
+
+function route(
+  path: string,
+  screen: keyof typeof StaffScreens,
+  access: Access = 'agent',
+): Route {
+  return {
+    path,
+    access,
+    screen: onDemand(() => import('../../screens/staff'), screen),
+  };
+}
 
 export const staffArea: Area<StaffParams> = {
   routes: {
-    Staff: {
-      path: 'staff',
-      access: 'staff',
-      screen: onDemand(() => import('../../screens/staff'), 'StaffMenuScreen'),
-    },
-    StaffBooking: {
-      path: 'staff/bookings/:bookingId',
-      access: 'agent',
-      screen: UnbuiltScreen,
-    },
+    Staff: route('staff', 'StaffMenuScreen', 'staff'),
+    StaffBookings: route('staff/bookings', 'BookingsScreen'),
+    StaffBooking: route('staff/bookings/:bookingId', 'BookingScreen'),
+    StaffNewBooking: route('staff/new-booking', 'NewBookingScreen'),
+    StaffRefunds: route('staff/refunds', 'RefundsScreen'),
+    StaffProducts: route('staff/products', 'ProductsScreen'),
+    StaffProduct: route('staff/products/:id', 'ProductScreen'),
+    StaffDepartures: route(
+      'staff/products/:productId/departures',
+      'DeparturesScreen',
+    ),
+    StaffDeparture: route(
+      'staff/products/:productId/departures/:id',
+      'DepartureScreen',
+    ),
+    StaffDepartureRange: route(
+      'staff/products/:productId/dates',
+      'DepartureRangeScreen',
+    ),
+    StaffLegs: route('staff/legs', 'LegsScreen'),
+    StaffLeg: route('staff/legs/:id', 'LegScreen'),
+    StaffAccommodations: route('staff/accommodations', 'AccommodationsScreen'),
+    StaffAccommodation: route(
+      'staff/accommodations/:id',
+      'AccommodationScreen',
+    ),
+    StaffRoomPlans: route(
+      'staff/accommodations/:accommodationId/plans',
+      'RoomPlansScreen',
+    ),
+    StaffRoomPlan: route(
+      'staff/accommodations/:accommodationId/plans/:id',
+      'RoomPlanScreen',
+    ),
+    StaffAllotments: route(
+      'staff/allotments/:kind/:ownerId',
+      'AllotmentsScreen',
+    ),
+    StaffAllotment: route(
+      'staff/allotments/:kind/:ownerId/days/:id',
+      'AllotmentScreen',
+    ),
+    StaffAllotmentRange: route(
+      'staff/allotments/:kind/:ownerId/dates',
+      'AllotmentRangeScreen',
+    ),
+    StaffDestinations: route('staff/destinations', 'DestinationsScreen'),
+    StaffDestination: route('staff/destinations/:id', 'DestinationScreen'),
+    StaffAreas: route('staff/departure-areas', 'AreasScreen'),
+    StaffArea: route('staff/departure-areas/:id', 'AreaScreen'),
   },
 };

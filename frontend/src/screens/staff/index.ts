@@ -1,1 +1,16 @@
+// One chunk for the whole console: Metro moves what two chunks share into the first load.
+export * from '../account/deletion-requests-screen';
+export * from '../messages/staff';
+export * from './accommodation-screens';
+export * from './allotment-screens';
+export * from './area-screens';
+export * from './booking-screen';
+export * from './bookings-screen';
+export * from './departure-screens';
+export * from './destination-screens';
+export * from './leg-screens';
+export * from './new-booking-screen';
+export * from './product-screens';
+export * from './refunds-screen';
+export * from './room-plan-screens';
 export * from './staff-menu-screen';

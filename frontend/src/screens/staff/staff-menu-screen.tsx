@@ -17,10 +17,23 @@ const MENU = [
     group: 'travellers',
     role: 'agent',
     entries: {
+      StaffBookings: 'book-search-outline',
       StaffInbox: 'inbox-outline',
       StaffNotice: 'bullhorn-outline',
+      StaffRefunds: 'cash-refund',
       StaffDelays: 'airplane-clock',
       StaffDeletions: 'account-remove-outline',
+    },
+  },
+  {
+    group: 'catalog',
+    role: 'agent',
+    entries: {
+      StaffProducts: 'bag-suitcase-outline',
+      StaffLegs: 'train',
+      StaffAccommodations: 'bed-outline',
+      StaffDestinations: 'map-marker-outline',
+      StaffAreas: 'home-city-outline',
     },
   },
   {

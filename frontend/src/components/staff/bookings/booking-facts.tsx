@@ -1,0 +1,129 @@
+import { ageOn, type StaffBookingDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useFormat } from '../../../hooks/use-format';
+import { CancellationFigures } from '../../booking/cancellation-figures';
+import { PriceBreakdown } from '../../booking/price-breakdown';
+import { Column, DetailRow, Section, Text } from '../../ui';
+
+interface FactsProps {
+  booking: StaffBookingDto;
+}
+
+function Entry({
+  title,
+  subtitle,
+}: {
+  title: string;
+  subtitle?: string;
+}): ReactElement {
+  return (
+    <Column gap="none">
+      <Text selectable>{title}</Text>
+      <Text variant="small" color="secondaryText">
+        {subtitle}
+      </Text>
+    </Column>
+  );
+}
+
+export function BookingPeople({
+  booking: { member, contact, travellers, departureDate },
+}: FactsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const names = [member.nameLocal, member.nameLatin, member.phone]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <>
+      <Section title={t('staff.booking.member')}>
+        <Entry
+          title={member.email}
+          subtitle={member.signedUp ? names : t('staff.booking.notSignedUp')}
+        />
+        {contact && (
+          <Entry
+            title={[contact.phone, contact.email].filter(Boolean).join(' · ')}
+            subtitle={t('staff.booking.contact')}
+          />
+        )}
+      </Section>
+      {travellers.length > 0 && (
+        <Section title={t('booking.steps.names')}>
+          {travellers.map(({ id, nameLatin, birthDate }) => (
+            <Entry
+              key={id}
+              title={nameLatin}
+              subtitle={t('booking.names.born', {
+                date: format.birthDate(birthDate),
+                age: ageOn(birthDate, departureDate),
+              })}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function BookingChoices({
+  booking: { options },
+}: FactsProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = useCatalogLabels();
+  const { outboundLeg, returnLeg, roomPlan, seatPreference, request } = options;
+  return (
+    <Section title={t('booking.steps.options')}>
+      {outboundLeg && <Entry {...labels.leg(outboundLeg)} />}
+      {returnLeg && <Entry {...labels.leg(returnLeg)} />}
+      {roomPlan && <Entry {...labels.roomPlan(roomPlan)} />}
+      {seatPreference !== 'none' && (
+        <Entry
+          title={t(`booking.seats.${seatPreference}`)}
+          subtitle={t('booking.options.seatPreference')}
+        />
+      )}
+      {request ? (
+        <Entry title={request} subtitle={t('booking.options.wishes')} />
+      ) : null}
+    </Section>
+  );
+}
+
+export function BookingMoney({ booking }: FactsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { payments, refunds, cancellation } = booking;
+  return (
+    <Section title={t('staff.booking.money')}>
+      <PriceBreakdown booking={booking} />
+      {payments.map(({ id, status, method, amountYen, paidAt, gatewayRef }) => (
+        <Entry
+          key={id}
+          title={`${format.yen(amountYen)} · ${t(`staff.booking.payment.${status}`)}`}
+          subtitle={[
+            t(`staff.booking.method.${method}`),
+            paidAt && format.dateTime(paidAt),
+            gatewayRef,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      ))}
+      {cancellation && !cancellation.neverPaid && (
+        <CancellationFigures {...cancellation} />
+      )}
+      {refunds.map(({ id, status, amountYen, reason }) => (
+        <DetailRow
+          key={id}
+          label={t(`staff.refund.reason.${reason}`)}
+          value={t(`booking.refund.${status}`, {
+            amount: format.yen(amountYen),
+          })}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,167 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  type CreateStaffBookingDto,
+  firstDateOnSale,
+  isCalendarDate,
+} from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useFormat } from '../../../hooks/use-format';
+import { serverNow } from '../../../services/server-clock';
+import {
+  staffDepartures,
+  staffProductTitles,
+} from '../../../services/staff-catalog-service';
+import {
+  ChoiceCard,
+  Column,
+  DateInput,
+  FieldFrame,
+  QueryState,
+  Row,
+  Text,
+  useField,
+} from '../../ui';
+import { RecordPicker } from '../record-picker';
+import { StockLeft } from '../stock-left';
+
+const DATES_SHOWN = 4;
+
+interface DepartureListProps {
+  productId: string;
+  value: string;
+  error: string | undefined;
+  onChange: (departureId: string) => void;
+}
+
+function DepartureList({
+  productId,
+  value,
+  error,
+  onChange,
+}: DepartureListProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const firstDate = firstDateOnSale(new Date(serverNow()));
+  const [typed, setTyped] = useState(firstDate);
+  const params = {
+    productId,
+    dateFrom: isCalendarDate(typed) && typed > firstDate ? typed : firstDate,
+    limit: DATES_SHOWN,
+  };
+  const query = useQuery({
+    queryKey: ['staff', staffDepartures.name, params],
+    queryFn: () => staffDepartures.list(params),
+    staleTime: 0,
+  });
+  const showFrom = (date: string): void => {
+    setTyped(date);
+    if (value) onChange('');
+  };
+  return (
+    <>
+      <DateInput
+        label={t('staff.range.showFrom')}
+        value={typed}
+        min={firstDate}
+        onChange={showFrom}
+      />
+      <FieldFrame label={t('staff.departure.title')} error={error}>
+        <QueryState query={query}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <Text color="secondaryText">{t('staff.departure.none')}</Text>
+            ) : (
+              <Column
+                role="radiogroup"
+                aria-label={t('staff.departure.title')}
+                gap="sm"
+              >
+                {items.map(
+                  ({
+                    id,
+                    date,
+                    pricePerAdult,
+                    pricePerChild,
+                    seatsTotal,
+                    seatsHeld,
+                    seatsSold,
+                    seatsLeft,
+                  }) => (
+                    <ChoiceCard
+                      key={id}
+                      selected={id === value}
+                      disabled={seatsLeft === 0}
+                      onPress={() => onChange(id)}
+                    >
+                      <Row wrap justify="space-between">
+                        <Text bold>{format.fullDate(date)}</Text>
+                        <StockLeft
+                          total={seatsTotal}
+                          held={seatsHeld}
+                          sold={seatsSold}
+                        />
+                      </Row>
+                      <Text variant="small">
+                        {t('staff.departure.prices', {
+                          adult: format.yen(pricePerAdult),
+                          child: format.yen(pricePerChild),
+                        })}
+                      </Text>
+                    </ChoiceCard>
+                  ),
+                )}
+              </Column>
+            )
+          }
+        </QueryState>
+      </FieldFrame>
+    </>
+  );
+}
+
+/** A product, then one of its departures. */
+export function DepartureChoice({
+  form: { control, setValue },
+}: {
+  form: UseFormReturn<CreateStaffBookingDto>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const labels = useCatalogLabels();
+  const [productId, setProductId] = useState<string>();
+  const { value, onChange, error } = useField({ control, name: 'departureId' });
+  const chooseProduct = (id: string | undefined): void => {
+    if (id === productId) return;
+    setProductId(id);
+    setValue('departureId', '');
+    for (const choice of [
+      'outboundLegId',
+      'returnLegId',
+      'roomPlanId',
+    ] as const)
+      setValue(`options.${choice}`, '');
+  };
+  return (
+    <>
+      <RecordPicker
+        label={t('staff.product.title')}
+        error={productId ? undefined : error}
+        source={staffProductTitles}
+        params={{ published: 'true' }}
+        describe={labels.product}
+        value={productId}
+        onChange={(product) => chooseProduct(product?.id)}
+      />
+      {productId && (
+        <DepartureList
+          productId={productId}
+          value={value as string}
+          error={error}
+          onChange={onChange}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,185 @@
+import { type ReactElement, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PictureField } from '../../articles/picture-field';
+import {
+  type Bound,
+  Button,
+  Chip,
+  Column,
+  FieldError,
+  FieldFrame,
+  type FieldFrameProps,
+  Input,
+  type Option,
+  Picture,
+  Row,
+  useField,
+} from '../../ui';
+import { FieldRow } from '../field-layout';
+
+type Labelled<Values extends FieldValues> = Bound<Values> &
+  Pick<FieldFrameProps, 'label' | 'hint'>;
+
+/** Any number of choices among a few. */
+export function TicksField<Values extends FieldValues, Value>({
+  control,
+  name,
+  options,
+  ...frame
+}: Labelled<Values> & { options: Option<Value>[] }): ReactElement {
+  const { value, onChange, error } = useField({ control, name });
+  const ticked: Value[] = value;
+  return (
+    <FieldFrame {...frame} error={error}>
+      <Row wrap role="group" aria-label={frame.label} style={styles.ticks}>
+        {options.map((option) => {
+          const selected = ticked.includes(option.value);
+          return (
+            <Chip
+              key={option.label}
+              label={option.label}
+              selected={selected}
+              onPress={() =>
+                onChange(
+                  selected
+                    ? ticked.filter((other) => other !== option.value)
+                    : [...ticked, option.value],
+                )
+              }
+            />
+          );
+        })}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+function splitWords(text: string): string[] {
+  return text
+    .split(/[,，、\n]/)
+    .map((word) => word.trim())
+    .filter(Boolean);
+}
+
+/** A list typed with commas between its entries. */
+export function WordsField<Values extends FieldValues>({
+  control,
+  name,
+  ...frame
+}: Labelled<Values>): ReactElement {
+  const { value, onChange, onBlur, error } = useField({ control, name });
+  const [typed, setTyped] = useState('');
+  const stored = (value as string[]).join(', ');
+  const type = (text: string): void => {
+    setTyped(text);
+    onChange(splitWords(text));
+  };
+  // What is typed stays as typed, so that a trailing comma isn't tidied away.
+  return (
+    <Input
+      {...frame}
+      error={error}
+      value={splitWords(typed).join(', ') === stored ? typed : stored}
+      onChangeText={type}
+      onBlur={onBlur}
+    />
+  );
+}
+
+export function PictureIdField<Values extends FieldValues>({
+  control,
+  name,
+  ...frame
+}: Labelled<Values>): ReactElement {
+  const { value, onChange, error } = useField({ control, name });
+  return (
+    <PictureField
+      {...frame}
+      error={error}
+      value={value}
+      onChange={(picture) => onChange(picture?.id ?? null)}
+    />
+  );
+}
+
+/** Pictures in order, the first being the cover. */
+export function GalleryField<Values extends FieldValues>({
+  control,
+  name,
+}: Bound<Values>): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChange, error } = useField({ control, name });
+  const ids: string[] = value;
+  const labelOf = (index: number): string =>
+    index === 0
+      ? t('staff.product.cover')
+      : t('staff.product.picture', { position: index + 1 });
+  const put = (index: number, id: string | undefined): void =>
+    onChange([
+      ...new Set([
+        ...ids.slice(0, index),
+        ...(id ? [id] : []),
+        ...ids.slice(index + 1),
+      ]),
+    ]);
+  return (
+    <Column>
+      <Row wrap align="flex-start" gap="md">
+        {ids.map((id, index) => (
+          <View key={id} style={styles.tile}>
+            <PictureField
+              label={labelOf(index)}
+              value={id}
+              onChange={(picture) => put(index, picture?.id)}
+            />
+            {index > 0 && (
+              <Row>
+                <Button
+                  compact
+                  variant="link"
+                  label={t('staff.product.makeCover')}
+                  accessibilityLabel={`${labelOf(index)}: ${t('staff.product.makeCover')}`}
+                  onPress={() => onChange([...new Set([id, ...ids])])}
+                />
+              </Row>
+            )}
+          </View>
+        ))}
+      </Row>
+      <FieldRow>
+        <PictureField
+          label={labelOf(ids.length)}
+          value={null}
+          onChange={(picture) => put(ids.length, picture?.id)}
+        />
+      </FieldRow>
+      {error ? <FieldError message={error} /> : null}
+    </Column>
+  );
+}
+
+const THUMBNAIL = 56;
+
+export function Thumbnail({
+  pictureId,
+}: {
+  pictureId: string | null;
+}): ReactElement {
+  return (
+    <Picture
+      rounded
+      picture={pictureId}
+      width={THUMBNAIL}
+      aspectRatio={1}
+      style={styles.thumbnail}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ticks: { rowGap: 0 },
+  tile: { width: 163 },
+  thumbnail: { width: THUMBNAIL },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Text } from '../ui';
+
+const FEW = 5;
+
+export function StockLeft({
+  total,
+  held,
+  sold,
+}: {
+  total: number;
+  held: number;
+  sold: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const left = total - held - sold;
+  return (
+    <>
+      <Badge
+        tone={left === 0 ? 'danger' : left < FEW ? 'warning' : 'neutral'}
+        label={
+          total === 0
+            ? t('staff.stock.closed')
+            : t('staff.stock.left', { left, total })
+        }
+      />
+      {held + sold > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {t('staff.stock.taken', { held, sold })}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  BOOKING_STATUSES,
+  type BookingStatus,
+  localized,
+  type StaffBookingDto,
+} from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordList, RecordRow } from '../../components/staff';
+import { BookingBadges } from '../../components/staff/bookings/booking-badges';
+import { ChipGroup } from '../../components/ui';
+import { useFormat, useLocale } from '../../hooks/use-format';
+import { useParams } from '../../hooks/use-navigation';
+import { staffBookings } from '../../services/staff-bookings-service';
+
+function BookingRow({ booking }: { booking: StaffBookingDto }): ReactElement {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const locale = useLocale();
+  const { number, travellers, member, product, departureDate } = booking;
+  return (
+    <RecordRow
+      title={`${number} · ${travellers[0]?.nameLatin ?? member.nameLatin ?? member.email}`}
+      subtitle={`${format.fullDate(departureDate)} · ${localized(product, 'title', locale)}\n${member.email}`}
+      badges={<BookingBadges booking={booking} />}
+      onPress={() =>
+        navigation.navigate('StaffBooking', { bookingId: booking.id })
+      }
+    />
+  );
+}
+
+export function BookingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { departureId } = useParams<'StaffBookings'>();
+  const [status, setStatus] = useState<BookingStatus | ''>('');
+  return (
+    <RecordList
+      title={t(
+        departureId
+          ? 'staff.departure.bookings'
+          : 'staff.menu.StaffBookings.title',
+      )}
+      source={staffBookings}
+      params={{ departureId, status: status || undefined }}
+      searchLabel={t('staff.booking.search')}
+      add={{
+        label: t('staff.newBooking.title'),
+        onPress: () => navigation.navigate('StaffNewBooking'),
+      }}
+      filters={
+        <ChipGroup
+          scroll
+          label={t('staff.list.filter')}
+          value={status}
+          onChange={setStatus}
+          options={[
+            { value: '', label: t('staff.list.all') },
+            ...BOOKING_STATUSES.map((value) => ({
+              value,
+              label: t(`trips.status.${value}`),
+            })),
+          ]}
+        />
+      }
+      empty={{
+        icon: 'book-search-outline',
+        title: t('staff.booking.none'),
+        message: t('staff.booking.noneHint'),
+      }}
+      renderItem={(booking) => <BookingRow booking={booking} />}
+    />
+  );
+}

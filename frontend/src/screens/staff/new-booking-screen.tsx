@@ -1,0 +1,127 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import {
+  CreateStaffBookingDto,
+  partyTotal,
+  unitPrices,
+} from '@travel-booking/contract';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/staff';
+import { DepartureChoice } from '../../components/staff/bookings/departure-choice';
+import {
+  MemberFields,
+  NO_TRAVELLER,
+  OptionFields,
+  PartyFields,
+  pickedChoices,
+} from '../../components/staff/bookings/order-fields';
+import {
+  Column,
+  DetailRow,
+  QueryState,
+  Section,
+  Text,
+} from '../../components/ui';
+import { useDtoForm } from '../../hooks/use-dto-form';
+import { useFormat } from '../../hooks/use-format';
+import {
+  refreshAfterStaffWrite,
+  rememberRecord,
+} from '../../hooks/use-staff-records';
+import { fetchChoices } from '../../services/booking-service';
+import {
+  recordBooking,
+  staffBookings,
+} from '../../services/staff-bookings-service';
+import { showToast } from '../../stores/toast.store';
+
+const BLANK: CreateStaffBookingDto = {
+  email: '',
+  channel: 'store',
+  departureId: '',
+  adults: 1,
+  children: 0,
+  travellers: [NO_TRAVELLER],
+  options: {
+    outboundLegId: '',
+    returnLegId: '',
+    roomPlanId: '',
+    seatPreference: 'none',
+    request: '',
+  },
+};
+
+export function NewBookingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [requestKey] = useState(randomUUID);
+  const dtoForm = useDtoForm(CreateStaffBookingDto, BLANK);
+  const { form, control } = dtoForm;
+  const [departureId, adults, children, options] = useWatch({
+    control,
+    name: ['departureId', 'adults', 'children', 'options'],
+  });
+  const offer = useQuery({
+    queryKey: ['staff', 'offers', departureId],
+    queryFn: departureId ? () => fetchChoices(departureId) : skipToken,
+  });
+  const totalYen =
+    offer.data &&
+    partyTotal(
+      unitPrices(offer.data.departure, pickedChoices(offer.data, options)),
+      { adults, children },
+    );
+
+  const save = async (
+    order: CreateStaffBookingDto,
+    allowLeaving: () => void,
+  ): Promise<void> => {
+    // A refusal may mean that a price or a seat count has moved.
+    const booking = await recordBooking(
+      { ...order, totalYen },
+      requestKey,
+    ).finally(refreshAfterStaffWrite);
+    rememberRecord(staffBookings, booking);
+    showToast(t('staff.newBooking.done'));
+    allowLeaving();
+    navigation.dispatch(
+      StackActions.replace('StaffBooking', { bookingId: booking.id }),
+    );
+  };
+
+  return (
+    <FormScreen
+      title={t('staff.newBooking.title')}
+      dtoForm={dtoForm}
+      onSubmit={save}
+      submitLabel={t('staff.newBooking.confirm')}
+    >
+      <MemberFields form={form} />
+      <Section title={t('staff.newBooking.trip')}>
+        <DepartureChoice form={form} />
+      </Section>
+      <PartyFields form={form} />
+      {departureId ? (
+        <QueryState query={offer}>
+          {(data) => <OptionFields form={form} offer={data} />}
+        </QueryState>
+      ) : null}
+      {totalYen !== undefined && (
+        <Column gap="xs">
+          <DetailRow
+            strong
+            label={t('booking.price.total')}
+            value={format.yen(totalYen)}
+          />
+          <Text variant="small" color="secondaryText">
+            {t('staff.newBooking.paymentHint')}
+          </Text>
+        </Column>
+      )}
+    </FormScreen>
+  );
+}

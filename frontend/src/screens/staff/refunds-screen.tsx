@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import {
+  REFUND_STATUSES,
+  type RefundStatus,
+  type StaffRefundDto,
+} from '@travel-booking/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RecordList } from '../../components/staff';
+import {
+  Badge,
+  Button,
+  Card,
+  ChipGroup,
+  confirm,
+  ErrorBanner,
+  Row,
+  Text,
+} from '../../components/ui';
+import { useFormat } from '../../hooks/use-format';
+import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
+import {
+  settleRefund,
+  staffRefunds,
+} from '../../services/staff-bookings-service';
+import { showToast } from '../../stores/toast.store';
+import { spacing } from '../../styles';
+
+function SettleButton({ refund }: { refund: StaffRefundDto }): ReactElement {
+  const { t } = useTranslation();
+  const amount = useFormat().yen(refund.amountYen);
+  const { method } = refund;
+  const settle = useMutation({
+    mutationFn: () => settleRefund(refund),
+    onSuccess: () => {
+      showToast(t(`staff.refund.settled.${method}`));
+      refreshAfterStaffWrite();
+    },
+  });
+  const ask = async (): Promise<void> => {
+    const sure =
+      method === 'gateway' ||
+      (await confirm({
+        title: t('staff.refund.question', { amount }),
+        message: t('staff.refund.questionHint'),
+        confirmLabel: t('staff.refund.yes'),
+      }));
+    if (sure) settle.mutate();
+  };
+  return (
+    <>
+      <Button
+        compact
+        variant="secondary"
+        label={t(`staff.refund.settle.${method}`)}
+        busy={settle.isPending}
+        onPress={() => void ask()}
+      />
+      <ErrorBanner error={settle.error} />
+    </>
+  );
+}
+
+function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { bookingId, method, attempts, completedAt, completedBy } = refund;
+  const progress = completedAt
+    ? [
+        t('staff.refund.completedAt', { when: format.dateTime(completedAt) }),
+        completedBy,
+      ]
+    : [
+        t('staff.refund.owedSince', {
+          when: format.dateTime(refund.createdAt),
+        }),
+        attempts > 0 && t('staff.refund.attempts', { attempts }),
+      ];
+  return (
+    <Card variant="outline" style={styles.card}>
+      <Row justify="space-between">
+        <Text variant="heading">{format.yen(refund.amountYen)}</Text>
+        <Badge
+          tone={completedAt ? 'success' : 'warning'}
+          label={t(`staff.refund.method.${method}`)}
+        />
+      </Row>
+      <Text>{`${refund.memberEmail} · ${t(`staff.refund.reason.${refund.reason}`)}`}</Text>
+      <Text variant="small" color="secondaryText">
+        {progress.filter(Boolean).join(' · ')}
+      </Text>
+      <Row wrap>
+        <Button
+          compact
+          variant="outline"
+          label={t('staff.booking.title', { number: refund.bookingNumber })}
+          onPress={() => navigation.navigate('StaffBooking', { bookingId })}
+        />
+        {!completedAt && <SettleButton key={refund.id} refund={refund} />}
+      </Row>
+    </Card>
+  );
+}
+
+export function RefundsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<RefundStatus>('pending');
+  return (
+    <RecordList
+      title={t('staff.menu.StaffRefunds.title')}
+      source={staffRefunds}
+      params={{ status }}
+      filters={
+        <ChipGroup
+          label={t('staff.list.filter')}
+          value={status}
+          onChange={setStatus}
+          options={REFUND_STATUSES.map((value) => ({
+            value,
+            label: t(`staff.refund.status.${value}`),
+          }))}
+        />
+      }
+      empty={{
+        icon: 'cash-refund',
+        title: t(`staff.refund.none.${status}`),
+        message: t('staff.refund.noneHint'),
+      }}
+      renderItem={(refund) => <RefundCard refund={refund} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginBottom: spacing.md } });
