@@ -53,6 +53,7 @@ test('Acceptance check 1: a guest searches, signs in and pays, and the booking i
   );
   await agent.put(`/staff/departures/${departure.id}`, {
     version,
+    productId: departure.productId,
     date,
     pricePerAdult,
     pricePerChild,

@@ -7,10 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { refreshEverything } from '../../hooks/use-booking';
 import { useFormat } from '../../hooks/use-format';
 import { useOpenTab } from '../../hooks/use-navigation';
+import { useNow } from '../../hooks/use-now';
+import { useTrip } from '../../hooks/use-trip';
 import { copyText } from '../../services/device/clipboard';
 import { dropDraft } from '../../stores/booking-drafts.store';
 import { showToast } from '../../stores/toast.store';
 import { colors, radius, spacing } from '../../styles';
+import { PermissionBanner } from '../messages/permission-banner';
+import { Itinerary } from '../trips/itinerary';
 import {
   Button,
   Card,
@@ -36,6 +40,8 @@ export function Confirmation({
   const format = useFormat();
   const navigation = useNavigation();
   const openTab = useOpenTab();
+  const trip = useTrip(booking.id).data;
+  const now = useNow();
   const queryClient = useQueryClient();
   useEffect(() => {
     dropDraft(booking.id);
@@ -110,9 +116,11 @@ export function Confirmation({
         />
       </Card>
       <RefundLines refunds={booking.refunds} />
+      <PermissionBanner />
       <View>
         <BookingDocuments booking={booking} />
       </View>
+      {trip && <Itinerary trip={trip} now={now} />}
     </Screen>
   );
 }
