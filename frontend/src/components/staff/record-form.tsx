@@ -35,8 +35,6 @@ export interface RecordFormProps<
   /** Keeps the screen open after a save, where it would go back. */
   onSaved?: (record: Saved) => void;
   children: (state: RecordFormState<Saved, Input>) => ReactNode;
-  /** The record can't be deleted. */
-  permanent?: boolean;
 }
 
 function DeleteButton({
@@ -82,7 +80,6 @@ function OpenRecordForm<
   title,
   permanent,
   onSaved,
-  permanent,
   children,
   ...options
 }: RecordFormProps<Saved, Input> & { opened?: Saved }): ReactElement {
