@@ -1,7 +1,7 @@
 import { firstDateOnSale } from '@travel-booking/contract';
 import { invalidInput } from '../common/api-error';
 
-const OPEN_ENDED = '2199-12-31';
+export const OPEN_ENDED = '2199-12-31';
 
 export interface DateWindow {
   from: string;
@@ -9,8 +9,15 @@ export interface DateWindow {
 }
 
 /** The dates asked for, less those no longer on sale. It is empty when `from` is after `to`. */
-export function saleWindow({ dateFrom, dateTo }: { dateFrom?: string; dateTo?: string }, now: Date): DateWindow {
-  if (dateFrom && dateTo && dateTo < dateFrom) throw invalidInput({ dateTo: 'before_start' });
+export function saleWindow(
+  { dateFrom, dateTo }: { dateFrom?: string; dateTo?: string },
+  now: Date,
+): DateWindow {
+  if (dateFrom && dateTo && dateTo < dateFrom)
+    throw invalidInput({ dateTo: 'before_start' });
   const first = firstDateOnSale(now);
-  return { from: dateFrom && dateFrom > first ? dateFrom : first, to: dateTo ?? OPEN_ENDED };
+  return {
+    from: dateFrom && dateFrom > first ? dateFrom : first,
+    to: dateTo ?? OPEN_ENDED,
+  };
 }

@@ -56,7 +56,12 @@ export function useResults(): Results {
 
   useEffect(() => {
     if (search.destinationId && !destination) return;
-    editDraft({ ...search, typeChosen: true });
+    const { departureAreaId, ...rest } = search;
+    editDraft({
+      ...rest,
+      ...(departureAreaId && { departureAreaId }),
+      typeChosen: true,
+    });
     rememberSearch({ search, destination: destination ?? null });
   }, [search, destination]);
 

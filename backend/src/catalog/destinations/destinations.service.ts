@@ -15,7 +15,12 @@ import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { cursorNumber, readCursor, toPage } from '../../common/paging';
 import { Database } from '../../database/database';
-import { destinationFields, jsonObject, placesWithinSql, seatsLeftSql } from '../catalog-sql';
+import {
+  destinationFields,
+  jsonObject,
+  placesWithinSql,
+  seatsLeftSql,
+} from '../catalog-sql';
 import { searchKey } from './search-keys';
 
 const POPULAR_COUNT = 10;
@@ -48,10 +53,11 @@ const FIND = `
 
 const GET = `select ${DESTINATION_JSON} as destination from destination place where place.id = $1`;
 
-const FROM_AREA = '($2::uuid is null or product.departure_area_id is null or product.departure_area_id = $2)';
+const LEAVES_FROM_AREA = '($2::uuid is null or product.departure_area_id = $2)';
+const SUITS_AREA = `(${LEAVES_FROM_AREA} or product.departure_area_id is null)`;
 
 /** `chosen` yields each destination's `id` and `position`; $1 is the first date on sale. */
-function offersStatement(chosen: string): string {
+function offersStatement(chosen: string, fromArea: string): string {
   return `
     select ${DESTINATION_JSON} as destination, offer.lowest as "lowestPricePerAdult", offer.types
     from (${chosen}) chosen
@@ -66,20 +72,27 @@ function offersStatement(chosen: string): string {
           where departure.product_id = product.id and departure.date >= $1 and ${seatsLeftSql('departure')} > 0
           order by price_per_adult limit 1
         ) cheapest
-        where product.published and product.destination_id = any (${placesWithinSql('place.id')}) and ${FROM_AREA}
+        where product.published and product.destination_id = any (${placesWithinSql('place.id')}) and ${fromArea}
         group by product.type
       ) by_type
     ) offer
     order by chosen.position, place.name`;
 }
 
-const OFFERS = offersStatement('select * from unnest($3::uuid[]) with ordinality asked (id, position)');
+const OFFERS = offersStatement(
+  'select * from unnest($3::uuid[]) with ordinality asked (id, position)',
+  SUITS_AREA,
+);
 
-const POPULAR_OFFERS = offersStatement(`
+// A room alone would undercut every trip, and is no trip from the area.
+const POPULAR_OFFERS = offersStatement(
+  `
   select place.id, -count(*) as position
   from product join destination place on place.id = product.destination_id
-  where product.published and ($3::text is null or product.market = $3) and ${FROM_AREA}
-  group by place.id order by position, place.name limit ${POPULAR_COUNT}`);
+  where product.published and ($3::text is null or product.market = $3) and ${LEAVES_FROM_AREA}
+  group by place.id order by position, place.name limit ${POPULAR_COUNT}`,
+  LEAVES_FROM_AREA,
+);
 
 @Injectable()
 export class DestinationsService {
@@ -92,29 +105,47 @@ export class DestinationsService {
     const key = searchKey(query.q ?? '');
     if (query.q && !key) return { items: [], nextCursor: null };
     const limit = query.limit ?? MAX_PAGE_SIZE;
-    const after = readCursor<[number, string, string]>(query, [cursorNumber, textRule({ max: 500 }), idRule]);
-    const rows = await this.db.query<{ destination: DestinationDto; rank: number }>(FIND, [
-      key,
-      query.market,
-      ...(after ?? [null, null, null]),
-      limit + 1,
+    const after = readCursor<[number, string, string]>(query, [
+      cursorNumber,
+      textRule({ max: 500 }),
+      idRule,
     ]);
-    const page = toPage(rows, { limit }, ({ rank, destination }) => [rank, destination.name, destination.id]);
+    const rows = await this.db.query<{
+      destination: DestinationDto;
+      rank: number;
+    }>(FIND, [key, query.market, ...(after ?? [null, null, null]), limit + 1]);
+    const page = toPage(rows, { limit }, ({ rank, destination }) => [
+      rank,
+      destination.name,
+      destination.id,
+    ]);
     return { ...page, items: page.items.map(({ destination }) => destination) };
   }
 
   async get(id: string): Promise<DestinationDto> {
-    const row = await this.db.queryOne<{ destination: DestinationDto }>(GET, [id]);
+    const row = await this.db.queryOne<{ destination: DestinationDto }>(GET, [
+      id,
+    ]);
     if (!row) throw notFound('destination');
     return row.destination;
   }
 
   /** In the order of `ids`; an unknown id is left out. */
-  offers(ids: readonly string[], departureAreaId?: string): Promise<DestinationOfferDto[]> {
-    return this.db.query(OFFERS, [firstDateOnSale(this.clock.now()), departureAreaId, ids]);
+  offers(
+    ids: readonly string[],
+    departureAreaId?: string,
+  ): Promise<DestinationOfferDto[]> {
+    return this.db.query(OFFERS, [
+      firstDateOnSale(this.clock.now()),
+      departureAreaId,
+      ids,
+    ]);
   }
 
-  async popularOffers({ market, departureAreaId }: DestinationOfferQueryDto): Promise<DestinationOfferDto[]> {
+  async popularOffers({
+    market,
+    departureAreaId,
+  }: DestinationOfferQueryDto): Promise<DestinationOfferDto[]> {
     const offers = await this.db.query<DestinationOfferDto>(POPULAR_OFFERS, [
       firstDateOnSale(this.clock.now()),
       departureAreaId,
@@ -124,6 +155,8 @@ export class DestinationsService {
   }
 
   departureAreas(): Promise<DepartureAreaDto[]> {
-    return this.db.query('select id, name, name_ja as "nameJa" from departure_area order by position, name');
+    return this.db.query(
+      'select id, name, name_ja as "nameJa" from departure_area order by position, name',
+    );
   }
 }

@@ -1,4 +1,11 @@
-import { Check, Entity, Index, Property, Unique, type Opt } from '@mikro-orm/core';
+import {
+  Check,
+  Entity,
+  Index,
+  Property,
+  Unique,
+  type Opt,
+} from '@mikro-orm/core';
 import { References, StaffRecord } from '../../database/row';
 import { Product } from './product.entity';
 
@@ -6,11 +13,18 @@ import { Product } from './product.entity';
 @Entity()
 @Check({
   name: 'departure_seats',
-  expression: 'seats_held >= 0 and seats_sold >= 0 and seats_held + seats_sold <= seats_total',
+  expression:
+    'seats_held >= 0 and seats_sold >= 0 and seats_held + seats_sold <= seats_total',
 })
-@Check({ name: 'departure_prices', expression: 'price_per_adult >= 0 and price_per_child >= 0' })
+@Check({
+  name: 'departure_prices',
+  expression: 'price_per_adult >= 0 and price_per_child >= 0',
+})
 @Unique({ name: 'departure_once_a_day', properties: ['productId', 'date'] })
-@Index({ name: 'departure_cheapest', properties: ['productId', 'pricePerAdult'] })
+@Index({
+  name: 'departure_cheapest',
+  properties: ['productId', 'pricePerAdult', 'date'],
+})
 export class Departure extends StaffRecord {
   @References(() => Product, { deleteRule: 'cascade' })
   productId!: string;

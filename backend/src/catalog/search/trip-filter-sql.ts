@@ -8,7 +8,7 @@ import {
   type TripFilterDto,
 } from '@travel-booking/contract';
 import { placesWithinSql, seatsLeftSql } from '../catalog-sql';
-import type { DateWindow } from '../sale-window';
+import { type DateWindow, OPEN_ENDED } from '../sale-window';
 import type { SqlValues } from '../sql-values';
 
 /** A search's conditions, for rows aliased `product` and `departure`. */
@@ -105,7 +105,9 @@ export function tripFilterSql(
     + departure.price_per_child * ${values.add(party.children, 'integer')})`;
   const conditions = [
     'departure.product_id = product.id',
-    `departure.date between ${values.add(dates.from, 'date')} and ${values.add(dates.to, 'date')}`,
+    `departure.date >= ${values.add(dates.from, 'date')}`,
+    dates.to !== OPEN_ENDED &&
+      `departure.date <= ${values.add(dates.to, 'date')}`,
     filter.maxTotalYen &&
       `${total} <= ${values.add(filter.maxTotalYen, 'integer')}`,
   ];

@@ -47,6 +47,7 @@ export const search: typeof english = {
       domestic: '全国から探す',
       overseas: 'すべての国・地域から探す',
     },
+    wholeRegion: 'エリア全体',
     noMatch: '該当する行き先がありません',
     noMatchHint:
       '近くの都市や地方の名前でお試しください。ひらがなやローマ字でも探せます。',
@@ -94,9 +95,8 @@ export const search: typeof english = {
   filters: {
     title: '絞り込み',
     active: '絞り込み（{{filters}}）',
-    budget: '予算（{{party}}の合計）',
+    budget: '予算の上限（{{party}}の合計）',
     anyBudget: '指定なし',
-    upTo: '{{price}}まで',
     timeOfDay: '行きの出発時刻',
     meals: '食事',
     clear: 'すべて解除',
@@ -147,7 +147,9 @@ export const search: typeof english = {
     noRooms: 'この日程は満室',
     outbound: '行き',
     return: '帰り',
-    included: '代金に込み',
+    included: '基本プラン',
+    otherLegs_one: 'ほかの時間・座席（{{count}}件）',
+    otherLegs_other: 'ほかの時間・座席（{{count}}件）',
     choicesHint: 'ご予約時に選べます。差額は{{party}}の合計です。',
     priceOn: '{{date}}出発の旅行代金',
     total: '合計',
@@ -155,7 +157,7 @@ export const search: typeof english = {
   },
   fees: {
     title: 'キャンセル料',
-    hint: '日付は日本時間です。追加代金もキャンセル料の対象になります。',
+    hint: '{{date}}出発の場合（日付は日本時間）',
     needsDate: '出発日を選ぶとキャンセル料を表示します。',
     until: '{{date}}まで',
     free: '無料',

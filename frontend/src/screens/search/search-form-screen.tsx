@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import {
   marketOfType,
   MARKETS,
-  PRODUCT_TYPES_BY_MARKET,
   usesDepartureArea,
   type DestinationDto,
 } from '@travel-booking/contract';
@@ -12,6 +11,7 @@ import { DatesSheet } from '../../components/search/calendar/dates-sheet';
 import { DestinationSheet } from '../../components/search/form/destination-sheet';
 import { NightsChips } from '../../components/search/form/nights-chips';
 import { SearchFooter } from '../../components/search/form/search-footer';
+import { TypePicker } from '../../components/search/form/type-picker';
 import { PartySteppers } from '../../components/search/party-steppers';
 import { RecentSearches } from '../../components/search/recent-searches';
 import { SummaryButton } from '../../components/search/summary-button';
@@ -78,13 +78,8 @@ export function SearchFormScreen(): ReactElement {
           }
           onPress={() => setSheet('destination')}
         />
-        <ChipGroup
-          label={t('search.form.type')}
-          options={PRODUCT_TYPES_BY_MARKET[market].map((value) => ({
-            value,
-            label: t(`common.productTypes.${value}`),
-          }))}
-          value={search.type}
+        <TypePicker
+          type={search.type}
           onChange={(type) => editDraft({ type, typeChosen: true })}
         />
         {usesDepartureArea(search.type) && areas.length > 0 && (

@@ -30,7 +30,7 @@ export function PopularDestinations(): ReactElement | null {
       hint={t('search.home.placesHint')}
     >
       <SidewaysRow>
-        {offers.map(({ destination, lowestPricePerAdult }) => (
+        {offers.map(({ destination, lowestPricePerAdult, types }) => (
           <PictureTile
             key={destination.id}
             pictureId={destination.pictureId}
@@ -40,7 +40,7 @@ export function PopularDestinations(): ReactElement | null {
             })}
             onPress={() =>
               navigation.navigate('SearchForm', {
-                market: destination.market,
+                type: types[0],
                 destinationId: destination.id,
               })
             }

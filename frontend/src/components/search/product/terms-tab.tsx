@@ -60,12 +60,17 @@ export function TermsTab({
   party: Party;
 }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { read } = useCatalogText();
   return (
     <>
       <Section
         title={t('search.fees.title')}
-        hint={t(departure ? 'search.fees.hint' : 'search.fees.needsDate')}
+        hint={
+          departure
+            ? t('search.fees.hint', { date: format.date(departure.date) })
+            : t('search.fees.needsDate')
+        }
       >
         {departure && (
           <FeeSchedule

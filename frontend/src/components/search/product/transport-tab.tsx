@@ -3,16 +3,17 @@ import {
   LEG_DIRECTIONS,
   partySize,
   type DepartureDto,
+  type LegDirection,
   type OfferedLegDto,
   type Party,
   type ProductDto,
 } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { firstOnSale, useDepartureOffer } from '../../../hooks/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
-import { Card, Column, Row, Section, Text } from '../../ui';
+import { Button, Card, Column, Row, Section, Text } from '../../ui';
 import { LegTimes } from '../leg-times';
 import { SeatsLeft } from '../seats-left';
 import { ChoicePrice } from './choice-price';
@@ -46,57 +47,83 @@ function LegCard({ leg, date, party }: LegCardProps): ReactElement {
   );
 }
 
-interface TransportTabProps {
-  product: ProductDto;
+interface DirectionProps {
+  direction: LegDirection;
+  choices: LegCardProps['leg'][];
   departure: DepartureDto | undefined;
   party: Party;
+}
+
+/** The included train or flight, and the rest of the timetable on request. */
+function Direction({
+  direction,
+  choices,
+  departure,
+  party,
+}: DirectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [expanded, setExpanded] = useState(false);
+  if (choices.length === 0) return null;
+  const included = choices.filter(({ isDefault }) => isDefault);
+  const others = choices.filter(({ isDefault }) => !isDefault);
+  const dateOf = (leg: OfferedLegDto): string =>
+    dateOfTripDay(departure?.date ?? firstOnSale(), leg.day);
+  const cardOf = (leg: LegCardProps['leg']): ReactElement => (
+    <LegCard key={leg.id} leg={leg} date={dateOf(leg)} party={party} />
+  );
+  const title = [
+    t(`search.product.${direction}`),
+    departure && format.date(dateOf(included[0] ?? choices[0])),
+  ];
+  return (
+    <Section title={title.filter(Boolean).join(' · ')}>
+      {included.map(cardOf)}
+      {others.length > 0 && (
+        <Button
+          variant="link"
+          icon={expanded ? 'chevron-up' : 'chevron-down'}
+          label={t('search.product.otherLegs', { count: others.length })}
+          onPress={() => setExpanded(!expanded)}
+        />
+      )}
+      {expanded && (
+        <>
+          <Text variant="small" color="secondaryText">
+            {t('search.product.choicesHint', {
+              party: format.party(party.adults, party.children),
+            })}
+          </Text>
+          {others.map(cardOf)}
+        </>
+      )}
+    </Section>
+  );
 }
 
 export function TransportTab({
   product,
   departure,
   party,
-}: TransportTabProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+}: { product: ProductDto } & Pick<
+  DirectionProps,
+  'departure' | 'party'
+>): ReactElement {
   const offer = useDepartureOffer(departure?.id).data;
   const legs = offer
     ? [...offer.outboundLegs, ...offer.returnLegs]
     : product.legs;
-  const dateOf = (leg: OfferedLegDto): string =>
-    dateOfTripDay(departure?.date ?? firstOnSale(), leg.day);
   return (
     <>
-      {LEG_DIRECTIONS.map((direction) => {
-        const choices = legs.filter((leg) => leg.direction === direction);
-        if (choices.length === 0) return null;
-        const title = [
-          t(`search.product.${direction}`),
-          departure && format.date(dateOf(choices[0])),
-        ];
-        return (
-          <Section
-            key={direction}
-            title={title.filter(Boolean).join(' · ')}
-            hint={
-              choices.length > 1
-                ? t('search.product.choicesHint', {
-                    party: format.party(party.adults, party.children),
-                  })
-                : undefined
-            }
-          >
-            {choices.map((leg) => (
-              <LegCard
-                key={leg.id}
-                leg={leg}
-                date={dateOf(leg)}
-                party={party}
-              />
-            ))}
-          </Section>
-        );
-      })}
+      {LEG_DIRECTIONS.map((direction) => (
+        <Direction
+          key={direction}
+          direction={direction}
+          choices={legs.filter((leg) => leg.direction === direction)}
+          departure={departure}
+          party={party}
+        />
+      ))}
     </>
   );
 }

@@ -126,7 +126,7 @@ export function FilterSheet({
             { value: undefined, label: t('search.filters.anyBudget') },
             ...budgets.map((value) => ({
               value,
-              label: t('search.filters.upTo', { price: format.yen(value) }),
+              label: format.yen(value),
             })),
           ]}
           value={refinements.maxTotalYen}

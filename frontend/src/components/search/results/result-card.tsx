@@ -21,10 +21,17 @@ function IncludedLeg({ leg }: { leg: IncludedLegDto }): ReactElement {
   const { read } = useCatalogText();
   const route = `${read(leg, 'fromName')} ${leg.departureTime} → ${read(leg, 'toName')} ${arrivalClock(leg)}`;
   return (
-    <Fact
-      icon={KIND_ICONS[leg.mode]}
-      text={`${route} · ${read(leg, 'serviceNumber')}`}
-    />
+    <Row wrap style={styles.leg}>
+      <Fact icon={KIND_ICONS[leg.mode]} text={route} />
+      <Text
+        variant="caption"
+        color="secondaryText"
+        align="right"
+        style={styles.trailing}
+      >
+        {read(leg, 'serviceNumber')}
+      </Text>
+    </Row>
   );
 }
 
@@ -106,7 +113,7 @@ export const ResultCard = memo(function ResultCard({
               </Text>
             )}
           </Column>
-          <Column gap="none" align="flex-end" style={styles.total}>
+          <Column gap="none" align="flex-end" style={styles.trailing}>
             <Text variant="caption" color="secondaryText">
               {t('search.totalFor', { party: format.party(adults, children) })}
             </Text>
@@ -133,7 +140,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  total: { flexGrow: 1 },
+  leg: { rowGap: 0 },
+  trailing: { flexGrow: 1 },
   badges: {
     position: 'absolute',
     top: spacing.md,

@@ -1,0 +1,312 @@
+import type { Page } from '@playwright/test';
+import {
+  addDays,
+  feePeriods,
+  feeScheduleOf,
+  FORMATS,
+  todayInJapan,
+  type DestinationDto,
+  type ProductDto,
+  type SearchResultPageDto,
+  type TransportComparisonDto,
+} from '@travel-booking/contract';
+import { bookingSteps } from './support/booking-steps';
+import type { DemoServer } from './support/demo-server';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { openAs } from './support/sign-in';
+
+const { en, ja } = FORMATS;
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const radio = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true });
+const cards = (page: Page) =>
+  page.getByTestId('result-card').filter({ visible: true });
+const inDays = (server: DemoServer, days: number) =>
+  addDays(todayInJapan(server.clock.now()), days);
+
+async function placeId(server: DemoServer, q: string) {
+  return (
+    await server.guest.get<{ items: DestinationDto[] }>(`/destinations?q=${q}`)
+  ).items[0].id;
+}
+
+async function tokyoId(server: DemoServer): Promise<string> {
+  return (await server.guest.get('/departure-areas')).items[0].id;
+}
+
+const query = (params: Record<string, string | number>) =>
+  String(new URLSearchParams(params as Record<string, string>));
+const findTrips = (
+  server: DemoServer,
+  params: Record<string, string | number>,
+) => server.guest.get<SearchResultPageDto>(`/products?${query(params)}`);
+
+test('a parent finds Tokyo to Kyoto for four, and sees the price and terms before booking', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/app/');
+  await expect(
+    page.getByRole('heading', { name: 'Trips from Tokyo' }),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^Domestic/).click();
+  await button(page, 'Destination: Anywhere').click();
+  await page
+    .getByRole('textbox', { name: 'City, resort or region' })
+    .fill('ｷｮｳﾄ');
+  await button(page, 'Kyoto, Kansai').click();
+  await button(page, 'Children: one more').click({ clickCount: 2 });
+
+  const date = inDays(server, 45);
+  const party = {
+    type: 'stay_rail',
+    destinationId: await placeId(server, 'kyoto'),
+    departureAreaId: await tokyoId(server),
+    adults: 2,
+    children: 2,
+  };
+  const [best] = (
+    await findTrips(server, { ...party, dateFrom: date, dateTo: date })
+  ).items;
+  await button(page, /^Departure date/).click();
+  await radio(page, 'Exact day').click();
+  await page.getByLabel('Or go straight to a date').fill('2020-01-01');
+  await expect(page.getByRole('alert')).toContainText('Choose a date from');
+  await page.getByLabel('Or go straight to a date').fill(date);
+  await expect(
+    radio(page, new RegExp(`^${en.date(date)},.*${en.yen(best.totalYen)}`)),
+  ).toBeChecked();
+  await expectAccessible(page);
+  await button(page, `Use ${en.date(date)}`).click();
+  await button(page, 'Search').click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Tokyo → Kyoto' }),
+  ).toBeVisible();
+  for (const fact of [
+    best.title,
+    `${en.yen(best.departure.pricePerAdult)} per adult`,
+    en.yen(best.totalYen),
+    best.outboundLeg!.departureTime,
+    best.accommodation!.name,
+  ])
+    await expect(cards(page).first()).toContainText(fact);
+  await expectAccessible(page);
+
+  // The product screen draws from the card while its own requests are kept waiting.
+  const held: (() => Promise<void>)[] = [];
+  await page.route(
+    /\/(products\/|departures\?)/,
+    (route) => void held.push(() => route.continue()),
+  );
+  await cards(page).first().click();
+  await expect(page.getByRole('heading', { name: best.title })).toBeVisible();
+  await expect(page.getByTestId('party-total')).toHaveText(
+    en.yen(best.totalYen),
+  );
+  await expect.poll(() => held.length).toBe(2);
+  for (const release of held) await release();
+  await page.unrouteAll();
+
+  const product = await server.guest.get<ProductDto>(`/products/${best.id}`);
+  const [free, firstFee] = feePeriods(
+    feeScheduleOf(product),
+    date,
+    best.totalYen,
+  );
+  await expect(
+    page.getByText(`Free cancellation until ${en.date(addDays(date, -21))}`),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('tab', { name: 'Transport' }).click();
+  await button(page, /other times and classes/)
+    .first()
+    .click();
+  await expect(page.getByText(/Green Car/).first()).toBeVisible();
+  await page.getByRole('tab', { name: 'Terms' }).click();
+  await expect(page.getByRole('tabpanel')).toContainText(
+    `Until ${en.date(free.to)}Free`,
+  );
+  await expect(page.getByRole('tabpanel')).toContainText(
+    `${en.yen(firstFee.feeYen)} (20%)`,
+  );
+
+  await page.goto('/app/');
+  await button(page, /^Kyoto · Stay \+ rail/).click();
+  await expect(cards(page).first()).toContainText(en.yen(best.totalYen));
+});
+
+test('results switch between rail and air, filter, and survive a reload', async ({
+  page,
+  server,
+}) => {
+  const date = inDays(server, 30);
+  const trip = {
+    destinationId: await placeId(server, 'hiroshima'),
+    departureAreaId: await tokyoId(server),
+    adults: 2,
+  };
+  const dates = { dateFrom: addDays(date, -3), dateTo: addDays(date, 3) };
+  const { options } = await server.guest.get<TransportComparisonDto>(
+    `/transport-comparison?${query({ ...trip, ...dates })}`,
+  );
+  await page.goto(
+    `/app/results?${query({ ...trip, type: 'stay_rail', date, flex: 'near' })}`,
+  );
+
+  await expect(radio(page, /^By rail/)).toContainText(
+    en.duration(options[0].journeyMinutes!),
+  );
+  await radio(page, /^By air/).click();
+  await expect(cards(page).first()).toContainText(
+    en.yen(options[1].lowestTotalYen),
+  );
+  await expect(cards(page).first()).toContainText('Haneda');
+
+  await button(page, 'Filters').click();
+  await radio(page, '¥40,000').click();
+  await button(page, 'Show 0 trips').click();
+  await page.reload();
+  await expect(button(page, 'Filters (1)')).toBeVisible();
+  await button(page, 'Clear filters').click();
+  await expect(cards(page).first()).toContainText(
+    en.yen(options[1].lowestTotalYen),
+  );
+});
+
+test('a long list loads its later pages as it scrolls', async ({
+  page,
+  server,
+}) => {
+  const date = inDays(server, 30);
+  const { items } = await findTrips(server, {
+    type: 'stay_rail',
+    adults: 2,
+    dateFrom: addDays(date, -3),
+    dateTo: addDays(date, 3),
+    limit: 100,
+  });
+  expect(items.length).toBeGreaterThan(20);
+  await page.goto(
+    `/app/results?${query({ type: 'stay_rail', date, flex: 'near' })}`,
+  );
+  await cards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(
+      cards(page).filter({ hasText: items.at(-1)!.title }),
+    ).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+});
+
+test.describe('in Japanese', () => {
+  test.use({ locale: 'ja-JP' });
+
+  test('a full day leads to a nearby date that has room', async ({
+    page,
+    server,
+  }) => {
+    const trip = {
+      type: 'stay_rail',
+      destinationId: await placeId(server, 'kanazawa'),
+      departureAreaId: await tokyoId(server),
+      adults: 2,
+    };
+    const date = inDays(server, 40);
+    const agent = await server.as('agent@example.com');
+    for (const { departure } of (
+      await findTrips(server, { ...trip, dateFrom: date, dateTo: date })
+    ).items) {
+      const travellers = Array(departure.seatsLeft - 1).fill({
+        nameLatin: 'SATO HANA',
+        birthDate: '1990-04-23',
+      });
+      while (travellers.length > 0) {
+        const group = travellers.splice(0, 9);
+        await agent.post('/staff/bookings', {
+          email: 'group@example.com',
+          channel: 'store',
+          departureId: departure.id,
+          adults: group.length,
+          children: 0,
+          travellers: group,
+        });
+      }
+    }
+    const { dates } = await server.guest.get(
+      `/search-suggestions?${query({ ...trip, dateFrom: date, dateTo: date })}`,
+    );
+    await page.goto(`/app/results?${query({ ...trip, date })}`);
+
+    await expect(
+      page.getByRole('heading', { name: '条件に合うプランがありません' }),
+    ).toBeVisible();
+    await button(page, /^出発日:/).click();
+    await expect(
+      page
+        .getByRole('radio', { name: ja.date(date) })
+        .filter({ hasText: '満席' }),
+    ).toBeChecked();
+    await button(page, '閉じる').click();
+    await page.getByRole('button', { name: ja.date(dates[0].date) }).click();
+    await expect(cards(page).first()).toContainText(
+      ja.yen(dates[0].lowestTotalYen),
+    );
+  });
+});
+
+for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
+  test.describe(`on a phone in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('the day that is picked is the day that is searched and booked', async ({
+      page,
+      server,
+    }) => {
+      const date = inDays(server, 35);
+      const member = await server.addAccount('abroad@example.com');
+      await openAs(
+        page,
+        member,
+        `results?${query({ type: 'stay_flight', adults: 1, date: `${date.slice(0, 8)}${date.endsWith('15') ? 16 : 15}` })}`,
+      );
+      await button(page, /^Departure date/).click();
+      const searched = page.waitForRequest((request) =>
+        request.url().includes(`dateFrom=${date}&dateTo=${date}`),
+      );
+      await radio(page, new RegExp(`^${en.date(date)},`)).click();
+      await searched;
+      await button(page, `Use ${en.date(date)}`).click();
+      await expect(cards(page).first()).toContainText(`${en.date(date)} –`);
+      await cards(page).first().click();
+      await button(page, 'Book').click();
+
+      await bookingSteps(page).expectStep('names');
+      expect((await member.get('/bookings?status=held')).items).toMatchObject([
+        { departureDate: date },
+      ]);
+    });
+  });
+}
+
+test('offline, search and booking say so and wait', async ({
+  page,
+  server,
+  context,
+}) => {
+  const [{ id }] = (await findTrips(server, { type: 'escorted_tour' })).items;
+  await page.goto(`/app/products/${id}`);
+  await expect(button(page, 'Book')).toBeEnabled();
+  await context.setOffline(true);
+  await expect(button(page, 'Book')).toBeDisabled();
+
+  await button(page, 'Back').click();
+  await button(page, /^Overseas/).click();
+  await expect(page.getByText('Search needs a connection.')).toBeVisible();
+  await expect(button(page, 'Search')).toBeDisabled();
+  await context.setOffline(false);
+  await expect(button(page, 'Search')).toBeEnabled();
+});
