@@ -3,6 +3,7 @@ export const account = {
   roles: { member: 'Member', agent: 'Agent', editor: 'Editor' },
   console: 'Staff console',
   notices: 'Notices',
+  unread: '{{unread}} unread',
   language: 'Language',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this device?',

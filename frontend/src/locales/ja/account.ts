@@ -5,6 +5,7 @@ export const account: typeof english = {
   roles: { member: '会員', agent: '予約担当', editor: '編集担当' },
   console: 'スタッフコンソール',
   notices: 'お知らせ',
+  unread: '未読{{unread}}件',
   language: '言語',
   signOut: 'ログアウト',
   signOutTitle: 'この端末からログアウトしますか？',

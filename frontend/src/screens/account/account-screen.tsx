@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useLocale } from '../../hooks/use-format';
+import { useUnreadNotices } from '../../hooks/use-notices';
 import { setLocale } from '../../services/i18n';
 import { signOut, useSession } from '../../stores/session.store';
 
@@ -48,6 +49,7 @@ function Identity({ user }: { user: UserDto }): ReactElement {
 function Menu({ user }: { user: UserDto }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const unread = useUnreadNotices();
   return (
     <Column gap="none">
       {user.role !== 'member' && (
@@ -66,6 +68,7 @@ function Menu({ user }: { user: UserDto }): ReactElement {
       <ListRow
         icon="bell-outline"
         title={t('account.notices')}
+        value={unread > 0 ? t('account.unread', { unread }) : undefined}
         onPress={() => navigate('Notices')}
       />
       <ListRow

@@ -1,6 +1,7 @@
 import type { NotificationSettingsDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PermissionBanner } from '../../components/messages/permission-banner';
 import {
   Column,
   ErrorBanner,
@@ -27,6 +28,7 @@ export function NotificationSettingsScreen(): ReactElement {
   return (
     <Screen title={t('account.notifications.title')}>
       <Text color="secondaryText">{t('account.notifications.lead')}</Text>
+      <PermissionBanner explainRefusal />
       <ErrorBanner error={change.error} />
       <Column gap="sm">
         {shown &&

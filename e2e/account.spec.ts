@@ -1,0 +1,80 @@
+import { expect, expectAccessible, test } from './support/fixtures';
+import { openAs } from './support/sign-in';
+import { signUp, submitPassword } from './support/sign-in-page';
+
+test.use({ emptyAgency: true });
+
+test('a newcomer signs up, fills in the profile, changes language and signs out', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/app/account');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await submitPassword(page, 'hana@example.com');
+  await expect(page.getByRole('alert')).toHaveText(
+    'The e-mail or password is wrong.',
+  );
+  await expectAccessible(page);
+  await signUp(page, server, 'Hana@Example.com');
+  await expect(page.getByText('hana@example.com')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: /^Profile/ }).click();
+  await page.getByLabel('Family name').fill('佐藤');
+  await page.getByLabel('Given name').fill('José');
+  await page.getByLabel('Date of birth').fill('１９９００４２３');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(
+    page.getByText('Use Latin letters as in the passport'),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('Family name').fill('Satō');
+  await expect(page.getByText('On tickets: SATO JOSE')).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByLabel('Date of birth')).toHaveValue('1990-04-23');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: 'Notification settings' }).click();
+  await page.getByRole('switch', { name: /^Messages/ }).click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('radio', { name: '日本語' }).click();
+  const hana = await server.as('hana@example.com');
+  await expect
+    .poll(() => hana.get('/me'))
+    .toMatchObject({
+      nameLatin: 'SATŌ JOSÉ',
+      locale: 'ja',
+      notifications: { messages: false, reminders: true },
+    });
+
+  await page.getByRole('button', { name: 'ログアウト' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'ログアウト' })
+    .click();
+  await expect(page.getByRole('button', { name: 'ログイン' })).toBeVisible();
+});
+
+test('an agent carries out a deletion request, which signs the member out', async ({
+  page,
+  server,
+  newWindow,
+}) => {
+  await openAs(page, await server.as('member@example.com'), 'account/deletion');
+  await page.getByRole('button', { name: 'Request deletion' }).click();
+  await page.getByRole('button', { name: 'Send the request' }).click();
+  await expect(page.getByText('We received your request')).toBeVisible();
+  await expectAccessible(page);
+
+  const desk = await newWindow();
+  await openAs(desk, await server.as('agent@example.com'), 'staff/deletions');
+  await desk.getByRole('button', { name: /member@example.com/ }).click();
+  await desk.getByRole('button', { name: 'Erase', exact: true }).click();
+  await expect(desk.getByText('No deletion requests')).toBeVisible();
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(server.as('member@example.com')).rejects.toThrow(
+    'wrong_credentials',
+  );
+});
