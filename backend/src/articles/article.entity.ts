@@ -1,7 +1,14 @@
-import { Entity, Index, Property } from '@mikro-orm/core';
+import { Entity, Index, Property, Type } from '@mikro-orm/core';
 import type { Locale } from '@travel-booking/contract';
 import { References, StaffRecord } from '../database/row';
 import { Picture } from '../media/picture.entity';
+
+/** The ORM's own full-text type would have PostgreSQL cut the terms up again. */
+class ReadyMadeTerms extends Type<string, string> {
+  override getColumnType(): string {
+    return 'tsvector';
+  }
+}
 
 @Entity()
 @Index({ properties: ['publishedAt', 'id'] })
@@ -50,6 +57,6 @@ export class Article extends StaffRecord {
   @Property({ type: 'integer' })
   readingMinutes!: number;
 
-  @Property({ type: 'text', columnType: 'tsvector', lazy: true })
+  @Property({ type: ReadyMadeTerms, lazy: true })
   searchTerms!: string;
 }

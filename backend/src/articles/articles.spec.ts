@@ -267,14 +267,12 @@ describe('who sees what', () => {
 
 describe('writing', () => {
   const save = (article, fields: object, by = editor) =>
-    by.http
-      .put(`/staff/articles/${article.id}`)
-      .send({
-        version: article.version,
-        title: article.title,
-        body: article.body,
-        ...fields,
-      });
+    by.http.put(`/staff/articles/${article.id}`).send({
+      version: article.version,
+      title: article.title,
+      body: article.body,
+      ...fields,
+    });
 
   it('cleans the body on every write, and keeps it the same through save, reopen and save', async () => {
     const kyoto = await make.destination();
@@ -352,6 +350,14 @@ describe('writing', () => {
       title: 'A walk',
       version: 1,
     });
+  });
+
+  it('saves a draft with nothing in it, and one emptied of its words', async () => {
+    const { body } = await editor.http.post('/staff/articles').expect(201);
+    expect(body).toMatchObject({ title: '', body: '', state: 'draft' });
+
+    const worded = await write({ publishedAt: null });
+    await save(worded, { title: '?', body: '' }).expect(200);
   });
 
   it('accepts a body of exactly 500 KB', async () => {

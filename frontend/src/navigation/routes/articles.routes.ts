@@ -12,9 +12,8 @@ export type ArticlesParams = {
   StaffArticlePreview: { articleId: string };
 };
 
-const staffScreens = (): Promise<
-  typeof import('../../screens/articles/staff')
-> => import('../../screens/articles/staff');
+const staffScreens = (): Promise<typeof import('../../screens/staff')> =>
+  import('../../screens/staff');
 
 export const articlesTab: Tab = { screen: ArticlesScreen };
 

@@ -1,5 +1,6 @@
 // One chunk for the whole console: Metro moves what two chunks share into the first load.
 export * from '../account/deletion-requests-screen';
+export * from '../articles/staff';
 export * from '../messages/staff';
 export * from './accommodation-screens';
 export * from './allotment-screens';

@@ -1,0 +1,244 @@
+import type { Page } from '@playwright/test';
+import { join } from 'node:path';
+import { articleText, chipFor, destinationField } from './support/articles';
+import { bookingSteps, HANA, KEN } from './support/booking-steps';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { openAs } from './support/sign-in';
+import { submitPassword } from './support/sign-in-page';
+
+const EDITOR = 'editor@example.com';
+const PHOTO = join(__dirname, '../frontend/assets/icon.png');
+
+const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
+const textArea = (page: Page) => field(page, 'Article text');
+const expectStatus = (page: Page, status: string) =>
+  expect(page.getByText(status, { exact: true })).toBeVisible();
+const articleIdOf = (page: Page) => page.url().split('/').pop();
+
+async function startArticle(page: Page, title: string) {
+  await button(page, 'New article').click();
+  await field(page, 'Title').fill(title);
+  await textArea(page).click();
+}
+
+async function choosePicture(
+  page: Page,
+  file: Parameters<Page['setInputFiles']>[1],
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Picture: Choose a picture').click();
+  await (await chooser).setFiles(file);
+}
+
+test('an editor publishes an article with a picture and a chip, and a guest goes from it to a paid booking', async ({
+  page,
+  server,
+  newWindow,
+}) => {
+  const editor = await server.as(EDITOR);
+  await openAs(page, editor, 'staff/articles');
+  await startArticle(page, 'Gold leaf and rain');
+  await page.keyboard.type('Take the train to ');
+  await button(page, 'Insert destination chip').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('kanaz');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Kanazawa/ })
+    .click();
+  await expect(textArea(page)).toBeFocused();
+  await page.keyboard.type(', then on to Kyoto.');
+
+  await button(page, 'Insert picture').click();
+  await choosePicture(page, {
+    name: 'IMG_0001.heic',
+    mimeType: 'image/heic',
+    buffer: Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'),
+  });
+  await expect(page.getByText('HEIC pictures can’t be uploaded')).toBeVisible();
+  await choosePicture(page, PHOTO);
+  await expect(button(page, 'Picture: Replace')).toBeVisible();
+  await field(page, 'Alt text').fill('A road to a mountain');
+  await field(page, 'Caption (optional)').fill('Nearly <there> & back');
+  await button(page, 'Insert').click();
+  await button(page, 'Make Kyoto a chip').click();
+  await expect(textArea(page).locator('[data-destination]')).toHaveText([
+    'Kanazawa',
+    'Kyoto',
+  ]);
+  await expectStatus(page, 'Saved');
+  await expectAccessible(page);
+
+  // Reopening and saving again leaves the body as it was.
+  const path = `/staff/articles/${articleIdOf(page)}`;
+  const first = await editor.get(path);
+  await page.reload();
+  await textArea(page)
+    .locator('p')
+    .first()
+    .click({ position: { x: 2, y: 5 } });
+  await page.keyboard.type('x');
+  await page.keyboard.press('Backspace');
+  await expect
+    .poll(async () => (await editor.get(path)).version)
+    .toBeGreaterThan(first.version);
+  await expectStatus(page, 'Saved');
+  expect((await editor.get(path)).body).toBe(first.body);
+
+  await button(page, 'Preview').click();
+  await expect(articleText(page)).toContainText('Nearly <there> & back');
+  await button(page, 'Back').click();
+  await button(page, 'Publish').click();
+  await button(page, 'Publish now').click();
+  await expect(page.getByRole('heading', { name: 'Published' })).toBeVisible();
+
+  const guest = await newWindow();
+  await guest.goto('/app/');
+  await guest.getByRole('link', { name: /Gold leaf and rain/ }).click();
+  await expect(
+    guest.getByRole('img', { name: 'A road to a mountain' }),
+  ).toBeVisible();
+  await articleText(guest).getByRole('button', chipFor('Kanazawa')).click();
+  await expect(destinationField(guest, 'Kanazawa')).toBeVisible();
+  await button(guest, 'Search').click();
+  await guest.getByTestId('result-card').first().click();
+  await button(guest, 'Book').click();
+  await button(guest, 'Sign in').click();
+  await submitPassword(guest, 'member2@example.com');
+  const number = await bookingSteps(guest).complete([HANA, KEN]);
+
+  const member = await server.as('member2@example.com');
+  expect((await member.get('/bookings?status=upcoming')).items).toContainEqual(
+    expect.objectContaining({ number, status: 'confirmed' }),
+  );
+});
+
+test.describe('with no catalog', () => {
+  test.use({ emptyAgency: true, serviceWorkers: 'block' });
+
+  test('a draft survives a lost connection, a restart, a lost reply and an expired session', async ({
+    page,
+    context,
+    server,
+  }) => {
+    await openAs(page, await server.as(EDITOR), 'staff/articles');
+    await startArticle(page, 'On a ferry');
+    await context.setOffline(true);
+    await page.keyboard.type('One.');
+    await expectStatus(page, 'Kept on this device');
+
+    await page.route('**/staff/articles', async (route) => {
+      if (route.request().method() !== 'POST') return route.continue();
+      await route.fetch();
+      await route.abort();
+    });
+    await context.setOffline(false);
+    await expect(page.getByText('We couldn’t reach the server')).toBeVisible();
+    await page.unrouteAll({ behavior: 'wait' });
+    await page.reload();
+    await expect(textArea(page)).toHaveText('One.');
+    await expectStatus(page, 'Saved');
+
+    server.clock.advance(400 * 24 * 60 * 60 * 1000);
+    const id = articleIdOf(page);
+    await textArea(page).click();
+    await page.keyboard.type(' Two.');
+    await button(page, 'Sign in').click();
+    await submitPassword(page, EDITOR);
+    await expect(textArea(page)).toHaveText('One. Two.');
+    await expectStatus(page, 'Saved');
+
+    const editor = await server.as(EDITOR);
+    expect((await editor.get('/staff/articles')).items).toHaveLength(1);
+    expect((await editor.get(`/staff/articles/${id}`)).body).toBe(
+      '<p>One. Two.</p>',
+    );
+  });
+
+  test('a colleague’s save is not overwritten, and changes to a scheduled article wait to be applied', async ({
+    page,
+    server,
+  }) => {
+    const colleague = await server.addAccount('mika@example.com', 'editor');
+    const { id, version } = await colleague.post('/staff/articles', {
+      title: 'Shared desk',
+      body: '<p>Start.</p>',
+    });
+    const path = `/staff/articles/${id}`;
+    await openAs(page, await server.as(EDITOR), `staff/articles/${id}`);
+    await textArea(page).click();
+    await colleague.put(path, {
+      version,
+      title: 'Shared desk',
+      body: '<p>Mika’s.</p>',
+    });
+
+    await page.keyboard.type(' Mine.');
+    await expect(page.getByText(/mika@example.com saved it/)).toBeVisible();
+    await button(page, 'See their version').click();
+    await button(page, 'Keep both (mine as a new draft)').click();
+    await expect(textArea(page)).toHaveText('Mika’s.');
+    const [copy] = (await colleague.get('/staff/articles?q=mine')).items;
+    expect(copy.id).not.toBe(id);
+
+    await button(page, 'Publish').click();
+    await page.getByLabel('Date', { exact: true }).fill('2099-03-01');
+    await button(page, 'Schedule').click();
+    await expect(
+      page.getByRole('heading', { name: 'Scheduled' }),
+    ).toBeVisible();
+    await field(page, 'Title').fill('Half an edit');
+    await page.reload();
+    await expectStatus(page, 'Changes not live yet');
+    expect(await colleague.get(path)).toMatchObject({
+      title: 'Shared desk',
+      publishedAt: '2099-03-01T00:00:00.000Z',
+    });
+    await button(page, 'Apply changes').click();
+    await expectStatus(page, 'Saved');
+    await button(page, 'Manage').click();
+    await button(page, 'Unpublish').click();
+    await expect(page.getByRole('heading', { name: 'Draft' })).toBeVisible();
+    expect(await colleague.get(path)).toMatchObject({
+      title: 'Half an edit',
+      state: 'draft',
+    });
+  });
+
+  test('pasted text keeps its structure and loses the rest', async ({
+    page,
+    server,
+  }) => {
+    const wordItem = (level: number, marker: string, text: string) =>
+      `<p class=MsoListParagraph style='mso-list:l0 level${level} lfo1'><![if !supportLists]><span style='mso-list:Ignore'>${marker}&nbsp;</span><![endif]>${text}<o:p></o:p></p>`;
+    const pasted = [
+      `<h1 style="color:red">Packing</h1><p class=MsoNormal>&nbsp;</p>`,
+      wordItem(1, '1.', 'Shoes'),
+      wordItem(2, '·', 'Dry ones'),
+      wordItem(1, '2.', 'Map'),
+      `<b style="font-weight:normal"><p><span style="font-weight:700;font-size:30px">Go</span> <u>early</u>, <a href="https://example.com/" class="ad">here</a> or <a href="ftp://example.com/">there</a>.<img src="/banner.png"></p></b>`,
+      `<table><tr><td>Bus</td><td>9:00</td></tr></table>`,
+    ].join('\n');
+    const editor = await server.as(EDITOR);
+    await openAs(page, editor, 'staff/articles');
+    await startArticle(page, 'Pasted');
+
+    await textArea(page).evaluate((area, html) => {
+      const clipboardData = new DataTransfer();
+      clipboardData.setData('text/html', html);
+      area.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+    }, pasted);
+
+    await expectStatus(page, 'Saved');
+    expect(
+      (await editor.get(`/staff/articles/${articleIdOf(page)}`)).body,
+    ).toBe(
+      '<h2>Packing</h2>' +
+        '<ol><li><p>Shoes</p><ul><li><p>Dry ones</p></li></ul></li><li><p>Map</p></li></ol>' +
+        '<p><strong>Go</strong> early, <a href="https://example.com/">here</a> or there.</p>' +
+        '<p>Bus · 9:00</p>',
+    );
+  });
+});
