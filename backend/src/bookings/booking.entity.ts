@@ -30,9 +30,9 @@ import { User } from '../users/user.entity';
     'create unique index booking_request_key on booking (created_by, request_key) where request_key is not null',
 })
 @Index({
-  name: 'booking_departing',
+  name: 'booking_travelling',
   expression:
-    "create index booking_departing on booking (departure_date) where status = 'confirmed'",
+    "create index booking_travelling on booking (departure_date, departure_id) where status in ('confirmed', 'in_travel')",
 })
 @Index({
   name: 'booking_to_start',

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import {
   choiceRule,
   idRule,
-  plainWidth,
   type InboxPageDto,
   type InboxThreadDto,
   type PageQueryDto,
@@ -12,16 +11,12 @@ import {
   type ThreadSide,
 } from '@travel-booking/contract';
 import { BookingAccess } from '../bookings/booking-access';
+import { matchingBookingIds } from '../bookings/booking-search';
+import { SqlValues, type Statement } from '../catalog/sql-values';
 import type { Actor } from '../common/access';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
-import {
-  containsPattern,
-  cursorInstant,
-  pageSize,
-  readCursor,
-  toPage,
-} from '../common/paging';
+import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { RealtimeService } from '../realtime/realtime.service';
 import { EXCERPT_LENGTH } from './reply-notice';
@@ -52,15 +47,36 @@ const SELECT_INBOX = `select ${THREAD_COLUMNS}, coalesce(t.agency_unread, 0) as 
   from booking b join account a on a.id = b.user_id
     left join thread t on t.booking_id = b.id left join ${LAST_MESSAGE}`;
 
-const MATCHES_SEARCH = `($1::text is null or concat_ws(' ', b.number, a.email, a.name_latin, a.name_local) ilike $1)`;
+const INBOX_PARTS = {
+  waiting: {
+    after: 't.waiting_since is not null and (t.waiting_since, t.booking_id) >',
+    order: 't.waiting_since, t.booking_id',
+    start: '-infinity',
+  },
+  answered: {
+    after: 't.waiting_since is null and (t.last_message_at, t.booking_id) <',
+    order: 't.last_message_at desc, t.booking_id desc',
+    start: 'infinity',
+  },
+};
 
-const WAITING = `${SELECT_INBOX}
-  where t.waiting_since is not null and (t.waiting_since, t.booking_id) > ($2, $3) and ${MATCHES_SEARCH}
-  order by t.waiting_since, t.booking_id limit $4`;
+type InboxPart = keyof typeof INBOX_PARTS;
+type InboxCursor = [part: InboxPart, at: string, bookingId: string];
 
-const ANSWERED = `${SELECT_INBOX}
-  where t.waiting_since is null and (t.last_message_at, t.booking_id) < ($2, $3) and ${MATCHES_SEARCH}
-  order by t.last_message_at desc, t.booking_id desc limit $4`;
+function inboxStatement(
+  part: InboxPart,
+  cursor: InboxCursor | null,
+  search: string | undefined,
+  limit: number,
+): Statement {
+  const { after, order, start } = INBOX_PARTS[part];
+  const [, at, id] = cursor?.[0] === part ? cursor : [part, start, null];
+  const values = new SqlValues();
+  return values.statement(`${SELECT_INBOX}
+    where ${after} (${values.add(at, 'timestamptz')}, ${values.add(id, 'uuid')})
+      ${search ? `and t.booking_id in (${matchingBookingIds(search, values)})` : ''}
+    order by ${order} limit ${values.add(limit, 'integer')}`);
+}
 
 function toThreadDto<Row extends ThreadRow>({
   side,
@@ -119,23 +135,17 @@ export class ThreadsService {
 
   /** Unanswered threads first, longest wait at the top; then the rest, latest first. */
   async inbox(query: SearchPageQueryDto): Promise<InboxPageDto> {
-    const [part, at, id] = readCursor<[string, string, string]>(query, [
-      choiceRule(['waiting', 'answered']),
+    const cursor = readCursor<InboxCursor>(query, [
+      choiceRule(Object.keys(INBOX_PARTS)),
       cursorInstant,
       idRule,
-    ]) ?? ['waiting', '-infinity', null];
-    const search = query.q && containsPattern(plainWidth(query.q));
-    const wanted = pageSize(query) + 1;
-    const isInWaiting = part === 'waiting';
-    const waiting = isInWaiting
-      ? await this.db.query<InboxRow>(WAITING, [search, at, id, wanted])
-      : [];
-    const answered = await this.db.query<InboxRow>(ANSWERED, [
-      search,
-      isInWaiting ? 'infinity' : at,
-      id,
-      wanted - waiting.length,
     ]);
+    const read = (part: InboxPart, limit: number): Promise<InboxRow[]> =>
+      this.db.query<InboxRow>(...inboxStatement(part, cursor, query.q, limit));
+    const wanted = pageSize(query) + 1;
+    const waiting =
+      cursor?.[0] === 'answered' ? [] : await read('waiting', wanted);
+    const answered = await read('answered', wanted - waiting.length);
     const { items, nextCursor } = toPage(
       [...waiting, ...answered],
       query,

@@ -23,13 +23,15 @@ export interface Recipient {
   bookingId: string | null;
 }
 
+const IS_TRAVELLING = `status in ('confirmed', 'in_travel')`;
+
 const RECIPIENTS: Record<keyof AudienceQueryDto, string> = {
   bookingNumber:
     'select user_id as "userId", id as "bookingId" from booking where number = $1',
   email:
     'select id as "userId", null as "bookingId" from account where email = $1',
   departureId: `select distinct on (user_id) user_id as "userId", id as "bookingId" from booking
-    where departure_id = $1 and status = 'confirmed' order by user_id, created_at`,
+    where departure_id = $1 and ${IS_TRAVELLING} order by user_id, created_at`,
 };
 
 const TARGETS = Object.keys(RECIPIENTS) as (keyof AudienceQueryDto)[];
@@ -65,7 +67,7 @@ export class Audiences {
       `select distinct on (departure_date, departure_id) departure_id as id, departure_date as date,
               product ->> 'title' as title, product ->> 'titleJa' as "titleJa"
        from booking
-       where status = 'confirmed' and ends_at > $1 and (departure_date, departure_id) > ($2, $3)
+       where ${IS_TRAVELLING} and ends_at > $1 and (departure_date, departure_id) > ($2, $3)
          and ($4::text is null or concat_ws(' ', product ->> 'title', product ->> 'titleJa', departure_date) ilike $4)
        order by departure_date, departure_id limit $5`,
       [

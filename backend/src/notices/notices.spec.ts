@@ -238,6 +238,29 @@ describe('the composer', () => {
     ]);
   });
 
+  it('still reaches a departure that is under way', async () => {
+    const [hana, departureId] = [
+      await app.signIn(),
+      await departureOn('2027-03-20', 'Under way'),
+    ];
+    const { id } = await bookingFixtures(app).storeBooking(agent, hana.email, {
+      departureId,
+    });
+    inJapan('21T12:00');
+    await app.runJobs();
+    expect((await hana.http.get(`/bookings/${id}`)).body.status).toBe(
+      'in_travel',
+    );
+    expect(await count({ departureId })).toBe(1);
+    expect(
+      (
+        await agent.http
+          .get('/staff/notices/departures')
+          .query({ q: 'under way' })
+      ).body.items,
+    ).toHaveLength(1);
+  });
+
   it('finds a booking and a member as they are typed, and forgets both on erasure', async () => {
     const hana = await app.signIn();
     const booking = await bookingFixtures(app).storeBooking(agent, hana.email, {

@@ -11,7 +11,7 @@ export class AudienceQueryDto {
   @Email()
   email?: string;
 
-  /** Everyone with a confirmed booking on it. */
+  /** Everyone who is booked on it, before and during the trip. */
   @Optional()
   @Id()
   departureId?: string;

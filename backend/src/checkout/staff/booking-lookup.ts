@@ -1,21 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import {
   idRule,
-  plainWidth,
-  ticketName,
   type BookingMemberDto,
   type StaffBookingDto,
   type StaffBookingPageDto,
   type StaffBookingQueryDto,
 } from '@travel-booking/contract';
 import { toBookingDto, toPaymentDto } from '../../bookings/booking-dto';
+import { matchingBookingIds } from '../../bookings/booking-search';
 import { BookingViews } from '../../bookings/booking-views';
 import { Booking } from '../../bookings/booking.entity';
 import { SqlValues } from '../../catalog/sql-values';
 import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import {
-  containsPattern,
   cursorInstant,
   pageSize,
   readCursor,
@@ -24,8 +22,6 @@ import {
 import { Database } from '../../database/database';
 import { User } from '../../users/user.entity';
 import { UsersService } from '../../users/users.service';
-
-const MAX_NAME_WORDS = 4;
 
 function toMemberDto({
   id,
@@ -47,26 +43,6 @@ function toMemberDto({
   };
 }
 
-/** Bookings whose number starts with the text, or whose member or a traveller contains it. */
-function matching(typed: string, values: SqlValues): string {
-  const text = plainWidth(typed);
-  const pattern = values.add(containsPattern(text.toLowerCase()), 'text');
-  const number = values.add(text.replace(/[ -]/g, '').toUpperCase(), 'text');
-  // Each word by itself, so that given and family name may come in either order.
-  const nameWords = ticketName(text).split(' ').slice(0, MAX_NAME_WORDS);
-  const isInName = nameWords.map(
-    (word) =>
-      `ticket_name like ${values.add(containsPattern(word || text), 'text')}`,
-  );
-  return `id in (
-    select id from booking where number between ${number} and ${number} || 'ZZZZZZZZ' and starts_with(number, nullif(${number}, ''))
-    union all
-    select booking.id from account join booking on booking.user_id = account.id
-    where account.email like ${pattern} or account.name_local ilike ${pattern}
-    union all
-    select booking_id from traveller where ${isInName.join(' and ')})`;
-}
-
 /** What agents read. */
 @Injectable()
 export class BookingLookup {
@@ -82,7 +58,7 @@ export class BookingLookup {
     const values = new SqlValues();
     const conditions = [
       query.q
-        ? matching(query.q, values)
+        ? `id in (${matchingBookingIds(query.q, values)})`
         : `cancel_reason is distinct from 'released'`,
       query.status && `status = ${values.add(query.status, 'text')}`,
       query.departureId &&

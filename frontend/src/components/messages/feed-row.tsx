@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
+import { useNow } from '../../hooks/use-now';
 import { colors, radius, spacing } from '../../styles';
 import { Column, Icon, type IconName, Row, Tappable, Text } from '../ui';
 import { localDay } from './message-list';
@@ -31,6 +32,7 @@ export function FeedRow({
 }: FeedRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = localDay(useNow().getTime());
   const day = at && localDay(Date.parse(at));
   return (
     <Tappable onPress={onPress} style={styles.row}>
@@ -44,9 +46,7 @@ export function FeedRow({
           <Text bold>{title}</Text>
           {at && day ? (
             <Text variant="caption" color="secondaryText" style={styles.when}>
-              {day === localDay(Date.now())
-                ? format.time(at)
-                : format.date(day)}
+              {day === today ? format.time(at) : format.date(day)}
             </Text>
           ) : null}
         </Row>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import type { Conversation, ShownMessage } from '../../hooks/use-conversation';
 import { useFormat } from '../../hooks/use-format';
+import { useNow } from '../../hooks/use-now';
 import { colors, spacing } from '../../styles';
 import { ErrorBanner, Text } from '../ui';
 import { MessageBubble } from './message-bubble';
@@ -26,7 +27,7 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = localDay(Date.now());
+  const today = localDay(useNow().getTime());
 
   const renderItem = ({
     item: { key, ...message },

@@ -19,9 +19,8 @@ export type MessagesParams = {
   StaffCoupon: { couponId: string };
 };
 
-const staffScreens = (): Promise<
-  typeof import('../../screens/messages/staff')
-> => import('../../screens/messages/staff');
+const staffScreens = (): Promise<typeof import('../../screens/staff')> =>
+  import('../../screens/staff');
 
 export const messagesTab: Tab = {
   screen: MessagesScreen,
