@@ -3,7 +3,6 @@ import {
   TRIP_GROUPS,
   type BookingDto,
 } from '@travel-booking/contract';
-import { Client } from 'pg';
 import { bookingFixtures } from '../../test/support/booking-fixtures';
 import { catalogFixtures } from '../../test/support/catalog-fixtures';
 import {
@@ -247,8 +246,10 @@ describe('the sync', () => {
   it('makes as many queries for four trips as for one, as the list does', async () => {
     const { member } = await desk.bookedTrip(hawaii);
     const trips = app.get(TripsService);
+    const connection = await app.db.pool.acquireConnection();
+    await app.db.pool.releaseConnection(connection);
     const countQueries = async () => {
-      const query = jest.spyOn(Client.prototype, 'query');
+      const query = jest.spyOn(Object.getPrototypeOf(connection), 'query');
       await trips.sync(member.id);
       await trips.list(member.id, {});
       const { length } = query.mock.calls;

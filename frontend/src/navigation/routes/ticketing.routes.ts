@@ -13,7 +13,7 @@ export const ticketingArea: Area<TicketingParams> = {
       path: 'staff/bookings/:bookingId/itinerary',
       access: 'agent',
       screen: onDemand(
-        () => import('../../screens/ticketing'),
+        () => import('../../screens/staff'),
         'StaffItineraryScreen',
       ),
     },
@@ -21,7 +21,7 @@ export const ticketingArea: Area<TicketingParams> = {
       path: 'staff/bookings/:bookingId/tickets',
       access: 'agent',
       screen: onDemand(
-        () => import('../../screens/ticketing'),
+        () => import('../../screens/staff'),
         'StaffTicketsScreen',
       ),
     },
@@ -29,7 +29,7 @@ export const ticketingArea: Area<TicketingParams> = {
       path: 'staff/delays',
       access: 'agent',
       screen: onDemand(
-        () => import('../../screens/ticketing'),
+        () => import('../../screens/staff'),
         'StaffDelaysScreen',
       ),
     },

@@ -15,3 +15,4 @@ export * from './product-screens';
 export * from './refunds-screen';
 export * from './room-plan-screens';
 export * from './staff-menu-screen';
+export * from '../ticketing';

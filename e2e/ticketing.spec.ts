@@ -1,0 +1,158 @@
+import type { Page } from '@playwright/test';
+import {
+  boardingPassText,
+  drawCode,
+  passLegOf,
+  pdfOf,
+} from '../backend/test/support/barcode-files';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { openAs } from './support/sign-in';
+import { bookTrip, FAMILY, scanScreen } from './support/trip-scenes';
+
+const EMAIL = 'family@example.com';
+
+const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
+
+async function chooseFile(
+  page: Page,
+  name: string,
+  mimeType: string,
+  buffer: Buffer,
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a PDF or picture').click();
+  await (await chooser).setFiles({ name, mimeType, buffer });
+}
+
+test("An agent issues a family's tickets from the airline's PDF, and the member's screen scans to the same bytes", async ({
+  page,
+  server,
+  newWindow,
+}) => {
+  const member = await server.addAccount(EMAIL);
+  const agent = await server.as('agent@example.com');
+  const trip = await bookTrip(server, agent, {
+    email: EMAIL,
+    place: 'sapporo',
+    type: 'stay_flight',
+    names: FAMILY,
+  });
+  const [flight] = trip.itinerary;
+  const passes = [
+    'SATO/HANAMS',
+    'SATO/TAROMR',
+    'SATO/YUIMISS',
+    'SATOH/RENMSTR',
+  ].map((name, index) =>
+    boardingPassText(name, {
+      ...passLegOf(flight),
+      seat: `23${'ABCD'[index]}`,
+    }),
+  );
+  const codes = await Promise.all(
+    passes.map((pass) => drawCode('PDF417', pass)),
+  );
+  await openAs(page, agent, `staff/bookings/${trip.id}/tickets`);
+  const row = (name: string) =>
+    page
+      .getByRole('group', { name: flight.serviceNumber })
+      .getByRole('group', { name });
+
+  await chooseFile(page, 'terms.pdf', 'application/pdf', await pdfOf([[]]));
+  await expect(page.getByText('No readable barcode was found.')).toBeVisible();
+
+  await chooseFile(
+    page,
+    'passes.pdf',
+    'application/pdf',
+    await pdfOf([codes.slice(2), codes.slice(0, 2)]),
+  );
+  await expect(row('SATO TARO')).toContainText(/Ready to issue.*Seat 23B/);
+  const misspelt = page.getByRole('group', { name: 'SATOH/RENMSTR' });
+  await misspelt.getByRole('button', { name: /Traveller/ }).click();
+  await page.getByRole('radio', { name: 'SATO REN' }).click();
+  await button(page, 'Use here').click();
+  await expect(row('SATO REN')).toContainText(
+    'Name: SATOH/RENMSTR on the pass, SATO REN in the booking',
+  );
+  await expect(button(page, 'Issue 4 tickets')).toBeDisabled();
+  await expectAccessible(page);
+  await row('SATO REN').getByRole('checkbox').click();
+  await button(page, 'Issue 4 tickets').click();
+  await expect(page.getByText('4/4 issued')).toBeVisible();
+
+  const { tickets } = await member.get(`/bookings/${trip.id}`);
+  const phone = await newWindow();
+  await openAs(phone, member, `trips/${trip.id}/tickets/${tickets[1].id}`);
+  await expect
+    .poll(() => scanScreen(phone))
+    .toEqual([{ format: 'PDF417', bytes: Buffer.from(passes[1]) }]);
+
+  await button(page, 'Reissue: SATO HANA').click();
+  await page.getByLabel('Ticket no.').fill('２０５１２３４５６７８９０');
+  await button(page, 'Add to the tickets to issue').click();
+  await button(page, 'Issue 1 ticket').click();
+  await expect(row('SATO HANA')).toContainText(/Issued.*2051234567890/);
+  await button(page, 'Withdraw: SATO YUI').click();
+  await button(page, 'Withdraw').click();
+  await expect(row('SATO YUI')).toContainText('Not issued');
+  expect(
+    (await server.mailTo(EMAIL)).slice(0, 3).map(({ subject }) => subject),
+  ).toEqual([
+    'A ticket has been withdrawn',
+    'A ticket has changed',
+    'Your tickets are ready',
+  ]);
+});
+
+test('An agent edits an itinerary, its contacts and an airport’s status', async ({
+  page,
+  server,
+}) => {
+  const member = await server.addAccount(EMAIL);
+  const agent = await server.as('agent@example.com');
+  const trip = await bookTrip(server, agent, {
+    email: EMAIL,
+    place: 'honolulu',
+    type: 'flight_hotel',
+  });
+  await openAs(page, agent, `staff/bookings/${trip.id}/itinerary`);
+
+  await button(page, 'Add an item').click();
+  await page.getByLabel('Title', { exact: true }).fill('Sunset cruise');
+  await page.getByLabel('Start time', { exact: true }).fill('17:30');
+  await page.getByLabel('End time', { exact: true }).fill('16:00');
+  await button(page, 'Add a contact').click();
+  await page.getByLabel('Name', { exact: true }).last().fill('Cruise desk');
+  await page.getByLabel('Phone').last().fill('+1 808 555 0123');
+  await button(page, 'Save').click();
+  await expect(page.getByText('The end is before the start.')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('End time', { exact: true }).fill('19:00');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+
+  await page.goto('/app/staff/delays');
+  await page.getByRole('button', { name: /HNL/ }).click();
+  await page.getByLabel('Usual delay in minutes').fill('90');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Delayed · 1 h 30 min')).toBeVisible();
+
+  const { itinerary, contacts } = await member.get(`/bookings/${trip.id}`);
+  expect(itinerary).toContainEqual(
+    expect.objectContaining({
+      title: 'Sunset cruise',
+      day: 1,
+      startZone: 'Pacific/Honolulu',
+    }),
+  );
+  expect(itinerary.at(-1).delayStatus.delayMinutes).toBe(90);
+  expect(contacts.at(-1).label).toBe('Cruise desk');
+  const { items: notices } = await member.get('/notices');
+  expect(
+    notices.filter(
+      ({ kind }: { kind: string }) => kind === 'itinerary_changed',
+    ),
+  ).toHaveLength(1);
+});

@@ -1,0 +1,131 @@
+import type {
+  ItineraryItemDto,
+  ReadBarcodeDto,
+  StaffTicketDto,
+  TravellerDto,
+} from '@travel-booking/contract';
+import {
+  addBarcodes,
+  needsConfirming,
+  NO_DRAFTS,
+  placeCode,
+  slotsOf,
+} from './ticket-drafts';
+
+const flight = {
+  kind: 'flight',
+  startZone: 'Asia/Tokyo',
+  carrierCode: 'NH',
+  checkInUrl: null,
+};
+const trip = {
+  itinerary: [
+    {
+      ...flight,
+      id: 'out',
+      start: '2027-02-14T07:00:00+09:00',
+      serviceNumber: 'NH 51',
+      airportIata: 'HND',
+      arrivalIata: 'CTS',
+    },
+    { id: 'hotel', kind: 'stay' },
+    {
+      ...flight,
+      id: 'back',
+      start: '2027-02-16T19:30:00+09:00',
+      serviceNumber: 'NH 78',
+      airportIata: 'CTS',
+      arrivalIata: 'HND',
+    },
+  ] as ItineraryItemDto[],
+  travellers: [
+    { id: 'hana', nameLatin: 'SATO HANA' },
+    { id: 'ken', nameLatin: 'SATO KEN' },
+  ] as TravellerDto[],
+};
+const slots = slotsOf(trip, []);
+
+const out = {
+  from: 'HND',
+  to: 'CTS',
+  carrier: 'NH',
+  flight: '0051',
+  dayOfYear: 45,
+  seat: '023A',
+  reservationNumber: 'QK7M2P',
+  ticketNumber: null,
+};
+const back = {
+  ...out,
+  from: 'CTS',
+  to: 'HND',
+  flight: '0078',
+  dayOfYear: 47,
+  seat: '009C',
+};
+const pass = (id: string, name: string, legs = [out]) =>
+  ({ id, boardingPass: { name, legs } }) as ReadBarcodeDto;
+
+describe('ticket drafts', () => {
+  it('drafts both legs of a two-leg pass', () => {
+    expect(
+      addBarcodes(
+        NO_DRAFTS,
+        [pass('a', 'SATO/KENMR', [out, back])],
+        trip,
+        slots,
+      ),
+    ).toMatchObject({
+      bySlot: {
+        'out/ken': { input: { seat: '23A' } },
+        'back/ken': { input: { seat: '9C' } },
+      },
+      loose: [],
+    });
+  });
+
+  it('leaves strangers, doubles and other codes to the agent, and asks to confirm a stranger', () => {
+    const codes = [
+      pass('a', 'SATO/HANA'),
+      pass('double', 'SATO/HANAMS'),
+      pass('stranger', 'SATOH/KEN'),
+      { id: 'advert' } as ReadBarcodeDto,
+    ];
+    const drafts = addBarcodes(NO_DRAFTS, codes, trip, slots);
+    expect(Object.keys(drafts.bySlot)).toEqual(['out/hana']);
+    expect(drafts.loose.map(({ barcode }) => barcode.id)).toEqual([
+      'double',
+      'stranger',
+      'advert',
+    ]);
+
+    const placed = placeCode(drafts, drafts.loose[1], slots[1]);
+    expect(placed.loose).toHaveLength(2);
+    expect(needsConfirming(placed.bySlot['out/ken'], slots[1])).toBe(true);
+  });
+
+  it.each([
+    ['QK7M2P', '2051234567890'],
+    ['OTHER1', null],
+  ])(
+    'keeps the typed ticket number on a reissue only for the same reservation (%s)',
+    (reservationNumber, ticketNumber) => {
+      const issued = {
+        itineraryItemId: 'out',
+        travellerId: 'hana',
+        ticketNumber: '2051234567890',
+        reservationNumber,
+      } as StaffTicketDto;
+      const drafts = addBarcodes(
+        NO_DRAFTS,
+        [pass('a', 'SATO/HANA')],
+        trip,
+        slotsOf(trip, [issued]),
+      );
+      expect(drafts.bySlot['out/hana'].input).toMatchObject({
+        ticketNumber,
+        reservationNumber: 'QK7M2P',
+      });
+    },
+  );
+});
