@@ -1,10 +1,12 @@
 import {
+  CHOICE_FIELDS,
   dateOfTripDay,
   partySize,
   roomsNeeded,
   type ChoiceField,
   type DepartureOfferDto,
   type LegChoiceDto,
+  type OptionsInputDto,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
 import type { AllotmentClaim } from '../../catalog/holds/seat-hold.entity';
@@ -19,6 +21,8 @@ const COPY_OF = {
 export interface Choice {
   copy: Partial<Pick<Booking, (typeof COPY_OF)[ChoiceField]>>;
   claims: AllotmentClaim[];
+  /** Seats or rooms left when the offer was read; null when there is no limit. */
+  left: number | null;
 }
 
 export function chosenId(
@@ -43,6 +47,7 @@ export function findChoice(
   const { date, seatsLeft, ...leg } = found;
   return {
     copy: { [COPY_OF[field]]: leg },
+    left: seatsLeft,
     claims:
       seatsLeft === null
         ? []
@@ -68,5 +73,21 @@ function findRoomPlan(
       quantity: roomsNeeded(booking, roomPlan.sleeps),
     }),
   );
-  return { copy: { roomPlan }, claims };
+  return { copy: { roomPlan }, left: roomsLeft, claims };
+}
+
+/** Those of a booking's choices that the departure still has room for. */
+export function stillAvailable(
+  booking: Booking,
+  offer: DepartureOfferDto,
+): OptionsInputDto {
+  const entries = CHOICE_FIELDS.flatMap((field) => {
+    const id = chosenId(booking, field);
+    const choice = id && findChoice(offer, booking, field, id);
+    return choice &&
+      choice.claims.every(({ quantity }) => quantity <= (choice.left ?? 0))
+      ? [[field, id]]
+      : [];
+  });
+  return Object.fromEntries(entries);
 }

@@ -3,7 +3,6 @@ import {
   CHOICE_FIELDS,
   tripStatusAt,
   type BookingDto,
-  type ChoiceField,
   type HeldAgainDto,
   type HoldSeatsDto,
 } from '@travel-booking/contract';
@@ -11,15 +10,16 @@ import { BookingAccess } from '../../bookings/booking-access';
 import { toBookingDto } from '../../bookings/booking-dto';
 import { BookingViews } from '../../bookings/booking-views';
 import { Booking } from '../../bookings/booking.entity';
+import { Traveller } from '../../bookings/traveller.entity';
+import { DeparturesService } from '../../catalog/departures/departures.service';
 import { HoldsService } from '../../catalog/holds/holds.service';
 import type { Actor } from '../../common/access';
-import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import { BookingLock } from '../booking-lock';
 import { checkoutError } from '../checkout-error';
 import { BookingEditor } from '../details/booking-editor';
-import { chosenId } from '../details/choices';
+import { chosenId, stillAvailable } from '../details/choices';
 import { OpenCheckouts } from '../payments/open-checkouts';
 import { HoldPlacer, type PlacedHold } from './hold-placer';
 
@@ -31,6 +31,7 @@ export class BookingHoldsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly departures: DeparturesService,
     private readonly placer: HoldPlacer,
     private readonly access: BookingAccess,
     private readonly lock: BookingLock,
@@ -71,13 +72,12 @@ export class BookingHoldsService {
     if (tripStatusAt(old, this.clock.now()) === 'held')
       throw checkoutError('still_held');
     await this.holds.releaseOverdue();
-    const { booking: placed, isNew } = await this.place(
+    const { booking: placed } = await this.place(
       member,
       old,
       `again:${old.id}`,
     );
-    if (isNew) await this.carryOver(old, placed.id);
-    const booking = await this.db.em.findOneOrFail(Booking, placed.id);
+    const booking = await this.carryOver(old, placed.id);
     const lostChoices = CHOICE_FIELDS.filter(
       (field) => chosenId(booking, field) !== chosenId(old, field),
     );
@@ -103,34 +103,28 @@ export class BookingHoldsService {
     );
   }
 
-  private async carryOver(old: Booking, id: string): Promise<void> {
+  /** One transaction, skipped once names are there, so a repeated request undoes no later edit. */
+  private async carryOver(old: Booking, id: string): Promise<Booking> {
     const { travellers, contact, options } = await this.views.of(old);
-    await this.lock.asSystem(id, (sale) =>
-      this.editor.apply(sale, {
+    return this.lock.asSystem(id, async (sale) => {
+      const { booking } = sale;
+      if (
+        booking.status !== 'held' ||
+        (await this.db.em.count(Traveller, { bookingId: id })) > 0
+      )
+        return booking;
+      const offer = await this.departures.offer(booking.departureId);
+      await this.editor.apply(sale, {
         travellers: travellers.length > 0 ? travellers : undefined,
         contact: contact ?? undefined,
         options: {
+          ...stillAvailable(old, offer),
           seatPreference: options.seatPreference,
           request: options.request,
         },
-      }),
-    );
-    for (const field of CHOICE_FIELDS)
-      await this.chooseIfAvailable(id, field, chosenId(old, field));
-  }
-
-  private async chooseIfAvailable(
-    id: string,
-    field: ChoiceField,
-    choiceId: string | undefined,
-  ): Promise<void> {
-    try {
-      await this.lock.asSystem(id, (sale) =>
-        this.editor.apply(sale, { options: { [field]: choiceId } }),
-      );
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-    }
+      });
+      return booking;
+    });
   }
 
   private async expire(ids: string[]): Promise<void> {

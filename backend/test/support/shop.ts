@@ -1,0 +1,71 @@
+import {
+  MINUTE_MS,
+  type NoticeDto,
+  type TripDto,
+} from '@travel-booking/contract';
+import { bookingFixtures } from './booking-fixtures';
+import { catalogFixtures } from './catalog-fixtures';
+import { auditSales } from './sales-audit';
+import { startTestApp, type TestPerson } from './test-app';
+import { startUnreliableGateway } from './unreliable-gateway';
+
+/** A test server that pays through a gateway which the test controls. */
+export async function startShop() {
+  const gateway = await startUnreliableGateway();
+  const app = await startTestApp({ env: gateway.env });
+  Object.assign(gateway, {
+    serverUrl: () => app.url,
+    now: () => app.clock.now(),
+  });
+  const make = catalogFixtures(app);
+
+  return {
+    app,
+    gateway,
+    make,
+    book: bookingFixtures(app),
+
+    async read(person: TestPerson, { id }: { id: string }): Promise<TripDto> {
+      return (await person.http.get(`/bookings/${id}`).expect(200)).body;
+    },
+
+    async seats(departureId: string) {
+      const { seatsHeld, seatsSold } = await make.reloadDeparture(departureId);
+      return { held: seatsHeld, sold: seatsSold };
+    },
+
+    /** The gateway's own record of a booking, the oldest attempt first. */
+    charges: ({ number }: { number: string }) =>
+      gateway.ledger.entries().filter(({ reference }) => reference === number),
+
+    async notices(member: TestPerson): Promise<NoticeDto[]> {
+      return (await member.http.get('/notices').expect(200)).body.items;
+    },
+
+    async wait(minutes: number) {
+      app.clock.advance(minutes * MINUTE_MS);
+      await app.runJobs();
+    },
+
+    audit: () =>
+      auditSales(
+        (sql, values) => app.db.query(sql, values),
+        gateway.ledger.entries(),
+      ),
+
+    async close() {
+      await app.close();
+      gateway.close();
+    },
+  };
+}
+
+export type Shop = Awaited<ReturnType<typeof startShop>>;
+
+/** Runs the same request several times at once. */
+export function atOnce<Result>(
+  count: number,
+  work: (index: number) => PromiseLike<Result>,
+): Promise<Result[]> {
+  return Promise.all(Array.from({ length: count }, (_, index) => work(index)));
+}
