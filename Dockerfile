@@ -8,7 +8,8 @@ WORKDIR /app
 COPY package.json package-lock.json ./
 COPY contract/package.json contract/
 COPY backend/package.json backend/
-RUN npm ci --omit=dev --ignore-scripts --workspace=contract --workspace=backend \
+COPY frontend/package.json frontend/
+RUN npm ci --omit=dev --ignore-scripts --workspaces=false \
   && npm cache clean --force
 COPY --from=build /source/contract/dist contract/dist
 COPY --from=build /source/backend/dist backend/dist

@@ -1,7 +1,7 @@
 const { PGlite } = require('@electric-sql/pglite');
 const { existsSync, mkdirSync, renameSync } = require('node:fs');
 const { dirname, join } = require('node:path');
-const { dependencies } = require('../../package.json');
+const { dependencies } = require('../../../package.json');
 
 // Creating a cluster takes seconds, so each test copies this empty one.
 module.exports = async () => {

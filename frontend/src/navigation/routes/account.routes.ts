@@ -36,7 +36,7 @@ export const accountArea: Area<AccountParams> = {
       path: 'staff/deletions',
       access: 'agent',
       screen: onDemand(
-        () => import('../../screens/account/deletion-requests-screen'),
+        () => import('../../screens/staff'),
         'DeletionRequestsScreen',
       ),
     },

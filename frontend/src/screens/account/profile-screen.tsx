@@ -90,7 +90,6 @@ export function ProfileScreen(): ReactElement {
         label={t('account.profile.birthDate')}
         hint={t('account.profile.birthDateHint')}
         inputMode="numeric"
-        autoComplete="birthdate-full"
       />
       <TextField
         control={control}
