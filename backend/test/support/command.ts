@@ -27,6 +27,6 @@ export function command(args: string[], env: Record<string, string> = {}) {
         child.stdout.on('data', look);
         void ended.then(() => reject(new Error(`It ended first: ${errors}`)));
       }),
-    stop: () => (child.kill('SIGTERM'), ended),
+    stop: (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), ended),
   };
 }
