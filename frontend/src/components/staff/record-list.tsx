@@ -1,16 +1,17 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDebounced } from '../../hooks/use-debounced';
 import { useStaffList } from '../../hooks/use-staff-records';
 import type { ListParams, StaffSource } from '../../services/staff-service';
-import { colors, spacing } from '../../styles';
+import { colors, sizes, spacing } from '../../styles';
 import {
   type Action,
   Button,
   Column,
   EmptyState,
   Icon,
+  IconButton,
   type IconName,
   Input,
   PagedList,
@@ -129,23 +130,37 @@ export function RecordList<Item>({
   const { t } = useTranslation();
   const { text, setText, q } = useSearchText();
   const query = useStaffList(source, { ...params, q });
-  const tools = (searchLabel || add || filters) && (
+  const atDesk = useWindowDimensions().width > sizes.readableWidth;
+  const tools = (searchLabel || (add && atDesk) || filters) && (
     <Column gap="sm" style={styles.tools}>
-      <Row wrap>
+      <Row justify="flex-end">
         {searchLabel ? (
           <View style={styles.search}>
             <SearchBox label={searchLabel} value={text} onChange={setText} />
           </View>
         ) : null}
-        {add && (
-          <Button {...add} icon="plus" variant="secondary" style={styles.add} />
-        )}
+        {add && atDesk && <Button {...add} icon="plus" variant="secondary" />}
       </Row>
       {filters}
     </Column>
   );
   return (
-    <Screen title={title} scroll={false} top={tools}>
+    <Screen
+      title={title}
+      scroll={false}
+      top={tools}
+      actions={
+        add &&
+        !atDesk && (
+          <IconButton
+            icon="plus"
+            color="primary"
+            label={add.label}
+            onPress={add.onPress}
+          />
+        )
+      }
+    >
       <PagedList
         query={query}
         gap="none"
@@ -169,9 +184,8 @@ export function RecordList<Item>({
 
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  search: { flexGrow: 100, flexBasis: 260 },
+  search: { flex: 1 },
   badges: { paddingTop: spacing.xs },
-  add: { flexGrow: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

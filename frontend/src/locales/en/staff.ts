@@ -234,6 +234,8 @@ export const staff = {
     noDepartures: 'No departures on sale',
     onSaleUntil: 'On sale to {{date}}',
     view: 'View as a traveller',
+    tabWithProblems: '{{tab}} (check)',
+    termsTab: 'Terms',
     basics: 'Basics',
     type: 'Type',
     name: 'Title',

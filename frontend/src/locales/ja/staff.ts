@@ -213,6 +213,8 @@ export const staff: typeof english = {
     noDepartures: '販売中の出発日なし',
     onSaleUntil: '{{date}}発まで販売中',
     view: 'お客様向けの表示',
+    tabWithProblems: '{{tab}}（要確認）',
+    termsTab: '条件',
     basics: '基本情報',
     type: '商品タイプ',
     name: '商品名',

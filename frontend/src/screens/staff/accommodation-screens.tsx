@@ -14,9 +14,10 @@ import {
   PictureIdField,
   Thumbnail,
   TicksField,
+  TimeField,
 } from '../../components/staff/catalog/catalog-fields';
 import { Links } from '../../components/staff/links';
-import { DateField, TextField } from '../../components/ui';
+import { TextField } from '../../components/ui';
 import { useCatalogLabels } from '../../hooks/use-catalog-labels';
 import { useParams } from '../../hooks/use-navigation';
 import { staffAccommodations } from '../../services/staff-catalog-service';
@@ -110,14 +111,12 @@ export function AccommodationScreen(): ReactElement {
             inputMode="tel"
           />
           <FieldRow narrow>
-            <DateField
-              mode="time"
+            <TimeField
               control={control}
               name="checkInTime"
               label={t('staff.accommodation.checkInTime')}
             />
-            <DateField
-              mode="time"
+            <TimeField
               control={control}
               name="checkOutTime"
               label={t('staff.accommodation.checkOutTime')}

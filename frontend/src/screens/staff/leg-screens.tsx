@@ -11,11 +11,11 @@ import {
   RecordList,
   RecordRow,
 } from '../../components/staff';
+import { TimeField } from '../../components/staff/catalog/catalog-fields';
 import { Links } from '../../components/staff/links';
 import {
   Badge,
   ChipsField,
-  DateField,
   Icon,
   Section,
   SwitchField,
@@ -105,8 +105,7 @@ function LegEnd({ control, end, isFlight }: EndProps): ReactElement {
         </FieldRow>
       )}
       <FieldRow narrow>
-        <DateField
-          mode="time"
+        <TimeField
           control={control}
           name={end === 'from' ? 'departureTime' : 'arrivalTime'}
           label={t(`staff.leg.${end}.time`)}

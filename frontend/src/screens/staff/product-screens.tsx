@@ -12,20 +12,10 @@ import {
   RecordList,
   RecordRow,
 } from '../../components/staff';
-import {
-  GalleryField,
-  Thumbnail,
-} from '../../components/staff/catalog/catalog-fields';
+import { Thumbnail } from '../../components/staff/catalog/catalog-fields';
 import { Links } from '../../components/staff/links';
-import {
-  ProductBasics,
-  ProductOutline,
-  ProductSale,
-  ProductStay,
-  ProductTerms,
-  ProductTransport,
-} from '../../components/staff/catalog/product-sections';
-import { Badge, ChipGroup, Section } from '../../components/ui';
+import { ProductTabs } from '../../components/staff/catalog/product-tabs';
+import { Badge, ChipGroup } from '../../components/ui';
 import { useCatalogLabels } from '../../hooks/use-catalog-labels';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
@@ -131,7 +121,7 @@ export function ProductScreen(): ReactElement {
         navigation.setParams({ id: saved.id, copyOf: undefined })
       }
     >
-      {({ form, control, record }) => (
+      {({ form, record }) => (
         <>
           {record && (
             <Links
@@ -164,15 +154,7 @@ export function ProductScreen(): ReactElement {
               ]}
             />
           )}
-          <ProductBasics form={form} />
-          <Section title={t('staff.product.pictures')}>
-            <GalleryField control={control} name="pictureIds" />
-          </Section>
-          <ProductStay form={form} />
-          <ProductTransport form={form} />
-          <ProductOutline form={form} />
-          <ProductTerms form={form} />
-          <ProductSale form={form} />
+          <ProductTabs form={form} />
         </>
       )}
     </RecordForm>

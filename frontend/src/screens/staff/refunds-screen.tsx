@@ -14,6 +14,7 @@ import {
   Button,
   Card,
   ChipGroup,
+  Column,
   confirm,
   ErrorBanner,
   Row,
@@ -68,6 +69,7 @@ function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const { bookingId, method, attempts, completedAt, completedBy } = refund;
+  const booking = t('staff.booking.title', { number: refund.bookingNumber });
   const progress = completedAt
     ? [
         t('staff.refund.completedAt', { when: format.dateTime(completedAt) }),
@@ -81,26 +83,28 @@ function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
       ];
   return (
     <Card variant="outline" style={styles.card}>
-      <Row justify="space-between">
-        <Text variant="heading">{format.yen(refund.amountYen)}</Text>
-        <Badge
-          tone={completedAt ? 'success' : 'warning'}
-          label={t(`staff.refund.method.${method}`)}
-        />
-      </Row>
-      <Text>{`${refund.memberEmail} · ${t(`staff.refund.reason.${refund.reason}`)}`}</Text>
-      <Text variant="small" color="secondaryText">
-        {progress.filter(Boolean).join(' · ')}
-      </Text>
-      <Row wrap>
-        <Button
-          compact
-          variant="outline"
-          label={t('staff.booking.title', { number: refund.bookingNumber })}
-          onPress={() => navigation.navigate('StaffBooking', { bookingId })}
-        />
-        {!completedAt && <SettleButton key={refund.id} refund={refund} />}
-      </Row>
+      <Column role="group" aria-label={booking} gap="sm">
+        <Row justify="space-between">
+          <Text variant="heading">{format.yen(refund.amountYen)}</Text>
+          <Badge
+            tone={completedAt ? 'success' : 'warning'}
+            label={t(`staff.refund.method.${method}`)}
+          />
+        </Row>
+        <Text>{`${refund.memberEmail} · ${t(`staff.refund.reason.${refund.reason}`)}`}</Text>
+        <Text variant="small" color="secondaryText">
+          {progress.filter(Boolean).join(' · ')}
+        </Text>
+        <Row wrap>
+          <Button
+            compact
+            variant="outline"
+            label={booking}
+            onPress={() => navigation.navigate('StaffBooking', { bookingId })}
+          />
+          {!completedAt && <SettleButton key={refund.id} refund={refund} />}
+        </Row>
+      </Column>
     </Card>
   );
 }

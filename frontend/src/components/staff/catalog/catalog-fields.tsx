@@ -15,6 +15,7 @@ import {
   type Option,
   Picture,
   Row,
+  TextField,
   useField,
 } from '../../ui';
 import { FieldRow } from '../field-layout';
@@ -86,6 +87,13 @@ export function WordsField<Values extends FieldValues>({
       onBlur={onBlur}
     />
   );
+}
+
+/** Typed, as 930 or 09:30: quicker than a picker for copying a timetable, and always 24-hour. */
+export function TimeField<Values extends FieldValues>(
+  props: Labelled<Values>,
+): ReactElement {
+  return <TextField {...props} placeholder="--:--" inputMode="numeric" />;
 }
 
 export function PictureIdField<Values extends FieldValues>({

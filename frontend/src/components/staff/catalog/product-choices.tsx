@@ -87,25 +87,27 @@ function ChoiceCard({
         onChange={include}
       />
       {error ? <FieldError message={error} /> : null}
-      <FieldRow narrow>
-        {children}
-        {!included.value && (
-          <TextField
-            control={control}
-            name={`${path}.extraPerAdult`}
-            label={t('staff.product.extraPerAdult')}
-            inputMode="numeric"
-          />
-        )}
-        {!included.value && (
-          <TextField
-            control={control}
-            name={`${path}.extraPerChild`}
-            label={t('staff.product.extraPerChild')}
-            inputMode="numeric"
-          />
-        )}
-      </FieldRow>
+      {(children || !included.value) && (
+        <FieldRow narrow>
+          {children}
+          {!included.value && (
+            <TextField
+              control={control}
+              name={`${path}.extraPerAdult`}
+              label={t('staff.product.extraPerAdult')}
+              inputMode="numeric"
+            />
+          )}
+          {!included.value && (
+            <TextField
+              control={control}
+              name={`${path}.extraPerChild`}
+              label={t('staff.product.extraPerChild')}
+              inputMode="numeric"
+            />
+          )}
+        </FieldRow>
+      )}
     </RowCard>
   );
 }

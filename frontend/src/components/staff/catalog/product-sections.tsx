@@ -4,7 +4,6 @@ import {
   MARKETS,
   needsOwnFeeSchedule,
   OUTLINE_KINDS,
-  PRODUCT_SHAPES,
   PRODUCT_TYPES_BY_MARKET,
   type ProductInputDto,
   usesDepartureArea,
@@ -18,23 +17,16 @@ import {
   staffAreas,
   staffDestinations,
 } from '../../../services/staff-catalog-service';
-import {
-  DateField,
-  Section,
-  SelectField,
-  SwitchField,
-  TextField,
-} from '../../ui';
+import { Section, SelectField, SwitchField, TextField } from '../../ui';
 import { BilingualField, FieldRow } from '../field-layout';
 import { RecordField } from '../record-picker';
 import { RepeatingRows } from '../repeating-rows';
-import { ProductLegs, ProductRoomPlans } from './product-choices';
+import { GalleryField, TimeField } from './catalog-fields';
+import { ProductRoomPlans } from './product-choices';
 
 interface SectionProps {
   form: UseFormReturn<ProductInputDto>;
 }
-
-// A part that the type doesn't use stays in view while it holds something, so a change of type loses nothing.
 
 export function ProductBasics({
   form: { control },
@@ -113,20 +105,10 @@ export function ProductBasics({
   );
 }
 
-export function ProductStay({ form }: SectionProps): ReactElement | null {
+export function ProductStay({ form }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const labels = useCatalogLabels();
   const { control } = form;
-  const [type, accommodationId, roomPlans] = useWatch({
-    control,
-    name: ['type', 'accommodationId', 'roomPlans'],
-  });
-  if (
-    PRODUCT_SHAPES[type].stay === 'none' &&
-    !accommodationId &&
-    roomPlans.length === 0
-  )
-    return null;
   return (
     <Section title={t('staff.product.stay')} hint={t('staff.product.stayHint')}>
       <RecordField
@@ -143,17 +125,6 @@ export function ProductStay({ form }: SectionProps): ReactElement | null {
       <ProductRoomPlans form={form} />
     </Section>
   );
-}
-
-export function ProductTransport({ form }: SectionProps): ReactElement | null {
-  const [type, legs] = useWatch({
-    control: form.control,
-    name: ['type', 'legs'],
-  });
-  const { legMode } = PRODUCT_SHAPES[type];
-  return legMode || legs.length > 0 ? (
-    <ProductLegs form={form} mode={legMode ?? 'rail'} />
-  ) : null;
 }
 
 export function ProductOutline({
@@ -197,17 +168,15 @@ export function ProductOutline({
                 label={t('staff.outline.kind')}
                 options={kinds}
               />
-              <DateField
-                mode="time"
+              <TimeField
                 control={control}
                 name={`outline.${index}.time`}
                 label={t('staff.outline.time')}
               />
-              <TextField
+              <TimeField
                 control={control}
                 name={`outline.${index}.endTime`}
                 label={t('staff.outline.endTime')}
-                placeholder="--:--"
               />
             </FieldRow>
             <BilingualField
@@ -286,6 +255,17 @@ export function ProductTerms({
         label={t('staff.terms.ageBands')}
         multiline
       />
+    </Section>
+  );
+}
+
+export function ProductPictures({
+  form: { control },
+}: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('staff.product.pictures')}>
+      <GalleryField control={control} name="pictureIds" />
     </Section>
   );
 }
