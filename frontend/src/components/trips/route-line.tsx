@@ -24,24 +24,45 @@ interface EndProps {
   quietInk: ColorName;
 }
 
-function End({ place, time, align, ink, quietInk }: EndProps): ReactElement {
+/** The name comes last, since it may wrap and the two ends' times should stay level. */
+function End({
+  place: { code, name },
+  time,
+  align,
+  ink,
+  quietInk,
+}: EndProps): ReactElement {
   return (
     <>
-      <Text
-        variant={place.code ? 'display' : 'heading'}
-        color={ink}
-        align={align}
-      >
-        {place.code ?? place.name}
-      </Text>
-      {place.code && place.name ? (
-        <Text variant="caption" color={quietInk} align={align}>
-          {place.name}
+      {code ? (
+        <Text
+          variant="display"
+          color={ink}
+          align={align}
+          maxFontSizeMultiplier={1.5}
+        >
+          {code}
         </Text>
       ) : null}
       {time ? (
-        <Text variant="heading" tabular color={ink} align={align}>
+        <Text
+          variant={code ? 'heading' : 'title'}
+          tabular
+          color={ink}
+          align={align}
+          maxFontSizeMultiplier={1.5}
+        >
           {time}
+        </Text>
+      ) : null}
+      {name ? (
+        <Text
+          variant={code ? 'caption' : 'body'}
+          bold={!code}
+          color={code ? quietInk : ink}
+          align={align}
+        >
+          {name}
         </Text>
       ) : null}
     </>
