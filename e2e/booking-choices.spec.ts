@@ -137,6 +137,43 @@ for (const locale of ['en', 'ja'] as const) {
   });
 }
 
+test('a room that sells out while it is on screen leaves the rest of the hold standing', async ({
+  page,
+  server,
+}) => {
+  const member = await server.addAccount('traveller@example.com');
+  const agent = await server.as('agent@example.com');
+  const steps = bookingSteps(page);
+  const trip = await findTrip(server, { inDays: 90, ...PARTY });
+  const offer = await server.guest.get<DepartureOfferDto>(
+    `/departures/${trip.departure.id}`,
+  );
+  const position = offer.roomPlans.findIndex(({ roomsLeft }) => roomsLeft);
+  const rooms = page
+    .getByRole('radiogroup', { name: 'Room' })
+    .getByRole('radio');
+  await openAs(page, member, trip.bookPath);
+  await steps.enterNames([HANA, KEN]);
+  await steps.enterContact();
+  await expect(rooms.nth(position)).toContainText('left');
+
+  const [night] = offer.nightDates;
+  await agent.post('/staff/room-allotments/range', {
+    ownerId: offer.roomPlans[position].id,
+    dateFrom: night,
+    dateTo: night,
+    total: 0,
+    overwrite: true,
+  });
+  await rooms.nth(position).click();
+  await expect(page.getByText('That choice has just sold out')).toBeVisible();
+  await expect(rooms.nth(position)).toContainText('Sold out');
+  await expect(rooms.first()).toBeChecked();
+  expect((await member.get('/holds')).items).toMatchObject([
+    { totalYen: trip.totalYen },
+  ]);
+});
+
 test('the other seven product types are booked through the same steps', async ({
   page,
   server,

@@ -139,14 +139,16 @@ test('the countdown is right on a phone whose clock is 20 minutes fast, and warn
 }) => {
   await page.clock.install({ time: Date.now() + 20 * MINUTE_MS });
   await startBooking(page, server);
-  await expect(page.getByRole('timer')).toHaveText(/^1[45]:\d\d$/);
+  await expect(page.getByRole('timer')).toHaveText(/^1[45]:\d\d left$/);
 
   const passMinutes = async (minutes: number) => {
     server.clock.advance(minutes * MINUTE_MS);
     await page.clock.fastForward(minutes * MINUTE_MS);
   };
   await passMinutes(13);
-  await expect(page.getByText('Your hold ends soon')).toBeVisible();
+  await expect(
+    page.getByText('Your hold ends soon').filter({ visible: true }),
+  ).toBeVisible();
   await passMinutes(2);
   await expect(page.getByText('Your hold has expired')).toBeVisible();
 });

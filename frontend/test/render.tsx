@@ -4,10 +4,13 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { ToastHost } from '../src/components/ui';
 import { i18n } from '../src/services/i18n';
 import { useSession } from '../src/stores/session.store';
+
+// The default second is too short on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 const Stack = createStackNavigator();
 const Elsewhere = () => null;

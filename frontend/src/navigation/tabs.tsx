@@ -2,7 +2,8 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Tappable, Text } from '../components/ui';
@@ -119,10 +120,21 @@ function TabBar({
   );
 }
 
+/** In a browser a tab stays in the page behind the open one, where a keyboard would still reach it. */
+function TabPage({ children }: { children: ReactNode }): ReactElement {
+  const webProps = { inert: !useIsFocused() };
+  return (
+    <View {...webProps} style={styles.page}>
+      {children}
+    </View>
+  );
+}
+
 export function Tabs(): ReactElement {
   return (
     <Navigator.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (
@@ -137,6 +149,7 @@ export function Tabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   bar: {
     borderTopWidth: 1,
     borderTopColor: colors.divider,

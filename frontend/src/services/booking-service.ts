@@ -3,7 +3,6 @@ import type {
   BookingFileDto,
   CancellationQuoteDto,
   CheckoutDto,
-  DepartureOfferDto,
   HeldAgainDto,
   HoldListDto,
   HoldSeatsDto,
@@ -43,13 +42,6 @@ export async function fetchHolds(): Promise<BookingDto[]> {
 export async function fetchPastTravellers(): Promise<PastTravellerDto[]> {
   return (await apiClient.get<PastTravellerListDto>('/past-travellers')).data
     .items;
-}
-
-export async function fetchChoices(
-  departureId: string,
-): Promise<DepartureOfferDto> {
-  return (await apiClient.get<DepartureOfferDto>(`/departures/${departureId}`))
-    .data;
 }
 
 export async function updateBooking(

@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import type { BookingStep } from '../../stores/booking-drafts.store';
-import { LegTimes } from '../search/leg-times';
 import { type Action, Card, Column, Fact, Section, Text } from '../ui';
+import { LegFacts } from './leg-facts';
 import { RoomFacts } from './trip-choices';
 
 /** Everything that was entered and chosen, each part with a way back to its step. */
@@ -67,10 +67,8 @@ export function BookingReview({
                 variant="small"
                 color="secondaryText"
               >{`${t(`booking.options.${leg.direction}`)} · ${format.date(date)}`}</Text>
-              <Text
-                bold
-              >{`${localized(leg, 'serviceNumber', locale)} · ${localized(leg, 'travelClass', locale)}`}</Text>
-              <LegTimes leg={leg} date={date} />
+              <Text bold>{localized(leg, 'serviceNumber', locale)}</Text>
+              <LegFacts leg={leg} date={date} />
             </Card>
           );
         })}
@@ -79,7 +77,7 @@ export function BookingReview({
             <Text
               variant="small"
               color="secondaryText"
-            >{`${t('booking.options.room')} · ${format.nights(booking.product.nights)}`}</Text>
+            >{`${t('booking.options.room')} · ${t('booking.options.nights', { count: booking.product.nights })}`}</Text>
             <Text bold>{localized(roomPlan, 'name', locale)}</Text>
             <RoomFacts plan={roomPlan} booking={booking} />
           </Card>

@@ -1,7 +1,8 @@
-import { type BookingDto, localized } from '@travel-booking/contract';
+import { type BookingDto, lastTripDay } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat, useLocale } from '../../hooks/use-format';
+import { useCatalogText } from '../../hooks/use-catalog-text';
+import { useFormat } from '../../hooks/use-format';
 import { Column, Picture, Row, Text } from '../ui';
 
 const PICTURE_SIZE = 72;
@@ -13,9 +14,17 @@ export function BookingSummary({
   booking: BookingDto;
 }): ReactElement {
   const format = useFormat();
+  const text = useCatalogText();
   const { product } = booking;
   const length =
-    product.type === 'flight' ? [] : [format.nights(product.nights)];
+    product.type === 'flight'
+      ? []
+      : [
+          text.length(
+            product.nights,
+            lastTripDay(product, booking.options.returnLeg),
+          ),
+        ];
   return (
     <Row gap="md" align="flex-start">
       <Picture
@@ -25,7 +34,7 @@ export function BookingSummary({
         style={styles.picture}
       />
       <Column grow gap="none">
-        <Text bold>{localized(product, 'title', useLocale())}</Text>
+        <Text bold>{text.read(product, 'title')}</Text>
         <Text variant="small" color="secondaryText">
           {[format.fullDate(booking.departureDate), ...length].join(' · ')}
         </Text>

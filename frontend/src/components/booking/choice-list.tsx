@@ -1,15 +1,15 @@
-import {
-  type ChoiceExtra,
-  extraTotal,
-  type Party,
-} from '@travel-booking/contract';
+import { type ChoiceExtra, type Party } from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/use-format';
+import { ChoicePrice } from '../search/product/choice-price';
 import { Badge, ChoiceCard, Column, Row, Section, Text } from '../ui';
 
-export interface Choice extends ChoiceExtra {
+interface Priced extends ChoiceExtra {
   id: string;
+  isDefault: boolean;
+}
+
+export interface Choice extends Priced {
   name: string;
   details: ReactNode;
   /** Null when only the departure's own seats, which are held, limit it. */
@@ -23,7 +23,7 @@ interface ChoiceListProps {
   unit: 'seats' | 'rooms';
   choices: Choice[];
   /** The choice that the booking holds, at the price at which it was taken. */
-  held: (ChoiceExtra & { id: string }) | null;
+  held: Priced | null;
   /** A choice on its way to the server. */
   pendingId: string | undefined;
   party: Party;
@@ -43,7 +43,6 @@ export function ChoiceList({
   onChoose,
 }: ChoiceListProps): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
   if (choices.length === 0) return null;
   return (
     <Section title={title} hint={hint}>
@@ -52,7 +51,6 @@ export function ChoiceList({
           const isHeld = choice.id === held?.id;
           const left = isHeld ? null : choice.left;
           const soldOut = left !== null && left < choice.needed;
-          const extra = extraTotal(isHeld ? held : choice, party);
           return (
             <ChoiceCard
               key={choice.id}
@@ -60,18 +58,9 @@ export function ChoiceList({
               disabled={soldOut}
               onPress={() => onChoose(choice.id)}
             >
-              <Row justify="space-between" align="baseline">
+              <Row justify="space-between" align="flex-start">
                 <Text bold>{choice.name}</Text>
-                <Text
-                  variant="small"
-                  bold={extra !== 0}
-                  color={extra === 0 ? 'secondaryText' : 'text'}
-                  style={{ flexShrink: 0 }}
-                >
-                  {extra === 0
-                    ? t('booking.options.included')
-                    : format.yenDifference(extra)}
-                </Text>
+                <ChoicePrice choice={isHeld ? held : choice} party={party} />
               </Row>
               {choice.details}
               {left !== null && (

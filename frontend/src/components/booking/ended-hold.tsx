@@ -71,6 +71,7 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
         </>
       }
     >
+      <RefundLines refunds={booking.refunds} />
       <EmptyState
         icon="timer-sand-complete"
         title={t(
@@ -79,11 +80,11 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
             : 'booking.ended.expired',
         )}
         message={t('booking.ended.message')}
-      />
-      <RefundLines refunds={booking.refunds} />
-      <Card variant="outline">
-        <BookingSummary booking={booking} />
-      </Card>
+      >
+        <Card variant="outline" style={{ alignSelf: 'stretch' }}>
+          <BookingSummary booking={booking} />
+        </Card>
+      </EmptyState>
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function HoldCountdown({
         {message}
       </Text>
       <Text role="timer" bold tabular color={ink}>
-        {format.countdown(seconds)}
+        {t('booking.hold.left', { time: format.countdown(seconds) })}
       </Text>
     </Row>
   );

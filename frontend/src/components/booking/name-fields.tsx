@@ -7,8 +7,9 @@ import {
   useWatch,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { nameProblems } from '../../utils/traveller-entry';
-import { Fact, TextField } from '../ui';
+import { Fact, Row, TextField } from '../ui';
 
 interface NameFieldsProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -40,22 +41,34 @@ export function NameFields<Values extends FieldValues>({
     .map(ticketName)
     .filter(Boolean)
     .join('/');
+  // Side by side where they fit; stacked on a small phone or with large text.
+  const half = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 140 * useWindowDimensions().fontScale,
+  };
   return (
     <>
-      <TextField
-        {...AS_TYPED}
-        control={control}
-        name={family}
-        label={t('booking.names.family')}
-        placeholder={t('booking.names.familyExample')}
-      />
-      <TextField
-        {...AS_TYPED}
-        control={control}
-        name={given}
-        label={t('booking.names.given')}
-        placeholder={t('booking.names.givenExample')}
-      />
+      <Row wrap gap="md" align="flex-start">
+        <View style={half}>
+          <TextField
+            {...AS_TYPED}
+            control={control}
+            name={family}
+            label={t('booking.names.family')}
+            placeholder={t('booking.names.familyExample')}
+          />
+        </View>
+        <View style={half}>
+          <TextField
+            {...AS_TYPED}
+            control={control}
+            name={given}
+            label={t('booking.names.given')}
+            placeholder={t('booking.names.givenExample')}
+          />
+        </View>
+      </Row>
       <Fact
         icon="ticket-outline"
         text={

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import {
   type ChoiceField,
   OptionsInputDto,
@@ -9,8 +8,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateBooking } from '../../hooks/use-booking';
 import { useKeepTyped } from '../../hooks/use-booking-draft';
+import { useDepartureOffer } from '../../hooks/use-catalog';
 import { useDtoForm } from '../../hooks/use-dto-form';
-import { fetchChoices } from '../../services/booking-service';
 import { type BookingDraft, draftOf } from '../../stores/booking-drafts.store';
 import { ChipsField, QueryState, Section, Text, TextField } from '../ui';
 import { PriceBreakdown } from './price-breakdown';
@@ -23,11 +22,7 @@ export function OptionsStep(props: StepProps): ReactElement {
   const { booking, goTo } = props;
   const { t } = useTranslation();
   const update = useUpdateBooking(booking.id);
-  const offer = useQuery({
-    queryKey: ['booking-choices', booking.departureId],
-    queryFn: () => fetchChoices(booking.departureId),
-    staleTime: 0,
-  });
+  const offer = useDepartureOffer(booking.departureId);
   const { seatPreference, request, outboundLeg, returnLeg, roomPlan } =
     booking.options;
   const { form, control, submit, submitting } = useDtoForm(

@@ -11,9 +11,9 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useLocale } from '../../hooks/use-format';
-import { LegTimes } from '../search/leg-times';
 import { Text } from '../ui';
 import { ChoiceList } from './choice-list';
+import { LegFacts } from './leg-facts';
 
 interface TripChoicesProps {
   booking: BookingDto;
@@ -67,8 +67,8 @@ export function TripChoices({
             onChoose={(id) => onChoose(`${direction}LegId`, id)}
             choices={legs.map((leg) => ({
               ...leg,
-              name: `${localized(leg, 'serviceNumber', locale)} · ${localized(leg, 'travelClass', locale)}`,
-              details: <LegTimes leg={leg} date={leg.date} />,
+              name: localized(leg, 'serviceNumber', locale),
+              details: <LegFacts leg={leg} date={leg.date} />,
               left: leg.seatsLeft,
               needed: partySize(booking),
             }))}
@@ -77,7 +77,7 @@ export function TripChoices({
       })}
       <ChoiceList
         title={t('booking.options.room')}
-        hint={format.nights(booking.product.nights)}
+        hint={t('booking.options.nights', { count: booking.product.nights })}
         unit="rooms"
         party={booking}
         held={booking.options.roomPlan}

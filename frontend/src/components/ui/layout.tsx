@@ -18,8 +18,11 @@ export function Column({
   style,
   ...props
 }: BoxProps): ReactElement {
+  const size = gap === 'none' ? 0 : spacing[gap];
+  // Not `gap`, which in a browser would win over a `rowGap` given in `style`.
   const layout = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    rowGap: size,
+    columnGap: size,
     alignItems: align,
     justifyContent: justify,
   };

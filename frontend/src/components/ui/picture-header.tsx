@@ -1,11 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, pictureShade, spacing } from '../../styles';
 import { BackButton } from './header';
 import { Row } from './layout';
 import { Picture, type PictureProps } from './picture';
+import { PinningContext } from './pinned-bar';
 import { Text } from './text';
 
 interface PictureHeaderProps {
@@ -19,6 +25,9 @@ interface PictureHeaderProps {
   height?: number;
 }
 
+/** The bar takes over as the title reaches the top of the screen. */
+const CAPTION_HEIGHT = 130;
+
 /** The top of a detail screen. Use it as the first child of `<Screen header="none">`. */
 export function PictureHeader({
   picture,
@@ -29,6 +38,11 @@ export function PictureHeader({
   height = 260,
 }: PictureHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { pinned, offer } = useContext(PinningContext);
+  useEffect(() => {
+    offer({ offset: height - CAPTION_HEIGHT, title, actions });
+    return () => offer(null);
+  }, [offer, height, title, actions]);
   return (
     <View style={[styles.header, { minHeight: height + insets.top }]}>
       <View style={StyleSheet.absoluteFill}>
@@ -38,8 +52,8 @@ export function PictureHeader({
         justify="space-between"
         style={[styles.bar, { marginTop: insets.top }]}
       >
-        <BackButton floating />
-        <Row>{actions}</Row>
+        {!pinned && <BackButton floating />}
+        {!pinned && <Row>{actions}</Row>}
       </Row>
       <LinearGradient
         colors={pictureShade}
@@ -65,7 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.secondaryText,
   },
   picture: { flex: 1 },
-  bar: { padding: spacing.md, pointerEvents: 'box-none' },
+  bar: { minHeight: 68, padding: spacing.md, pointerEvents: 'box-none' },
   caption: {
     padding: spacing.lg,
     paddingTop: 56,

@@ -1,6 +1,6 @@
 import type { PictureDto } from '@travel-booking/contract';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -37,6 +37,7 @@ export function Picture({
     useWindowDimensions().width,
     sizes.readableWidth,
   );
+  const [failedId, setFailedId] = useState<string>();
   const { id, placeholder }: Partial<PictureDto> =
     typeof picture === 'string' ? { id: picture } : (picture ?? {});
   return (
@@ -44,7 +45,9 @@ export function Picture({
       aria-hidden={!alt}
       style={[styles.frame, { aspectRatio }, rounded && styles.rounded, style]}
     >
-      <Icon name="image-filter-hdr" size={36} color="primary" />
+      {(!id || id === failedId) && (
+        <Icon name="image-filter-hdr" size={36} color="primary" />
+      )}
       {id ? (
         <Image
           source={pictureUrl(id, width ?? screenWidth)}
@@ -53,6 +56,7 @@ export function Picture({
           recyclingKey={id}
           accessibilityLabel={alt}
           transition={150}
+          onError={() => setFailedId(id)}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -19,6 +19,7 @@ import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { colors, readable, sizes, spacing } from '../../styles';
 import { OfflineBanner } from './banner';
 import { Header, type HeaderProps } from './header';
+import { PinningContext, usePinnedBar } from './pinned-bar';
 
 export interface ScreenProps extends Omit<HeaderProps, 'variant'> {
   children: ReactNode;
@@ -58,6 +59,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
   const refresh = usePullToRefresh(onRefresh);
+  const { pinning, scrollProps, bar } = usePinnedBar();
   const { title } = headerProps;
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
@@ -85,9 +87,11 @@ export function Screen({
             {offline}
           </>
         )}
+        {bar}
         {top ? <View style={column}>{top}</View> : null}
         {scroll ? (
           <ScrollView
+            {...scrollProps}
             ref={scrollRef}
             // Lets a keyboard scroll a page that has nothing to focus.
             tabIndex={0}
@@ -95,7 +99,7 @@ export function Screen({
             contentContainerStyle={content}
             refreshControl={onRefresh && <RefreshControl {...refresh} />}
           >
-            {children}
+            <PinningContext value={pinning}>{children}</PinningContext>
           </ScrollView>
         ) : (
           <View style={[content, styles.fill]}>{children}</View>

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { UpdateProfileDto } from '@travel-booking/contract';
 import { Platform } from 'react-native';
 import { renderScreen } from '../../../test/render';
@@ -40,8 +40,10 @@ test('a form cleans by its DTO, saves once, and shows both sides’ problems bes
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await screen.findByText(/Latin letters as in the passport/);
 
-  fireEvent.changeText(screen.getByLabelText('Name'), 'ＳＡＴＯ　ＨＡＮＡ');
-  await waitFor(() => expect(screen.queryByText(/Latin letters/)).toBeNull());
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText('Name'), 'ＳＡＴＯ　ＨＡＮＡ'),
+  );
+  expect(screen.queryByText(/Latin letters/)).toBeNull();
   const button = screen.getByRole('button', { name: 'Save' });
   for (let tap = 0; tap < 5; tap++) fireEvent.press(button);
   await screen.findByText('Use at most 15 characters.');

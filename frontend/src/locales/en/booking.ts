@@ -15,7 +15,11 @@ export const booking = {
     options: 'Options',
     payment: 'Review and pay',
   },
-  hold: { held: 'Held for you', ending: 'Your hold ends soon' },
+  hold: {
+    held: 'Held for you',
+    ending: 'Your hold ends soon',
+    left: '{{time}} left',
+  },
   resume: { action: 'Continue booking' },
   leave: {
     button: 'Leave booking',
@@ -59,7 +63,8 @@ export const booking = {
     outbound: 'Outbound',
     return: 'Return',
     room: 'Room',
-    included: 'Included',
+    nights_one: '{{count}} night',
+    nights_other: '{{count}} nights',
     soldOut: 'Sold out',
     notEnough: 'Not enough left for your party',
     seatsLeft_one: '{{count}} seat left',

@@ -12,7 +12,11 @@ export const booking: typeof english = {
     options: 'オプション',
     payment: '確認・お支払い',
   },
-  hold: { held: '仮押さえ中', ending: 'まもなく仮押さえの期限です' },
+  hold: {
+    held: '仮押さえ中',
+    ending: 'まもなく期限です',
+    left: '残り {{time}}',
+  },
   resume: { action: '予約を続ける' },
   leave: {
     button: '予約をやめる',
@@ -56,7 +60,8 @@ export const booking: typeof english = {
     outbound: '往路',
     return: '復路',
     room: 'お部屋',
-    included: '追加料金なし',
+    nights_one: '{{count}}泊',
+    nights_other: '{{count}}泊',
     soldOut: '完売',
     notEnough: '人数分の空きがありません',
     seatsLeft_one: '残り{{count}}席',

@@ -31,7 +31,7 @@ import {
   refreshAfterStaffWrite,
   rememberRecord,
 } from '../../hooks/use-staff-records';
-import { fetchChoices } from '../../services/booking-service';
+import { fetchDepartureOffer } from '../../services/catalog-service';
 import {
   recordBooking,
   staffBookings,
@@ -67,7 +67,7 @@ export function NewBookingScreen(): ReactElement {
   });
   const offer = useQuery({
     queryKey: ['staff', 'offers', departureId],
-    queryFn: departureId ? () => fetchChoices(departureId) : skipToken,
+    queryFn: departureId ? () => fetchDepartureOffer(departureId) : skipToken,
   });
   const totalYen =
     offer.data &&

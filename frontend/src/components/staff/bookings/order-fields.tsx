@@ -235,7 +235,7 @@ export function OptionFields({
             roomsNeeded(party, choice.sleeps),
           ];
     const price = choice.isDefault
-      ? t('booking.options.included')
+      ? t('search.product.included')
       : format.yenDifference(extraTotal(choice, party));
     return `${title}\n${subtitle} · ${left !== null && left < needed ? t('booking.options.soldOut') : price}`;
   };

@@ -98,6 +98,7 @@ export const inputStyles = StyleSheet.create({
   },
   text: { fontSize: typography.body.fontSize, color: colors.text },
   picker: {
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

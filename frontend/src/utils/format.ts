@@ -1,1 +1,0 @@
-export { type Format, FORMATS } from '@travel-booking/contract';
