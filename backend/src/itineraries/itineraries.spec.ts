@@ -261,7 +261,7 @@ describe('editing', () => {
           { ...dinner, endTime: '18:00' },
           { ...dinner, startDate: '2026-03-12' },
           { ...dinner, kind: 'flight', airportIata: 'ZZQ' },
-          { ...dinner, accommodationId: trip.id },
+          { ...dinner, kind: 'stay', accommodationId: trip.id },
         ],
         contacts: [{ label: 'Desk', phone: '03-0000-0000' }],
       })

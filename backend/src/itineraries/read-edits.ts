@@ -14,9 +14,15 @@ const MAX_DAYS_FROM_DEPARTURE = 120;
 
 /** Turns an item as typed into instants, naming by field whatever cannot be right. */
 export function readItem(
-  input: ItineraryItemInputDto,
+  typed: ItineraryItemInputDto,
   booking: Pick<Booking, 'departureDate' | 'timeZone'>,
 ): { draft: ItemDraft; problems: FieldProblems } {
+  // What is left over from an earlier kind must not set a zone or add a hotel.
+  const input = {
+    ...typed,
+    ...(typed.kind !== 'flight' && { airportIata: null, arrivalIata: null }),
+    ...(typed.kind !== 'stay' && { accommodationId: null }),
+  };
   const {
     startDate,
     startTime,

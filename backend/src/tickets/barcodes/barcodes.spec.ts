@@ -69,13 +69,12 @@ async function expectToCarry(
     sha256: createHash('sha256').update(png).digest('hex'),
   });
   const margin = 4 * (barcode.moduleSize ?? 10);
-  const isInMargin = (index: number) =>
-    Math.min(
-      index % width,
-      width - 1 - (index % width),
-      Math.floor(index / width),
-      height - 1 - Math.floor(index / width),
-    ) < margin;
+  const isInMargin = (index: number) => {
+    const [x, y] = [index % width, index / width];
+    return (
+      x < margin || x >= width - margin || y < margin || y >= height - margin
+    );
+  };
   const isWrong = (shade: number, index: number) =>
     shade !== 255 && (shade !== 0 || isInMargin(index));
   expect(pixels.findIndex(isWrong)).toBe(-1);

@@ -56,17 +56,21 @@ export function ItemCard({
         >
           <Icon name={KIND_ICONS[item.kind]} color="primary" />
           <Column grow gap="none">
-            <Text variant="small" color="secondaryText" tabular>
-              {when}
-            </Text>
+            <Row wrap>
+              <Text variant="small" color="secondaryText" tabular>
+                {when}
+              </Text>
+              {ticketCount > 0 && (
+                <Badge
+                  tone="success"
+                  label={t('ticketing.itinerary.tickets', {
+                    count: ticketCount,
+                  })}
+                />
+              )}
+            </Row>
             <Text bold>{title}</Text>
           </Column>
-          {ticketCount > 0 && (
-            <Badge
-              tone="success"
-              label={t('ticketing.itinerary.tickets', { count: ticketCount })}
-            />
-          )}
           <Icon
             name={open ? 'chevron-up' : 'chevron-down'}
             color="secondaryText"

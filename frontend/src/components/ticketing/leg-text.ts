@@ -3,6 +3,7 @@ import {
   localized,
   type ItineraryItemDto,
   type Locale,
+  type TripDto,
 } from '@travel-booking/contract';
 
 /** `NH 186 · Fri 12 Feb 19:50` */
@@ -15,4 +16,9 @@ export function serviceAndTime(item: ItineraryItemDto, locale: Locale): string {
   return [service, FORMATS[locale].dateTime(item.start, item.startZone)]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** The booking's number and its first traveller. */
+export function bookingLine({ number, travellers }: TripDto): string {
+  return [number, travellers[0]?.nameLatin].filter(Boolean).join(' · ');
 }

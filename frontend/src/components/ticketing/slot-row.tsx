@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFormat } from '../../hooks/use-format';
 import { spacing } from '../../styles';
 import {
   draftOf,
@@ -9,7 +10,6 @@ import {
   type Slot,
   type TicketDraft,
 } from '../../utils/ticket-drafts';
-import { SavedBy } from '../staff';
 import {
   Badge,
   Button,
@@ -69,7 +69,7 @@ function Facts({ input }: Pick<TicketDraft, 'input'>): ReactElement {
     ['car', 'seat', 'reservationNumber', 'ticketNumber'] as const
   ).filter((field) => input[field]);
   return (
-    <Row wrap gap="md" style={styles.facts}>
+    <Row wrap gap="none" style={styles.spaced}>
       {fields.map((field) => (
         <Text key={field} variant="small" color="secondaryText">
           {t(`ticketing.fields.${field}`)}{' '}
@@ -92,6 +92,7 @@ export function SlotRow({
   onWithdraw,
 }: SlotRowProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { traveller, ticket } = slot;
   const { input, barcode } = draft ?? draftOf(slot);
   const action = (
@@ -113,8 +114,8 @@ export function SlotRow({
     <Column
       role="group"
       aria-label={traveller.nameLatin}
-      gap="sm"
-      style={styles.row}
+      gap="xs"
+      style={isEmpty ? styles.empty : styles.filled}
     >
       <Row gap="md" align={isEmpty ? 'center' : 'flex-start'}>
         <Column grow gap="xs">
@@ -138,34 +139,46 @@ export function SlotRow({
           />
         )}
       </MismatchNotice>
+      {draft &&
+      slot.item.kind === 'flight' &&
+      input.reservationNumber &&
+      !input.ticketNumber ? (
+        <Text variant="small" color="secondaryText">
+          {t('ticketing.slot.noTicketNumber')}
+        </Text>
+      ) : null}
       {draft && lacksNumber(input) ? (
         <FieldError message={t('ticketing.problems.ticket_or_reservation')} />
       ) : (
         problem && <FieldError message={problem} />
       )}
       {draft && (
-        <Row wrap gap="none" style={styles.actions}>
+        <Row wrap gap="xl">
           {action(t('common.edit'), onEdit)}
           {action(t('ticketing.slot.drop'), () => onChangeDraft(null))}
         </Row>
       )}
       {!draft && ticket && (
-        <Column gap="none">
-          <SavedBy
-            record={{ updatedBy: ticket.updatedBy, updatedAt: ticket.issuedAt }}
-          />
-          <Row wrap gap="none" style={styles.actions}>
+        <Row wrap gap="none" justify="space-between" style={styles.spaced}>
+          <Row gap="xl">
             {action(t('ticketing.slot.reissue'), onEdit)}
             {action(t('ticketing.slot.withdraw'), onWithdraw, 'dangerLink')}
           </Row>
-        </Column>
+          <Text variant="caption" color="secondaryText">
+            {ticket.updatedBy} · {format.dateTime(ticket.issuedAt)}
+          </Text>
+        </Row>
       )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  facts: { rowGap: 0 },
-  actions: { marginHorizontal: -spacing.md, marginBottom: -spacing.sm },
+  empty: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  filled: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  spaced: { columnGap: spacing.md },
 });

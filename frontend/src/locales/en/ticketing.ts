@@ -48,6 +48,8 @@ export const ticketing = {
   },
   slot: {
     enter: 'Enter',
+    noTicketNumber:
+      'No ticket number yet. Kiosks may ask for it when a scan fails.',
     drop: 'Discard',
     reissue: 'Reissue',
     withdraw: 'Withdraw',

@@ -22,7 +22,7 @@ export const ticketing: typeof english = {
     read_other: 'バーコードを{{count}}件読み取りました',
   },
   paste: {
-    title: 'バーコードの文字列を貼り付け',
+    title: '文字列を貼り付け',
     text: 'バーコードの文字列',
     textHint:
       '届いたとおりに貼り付けてください。空白や改行もそのまま使います。',
@@ -53,19 +53,21 @@ export const ticketing: typeof english = {
   },
   slot: {
     enter: '入力',
+    noTicketNumber:
+      'チケット番号が未入力です。チェックイン機で読み取れないときに必要になる場合があります。',
     drop: '破棄',
     reissue: '再発券',
     withdraw: '取り消す',
   },
   mismatch: {
-    title: '搭乗券と予約の内容が異なります',
+    title: '予約と内容が異なります',
     name: '氏名：搭乗券は {{pass}}、予約は {{booking}}',
     flight: '便：搭乗券は {{pass}}、予約は {{booking}}',
     date: '日付：搭乗券は {{pass}}、予約は {{booking}}',
-    confirm: '確認しました。このまま発券します',
+    confirm: '確認済み（このまま発券）',
   },
   fields: {
-    ticketNumber: '券番号',
+    ticketNumber: 'チケット番号',
     reservationNumber: '予約番号',
     airlineCode: '航空会社コード',
     car: '号車',
@@ -202,7 +204,7 @@ export const ticketing: typeof english = {
     far_from_departure: '出発日から120日以上離れています。',
     overseas_only: '現地連絡先は海外旅行にのみ登録できます。',
     ticket_reference: '英数字とハイフン30文字以内で入力してください。',
-    ticket_or_reservation: '券番号か予約番号を入力してください。',
+    ticket_or_reservation: 'チケット番号か予約番号を入力してください。',
     ticket_repeated: '同じ区間に同じ旅行者が重複しています。',
     barcode_gone:
       '読み取りから1日以上経過しました。もう一度取り込んでください。',

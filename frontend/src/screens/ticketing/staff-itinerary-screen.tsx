@@ -1,6 +1,5 @@
 import {
   ItineraryInputDto,
-  localized,
   toItineraryInput,
   type TripDto,
 } from '@travel-booking/contract';
@@ -14,9 +13,9 @@ import {
   RepeatingRows,
 } from '../../components/staff';
 import { ItemCard } from '../../components/ticketing/item-card';
+import { bookingLine } from '../../components/ticketing/leg-text';
 import { TripGate } from '../../components/ticketing/trip-gate';
 import { Button, Column, Section, TextField } from '../../components/ui';
-import { useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
 import { itineraryOf } from '../../services/ticketing-service';
 
@@ -27,7 +26,6 @@ interface PartProps {
 
 function Items({ form, trip }: PartProps): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
   const { fields, append, remove } = useFieldArray({
     control: form.control,
     name: 'items',
@@ -43,10 +41,7 @@ function Items({ form, trip }: PartProps): ReactElement {
       { shouldFocus: false },
     );
   return (
-    <Section
-      title={`${trip.number} · ${localized(trip.product, 'title', locale)}`}
-      hint={t('ticketing.itinerary.hint')}
-    >
+    <Section title={bookingLine(trip)} hint={t('ticketing.itinerary.hint')}>
       <Column gap="sm">
         {fields.map(({ id }, index) => (
           <ItemCard

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { localized, takesTickets } from '@travel-booking/contract';
+import { takesTickets } from '@travel-booking/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '../../components/staff';
 import { IssueBar } from '../../components/ticketing/issue-bar';
+import { bookingLine } from '../../components/ticketing/leg-text';
 import { LegCard } from '../../components/ticketing/leg-card';
 import { LooseCodeCard } from '../../components/ticketing/loose-code-card';
 import { PassIntake } from '../../components/ticketing/pass-intake';
@@ -17,7 +18,6 @@ import {
   Screen,
   Section,
 } from '../../components/ui';
-import { useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
 import { useTicketDesk, type TicketedTrip } from '../../hooks/use-ticketing';
 import { useUnsavedGuard } from '../../hooks/use-unsaved-guard';
@@ -35,7 +35,6 @@ function problemOfDraft(error: unknown, index: number): string | undefined {
 
 function TicketDeskScreen(ticketed: TicketedTrip): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
   const navigation = useNavigation();
   const { trip } = ticketed;
   const desk = useTicketDesk(ticketed);
@@ -74,7 +73,7 @@ function TicketDeskScreen(ticketed: TicketedTrip): ReactElement {
   return (
     <Screen
       title={t('ticketing.tickets.title')}
-      subtitle={`${trip.number} · ${localized(trip.product, 'title', locale)}`}
+      subtitle={bookingLine(trip)}
       actions={<IconButton icon="calendar-edit" {...editItinerary} />}
       footer={
         (drafted.length > 0 || desk.withdraw.isError) && (

@@ -1,0 +1,63 @@
+import {
+  addDays,
+  DAY_MS,
+  todayInJapan,
+  type BookingDto,
+  type TripDto,
+} from '@travel-booking/contract';
+import {
+  startTestApp,
+  type TestApp,
+  type TestPerson,
+} from '../../../test/support/test-app';
+import { DemoSeeder } from '../demo-seeder';
+
+let app: TestApp;
+let member: TestPerson;
+
+beforeAll(async () => {
+  app = await startTestApp({ now: '2027-12-29T03:00:00Z' });
+  await app.get(DemoSeeder).run({});
+  member = await app.signIn('member', { email: 'member@example.com' });
+}, 300_000);
+afterAll(() => app.close());
+
+it('has a past trip and a cancelled one', async () => {
+  const bookings: BookingDto[] = (await member.http.get('/bookings')).body
+    .items;
+  expect(bookings.map(({ status }) => status).sort()).toEqual([
+    'cancelled',
+    'completed',
+    'confirmed',
+    'confirmed',
+    'confirmed',
+  ]);
+});
+
+it.each([0, 1, 200])(
+  'has a family flight tomorrow, a rail trip and Hawaii on a start %i days later',
+  async (days) => {
+    app.clock.advance(days * DAY_MS);
+    await app.get(DemoSeeder).run({});
+    const [family, rail, hawaii, ...more]: TripDto[] = (
+      await member.http.get('/trips')
+    ).body.trips;
+
+    expect(more).toEqual([]);
+    expect(family.departureDate).toBe(
+      addDays(todayInJapan(app.clock.now()), 1),
+    );
+    expect(family.itinerary[0].airportIata).toBe('HND');
+    expect(
+      family.tickets.flatMap(({ barcode }) => barcode?.isSample ?? []),
+    ).toEqual([true, true, true, true]);
+    expect(rail.tickets[0]).toMatchObject({
+      car: '7',
+      barcode: { format: 'QR', isSample: true },
+    });
+    expect(hawaii.companion).not.toBeNull();
+    expect(hawaii.contacts).toHaveLength(4);
+    expect(hawaii.itinerary.at(-1)?.delayStatus?.status).toBe('delayed');
+  },
+  300_000,
+);
