@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   isId,
   marketOfType,
@@ -11,11 +12,13 @@ import {
   type ProductType,
 } from '@travel-booking/contract';
 import { useLayoutEffect } from 'react';
+import { RequestError } from '../services/request-error';
 import { editDraft, useSearchStore } from '../stores/search.store';
 import { fittingType, readSearch, type TripSearch } from '../utils/trip-search';
 import {
   firstOnSale,
   useDepartureAreas,
+  useDestination,
   useDestinationOffers,
 } from './use-catalog';
 
@@ -30,6 +33,8 @@ export interface SearchForm {
   /** Undefined for "anywhere", and until a linked destination has loaded. */
   destination: DestinationDto | undefined;
   areas: DepartureAreaDto[];
+  /** A request that the form cannot be complete without. */
+  failed: UseQueryResult | undefined;
 }
 
 /** The reader's last departure area, or the agency's first. */
@@ -96,30 +101,29 @@ export function useSearchForm(): SearchForm {
   useLayoutEffect(() => followLink(params ?? {}), [params]);
 
   const draft = useSearchStore((state) => state.draft);
-  const areas = useDepartureAreas().data ?? [];
+  const areas = useDepartureAreas();
   const departureAreaId = useDepartureArea()?.id;
-  const asked = readSearch({ ...draft, departureAreaId }, firstOnSale());
-  const offers = useDestinationOffers(
-    asked.destinationId
-      ? { ids: [asked.destinationId], departureAreaId }
-      : undefined,
-  ).data;
-  const offer = offers?.[0];
-  const isUnknownPlace = offers?.length === 0;
-  const type = offer
-    ? fittingType(
-        asked.type,
-        offer.destination.market,
-        draft.typeChosen ? [] : offer.types,
-      )
-    : asked.type;
+  const search = readSearch({ ...draft, departureAreaId }, firstOnSale());
+  const { destinationId } = search;
+  const place = useDestination(destinationId);
+  const offer = useDestinationOffers(
+    destinationId ? { ids: [destinationId], departureAreaId } : undefined,
+  ).data?.[0];
+  const isGone =
+    place.error instanceof RequestError && place.error.status === 404;
+  const typesOnSale = draft.typeChosen ? [] : offer?.types;
   return {
     search: {
-      ...asked,
-      type,
-      destinationId: isUnknownPlace ? undefined : asked.destinationId,
+      ...search,
+      type: place.data
+        ? fittingType(search.type, place.data.market, typesOnSale)
+        : search.type,
+      destinationId: isGone ? undefined : destinationId,
     },
-    destination: offer?.destination,
-    areas,
+    destination: place.data,
+    areas: areas.data ?? [],
+    failed: [areas, ...(isGone ? [] : [place])].find(
+      ({ error, data }) => error && !data,
+    ),
   };
 }

@@ -28,6 +28,8 @@ const mockAreas = [
 ];
 
 jest.mock('../../services/catalog-service', () => ({
+  fetchDestination: async (asked: string) =>
+    mockOffers.find(({ destination }) => destination.id === asked)?.destination,
   fetchDepartureAreas: async () => mockAreas,
   fetchDestinationOffers: async ({ ids }: { ids: string[] }) =>
     mockOffers.filter(({ destination }) => ids.includes(destination.id)),

@@ -19,6 +19,7 @@ import {
   ChipGroup,
   Column,
   Divider,
+  ErrorBanner,
   FieldFrame,
   Screen,
   Text,
@@ -36,7 +37,7 @@ export function SearchFormScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const text = useCatalogText();
-  const { search, destination, areas } = useSearchForm();
+  const { search, destination, areas, failed } = useSearchForm();
   const [sheet, setSheet] = useState<'destination' | 'dates'>();
   const market = marketOfType(search.type);
   const close = (): void => setSheet(undefined);
@@ -67,6 +68,10 @@ export function SearchFormScreen(): ReactElement {
       }
     >
       <Column>
+        <ErrorBanner
+          error={failed?.error}
+          onRetry={() => void failed?.refetch()}
+        />
         <Text variant="title" role="heading" aria-level={2}>
           {t('search.form.question')}
         </Text>

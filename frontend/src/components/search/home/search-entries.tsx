@@ -16,7 +16,8 @@ import { PictureTile } from './picture-tile';
 function MarketTile({ market }: { market: Market }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const cover = usePopularOffers(market)?.find(
+  // The first places are tiles of their own just below.
+  const cover = usePopularOffers(market)?.findLast(
     ({ destination }) => destination.pictureId,
   );
   return (
@@ -57,7 +58,12 @@ export function SearchEntries(): ReactElement {
             <View style={styles.disc}>
               <Icon name={TYPE_ICONS[type]} size={26} color="primary" />
             </View>
-            <Text variant="caption" bold align="center">
+            <Text
+              variant="caption"
+              bold
+              align="center"
+              style={styles.shortcutLabel}
+            >
               {t(`common.productTypes.${type}`)}
             </Text>
           </Tappable>
@@ -82,6 +88,7 @@ const styles = StyleSheet.create({
   },
   market: { flex: 1, minHeight: 168 },
   shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  shortcutLabel: { maxWidth: 80 },
   disc: {
     padding: 13,
     borderRadius: radius.pill,

@@ -20,19 +20,9 @@ import { SeatsLeft } from '../seats-left';
 function IncludedLeg({ leg }: { leg: IncludedLegDto }): ReactElement {
   const { read } = useCatalogText();
   const route = `${read(leg, 'fromName')} ${leg.departureTime} → ${read(leg, 'toName')} ${arrivalClock(leg)}`;
-  return (
-    <Row wrap style={styles.leg}>
-      <Fact icon={KIND_ICONS[leg.mode]} text={route} />
-      <Text
-        variant="caption"
-        color="secondaryText"
-        align="right"
-        style={styles.trailing}
-      >
-        {read(leg, 'serviceNumber')}
-      </Text>
-    </Row>
-  );
+  // No-break spaces move the service to the next line whole.
+  const service = `(${read(leg, 'serviceNumber')})`.replaceAll(' ', '\u00a0');
+  return <Fact icon={KIND_ICONS[leg.mode]} text={`${route} ${service}`} />;
 }
 
 function IncludedFacts({ result }: { result: SearchResultDto }): ReactElement {
@@ -93,13 +83,8 @@ export const ResultCard = memo(function ResultCard({
           />
           <IncludedFacts result={result} />
         </Column>
-        <Row
-          wrap
-          justify="space-between"
-          align="flex-end"
-          style={styles.prices}
-        >
-          <Column gap="none">
+        <Row justify="space-between" align="flex-end" style={styles.prices}>
+          <Column gap="none" style={styles.unitPrices}>
             <Text variant="small">
               {t('search.perAdult', {
                 price: format.yen(departure.pricePerAdult),
@@ -113,11 +98,16 @@ export const ResultCard = memo(function ResultCard({
               </Text>
             )}
           </Column>
-          <Column gap="none" align="flex-end" style={styles.trailing}>
-            <Text variant="caption" color="secondaryText">
+          <Column grow gap="none" align="flex-end">
+            <Text variant="caption" color="secondaryText" align="right">
               {t('search.totalFor', { party: format.party(adults, children) })}
             </Text>
-            <Text variant="title" tabular>
+            <Text
+              variant="title"
+              tabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {format.yen(result.totalYen)}
             </Text>
           </Column>
@@ -140,8 +130,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  leg: { rowGap: 0 },
-  trailing: { flexGrow: 1 },
+  unitPrices: { maxWidth: '50%' },
   badges: {
     position: 'absolute',
     top: spacing.md,
