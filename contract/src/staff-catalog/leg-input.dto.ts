@@ -30,7 +30,7 @@ export class LegInputDto {
   carrierJa: string | null = null;
 
   @Nullable()
-  @Code(/^[A-Z0-9]{2}$/, 'carrier_code')
+  @Code(/^[A-Z0-9]{2}$/, 'airline_code')
   carrierCode: string | null = null;
 
   @Text({ max: 60 })

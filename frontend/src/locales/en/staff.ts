@@ -415,8 +415,6 @@ export const staff = {
   },
   problems: {
     country: 'Enter a two-letter code such as JP or US.',
-    airport_code: 'Enter a three-letter code such as HND.',
-    carrier_code: 'Enter a two-character code such as NH.',
     gone: 'This has been deleted. Choose another.',
     fixed: 'This can’t be changed once saved.',
     fixed_by_products:

@@ -391,8 +391,6 @@ export const staff: typeof english = {
   },
   problems: {
     country: 'JP、USなど2文字のコードを入力してください。',
-    airport_code: 'HNDなど3文字のコードを入力してください。',
-    carrier_code: 'NHなど2文字のコードを入力してください。',
     gone: '削除されています。選び直してください。',
     fixed: '保存後は変更できません。',
     fixed_by_products: '商品で使われているため、この変更はできません。',

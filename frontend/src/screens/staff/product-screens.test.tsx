@@ -1,0 +1,61 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ProductInputDto } from '@travel-booking/contract';
+import { renderScreen } from '../../../test/render';
+import { RequestError } from '../../services/request-error';
+import {
+  staffAreas,
+  staffDestinations,
+  staffLegs,
+  staffProducts,
+} from '../../services/staff-catalog-service';
+import { ProductScreen } from './product-screens';
+
+const id = (n: number) =>
+  `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
+const FREE = { isDefault: true, extraPerAdult: 0, extraPerChild: 0 };
+const PRODUCT: any = {
+  ...new ProductInputDto(),
+  id: id(1),
+  version: 3,
+  updatedBy: 'agent@example.com',
+  updatedAt: '2027-02-01T00:00:00.000Z',
+  type: 'stay_rail',
+  title: 'Kyoto',
+  destinationId: id(2),
+  departureAreaId: id(3),
+  nights: 1,
+  legs: [
+    { ...FREE, legId: id(4), direction: 'outbound', day: 1 },
+    { ...FREE, legId: id(5), direction: 'return', day: 2 },
+  ],
+};
+
+test('a longer stay moves the return train, and a refusal opens the tab that it is about', async () => {
+  jest.spyOn(staffProducts, 'get').mockResolvedValue(PRODUCT);
+  for (const records of [staffDestinations, staffAreas, staffLegs])
+    jest
+      .spyOn(records, 'get')
+      .mockReturnValue(new Promise<never>(() => undefined));
+  const update = jest
+    .spyOn(staffProducts, 'update')
+    .mockRejectedValue(
+      new RequestError('invalid_input', 400, {
+        accommodationId: 'needed_to_publish',
+      }),
+    );
+  renderScreen(<ProductScreen />, { params: { id: PRODUCT.id } });
+
+  const nights = await screen.findByLabelText('Nights');
+  fireEvent.changeText(nights, '');
+  fireEvent.changeText(nights, '３');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(update).toHaveBeenCalledTimes(1));
+  expect(update.mock.calls[0][1]).toMatchObject({
+    version: 3,
+    nights: 3,
+    legs: [{ day: 1 }, { day: 4 }],
+  });
+  expect(await screen.findByText('Add this before publishing.')).toBeVisible();
+  expect(screen.getByRole('tab', { name: 'Stay (check)' })).toBeSelected();
+});
