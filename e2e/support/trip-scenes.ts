@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
-import { addDays, todayInJapan } from '@travel-booking/contract';
-import { toBuffer } from 'bwip-js';
+import {
+  addDays,
+  type BarcodeFormat,
+  todayInJapan,
+} from '@travel-booking/contract';
+
 import sharp from 'sharp';
+import { drawCode } from '../../backend/test/support/barcode-files';
 import { built, type DemoServer } from './demo-server';
 
 type Agent = Awaited<ReturnType<DemoServer['as']>>;
@@ -13,21 +18,18 @@ const everyByte = Buffer.from(
 );
 
 /** One of each symbology, with the kinds of bytes that a careless path would change. */
-export const CODES = [
+export const CODES: { format: BarcodeFormat; bytes: Buffer }[] = [
   {
     format: 'PDF417',
-    bcid: 'pdf417',
     bytes: Buffer.from(`KIOSK^001\\ ${'0123456789 ABCDEF '.repeat(8)}\n   `),
   },
-  { format: 'Aztec', bcid: 'azteccode', bytes: everyByte },
+  { format: 'Aztec', bytes: everyByte },
   {
     format: 'QR',
-    bcid: 'qrcode',
     bytes: Buffer.from('938b8fe68c9420484e442d4f4b41', 'hex'),
   },
   {
     format: 'Data Matrix',
-    bcid: 'datamatrix',
     bytes: Buffer.from('KIOSK ^065 \\n trailing spaces   '),
   },
 ];
@@ -73,15 +75,8 @@ export async function issueBarcodes(agent: Agent, trip: any) {
   const flight = trip.itinerary.find((item: any) => item.kind === 'flight');
   const tickets = [];
   for (const [index, traveller] of trip.travellers.entries()) {
-    const { bcid, bytes } = CODES[index];
-    const png = await toBuffer({
-      bcid,
-      text: bytes.toString('latin1'),
-      binarytext: true,
-      scale: 4,
-      padding: 12,
-      backgroundcolor: 'FFFFFF',
-    });
+    const { format, bytes } = CODES[index];
+    const png = await drawCode(format, bytes);
     const form = new FormData();
     form.set('file', new Blob([new Uint8Array(png)]), 'pass.png');
     const { items } = await agent.post('/staff/barcodes', form);
