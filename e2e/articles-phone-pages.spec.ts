@@ -61,6 +61,7 @@ test('the phone’s editor page obeys each bridge message once and reports the t
   await openBridge(page);
   await post('1', 'article-setup', {
     body: '<p>To</p>',
+    locale: 'en',
     label: 'Text',
     placeholder: '',
     apiUrl: '',

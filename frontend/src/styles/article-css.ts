@@ -35,7 +35,7 @@ export const ARTICLE_CSS = `
 .article-body button { cursor: pointer; -webkit-tap-highlight-color: transparent; }
 .article-body button::after { content: ''; position: absolute; inset: -9px 0; }
 .article-body button:hover, .article-body button:active { background: ${colors.sage}; }
-.article-body button small { font-size: 0.82em; font-weight: 400; white-space: nowrap; }
+.article-body button small { display: inline-block; font-size: 0.82em; font-weight: 400; white-space: pre; }
 `;
 
 export const ARTICLE_EDITOR_CSS = `${ARTICLE_CSS}

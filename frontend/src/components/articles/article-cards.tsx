@@ -6,9 +6,14 @@ import {
 } from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
 import { useFormat, useLocale } from '../../hooks/use-format';
-import { spacing } from '../../styles';
+import { sizes, spacing } from '../../styles';
 import { Column, Picture, Tappable, Text } from '../ui';
 
 const THUMBNAIL = 112;
@@ -66,13 +71,15 @@ export function ArticlePost({
   article,
   lead,
 }: CardProps & { lead?: boolean }): ReactElement {
+  // On a wide window a taller picture would push the lead's title out of sight.
+  const isNarrow = useWindowDimensions().width < sizes.readableWidth;
   const byline = useByline();
   return (
     <Opener article={article} style={styles.post}>
       <Picture
         rounded
         picture={article.hero}
-        aspectRatio={lead ? 4 / 3 : 16 / 9}
+        aspectRatio={lead && isNarrow ? 4 / 3 : 16 / 9}
       />
       <Column gap="xs">
         <Places article={article} />

@@ -128,7 +128,7 @@ export const articles: typeof english = {
       '{{who}} が {{when}} に保存しました。どちらも上書きされておらず、あなたの内容はこの端末に残っています。',
     review: '相手の内容を確認',
     theirs: '相手の内容',
-    keepBoth: '両方残す（自分の内容は新しい下書きに）',
+    keepBoth: '自分の内容を別の下書きに残す',
     keepMine: '自分の内容で上書き',
     keepTheirs: '自分の変更を破棄',
   },

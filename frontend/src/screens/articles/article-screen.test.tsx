@@ -66,6 +66,8 @@ async function openArticle() {
     fireEvent(webView, 'message', {
       nativeEvent: { data: JSON.stringify(message) },
     });
+  // Lets the picture load and be saved.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
   return { ...view, webView, post };
 }
 

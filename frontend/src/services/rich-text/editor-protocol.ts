@@ -1,3 +1,4 @@
+import type { Locale } from '@travel-booking/contract';
 import type { NamedPlace } from '../../utils/place-mentions';
 
 /** What passes between the editor's controls and its text area, which on a phone is another page. */
@@ -26,6 +27,8 @@ export interface BodyChip {
 
 export interface EditorSetup {
   body: string;
+  /** The language that the text is typeset for. */
+  locale: Locale;
   label: string;
   placeholder: string;
   /** Where pictures are fetched from. */

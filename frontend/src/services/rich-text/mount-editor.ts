@@ -41,6 +41,7 @@ export function mountEditor(
     editorProps: {
       attributes: {
         class: 'article-body',
+        lang: setup.locale,
         role: 'textbox',
         'aria-multiline': 'true',
         'aria-label': setup.label,
@@ -50,6 +51,8 @@ export function mountEditor(
     // Spacing is the typesetter's job, so blank lines are not part of the article.
     onUpdate: ({ editor }) =>
       listeners.onChange(editor.getHTML().replace(EMPTY_PARAGRAPH, '')),
+    // A text that opens with a picture starts with that picture selected.
+    onCreate: ({ editor }) => listeners.onSelect(describeSelection(editor)),
     onTransaction: ({ editor }) =>
       listeners.onSelect(describeSelection(editor)),
   });

@@ -6,6 +6,7 @@ import type {
   BodyPicture,
   EditorCommand,
 } from '../../../services/rich-text/editor-protocol';
+import { confirmDiscard } from '../../staff';
 import { Button, Column, Input, Sheet } from '../../ui';
 import { PictureField } from '../picture-field';
 
@@ -37,11 +38,19 @@ export function PictureSheet({
     });
   };
 
+  const close = async (): Promise<void> => {
+    const isUntouched =
+      pictureId === selected?.pictureId &&
+      alt === (selected?.alt ?? '') &&
+      caption === (selected?.caption ?? '');
+    if (isUntouched || (await confirmDiscard())) onClose();
+  };
+
   return (
     <Sheet
       visible
       title={t(`articles.editor.${selected ? 'edit' : 'insert'}Picture`)}
-      onClose={onClose}
+      onClose={() => void close()}
       footer={
         <>
           <Button

@@ -9,6 +9,7 @@ import {
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
 import { refreshAfterStaffWrite } from '../../../hooks/use-staff-records';
@@ -59,8 +60,8 @@ function ScheduleForm({
   return (
     <Column>
       <Text bold>{t('articles.publishing.when')}</Text>
-      <Row align="flex-start" gap="md">
-        <Column grow>
+      <Row wrap align="flex-start" gap="md">
+        <Column style={styles.date}>
           <DateInput
             label={t('articles.publishing.date')}
             min={today}
@@ -178,3 +179,5 @@ export function PublishSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 170 } });

@@ -2,12 +2,14 @@ import {
   ARTICLE_LIMITS,
   type DestinationDto,
   factsOf,
+  type Locale,
   localized,
   plainTextOf,
 } from '@travel-booking/contract';
 import { lazy, type ReactElement, Suspense, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useLocale } from '../../../hooks/use-format';
 import { serverUrl } from '../../../services/device/server-address';
 import type { DraftContent } from '../../../services/local-drafts';
 import {
@@ -33,11 +35,19 @@ export interface PaneProps {
   onEdit: (changes: Partial<DraftContent>) => void;
 }
 
+function languageOf({ title, body }: DraftContent): Locale {
+  return factsOf(`${title}\n${plainTextOf(body)}`).locale;
+}
+
 export function TextPane({ content, onEdit }: PaneProps): ReactElement {
   const { t } = useTranslation();
   const textArea = useRef<TextAreaHandle>(null);
   const [selection, setSelection] = useState(NOTHING_SELECTED);
   const [sheet, setSheet] = useState<ToolSheet | null>(null);
+  const uiLocale = useLocale();
+  const [locale] = useState(() =>
+    content.body ? languageOf(content) : uiLocale,
+  );
   const close = (): void => setSheet(null);
 
   const run = (command: EditorCommand): void => {
@@ -47,16 +57,15 @@ export function TextPane({ content, onEdit }: PaneProps): ReactElement {
 
   /** A place that gets a chip in the text also goes under the title, while there is room. */
   const adopt = (place: DestinationDto): BodyChip => {
-    const { title, body, destinationIds } = content;
+    const { destinationIds } = content;
     if (
       !destinationIds.includes(place.id) &&
       destinationIds.length < ARTICLE_LIMITS.destinations
     )
       onEdit({ destinationIds: [...destinationIds, place.id] });
-    const { locale } = factsOf(`${title}\n${plainTextOf(body)}`);
     return {
       destinationId: place.id,
-      label: localized(place, 'name', locale),
+      label: localized(place, 'name', languageOf(content)),
     };
   };
 
@@ -78,6 +87,7 @@ export function TextPane({ content, onEdit }: PaneProps): ReactElement {
             ref={textArea}
             setup={{
               body: content.body,
+              locale,
               label: t('articles.editor.body'),
               placeholder: t('articles.editor.bodyPlaceholder'),
               apiUrl: serverUrl,

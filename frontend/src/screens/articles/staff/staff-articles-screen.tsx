@@ -79,7 +79,7 @@ function ArticleRecord({
             })
           : t('articles.desk.edited', {
               when: format.dateTime(article.updatedAt),
-              who: article.updatedBy,
+              who: article.updatedBy.split('@')[0],
             })
       }
       leading={
