@@ -10,7 +10,7 @@ export const staff: typeof english = {
     content: 'コンテンツ',
   },
   menu: {
-    StaffBookings: { title: '予約', hint: '検索・登録・取消、旅程とチケット' },
+    StaffBookings: { title: '予約', hint: '検索・登録・取消と発券' },
     StaffInbox: { title: '受信箱', hint: 'お客様からのメッセージに返信' },
     StaffNotice: {
       title: 'お知らせ配信',
@@ -196,7 +196,7 @@ export const staff: typeof english = {
     pricePerAdult: '大人料金（円）',
     pricePerChild: '子ども料金（円）',
     seatsTotal: '販売数',
-    prices: '大人 {{adult}}・子ども {{child}}',
+    prices: '大人{{adult}} / 子ども{{child}}',
     bookings: 'この出発日の予約',
   },
   product: {

@@ -188,6 +188,6 @@ export function Thumbnail({
 
 const styles = StyleSheet.create({
   ticks: { rowGap: 0 },
-  tile: { width: 163 },
+  tile: { width: '47%', maxWidth: 163 },
   thumbnail: { width: THUMBNAIL },
 });
