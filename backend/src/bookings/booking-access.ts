@@ -14,7 +14,14 @@ export class BookingAccess {
     actor: Pick<Actor, 'id' | 'role'>,
     bookingId: string,
   ): Promise<Booking> {
-    const booking = await this.db.em.findOne(Booking, bookingId);
+    return this.ifReadable(actor, await this.db.em.findOne(Booking, bookingId));
+  }
+
+  /** The same, for a booking that the caller has looked up. */
+  ifReadable(
+    actor: Pick<Actor, 'id' | 'role'>,
+    booking: Booking | null | undefined,
+  ): Booking {
     if (!booking) throw notFound('booking');
     if (booking.userId !== actor.id && actor.role !== 'agent')
       throw accessRefused();

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { BookingDto } from '@travel-booking/contract';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { readRows } from '../database/read-rows';
 import { toBookingDto, type BookingParts } from './booking-dto';
 import type { Booking } from './booking.entity';
 import { Payment } from './payment.entity';
@@ -31,17 +32,26 @@ export class BookingViews {
   /** In the order of `bookings`. */
   async partsOf(bookings: Booking[]): Promise<BookingParts[]> {
     if (bookings.length === 0) return [];
-    const { em } = this.db;
-    const where = { bookingId: bookings.map(({ id }) => id) };
-    const travellers = await em.find(Traveller, where, {
-      orderBy: { position: 'asc' },
-    });
-    const payments = await em.find(Payment, where, {
-      orderBy: { createdAt: 'asc' },
-    });
-    const refunds = await em.find(Refund, where, {
-      orderBy: { createdAt: 'asc' },
-    });
+    const ids = [bookings.map(({ id }) => id)];
+    const own = 'where booking_id = any((select $1::uuid[])::uuid[])';
+    const travellers = await readRows(
+      this.db,
+      Traveller,
+      `${own} order by position`,
+      ids,
+    );
+    const payments = await readRows(
+      this.db,
+      Payment,
+      `${own} order by created_at`,
+      ids,
+    );
+    const refunds = await readRows(
+      this.db,
+      Refund,
+      `${own} order by created_at`,
+      ids,
+    );
     return bookings.map(({ id }) => {
       const isOwn = ({ bookingId }: { bookingId: string }): boolean =>
         bookingId === id;

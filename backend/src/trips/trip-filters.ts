@@ -1,31 +1,22 @@
-import type { FilterQuery } from '@mikro-orm/core';
-import type { BookingStatus, TripGroup } from '@travel-booking/contract';
-import type { Booking } from '../bookings/booking.entity';
+import type { TripGroup } from '@travel-booking/contract';
 
-const PAID: BookingStatus[] = ['confirmed', 'in_travel', 'completed'];
+const PAID = `status in ('confirmed', 'in_travel', 'completed')`;
 
 /** A hold that the member walked away from is no trip. */
-export const LISTED: FilterQuery<Booking> = {
-  $or: [{ cancelReason: null }, { cancelReason: { $ne: 'released' } }],
-};
+export const IS_LISTED = `cancel_reason is distinct from 'released'`;
 
-export function liveAt(now: Date): FilterQuery<Booking> {
-  return { status: PAID, endsAt: { $gt: now } };
+export function isLiveAt(now: string): string {
+  return `${PAID} and ends_at > ${now}`;
 }
 
-/** `tripGroupAt` as a query. It goes by dates, since a stored status can be a minute behind. */
-export function inGroupAt(group: TripGroup, now: Date): FilterQuery<Booking> {
-  const filters: Record<TripGroup, FilterQuery<Booking>> = {
-    upcoming: { status: PAID, startsAt: { $gt: now } },
-    in_travel: { status: PAID, startsAt: { $lte: now }, endsAt: { $gt: now } },
-    past: { status: PAID, endsAt: { $lte: now } },
-    held: { status: 'held', holdExpiresAt: { $gt: now } },
-    cancelled: {
-      $or: [
-        { status: 'cancelled' },
-        { status: 'held', holdExpiresAt: { $lte: now } },
-      ],
-    },
+/** `tripGroupAt` in SQL. It goes by dates, since a stored status can be a minute behind. */
+export function isInGroupAt(group: TripGroup, now: string): string {
+  const conditions: Record<TripGroup, string> = {
+    upcoming: `${PAID} and starts_at > ${now}`,
+    in_travel: `${isLiveAt(now)} and starts_at <= ${now}`,
+    past: `${PAID} and ends_at <= ${now}`,
+    held: `status = 'held' and hold_expires_at > ${now}`,
+    cancelled: `(status = 'cancelled' or status = 'held' and hold_expires_at <= ${now})`,
   };
-  return filters[group];
+  return conditions[group];
 }

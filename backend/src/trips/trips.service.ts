@@ -1,4 +1,3 @@
-import type { FilterQuery } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import {
   canOpenCompanion,
@@ -18,31 +17,34 @@ import {
 import { BookingAccess } from '../bookings/booking-access';
 import { BookingViews } from '../bookings/booking-views';
 import { Booking } from '../bookings/booking.entity';
+import { SqlValues } from '../catalog/sql-values';
 import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
 import { Settings } from '../common/settings';
 import { CouponsService } from '../coupons/coupons.service';
 import { Database } from '../database/database';
+import { readRows } from '../database/read-rows';
 import {
   accommodationsJson,
   contactsJson,
   itemsJson,
 } from '../itineraries/itinerary-sql';
 import { ticketsJson } from '../tickets/ticket-sql';
-import { inGroupAt, LISTED, liveAt } from './trip-filters';
+import { IS_LISTED, isInGroupAt, isLiveAt } from './trip-filters';
 
 type TripContent = Pick<
   TripDto,
   'itinerary' | 'accommodations' | 'tickets' | 'contacts'
 >;
 
+// The ids are in a sub-select so that PostgreSQL plans this once, not for each request.
 const CONTENT = `
   select ${itemsJson('booking.id', '$2')} as itinerary,
          ${accommodationsJson('booking.id')} as accommodations,
          ${ticketsJson('booking')} as tickets,
          ${contactsJson('booking.id')} as contacts
-  from unnest($1::uuid[]) with ordinality as asked (id, position)
+  from unnest((select $1::uuid[])) with ordinality as asked (id, position)
   join booking using (id)
   order by asked.position`;
 
@@ -61,42 +63,44 @@ export class TripsService {
   async list(userId: string, query: TripListQueryDto): Promise<TripListDto> {
     const { status } = query;
     const isSoonestFirst = status === 'upcoming' || status === 'in_travel';
-    const [order, beyond] = isSoonestFirst
-      ? (['asc', '$gt'] as const)
-      : (['desc', '$lt'] as const);
-    const filters: FilterQuery<Booking>[] = [{ userId }, LISTED];
-    if (status) filters.push(inGroupAt(status, this.clock.now()));
+    const [order, beyond] = isSoonestFirst ? ['asc', '>'] : ['desc', '<'];
     const cursor = readCursor<[string, string]>(query, [cursorInstant, idRule]);
-    if (cursor) {
-      const [startsAt, id] = [new Date(cursor[0]), cursor[1]];
-      filters.push({
-        $or: [
-          { startsAt: { [beyond]: startsAt } },
-          { startsAt, id: { [beyond]: id } },
-        ],
-      });
-    }
-    const bookings = await this.db.em.find(
+    const values = new SqlValues();
+    const conditions = [`user_id = ${values.add(userId, 'uuid')}`, IS_LISTED];
+    if (status)
+      conditions.push(
+        isInGroupAt(status, values.add(this.clock.now(), 'timestamptz')),
+      );
+    if (cursor)
+      conditions.push(
+        `(starts_at, id) ${beyond} (${values.add(cursor[0], 'timestamptz')}, ${values.add(cursor[1], 'uuid')})`,
+      );
+    const bookings = await readRows(
+      this.db,
       Booking,
-      { $and: filters },
-      { orderBy: { startsAt: order, id: order }, limit: pageSize(query) + 1 },
+      ...values.statement(
+        `where ${conditions.join(' and ')}
+       order by starts_at ${order}, id ${order} limit ${values.add(pageSize(query) + 1, 'integer')}`,
+      ),
     );
     const page = toPage(bookings, query, (last) => [last.startsAt, last.id]);
     return { ...page, items: await this.views.ofMany(page.items) };
   }
 
   async detail(actor: Actor, bookingId: string): Promise<TripDto> {
-    const [trip] = await this.whole([
-      await this.access.readable(actor, bookingId),
+    const [booking] = await readRows(this.db, Booking, 'where id = $1', [
+      bookingId,
     ]);
+    const [trip] = await this.whole([this.access.ifReadable(actor, booking)]);
     return trip;
   }
 
   async sync(userId: string): Promise<TripSyncDto> {
-    const bookings = await this.db.em.find(
+    const bookings = await readRows(
+      this.db,
       Booking,
-      { $and: [{ userId }, liveAt(this.clock.now())] },
-      { orderBy: { startsAt: 'asc', id: 'asc' } },
+      `where user_id = $1 and ${isLiveAt('$2')} order by starts_at, id`,
+      [userId, this.clock.now()],
     );
     return { userId, trips: await this.whole(bookings) };
   }
