@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { instantInZone, addDays } from '@travel-booking/contract';
+import {
+  addDays,
+  instantInZone,
+  toItineraryInput,
+} from '@travel-booking/contract';
 import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
@@ -191,7 +195,7 @@ test('pending messages go with their member’s sign-out, and are never sent as 
   );
 });
 
-test('a notice from the composer and a reminder are listed without permission, and open the trip', async ({
+test('a notice from the composer and a reminder are listed without permission, and the trip they open follows its changes', async ({
   page,
   server,
   newWindow,
@@ -228,6 +232,16 @@ test('a notice from the composer and a reminder are listed without permission, a
   await expectAccessible(page);
   await reminder.click();
   await expect(page).toHaveURL(new RegExp(`trips/${trip.id}`));
+
+  const itinerary = await agent.get(`/staff/itineraries/${trip.id}`);
+  const input = toItineraryInput(itinerary);
+  await expect(page.getByText(input.items[0].title).last()).toBeVisible();
+  input.items[0].title = 'A later train';
+  await agent.put(`/staff/itineraries/${trip.id}`, {
+    ...input,
+    version: itinerary.version,
+  });
+  await expect(page.getByText('A later train').last()).toBeVisible();
 });
 
 test('an editor’s new coupon reaches the trips to its destination', async ({
