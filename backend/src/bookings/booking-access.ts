@@ -1,20 +1,20 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/access';
 import { accessRefused, notFound } from '../common/api-error';
-import { Database } from '../database/database';
-import { Booking } from './booking.entity';
+import { BookingRows } from './booking-rows';
+import type { Booking } from './booking.entity';
 
 /** The one place that decides who may see or change a booking and all that hangs on it. */
 @Injectable()
 export class BookingAccess {
-  constructor(private readonly db: Database) {}
+  constructor(private readonly rows: BookingRows) {}
 
   /** For its owner and for agents. */
   async readable(
     actor: Pick<Actor, 'id' | 'role'>,
     bookingId: string,
   ): Promise<Booking> {
-    return this.ifReadable(actor, await this.db.em.findOne(Booking, bookingId));
+    return this.ifReadable(actor, await this.rows.find(bookingId));
   }
 
   /** The same, for a booking that the caller has looked up. */

@@ -8,78 +8,27 @@ import {
   type TravellerDto,
 } from '@travel-booking/contract';
 import type { Booking } from './booking.entity';
-import type { Payment } from './payment.entity';
-import type { Refund } from './refund.entity';
 import type { Traveller } from './traveller.entity';
 
-/** What hangs on one booking, each list in order. */
+/** What hangs on one booking. */
 export interface BookingParts {
-  travellers: Traveller[];
-  payments: Payment[];
-  refunds: Refund[];
+  travellers: Omit<TravellerDto, 'givenName'>[];
+  payment: PaymentDto | null;
+  refunds: RefundDto[];
 }
 
-export function toTravellerDto({
-  id,
-  nameLatin,
-  familyName,
-  birthDate,
-}: Pick<
-  Traveller,
-  'id' | 'nameLatin' | 'familyName' | 'birthDate'
->): TravellerDto {
-  return {
-    id,
-    nameLatin,
-    familyName,
-    givenName: splitLatinName(nameLatin, familyName).given,
-    birthDate,
-  };
-}
+const NOTHING_YET: BookingParts = {
+  travellers: [],
+  payment: null,
+  refunds: [],
+};
 
-export function toPaymentDto(payment: Payment): PaymentDto {
-  const {
-    id,
-    bookingId,
-    amountYen,
-    status,
-    method,
-    failure,
-    gatewayRef,
-    paidAt,
-  } = payment;
+export function withGivenName<
+  Named extends Pick<Traveller, 'nameLatin' | 'familyName'>,
+>(person: Named): Named & { givenName: string } {
   return {
-    id,
-    bookingId,
-    amountYen,
-    status,
-    method,
-    failure,
-    gatewayRef,
-    paidAt: paidAt?.toISOString() ?? null,
-  };
-}
-
-export function toRefundDto(refund: Refund): RefundDto {
-  const {
-    id,
-    paymentId,
-    amountYen,
-    status,
-    reason,
-    method,
-    createdAt,
-    completedAt,
-  } = refund;
-  return {
-    id,
-    paymentId,
-    amountYen,
-    status,
-    reason,
-    method,
-    createdAt: createdAt.toISOString(),
-    completedAt: completedAt?.toISOString() ?? null,
+    ...person,
+    givenName: splitLatinName(person.nameLatin, person.familyName).given,
   };
 }
 
@@ -99,12 +48,12 @@ function toCancellationDto(booking: Booking): CancellationDto {
 
 export function toBookingDto(
   booking: Booking,
-  { travellers, payments, refunds }: BookingParts,
   now: Date,
+  { travellers, payment, refunds }: BookingParts = NOTHING_YET,
 ): BookingDto {
   const { holdExpiresAt, contactEmail, contactPhone } = booking;
   const status = tripStatusAt(booking, now);
-  const payment = payments.find(({ accepted }) => accepted) ?? payments.at(-1);
+
   return {
     id: booking.id,
     number: booking.number,
@@ -138,13 +87,13 @@ export function toBookingDto(
       request: booking.request,
     },
     terms: booking.terms,
-    travellers: travellers.map(toTravellerDto),
+    travellers: travellers.map(withGivenName),
     contact:
       contactEmail && contactPhone
         ? { email: contactEmail, phone: contactPhone }
         : null,
-    payment: payment ? toPaymentDto(payment) : null,
-    refunds: refunds.map(toRefundDto),
+    payment,
+    refunds,
     cancellation: status === 'cancelled' ? toCancellationDto(booking) : null,
     createdBy: booking.createdBy,
     createdAt: booking.createdAt.toISOString(),

@@ -1,15 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import type { BookingDto } from '@travel-booking/contract';
+import { columns, jsonArray, jsonObject } from '../catalog/catalog-sql';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import { readRows } from '../database/read-rows';
 import { toBookingDto, type BookingParts } from './booking-dto';
+import { PAYMENT_JSON, refundFields } from './booking-sql';
 import type { Booking } from './booking.entity';
-import { Payment } from './payment.entity';
-import { Refund } from './refund.entity';
-import { Traveller } from './traveller.entity';
 
-/** Turns any number of bookings into replies with three queries. */
+const TRAVELLER_JSON = jsonObject(
+  columns('traveller', 'id', 'nameLatin', 'familyName', 'birthDate'),
+);
+
+// The ids are in a sub-select so that PostgreSQL plans this once, not for each request.
+const PARTS = `select
+    (select ${jsonArray(TRAVELLER_JSON, 'traveller.position')} from traveller where booking_id = asked.id) as travellers,
+    (select ${PAYMENT_JSON} from payment where booking_id = asked.id order by accepted desc, created_at desc limit 1) as payment,
+    (select ${jsonArray(jsonObject(refundFields), 'refund.created_at')} from refund where booking_id = asked.id) as refunds
+  from unnest((select $1::uuid[])) with ordinality as asked (id, turn)
+  order by turn`;
+
+/** Turns any number of bookings into replies with one query. */
 @Injectable()
 export class BookingViews {
   constructor(
@@ -22,44 +32,13 @@ export class BookingViews {
   }
 
   async ofMany(bookings: Booking[]): Promise<BookingDto[]> {
-    const parts = await this.partsOf(bookings);
+    if (bookings.length === 0) return [];
+    const parts = await this.db.query<BookingParts>(PARTS, [
+      bookings.map(({ id }) => id),
+    ]);
     const now = this.clock.now();
     return bookings.map((booking, index) =>
-      toBookingDto(booking, parts[index], now),
+      toBookingDto(booking, now, parts[index]),
     );
-  }
-
-  /** In the order of `bookings`. */
-  async partsOf(bookings: Booking[]): Promise<BookingParts[]> {
-    if (bookings.length === 0) return [];
-    const ids = [bookings.map(({ id }) => id)];
-    const own = 'where booking_id = any((select $1::uuid[])::uuid[])';
-    const travellers = await readRows(
-      this.db,
-      Traveller,
-      `${own} order by position`,
-      ids,
-    );
-    const payments = await readRows(
-      this.db,
-      Payment,
-      `${own} order by created_at`,
-      ids,
-    );
-    const refunds = await readRows(
-      this.db,
-      Refund,
-      `${own} order by created_at`,
-      ids,
-    );
-    return bookings.map(({ id }) => {
-      const isOwn = ({ bookingId }: { bookingId: string }): boolean =>
-        bookingId === id;
-      return {
-        travellers: travellers.filter(isOwn),
-        payments: payments.filter(isOwn),
-        refunds: refunds.filter(isOwn),
-      };
-    });
   }
 }

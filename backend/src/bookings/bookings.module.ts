@@ -1,11 +1,24 @@
 import { Module } from '@nestjs/common';
 import { BookingAccess } from './booking-access';
 import { BookingErasure } from './booking-erasure';
+import { BookingRows } from './booking-rows';
 import { BookingViews } from './booking-views';
 import { TripStatusService } from './trip-status.service';
 
 @Module({
-  providers: [BookingAccess, BookingErasure, BookingViews, TripStatusService],
-  exports: [BookingAccess, BookingErasure, BookingViews, TripStatusService],
+  providers: [
+    BookingAccess,
+    BookingErasure,
+    BookingRows,
+    BookingViews,
+    TripStatusService,
+  ],
+  exports: [
+    BookingAccess,
+    BookingErasure,
+    BookingRows,
+    BookingViews,
+    TripStatusService,
+  ],
 })
 export class BookingsModule {}

@@ -1,4 +1,5 @@
 import { addDays, type BookingDto } from '@travel-booking/contract';
+import { submitCheckout } from '../../test/support/booking-fixtures';
 import { atOnce, startShop, type Shop } from '../../test/support/shop';
 import type { TestPerson } from '../../test/support/test-app';
 import { BookingErasure } from '../bookings/booking-erasure';
@@ -305,6 +306,29 @@ describe('agents', () => {
         .expect(201),
     );
     expect(await shop.seats(sale.departureId)).toEqual({ held: 0, sold: 2 });
+  });
+
+  it('sell an upgrade while members pay for the same one, with no deadlock', async () => {
+    const sale = await shop.make.trip({ departure: { seatsTotal: 20 } });
+    const suite = await shop.make.extraRoomPlan(sale, { rooms: 20 });
+    const upgrade = {
+      departureId: sale.departure.id,
+      options: { roomPlanId: suite.id },
+    };
+    const pages = await atOnce(6, async () => {
+      const buyer = await shop.app.signIn();
+      return shop.book.openCheckout(
+        buyer,
+        await shop.book.holdBooking(buyer, upgrade),
+      );
+    });
+    await Promise.all(
+      pages.flatMap((page) => [
+        submitCheckout(page, 'paid'),
+        shop.book.storeBooking(agent, member.email, upgrade),
+      ]),
+    );
+    expect(await shop.seats(sale.departure.id)).toEqual({ held: 0, sold: 12 });
   });
 
   it('refund a store booking by hand', async () => {

@@ -1,19 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import { HoldsService } from '../catalog/holds/holds.service';
+import type { Booking } from '../bookings/booking.entity';
 import { ItinerariesService } from '../itineraries/itineraries.service';
-import type { Sale } from './booking-lock';
+
 import { BookingNotices } from './notices/booking-notices';
 
-/** Turns a paid hold into a trip, inside the transaction that records the payment. */
+/** Turns a paid hold into a trip, under the lock in which its payment is recorded. */
 @Injectable()
 export class Confirmation {
   constructor(
-    private readonly holds: HoldsService,
     private readonly itineraries: ItinerariesService,
     private readonly notices: BookingNotices,
   ) {}
 
-  async confirm({ booking, hold }: Sale, now: Date): Promise<void> {
+  async confirm(booking: Booking, now: Date): Promise<void> {
     Object.assign(booking, {
       status: 'confirmed',
       confirmedAt: now,
@@ -21,6 +20,5 @@ export class Confirmation {
     });
     await this.itineraries.writeFromBooking(booking);
     await this.notices.confirmed(booking);
-    await this.holds.sell(hold);
   }
 }

@@ -17,7 +17,7 @@ const SWEEP_MS = 1000;
 const SWEEP_BATCH = 500;
 const HOLD_COLUMNS = 'id, departure_id as "departureId", seats, claims, state';
 
-/** The only writer of the held and sold counters. Locks go hold, then allotments, then departure. */
+/** The only writer of the held and sold counters. Locks go hold, then departure, then allotments. */
 @Injectable()
 export class HoldsService {
   private readonly expiryListeners: ExpiryListener[] = [];
@@ -65,12 +65,8 @@ export class HoldsService {
   }
 
   /** Call it last: the departure's row stays locked until the commit. */
-  sell(hold: LockedHold): Promise<void> {
-    return this.move([hold], 'sold');
-  }
-
-  release(hold: LockedHold): Promise<void> {
-    return this.move([hold], 'released');
+  async setState(hold: LockedHold, state: HoldState): Promise<void> {
+    if (hold.state !== state) await this.move([hold], state);
   }
 
   async releaseOverdue(): Promise<void> {
@@ -104,13 +100,6 @@ export class HoldsService {
       Number(to === counter) - Number(from === counter);
     const perUnit = { held: change('held'), sold: change('sold') };
     const seats = holds.reduce((sum, hold) => sum + hold.seats, 0);
-    await applyMoves(
-      this.db,
-      movesOf(
-        holds.flatMap(({ claims }) => claims),
-        perUnit,
-      ),
-    );
     await this.db.query(
       `with holds as (update seat_hold set state = $2 where id = any ($1))
        update departure set seats_held = seats_held + $4, seats_sold = seats_sold + $5 where id = $3`,
@@ -122,6 +111,12 @@ export class HoldsService {
         seats * perUnit.sold,
       ],
     );
-    for (const hold of holds) hold.state = to;
+    await applyMoves(
+      this.db,
+      movesOf(
+        holds.flatMap(({ claims }) => claims),
+        perUnit,
+      ),
+    );
   }
 }

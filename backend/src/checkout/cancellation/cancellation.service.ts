@@ -10,11 +10,11 @@ import { BookingAccess } from '../../bookings/booking-access';
 import type { Booking } from '../../bookings/booking.entity';
 import { Payment } from '../../bookings/payment.entity';
 import type { Refund } from '../../bookings/refund.entity';
-import { HoldsService } from '../../catalog/holds/holds.service';
+
 import type { Actor } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import { BookingLock, type Sale } from '../booking-lock';
+import { BookingLock } from '../booking-lock';
 import { checkoutError } from '../checkout-error';
 import { BookingNotices } from '../notices/booking-notices';
 import { OpenCheckouts } from '../payments/open-checkouts';
@@ -36,7 +36,7 @@ export class CancellationService {
     private readonly clock: Clock,
     private readonly access: BookingAccess,
     private readonly lock: BookingLock,
-    private readonly holds: HoldsService,
+
     private readonly checkouts: OpenCheckouts,
     private readonly watcher: PaymentWatcher,
     private readonly refunds: RefundsService,
@@ -58,7 +58,7 @@ export class CancellationService {
     await this.watcher.checkOpen(id);
     return this.lock.asOwner(member, id, async (sale) => {
       const status = tripStatusAt(sale.booking, this.clock.now());
-      if (status === 'held') await this.endHold(sale, 'released');
+      if (status === 'held') await this.endHold(sale.booking, 'released');
       else if (status !== 'cancelled') throw checkoutError('already_confirmed');
       return sale.booking;
     });
@@ -75,7 +75,7 @@ export class CancellationService {
       id,
       async (sale) => ({
         booking: sale.booking,
-        refund: await this.end(sale, actor, request),
+        refund: await this.end(sale.booking, actor, request),
       }),
     );
     if (refund?.method === 'gateway') await this.refunds.sendNow(refund.id);
@@ -83,11 +83,10 @@ export class CancellationService {
   }
 
   private async end(
-    sale: Sale,
+    booking: Booking,
     actor: Actor,
     { feeYen, waiveFee }: StaffCancelBookingDto,
   ): Promise<Refund | null> {
-    const { booking } = sale;
     const now = this.clock.now();
     if (tripStatusAt(booking, now) === 'cancelled') return null;
     requireCancellable(booking, actor, now);
@@ -98,7 +97,7 @@ export class CancellationService {
     if (reason === 'agent')
       Object.assign(booking, { updatedBy: actor.email, updatedAt: now });
     if (!booking.confirmedAt) {
-      await this.endHold(sale, reason);
+      await this.endHold(booking, reason);
       return null;
     }
     Object.assign(booking, {
@@ -113,20 +112,16 @@ export class CancellationService {
     });
     const refund = this.refunds.owe(payment, quote.refundYen, 'cancellation');
     await this.notices.cancelled(booking, quote);
-    await this.holds.release(sale.hold);
+
     return refund;
   }
 
-  private async endHold(
-    { booking, hold }: Sale,
-    reason: CancelReason,
-  ): Promise<void> {
+  private async endHold(booking: Booking, reason: CancelReason): Promise<void> {
     Object.assign(booking, {
       status: 'cancelled',
       cancelReason: reason,
       cancelledAt: this.clock.now(),
     });
     await this.checkouts.close([booking.id], 'voided');
-    await this.holds.release(hold);
   }
 }

@@ -3,13 +3,13 @@ import { Injectable } from '@nestjs/common';
 import {
   CHOICE_FIELDS,
   isLiveStatus,
-  splitLatinName,
   tripStatusAt,
   type BookingDto,
   type PastTravellerDto,
   type TravellerNameDto,
   type UpdateBookingDto,
 } from '@travel-booking/contract';
+import { withGivenName } from '../../bookings/booking-dto';
 import { BookingViews } from '../../bookings/booking-views';
 import { Traveller } from '../../bookings/traveller.entity';
 import { HoldsService } from '../../catalog/holds/holds.service';
@@ -98,9 +98,6 @@ export class DetailsService {
       PAST_TRAVELLERS,
       [member.id],
     );
-    return rows.map((row) => ({
-      ...row,
-      givenName: splitLatinName(row.nameLatin, row.familyName).given,
-    }));
+    return rows.map(withGivenName);
   }
 }

@@ -23,8 +23,6 @@ import { chosenId, stillAvailable } from '../details/choices';
 import { OpenCheckouts } from '../payments/open-checkouts';
 import { HoldPlacer, type PlacedHold } from './hold-placer';
 
-const NOTHING_YET = { travellers: [], payments: [], refunds: [] };
-
 /** A member's holds: taking one, finding it again, its expiry, and holding again. */
 @Injectable()
 export class BookingHoldsService {
@@ -50,7 +48,7 @@ export class BookingHoldsService {
   ): Promise<BookingDto> {
     const { booking, isNew } = await this.place(member, seats, requestKey);
     return isNew
-      ? toBookingDto(booking, NOTHING_YET, booking.createdAt)
+      ? toBookingDto(booking, booking.createdAt)
       : this.views.of(booking);
   }
 

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { isOnSale, MINUTE_MS, partySize } from '@travel-booking/contract';
-import { Booking } from '../../bookings/booking.entity';
+import { BookingRows } from '../../bookings/booking-rows';
+import type { Booking } from '../../bookings/booking.entity';
 import { takeSeatsValues } from '../../catalog/holds/hold-sql';
 import { HoldsService } from '../../catalog/holds/holds.service';
 import { ApiError, notFound } from '../../common/api-error';
@@ -9,7 +10,6 @@ import { Database } from '../../database/database';
 import { checkoutError } from '../checkout-error';
 import { draftBooking, type HoldRequest } from './draft-booking';
 import {
-  bookingRowJson,
   READ_PROSPECT,
   WRITE_HOLD,
   type HoldProspect,
@@ -35,6 +35,7 @@ export class HoldPlacer {
     private readonly db: Database,
     private readonly settings: Settings,
     private readonly holds: HoldsService,
+    private readonly rows: BookingRows,
   ) {}
 
   async place(request: HoldRequest, now: Date): Promise<PlacedHold> {
@@ -73,7 +74,7 @@ export class HoldPlacer {
   }
 
   private async earlier(id: string, request: HoldRequest): Promise<Booking> {
-    const booking = await this.db.em.findOneOrFail(Booking, id);
+    const [booking] = await this.rows.findMany([id]);
     const isSame =
       booking.userId === request.userId &&
       booking.departureId === request.departureId &&
@@ -98,7 +99,7 @@ export class HoldPlacer {
     });
     try {
       return (
-        (await this.db.query(WRITE_HOLD, [...hold, bookingRowJson(booking)]))
+        (await this.db.query(WRITE_HOLD, [...hold, this.rows.toJson(booking)]))
           .length > 0
       );
     } catch (error) {

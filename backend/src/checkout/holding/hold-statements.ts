@@ -7,7 +7,7 @@ import type {
   OutlineItem,
   UnitPrices,
 } from '@travel-booking/contract';
-import type { Booking } from '../../bookings/booking.entity';
+
 import {
   columns,
   jsonObject,
@@ -108,25 +108,3 @@ export const READ_PROSPECT = `select
 /** Takes the hold's six values and the booking's row. Returns no row when too few seats are left. */
 export const WRITE_HOLD = `${TAKE_SEATS}
   insert into booking select draft.* from hold, json_populate_record(null::booking, $7) draft returning id`;
-
-const columnNames = new Map<string, string>();
-
-function columnOf(property: string): string {
-  if (!columnNames.has(property))
-    columnNames.set(
-      property,
-      property.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`),
-    );
-  return columnNames.get(property)!;
-}
-
-export function bookingRowJson(booking: Booking): string {
-  return JSON.stringify(
-    Object.fromEntries(
-      Object.entries(booking).map(([property, value]) => [
-        columnOf(property),
-        value,
-      ]),
-    ),
-  );
-}

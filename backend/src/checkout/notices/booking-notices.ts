@@ -4,7 +4,7 @@ import type {
   NoticeKind,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
-import type { Payment } from '../../bookings/payment.entity';
+
 import { Clock } from '../../common/clock';
 import { NoticesService } from '../../notices/notices.service';
 import { UsersService } from '../../users/users.service';
@@ -43,13 +43,13 @@ export class BookingNotices {
 
   strayPayment(
     booking: Booking,
-    payment: Payment,
+    amountYen: number,
     reason: StrayReason,
   ): Promise<void> {
     return this.send(
       booking,
       'payment_refunded',
-      strayPaymentText(booking, payment.amountYen, reason),
+      strayPaymentText(booking, amountYen, reason),
     );
   }
 

@@ -4,12 +4,14 @@ import {
   type BookingDto,
   type CheckoutDto,
   type PayDto,
+  type PaymentDto,
 } from '@travel-booking/contract';
+import { randomUUID } from 'node:crypto';
 import { BookingAccess } from '../../bookings/booking-access';
-import { toPaymentDto } from '../../bookings/booking-dto';
+import { PAYMENT_JSON } from '../../bookings/booking-sql';
 import { BookingViews } from '../../bookings/booking-views';
 import type { Booking } from '../../bookings/booking.entity';
-import { Payment } from '../../bookings/payment.entity';
+
 import type { Actor } from '../../common/access';
 import { invalidInput } from '../../common/api-error';
 import { isAppAddress } from '../../common/app-address';
@@ -21,6 +23,12 @@ import { checkoutError } from '../checkout-error';
 import { GatewayClient } from './gateway-client';
 import { CHECK_EVERY_MS, PaymentWatcher } from './payment-watcher';
 import { Settlement } from './settlement';
+
+/** Gives the open attempt if there is one, and nothing while names are missing. */
+const OPEN_ATTEMPT = `insert into payment (id, booking_id, amount_yen, status, method, next_check_at, created_at)
+  select $1, $2, $3, 'pending', 'gateway', $4, $5 where exists (select from traveller where booking_id = $2)
+  on conflict (booking_id) where status = 'pending' do update set amount_yen = payment.amount_yen
+  returning ${PAYMENT_JSON} as payment`;
 
 @Injectable()
 export class PaymentsService {
@@ -66,8 +74,7 @@ export class PaymentsService {
         payment: await this.attemptFor(sale.booking, totalYen),
       }),
     );
-    if (payment.accepted)
-      return { payment: toPaymentDto(payment), checkoutUrl: null };
+    if (payment.status === 'paid') return { payment, checkoutUrl: null };
     const reported = await this.gateway.open(payment.id, {
       amountYen: payment.amountYen,
       reference: booking.number,
@@ -79,7 +86,7 @@ export class PaymentsService {
     await this.settlement.record(reported);
     if (reported.status !== 'pending') return null;
     return {
-      payment: { ...toPaymentDto(payment), gatewayRef: reported.ref },
+      payment: { ...payment, gatewayRef: reported.ref },
       checkoutUrl: reported.checkoutUrl!,
     };
   }
@@ -88,34 +95,27 @@ export class PaymentsService {
   private async attemptFor(
     booking: Booking,
     totalYen: number,
-  ): Promise<Payment> {
-    const { em } = this.db;
+  ): Promise<PaymentDto> {
     const now = this.clock.now();
-    const bookingId = booking.id;
+
     const isPaid =
       booking.status !== 'cancelled' && booking.confirmedAt !== null;
     if (!isPaid) requireLiveHold(booking, now);
     if (totalYen !== booking.totalYen)
       throw checkoutError('total_changed', { totalYen: 'invalid' });
-    if (isPaid) return em.findOneOrFail(Payment, { bookingId, accepted: true });
-    const [{ isNamed, openId }] = await this.db.query<{
-      isNamed: boolean;
-      openId: string | null;
-    }>(
-      `select exists (select from traveller where booking_id = $1) as "isNamed",
-         (select id from payment where booking_id = $1 and status = 'pending') as "openId"`,
-      [bookingId],
+    if (isPaid) return (await this.views.of(booking)).payment!;
+    const attempt = await this.db.queryOne<{ payment: PaymentDto }>(
+      OPEN_ATTEMPT,
+      [
+        randomUUID(),
+        booking.id,
+        totalYen,
+        this.clock.after(CHECK_EVERY_MS),
+        now,
+      ],
     );
-    if (!isNamed)
+    if (!attempt)
       throw checkoutError('travellers_missing', { travellers: 'required' });
-    if (openId) return em.findOneOrFail(Payment, openId);
-    return em.create(Payment, {
-      bookingId,
-      amountYen: totalYen,
-      status: 'pending',
-      method: 'gateway',
-      nextCheckAt: this.clock.after(CHECK_EVERY_MS),
-      createdAt: now,
-    });
+    return attempt.payment;
   }
 }

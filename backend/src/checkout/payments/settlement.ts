@@ -1,16 +1,28 @@
 import { Injectable } from '@nestjs/common';
 import { tripStatusAt, type GatewayPaymentDto } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
-import { Payment } from '../../bookings/payment.entity';
+
 import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import { BookingLock, type Sale } from '../booking-lock';
+import { BookingLock } from '../booking-lock';
 import { Confirmation } from '../confirmation';
 import { BookingNotices } from '../notices/booking-notices';
 import type { StrayReason } from '../notices/notice-texts';
 import { RefundsService } from '../refunds/refunds.service';
 import { OpenCheckouts } from './open-checkouts';
+
+/** Takes the id, the reference and the reported status. Money that has arrived is never overruled. */
+const NOTE_REPORT = `update payment set gateway_ref = $2,
+    status = case when $3 not in ('pending', 'paid') and status = 'pending' then 'failed' else status end,
+    failure = case when $3 not in ('pending', 'paid') and status = 'pending' then $3 else failure end,
+    next_check_at = case when $3 in ('pending', 'paid') then next_check_at end
+  where id = $1 and method = 'gateway'
+  returning booking_id as "bookingId"`;
+
+const RECEIVE = `update payment
+  set status = 'paid', failure = null, next_check_at = null, amount_yen = $2, paid_at = $3, accepted = $4
+  where id = $1 and paid_at is null returning id`;
 
 /** Only a live hold whose current total the money equals can keep it. */
 function whyNotKept(
@@ -44,44 +56,43 @@ export class Settlement {
     status,
     amountYen,
   }: GatewayPaymentDto): Promise<void> {
-    const known = await this.db.queryOne<{ bookingId: string }>(
-      `update payment set gateway_ref = $2 where id = $1 and method = 'gateway' returning booking_id as "bookingId"`,
-      [id, ref],
-    );
+    const known = await this.db.queryOne<{ bookingId: string }>(NOTE_REPORT, [
+      id,
+      ref,
+      status,
+    ]);
     if (!known) throw notFound('payment');
-    if (status === 'pending') return;
-    await this.lock.asSystem(known.bookingId, async (sale) => {
-      const payment = await this.db.em.findOneOrFail(Payment, id);
-      if (payment.paidAt) return;
-      payment.nextCheckAt = null;
-      if (status === 'paid') await this.receive(sale, payment, amountYen);
-      else if (payment.status === 'pending')
-        Object.assign(payment, { status: 'failed', failure: status });
-    });
+    if (status === 'paid')
+      await this.lock.asSystem(known.bookingId, ({ booking }) =>
+        this.receive(booking, id, amountYen),
+      );
   }
 
   private async receive(
-    sale: Sale,
-    payment: Payment,
+    booking: Booking,
+    id: string,
     amountYen: number,
   ): Promise<void> {
     const now = this.clock.now();
-    const { booking } = sale;
-    const wasOpen = payment.status === 'pending';
     const reason = whyNotKept(booking, amountYen, now);
-    Object.assign(payment, {
-      status: 'paid',
-      failure: null,
+    const isNews = await this.db.queryOne(RECEIVE, [
+      id,
       amountYen,
-      paidAt: now,
-      accepted: reason === null,
-    });
+      now,
+      reason === null,
+    ]);
+    if (!isNews) return;
     if (reason) {
-      this.refunds.owe(payment, amountYen, reason);
-      await this.notices.strayPayment(booking, payment, reason);
+      this.refunds.owe(
+        { id, bookingId: booking.id, method: 'gateway' },
+        amountYen,
+        reason,
+      );
+      await this.notices.strayPayment(booking, amountYen, reason);
       return;
     }
-    if (!wasOpen) await this.checkouts.close([booking.id], 'voided');
-    await this.confirmation.confirm(sale, now);
+    // A voided attempt can confirm too, while a later one is open.
+    await this.checkouts.close([booking.id], 'voided');
+    await this.confirmation.confirm(booking, now);
   }
 }

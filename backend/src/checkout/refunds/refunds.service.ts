@@ -45,7 +45,7 @@ export class RefundsService {
 
   /** Call inside the transaction that makes the money owed. */
   owe(
-    payment: Payment,
+    payment: Pick<Payment, 'id' | 'bookingId' | 'method'>,
     amountYen: number,
     reason: RefundReason,
   ): Refund | null {

@@ -6,13 +6,20 @@ import {
   type StaffBookingPageDto,
   type StaffBookingQueryDto,
 } from '@travel-booking/contract';
-import { toBookingDto, toPaymentDto } from '../../bookings/booking-dto';
+import { BookingRows } from '../../bookings/booking-rows';
+import { PAYMENT_JSON } from '../../bookings/booking-sql';
 import { matchingBookingIds } from '../../bookings/booking-search';
 import { BookingViews } from '../../bookings/booking-views';
-import { Booking } from '../../bookings/booking.entity';
+import type { Booking } from '../../bookings/booking.entity';
+import {
+  columns,
+  jsonArray,
+  jsonObject,
+  type SqlFields,
+} from '../../catalog/catalog-sql';
 import { SqlValues } from '../../catalog/sql-values';
 import { notFound } from '../../common/api-error';
-import { Clock } from '../../common/clock';
+
 import {
   cursorInstant,
   pageSize,
@@ -20,37 +27,34 @@ import {
   toPage,
 } from '../../common/paging';
 import { Database } from '../../database/database';
-import { User } from '../../users/user.entity';
-import { UsersService } from '../../users/users.service';
 
-function toMemberDto({
-  id,
-  email,
-  nameLatin,
-  nameLocal,
-  birthDate,
-  phone,
-  passwordHash,
-}: User): BookingMemberDto {
-  return {
-    id,
-    email,
-    nameLatin,
-    nameLocal,
-    birthDate,
-    phone,
-    signedUp: passwordHash !== null,
-  };
-}
+const memberFields: SqlFields<BookingMemberDto> = {
+  ...columns(
+    'account',
+    'id',
+    'email',
+    'nameLatin',
+    'nameLocal',
+    'birthDate',
+    'phone',
+  ),
+  signedUp: 'account.password_hash is not null',
+};
+
+const MEMBER = `select ${jsonObject(memberFields)} as member from account`;
+
+const FOR_AGENTS = `select (${MEMBER} where account.id = asked.user_id),
+    (select ${jsonArray(PAYMENT_JSON, 'payment.created_at')} from payment where booking_id = asked.id) as payments
+  from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (id, user_id, turn)
+  order by turn`;
 
 /** What agents read. */
 @Injectable()
 export class BookingLookup {
   constructor(
     private readonly db: Database,
-    private readonly clock: Clock,
+    private readonly rows: BookingRows,
     private readonly views: BookingViews,
-    private readonly users: UsersService,
   ) {}
 
   async search(query: StaffBookingQueryDto): Promise<StaffBookingPageDto> {
@@ -74,11 +78,7 @@ export class BookingLookup {
       createdAt,
       id,
     ]);
-    const bookings = await this.db.em.find(
-      Booking,
-      items.map(({ id }) => id),
-      { orderBy: { createdAt: 'desc', id: 'desc' } },
-    );
+    const bookings = await this.rows.findMany(items.map(({ id }) => id));
     return { items: await this.describeMany(bookings), nextCursor };
   }
 
@@ -87,25 +87,27 @@ export class BookingLookup {
   }
 
   async member(email: string): Promise<BookingMemberDto> {
-    const user = await this.users.findByEmail(email);
-    if (!user) throw notFound('member');
-    return toMemberDto(user);
+    const found = await this.db.queryOne<{ member: BookingMemberDto }>(
+      `${MEMBER} where email = $1`,
+      [email],
+    );
+    if (!found) throw notFound('member');
+    return found.member;
   }
 
   private async describeMany(bookings: Booking[]): Promise<StaffBookingDto[]> {
-    const parts = await this.views.partsOf(bookings);
-    const users = await this.db.em.find(
-      User,
+    const views = await this.views.ofMany(bookings);
+    const extras = await this.db.query<
+      Pick<StaffBookingDto, 'member' | 'payments'>
+    >(FOR_AGENTS, [
+      bookings.map(({ id }) => id),
       bookings.map(({ userId }) => userId),
-    );
-    const members = new Map(users.map((user) => [user.id, toMemberDto(user)]));
-    const now = this.clock.now();
-    return bookings.map((booking, index) => ({
-      ...toBookingDto(booking, parts[index], now),
-      member: members.get(booking.userId)!,
-      payments: parts[index].payments.map(toPaymentDto),
-      updatedBy: booking.updatedBy,
-      updatedAt: booking.updatedAt?.toISOString() ?? null,
+    ]);
+    return bookings.map(({ updatedBy, updatedAt }, index) => ({
+      ...views[index],
+      ...extras[index],
+      updatedBy,
+      updatedAt: updatedAt?.toISOString() ?? null,
     }));
   }
 }

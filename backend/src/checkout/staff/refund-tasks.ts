@@ -5,8 +5,8 @@ import {
   type StaffRefundPageDto,
   type StaffRefundQueryDto,
 } from '@travel-booking/contract';
-import { toRefundDto } from '../../bookings/booking-dto';
-import type { Refund } from '../../bookings/refund.entity';
+import { isoInstant, refundFields } from '../../bookings/booking-sql';
+import { columns, jsonObject, type SqlFields } from '../../catalog/catalog-sql';
 import type { Actor } from '../../common/access';
 import { notFound } from '../../common/api-error';
 import {
@@ -19,32 +19,16 @@ import { Database } from '../../database/database';
 import { checkoutError } from '../checkout-error';
 import { RefundsService } from '../refunds/refunds.service';
 
-type RefundRow = Refund & Pick<StaffRefundDto, 'bookingNumber' | 'memberEmail'>;
+const taskFields: SqlFields<StaffRefundDto> = {
+  ...refundFields,
+  ...columns('refund', 'bookingId', 'attempts', 'completedBy'),
+  nextAttemptAt: isoInstant('refund.next_attempt_at'),
+  bookingNumber: 'booking.number',
+  memberEmail: 'account.email',
+};
 
-const SELECT_REFUNDS = `select refund.id, payment_id as "paymentId", booking_id as "bookingId", amount_yen as "amountYen",
-    refund.status, reason, method, attempts, next_attempt_at as "nextAttemptAt", refund.created_at as "createdAt",
-    completed_at as "completedAt", completed_by as "completedBy", booking.number as "bookingNumber", account.email as "memberEmail"
+const SELECT_REFUNDS = `select ${jsonObject(taskFields)} as task
   from refund join booking on booking.id = refund.booking_id join account on account.id = booking.user_id`;
-
-function toStaffRefundDto(row: RefundRow): StaffRefundDto {
-  const {
-    bookingId,
-    bookingNumber,
-    memberEmail,
-    attempts,
-    nextAttemptAt,
-    completedBy,
-  } = row;
-  return {
-    ...toRefundDto(row),
-    bookingId,
-    bookingNumber,
-    memberEmail,
-    attempts,
-    nextAttemptAt: nextAttemptAt?.toISOString() ?? null,
-    completedBy,
-  };
-}
 
 /** Refunds that are stuck at the gateway, or that an agent must make by hand. */
 @Injectable()
@@ -59,15 +43,16 @@ export class RefundTasks {
       cursorInstant,
       idRule,
     ]) ?? ['-infinity', null];
-    const rows = await this.db.query<RefundRow>(
+    const rows = await this.db.query<{ task: StaffRefundDto }>(
       `${SELECT_REFUNDS} where refund.status = $1 and (refund.created_at, refund.id) > ($2, $3)
        order by refund.created_at, refund.id limit $4`,
       [query.status ?? 'pending', createdAt, id, pageSize(query) + 1],
     );
-    return toPage(rows.map(toStaffRefundDto), query, (last) => [
-      last.createdAt,
-      last.id,
-    ]);
+    return toPage(
+      rows.map(({ task }) => task),
+      query,
+      (last) => [last.createdAt, last.id],
+    );
   }
 
   async completeByHand(agent: Actor, id: string): Promise<StaffRefundDto> {
@@ -83,11 +68,11 @@ export class RefundTasks {
   }
 
   private async get(id: string): Promise<StaffRefundDto> {
-    const row = await this.db.queryOne<RefundRow>(
+    const row = await this.db.queryOne<{ task: StaffRefundDto }>(
       `${SELECT_REFUNDS} where refund.id = $1`,
       [id],
     );
     if (!row) throw notFound('refund');
-    return toStaffRefundDto(row);
+    return row.task;
   }
 }

@@ -84,7 +84,7 @@ export class StaffBookingsService {
           paidAt: soldAt,
           createdAt: soldAt,
         });
-        await this.confirmation.confirm(sale, soldAt);
+        await this.confirmation.confirm(booking, soldAt);
         return booking;
       });
     });

@@ -1,0 +1,37 @@
+import type { PaymentDto, RefundDto } from '@travel-booking/contract';
+import { columns, jsonObject, type SqlFields } from '../catalog/catalog-sql';
+
+/** An instant as replies spell it. */
+export function isoInstant(expression: string): string {
+  return `to_char(${expression} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+const paymentFields: SqlFields<PaymentDto> = {
+  ...columns(
+    'payment',
+    'id',
+    'bookingId',
+    'amountYen',
+    'status',
+    'method',
+    'failure',
+    'gatewayRef',
+  ),
+  paidAt: isoInstant('payment.paid_at'),
+};
+
+export const PAYMENT_JSON = jsonObject(paymentFields);
+
+export const refundFields: SqlFields<RefundDto> = {
+  ...columns(
+    'refund',
+    'id',
+    'paymentId',
+    'amountYen',
+    'status',
+    'reason',
+    'method',
+  ),
+  createdAt: isoInstant('refund.created_at'),
+  completedAt: isoInstant('refund.completed_at'),
+};
