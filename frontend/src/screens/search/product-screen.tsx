@@ -2,6 +2,7 @@ import { lastTripDay } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AfterFirstFrame } from '../../components/search/after-first-frame';
 import { BookFooter } from '../../components/search/product/book-footer';
 import { ProductGallery } from '../../components/search/product/product-gallery';
 import { ProductTabs } from '../../components/search/product/product-tabs';
@@ -60,7 +61,11 @@ export function ProductScreen(): ReactElement {
         <TripChoice choice={choice} days={days} />
       </Column>
       <QueryState query={product}>
-        {(data) => <ProductTabs product={data} choice={choice} />}
+        {(data) => (
+          <AfterFirstFrame>
+            <ProductTabs product={data} choice={choice} />
+          </AfterFirstFrame>
+        )}
       </QueryState>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { SEARCH_SORTS } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstFrame } from '../../components/search/after-first-frame';
 import { NoResults } from '../../components/search/results/no-results';
 import { ResultCard } from '../../components/search/results/result-card';
 import { ResultsToolbar } from '../../components/search/results/results-toolbar';
@@ -87,13 +88,15 @@ export function ResultsScreen(): ReactElement {
       offlineMessage={t('search.offlinePrices')}
       scroll={false}
     >
-      <PagedList
-        query={list}
-        keyOf={({ id }) => id}
-        renderItem={(result) => <ResultCard result={result} party={search} />}
-        header={total === 0 ? undefined : header}
-        empty={empty}
-      />
+      <AfterFirstFrame>
+        <PagedList
+          query={list}
+          keyOf={({ id }) => id}
+          renderItem={(result) => <ResultCard result={result} party={search} />}
+          header={total === 0 ? undefined : header}
+          empty={empty}
+        />
+      </AfterFirstFrame>
     </Screen>
   );
 }

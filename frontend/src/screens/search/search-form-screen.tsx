@@ -7,6 +7,7 @@ import {
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstFrame } from '../../components/search/after-first-frame';
 import { DatesSheet } from '../../components/search/calendar/dates-sheet';
 import { DestinationSheet } from '../../components/search/form/destination-sheet';
 import { NightsChips } from '../../components/search/form/nights-chips';
@@ -83,36 +84,38 @@ export function SearchFormScreen(): ReactElement {
           }
           onPress={() => setSheet('destination')}
         />
-        <TypePicker
-          type={search.type}
-          onChange={(type) => editDraft({ type, typeChosen: true })}
-        />
-        {usesDepartureArea(search.type) && areas.length > 0 && (
-          <FieldFrame label={t('search.form.area')}>
-            <ChipGroup
-              label={t('search.form.area')}
-              options={areas.map((area) => ({
-                value: area.id,
-                label: text.place(area),
-              }))}
-              value={search.departureAreaId}
-              onChange={(departureAreaId) => editDraft({ departureAreaId })}
-            />
-          </FieldFrame>
-        )}
-        <SummaryButton
-          icon="calendar-blank-outline"
-          label={t('search.form.dates')}
-          value={text.dates(search)}
-          onPress={() => setSheet('dates')}
-        />
-        <PartySteppers party={search} onChange={editDraft} />
-        <Divider />
-        <NightsChips
-          market={market}
-          nights={search.nights}
-          onChange={(nights) => editDraft({ nights })}
-        />
+        <AfterFirstFrame>
+          <TypePicker
+            type={search.type}
+            onChange={(type) => editDraft({ type, typeChosen: true })}
+          />
+          {usesDepartureArea(search.type) && areas.length > 0 && (
+            <FieldFrame label={t('search.form.area')}>
+              <ChipGroup
+                label={t('search.form.area')}
+                options={areas.map((area) => ({
+                  value: area.id,
+                  label: text.place(area),
+                }))}
+                value={search.departureAreaId}
+                onChange={(departureAreaId) => editDraft({ departureAreaId })}
+              />
+            </FieldFrame>
+          )}
+          <SummaryButton
+            icon="calendar-blank-outline"
+            label={t('search.form.dates')}
+            value={text.dates(search)}
+            onPress={() => setSheet('dates')}
+          />
+          <PartySteppers party={search} onChange={editDraft} />
+          <Divider />
+          <NightsChips
+            market={market}
+            nights={search.nights}
+            onChange={(nights) => editDraft({ nights })}
+          />
+        </AfterFirstFrame>
       </Column>
       <RecentSearches />
       {sheet === 'destination' && (

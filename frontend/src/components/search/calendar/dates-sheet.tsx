@@ -1,6 +1,7 @@
 import { monthOf } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstFrame } from '../after-first-frame';
 import { firstOnSale } from '../../../hooks/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
@@ -82,27 +83,29 @@ export function DatesSheet({
             : change({ date, flex: value })
         }
       />
-      <PriceCalendar
-        filter={{ ...tripFilter(search, refinements), adults, children }}
-        month={month}
-        onMonthChange={flex === 'month' ? chooseMonth : setMonth}
-        chosen={search}
-        onChoose={chooseDay}
-      />
-      <DateInput
-        label={t('search.dates.jump')}
-        value={refusedDate ?? date}
-        error={
-          refusedDate === undefined
-            ? undefined
-            : t('search.dates.outOfRange', range)
-        }
-        onChange={(typed) =>
-          isSearchableDate(typed, first)
-            ? chooseDay(typed)
-            : setRefusedDate(typed)
-        }
-      />
+      <AfterFirstFrame>
+        <PriceCalendar
+          filter={{ ...tripFilter(search, refinements), adults, children }}
+          month={month}
+          onMonthChange={flex === 'month' ? chooseMonth : setMonth}
+          chosen={search}
+          onChoose={chooseDay}
+        />
+        <DateInput
+          label={t('search.dates.jump')}
+          value={refusedDate ?? date}
+          error={
+            refusedDate === undefined
+              ? undefined
+              : t('search.dates.outOfRange', range)
+          }
+          onChange={(typed) =>
+            isSearchableDate(typed, first)
+              ? chooseDay(typed)
+              : setRefusedDate(typed)
+          }
+        />
+      </AfterFirstFrame>
     </Sheet>
   );
 }
