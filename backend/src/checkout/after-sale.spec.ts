@@ -335,7 +335,12 @@ describe('agents', () => {
     const booking = await shop.book.storeBooking(agent, member.email);
     await cancel(booking).expect(200);
     await shop.wait(1);
-    const { body: tasks } = await agent.http.get('/staff/refunds').expect(200);
+    expect(
+      (await agent.http.get('/staff/refunds?q=nobody')).body.items,
+    ).toEqual([]);
+    const { body: tasks } = await agent.http
+      .get(`/staff/refunds?q=${booking.number}`)
+      .expect(200);
     expect(tasks.items).toMatchObject([
       {
         bookingId: booking.id,

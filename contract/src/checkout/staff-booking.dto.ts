@@ -8,7 +8,7 @@ import {
 } from '../bookings/booking-codes';
 import { BookingDto } from '../bookings/booking.dto';
 import { PaymentDto, RefundDto } from '../bookings/payment.dto';
-import { PageQueryDto, SearchPageQueryDto } from '../common/common.dto';
+import { SearchPageQueryDto } from '../common/common.dto';
 import {
   Email,
   Id,
@@ -96,8 +96,8 @@ export class StaffBookingPageDto {
   nextCursor!: string | null;
 }
 
-/** GET /staff/refunds, the oldest first; the pending ones unless `status` says otherwise. */
-export class StaffRefundQueryDto extends PageQueryDto {
+/** GET /staff/refunds, the oldest first; the pending ones unless `status` says otherwise. `q` is as for bookings. */
+export class StaffRefundQueryDto extends SearchPageQueryDto {
   @Optional()
   @OneOf(REFUND_STATUSES)
   status?: RefundStatus;

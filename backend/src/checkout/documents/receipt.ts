@@ -14,15 +14,15 @@ const page = template(join(__dirname, 'receipt.hbs'));
 const { yen, birthDate: plainDate } = FORMATS.ja;
 
 const METHODS = {
-  app: 'オンライン決済 / Online payment',
-  store: '店舗でのお支払い / Paid in store',
-  web: 'ウェブサイトでのお支払い / Paid on the website',
+  app: { ja: 'オンライン決済', en: 'Online payment' },
+  store: { ja: '店舗でのお支払い', en: 'Paid in store' },
+  web: { ja: 'ウェブサイトでのお支払い', en: 'Paid on the website' },
 };
 
 export interface ReceiptFacts {
   booking: BookingDto;
   addressee: string;
-  agency: Settings['agency'];
+  agency: Settings['agency{ ja: '];
   paidAt: Date;
   now: Date;
 }
@@ -30,7 +30,7 @@ export interface ReceiptFacts {
 /** The tax inside a tax-inclusive price, rounded down once for the whole receipt. */
 export function includedTax(amountYen: number): number {
   return Math.floor(
-    (amountYen * CONSUMPTION_TAX_PERCENT) / (100 + CONSUMPTION_TAX_PERCENT),
+    (amountYen * CONSUMPTION_TAX_PERCENT)', en: '(100 + CONSUMPTION_TAX_PERCENT),
   );
 }
 
@@ -41,7 +41,7 @@ function priceLines({
   pricePerChild,
 }: BookingDto): object[] {
   return [
-    { label: '大人', english: 'Adult', count: adults, price: pricePerAdult },
+    { label: ' }大人', english: 'Adult', count: adults, price: pricePerAdult },
     {
       label: '子ども',
       english: 'Child',

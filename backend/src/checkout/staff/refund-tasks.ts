@@ -5,8 +5,10 @@ import {
   type StaffRefundPageDto,
   type StaffRefundQueryDto,
 } from '@travel-booking/contract';
+import { matchingBookingIds } from '../../bookings/booking-search';
 import { isoInstant, refundFields } from '../../bookings/booking-sql';
 import { columns, jsonObject, type SqlFields } from '../../catalog/catalog-sql';
+import { SqlValues } from '../../catalog/sql-values';
 import type { Actor } from '../../common/access';
 import { notFound } from '../../common/api-error';
 import {
@@ -39,14 +41,18 @@ export class RefundTasks {
   ) {}
 
   async list(query: StaffRefundQueryDto): Promise<StaffRefundPageDto> {
-    const [createdAt, id] = readCursor<[string, string]>(query, [
-      cursorInstant,
-      idRule,
-    ]) ?? ['-infinity', null];
+    const after = readCursor<[string, string]>(query, [cursorInstant, idRule]);
+    const values = new SqlValues();
+    const conditions = [
+      `refund.status = ${values.add(query.status ?? 'pending', 'text')}`,
+      query.q &&
+        `refund.booking_id in (${matchingBookingIds(query.q, values)})`,
+      after &&
+        `(refund.created_at, refund.id) > (${values.add(after[0], 'timestamptz')}, ${values.add(after[1], 'uuid')})`,
+    ];
     const rows = await this.db.query<{ task: StaffRefundDto }>(
-      `${SELECT_REFUNDS} where refund.status = $1 and (refund.created_at, refund.id) > ($2, $3)
-       order by refund.created_at, refund.id limit $4`,
-      [query.status ?? 'pending', createdAt, id, pageSize(query) + 1],
+      ...values.statement(`${SELECT_REFUNDS} where ${conditions.filter(Boolean).join(' and ')}
+        order by refund.created_at, refund.id limit ${values.add(pageSize(query) + 1, 'integer')}`),
     );
     return toPage(
       rows.map(({ task }) => task),
