@@ -23,6 +23,7 @@ test('the first load is within its limit, and the keyboard and Back stay with th
   await page.goto('/app/');
   await page.getByRole('tab', { name: 'Account' }).click();
   await page.evaluate(() => document.fonts.ready);
+  await page.removeAllListeners('response', { behavior: 'wait' });
   expect(sizes.length).toBeGreaterThan(2);
   expect(
     (await Promise.all(sizes)).reduce((sum, size) => sum + size),
@@ -71,4 +72,23 @@ test('refusals, a lost connection and an expired token each lead somewhere', asy
   await page.getByRole('button', { name: 'Sign in' }).click();
   await submitPassword(page, 'traveller@example.com');
   await expect(heading('Your hold has expired')).toBeVisible();
+});
+
+test('signing out in one tab signs the other out too', async ({
+  page,
+  server,
+  context,
+}) => {
+  await openAs(page, await server.as('member@example.com'), 'account');
+  const other = await context.newPage();
+  await other.goto('/app/notices');
+  await expect(other.getByRole('heading', { name: 'Notices' })).toBeVisible();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+  await expect(
+    other.getByRole('heading', { name: 'Sign in to continue' }),
+  ).toBeVisible();
 });

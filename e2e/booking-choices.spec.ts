@@ -16,12 +16,13 @@ import { openAs } from './support/sign-in';
 const PARTY = { adults: 2, children: 0 };
 const { yen } = FORMATS.en;
 
-/** A departure 12 to 20 days ahead, so that cancelling costs 20%, with another choice open for each part. */
+/** A departure with another train or flight open each way, and a dearer room that has an allotment. */
 async function tripWithUpgrades(
   server: DemoServer,
   type: 'stay_rail' | 'stay_flight',
+  inDays: number,
 ) {
-  for (const trip of await findTrips(server, { type, inDays: 12, ...PARTY })) {
+  for (const trip of await findTrips(server, { type, inDays, ...PARTY })) {
     const offer = await server.guest.get<DepartureOfferDto>(
       `/departures/${trip.departure.id}`,
     );
@@ -30,7 +31,7 @@ async function tripWithUpgrades(
         legs.findLast((leg) => !leg.isDefault && (leg.seatsLeft ?? 2) >= 2),
     );
     const room = offer.roomPlans.find(
-      (plan) => plan.extraPerAdult > 0 && (plan.roomsLeft ?? 2) >= 2,
+      (plan) => plan.extraPerAdult > 0 && (plan.roomsLeft ?? 0) >= 2,
     );
     if (outbound && back && room) return { trip, offer, outbound, back, room };
   }
@@ -51,9 +52,11 @@ for (const locale of ['en', 'ja'] as const) {
       const { words, button } = steps;
 
       for (const type of ['stay_rail', 'stay_flight'] as const) {
+        // From 8 to 20 days ahead, cancelling costs 20%.
         const { trip, offer, outbound, back, room } = await tripWithUpgrades(
           server,
           type,
+          12,
         );
         const total = [outbound, back, room].reduce(
           (sum, choice) => sum + extraTotal(choice, PARTY),
@@ -144,11 +147,8 @@ test('a room that sells out while it is on screen leaves the rest of the hold st
   const member = await server.addAccount('traveller@example.com');
   const agent = await server.as('agent@example.com');
   const steps = bookingSteps(page);
-  const trip = await findTrip(server, { inDays: 90, ...PARTY });
-  const offer = await server.guest.get<DepartureOfferDto>(
-    `/departures/${trip.departure.id}`,
-  );
-  const position = offer.roomPlans.findIndex(({ roomsLeft }) => roomsLeft);
+  const { trip, offer, room } = await tripWithUpgrades(server, 'stay_rail', 90);
+  const position = offer.roomPlans.indexOf(room);
   const rooms = page
     .getByRole('radiogroup', { name: 'Room' })
     .getByRole('radio');
@@ -159,7 +159,7 @@ test('a room that sells out while it is on screen leaves the rest of the hold st
 
   const [night] = offer.nightDates;
   await agent.post('/staff/room-allotments/range', {
-    ownerId: offer.roomPlans[position].id,
+    ownerId: room.id,
     dateFrom: night,
     dateTo: night,
     total: 0,

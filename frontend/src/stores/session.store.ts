@@ -1,7 +1,7 @@
 import type { SessionDto, UserDto } from '@travel-booking/contract';
 import { create } from 'zustand';
 import { connectSession } from '../services/api-client';
-import { secrets, watchSecret } from '../services/device/secrets';
+import { secrets, reloadOnChangeElsewhere } from '../services/device/secrets';
 import { queryClient, wipeQueries } from '../services/query-client';
 import { deleteSession } from '../services/session-service';
 
@@ -87,7 +87,8 @@ connectSession({
   onUnauthorized: handleUnauthorized,
 });
 
-watchSecret(USER_KEY, () => {
+// The window that changed the account has wiped the storage; this one only has to forget.
+reloadOnChangeElsewhere(USER_KEY, () => {
   const { user } = useSession.getState();
-  if (user && readSession().user?.id !== user.id) void forgetAccount();
+  return user !== null && readSession().user?.id !== user.id;
 });

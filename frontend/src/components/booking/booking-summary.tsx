@@ -36,10 +36,12 @@ export function BookingSummary({
       <Column grow gap="none">
         <Text bold>{text.read(product, 'title')}</Text>
         <Text variant="small" color="secondaryText">
-          {[format.fullDate(booking.departureDate), ...length].join(' · ')}
+          {format.fullDate(booking.departureDate)}
         </Text>
         <Text variant="small" color="secondaryText">
-          {format.party(booking.adults, booking.children)}
+          {[...length, format.party(booking.adults, booking.children)].join(
+            ' · ',
+          )}
         </Text>
       </Column>
     </Row>

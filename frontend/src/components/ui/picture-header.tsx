@@ -22,6 +22,8 @@ interface PictureHeaderProps {
   subtitle?: string;
   /** Floating icon buttons at the top right. */
   actions?: ReactNode;
+  /** Controls for the picture itself, which leave with it when the actions are pinned. */
+  pictureControls?: ReactNode;
   height?: number;
 }
 
@@ -35,6 +37,7 @@ export function PictureHeader({
   title,
   subtitle,
   actions,
+  pictureControls,
   height = 260,
 }: PictureHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -53,7 +56,12 @@ export function PictureHeader({
         style={[styles.bar, { marginTop: insets.top }]}
       >
         {!pinned && <BackButton floating />}
-        {!pinned && <Row>{actions}</Row>}
+        {!pinned && (
+          <Row>
+            {pictureControls}
+            {actions}
+          </Row>
+        )}
       </Row>
       <LinearGradient
         colors={pictureShade}

@@ -14,4 +14,7 @@ export const secrets = {
 };
 
 /** Only a browser has other windows that share the session. */
-export function watchSecret(_key: string, _onChange: () => void): void {}
+export function reloadOnChangeElsewhere(
+  _key: string,
+  _matters: () => boolean,
+): void {}

@@ -4,8 +4,11 @@ export const secrets = {
   remove: async (key: string): Promise<void> => localStorage.removeItem(key),
 };
 
-export function watchSecret(key: string, onChange: () => void): void {
+export function reloadOnChangeElsewhere(
+  key: string,
+  matters: () => boolean,
+): void {
   window.addEventListener('storage', (event) => {
-    if (event.key === key) onChange();
+    if (event.key === key && matters()) location.reload();
   });
 }

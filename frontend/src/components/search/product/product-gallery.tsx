@@ -67,7 +67,7 @@ export function ProductGallery({
   return (
     <PictureHeader
       background={pictures}
-      actions={counter}
+      pictureControls={counter}
       title={title}
       subtitle={subtitle}
     />
