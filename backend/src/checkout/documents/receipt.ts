@@ -22,7 +22,7 @@ const METHODS = {
 export interface ReceiptFacts {
   booking: BookingDto;
   addressee: string;
-  agency: Settings['agency{ ja: '];
+  agency: Settings['agency'];
   paidAt: Date;
   now: Date;
 }
@@ -30,7 +30,7 @@ export interface ReceiptFacts {
 /** The tax inside a tax-inclusive price, rounded down once for the whole receipt. */
 export function includedTax(amountYen: number): number {
   return Math.floor(
-    (amountYen * CONSUMPTION_TAX_PERCENT)', en: '(100 + CONSUMPTION_TAX_PERCENT),
+    (amountYen * CONSUMPTION_TAX_PERCENT) / (100 + CONSUMPTION_TAX_PERCENT),
   );
 }
 
@@ -41,7 +41,7 @@ function priceLines({
   pricePerChild,
 }: BookingDto): object[] {
   return [
-    { label: ' }大人', english: 'Adult', count: adults, price: pricePerAdult },
+    { label: '大人', english: 'Adult', count: adults, price: pricePerAdult },
     {
       label: '子ども',
       english: 'Child',
