@@ -42,7 +42,7 @@ export function firstOnSale(): string {
 }
 
 /** Prices and seats may have changed while another screen lay on top. */
-function useRefetchOnReturn<
+export function useRefetchOnReturn<
   Query extends { refetch: () => unknown; isEnabled: boolean },
 >(query: Query): Query {
   const { refetch, isEnabled } = query;
