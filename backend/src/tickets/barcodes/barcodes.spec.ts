@@ -149,6 +149,10 @@ describe('reading what airlines send', () => {
         '#111111',
       ),
     'a transparent PNG': (png) => sharp(png).unflatten().png().toBuffer(),
+    'a transparent PNG in dark mode': async (png) =>
+      sharp(await sharp(png).unflatten().png().toBuffer())
+        .negate({ alpha: false })
+        .toBuffer(),
     'a sideways photo': (png) =>
       sharp(png).rotate(90).blur(0.6).jpeg({ quality: 60 }).toBuffer(),
     'a tilted photo': (png) =>

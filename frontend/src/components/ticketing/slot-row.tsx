@@ -153,14 +153,14 @@ export function SlotRow({
         problem && <FieldError message={problem} />
       )}
       {draft && (
-        <Row wrap gap="xl">
+        <Row wrap style={styles.actions}>
           {action(t('common.edit'), onEdit)}
           {action(t('ticketing.slot.drop'), () => onChangeDraft(null))}
         </Row>
       )}
       {!draft && ticket && (
         <Row wrap gap="none" justify="space-between" style={styles.spaced}>
-          <Row gap="xl">
+          <Row style={styles.actions}>
             {action(t('ticketing.slot.reissue'), onEdit)}
             {action(t('ticketing.slot.withdraw'), onWithdraw, 'dangerLink')}
           </Row>
@@ -178,7 +178,8 @@ const styles = StyleSheet.create({
   filled: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   spaced: { columnGap: spacing.md },
+  actions: { marginLeft: -spacing.sm },
 });

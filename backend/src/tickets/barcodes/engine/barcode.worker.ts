@@ -52,7 +52,10 @@ async function readFile(bytes: Uint8Array): Promise<ReadBarcode[]> {
 
 async function* sightingsIn(bytes: Uint8Array): AsyncGenerator<Sighting> {
   if (!isPdf(bytes)) {
-    yield* await searchPage(await openPicture(bytes), PHOTO_TILTS);
+    for await (const view of openPicture(bytes)) {
+      const sightings = await searchPage(view, PHOTO_TILTS);
+      if (sightings.length) return yield* sightings;
+    }
     return;
   }
   for await (const page of openPdfPages(bytes)) {

@@ -13,9 +13,12 @@ export function edit({ pixels, width, height }: GreyImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 1 } });
 }
 
-export async function toGrey(pipeline: Sharp): Promise<GreyImage> {
+export async function toGrey(
+  pipeline: Sharp,
+  background: string = WHITE,
+): Promise<GreyImage> {
   const { data, info } = await pipeline
-    .flatten({ background: WHITE })
+    .flatten({ background })
     .toColourspace('b-w')
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -17,21 +17,28 @@ export function isPdf(bytes: Uint8Array): boolean {
   return Buffer.from(bytes.subarray(0, 1024)).includes('%PDF-');
 }
 
-export async function openPicture(bytes: Uint8Array): Promise<GreyImage> {
+/** The picture on white; then, if it can be transparent, on black, where a white code shows. */
+export async function* openPicture(
+  bytes: Uint8Array,
+): AsyncGenerator<GreyImage> {
   const unsupported = (): never => {
     throw new Refused('file_unsupported');
   };
   // Only the header is read until the size is known to be within the limit.
   const picture = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
-  const { format, autoOrient: size } = await picture
-    .metadata()
-    .catch(unsupported);
+  const {
+    format,
+    hasAlpha,
+    autoOrient: size,
+  } = await picture.metadata().catch(unsupported);
   if (!PICTURE_FORMATS.includes(format)) unsupported();
   if (size.width * size.height > BARCODE_LIMITS.pixels) {
     throw new Refused('too_many_pixels');
   }
   const width = Math.ceil(size.width * scaleWithin(size, MAX_WORKING_PIXELS));
-  return toGrey(picture.autoOrient().resize(width)).catch(unsupported);
+  picture.autoOrient().resize(width);
+  yield await toGrey(picture).catch(unsupported);
+  if (hasAlpha) yield await toGrey(picture, 'black');
 }
 
 export async function* openPdfPages(
