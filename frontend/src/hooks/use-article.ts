@@ -24,7 +24,7 @@ import {
 } from '../services/saved-articles';
 import { sizes } from '../styles';
 import { ARTICLE_LISTS } from './use-articles';
-import { useDepartureAreas } from './use-catalog';
+import { useDepartureAreas, useRefetchOnReturn } from './use-catalog';
 import { useDepartureArea } from './use-search-form';
 
 /** The saved copy has no prices, so showing it at once would make the text jump when they come. */
@@ -66,6 +66,7 @@ export function useArticle(id: string): OpenArticle {
     placeholderData: (earlier) => (earlier?.id === id ? earlier : undefined),
     gcTime: 0,
   });
+  useRefetchOnReturn(live);
   const saved = useQuery({
     queryKey: ['articles', 'saved', id],
     queryFn: () => savedArticle(id),
