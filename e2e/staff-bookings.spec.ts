@@ -71,6 +71,8 @@ test('Acceptance check 3: a store booking that an agent records is in the member
   ).toBeVisible();
 
   await page.goto('/app/staff/refunds');
+  await fill({ 'Number, e-mail or name': booking.number });
+  await expect(button('Mark as refunded')).toHaveCount(1);
   await group(`Booking ${booking.number}`)
     .getByRole('button', { name: 'Mark as refunded' })
     .click();

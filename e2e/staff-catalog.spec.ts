@@ -235,6 +235,8 @@ test('two agents edit one record: neither’s change is lost, and leaving unsave
 
   await mine.button('Back').click();
   await mine.button('Keep editing').click();
+  await page.goBack();
+  await mine.button('Keep editing').click();
   await mine.save();
   expect(await agent.get(`/staff/accommodations/${id}`)).toMatchObject({
     name: 'Tsukikage Annex',

@@ -117,6 +117,7 @@ export function RefundsScreen(): ReactElement {
       title={t('staff.menu.StaffRefunds.title')}
       source={staffRefunds}
       params={{ status }}
+      searchLabel={t('staff.booking.search')}
       filters={
         <ChipGroup
           label={t('staff.list.filter')}
