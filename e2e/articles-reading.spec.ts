@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { chipMarkup, FORMATS } from '@travel-booking/contract';
+import { chipMarkup } from '@travel-booking/contract';
 import {
   articleText,
   chipFor,
@@ -16,38 +16,6 @@ async function publish(server: DemoServer, fields: object) {
 }
 
 const back = (page: Page) => page.getByRole('button', { name: 'Back' }).click();
-
-test('Acceptance check 9: a destination chip opens the Search form prefilled', async ({
-  page,
-  server,
-}) => {
-  const kyoto = await placeNamed(server, 'Kyoto');
-  const [tokyo] = (await server.guest.get('/departure-areas')).items;
-  const [cheapest] = (
-    await server.guest.get(
-      `/products?destinationId=${kyoto.id}&departureAreaId=${tokyo.id}&adults=1&sort=price`,
-    )
-  ).items;
-  await page.goto('/app/articles');
-  await expect(page.getByText('金沢は、雨の日がいい').last()).toBeVisible();
-  await expectAccessible(page);
-  await page.getByRole('link', { name: /Kyoto before breakfast/ }).click();
-
-  const chip = page
-    .getByTestId('title-chips')
-    .getByRole('button', chipFor('Kyoto'));
-  await expect(chip).toContainText(
-    `Kyoto · from ${FORMATS.en.yen(cheapest.totalYen)}`,
-  );
-  await expect(page.getByTestId('article-trip').first()).toBeVisible();
-  await expectAccessible(page);
-  await chip.click();
-
-  await expect(destinationField(page, 'Kyoto')).toBeVisible();
-  await expect(
-    page.getByRole('tab', { name: 'Domestic', selected: true }),
-  ).toBeVisible();
-});
 
 test('chips in the text keep the reader’s party and place, and follow a rename', async ({
   page,

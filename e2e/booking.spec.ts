@@ -1,89 +1,11 @@
-import { addDays, FORMATS, todayInJapan } from '@travel-booking/contract';
-import type { Locator, Page } from '@playwright/test';
+import { FORMATS } from '@travel-booking/contract';
+import type { Locator } from '@playwright/test';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
-import type { DemoServer } from './support/demo-server';
-import { seatsOf } from './support/departures';
 import { expect, test } from './support/fixtures';
+import { kyotoTrip, searchKyoto } from './support/search-steps';
 import { openAs } from './support/sign-in';
-import { submitPassword } from './support/sign-in-page';
 
 const format = FORMATS.en;
-
-/** The first of the results for Kyoto by rail from Tokyo on a day three or four weeks ahead. */
-async function kyotoTrip(server: DemoServer) {
-  const [kyoto] = (await server.guest.get('/destinations?q=Kyoto')).items;
-  const tokyo = (await server.guest.get('/departure-areas')).items.find(
-    ({ name }: { name: string }) => name.startsWith('Tokyo'),
-  );
-  const dateFrom = addDays(todayInJapan(server.clock.now()), 21);
-  const query = `type=stay_rail&destinationId=${kyoto.id}&departureAreaId=${tokyo.id}&dateFrom=${dateFrom}&adults=5&sort=departure`;
-  return (await server.guest.get(`/products?${query}`)).items[0];
-}
-
-async function searchKyoto(page: Page, date: string) {
-  await page.goto('/app/');
-  await page
-    .getByRole('button', { name: 'Search places, dates and trips' })
-    .click();
-  await page.getByRole('button', { name: /^Destination/ }).click();
-  await page
-    .getByRole('textbox', { name: 'City, resort or region' })
-    .fill('kyoto');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Kyoto/ })
-    .first()
-    .click();
-  await page.getByRole('button', { name: /^Departure date/ }).click();
-  await page.getByRole('radio', { name: 'Exact day' }).click();
-  await page.getByLabel('Or go straight to a date').fill(date);
-  await page.getByRole('button', { name: `Use ${format.date(date)}` }).click();
-  await expect(page.getByRole('group', { name: 'Adults' })).toContainText('2');
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
-}
-
-test('Acceptance check 1: a guest searches, signs in and pays, and the booking is upcoming', async ({
-  page,
-  server,
-}) => {
-  const { title, departure } = await kyotoTrip(server);
-  const agent = await server.as('agent@example.com');
-  const { version, date, pricePerAdult, pricePerChild } = await agent.get(
-    `/staff/departures/${departure.id}`,
-  );
-  await agent.put(`/staff/departures/${departure.id}`, {
-    version,
-    productId: departure.productId,
-    date,
-    pricePerAdult,
-    pricePerChild,
-    seatsTotal: departure.seatsSold + 5,
-  });
-  await server.addAccount('traveller@example.com');
-  const steps = bookingSteps(page);
-
-  await searchKyoto(page, departure.date);
-  await page.getByTestId('result-card').filter({ hasText: title }).click();
-  await steps.button('Book').click();
-  await steps.button('Sign in').click();
-  await submitPassword(page, 'traveller@example.com');
-  const number = await steps.complete([HANA, KEN]);
-
-  await steps.button('View trip').click();
-  await expect(page.getByRole('tab', { name: 'Itinerary' })).toBeVisible();
-  await steps.button('Back').click();
-  await expect(page.getByRole('tab', { name: /^Upcoming/ })).toHaveAttribute(
-    'aria-selected',
-    'true',
-  );
-  await expect(
-    page.getByRole('button', { name: new RegExp(number) }),
-  ).toBeVisible();
-  expect(await seatsOf(server, departure.id)).toMatchObject({
-    seatsSold: departure.seatsSold + 2,
-    seatsLeft: 3,
-  });
-});
 
 for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
   test.describe(() => {

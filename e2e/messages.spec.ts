@@ -1,137 +1,18 @@
-import type { Page } from '@playwright/test';
 import {
   addDays,
   instantInZone,
   toItineraryInput,
 } from '@travel-booking/contract';
-import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
+import {
+  bubble,
+  button,
+  field,
+  memberWithTrip,
+  write,
+} from './support/message-steps';
 import { openAs } from './support/sign-in';
 import { submitPassword } from './support/sign-in-page';
-import { appIsKeptOffline, bookTrip } from './support/trip-scenes';
-
-const EMAIL = 'yui@example.com';
-
-async function memberWithTrip(server: DemoServer) {
-  const [member, agent] = [
-    await server.addAccount(EMAIL),
-    await server.as('agent@example.com'),
-  ];
-  const trip = await bookTrip(server, agent, {
-    email: EMAIL,
-    place: 'Kyoto',
-    type: 'stay_rail',
-  });
-  await member.post('/notices/read');
-  const stored = async () =>
-    (await agent.get(`/bookings/${trip.id}/messages?after=0`)).items.map(
-      ({ body }: any) => body,
-    );
-  return { member, agent, trip, stored };
-}
-
-/** Keeps hold of the browser's real notifications, which no page element shows. */
-async function allowNotifications(page: Page) {
-  await page.context().grantPermissions(['notifications']);
-  await page.addInitScript(`
-    window.raised = [];
-    window.Notification = class extends Notification {
-      constructor(...args) { super(...args); window.raised.push(this); }
-    };`);
-  return {
-    bodies: () => page.evaluate<string[]>('raised.map(({ body }) => body)'),
-    tapLatest: () =>
-      page.evaluate(`raised.at(-1).dispatchEvent(new Event('click'))`),
-  };
-}
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const field = (page: Page) =>
-  page.getByRole('textbox', { name: 'Message', exact: true });
-const bubble = (page: Page, text: string) =>
-  page.getByTestId('message').filter({ hasText: text });
-
-async function write(page: Page, text: string) {
-  await field(page).fill(text);
-  await button(page, 'Send').click();
-  await expect(bubble(page, text)).toBeVisible();
-}
-
-test('Acceptance check 4: the member writes, the agent replies, and the member gets a push and sees the reply', async ({
-  page,
-  server,
-  newWindow,
-}) => {
-  const { member, agent, trip } = await memberWithTrip(server);
-  const pushes = await allowNotifications(page);
-  const desk = await newWindow();
-  await openAs(desk, agent, 'staff');
-  await button(desk, /Inbox/).click();
-
-  await openAs(page, member, `trips/${trip.id}`);
-  await button(page, 'Message agency').click();
-  await expect(
-    page.getByText(/Staff reply \d\d:\d\d–\d\d:\d\d/).last(),
-  ).toBeVisible();
-  await write(page, 'Can we check in <b>late</b>?');
-  await expect(bubble(page, 'check in')).toContainText('Sent');
-
-  const waiting = button(desk, /Can we check in <b>late<\/b>\?/);
-  await expect(waiting).toContainText('Unanswered');
-  await expectAccessible(desk);
-  await waiting.click();
-  await expect(desk.getByText(trip.number).last()).toBeVisible();
-  await expect(bubble(page, 'check in')).toContainText('Read');
-
-  await button(page, 'Back').last().click();
-  await button(page, 'Back').click();
-  await write(desk, 'Yes, until 22:00.');
-  await expect.poll(pushes.bodies).toEqual(['Yes, until 22:00.']);
-  await expect(
-    page.getByRole('tab', { name: 'Messages, 1 unread' }),
-  ).toBeVisible();
-  await pushes.tapLatest();
-  await expect(bubble(page, 'Yes, until 22:00.')).toBeVisible();
-  await expect(bubble(desk, 'Yes, until 22:00.')).toContainText('Read');
-  await expectAccessible(page);
-});
-
-test('Acceptance check 5: a message sent offline is pending, and is sent after reconnecting', async ({
-  page,
-  context,
-  server,
-}) => {
-  const { member, agent, trip, stored } = await memberWithTrip(server);
-  await openAs(page, member, `messages/${trip.id}`);
-  await write(page, 'Online');
-  await expect(bubble(page, 'Online')).toContainText('Sent');
-  await appIsKeptOffline(page);
-
-  await context.setOffline(true);
-  await write(page, 'From the tunnel');
-  await write(page, 'Still in it');
-  await field(page).fill('Half a thou');
-  await agent.post(`/bookings/${trip.id}/messages`, {
-    body: 'Missed while away',
-    clientId: 'missed',
-  });
-  await page.reload();
-  await expect(bubble(page, 'From the tunnel')).toContainText('Pending');
-  await expect(field(page)).toHaveValue('Half a thou');
-  expect(await stored()).toEqual(['Online', 'Missed while away']);
-
-  await context.setOffline(false);
-  await expect(bubble(page, 'From the tunnel')).toContainText('Sent');
-  await expect(bubble(page, 'Still in it')).toContainText('Sent');
-  await expect(bubble(page, 'Missed while away')).toBeVisible();
-  expect(await stored()).toEqual([
-    'Online',
-    'Missed while away',
-    'From the tunnel',
-    'Still in it',
-  ]);
-});
 
 test('a message whose ack is lost is shown once, and one that is too long is kept in the field', async ({
   page,

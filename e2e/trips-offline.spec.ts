@@ -1,55 +1,10 @@
 import type { Page } from '@playwright/test';
 import { HOUR_MS } from '@travel-booking/contract';
-import type { DemoServer } from './support/demo-server';
-import { expect, expectAccessible, test } from './support/fixtures';
-import { openAs } from './support/sign-in';
-import {
-  appIsKeptOffline,
-  bookTrip,
-  CODES,
-  FAMILY,
-  issueBarcodes,
-  savedFileNames,
-  scanScreen,
-} from './support/trip-scenes';
-
-const EMAIL = 'family@example.com';
+import { expect, test } from './support/fixtures';
+import { expectScans, familyWithTickets } from './support/ticket-steps';
+import { CODES, savedFileNames, scanScreen } from './support/trip-scenes';
 
 test.use({ deviceScaleFactor: 2 });
-
-/** A family's flight over a month away, and an app that has only ever shown Home. */
-async function familyWithTickets(page: Page, server: DemoServer) {
-  await server.addAccount(EMAIL);
-  const agent = await server.as('agent@example.com');
-  const booked = await bookTrip(server, agent, {
-    email: EMAIL,
-    place: 'Okinawa',
-    type: 'stay_flight',
-    inDays: 95,
-    names: FAMILY,
-  });
-  const trip = await issueBarcodes(agent, booked);
-  await openAs(page, await server.as(EMAIL));
-  await expect
-    .poll(async () =>
-      (await savedFileNames(page)).filter((name) => name.endsWith('.png')),
-    )
-    .toHaveLength(4);
-  await appIsKeptOffline(page);
-  return {
-    agent,
-    trip,
-    ticketPath: `/app/trips/${trip.id}/tickets/${trip.tickets[0].id}`,
-  };
-}
-
-async function expectScans(page: Page, index: number) {
-  const { format, bytes } = CODES[index];
-  await expect(
-    page.getByRole('img', { name: `Barcode for ${FAMILY[index]}` }),
-  ).toBeInViewport({ ratio: 0.99 });
-  await expect.poll(() => scanScreen(page)).toEqual([{ format, bytes }]);
-}
 
 /** Tears one saved file and the query cache, from a page on which the app isn't running. */
 async function damageStorage(page: Page, fileName: string) {
@@ -68,50 +23,6 @@ async function damageStorage(page: Page, fileName: string) {
     fileName,
   );
 }
-
-async function dragAcross(page: Page, from: number, to: number) {
-  await page.mouse.move(from, 120);
-  await page.mouse.down();
-  await page.mouse.move(to, 120, { steps: 8 });
-  await page.mouse.up();
-}
-
-test('Acceptance check 6: a barcode that was viewed once shows full screen in airplane mode', async ({
-  page,
-  context,
-  server,
-}) => {
-  const { trip } = await familyWithTickets(page, server);
-  await page.goto(`/app/trips/${trip.id}?tab=tickets`);
-  await expect(page.getByText('Saved for offline').last()).toBeVisible();
-  const openTicket = () =>
-    page.getByRole('button', { name: /SATO TARO/ }).click();
-  await openTicket();
-  await expectScans(page, 1);
-  await page.getByRole('button', { name: 'Back' }).click();
-
-  await context.setOffline(true);
-  await openTicket();
-  await expectScans(page, 1);
-  expect(
-    (await page.getByTestId('barcode').boundingBox())!.width,
-  ).toBeGreaterThan(390 * 0.8);
-  await expect(
-    page.getByRole('status').filter({ hasText: /offline · Updated/ }),
-  ).toBeVisible();
-  await expectAccessible(page);
-
-  await dragAcross(page, 300, 100);
-  await expectScans(page, 2);
-  await dragAcross(page, 100, 300);
-  await expectScans(page, 1);
-  await page.getByRole('button', { name: 'Previous ticket' }).click();
-  await page.getByRole('button', { name: 'Show the barcode alone' }).click();
-  await expectScans(page, 0);
-  expect(
-    (await page.getByTestId('barcode').boundingBox())!.height,
-  ).toBeGreaterThan(500);
-});
 
 test('tickets never opened scan after a restart with no network, months on and with an expired token', async ({
   page,
