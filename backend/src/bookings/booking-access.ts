@@ -14,14 +14,7 @@ export class BookingAccess {
     actor: Pick<Actor, 'id' | 'role'>,
     bookingId: string,
   ): Promise<Booking> {
-    return this.ifReadable(actor, await this.rows.find(bookingId));
-  }
-
-  /** The same, for a booking that the caller has looked up. */
-  ifReadable(
-    actor: Pick<Actor, 'id' | 'role'>,
-    booking: Booking | null | undefined,
-  ): Booking {
+    const booking = await this.rows.find(bookingId);
     if (!booking) throw notFound('booking');
     if (booking.userId !== actor.id && actor.role !== 'agent')
       throw accessRefused();

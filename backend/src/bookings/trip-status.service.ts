@@ -39,7 +39,7 @@ export class TripStatusService {
     return booking;
   }
 
-  /** For a booking that the open transaction has loaded. */
+  /** Changes only the object, which the caller's transaction saves. */
   setSpan(booking: Booking, { startsAt, endsAt }: TripSpan): void {
     Object.assign(booking, { startsAt, endsAt });
     if (booking.status !== 'held')

@@ -3,6 +3,7 @@ import type {
   ItineraryItemDto,
   LocalContactDto,
 } from '@travel-booking/contract';
+import { isoInstant } from '../bookings/booking-sql';
 import {
   accommodationFields,
   columns,
@@ -10,11 +11,6 @@ import {
   jsonObject,
   type SqlFields,
 } from '../catalog/catalog-sql';
-
-/** As `Date.toISOString` writes it. */
-export function isoInstant(expression: string): string {
-  return `to_char(${expression} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 /** A booking's items as JSON. A delay status saved before `freshSince` is left out. */
 export function itemsJson(bookingId: string, freshSince: string): string {

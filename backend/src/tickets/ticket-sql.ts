@@ -5,7 +5,7 @@ import {
   jsonObject,
   type SqlFields,
 } from '../catalog/catalog-sql';
-import { isoInstant } from '../itineraries/itinerary-sql';
+import { isoInstant } from '../bookings/booking-sql';
 import { BARCODE_PATH } from './barcodes/barcodes.service';
 
 const BARCODE: SqlFields<BarcodeDto> = columns(

@@ -88,10 +88,9 @@ export class TripsService {
   }
 
   async detail(actor: Actor, bookingId: string): Promise<TripDto> {
-    const [booking] = await readRows(this.db, Booking, 'where id = $1', [
-      bookingId,
+    const [trip] = await this.whole([
+      await this.access.readable(actor, bookingId),
     ]);
-    const [trip] = await this.whole([this.access.ifReadable(actor, booking)]);
     return trip;
   }
 

@@ -153,14 +153,14 @@ export function SlotRow({
         problem && <FieldError message={problem} />
       )}
       {draft && (
-        <Row wrap style={styles.actions}>
+        <Row wrap gap="xl">
           {action(t('common.edit'), onEdit)}
           {action(t('ticketing.slot.drop'), () => onChangeDraft(null))}
         </Row>
       )}
       {!draft && ticket && (
         <Row wrap gap="none" justify="space-between" style={styles.spaced}>
-          <Row style={styles.actions}>
+          <Row gap="xl">
             {action(t('ticketing.slot.reissue'), onEdit)}
             {action(t('ticketing.slot.withdraw'), onWithdraw, 'dangerLink')}
           </Row>
@@ -181,5 +181,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   spaced: { columnGap: spacing.md },
-  actions: { marginLeft: -spacing.sm },
 });
