@@ -3,6 +3,8 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { startTestApp, type TestApp } from '../../test/support/test-app';
 import { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
+import { AuthorizationCodesService } from './authorization-codes.service';
+import { CredentialsService } from './credentials.service';
 
 const PASSWORD = 'correct horse';
 const REDIRECT = 'tabiji://signed-in';
@@ -219,6 +221,36 @@ describe('a session', () => {
     expect(await refusal(token)).toBe('session_revoked');
     await signIn(email).expect(401);
     await signIn(email, 'another password').expect(200);
+  });
+
+  test('is not granted to a sign-in that a reset overtakes', async () => {
+    const email = newEmail();
+    await signUp(email);
+    let resets = 0;
+    const password = () => `${PASSWORD}${'!'.repeat(resets)}`;
+    function resetAfterNext(service: any, check: string) {
+      const real = service[check].bind(service);
+      jest.spyOn(service, check).mockImplementationOnce(async (...given) => {
+        const proof = await real(...given);
+        resets++;
+        await signUp(email, password());
+        return proof;
+      });
+    }
+    const page = visit();
+    const submit = () => page.post('sign-in', { email, password: password() });
+
+    resetAfterNext(app.get(CredentialsService), 'checkPassword');
+    await signIn(email, password()).expect(401);
+    resetAfterNext(app.get(CredentialsService), 'checkPassword');
+    await submit().expect(401);
+    const { headers } = await submit().expect(303);
+    resetAfterNext(app.get(AuthorizationCodesService), 'redeem');
+    await page.redeem(headers.location).expect(401);
+
+    expect(resets).toBe(3);
+    await signIn(email, password()).expect(200);
+    jest.restoreAllMocks();
   });
 
   test('stays its own among requests that arrive together', async () => {

@@ -9,6 +9,12 @@ import { signedOut } from './sessions.service';
 
 const LIFETIME_MS = 5 * MINUTE_MS;
 
+/** Who has just shown that they may enter, and under which password. */
+export interface Proof {
+  id: string;
+  passwordHash: string | null;
+}
+
 function sha256(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
 }
@@ -49,14 +55,15 @@ export class AuthorizationCodesService {
     code: string,
     codeVerifier: string,
     redirectUri: string,
-  ): Promise<string> {
-    const grant = await this.db.queryOne<{ userId: string; matches: boolean }>(
-      `delete from authorization_code where code_hash = $1
-       returning user_id as "userId", code_challenge = $2 and redirect_uri = $3 and expires_at > $4 as matches`,
+  ): Promise<Proof> {
+    const grant = await this.db.queryOne<Proof & { matches: boolean }>(
+      `delete from authorization_code using account a where code_hash = $1 and a.id = user_id
+       returning a.id, a.password_hash as "passwordHash",
+         code_challenge = $2 and redirect_uri = $3 and expires_at > $4 as matches`,
       [sha256(code), sha256(codeVerifier), redirectUri, this.clock.now()],
     );
     if (!grant?.matches) throw signedOut('wrong_credentials');
-    return grant.userId;
+    return grant;
   }
 
   async voidAllOf(userId: string): Promise<void> {

@@ -15,7 +15,10 @@ import { RateLimits, type RateLimit } from '../database/rate-limits';
 import { MailService } from '../mail/mail.service';
 import type { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
-import { AuthorizationCodesService } from './authorization-codes.service';
+import {
+  AuthorizationCodesService,
+  type Proof,
+} from './authorization-codes.service';
 import { MailedCode } from './mailed-code.entity';
 import { hashPassword, passwordMatches } from './passwords';
 import { SessionsService, signedOut } from './sessions.service';
@@ -150,12 +153,29 @@ export class CredentialsService {
     return this.db.transaction(async (em) => {
       if ((await em.nativeDelete(MailedCode, { email, codeHash })) === 0)
         throw invalidInput({ code: 'expired' });
-      const user = await this.users.findOrCreateByEmail(email);
-      await this.signOutEverywhere(user.id);
-      return this.users.update(user.id, {
+      const known = await this.users.findOrCreateByEmail(email);
+      // Changed first, so that a sign-in under way either ends below or is refused.
+      const user = await this.users.update(known.id, {
         passwordHash,
-        locale: user.passwordHash ? user.locale : locale,
+        locale: known.passwordHash ? known.locale : locale,
       });
+      await this.signOutEverywhere(user.id);
+      return user;
+    });
+  }
+
+  /** Runs `grant` unless a reset has overtaken the proof, which would leave the old password a way in. */
+  grantOn<Grant>(
+    { id, passwordHash }: Proof,
+    grant: () => Promise<Grant>,
+  ): Promise<Grant> {
+    return this.db.transaction(async () => {
+      const stands = await this.db.queryOne(
+        'select id from account where id = $1 and password_hash = $2 for share',
+        [id, passwordHash],
+      );
+      if (!stands) throw signedOut('wrong_credentials');
+      return grant();
     });
   }
 

@@ -3,9 +3,12 @@ import { CreateSessionDto, SessionDto } from '@travel-booking/contract';
 import type { Request } from 'express';
 import { Access, CurrentActor, type SessionActor } from '../common/access';
 import { invalidInput } from '../common/api-error';
-import type { User } from '../users/user.entity';
 import { toUserDto, UsersService } from '../users/users.service';
-import { AuthorizationCodesService } from './authorization-codes.service';
+import {
+  AuthorizationCodesService,
+  type Proof,
+} from './authorization-codes.service';
+import { CredentialsService } from './credentials.service';
 import { PasswordStrategy } from './password.strategy';
 import { runStrategy } from './run-strategy';
 import { SessionsService } from './sessions.service';
@@ -27,6 +30,7 @@ export class SessionsController {
   constructor(
     private readonly sessions: SessionsService,
     private readonly authorizationCodes: AuthorizationCodesService,
+    private readonly credentials: CredentialsService,
     private readonly password: PasswordStrategy,
     private readonly users: UsersService,
   ) {}
@@ -39,10 +43,13 @@ export class SessionsController {
     @Body() body: CreateSessionDto,
     @Req() request: Request,
   ): Promise<SessionDto> {
-    const user = body.code
+    const proof = body.code
       ? await this.byCode(body)
       : await this.byPassword(body, request);
-    return { token: await this.sessions.open(user), user: toUserDto(user) };
+    return this.credentials.grantOn(proof, async () => {
+      const user = await this.users.get(proof.id);
+      return { token: await this.sessions.open(user), user: toUserDto(user) };
+    });
   }
 
   @Delete()
@@ -52,18 +59,16 @@ export class SessionsController {
     return this.sessions.end({ userId: actor.id, sessionId: actor.sessionId });
   }
 
-  private async byCode(body: CreateSessionDto): Promise<User> {
+  private byCode(body: CreateSessionDto): Promise<Proof> {
     const { code, codeVerifier, redirectUri } = requireAll(body, [
       'code',
       'codeVerifier',
       'redirectUri',
     ]);
-    return this.users.get(
-      await this.authorizationCodes.redeem(code, codeVerifier, redirectUri),
-    );
+    return this.authorizationCodes.redeem(code, codeVerifier, redirectUri);
   }
 
-  private byPassword(body: CreateSessionDto, request: Request): Promise<User> {
+  private byPassword(body: CreateSessionDto, request: Request): Promise<Proof> {
     // passport reads the request, so it gets the cleaned address.
     request.body = requireAll(body, ['email', 'password']);
     return runStrategy(this.password, request);

@@ -106,10 +106,12 @@ export class SignInPageController {
         response.status(200).send(outcome);
         return;
       }
-      const code = await this.authorizationCodes.issue(
-        outcome.id,
-        query.code_challenge,
-        query.redirect_uri,
+      const code = await this.credentials.grantOn(outcome, () =>
+        this.authorizationCodes.issue(
+          outcome.id,
+          query.code_challenge,
+          query.redirect_uri,
+        ),
       );
       response.redirect(303, returnAddress(query, { code }));
     } catch (error) {

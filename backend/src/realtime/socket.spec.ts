@@ -6,6 +6,7 @@ import { openSocket, signedInSocket } from '../../test/support/test-socket';
 import { ROLE_CHANGED, SessionsService } from '../auth/sessions.service';
 import { Broadcast } from '../database/broadcast';
 import { UsersService } from '../users/users.service';
+import { OpenSockets } from './open-sockets';
 import { RealtimeService } from './realtime.service';
 
 const BAD_FRAMES = 2000;
@@ -132,6 +133,44 @@ describe('limits', () => {
     await expect(signedInSocket(app.url, token)).rejects.toThrow(
       'too_many_sockets',
     );
+  });
+
+  it('closes a socket that has not signed in by its deadline, and keeps one that has', async () => {
+    const timers = jest.spyOn(global, 'setTimeout');
+    const [silent, { socket }] = [await openSocket(app.url), await connected()];
+    const deadlines = timers.mock.calls.filter(
+      ([, ms]) => ms === SOCKET_LIMITS.signInMs,
+    );
+    timers.mockRestore();
+    for (const [passDeadline] of deadlines) passDeadline();
+
+    expect(await silent.closed).toEqual({
+      code: SOCKET_CLOSE.reconnect,
+      reason: 'sign_in_timeout',
+    });
+    expect((await socket.say('', '')).event).toBe('error');
+  });
+
+  it('drops a socket that has stopped reading, and keeps one that reads', async () => {
+    const { member, socket: stalled } = await connected();
+    const reading = await signedInSocket(app.url, member.token);
+    const sockets = app.get(OpenSockets);
+    const frame = JSON.stringify({
+      event: 'heartbeat',
+      data: 'x'.repeat(2 ** 17),
+    });
+    const stillOpen = () =>
+      sockets.of(member.id).filter(({ isOpen }) => isOpen);
+    stalled.raw.pause();
+
+    // The system's own buffers fill first, and their size varies.
+    for (let sent = 0; sent < 1000 && stillOpen().length === 2; sent++) {
+      sockets.deliver({ userId: member.id, agents: false }, frame);
+      await reading.next('heartbeat');
+    }
+    expect(stillOpen()).toHaveLength(1);
+    stalled.raw.resume();
+    expect((await stalled.closed).code).toBe(1006);
   });
 
   it('drops a socket that answers no ping, and keeps one that does', async () => {

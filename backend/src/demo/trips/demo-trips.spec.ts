@@ -34,6 +34,10 @@ it('has a past trip and a cancelled one', async () => {
   ]);
 });
 
+it('leaves the member a reply and one other notice to read', async () => {
+  expect((await member.http.get('/notices')).body.unreadCount).toBe(2);
+});
+
 it.each([0, 1, 200])(
   'has a family flight tomorrow, a rail trip and Hawaii on a start %i days later',
   async (days) => {
