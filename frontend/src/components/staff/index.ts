@@ -1,5 +1,4 @@
 export * from './field-layout';
-export * from './form-screen';
 export * from './record-form';
 export * from './record-list';
 export * from './record-picker';

@@ -14,8 +14,15 @@ import {
 import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
 import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';
-import { Banner, Button, Column, confirm, QueryState, Screen } from '../ui';
-import { FormScreen } from './form-screen';
+import {
+  Banner,
+  Button,
+  Column,
+  confirm,
+  FormScreen,
+  QueryState,
+  Screen,
+} from '../ui';
 import { SavedBy } from './saved-by';
 
 /** Stands for the id in the address of a record that is not saved yet. */
@@ -58,7 +65,7 @@ function DeleteButton({
   return (
     <>
       {deletion.error && (
-        <Banner tone="danger" message={errorText(deletion.error, 'staff')} />
+        <Banner tone="danger" message={errorText(deletion.error)} />
       )}
       <Button
         variant="dangerLink"

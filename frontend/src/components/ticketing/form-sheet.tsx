@@ -3,8 +3,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import type { DtoForm } from '../../hooks/use-dto-form';
 import { errorText } from '../../services/error-text';
 import { RequestError } from '../../services/request-error';
-import { confirmDiscard } from '../staff';
-import { Banner, Button, Column, Sheet } from '../ui';
+import { Banner, Button, Column, confirmDiscard, Sheet } from '../ui';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;

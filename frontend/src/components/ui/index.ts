@@ -11,6 +11,7 @@ export * from './form/field-frame';
 export * from './form/fields';
 export * from './form/input';
 export * from './form/select';
+export * from './form-screen';
 export * from './header';
 export * from './icon';
 export * from './icon-button';

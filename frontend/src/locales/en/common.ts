@@ -71,6 +71,12 @@ export const common = {
       'Your session has ended. Saved tickets and unsent messages are still on this device.',
     savedTickets: 'Open saved tickets',
   },
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
   errors: {
     unknown: 'Something went wrong. Please try again.',
     offline: 'You’re offline. Connect and try again.',

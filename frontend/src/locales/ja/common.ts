@@ -71,6 +71,12 @@ export const common: typeof english = {
       'ログインの有効期限が切れました。保存済みのチケットと未送信のメッセージは端末に残っています。',
     savedTickets: '保存済みのチケットを開く',
   },
+  unsaved: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容はまだ保存されていません。',
+    discard: '破棄する',
+    keepEditing: '編集を続ける',
+  },
   errors: {
     unknown: 'エラーが発生しました。もう一度お試しください。',
     offline: 'オフラインです。接続してからもう一度お試しください。',

@@ -7,8 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '../../components/staff/form-screen';
-import { Text, TextField } from '../../components/ui';
+import { FormScreen, Text, TextField } from '../../components/ui';
 import { rememberAccount } from '../../hooks/use-account';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { updateMe } from '../../services/session-service';

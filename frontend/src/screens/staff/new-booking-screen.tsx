@@ -9,7 +9,6 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen } from '../../components/staff';
 import { DepartureChoice } from '../../components/staff/bookings/departure-choice';
 import {
   MemberFields,
@@ -21,6 +20,7 @@ import {
 import {
   Column,
   DetailRow,
+  FormScreen,
   QueryState,
   Section,
   Text,

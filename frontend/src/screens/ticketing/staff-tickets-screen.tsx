@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { takesTickets } from '@travel-booking/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmDiscard } from '../../components/staff';
 import { IssueBar } from '../../components/ticketing/issue-bar';
 import { bookingLine } from '../../components/ticketing/leg-text';
 import { LegCard } from '../../components/ticketing/leg-card';
@@ -13,6 +12,7 @@ import { TicketSheet } from '../../components/ticketing/ticket-sheet';
 import { TripGate } from '../../components/ticketing/trip-gate';
 import {
   confirm,
+  confirmDiscard,
   EmptyState,
   IconButton,
   Screen,

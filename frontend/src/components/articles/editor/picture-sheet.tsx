@@ -6,8 +6,7 @@ import type {
   BodyPicture,
   EditorCommand,
 } from '../../../services/rich-text/editor-protocol';
-import { confirmDiscard } from '../../staff';
-import { Button, Column, Input, Sheet } from '../../ui';
+import { Button, Column, confirmDiscard, Input, Sheet } from '../../ui';
 import { PictureField } from '../picture-field';
 
 interface PictureSheetProps {

@@ -16,9 +16,8 @@ import { useGoBack } from '../../../hooks/use-navigation';
 import { refreshAfterStaffWrite } from '../../../hooks/use-staff-records';
 import { saveRange } from '../../../services/staff-catalog-service';
 import { showToast } from '../../../stores/toast.store';
-import { DateField, SwitchField, Text } from '../../ui';
+import { DateField, FormScreen, SwitchField, Text } from '../../ui';
 import { FieldRow } from '../field-layout';
-import { FormScreen } from '../form-screen';
 import { TicksField } from './catalog-fields';
 
 const A_SUNDAY = '2023-01-01';

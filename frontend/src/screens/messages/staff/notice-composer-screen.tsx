@@ -9,11 +9,12 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, RecordSheet } from '../../../components/staff';
+import { RecordSheet } from '../../../components/staff';
 import {
   ChipGroup,
   confirm,
   FieldFrame,
+  FormScreen,
   ListRow,
   PickerButton,
   TextField,

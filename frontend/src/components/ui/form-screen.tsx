@@ -6,14 +6,17 @@ import type { DtoForm } from '../../hooks/use-dto-form';
 import { useUnsavedGuard } from '../../hooks/use-unsaved-guard';
 import { errorText } from '../../services/error-text';
 import { i18n } from '../../services/i18n';
-import { Banner, Button, confirm, Screen } from '../ui';
+import { Banner } from './banner';
+import { Button } from './button';
+import { confirm } from './confirm';
+import { Screen } from './screen';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
-    title: i18n.t('staff.form.discardTitle'),
-    message: i18n.t('staff.form.discardMessage'),
-    confirmLabel: i18n.t('staff.form.discard'),
-    cancelLabel: i18n.t('staff.form.keepEditing'),
+    title: i18n.t('common.unsaved.title'),
+    message: i18n.t('common.unsaved.message'),
+    confirmLabel: i18n.t('common.unsaved.discard'),
+    cancelLabel: i18n.t('common.unsaved.keepEditing'),
     destructive: true,
   });
 }
@@ -55,9 +58,7 @@ export function FormScreen<Values extends FieldValues>({
             <Banner
               tone="danger"
               message={
-                error
-                  ? errorText(error, 'staff')
-                  : t('common.errors.invalid_input')
+                error ? errorText(error) : t('common.errors.invalid_input')
               }
             />
           ) : null}
