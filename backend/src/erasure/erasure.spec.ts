@@ -30,14 +30,12 @@ test('erasure waits for the trip to end, then leaves sales figures and nothing t
     await app.signIn('member', { email: 'zenigata@example.com' }),
     await app.signIn('agent'),
   ];
-  await member.http
-    .patch('/me')
-    .send({
-      nameLatin: 'ZENIGATA KOICHI',
-      nameLocal: '銭形',
-      birthDate: '1971-10-24',
-      phone: '090-1234-5678',
-    });
+  await member.http.patch('/me').send({
+    nameLatin: 'ZENIGATA KOICHI',
+    nameLocal: '銭形',
+    birthDate: '1971-10-24',
+    phone: '090-1234-5678',
+  });
   const booking = await bookingFixtures(app).paidBooking(member, {
     travellers: [{ nameLatin: 'ZENIGATA KOICHI', birthDate: '1971-10-24' }],
     options: { request: 'Zenigata is allergic to soba' },
@@ -64,13 +62,11 @@ test('erasure waits for the trip to end, then leaves sales figures and nothing t
     .post(`/bookings/${booking.id}/messages`)
     .send({ body: 'Dear Mr Zenigata', clientId: '1' })
     .expect(201);
-  await agent.http
-    .post('/staff/notices')
-    .send({
-      email: member.email,
-      title: 'Mr Zenigata',
-      body: 'Your hat is here, Mr Zenigata',
-    });
+  await agent.http.post('/staff/notices').send({
+    email: member.email,
+    title: 'Mr Zenigata',
+    body: 'Your hat is here, Mr Zenigata',
+  });
   const personal = 'zenigata|銭形|1971-10-24|090-1234-5678';
   expect(await tablesHolding(personal)).toEqual(
     expect.arrayContaining([

@@ -45,14 +45,12 @@ afterAll(async () => {
 });
 
 const queue = (changes = {}) =>
-  app
-    .get(MailService)
-    .queue({
-      to: 'hana@example.com',
-      subject: 'ご予約の確認',
-      text: '京都 2泊3日 <b>',
-      ...changes,
-    });
+  app.get(MailService).queue({
+    to: 'hana@example.com',
+    subject: 'ご予約の確認',
+    text: '京都 2泊3日 <b>',
+    ...changes,
+  });
 
 test('Japanese text and an attachment arrive whole, once', async () => {
   await queue({

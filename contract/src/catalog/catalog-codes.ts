@@ -21,7 +21,9 @@ export const PRODUCT_TYPES_BY_MARKET: Record<Market, readonly ProductType[]> = {
 };
 
 export function marketOfType(type: ProductType): Market {
-  return PRODUCT_TYPES_BY_MARKET.domestic.includes(type) ? 'domestic' : 'overseas';
+  return PRODUCT_TYPES_BY_MARKET.domestic.includes(type)
+    ? 'domestic'
+    : 'overseas';
 }
 
 export function marketOfCountry(country: string): Market {
@@ -39,7 +41,12 @@ export type LegMode = (typeof LEG_MODES)[number];
 export const LEG_DIRECTIONS = ['outbound', 'return'] as const;
 export type LegDirection = (typeof LEG_DIRECTIONS)[number];
 
-export const MEAL_PLANS = ['room_only', 'breakfast', 'half_board', 'full_board'] as const;
+export const MEAL_PLANS = [
+  'room_only',
+  'breakfast',
+  'half_board',
+  'full_board',
+] as const;
 export type MealPlan = (typeof MEAL_PLANS)[number];
 
 export const FACILITIES = [
@@ -62,19 +69,27 @@ export const FACILITIES = [
 ] as const;
 export type Facility = (typeof FACILITIES)[number];
 
-export const OUTLINE_KINDS = ['flight', 'rail', 'car', 'stay', 'activity', 'transfer'] as const;
+export const OUTLINE_KINDS = [
+  'flight',
+  'rail',
+  'car',
+  'stay',
+  'activity',
+  'transfer',
+] as const;
 export type OutlineKind = (typeof OUTLINE_KINDS)[number];
 
 export const DAY_PARTS = ['early', 'morning', 'afternoon', 'evening'] as const;
 export type DayPart = (typeof DAY_PARTS)[number];
 
 /** Local clock times; `from` is inside the band and `until` is not. */
-export const DAY_PART_HOURS: Record<DayPart, { from: string; until: string }> = {
-  early: { from: '00:00', until: '09:00' },
-  morning: { from: '09:00', until: '12:00' },
-  afternoon: { from: '12:00', until: '17:00' },
-  evening: { from: '17:00', until: '24:00' },
-};
+export const DAY_PART_HOURS: Record<DayPart, { from: string; until: string }> =
+  {
+    early: { from: '00:00', until: '09:00' },
+    morning: { from: '09:00', until: '12:00' },
+    afternoon: { from: '12:00', until: '17:00' },
+    evening: { from: '17:00', until: '24:00' },
+  };
 
 export const SEARCH_SORTS = ['price', 'departure'] as const;
 export type SearchSort = (typeof SEARCH_SORTS)[number];

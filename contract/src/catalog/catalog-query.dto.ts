@@ -101,7 +101,10 @@ export class DatedTripFilterDto extends TripFilterDto {
   dateTo?: string;
 }
 
-export class ProductSearchQueryDto extends DatedTripFilterDto implements PageQueryDto {
+export class ProductSearchQueryDto
+  extends DatedTripFilterDto
+  implements PageQueryDto
+{
   /** By the party's total unless given. */
   @Optional()
   @OneOf(SEARCH_SORTS)
@@ -119,7 +122,9 @@ export class ProductSearchQueryDto extends DatedTripFilterDto implements PageQue
 
 export class PriceCalendarQueryDto extends TripFilterDto {
   @Field(
-    stringRule({ example: '2027-02' }, plainWidth, (text) => (isCalendarDate(`${text}-01`) ? null : 'date')),
+    stringRule({ example: '2027-02' }, plainWidth, (text) =>
+      isCalendarDate(`${text}-01`) ? null : 'date',
+    ),
   )
   month!: string;
 }

@@ -12,7 +12,11 @@ export function partySize({ adults, children }: Party): number {
   return adults + children;
 }
 
-export function seatsLeft({ seatsTotal, seatsHeld, seatsSold }: SeatCounts): number {
+export function seatsLeft({
+  seatsTotal,
+  seatsHeld,
+  seatsSold,
+}: SeatCounts): number {
   return seatsTotal - seatsHeld - seatsSold;
 }
 

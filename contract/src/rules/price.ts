@@ -14,7 +14,10 @@ export interface ChoiceExtra {
 }
 
 /** Choices raise the two unit prices, so the total keeps its one formula. */
-export function unitPrices(base: UnitPrices, extras: readonly ChoiceExtra[]): UnitPrices {
+export function unitPrices(
+  base: UnitPrices,
+  extras: readonly ChoiceExtra[],
+): UnitPrices {
   return extras.reduce<UnitPrices>(
     (prices, extra) => ({
       pricePerAdult: prices.pricePerAdult + extra.extraPerAdult,
@@ -25,10 +28,15 @@ export function unitPrices(base: UnitPrices, extras: readonly ChoiceExtra[]): Un
 }
 
 export function partyTotal(prices: UnitPrices, party: Party): number {
-  return party.adults * prices.pricePerAdult + party.children * prices.pricePerChild;
+  return (
+    party.adults * prices.pricePerAdult + party.children * prices.pricePerChild
+  );
 }
 
 /** What one choice adds to the party's total. */
 export function extraTotal(extra: ChoiceExtra, party: Party): number {
-  return partyTotal({ pricePerAdult: extra.extraPerAdult, pricePerChild: extra.extraPerChild }, party);
+  return partyTotal(
+    { pricePerAdult: extra.extraPerAdult, pricePerChild: extra.extraPerChild },
+    party,
+  );
 }

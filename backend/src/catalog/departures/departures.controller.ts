@@ -1,5 +1,9 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { DepartureListDto, DepartureOfferDto, DepartureQueryDto } from '@travel-booking/contract';
+import {
+  DepartureListDto,
+  DepartureOfferDto,
+  DepartureQueryDto,
+} from '@travel-booking/contract';
 import { Access } from '../../common/access';
 import { IdParam } from '../../common/input';
 import { DeparturesService } from './departures.service';

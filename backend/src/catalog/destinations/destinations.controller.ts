@@ -29,7 +29,9 @@ export class DestinationsController {
 
   /** The lowest bookable price and the types on sale at each destination. */
   @Get('destination-offers')
-  async offers(@Query() query: DestinationOfferQueryDto): Promise<DestinationOfferListDto> {
+  async offers(
+    @Query() query: DestinationOfferQueryDto,
+  ): Promise<DestinationOfferListDto> {
     const items = await (query.ids
       ? this.destinations.offers(query.ids, query.departureAreaId)
       : this.destinations.popularOffers(query));
@@ -38,6 +40,9 @@ export class DestinationsController {
 
   @Get('departure-areas')
   async departureAreas(): Promise<DepartureAreaListDto> {
-    return { items: await this.destinations.departureAreas(), nextCursor: null };
+    return {
+      items: await this.destinations.departureAreas(),
+      nextCursor: null,
+    };
   }
 }

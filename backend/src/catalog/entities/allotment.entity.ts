@@ -33,7 +33,10 @@ export class LegAllotment extends Allotment {
 /** Rooms for one night. */
 @Entity()
 @Check({ name: 'room_allotment_rooms', expression: NOT_OVERSOLD })
-@Unique({ name: 'room_allotment_once_a_night', properties: ['roomPlanId', 'date'] })
+@Unique({
+  name: 'room_allotment_once_a_night',
+  properties: ['roomPlanId', 'date'],
+})
 export class RoomAllotment extends Allotment {
   @References(() => RoomPlan, { deleteRule: 'cascade' })
   roomPlanId!: string;

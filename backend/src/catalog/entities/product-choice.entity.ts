@@ -1,4 +1,11 @@
-import { Check, Entity, Index, Property, Unique, type Opt } from '@mikro-orm/core';
+import {
+  Check,
+  Entity,
+  Index,
+  Property,
+  Unique,
+  type Opt,
+} from '@mikro-orm/core';
 import type { LegDirection } from '@travel-booking/contract';
 import { References, Row } from '../../database/row';
 import { Leg } from './leg.entity';
@@ -30,7 +37,8 @@ export abstract class ProductChoice extends Row {
 @Unique({ name: 'product_leg_once', properties: ['productId', 'legId'] })
 @Index({
   name: 'product_leg_default',
-  expression: 'create unique index product_leg_default on product_leg (product_id, direction) where is_default',
+  expression:
+    'create unique index product_leg_default on product_leg (product_id, direction) where is_default',
 })
 export class ProductLeg extends ProductChoice {
   @References(() => Leg, { index: true })
@@ -46,10 +54,14 @@ export class ProductLeg extends ProductChoice {
 
 @Entity()
 @Check({ name: 'product_room_plan_extras', expression: DEFAULT_IS_FREE })
-@Unique({ name: 'product_room_plan_once', properties: ['productId', 'roomPlanId'] })
+@Unique({
+  name: 'product_room_plan_once',
+  properties: ['productId', 'roomPlanId'],
+})
 @Index({
   name: 'product_room_plan_default',
-  expression: 'create unique index product_room_plan_default on product_room_plan (product_id) where is_default',
+  expression:
+    'create unique index product_room_plan_default on product_room_plan (product_id) where is_default',
 })
 export class ProductRoomPlan extends ProductChoice {
   @References(() => RoomPlan, { index: true })

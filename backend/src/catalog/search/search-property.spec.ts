@@ -215,12 +215,10 @@ const filters = () =>
 
 it('pages through the same results as a plain filter', async () => {
   const dates = fc.option(
-    fc
-      .tuple(dayOffset, fc.nat(6))
-      .map(([start, span]) => ({
-        dateFrom: addDays(FIRST_DATE, start),
-        dateTo: addDays(FIRST_DATE, start + span),
-      })),
+    fc.tuple(dayOffset, fc.nat(6)).map(([start, span]) => ({
+      dateFrom: addDays(FIRST_DATE, start),
+      dateTo: addDays(FIRST_DATE, start + span),
+    })),
     { freq: 2 },
   );
   let searchesWithResults = 0;

@@ -62,12 +62,10 @@ export function LooseCodeCard({
           />
           <Select
             label={t('ticketing.loose.leg')}
-            options={trip.itinerary
-              .filter(takesTickets)
-              .map((item) => ({
-                value: item.id,
-                label: serviceAndTime(item, locale),
-              }))}
+            options={trip.itinerary.filter(takesTickets).map((item) => ({
+              value: item.id,
+              label: serviceAndTime(item, locale),
+            }))}
             value={itineraryItemId}
             onChange={setItineraryItemId}
           />

@@ -36,13 +36,11 @@ test('a longer stay moves the return train, and a refusal opens the tab that it 
     jest
       .spyOn(records, 'get')
       .mockReturnValue(new Promise<never>(() => undefined));
-  const update = jest
-    .spyOn(staffProducts, 'update')
-    .mockRejectedValue(
-      new RequestError('invalid_input', 400, {
-        accommodationId: 'needed_to_publish',
-      }),
-    );
+  const update = jest.spyOn(staffProducts, 'update').mockRejectedValue(
+    new RequestError('invalid_input', 400, {
+      accommodationId: 'needed_to_publish',
+    }),
+  );
   renderScreen(<ProductScreen />, { params: { id: PRODUCT.id } });
 
   const nights = await screen.findByLabelText('Nights');
