@@ -22,16 +22,16 @@ test('a newcomer signs up, fills in the profile, changes language and signs out'
   await page.getByRole('button', { name: /^Profile/ }).click();
   await page.getByLabel('Family name').fill('佐藤');
   await page.getByLabel('Given name').fill('José');
-  await page.getByLabel('Date of birth').fill('１９９００４２３');
+  await page.getByLabel('Date of birth').fill('1990-04-23');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(
     page.getByText('Use Latin letters as in the passport'),
   ).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('Family name').fill('Satō');
-  await expect(page.getByText('On tickets: SATO JOSE')).toBeVisible();
+  await expect(page.getByText('On the ticket: SATO/JOSE')).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByLabel('Date of birth')).toHaveValue('1990-04-23');
+  await expect(page.getByLabel('Family name')).toHaveValue('SATŌ');
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('button', { name: 'Notification settings' }).click();
@@ -44,6 +44,7 @@ test('a newcomer signs up, fills in the profile, changes language and signs out'
     .poll(() => hana.get('/me'))
     .toMatchObject({
       nameLatin: 'SATŌ JOSÉ',
+      birthDate: '1990-04-23',
       locale: 'ja',
       notifications: { messages: false, reminders: true },
     });

@@ -32,6 +32,13 @@ export class Notice extends Row {
   @Property({ type: 'text' })
   body!: string;
 
+  /** Null where it is the same in both languages. */
+  @Property({ type: 'text', nullable: true })
+  titleJa!: string | null;
+
+  @Property({ type: 'text', nullable: true })
+  bodyJa!: string | null;
+
   @Property({ type: 'text', nullable: true })
   dedupeKey!: string | null;
 

@@ -12,13 +12,13 @@ import { NoticesService } from './notices.service';
 export class NoticesController {
   constructor(private readonly notices: NoticesService) {}
 
-  /** The caller's notices, newest first. */
+  /** The caller's notices, newest first, in their account's language. */
   @Get()
   list(
     @CurrentActor() actor: Actor,
     @Query() query: PageQueryDto,
   ): Promise<NoticePageDto> {
-    return this.notices.list(actor.id, query);
+    return this.notices.list(actor, query);
   }
 
   @Post('read')

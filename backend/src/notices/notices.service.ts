@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   idRule,
+  localized,
   type Locale,
   type NoticeDto,
   type NoticeKind,
@@ -10,6 +11,7 @@ import {
   type PageQueryDto,
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
+import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
 import { Database } from '../database/database';
@@ -30,7 +32,8 @@ export interface OutgoingNotice {
   dedupeKey?: string;
 }
 
-interface StoredNotice extends NoticeText {
+interface Recipient {
+  locale: Locale;
   pushToken: string | null;
   notifications: NotificationSettingsDto;
 }
@@ -46,28 +49,14 @@ const SETTING_OF: Record<NoticeKind, keyof NotificationSettingsDto> = {
   reminder: 'reminders',
 };
 
-function toNoticeDto(notice: Notice): NoticeDto {
-  const {
-    id,
-    userId,
-    bookingId,
-    kind,
-    title,
-    body,
-    dedupeKey,
-    pushed,
-    sentAt,
-    readAt,
-  } = notice;
+function toNoticeDto(
+  { titleJa, bodyJa, sentAt, readAt, ...fields }: Notice,
+  locale: Locale,
+): NoticeDto {
   return {
-    id,
-    userId,
-    bookingId,
-    kind,
-    title,
-    body,
-    dedupeKey,
-    pushed,
+    ...fields,
+    title: localized({ title: fields.title, titleJa }, 'title', locale),
+    body: localized({ body: fields.body, bodyJa }, 'body', locale),
     sentAt: sentAt.toISOString(),
     readAt: readAt?.toISOString() ?? null,
   };
@@ -83,7 +72,7 @@ export class NoticesService {
     private readonly gateway: PushGateway,
   ) {}
 
-  /** Writes the notice in the member's language, in the open transaction, and announces it on commit. */
+  /** Writes the notice in the open transaction, and announces it on commit. */
   send(notice: OutgoingNotice): Promise<void> {
     const {
       userId,
@@ -95,27 +84,30 @@ export class NoticesService {
     } = notice;
     const id = randomUUID();
     return this.db.transaction(async () => {
-      const stored = await this.db.queryOne<StoredNotice>(
+      const recipient = await this.db.queryOne<Recipient>(
         `with stored as (
-           insert into notice (id, user_id, booking_id, kind, title, body, dedupe_key, pushed, sent_at)
-           select $1, a.id, $3, $4, $5::jsonb -> a.locale ->> 'title', $5::jsonb -> a.locale ->> 'body', $6, false, $7
-           from account a where a.id = $2
+           insert into notice (id, user_id, booking_id, kind, title, body, title_ja, body_ja, dedupe_key, pushed, sent_at)
+           values ($1, $2, $3, $4, $5, $6, nullif($7, $5::text), nullif($8, $6::text), $9, false, $10)
            on conflict do nothing
-           returning title, body
+           returning user_id
          )
-         select title, body, a.push_token as "pushToken", a.notifications from stored, account a where a.id = $2`,
+         select a.locale, a.push_token as "pushToken", a.notifications from stored join account a on a.id = user_id`,
         [
           id,
           userId,
           bookingId,
           kind,
-          JSON.stringify(text),
+          text.en.title,
+          text.en.body,
+          text.ja.title,
+          text.ja.body,
           dedupeKey,
           this.clock.now(),
         ],
       );
-      if (!stored) return;
-      const { title, body, pushToken, notifications } = stored;
+      if (!recipient) return;
+      const { locale, pushToken, notifications } = recipient;
+      const { title, body } = text[locale];
       if (notifications[SETTING_OF[kind]])
         await this.gateway.push({ noticeId: id, pushToken, title, body });
       if (emailTo)
@@ -124,13 +116,17 @@ export class NoticesService {
     });
   }
 
-  async list(userId: string, query: PageQueryDto): Promise<NoticePageDto> {
+  async list(
+    { id: userId, locale }: Actor,
+    query: PageQueryDto,
+  ): Promise<NoticePageDto> {
     const [sentAt, id] = readCursor<[string, string]>(query, [
       cursorInstant,
       idRule,
     ]) ?? ['infinity', userId];
     const notices = await this.db.query<Notice>(
       `select id, user_id as "userId", booking_id as "bookingId", kind, title, body, dedupe_key as "dedupeKey",
+         title_ja as "titleJa", body_ja as "bodyJa",
               pushed, sent_at as "sentAt", read_at as "readAt"
        from notice where user_id = $1 and (sent_at, id) < ($2, $3)
        order by sent_at desc, id desc limit $4`,
@@ -141,10 +137,11 @@ export class NoticesService {
       [userId],
     );
     return {
-      ...toPage(notices.map(toNoticeDto), query, (last) => [
-        last.sentAt,
-        last.id,
-      ]),
+      ...toPage(
+        notices.map((notice) => toNoticeDto(notice, locale)),
+        query,
+        (last) => [last.sentAt, last.id],
+      ),
       unreadCount,
     };
   }

@@ -51,7 +51,7 @@ describe('a notice', () => {
       ...fields,
     });
 
-  it('is written and mailed in the member’s language, once for its key', async () => {
+  it('is mailed in the member’s language, once for its key, and listed in whichever they use now', async () => {
     const member = await app.signIn('member', { locale: 'ja' });
     await Promise.all(
       [1, 2].map(() =>
@@ -62,6 +62,11 @@ describe('a notice', () => {
       { title: '変更', body: '列車の変更' },
     ]);
     expect(await app.mailTo(member.email)).toMatchObject([{ subject: '変更' }]);
+
+    await member.http.patch('/me').send({ locale: 'en' }).expect(200);
+    expect(await noticesOf(member, 'itinerary_changed')).toMatchObject([
+      { title: 'Changed', body: 'New train' },
+    ]);
   });
 
   it.each([

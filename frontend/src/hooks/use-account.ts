@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { UserDto } from '@travel-booking/contract';
 import { useEffect } from 'react';
+import { refreshLive } from '../services/message-cache';
 import { queryClient } from '../services/query-client';
 import { updateMe } from '../services/session-service';
 import { setUser, useSession } from '../stores/session.store';
@@ -23,7 +24,7 @@ export function useAccountChange<Input = void>(
   });
 }
 
-/** Tells the server the app's language, so that notices and mail are written in it. */
+/** Tells the server the app's language, so that notices and mail come in it. */
 export function useLanguageSync(): void {
   const locale = useLocale();
   const online = useOnline();
@@ -32,6 +33,6 @@ export function useLanguageSync(): void {
   // Not run again when the profile changes, or two phones in two languages would take turns for ever.
   useEffect(() => {
     if (token && online && useSession.getState().user?.locale !== locale)
-      mutate({ locale });
+      mutate({ locale }, { onSuccess: () => refreshLive('notices') });
   }, [token, online, locale, mutate]);
 }

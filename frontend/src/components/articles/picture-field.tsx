@@ -63,7 +63,7 @@ export function PictureField({
             aspectRatio={3 / 2}
             style={styles.preview}
           />
-          <Row gap="lg">
+          <Row wrap gap="lg" style={styles.actions}>
             <Button
               compact
               variant="link"
@@ -108,6 +108,7 @@ export function PictureField({
 
 const styles = StyleSheet.create({
   preview: { width: '100%', maxWidth: PREVIEW_WIDTH },
+  actions: { rowGap: 0 },
   well: {
     minHeight: 132,
     alignItems: 'center',

@@ -37,7 +37,7 @@ export const messages = {
       'Hear about replies and itinerary changes, and get a reminder before you leave.',
     turnOn: 'Turn on notifications',
     refused:
-      'Notifications are off in this device’s settings. Every notice still appears here.',
+      'Notifications are off in this device’s settings. Everything still appears under Notices.',
   },
   notices: {
     title: 'Notices',

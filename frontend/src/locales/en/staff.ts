@@ -306,7 +306,7 @@ export const staff = {
     percent: 'Fee (%)',
     peakPercent: 'In peak season (%)',
     peakPercentHint: 'Blank if the same',
-    text: 'Terms in words',
+    text: 'Conditions',
     ageBands: 'Children and infants',
   },
   booking: {

@@ -13,12 +13,15 @@ export const staff: typeof english = {
     StaffBookings: { title: '予約', hint: '検索・登録・取消と発券' },
     StaffInbox: { title: '受信箱', hint: 'お客様からのメッセージに返信' },
     StaffNotice: {
-      title: 'お知らせ配信',
+      title: 'お知らせを送る',
       hint: '予約・会員・出発日ごとに送信',
     },
     StaffRefunds: { title: '返金', hint: '滞っている返金と手動での返金' },
     StaffDelays: { title: '空港の遅延情報', hint: '米国発のフライトに表示' },
-    StaffDeletions: { title: 'データ削除依頼', hint: '削除を希望している会員' },
+    StaffDeletions: {
+      title: 'データ削除の申請',
+      hint: '削除を希望している会員',
+    },
     StaffProducts: { title: '商品', hint: 'パッケージ・ツアー、出発日と料金' },
     StaffLegs: { title: '列車・航空便', hint: '時刻と座席の在庫' },
     StaffAccommodations: {

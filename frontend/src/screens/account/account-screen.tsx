@@ -35,7 +35,7 @@ function Identity({ user }: { user: UserDto }): ReactElement {
       : [user.nameLatin, user.nameLocal];
   return (
     <Card variant="quiet">
-      <Column gap="xs" align="flex-start">
+      <Column gap="xs">
         <Text variant="heading">
           {names.find(Boolean) ?? t('account.welcome')}
         </Text>

@@ -50,7 +50,7 @@ function RequestRow({
       subtitle={[request.nameLatin, format.dateTime(request.requestedAt)]
         .filter(Boolean)
         .join(' · ')}
-      trailing={
+      badges={
         <Badge
           label={t(`account.requests.${obstacle ?? 'ready'}`)}
           tone={obstacle ? 'warning' : 'success'}

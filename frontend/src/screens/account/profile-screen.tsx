@@ -1,20 +1,20 @@
 import {
+  addDays,
   splitLatinName,
-  ticketName,
+  todayInJapan,
   UpdateProfileDto,
   type UserDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, Text, TextField } from '../../components/ui';
+import { NameFields } from '../../components/booking/name-fields';
+import { DateField, FormScreen, Text, TextField } from '../../components/ui';
 import { rememberAccount } from '../../hooks/use-account';
 import { useDtoForm } from '../../hooks/use-dto-form';
+import { useNow } from '../../hooks/use-now';
 import { updateMe } from '../../services/session-service';
 import { useSession } from '../../stores/session.store';
 import { showToast } from '../../stores/toast.store';
-
-const LATIN = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
 function formValues(user: UserDto | null): UpdateProfileDto {
   const { family, given } = splitLatinName(
@@ -35,11 +35,7 @@ export function ProfileScreen(): ReactElement {
   const user = useSession((session) => session.user);
   const dtoForm = useDtoForm(UpdateProfileDto, formValues(user));
   const { form, control } = dtoForm;
-  const onTicket = ticketName(
-    useWatch({ control, name: ['familyNameLatin', 'givenNameLatin'] }).join(
-      ' ',
-    ),
-  );
+  const yesterday = addDays(todayInJapan(useNow()), -1);
 
   const save = async (changes: UpdateProfileDto): Promise<void> => {
     const saved = await updateMe(changes);
@@ -55,26 +51,10 @@ export function ProfileScreen(): ReactElement {
       onSubmit={save}
     >
       <Text color="secondaryText">{t('account.profile.lead')}</Text>
-      <TextField
+      <NameFields
         control={control}
-        name="familyNameLatin"
-        label={t('account.profile.familyName')}
-        placeholder="SATO"
-        autoComplete="family-name"
-        {...LATIN}
-      />
-      <TextField
-        control={control}
-        name="givenNameLatin"
-        label={t('account.profile.givenName')}
-        hint={
-          onTicket
-            ? t('account.profile.onTicket', { name: onTicket })
-            : undefined
-        }
-        placeholder="HANA"
-        autoComplete="given-name"
-        {...LATIN}
+        family="familyNameLatin"
+        given="givenNameLatin"
       />
       <TextField
         control={control}
@@ -83,12 +63,11 @@ export function ProfileScreen(): ReactElement {
         placeholder={t('account.profile.nameLocalExample')}
         autoComplete="name"
       />
-      <TextField
+      <DateField
         control={control}
         name="birthDate"
         label={t('account.profile.birthDate')}
-        hint={t('account.profile.birthDateHint')}
-        inputMode="numeric"
+        max={yesterday}
       />
       <TextField
         control={control}

@@ -26,7 +26,7 @@ function InboxRow({ thread }: { thread: InboxThreadDto }): ReactElement {
     >
       <Column gap="xs">
         <Text variant="caption" color="secondaryText" numberOfLines={2}>
-          {localized(thread, 'title', locale)} · {bookingLine(thread)}
+          {bookingLine(thread)} · {localized(thread, 'title', locale)}
         </Text>
         <Text
           variant="small"
