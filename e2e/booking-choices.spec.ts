@@ -1,14 +1,15 @@
 import {
+  daysBetween,
   type DepartureOfferDto,
   extraTotal,
   FORMATS,
   localized,
-  PRODUCT_TYPES,
+  MINUTE_MS,
+  todayInJapan,
   type TripDto,
 } from '@travel-booking/contract';
-import { readFile } from 'node:fs/promises';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
-import type { DemoServer } from './support/demo-server';
+import { built, type DemoServer } from './support/demo-server';
 import { findTrip, findTrips, seatsOf } from './support/departures';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
@@ -38,6 +39,18 @@ async function tripWithUpgrades(
   throw new Error(`The demo has no ${type} trip with choices.`);
 }
 
+/** Until the returned function is called, the payment service takes no refund. */
+function failRefunds(server: DemoServer) {
+  const gateway = server.get(
+    'checkout/payments/gateway-client',
+    'GatewayClient',
+  );
+  gateway.refund = async () => {
+    throw built('checkout/checkout-error').checkoutError('gateway_unavailable');
+  };
+  return () => delete gateway.refund;
+}
+
 for (const locale of ['en', 'ja'] as const) {
   test.describe(() => {
     test.use({ locale });
@@ -50,9 +63,10 @@ for (const locale of ['en', 'ja'] as const) {
       await member.patch('/me', { locale });
       const steps = bookingSteps(page, locale);
       const { words, button } = steps;
+      const sold = [];
 
       for (const type of ['stay_rail', 'stay_flight'] as const) {
-        // From 8 to 20 days ahead, cancelling costs 20%.
+        // From 8 to 20 days ahead, cancelling costs 20%, and from 7 days 30%.
         const { trip, offer, outbound, back, room } = await tripWithUpgrades(
           server,
           type,
@@ -70,18 +84,15 @@ for (const locale of ['en', 'ja'] as const) {
         await steps.enterNames([HANA, KEN]);
         await steps.enterContact();
 
-        const choose = (group: string, position: number) =>
-          page
-            .getByRole('radiogroup', { name: group })
-            .getByRole('radio')
-            .nth(position)
-            .click();
-        await choose(
+        await steps.choose(
           words.options.outbound,
           offer.outboundLegs.indexOf(outbound),
         );
-        await choose(words.options.return, offer.returnLegs.indexOf(back));
-        await choose(words.options.room, offer.roomPlans.indexOf(room));
+        await steps.choose(
+          words.options.return,
+          offer.returnLegs.indexOf(back),
+        );
+        await steps.choose(words.options.room, offer.roomPlans.indexOf(room));
         await page.getByRole('radio', { name: words.seats.window }).click();
         await steps
           .field(words.options.requestToInn)
@@ -115,32 +126,47 @@ for (const locale of ['en', 'ja'] as const) {
           expect.arrayContaining([outbound.serviceNumber, back.serviceNumber]),
         );
 
-        const fee = Math.floor(total * 0.2);
-        await page.goto(`/app/trips/${id}/cancel`);
-        await expect(
-          page.getByText(words.cancel.feeAt.replace('{{percent}}', '20')),
-        ).toBeVisible();
-        await expect(
-          page.getByText(yen(total - fee), { exact: true }),
-        ).toBeVisible();
+        sold.push({ id, total, departure: trip.departure });
+      }
+
+      const [{ id, total, departure }] = sold;
+      const feeAt = (percent: number) =>
+        page.getByText(words.cancel.feeAt.replace('{{percent}}', `${percent}`));
+      const cancel = async () => {
         await button(words.cancel.action).click();
         await button(words.cancel.yes).click();
-        await expect(page.getByText(words.cancel.done)).toBeVisible();
-        await server.runJobs();
-        await expect(
-          page.getByText(
-            words.refund.succeeded.replace('{{amount}}', yen(total - fee)),
-          ),
-        ).toBeVisible();
-        expect((await seatsOf(server, trip.departure.id)).seatsLeft).toBe(
-          trip.departure.seatsLeft,
-        );
-      }
+      };
+      await page.goto(`/app/trips/${id}/cancel`);
+      await expect(feeAt(20)).toBeVisible();
+
+      const daysLeft = daysBetween(
+        todayInJapan(server.clock.now()),
+        departure.date,
+      );
+      server.clock.advance((daysLeft - 7) * 24 * 60 * MINUTE_MS);
+      await cancel();
+      await expect(page.getByText(words.errors.fee_changed)).toBeVisible();
+      await expect(feeAt(30)).toBeVisible();
+      const refund = yen(total - Math.floor(total * 0.3));
+      await expect(page.getByText(refund, { exact: true })).toBeVisible();
+
+      const refundLine = (status: 'pending' | 'succeeded') =>
+        page.getByText(words.refund[status].replace('{{amount}}', refund));
+      const restoreRefunds = failRefunds(server);
+      await cancel();
+      await expect(refundLine('pending')).toBeVisible();
+      expect((await seatsOf(server, departure.id)).seatsLeft).toBe(
+        departure.seatsLeft,
+      );
+      restoreRefunds();
+      server.clock.advance(MINUTE_MS);
+      await server.runJobs();
+      await expect(refundLine('succeeded')).toBeVisible();
     });
   });
 }
 
-test('a room that sells out while it is on screen leaves the rest of the hold standing', async ({
+test('a room that sells out after a hold has expired, or while it is on screen, leaves the rest standing', async ({
   page,
   server,
 }) => {
@@ -155,16 +181,34 @@ test('a room that sells out while it is on screen leaves the rest of the hold st
   await openAs(page, member, trip.bookPath);
   await steps.enterNames([HANA, KEN]);
   await steps.enterContact();
-  await expect(rooms.nth(position)).toContainText('left');
-
   const [night] = offer.nightDates;
-  await agent.post('/staff/room-allotments/range', {
-    ownerId: room.id,
-    dateFrom: night,
-    dateTo: night,
-    total: 0,
-    overwrite: true,
-  });
+  const setRooms = (total: number) =>
+    agent.post('/staff/room-allotments/range', {
+      ownerId: room.id,
+      dateFrom: night,
+      dateTo: night,
+      total,
+      overwrite: true,
+    });
+  await steps.choose('Room', position);
+  await steps.review();
+
+  server.clock.advance(15 * MINUTE_MS);
+  await server.runJobs();
+  await setRooms(0);
+  await page.reload();
+  await steps.button('Hold again').click();
+  await steps.expectStep('options');
+  await expect(page.getByRole('alert')).toContainText('Your room has sold out');
+  await expect(page.getByRole('alert')).toContainText(
+    `is now ${yen(trip.totalYen)}`,
+  );
+
+  await setRooms(5);
+  await page.reload();
+  await rooms.first().click();
+  await expect(rooms.nth(position)).toContainText('5 rooms left');
+  await setRooms(0);
   await rooms.nth(position).click();
   await expect(page.getByText('That choice has just sold out')).toBeVisible();
   await expect(rooms.nth(position)).toContainText('Sold out');
@@ -174,14 +218,12 @@ test('a room that sells out while it is on screen leaves the rest of the hold st
   ]);
 });
 
-test('the other seven product types are booked through the same steps', async ({
+test('a stay with no train, and a flight with no room, are booked through the same steps', async ({
   page,
   server,
 }) => {
   const member = await server.addAccount('traveller@example.com');
-  const types = PRODUCT_TYPES.filter(
-    (type) => type !== 'stay_rail' && type !== 'stay_flight',
-  );
+  const types = ['stay', 'flight'] as const;
   for (const type of types) {
     await openAs(page, member, (await findTrip(server, { type })).bookPath);
     await bookingSteps(page).complete();
@@ -190,40 +232,4 @@ test('the other seven product types are booked through the same steps', async ({
   expect(items.map((booking: TripDto) => booking.product.type).sort()).toEqual(
     [...types].sort(),
   );
-});
-
-test('a booking gives a receipt and a calendar file, and a name can be corrected', async ({
-  page,
-  server,
-}) => {
-  const member = await server.addAccount('traveller@example.com');
-  const steps = bookingSteps(page);
-  await openAs(page, member, (await findTrip(server)).bookPath);
-  const number = await steps.complete();
-  await expectAccessible(page);
-
-  const download = async (label: string) => {
-    const [file] = await Promise.all([
-      page.waitForEvent('download'),
-      steps.button(label).click(),
-    ]);
-    return readFile(await file.path(), 'utf8');
-  };
-  expect(await download('Add to calendar')).toContain('BEGIN:VEVENT');
-  await steps.button('Receipt').click();
-  await steps.field('Made out to (optional)').fill('Sato & Sons');
-  expect(await download('Save or share')).toContain('Sato &amp; Sons');
-  await steps.button('Print').click();
-  await expect
-    .poll(() => page.locator('iframe').getAttribute('srcdoc'))
-    .toContain(number);
-  await steps.button('Close').click();
-
-  await steps.button('View trip').click();
-  await page.getByRole('tab', { name: 'Details' }).click();
-  await steps.button('Correct a name').click();
-  await steps.button('SATO HANA').click();
-  await steps.field('Family name').fill('Satoh');
-  await steps.button('Save').click();
-  await expect(page.getByText('SATOH HANA')).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { addDays, MINUTE_MS } from '@travel-booking/contract';
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
 import type { DemoServer } from './support/demo-server';
-import { findTrip, seatsOf } from './support/departures';
+import { findTrip, findTrips, seatsOf } from './support/departures';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
 
@@ -58,11 +59,11 @@ test('what was typed survives going back, a reload, a fresh start and an expired
   await expect(page.getByText('SATO HANA')).toBeVisible();
 });
 
-test('leaving asks first, by the close button or the browser’s, and releases the seats', async ({
+test('leaving asks first, by the close button or the browser’s, and releases the seats; so does making room for a fourth hold', async ({
   page,
   server,
 }) => {
-  const { steps, seatsHeld } = await startBooking(page, server);
+  const { steps, seatsHeld, member } = await startBooking(page, server);
   await page.goto('/app/');
   await steps.button('Continue booking').click();
   await steps.enterNames([HANA]);
@@ -78,6 +79,15 @@ test('leaving asks first, by the close button or the browser’s, and releases t
   await expect.poll(seatsHeld).toBe(0);
   await expect(page).toHaveURL(/\/home$/);
   await expect(steps.button('Continue booking')).toBeHidden();
+
+  const [fourth, ...others] = await findTrips(server);
+  for (const { departure } of others.slice(0, 3))
+    await member.post('/bookings', { departureId: departure.id, adults: 1 });
+  await page.goto(`/app/${fourth.bookPath}`);
+  await expect(page.getByText('three bookings on hold')).toBeVisible();
+  await steps.button('Release this hold').first().click();
+  await steps.button('Leave and release').click();
+  await steps.expectStep('names');
 });
 
 test('a declined, an abandoned and a five-times-tapped payment end in one charge', async ({
@@ -110,7 +120,7 @@ test('a declined, an abandoned and a five-times-tapped payment end in one charge
   ).toEqual(['failed', 'paid']);
 });
 
-test('a payment whose reply never reached the phone still ends in the confirmation', async ({
+test('a payment whose reply never reached the phone still ends in the confirmation, with its receipt, calendar file and name correction', async ({
   page,
   server,
 }) => {
@@ -129,8 +139,34 @@ test('a payment whose reply never reached the phone still ends in the confirmati
     await route.abort();
   });
   await steps.button('Pay now').click();
-  await steps.bookingNumber();
+  const number = await steps.bookingNumber();
   expect(await paymentsOf(id)).toMatchObject([{ status: 'paid' }]);
+  await expectAccessible(page);
+
+  const download = async (label: string) => {
+    const [file] = await Promise.all([
+      page.waitForEvent('download'),
+      steps.button(label).click(),
+    ]);
+    return readFile(await file.path(), 'utf8');
+  };
+  expect(await download('Add to calendar')).toContain('BEGIN:VEVENT');
+  await steps.button('Receipt').click();
+  await steps.field('Made out to (optional)').fill('Sato & Sons');
+  expect(await download('Save or share')).toContain('Sato &amp; Sons');
+  await steps.button('Print').click();
+  await expect
+    .poll(() => page.locator('iframe').getAttribute('srcdoc'))
+    .toContain(number);
+  await steps.button('Close').click();
+
+  await steps.button('View trip').click();
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await steps.button('Correct a name').click();
+  await steps.button('SATO HANA').click();
+  await steps.field('Family name').fill('Satoh');
+  await steps.button('Save').click();
+  await expect(page.getByText('SATOH HANA')).toBeVisible();
 });
 
 test('the countdown is right on a phone whose clock is 20 minutes fast, and warns near the end', async ({

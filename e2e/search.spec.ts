@@ -166,6 +166,12 @@ test('results switch between rail and air, filter, and survive a reload', async 
   );
   await expect(cards(page).first()).toContainText('Haneda');
 
+  await button(page, 'Travellers: 2 adults').click();
+  await button(page, 'Children: one more').click();
+  await expect(cards(page).first()).toContainText('Total for 3');
+  await button(page, 'Children: one fewer').click();
+  await button(page, 'Done').click();
+
   await button(page, 'Filters').click();
   await radio(page, '¥40,000').click();
   await button(page, 'Show 0 trips').click();
@@ -284,8 +290,11 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
       await cards(page).first().click();
       await button(page, 'Book').click();
 
-      await bookingSteps(page).expectStep('names');
-      expect((await member.get('/bookings?status=held')).items).toMatchObject([
+      await bookingSteps(page).complete();
+      await expect(
+        page.getByText(`Day 1 · ${en.date(date)}`).last(),
+      ).toBeVisible();
+      expect((await member.get('/bookings')).items).toMatchObject([
         { departureDate: date },
       ]);
     });

@@ -42,6 +42,13 @@ export function bookingSteps(page: Page, locale: Locale = 'en') {
     await expectStep('options');
   }
 
+  /** Tapping the chosen card opens a folded list. */
+  async function choose(group: string, position: number) {
+    const list = page.getByRole('radiogroup', { name: group });
+    await list.getByRole('radio', { checked: true }).click();
+    await list.getByRole('radio').nth(position).click();
+  }
+
   async function review() {
     await button(words.options.review).click();
     await expectStep('payment');
@@ -72,6 +79,7 @@ export function bookingSteps(page: Page, locale: Locale = 'en') {
     fillNames,
     enterNames,
     enterContact,
+    choose,
     review,
     pay,
     bookingNumber,

@@ -517,6 +517,30 @@ describe('trains, flights and rooms', () => {
         lostChoices: ['roomPlanId'],
       });
     }
+
+    shop.app.clock.advance(15 * MINUTE_MS);
+    const { body: third } = await member.http
+      .post(`/bookings/${old.id}/hold-again`)
+      .expect(201);
+    expect(third).toMatchObject({ status: 'held', contact: old.contact });
+    expect(await shop.seats(departureId)).toEqual({ held: 2, sold: 0 });
+  });
+
+  it('refuses a way home that leaves before the way out arrives', async () => {
+    const sale = await shop.make.trip({ product: { nights: 0 } });
+    const { arrivalTime } = sale.outboundLeg!;
+    const tooEarly = await shop.make.extraLeg(sale, 'return', {
+      leg: { departureTime: arrivalTime },
+    });
+    const held = await shop.book.holdBooking(member, {
+      departureId: sale.departure.id,
+    });
+    const { body } = await member.http
+      .patch(`/bookings/${held.id}`)
+      .send({ options: { returnLegId: tooEarly.id } })
+      .expect(409);
+    expect(body.code).toBe('legs_overlap');
+    expect((await shop.read(member, held)).options).toEqual(held.options);
   });
 });
 

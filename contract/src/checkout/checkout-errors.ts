@@ -15,6 +15,7 @@ export const CHECKOUT_ERRORS = {
     409,
     'That choice has just sold out. The rest of the booking is still held.',
   ],
+  legs_overlap: [409, 'The return would leave before the outbound arrives.'],
   hold_expired: [409, 'The hold has ended and its seats were released.'],
   already_confirmed: [409, 'This booking is already paid.'],
   still_held: [409, 'This booking is still held.'],
@@ -34,7 +35,7 @@ export const CHECKOUT_ERRORS = {
   refund_is_automatic: [409, 'This refund goes through the payment service.'],
   gateway_unavailable: [
     503,
-    'The payment service did not answer. Nothing was charged; try again.',
+    'The payment service did not answer. It is safe to try again.',
   ],
 } as const;
 

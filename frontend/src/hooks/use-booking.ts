@@ -135,8 +135,9 @@ export function useNewHold(
   return useQuery({
     queryKey: ['new-hold', attempt],
     queryFn: async () => {
-      const booking =
-        (await fetchHolds()).find(isSame) ?? (await holdSeats(wanted, attempt));
+      const holds = await fetchHolds();
+      queryClient.setQueryData(HOLDS_KEY, holds.map(timed));
+      const booking = holds.find(isSame) ?? (await holdSeats(wanted, attempt));
       await showBooking(queryClient, booking);
       return booking;
     },

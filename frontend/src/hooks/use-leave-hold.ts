@@ -4,7 +4,11 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { releaseHold } from '../services/booking-service';
 import { errorText } from '../services/error-text';
 import { showToast } from '../stores/toast.store';
@@ -20,6 +24,18 @@ interface LeaveOptions {
 // A browser's back button arrives as RESET.
 const BACK_ACTIONS = ['GO_BACK', 'RESET'];
 
+/** If it fails, the hold still ends by itself. */
+export function useReleaseHold(
+  bookingId: string,
+): UseMutationResult<unknown, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => releaseHold(bookingId),
+    onError: (error) => showToast(errorText(error, 'booking')),
+    onSettled: () => refreshEverything(queryClient),
+  });
+}
+
 /** Every way out of a held booking asks first, then gives the seats back. Returns the close button's handler. */
 export function useLeaveHold({
   bookingId,
@@ -27,16 +43,12 @@ export function useLeaveHold({
   ask,
 }: LeaveOptions): () => void {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const release = useReleaseHold(bookingId);
 
   async function leave(action: NavigationAction): Promise<void> {
     if (!(await ask())) return;
+    release.mutate();
     navigation.dispatch(action);
-    // If this fails, the hold still ends by itself.
-    await releaseHold(bookingId).catch((error: unknown) =>
-      showToast(errorText(error, 'booking')),
-    );
-    refreshEverything(queryClient);
   }
 
   usePreventRemove(true, ({ data: { action } }) => {

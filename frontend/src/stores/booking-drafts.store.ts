@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {
+  ChoiceField,
   ContactInputDto,
   OptionsInputDto,
 } from '@travel-booking/contract';
@@ -21,6 +22,8 @@ export interface BookingDraft {
   travellers?: TravellerEntry[];
   contact?: ContactInputDto;
   wishes?: OptionsInputDto;
+  /** The ended hold that this one replaces: what it lost, and its total. */
+  heldAgain?: { lostChoices: ChoiceField[]; totalYen: number };
 }
 
 interface DraftsState {

@@ -19,7 +19,7 @@ import { Database } from '../../database/database';
 import type { Sale } from '../booking-lock';
 import { checkoutError } from '../checkout-error';
 import { OpenCheckouts } from '../payments/open-checkouts';
-import { chosenId, findChoice } from './choices';
+import { chosenId, findChoice, legsOverlap } from './choices';
 import { checkTravellers, nameColumns } from './traveller-checks';
 
 const SAVE_TRAVELLERS = `insert into traveller (id, booking_id, position, name_latin, family_name, ticket_name, birth_date)
@@ -87,6 +87,11 @@ export class BookingEditor {
         [`options.${soldOut.field}`]: 'sold_out',
       });
     Object.assign(booking, ...choices.map(({ copy }) => copy));
+    if (
+      changed.some(({ field }) => field !== 'roomPlanId') &&
+      legsOverlap(booking)
+    )
+      throw checkoutError('legs_overlap');
     reprice(booking);
     return true;
   }

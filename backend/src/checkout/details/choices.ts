@@ -1,6 +1,7 @@
 import {
   CHOICE_FIELDS,
   dateOfTripDay,
+  legInstants,
   partySize,
   roomsNeeded,
   type ChoiceField,
@@ -74,6 +75,18 @@ function findRoomPlan(
     }),
   );
   return { copy: { roomPlan }, left: roomsLeft, claims };
+}
+
+/** Possible on a day trip, where both ways are chosen from one day's timetable. */
+export function legsOverlap({
+  outboundLeg,
+  returnLeg,
+  departureDate,
+}: Booking): boolean {
+  const [out, back] = [outboundLeg, returnLeg].map(
+    (leg) => leg && legInstants(leg, dateOfTripDay(departureDate, leg.day)),
+  );
+  return out !== null && back !== null && back.start <= out.end;
 }
 
 /** Those of a booking's choices that the departure still has room for. */

@@ -63,18 +63,17 @@ export class BookingHoldsService {
     );
   }
 
-  /** Repeating it gives the same new booking. */
+  /** Repeating it gives the same new booking, for as long as that one stands. */
   async holdAgain(member: Actor, id: string): Promise<HeldAgainDto> {
     const old = await this.access.owned(member, id);
     if (old.confirmedAt) throw checkoutError('already_confirmed');
     if (tripStatusAt(old, this.clock.now()) === 'held')
       throw checkoutError('still_held');
     await this.holds.releaseOverdue();
-    const { booking: placed } = await this.place(
-      member,
-      old,
-      `again:${old.id}`,
-    );
+    let placed = old;
+    do {
+      placed = (await this.place(member, old, `again:${placed.id}`)).booking;
+    } while (placed.status === 'cancelled');
     const booking = await this.carryOver(old, placed.id);
     const lostChoices = CHOICE_FIELDS.filter(
       (field) => chosenId(booking, field) !== chosenId(old, field),

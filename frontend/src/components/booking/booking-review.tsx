@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import type { BookingStep } from '../../stores/booking-drafts.store';
+import { LegFacts } from '../search/leg-facts';
 import { type Action, Card, Column, Fact, Section, Text } from '../ui';
-import { LegFacts } from './leg-facts';
 import { RoomFacts } from './trip-choices';
 
 /** Everything that was entered and chosen, each part with a way back to its step. */

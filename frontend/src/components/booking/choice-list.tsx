@@ -1,8 +1,8 @@
 import { type ChoiceExtra, type Party } from '@travel-booking/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoicePrice } from '../search/product/choice-price';
-import { Badge, ChoiceCard, Column, Row, Section, Text } from '../ui';
+import { ChoiceHeading } from '../search/choice-heading';
+import { Badge, Button, ChoiceCard, Column, Section } from '../ui';
 
 interface Priced extends ChoiceExtra {
   id: string;
@@ -31,6 +31,8 @@ interface ChoiceListProps {
 }
 
 const FEW_LEFT = 6;
+/** A longer list shows only what is chosen until it is opened, so the next section stays within reach. */
+const ALWAYS_OPEN = 3;
 
 export function ChoiceList({
   title,
@@ -43,25 +45,38 @@ export function ChoiceList({
   onChoose,
 }: ChoiceListProps): ReactElement | null {
   const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
   if (choices.length === 0) return null;
+  const selectedId = pendingId ?? held?.id;
+  const selected = choices.filter(({ id }) => id === selectedId);
+  const folds = choices.length > ALWAYS_OPEN && selected.length > 0;
+  const others = t(
+    unit === 'seats'
+      ? 'search.product.otherLegs'
+      : 'booking.options.otherRooms',
+    { count: choices.length - 1 },
+  );
   return (
     <Section title={title} hint={hint}>
       <Column role="radiogroup" aria-label={title} gap="sm">
-        {choices.map((choice) => {
+        {(folds && !open ? selected : choices).map((choice) => {
           const isHeld = choice.id === held?.id;
           const left = isHeld ? null : choice.left;
           const soldOut = left !== null && left < choice.needed;
           return (
             <ChoiceCard
               key={choice.id}
-              selected={choice.id === (pendingId ?? held?.id)}
+              selected={choice.id === selectedId}
               disabled={soldOut}
-              onPress={() => onChoose(choice.id)}
+              onPress={() =>
+                choice.id === selectedId ? setOpen(true) : onChoose(choice.id)
+              }
             >
-              <Row justify="space-between" align="flex-start">
-                <Text bold>{choice.name}</Text>
-                <ChoicePrice choice={isHeld ? held : choice} party={party} />
-              </Row>
+              <ChoiceHeading
+                name={choice.name}
+                choice={isHeld ? held : choice}
+                party={party}
+              />
               {choice.details}
               {left !== null && (
                 <Badge
@@ -83,6 +98,16 @@ export function ChoiceList({
           );
         })}
       </Column>
+      {folds && !open && (
+        <Button
+          compact
+          variant="outline"
+          icon="chevron-down"
+          label={others}
+          accessibilityLabel={`${title}: ${others}`}
+          onPress={() => setOpen(true)}
+        />
+      )}
     </Section>
   );
 }

@@ -91,6 +91,7 @@ export function Confirmation({
             <Text
               selectable
               variant="display"
+              maxFontSizeMultiplier={1.3}
               testID="booking-number"
               style={styles.number}
             >

@@ -3,7 +3,6 @@ import type { BookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingAction } from '../../hooks/use-booking';
-import { useFormat } from '../../hooks/use-format';
 import { useOnline } from '../../hooks/use-online';
 import { holdAgain } from '../../services/booking-service';
 import { errorText } from '../../services/error-text';
@@ -12,7 +11,6 @@ import {
   dropDraft,
   saveDraft,
 } from '../../stores/booking-drafts.store';
-import { showToast } from '../../stores/toast.store';
 import { Banner, Button, Card, EmptyState, Screen } from '../ui';
 import { BookingSummary } from './booking-summary';
 import { RefundLines } from './refund-lines';
@@ -20,29 +18,27 @@ import { RefundLines } from './refund-lines';
 /** A hold that ran out or was released, and one tap to take it up again with all that was entered. */
 export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const online = useOnline();
   const again = useBookingAction(booking.id, () => holdAgain(booking.id));
 
   const resume = (): void =>
     again.mutate(undefined, {
-      onSuccess: ({ id, lostChoices, totalYen }) => {
+      onSuccess: ({ id, lostChoices }) => {
+        const draft = draftOf(booking.id);
+        const mustChooseAgain =
+          lostChoices.length > 0 && draft.step === 'payment';
         saveDraft(id, {
-          ...draftOf(booking.id),
-          ...(lostChoices.length > 0 &&
-            draftOf(booking.id).step === 'payment' && { step: 'options' }),
+          ...draft,
+          ...(mustChooseAgain && { step: 'options' }),
+          heldAgain: { lostChoices, totalYen: booking.totalYen },
         });
         dropDraft(booking.id);
-        if (lostChoices.length > 0) showToast(t('booking.ended.lostChoices'));
-        else if (totalYen !== booking.totalYen)
-          showToast(
-            t('booking.ended.newTotal', { total: format.yen(totalYen) }),
-          );
         navigation.dispatch(StackActions.replace('Booking', { bookingId: id }));
       },
     });
-  const { productId, adults, children } = booking;
+  const { productId, adults, children, cancellation } = booking;
+  const hasExpired = !cancellation || cancellation.reason === 'expired';
 
   return (
     <Screen
@@ -75,9 +71,7 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
       <EmptyState
         icon="timer-sand-complete"
         title={t(
-          booking.cancellation?.reason === 'released'
-            ? 'booking.ended.released'
-            : 'booking.ended.expired',
+          hasExpired ? 'booking.ended.expired' : 'booking.ended.released',
         )}
         message={t('booking.ended.message')}
       >

@@ -9,7 +9,7 @@ import {
   saveDraft,
   useBookingDrafts,
 } from '../../stores/booking-drafts.store';
-import { confirm } from '../ui';
+import { askToRelease } from './ask-to-release';
 import { ContactStep } from './contact-step';
 import { NamesStep } from './names-step';
 import { OptionsStep } from './options-step';
@@ -43,20 +43,13 @@ export function HeldBooking({
     useBookingDrafts((state) => state.drafts[booking.id]?.step) ??
     firstOpenStep(booking);
   const goTo = (next: BookingStep): void =>
-    saveDraft(booking.id, { step: next });
+    saveDraft(booking.id, { step: next, heldAgain: undefined });
   const previous: BookingStep | undefined =
     BOOKING_STEPS[BOOKING_STEPS.indexOf(step) - 1];
   const close = useLeaveHold({
     bookingId: booking.id,
     stepBack: previous && (() => goTo(previous)),
-    ask: () =>
-      confirm({
-        title: t('booking.leave.title'),
-        message: t('booking.leave.message'),
-        confirmLabel: t('booking.leave.release'),
-        cancelLabel: t('booking.leave.stay'),
-        destructive: true,
-      }),
+    ask: () => askToRelease(t),
   });
   const Step = STEPS[step];
   return <Step booking={booking} goTo={goTo} onClose={close} />;

@@ -34,11 +34,12 @@ export function HoldCountdown({
         color={ink}
         bold={ending}
         aria-live="polite"
+        maxFontSizeMultiplier={1.5}
         style={styles.message}
       >
         {message}
       </Text>
-      <Text role="timer" bold tabular color={ink}>
+      <Text role="timer" bold tabular color={ink} maxFontSizeMultiplier={1.5}>
         {t('booking.hold.left', { time: format.countdown(seconds) })}
       </Text>
     </Row>

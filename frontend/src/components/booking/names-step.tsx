@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { type BookingDto, partySize } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateBooking } from '../../hooks/use-booking';
 import { useKeepTyped } from '../../hooks/use-booking-draft';
@@ -60,19 +60,19 @@ export function NamesStep(props: StepProps): ReactElement {
     goTo('contact');
   });
 
-  const bookAsAdult = (index: number): void =>
-    update.mutate(
-      { adults: booking.adults + 1, children: booking.children - 1 },
-      {
-        onSuccess: () => {
-          form.setValue(
-            'travellers',
-            movedToAdults(form.getValues('travellers'), index, booking.adults),
-          );
-          form.clearErrors();
-        },
-      },
+  // The order changes first, so that it is right even if the reply is lost.
+  const bookAsAdult = (index: number): void => {
+    form.setValue(
+      'travellers',
+      movedToAdults(form.getValues('travellers'), index, booking.adults),
     );
+    form.clearErrors();
+    update.mutate({
+      adults: booking.adults + 1,
+      children: booking.children - 1,
+    });
+  };
+  useEffect(() => form.clearErrors(), [form, booking.adults]);
 
   return (
     <StepFrame

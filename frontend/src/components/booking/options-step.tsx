@@ -1,5 +1,4 @@
 import {
-  type ChoiceField,
   OptionsInputDto,
   partySize,
   SEAT_PREFERENCES,
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateBooking } from '../../hooks/use-booking';
 import { useKeepTyped } from '../../hooks/use-booking-draft';
 import { useDepartureOffer } from '../../hooks/use-catalog';
+import { useChoices } from '../../hooks/use-choices';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { type BookingDraft, draftOf } from '../../stores/booking-drafts.store';
 import { ChipsField, QueryState, Section, Text, TextField } from '../ui';
@@ -31,12 +31,7 @@ export function OptionsStep(props: StepProps): ReactElement {
   );
   useKeepTyped(booking.id, form, toDraft);
 
-  // A choice is taken as it is tapped, since its seats or rooms must be held too.
-  const choose = (field: ChoiceField, id: string): void =>
-    update.mutate(
-      { options: { [field]: id } },
-      { onSettled: () => void offer.refetch() },
-    );
+  const choices = useChoices(booking.id, () => void offer.refetch());
   const save = submit(async (wishes) => {
     await update.mutateAsync({ options: wishes });
     goTo('payment');
@@ -52,10 +47,10 @@ export function OptionsStep(props: StepProps): ReactElement {
     <StepFrame
       {...props}
       step="options"
-      error={update.error}
+      error={update.error ?? choices.error}
       action={{
         label: t('booking.options.review'),
-        busy: submitting || update.isPending,
+        busy: submitting || choices.busy,
         onPress: save,
       }}
     >
@@ -63,7 +58,7 @@ export function OptionsStep(props: StepProps): ReactElement {
         {(data) => (
           <>
             {[data.outboundLegs, data.returnLegs, data.roomPlans].some(
-              (choices) => choices.length > 1,
+              ({ length }) => length > 1,
             ) && (
               <Text variant="small" color="secondaryText">
                 {t('booking.options.intro')}
@@ -72,8 +67,8 @@ export function OptionsStep(props: StepProps): ReactElement {
             <TripChoices
               booking={booking}
               offer={data}
-              pending={update.isPending ? update.variables.options : undefined}
-              onChoose={choose}
+              pending={choices.pending}
+              onChoose={choices.choose}
             />
           </>
         )}

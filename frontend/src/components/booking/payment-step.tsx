@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import type { PaymentDto } from '@travel-booking/contract';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useCheckout } from '../../hooks/use-checkout';
 import { Banner, Fact, Section } from '../ui';
 import { BookedTerms } from './booked-terms';
@@ -9,11 +11,26 @@ import { PriceBreakdown } from './price-breakdown';
 import { RefundLines } from './refund-lines';
 import { StepFrame, type StepProps } from './step-frame';
 
+/** How the last visit to the payment page ended, if it needs saying. */
+function setbackOf(
+  payment: PaymentDto | null,
+): 'declined' | 'unfinished' | null {
+  if (payment?.failure === 'declined') return 'declined';
+  return payment?.status === 'pending' && payment.gatewayRef
+    ? 'unfinished'
+    : null;
+}
+
 export function PaymentStep(props: StepProps): ReactElement {
   const { booking, goTo } = props;
   const { t } = useTranslation();
   const checkout = useCheckout(booking);
-  const { payment } = booking;
+  const setback = checkout.isPending ? null : setbackOf(booking.payment);
+  // A phone returns from the payment page still scrolled down to the terms.
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (setback) scroll.current?.scrollTo({ y: 0 });
+  }, [setback]);
   const pay = (): void => {
     if (!checkout.isPending) checkout.mutate();
   };
@@ -22,24 +39,18 @@ export function PaymentStep(props: StepProps): ReactElement {
       {...props}
       step="payment"
       error={checkout.error}
+      scrollRef={scroll}
       action={{
         label: t('booking.payment.pay'),
         busy: checkout.isPending,
         onPress: pay,
       }}
     >
-      {payment?.failure === 'declined' && (
+      {setback && (
         <Banner
-          tone="danger"
-          title={t('booking.payment.declined')}
-          message={t('booking.payment.declinedHint')}
-        />
-      )}
-      {payment?.status === 'pending' && !checkout.isPending && (
-        <Banner
-          tone="warning"
-          title={t('booking.payment.unfinished')}
-          message={t('booking.payment.unfinishedHint')}
+          tone={setback === 'declined' ? 'danger' : 'warning'}
+          title={t(`booking.payment.${setback}`)}
+          message={t(`booking.payment.${setback}Hint`)}
         />
       )}
       <RefundLines refunds={booking.refunds} />

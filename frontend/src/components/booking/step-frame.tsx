@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 import type { TimedBooking } from '../../hooks/use-booking';
 import { useOnline } from '../../hooks/use-online';
 import { errorText } from '../../services/error-text';
@@ -10,6 +10,7 @@ import {
 } from '../../stores/booking-drafts.store';
 import { colors, radius, spacing } from '../../styles';
 import { type Action, Banner, Button, IconButton, Row, Screen } from '../ui';
+import { HeldAgainNotice } from './held-again-notice';
 import { HoldCountdown } from './hold-countdown';
 import { TotalButton } from './total-button';
 
@@ -24,6 +25,7 @@ interface StepFrameProps extends StepProps {
   step: BookingStep;
   action: Action;
   error: unknown;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function StepFrame({
   step,
   action,
   error,
+  scrollRef,
   children,
 }: StepFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -53,6 +56,7 @@ export function StepFrame({
           onPress={onClose}
         />
       }
+      scrollRef={scrollRef}
       offlineMessage={t('booking.offline')}
       top={
         <>
@@ -79,13 +83,18 @@ export function StepFrame({
         </>
       }
     >
+      <HeldAgainNotice booking={booking} />
       {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  progress: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   segment: {
     flex: 1,
     height: 4,

@@ -23,11 +23,20 @@ export function TotalButton({
         onPress={() => setOpen(true)}
         style={styles.total}
       >
-        <Text variant="caption" color="secondaryText">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.5}
+        >
           {t('booking.price.total')}
         </Text>
         <Row gap="none">
-          <Text variant="heading" tabular aria-live="polite">
+          <Text
+            variant="heading"
+            tabular
+            aria-live="polite"
+            maxFontSizeMultiplier={1.5}
+          >
             {total}
           </Text>
           <Icon name="chevron-up" color="primary" />

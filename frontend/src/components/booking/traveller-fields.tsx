@@ -54,11 +54,13 @@ export function TravellerFields({
     ? ageOn(birthDate, booking.departureDate)
     : -1;
   const entered = entries.map((entry) => nameInput(entry).nameLatin);
+  const takenByOthers = entered.filter((_, position) => position !== index);
+  // The chips stay while a name is typed, so that the input doesn't move.
   const suggestions = pastTravellers
     .filter(
       (person) =>
-        !entered.includes(person.nameLatin) &&
-        (!isChild || isChildOn(person.birthDate, booking.departureDate)),
+        !takenByOthers.includes(person.nameLatin) &&
+        isChild === isChildOn(person.birthDate, booking.departureDate),
     )
     .slice(0, MAX_SUGGESTIONS);
 
@@ -68,12 +70,14 @@ export function TravellerFields({
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
-        {!entered[index] && suggestions.length > 0 && (
+        {suggestions.length > 0 && (
           <Row wrap style={{ rowGap: 0 }}>
             {suggestions.map((person) => (
               <Chip
                 key={person.nameLatin + person.birthDate}
+                role="button"
                 icon="account-plus-outline"
+                selected={person.nameLatin === entered[index]}
                 label={person.nameLatin}
                 onPress={() =>
                   form.setValue(`travellers.${index}`, entryOf(person), {

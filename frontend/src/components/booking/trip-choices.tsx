@@ -3,22 +3,22 @@ import {
   type ChoiceField,
   type DepartureOfferDto,
   localized,
-  type OptionsInputDto,
   partySize,
   type RoomPlanDto,
   roomsNeeded,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ChosenIds } from '../../hooks/use-choices';
 import { useFormat, useLocale } from '../../hooks/use-format';
+import { LegFacts } from '../search/leg-facts';
 import { Text } from '../ui';
 import { ChoiceList } from './choice-list';
-import { LegFacts } from './leg-facts';
 
 interface TripChoicesProps {
   booking: BookingDto;
   offer: DepartureOfferDto;
-  pending: OptionsInputDto | undefined;
+  pending: ChosenIds;
   onChoose: (field: ChoiceField, id: string) => void;
 }
 
@@ -63,7 +63,7 @@ export function TripChoices({
             unit="seats"
             party={booking}
             held={booking.options[`${direction}Leg`]}
-            pendingId={pending?.[`${direction}LegId`]}
+            pendingId={pending[`${direction}LegId`]}
             onChoose={(id) => onChoose(`${direction}LegId`, id)}
             choices={legs.map((leg) => ({
               ...leg,
@@ -81,7 +81,7 @@ export function TripChoices({
         unit="rooms"
         party={booking}
         held={booking.options.roomPlan}
-        pendingId={pending?.roomPlanId}
+        pendingId={pending.roomPlanId}
         onChoose={(id) => onChoose('roomPlanId', id)}
         choices={offer.roomPlans.map((plan) => ({
           ...plan,

@@ -1,7 +1,7 @@
 import type { Facility } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../styles';
 import { Fact } from '../ui';
 import { FACILITY_ICONS } from './catalog-icons';
@@ -12,10 +12,15 @@ export function FacilityList({
   facilities: readonly Facility[];
 }): ReactElement {
   const { t } = useTranslation();
+  const minWidth = 130 * Math.min(useWindowDimensions().fontScale, 2);
   return (
     <View role="list" style={styles.list}>
       {facilities.map((facility) => (
-        <View key={facility} role="listitem" style={styles.item}>
+        <View
+          key={facility}
+          role="listitem"
+          style={[styles.item, { minWidth }]}
+        >
           <Fact
             icon={FACILITY_ICONS[facility]}
             text={t(`search.facility.${facility}`)}

@@ -20,7 +20,7 @@ export const booking = {
     ending: 'Your hold ends soon',
     left: '{{time}} left',
   },
-  resume: { action: 'Continue booking' },
+  resume: { action: 'Continue booking', release: 'Release this hold' },
   leave: {
     button: 'Leave booking',
     title: 'Leave this booking?',
@@ -73,6 +73,8 @@ export const booking = {
     roomsLeft_other: '{{count}} rooms left',
     rooms_one: '{{count}} room, sleeps {{sleeps}}',
     rooms_other: '{{count}} rooms, each sleeps {{sleeps}}',
+    otherRooms_one: '{{count}} other room or meal plan',
+    otherRooms_other: '{{count}} other rooms and meal plans',
     wishes: 'Requests',
     wishesHint: 'Optional. We pass them on, but can’t promise them.',
     seatPreference: 'Seat preference',
@@ -112,6 +114,9 @@ export const booking = {
     unfinished: 'Payment isn’t finished',
     unfinishedHint:
       'If you have just paid, this page will update by itself. Otherwise pay now; you won’t be charged twice.',
+    checking: 'Checking your payment',
+    checkingHint:
+      'If you paid in time, your trip is booked. This page updates as soon as it reaches us, so please don’t book again yet.',
   },
   ended: {
     expired: 'Your hold has expired',
@@ -119,9 +124,15 @@ export const booking = {
     message:
       'The booking wasn’t completed. We’ve kept everything you entered, so you can carry on where you were.',
     holdAgain: 'Hold again',
-    lostChoices:
-      'A choice of yours has sold out, so we’ve gone back to the standard one. Please check your options.',
-    newTotal: 'The price has changed. Your total is now {{total}}.',
+    changed: 'Held again, with changes',
+    lost: {
+      outboundLegId:
+        'Your outbound choice has sold out, so you have the included one.',
+      returnLegId:
+        'Your return choice has sold out, so you have the included one.',
+      roomPlanId: 'Your room has sold out, so you have the included one.',
+    },
+    newTotal: 'The total was {{earlier}} and is now {{total}}.',
   },
   done: {
     title: 'Booking confirmed',
@@ -155,7 +166,8 @@ export const booking = {
     refund: 'Refund',
     action: 'Cancel this trip',
     keep: 'Keep my trip',
-    question: 'Cancel for everyone?',
+    question_one: 'Cancel this trip?',
+    question_other: 'Cancel for all {{count}} travellers?',
     questionHint:
       'The fee is {{fee}} and you get {{refund}} back. This can’t be undone.',
     yes: 'Yes, cancel it',
@@ -181,11 +193,13 @@ export const booking = {
     sold_out: 'There aren’t enough places left for your party.',
     sales_closed: 'This departure is no longer on sale.',
     too_many_holds:
-      'You already have three bookings on hold. Finish or leave one of them first.',
+      'You already have three bookings on hold. Finish or release one of them first.',
     key_reused:
       'That request was already used for another booking. Go back and try again.',
     choice_sold_out:
       'That choice has just sold out. The rest of your booking is still held.',
+    legs_overlap:
+      'Your return would leave before you arrive. Choose other times.',
     hold_expired: 'The hold has ended and its places were released.',
     already_confirmed: 'This booking is already paid.',
     still_held: 'This booking is still held. Try again in a moment.',
@@ -199,7 +213,7 @@ export const booking = {
       'A ticket is already issued in this name. Message us to change it.',
     refund_is_automatic: 'This refund goes through the payment service.',
     gateway_unavailable:
-      'The payment service didn’t answer. Nothing was charged; please try again.',
+      'The payment service didn’t answer. Please try again; you won’t be charged twice.',
   } satisfies Record<Exclude<CheckoutErrorCode, 'too_many_requests'>, string>,
   problems: {
     child_too_old:

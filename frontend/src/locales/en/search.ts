@@ -5,6 +5,7 @@ export const search = {
   perAdult: '{{price}} per adult',
   perChild: '{{price}} per child',
   totalFor: 'Total for {{party}}',
+  totalForSize: 'Total for {{people}}',
   onlyLeft: 'Only {{seats}} left',
   soldOut: 'Sold out',
   longerTrip_one: '{{count}} night, {{days}} days',
@@ -71,6 +72,7 @@ export const search = {
   },
   party: {
     title: 'Travellers',
+    size: '{{people}}',
     adults: 'Adults',
     children: 'Children',
     adultAges: '{{age}} and over',
@@ -91,7 +93,7 @@ export const search = {
   filters: {
     title: 'Filters',
     active: 'Filters ({{filters}})',
-    budget: 'Top budget for {{party}}',
+    budget: 'Maximum total for {{party}}',
     anyBudget: 'Any',
     timeOfDay: 'Leaving at',
     meals: 'Meals',

@@ -9,7 +9,7 @@ export const booking: typeof english = {
   steps: {
     names: 'ご旅行者',
     contact: 'ご連絡先',
-    options: 'オプション',
+    options: 'プラン内容',
     payment: '確認・お支払い',
   },
   hold: {
@@ -17,7 +17,7 @@ export const booking: typeof english = {
     ending: 'まもなく期限です',
     left: '残り {{time}}',
   },
-  resume: { action: '予約を続ける' },
+  resume: { action: '予約を続ける', release: '仮押さえを解除' },
   leave: {
     button: '予約をやめる',
     title: '予約をやめますか？',
@@ -57,21 +57,23 @@ export const booking: typeof english = {
   },
   options: {
     intro: '差額は全員分の合計です。',
-    outbound: '往路',
-    return: '復路',
+    outbound: '行き',
+    return: '帰り',
     room: 'お部屋',
     nights_one: '{{count}}泊',
     nights_other: '{{count}}泊',
-    soldOut: '完売',
+    soldOut: '空きなし',
     notEnough: '人数分の空きがありません',
     seatsLeft_one: '残り{{count}}席',
     seatsLeft_other: '残り{{count}}席',
     roomsLeft_one: '残り{{count}}室',
     roomsLeft_other: '残り{{count}}室',
-    rooms_one: '{{count}}室（定員{{sleeps}}名）',
-    rooms_other: '{{count}}室（各室定員{{sleeps}}名）',
+    rooms_one: '定員{{sleeps}}名 × {{count}}室',
+    rooms_other: '定員{{sleeps}}名 × {{count}}室',
+    otherRooms_one: 'ほかのお部屋・お食事（{{count}}件）',
+    otherRooms_other: 'ほかのお部屋・お食事（{{count}}件）',
     wishes: 'ご要望',
-    wishesHint: '任意です。ご希望に添えない場合もございます。',
+    wishesHint: '任意です。確約はいたしかねます。',
     seatPreference: '座席のご希望',
     requestToInn: '宿へのご要望',
     request: 'その他のご要望',
@@ -109,6 +111,9 @@ export const booking: typeof english = {
     unfinished: 'お支払いが完了していません',
     unfinishedHint:
       'お支払い直後の場合は自動で更新されます。まだの場合はお支払いへお進みください。二重に請求されることはありません。',
+    checking: 'お支払いを確認しています',
+    checkingHint:
+      '期限内にお支払い済みであれば、ご予約は確定しています。確認でき次第この画面を更新しますので、予約し直さずにお待ちください。',
   },
   ended: {
     expired: '仮押さえの期限が切れました',
@@ -116,9 +121,13 @@ export const booking: typeof english = {
     message:
       'ご予約は完了していません。ご入力内容は残っていますので、続きから進められます。',
     holdAgain: 'もう一度仮押さえする',
-    lostChoices:
-      '完売したオプションを基本の内容に戻しました。内容をご確認ください。',
-    newTotal: '料金が変わりました。新しい合計は{{total}}です。',
+    changed: '前回から変更があります',
+    lost: {
+      outboundLegId: 'お選びの行きの便が満席のため、基本プランに戻しました。',
+      returnLegId: 'お選びの帰りの便が満席のため、基本プランに戻しました。',
+      roomPlanId: 'お選びのお部屋が満室のため、基本プランに戻しました。',
+    },
+    newTotal: '合計は{{earlier}}から{{total}}に変わりました。',
   },
   done: {
     title: '予約完了',
@@ -150,11 +159,12 @@ export const booking: typeof english = {
     refund: 'ご返金額',
     action: 'この予約を取り消す',
     keep: '取り消さない',
-    question: '全員分の予約を取り消しますか？',
+    question_one: '{{count}}名分を取り消しますか？',
+    question_other: '{{count}}名分を取り消しますか？',
     questionHint:
       '取消料は{{fee}}、ご返金額は{{refund}}です。この操作は元に戻せません。',
     yes: '取消を確定する',
-    messageAgency: '旅行会社に連絡する',
+    messageAgency: 'メッセージで相談する',
     doneTitle: '取消完了',
     done: 'ご予約を取り消しました',
     toTrips: '旅行一覧へ',
@@ -176,9 +186,11 @@ export const booking: typeof english = {
     too_many_holds:
       '仮押さえは3件までです。いずれかの予約を完了するか、解除してください。',
     key_reused:
-      '別の予約で使用済みのリクエストです。前の画面からやり直してください。',
+      '手続きを続けられませんでした。前の画面からやり直してください。',
     choice_sold_out:
-      'お選びの内容は完売しました。そのほかの仮押さえは続いています。',
+      'お選びの内容は空きがなくなりました。そのほかの仮押さえは続いています。',
+    legs_overlap:
+      '帰りの出発が行きの到着より前になります。別の時間をお選びください。',
     hold_expired: '期限が過ぎたため、仮押さえは解除されました。',
     already_confirmed: 'この予約はお支払い済みです。',
     still_held: 'この予約はまだ仮押さえ中です。少し待ってからお試しください。',
@@ -193,11 +205,11 @@ export const booking: typeof english = {
       'このお名前でチケットを発行済みです。変更はメッセージでご相談ください。',
     refund_is_automatic: 'この返金は決済サービスを通じて行われます。',
     gateway_unavailable:
-      '決済サービスに接続できませんでした。ご請求は発生していません。もう一度お試しください。',
+      '決済サービスに接続できませんでした。もう一度お試しください。二重に請求されることはありません。',
   },
   problems: {
     child_too_old: '出発日に12歳以上の方には、子ども料金は適用されません。',
     party_size: '人数分のご旅行者を入力してください。',
-    sold_out: '完売しました。',
+    sold_out: '空きがなくなりました。',
   },
 };

@@ -33,8 +33,15 @@ export function BookScreen(): ReactElement {
     <Screen title={t('booking.title')} offlineMessage={t('booking.offline')}>
       {hasErrorCode(hold.error, 'too_many_holds') ? (
         <>
-          <Banner tone="warning" message={errorText(hold.error, 'booking')} />
-          <ResumeBookingCard />
+          <Banner
+            tone="warning"
+            message={errorText(hold.error, 'booking')}
+            action={{
+              label: t('common.retry'),
+              onPress: () => void hold.refetch(),
+            }}
+          />
+          <ResumeBookingCard releasable />
         </>
       ) : hasErrorCode(
           hold.error,

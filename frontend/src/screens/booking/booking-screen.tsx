@@ -4,7 +4,7 @@ import { CancelledBooking } from '../../components/booking/cancelled-booking';
 import { Confirmation } from '../../components/booking/confirmation';
 import { EndedHold } from '../../components/booking/ended-hold';
 import { HeldBooking } from '../../components/booking/held-booking';
-import { QueryState, Screen } from '../../components/ui';
+import { EmptyState, QueryState, Screen } from '../../components/ui';
 import { useBooking } from '../../hooks/use-booking';
 import { useDraftsLoaded } from '../../hooks/use-booking-draft';
 import { useHasPassed } from '../../hooks/use-countdown';
@@ -25,6 +25,18 @@ export function BookingScreen(): ReactElement {
     return (
       <Screen title={t('booking.title')}>
         <QueryState query={query} />
+      </Screen>
+    );
+  }
+  // The member may have paid in time, which only the server can tell.
+  if (timeIsUp && booking.payment?.status === 'pending') {
+    return (
+      <Screen title={t('booking.title')} offlineMessage={t('booking.offline')}>
+        <EmptyState
+          icon="credit-card-clock-outline"
+          title={t('booking.payment.checking')}
+          message={t('booking.payment.checkingHint')}
+        />
       </Screen>
     );
   }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type {
-  BookingDto,
-  CancellationQuoteDto,
+import {
+  type BookingDto,
+  type CancellationQuoteDto,
+  partySize,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +53,7 @@ function CancelForm({ booking }: { booking: BookingDto }): ReactElement {
     refundYen,
   }: CancellationQuoteDto): Promise<void> {
     const sure = await confirm({
-      title: t('booking.cancel.question'),
+      title: t('booking.cancel.question', { count: partySize(booking) }),
       message: t('booking.cancel.questionHint', {
         fee: format.yen(feeYen),
         refund: format.yen(refundYen),

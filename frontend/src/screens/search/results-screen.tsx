@@ -17,13 +17,11 @@ import {
   Text,
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import { useFormat } from '../../hooks/use-format';
 import { useResults } from '../../hooks/use-results';
 import { NO_REFINEMENTS, refinementParams } from '../../utils/trip-search';
 
 export function ResultsScreen(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const text = useCatalogText();
   const results = useResults();
   const { search, list, destination, area, change, edit } = results;
@@ -76,7 +74,7 @@ export function ResultsScreen(): ReactElement {
   return (
     <Screen
       title={area ? `${text.place(area)} → ${place}` : place}
-      subtitle={`${t(`common.productTypes.${search.type}`)} · ${format.party(search.adults, search.children)}`}
+      subtitle={t(`common.productTypes.${search.type}`)}
       actions={
         <IconButton
           icon="pencil-outline"

@@ -7,8 +7,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../../styles';
-import { Icon, Row, Tappable, Text } from '../../ui';
+import { Icon, Row, Tappable } from '../../ui';
 import { TYPE_ICONS } from '../catalog-icons';
+import { TypeLabel } from '../type-label';
 
 interface TypePickerProps {
   type: ProductType;
@@ -32,6 +33,7 @@ export function TypePicker({ type, onChange }: TypePickerProps): ReactElement {
           <Tappable
             key={option}
             role="radio"
+            aria-label={t(`common.productTypes.${option}`)}
             aria-checked={selected}
             onPress={() => onChange(option)}
             style={[
@@ -41,9 +43,7 @@ export function TypePicker({ type, onChange }: TypePickerProps): ReactElement {
             ]}
           >
             <Icon name={TYPE_ICONS[option]} size={24} />
-            <Text variant="caption" bold={selected} align="center">
-              {t(`common.productTypes.${option}`)}
-            </Text>
+            <TypeLabel type={option} bold={selected} />
             {selected && (
               <View style={styles.check}>
                 <Icon name="check" size={14} />

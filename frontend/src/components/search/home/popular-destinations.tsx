@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import {
@@ -12,6 +12,8 @@ import { Section } from '../../ui';
 import { SidewaysRow } from '../sideways-row';
 import { PictureTile } from './picture-tile';
 
+const TILE_SIZE = 148;
+
 export function PopularDestinations(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,6 +21,7 @@ export function PopularDestinations(): ReactElement | null {
   const { place } = useCatalogText();
   const area = useDepartureArea();
   const offers = usePopularOffers('domestic');
+  const width = TILE_SIZE * Math.min(useWindowDimensions().fontScale, 1.8);
   if (!offers?.length) return null;
   return (
     <Section
@@ -44,12 +47,10 @@ export function PopularDestinations(): ReactElement | null {
                 destinationId: destination.id,
               })
             }
-            style={styles.tile}
+            style={{ width, minHeight: TILE_SIZE }}
           />
         ))}
       </SidewaysRow>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ tile: { width: 148, minHeight: 148 } });

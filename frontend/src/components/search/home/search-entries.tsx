@@ -6,16 +6,20 @@ import {
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePopularOffers } from '../../../hooks/use-search-form';
 import { colors, radius, shadows, sizes, spacing } from '../../../styles';
 import { Column, Icon, Row, Tappable, Text } from '../../ui';
 import { TYPE_ICONS } from '../catalog-icons';
+import { TypeLabel } from '../type-label';
 import { PictureTile } from './picture-tile';
+
+const MARKET_TILE_WIDTH = 130;
 
 function MarketTile({ market }: { market: Market }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const flexBasis = MARKET_TILE_WIDTH * useWindowDimensions().fontScale;
   // The first places are tiles of their own just below.
   const cover = usePopularOffers(market)?.findLast(
     ({ destination }) => destination.pictureId,
@@ -26,7 +30,7 @@ function MarketTile({ market }: { market: Market }): ReactElement {
       title={t(`common.markets.${market}`)}
       subtitle={t(`search.home.${market}`)}
       onPress={() => navigation.navigate('SearchForm', { market })}
-      style={styles.market}
+      style={[styles.market, { flexBasis }]}
     />
   );
 }
@@ -43,7 +47,7 @@ export function SearchEntries(): ReactElement {
         <Icon name="magnify" size={24} color="accent" />
         <Text color="secondaryText">{t('search.home.prompt')}</Text>
       </Tappable>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {MARKETS.map((market) => (
           <MarketTile key={market} market={market} />
         ))}
@@ -52,20 +56,14 @@ export function SearchEntries(): ReactElement {
         {PRODUCT_TYPES_BY_MARKET.domestic.map((type) => (
           <Tappable
             key={type}
+            aria-label={t(`common.productTypes.${type}`)}
             onPress={() => navigation.navigate('SearchForm', { type })}
             style={styles.shortcut}
           >
             <View style={styles.disc}>
               <Icon name={TYPE_ICONS[type]} size={26} color="primary" />
             </View>
-            <Text
-              variant="caption"
-              bold
-              align="center"
-              style={styles.shortcutLabel}
-            >
-              {t(`common.productTypes.${type}`)}
-            </Text>
+            <TypeLabel bold type={type} />
           </Tappable>
         ))}
       </Row>
@@ -86,10 +84,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
     ...shadows.card,
   },
-  market: { flex: 1, minHeight: 168 },
-  shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  shortcutLabel: { maxWidth: 80 },
+  market: { flexGrow: 1, flexShrink: 1, minHeight: 168 },
+  shortcut: { flex: 1, gap: spacing.xs },
   disc: {
+    alignSelf: 'center',
     padding: 13,
     borderRadius: radius.pill,
     backgroundColor: colors.infoFill,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  partySize,
   partyTotal,
   type DepartureDto,
   type Party,
@@ -34,9 +35,7 @@ export function BookFooter({
           color="secondaryText"
           maxFontSizeMultiplier={1.5}
         >
-          {t('search.totalFor', {
-            party: format.party(party.adults, party.children),
-          })}
+          {t('search.totalForSize', { people: partySize(party) })}
         </Text>
         <Text
           variant="title"

@@ -10,18 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { useDepartureOffer } from '../../../hooks/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
-import {
-  Badge,
-  Card,
-  Column,
-  Fact,
-  Picture,
-  Row,
-  Section,
-  Text,
-} from '../../ui';
+import { Badge, Card, Column, Fact, Picture, Section, Text } from '../../ui';
+import { ChoiceHeading } from '../choice-heading';
 import { FacilityList } from '../facility-list';
-import { ChoicePrice } from './choice-price';
 
 interface RoomCardProps {
   plan: OfferedRoomPlanDto & { roomsLeft?: number | null };
@@ -34,10 +25,7 @@ function RoomCard({ plan, party }: RoomCardProps): ReactElement {
   const rooms = roomsNeeded(party, plan.sleeps);
   return (
     <Card variant="outline">
-      <Row justify="space-between" align="flex-start">
-        <Text bold>{read(plan, 'name')}</Text>
-        <ChoicePrice choice={plan} party={party} />
-      </Row>
+      <ChoiceHeading name={read(plan, 'name')} choice={plan} party={party} />
       {plan.description ? (
         <Text variant="small" color="secondaryText">
           {read(plan, 'description')}
@@ -88,7 +76,7 @@ export function HotelTab({
         )}
         <Column gap="sm">
           <Fact icon="map-marker-outline" text={read(hotel, 'address')} />
-          <Fact icon="clock-outline" text={times.join(' · ')} />
+          <Fact icon="clock-outline" text={times.join('\n')} />
           <Fact icon="phone-outline" text={hotel.phone} />
         </Column>
       </Section>

@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next';
 import { firstOnSale, useDepartureOffer } from '../../../hooks/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
-import { Button, Card, Column, Row, Section, Text } from '../../ui';
-import { LegTimes } from '../leg-times';
+import { Button, Card, Section, Text } from '../../ui';
+import { ChoiceHeading } from '../choice-heading';
+import { LegFacts } from '../leg-facts';
 import { SeatsLeft } from '../seats-left';
-import { ChoicePrice } from './choice-price';
 
 interface LegCardProps {
   leg: OfferedLegDto & { seatsLeft?: number | null };
@@ -29,17 +29,12 @@ function LegCard({ leg, date, party }: LegCardProps): ReactElement {
   const seats = leg.seatsLeft ?? null;
   return (
     <Card variant="outline">
-      <Row justify="space-between" align="flex-start">
-        <Column grow gap="none">
-          <Text bold>{read(leg, 'serviceNumber')}</Text>
-          <Text
-            variant="small"
-            color="secondaryText"
-          >{`${read(leg, 'carrier')} · ${read(leg, 'travelClass')}`}</Text>
-        </Column>
-        <ChoicePrice choice={leg} party={party} />
-      </Row>
-      <LegTimes leg={leg} date={date} />
+      <ChoiceHeading
+        name={read(leg, 'serviceNumber')}
+        choice={leg}
+        party={party}
+      />
+      <LegFacts leg={leg} date={date} />
       <SeatsLeft
         seats={seats !== null && seats < partySize(party) ? 0 : seats}
       />

@@ -11,17 +11,8 @@ import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import type { ProductChoice } from '../../../hooks/use-product-choice';
 import { serverNow } from '../../../services/server-clock';
-import {
-  Badge,
-  Banner,
-  Button,
-  Column,
-  ErrorBanner,
-  Row,
-  Sheet,
-  Text,
-} from '../../ui';
-import { PartySteppers } from '../party-steppers';
+import { Badge, Banner, Column, ErrorBanner, Row, Sheet } from '../../ui';
+import { PartySheet } from '../party-sheet';
 import { SeatsLeft } from '../seats-left';
 import { SummaryButton } from '../summary-button';
 import { DepartureCalendar } from './departure-calendar';
@@ -120,19 +111,14 @@ export function TripChoice({
       >
         <DepartureCalendar choice={choice} onChosen={close} />
       </Sheet>
-      <Sheet
-        visible={sheet === 'party'}
-        title={t('search.party.title')}
-        onClose={close}
-        footer={<Button label={t('common.done')} onPress={close} />}
-      >
-        <PartySteppers party={party} onChange={choice.chooseParty} />
-        {product?.ageBands ? (
-          <Text variant="small" color="secondaryText">
-            {read(product, 'ageBands')}
-          </Text>
-        ) : null}
-      </Sheet>
+      {sheet === 'party' && (
+        <PartySheet
+          party={party}
+          note={product && read(product, 'ageBands')}
+          onChange={choice.chooseParty}
+          onClose={close}
+        />
+      )}
     </Column>
   );
 }

@@ -44,7 +44,7 @@ export function NoResults({
   return (
     <Column gap="xl">
       <Column gap="sm">
-        <Text variant="title" role="heading" aria-level={2}>
+        <Text variant="heading" role="heading" aria-level={2}>
           {t('search.empty.title')}
         </Text>
         <Text color="secondaryText">
@@ -92,7 +92,7 @@ export function NoResults({
                       key={destination.id}
                       icon={TYPE_ICONS[type]}
                       title={text.place(destination)}
-                      subtitle={`${t(`common.productTypes.${type}`)} · ${format.date(date)}`}
+                      subtitle={`${t(`common.productTypes.${type}`)}\n${format.date(date)}`}
                       value={from(totalYen)}
                       onPress={() =>
                         onSearchInstead({

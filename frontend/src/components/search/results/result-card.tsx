@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { colors, spacing } from '../../../styles';
-import { Badge, Card, Column, Fact, Picture, Row, Text } from '../../ui';
+import { Badge, Card, Column, Fact, Icon, Picture, Row, Text } from '../../ui';
 import { KIND_ICONS } from '../catalog-icons';
 import { arrivalClock } from '../leg-times';
 import { SeatsLeft } from '../seats-left';
@@ -20,9 +20,17 @@ import { SeatsLeft } from '../seats-left';
 function IncludedLeg({ leg }: { leg: IncludedLegDto }): ReactElement {
   const { read } = useCatalogText();
   const route = `${read(leg, 'fromName')} ${leg.departureTime} → ${read(leg, 'toName')} ${arrivalClock(leg)}`;
-  // No-break spaces move the service to the next line whole.
-  const service = `(${read(leg, 'serviceNumber')})`.replaceAll(' ', '\u00a0');
-  return <Fact icon={KIND_ICONS[leg.mode]} text={`${route} ${service}`} />;
+  return (
+    <Row align="flex-start">
+      <Icon name={KIND_ICONS[leg.mode]} size={18} color="secondaryText" />
+      <Row grow wrap style={styles.leg}>
+        <Text variant="small">{route}</Text>
+        <Text variant="small" color="secondaryText">
+          {read(leg, 'serviceNumber')}
+        </Text>
+      </Row>
+    </Row>
+  );
 }
 
 function IncludedFacts({ result }: { result: SearchResultDto }): ReactElement {
@@ -83,7 +91,7 @@ export const ResultCard = memo(function ResultCard({
           />
           <IncludedFacts result={result} />
         </Column>
-        <Row justify="space-between" align="flex-end" style={styles.prices}>
+        <Row wrap align="flex-end" style={styles.prices}>
           <Column gap="none" style={styles.unitPrices}>
             <Text variant="small">
               {t('search.perAdult', {
@@ -98,16 +106,11 @@ export const ResultCard = memo(function ResultCard({
               </Text>
             )}
           </Column>
-          <Column grow gap="none" align="flex-end">
+          <Column gap="none" align="flex-end" style={styles.total}>
             <Text variant="caption" color="secondaryText" align="right">
-              {t('search.totalFor', { party: format.party(adults, children) })}
+              {t('search.totalForSize', { people: adults + children })}
             </Text>
-            <Text
-              variant="title"
-              tabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Text variant="title" tabular>
               {format.yen(result.totalYen)}
             </Text>
           </Column>
@@ -130,7 +133,9 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  unitPrices: { maxWidth: '50%' },
+  leg: { rowGap: 0 },
+  unitPrices: { flexShrink: 1 },
+  total: { flexGrow: 1 },
   badges: {
     position: 'absolute',
     top: spacing.md,

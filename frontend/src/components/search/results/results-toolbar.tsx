@@ -1,3 +1,4 @@
+import { partySize } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,10 +9,11 @@ import { colors, spacing } from '../../../styles';
 import { countRefinements, refinementParams } from '../../../utils/trip-search';
 import { Chip } from '../../ui';
 import { DatesSheet } from '../calendar/dates-sheet';
+import { PartySheet } from '../party-sheet';
 import { SidewaysRow } from '../sideways-row';
 import { FilterSheet } from './filter-sheet';
 
-/** Stays above the list, so dates and filters change without going back to the form. */
+/** Stays above the list, so dates, party and filters change without going back to the form. */
 export function ResultsToolbar({
   results: { search, refinements, list, change },
 }: {
@@ -20,7 +22,7 @@ export function ResultsToolbar({
   const { t } = useTranslation();
   const format = useFormat();
   const text = useCatalogText();
-  const [sheet, setSheet] = useState<'dates' | 'filters'>();
+  const [sheet, setSheet] = useState<'dates' | 'party' | 'filters'>();
   const close = (): void => setSheet(undefined);
   const filterCount = countRefinements(refinements);
   return (
@@ -31,6 +33,12 @@ export function ResultsToolbar({
           label={text.dates(search)}
           accessibilityLabel={`${t('search.form.dates')}: ${text.dates(search)}`}
           onPress={() => setSheet('dates')}
+        />
+        <Chip
+          icon="account-multiple-outline"
+          label={t('search.party.size', { people: partySize(search) })}
+          accessibilityLabel={`${t('search.party.title')}: ${format.party(search.adults, search.children)}`}
+          onPress={() => setSheet('party')}
         />
         <Chip
           role="button"
@@ -58,6 +66,9 @@ export function ResultsToolbar({
           onChange={change}
           onClose={close}
         />
+      )}
+      {sheet === 'party' && (
+        <PartySheet party={search} onChange={change} onClose={close} />
       )}
       {sheet === 'filters' && (
         <FilterSheet

@@ -1,7 +1,7 @@
 import type { LegDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import { LegTimes } from '../search/leg-times';
+import { LegTimes } from './leg-times';
 import { Text } from '../ui';
 
 /** What stands below a train's or flight's number. */
