@@ -7,6 +7,7 @@ const config = getDefaultConfig(__dirname);
 const ALIASES = {
   'class-validator': require.resolve('./class-validator-subset'),
 };
+const WEB_CRYPTO = require.resolve('./expo-crypto-web');
 const EDITOR_PAGE = buildEditorPage();
 const ICON_FILE = /\/MaterialDesignIcons\.(json|ttf)$/;
 
@@ -16,6 +17,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
     const file = path.join(iconSubset, path.basename(name));
     return context.resolveRequest(context, file, platform);
   }
+
+  if (platform === 'web' && name === './ExpoCrypto')
+    return context.resolveRequest(context, WEB_CRYPTO, platform);
 
   const alias = name.endsWith('/editor-page/page-html')
     ? EDITOR_PAGE

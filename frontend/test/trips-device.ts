@@ -19,12 +19,20 @@ jest.mock('expo-crypto', () => ({
 }));
 
 /** What lies at the far end of the app's real HTTP client. `intercept` answers in the server's place. */
-export const network = { trips: [], requests: [], intercept: undefined };
+export const network = {
+  trips: [],
+  ended: {},
+  requests: [],
+  intercept: undefined,
+};
 
-function serverReply({ url, headers }) {
+function serverReply({ url, params, headers }) {
   if (url.startsWith('/barcodes/'))
     return { data: imageOf(url.split('/')[2]).buffer };
-  if (url === '/bookings') return { data: { items: [], nextCursor: null } };
+  if (url === '/bookings')
+    return {
+      data: { items: network.ended[params.status] ?? [], nextCursor: null },
+    };
   if (url !== '/trips') return { status: 404, data: { code: 'not_found' } };
   const body = JSON.stringify({
     userId: useSession.getState().user.id,
@@ -72,7 +80,12 @@ export async function resetDevice() {
   jest.restoreAllMocks();
   setTime('2027-03-01T00:00:00Z');
   onlineManager.setOnline(true);
-  Object.assign(network, { trips: [], requests: [], intercept: undefined });
+  Object.assign(network, {
+    trips: [],
+    ended: {},
+    requests: [],
+    intercept: undefined,
+  });
   await wipeSavedTrips();
   useSession.setState({ status: 'signed-in', token: 'test-token', user: HANA });
 }

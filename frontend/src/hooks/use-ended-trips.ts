@@ -15,7 +15,7 @@ type Pages = InfiniteData<TripListDto, unknown>;
 
 const listKey = (group: EndedGroup): string[] => ['trips', 'list', group];
 
-/** Past or cancelled trips. The pages seen last are saved, and read only when the list is opened. */
+/** Past or cancelled trips. The pages seen last replace the sync's copy, which is read only when the list is opened. */
 export function useEndedTrips(
   group: EndedGroup,
 ): UseInfiniteQueryResult<Pages> {

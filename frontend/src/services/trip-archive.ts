@@ -3,7 +3,8 @@ import { sha256Of } from './checksum';
 import { tripFiles } from './device/trip-files';
 import { decodeRecord, encodeRecord } from './trip-record-format';
 
-export type EndedGroup = 'past' | 'cancelled';
+export const ENDED_GROUPS = ['past', 'cancelled'] as const;
+export type EndedGroup = (typeof ENDED_GROUPS)[number];
 
 /** What each key holds. Only `live` records and `synced-at` are read at launch. */
 type Records = Record<`live_${string}` | `ended_${string}`, TripDto> &
@@ -53,6 +54,11 @@ export class TripArchive {
     key: Key,
   ): Promise<Records[Key] | undefined> {
     return this.newestOf(await generationsOf(key).catch(() => []));
+  }
+
+  /** Goes by the file's name, and reads nothing. */
+  async has(key: keyof Records): Promise<boolean> {
+    return (await generationsOf(key).catch(() => [])).length > 0;
   }
 
   async readLiveTrips(): Promise<TripDto[]> {

@@ -107,8 +107,34 @@ describe('a sync', () => {
     expect(network.requests).toEqual(['/trips', '/trips']);
   });
 
-  it('drops the barcodes of a trip that was cancelled, and files it as such', async () => {
+  it('saves the past and cancelled lists unopened, and again when a trip joins them', async () => {
+    const listed = async (group) =>
+      (await (await openSavedTrips()).read(`list_${group}`)).map(
+        ({ id }) => id,
+      );
+    await wipeSavedTrips();
+    network.ended = { past: [trip('kyoto')], cancelled: [trip('paris')] };
+    await syncTrips();
+    expect([await listed('past'), await listed('cancelled')]).toEqual([
+      ['kyoto'],
+      ['paris'],
+    ]);
+
+    // By its dates alone, this trip would be taken for one that went ahead.
+    setTime('2027-04-01T00:00:00Z');
     network.trips = [okinawa];
+    network.ended.cancelled.unshift(hawaii);
+    await syncTrips();
+    expect([await listed('past'), await listed('cancelled')]).toEqual([
+      ['kyoto'],
+      ['hawaii', 'paris'],
+    ]);
+  });
+
+  it('drops the barcodes of a trip that was cancelled, and files it as such though the lists fail', async () => {
+    network.trips = [okinawa];
+    network.intercept = (config) =>
+      config.url === '/bookings' ? dropConnection(config) : undefined;
     await syncTrips();
     const state = await restartApp();
     const archive = await openSavedTrips();
@@ -128,6 +154,7 @@ describe('a sync', () => {
   it('files finished trips as past, and reads none of them at launch', async () => {
     setTime('2027-04-01T00:00:00Z');
     network.trips = [];
+    network.ended = { past: [hawaii, okinawa] };
     await syncTrips();
     const read = jest.spyOn(tripFiles, 'read');
     await restartApp();

@@ -1,8 +1,12 @@
 import { type TripDto, tripStatusAt } from '@travel-booking/contract';
 import { queryClient } from '../services/query-client';
 import { serverNow } from '../services/server-clock';
-import type { TripArchive } from '../services/trip-archive';
-import { fetchBarcode, fetchLiveTrips } from '../services/trips-service';
+import { ENDED_GROUPS, type TripArchive } from '../services/trip-archive';
+import {
+  fetchBarcode,
+  fetchLiveTrips,
+  fetchTripList,
+} from '../services/trips-service';
 import { ticketsByBarcode } from '../utils/trip-tickets';
 import {
   openSavedTrips,
@@ -114,19 +118,32 @@ async function saveBarcodes(
   if (failure) throw failure.reason;
 }
 
+/** The first page of Past and of Cancelled, fetched only if none is saved or a trip has joined them. */
+async function saveEndedLists(
+  archive: TripArchive,
+  hasTripEnded: boolean,
+): Promise<void> {
+  for (const group of ENDED_GROUPS) {
+    if (!hasTripEnded && (await archive.has(`list_${group}`))) continue;
+    await archive.write(`list_${group}`, (await fetchTripList(group)).items);
+  }
+}
+
 async function syncOnce(): Promise<void> {
   const archive = await openSavedTrips();
   if (!archive || useSession.getState().status !== 'signed-in') return;
   updateSavedTrips(archive, () => ({ syncing: true }));
   let syncError: unknown = null;
   try {
-    const { trips, etag } = await fetchLiveTrips(
-      archive.userId,
-      useSavedTrips.getState(),
-    );
+    const known = useSavedTrips.getState();
+    const { trips, etag } = await fetchLiveTrips(archive.userId, known);
     await saveTrips(archive, trips);
     updateSavedTrips(archive, () => ({ etag }));
     await saveBarcodes(archive, trips);
+    await saveEndedLists(
+      archive,
+      known.trips.some((old) => !trips.some(({ id }) => id === old.id)),
+    );
   } catch (error) {
     syncError = error;
   }

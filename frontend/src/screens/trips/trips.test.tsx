@@ -294,9 +294,16 @@ describe('Trip detail', () => {
     );
     await screen.findByText('Trip to hawaii');
     await act(syncTrips);
-    expect(savedFiles().map(({ name }) => name)).toEqual([
-      expect.stringMatching(/^synced-at/),
-    ]);
+    expect(
+      savedFiles()
+        .map(({ name }) => name.split('.')[0])
+        .sort(),
+    ).toEqual(['list_cancelled', 'list_past', 'synced-at']);
+    expect(
+      savedFiles()
+        .map((file) => file.textSync())
+        .join(),
+    ).not.toContain('hawaii');
   });
 
   it('hands the booking to an installed companion, and otherwise leads to this phone’s store', async () => {

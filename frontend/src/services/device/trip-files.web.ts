@@ -8,8 +8,8 @@ export const tripFiles: typeof phoneFiles = {
   read: async (name) => get(name, store),
   async write(name, bytes) {
     await set(name, bytes, store);
-    // Asks the browser not to evict a barcode when the disk runs low.
-    if (name.endsWith('.png')) void navigator.storage.persist();
+    // Asks the browser not to evict a barcode when the disk runs low. Plain http can't ask.
+    if (name.endsWith('.png')) void navigator.storage?.persist();
   },
   remove: async (name) => del(name, store),
   clear: async () => clear(store),
