@@ -25,6 +25,7 @@ export function toUserDto(user: User): UserDto {
     birthDate: user.birthDate,
     phone: user.phone,
     locale: user.locale,
+    pushToken: user.pushToken,
     notifications: user.notifications,
     deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
     createdAt: user.createdAt.toISOString(),

@@ -40,6 +40,7 @@ export class UserDto {
   birthDate!: string | null;
   phone!: string | null;
   locale!: Locale;
+  pushToken!: string | null;
   notifications!: NotificationSettingsDto;
   deletionRequestedAt!: string | null;
   createdAt!: string;

@@ -65,7 +65,7 @@ interface RecordRowProps {
   leading?: ReactNode;
   /** Below the text. */
   badges?: ReactNode;
-  /** Figures or a short badge, at the right. */
+  /** A short badge: at the right where there is room, and otherwise below. */
   trailing?: ReactNode;
   onPress: () => void;
 }
@@ -78,23 +78,25 @@ export function RecordRow({
   trailing,
   onPress,
 }: RecordRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Tappable onPress={onPress} style={styles.row}>
       {leading}
-      <Column grow gap="none">
-        <Text bold>{title}</Text>
-        {subtitle ? (
-          <Text variant="small" color="secondaryText">
-            {subtitle}
-          </Text>
-        ) : null}
-        {badges ? <View style={styles.badges}>{badges}</View> : null}
-      </Column>
-      {trailing ? (
-        <Column gap="xs" align="flex-end">
-          {trailing}
+      <Row wrap style={styles.middle}>
+        <Column
+          gap="none"
+          style={[styles.words, { flexBasis: 170 * fontScale }]}
+        >
+          <Text bold>{title}</Text>
+          {subtitle ? (
+            <Text variant="small" color="secondaryText">
+              {subtitle}
+            </Text>
+          ) : null}
+          {badges ? <View style={styles.badges}>{badges}</View> : null}
         </Column>
-      ) : null}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Row>
       <Icon name="chevron-right" color="secondaryText" />
     </Tappable>
   );
@@ -185,6 +187,9 @@ export function RecordList<Item>({
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   search: { flex: 1 },
+  middle: { flex: 1, rowGap: spacing.xs },
+  words: { flexGrow: 1, flexShrink: 1 },
+  trailing: { maxWidth: '100%' },
   badges: { paddingTop: spacing.xs },
   row: {
     flexDirection: 'row',

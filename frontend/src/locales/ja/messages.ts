@@ -48,7 +48,7 @@ export const messages: typeof english = {
   },
   notices: {
     title: 'お知らせ',
-    markAllRead: 'すべて既読にする',
+    markAllRead: 'すべて既読',
     empty: 'お知らせはまだありません',
     emptyHint:
       '予約の確定、返信、旅程の変更、ご出発前のご案内がここに届きます。',

@@ -30,7 +30,7 @@ export const staff: typeof english = {
     },
     StaffDestinations: { title: '目的地', hint: '行き先と、それを含む地方' },
     StaffAreas: { title: '出発地', hint: '旅の出発エリア' },
-    StaffArticles: { title: '記事', hint: '作成・予約公開・公開' },
+    StaffArticles: { title: '読みもの', hint: '作成・予約公開・公開' },
     StaffCoupons: { title: 'クーポン', hint: '目的地で使える割引' },
   },
   list: {

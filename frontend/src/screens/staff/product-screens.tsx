@@ -15,7 +15,7 @@ import {
 import { Thumbnail } from '../../components/staff/catalog/catalog-fields';
 import { Links } from '../../components/staff/links';
 import { ProductTabs } from '../../components/staff/catalog/product-tabs';
-import { Badge, ChipGroup } from '../../components/ui';
+import { Badge, ChipGroup, Text } from '../../components/ui';
 import { useCatalogLabels } from '../../hooks/use-catalog-labels';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
@@ -108,6 +108,7 @@ export function ProductsScreen(): ReactElement {
 export function ProductScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const locale = useLocale();
   const { id, copyOf } = useParams<'StaffProduct'>();
   return (
     <RecordForm
@@ -123,6 +124,11 @@ export function ProductScreen(): ReactElement {
     >
       {({ form, record }) => (
         <>
+          {record && (
+            <Text color="secondaryText">
+              {localized(record, 'title', locale)}
+            </Text>
+          )}
           {record && (
             <Links
               links={[

@@ -22,7 +22,7 @@ import { BilingualField, FieldRow } from '../field-layout';
 import { RecordField } from '../record-picker';
 import { RepeatingRows } from '../repeating-rows';
 import { GalleryField, TimeField } from './catalog-fields';
-import { ProductRoomPlans } from './product-choices';
+import { ProductRoomPlans } from './product-room-plans';
 
 interface SectionProps {
   form: UseFormReturn<ProductInputDto>;

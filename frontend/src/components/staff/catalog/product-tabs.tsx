@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles';
 import { Column, TextTabs } from '../../ui';
-import { ProductLegs } from './product-choices';
+import { ProductLegs } from './product-legs';
 import {
   ProductBasics,
   ProductOutline,

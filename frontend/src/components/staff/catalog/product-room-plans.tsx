@@ -1,0 +1,96 @@
+import { type ReactElement, useState } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import {
+  rememberRecord,
+  useStaffRecord,
+} from '../../../hooks/use-staff-records';
+import { staffRoomPlans } from '../../../services/staff-catalog-service';
+import { Button, Column, useField } from '../../ui';
+import { RecordSheet } from '../record-picker';
+import { ListError } from '../repeating-rows';
+import {
+  type ChoiceRowProps,
+  FREE,
+  ProductChoice,
+  type ProductForm,
+} from './product-choice';
+
+function RoomPlanRow({
+  index,
+  ...row
+}: Omit<ChoiceRowProps, 'path'> & { index: number }): ReactElement {
+  const labels = useCatalogLabels();
+  const { value, error } = useField({
+    control: row.form.control,
+    name: `roomPlans.${index}.roomPlanId`,
+  });
+  const plan = useStaffRecord(staffRoomPlans, value as string).data;
+  return (
+    <ProductChoice
+      {...row}
+      path={`roomPlans.${index}`}
+      label={plan && labels.roomPlan(plan)}
+      recordError={error}
+    />
+  );
+}
+
+export function ProductRoomPlans({
+  form,
+}: {
+  form: ProductForm;
+}): ReactElement {
+  const { t } = useTranslation();
+  const labels = useCatalogLabels();
+  const { control } = form;
+  const accommodationId = useWatch({ control, name: 'accommodationId' });
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'roomPlans',
+  });
+  const [adding, setAdding] = useState(false);
+  const rivals = fields.map((_plan, index) => `roomPlans.${index}` as const);
+  return (
+    <Column>
+      {fields.map((plan, index) => (
+        <RoomPlanRow
+          key={plan.id}
+          form={form}
+          index={index}
+          rivals={rivals}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      <ListError control={control} name="roomPlans" />
+      {accommodationId && (
+        <Button
+          variant="outline"
+          icon="plus"
+          label={t('staff.product.addRoomPlan')}
+          onPress={() => setAdding(true)}
+        />
+      )}
+      {adding && accommodationId && (
+        <RecordSheet
+          title={t('staff.product.addRoomPlan')}
+          source={staffRoomPlans}
+          params={{ accommodationId }}
+          describe={labels.roomPlan}
+          emptyHint={t('staff.product.makeFirst', {
+            menu: t('staff.menu.StaffAccommodations.title'),
+          })}
+          onClose={() => setAdding(false)}
+          onPick={(plan) => {
+            rememberRecord(staffRoomPlans, plan);
+            append(
+              { ...FREE, roomPlanId: plan.id, isDefault: fields.length === 0 },
+              { shouldFocus: false },
+            );
+          }}
+        />
+      )}
+    </Column>
+  );
+}
