@@ -42,13 +42,13 @@ export function seatsLeftSql(departure: string): string {
   return `(${departure}.seats_total - ${departure}.seats_held - ${departure}.seats_sold)`;
 }
 
-/** The ids of a destination and of every place inside it. */
+/** The ids of a destination and of every place inside it. A join in place of the inner array would read every destination. */
 export function placesWithinSql(destinationId: string): string {
   return `array(
     with recursive within (id) as (
       select ${destinationId}
       union
-      select child.id from destination child join within on child.parent_id = within.id
+      select unnest(array(select child.id from destination child where child.parent_id = within.id)) from within
     )
     select id from within)`;
 }

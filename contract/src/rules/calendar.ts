@@ -49,6 +49,8 @@ export function dateInZone(instant: Date, zone: string): string {
 
 /** The instant at which clocks in `zone` show `time` (`HH:mm`) on `date`. */
 export function instantInZone(date: string, time: string, zone: string): Date {
+  if (zone === AGENCY_ZONE)
+    return new Date(Date.parse(`${date}T${time}Z`) - JAPAN_OFFSET_MS);
   return DateTime.fromISO(`${date}T${time}`, { zone }).toJSDate();
 }
 
