@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import {
+  AndroidConfig,
   type ConfigPlugin,
   withAndroidManifest,
   withEntitlementsPlist,
@@ -23,6 +24,16 @@ const withCompanionQuery: ConfigPlugin = (config) =>
         },
       ],
     });
+    return mod;
+  });
+
+/** Lets a trial build reach the demo on the local network, which iOS allows as it is. */
+const withCleartextDemo: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    if (process.env.SERVER_URL?.startsWith('http:'))
+      AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$[
+        'android:usesCleartextTraffic'
+      ] = 'true';
     return mod;
   });
 
@@ -101,6 +112,11 @@ const config: ExpoConfig = {
         backgroundColor: '#FFFFFF',
       },
     ],
+    [
+      'expo-notifications',
+      // Android draws only an icon's outline, so the app's own would be a blank disc.
+      { icon: './assets/notification-icon.png', color: '#1F6FA5' },
+    ],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     ...(firebaseFiles
@@ -114,5 +130,5 @@ const config: ExpoConfig = {
 };
 
 export default withFirebaseLinkage(
-  withoutRemotePush(withCompanionQuery(config)),
+  withoutRemotePush(withCleartextDemo(withCompanionQuery(config))),
 );

@@ -33,7 +33,7 @@ async function serveToPhone(): Promise<void> {
   );
 
   console.log(
-    '\nAnyone on this network can reach the demo while it runs. Scan the code with Expo Go.\n',
+    '\nAnyone on this network can reach the demo while it runs. Scan the code with Expo Go.\nOn an iPhone, first sign in to one Expo account in Expo Go and with `npx expo login`.\n',
   );
   const expo = spawn(
     process.execPath,

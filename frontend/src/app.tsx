@@ -15,7 +15,7 @@ import { RootNavigator } from './navigation/root-navigator';
 import { AREAS } from './navigation/routes';
 import { watchConnectivity } from './services/device/connectivity';
 import { startCrashReports } from './services/device/crash-reports';
-import { setPageLanguage } from './services/device/page-language';
+import { setPageLanguage } from './services/device/page';
 import { takeGrantFromLaunch } from './services/device/sign-in-page';
 import { errorText } from './services/error-text';
 import { persistOptions, queryClient } from './services/query-client';

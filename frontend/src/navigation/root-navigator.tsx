@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { noteScreens, restoreScreens } from '../services/device/outside-page';
 import { useSession } from '../stores/session.store';
 import { colors } from '../styles';
@@ -35,7 +34,6 @@ function Background({ useWork }: { useWork: () => void }): null {
 }
 
 export function RootNavigator(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigationContainerRef<RootParams>();
   const [initialState] = useState(restoreScreens);
   const [ready, setReady] = useState(false);
@@ -61,12 +59,7 @@ export function RootNavigator(): ReactElement {
       theme={THEME}
       linking={linking}
       initialState={initialState}
-      documentTitle={{
-        formatter: (options) =>
-          [...new Set([options?.title, t('common.appName')])]
-            .filter(Boolean)
-            .join(' · '),
-      }}
+      documentTitle={{ enabled: false }}
       onStateChange={noteScreens}
       onReady={() => {
         noteScreens(navigation.getRootState());

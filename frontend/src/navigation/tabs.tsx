@@ -2,10 +2,10 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName, Tappable, Text } from '../components/ui';
 import type { TabName } from '../hooks/use-navigation';
 import { colors, radius, readable, spacing } from '../styles';
@@ -42,6 +42,7 @@ const TABS: Record<TabName, Tab & { icon: IconName; activeIcon: IconName }> = {
 export const TAB_NAMES = Object.keys(TABS) as TabName[];
 
 const Navigator = createBottomTabNavigator();
+const UNPAINTED = { contentVisibility: 'hidden' } as ViewStyle;
 const useNoBadge = (): number => 0;
 
 function TabButton({
@@ -120,11 +121,14 @@ function TabBar({
   );
 }
 
-/** In a browser a tab stays in the page behind the open one, where a keyboard would still reach it. */
+/** In a browser a tab stays behind the open one, where it would still be painted and reached by keyboard. */
 function TabPage({ children }: { children: ReactNode }): ReactElement {
-  const webProps = { inert: !useIsFocused() };
+  const route = useRoute();
+  const inert = useNavigationState(
+    ({ routes, index }) => routes[index].key !== route.key,
+  );
   return (
-    <View {...webProps} style={styles.page}>
+    <View {...{ inert }} style={[styles.page, inert && UNPAINTED]}>
       {children}
     </View>
   );

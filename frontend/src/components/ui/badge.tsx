@@ -20,7 +20,7 @@ export function Badge({
 }: BadgeProps): ReactElement {
   const { fill, ink } = TONES[tone];
   return (
-    <Row>
+    <Row style={styles.frame}>
       <Row gap="xs" style={[styles.badge, { backgroundColor: colors[fill] }]}>
         {icon && <Icon name={icon} size={14} color={ink} />}
         <Text variant="caption" bold color={ink}>
@@ -32,6 +32,7 @@ export function Badge({
 }
 
 const styles = StyleSheet.create({
+  frame: { maxWidth: '100%' },
   badge: {
     flexShrink: 1,
     paddingHorizontal: spacing.sm,

@@ -37,7 +37,12 @@ export function Banner({
       align="flex-start"
       style={[styles.banner, { backgroundColor: colors[look.fill] }]}
     >
-      <Icon name={icon ?? look.icon} size={20} color={look.ink} />
+      <Icon
+        name={icon ?? look.icon}
+        size={20}
+        color={look.ink}
+        beside="small"
+      />
       <Column grow gap="xs">
         {title ? (
           <Text variant="small" bold color={look.ink}>

@@ -82,6 +82,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.input,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+export * from './after-first-frame';
 export * from './badge';
 export * from './banner';
 export * from './button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { colors, spacing, type SpacingName } from '../../styles';
+import { colors, spacing, type SpacingName, stylesFor } from '../../styles';
 
 interface BoxProps extends ViewProps {
   gap?: SpacingName | 'none';
@@ -18,15 +18,18 @@ export function Column({
   style,
   ...props
 }: BoxProps): ReactElement {
-  const size = gap === 'none' ? 0 : spacing[gap];
-  // Not `gap`, which in a browser would win over a `rowGap` given in `style`.
-  const layout = {
-    rowGap: size,
-    columnGap: size,
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View {...props} style={[layout, grow && styles.grow, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        gaps[gap],
+        align === 'center' ? styles.centred : align && { alignItems: align },
+        justify && { justifyContent: justify },
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
 }
 
 export function Row({
@@ -50,7 +53,14 @@ export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
 
+// Not `gap`, which in a browser would win over a `rowGap` given in `style`.
+const gaps = stylesFor({ ...spacing, none: 0 }, (size) => ({
+  rowGap: size,
+  columnGap: size,
+}));
+
 const styles = StyleSheet.create({
+  centred: { alignItems: 'center' },
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },

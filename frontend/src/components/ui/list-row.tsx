@@ -119,9 +119,7 @@ export function Fact({
 }): ReactElement {
   return (
     <Row align="flex-start">
-      <View style={styles.factIcon}>
-        <Icon name={icon} size={18} color="secondaryText" />
-      </View>
+      <Icon name={icon} size={18} color="secondaryText" beside="small" />
       <Text variant="small">{text}</Text>
     </Row>
   );
@@ -140,5 +138,4 @@ const styles = StyleSheet.create({
   value: { maxWidth: '50%' },
   disabled: { opacity: 0.45 },
   detail: { flexShrink: 0, maxWidth: '70%' },
-  factIcon: { paddingTop: 1 },
 });

@@ -1,6 +1,6 @@
 import type { PictureDto } from '@travel-booking/contract';
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -24,8 +24,8 @@ export interface PictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** An uploaded picture at a size that fits, blurred until it has loaded. */
-export function Picture({
+/** An uploaded picture at a size that fits, blurred until it has loaded. Memoised, since in a browser each redraw forces a layout. */
+export const Picture = memo(function Picture({
   picture,
   alt = '',
   width,
@@ -62,7 +62,7 @@ export function Picture({
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,12 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useContext,
-  useEffect,
-} from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -15,8 +8,10 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '../../hooks/use-page-title';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { colors, readable, sizes, spacing } from '../../styles';
+import { AfterFirstFrame } from './after-first-frame';
 import { OfflineBanner } from './banner';
 import { Header, type HeaderProps } from './header';
 import { PinningContext, usePinnedBar } from './pinned-bar';
@@ -38,7 +33,6 @@ export interface ScreenProps extends Omit<HeaderProps, 'variant'> {
   /** Replaces the offline banner's text; `null` hides the banner. */
   offlineMessage?: string | null;
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
 }
 
 /** The frame of every screen: header, safe areas, keyboard, offline banner and readable width. */
@@ -52,17 +46,15 @@ export function Screen({
   wide,
   offlineMessage,
   onRefresh,
-  scrollRef,
   ...headerProps
 }: ScreenProps): ReactElement {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
   const refresh = usePullToRefresh(onRefresh);
   const { pinning, scrollProps, bar } = usePinnedBar();
-  const { title } = headerProps;
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  usePageTitle(headerProps.title);
 
+  const body = inTab ? <AfterFirstFrame>{children}</AfterFirstFrame> : children;
   const variant = header ?? (inTab ? 'large' : 'bar');
   const column = [readable, wide && styles.wide];
   const content = [column, styles.content, padded && styles.padded];
@@ -92,17 +84,16 @@ export function Screen({
         {scroll ? (
           <ScrollView
             {...scrollProps}
-            ref={scrollRef}
             // Lets a keyboard scroll a page that has nothing to focus.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={content}
             refreshControl={onRefresh && <RefreshControl {...refresh} />}
           >
-            <PinningContext value={pinning}>{children}</PinningContext>
+            <PinningContext value={pinning}>{body}</PinningContext>
           </ScrollView>
         ) : (
-          <View style={[content, styles.fill]}>{children}</View>
+          <View style={[content, styles.fill]}>{body}</View>
         )}
         {variant === 'none' && offline}
         {footer ? (

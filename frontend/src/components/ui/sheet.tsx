@@ -68,7 +68,12 @@ export function Sheet({
           ]}
         >
           <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2}>
+            <Text
+              variant="heading"
+              role="heading"
+              aria-level={2}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton
@@ -115,6 +120,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingTop: spacing.sm,
   },
+  title: { paddingVertical: spacing.sm },
   content: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.lg },
   footer: {
     paddingHorizontal: spacing.lg,

@@ -7,6 +7,7 @@ import {
 import {
   type ColorName,
   colors,
+  stylesFor,
   type TextVariant,
   typography,
 } from '../../styles';
@@ -35,7 +36,8 @@ export function Text({
       style={[
         styles[variant],
         styles.base,
-        { color: colors[color], textAlign: align },
+        inks[color],
+        align && styles[align],
         bold && styles.bold,
         tabular && styles.tabular,
         style,
@@ -44,9 +46,14 @@ export function Text({
   );
 }
 
+const inks = stylesFor(colors, (color) => ({ color }));
+
 const styles = StyleSheet.create({
   ...typography,
   base: { flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   bold: { fontWeight: '700' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,11 +1,19 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { UpdateProfileDto } from '@travel-booking/contract';
+import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { renderScreen } from '../../../test/render';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { RequestError } from '../../services/request-error';
-import { Button, DateInput, QueryState, Screen, TextField } from '.';
+import {
+  Button,
+  BirthDateField,
+  DateInput,
+  QueryState,
+  Screen,
+  TextField,
+} from '.';
 
 function ProfileForm({ save }) {
   const { control, submit } = useDtoForm(UpdateProfileDto, {
@@ -69,26 +77,35 @@ test('a time-out offers a retry', () => {
   expect(timedOut.refetch).toHaveBeenCalled();
 });
 
+/** Returns the instant that the system's picker opened on. */
+function pickDate(buttonName, picked) {
+  fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+      : screen.UNSAFE_getByProps({ display: 'spinner' }).props;
+  act(() => picker.onValueChange({}, picked));
+  if (Platform.OS === 'ios')
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  return picker.value;
+}
+
 test('the system date picker gives back the day that was picked, late at night too', () => {
-  const openOnAndroid = jest.mocked(DateTimePickerAndroid.open);
   const onChange = jest.fn();
-  const picked = new Date(2027, 11, 3, 23, 30);
   renderScreen(
     <DateInput label="Departure" value="2027-12-01" onChange={onChange} />,
   );
-  fireEvent.press(
-    screen.getByRole('button', { name: 'Departure: Wed 1 Dec 2027' }),
-  );
-  if (Platform.OS === 'android') {
-    act(() => openOnAndroid.mock.calls[0][0].onValueChange({}, picked));
-  } else {
-    fireEvent(
-      screen.UNSAFE_getByProps({ display: 'spinner' }),
-      'valueChange',
-      {},
-      picked,
-    );
-    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-  }
+  pickDate('Departure: Wed 1 Dec 2027', new Date(2027, 11, 3, 23, 30));
   expect(onChange).toHaveBeenCalledWith('2027-12-03');
+});
+
+test('a birth date is typed or picked, and the picker opens at noon on what was typed', () => {
+  const Form = () => (
+    <BirthDateField control={useForm().control} name="born" label="Born" />
+  );
+  renderScreen(<Form />);
+  fireEvent.changeText(screen.getByLabelText('Born'), '19500723');
+  const start = pickDate('Open the calendar', new Date(1950, 6, 24, 12));
+  expect(start).toEqual(new Date(1950, 6, 23, 12));
+  expect(screen.getByDisplayValue('1950-07-24')).toBeTruthy();
 });

@@ -14,6 +14,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
+  openCalendar: 'Open the calendar',
   clear: 'Clear',
   close: 'Close',
   continue: 'Continue',

@@ -14,6 +14,7 @@ export const common: typeof english = {
   back: '戻る',
   cancel: 'キャンセル',
   choose: '選択してください',
+  openCalendar: 'カレンダーを開く',
   clear: 'クリア',
   close: '閉じる',
   continue: '次へ',

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { anonymousError } from '../../utils/anonymous-error';
 
@@ -19,7 +20,8 @@ async function connect(): Promise<Crashlytics> {
 
 /** Does nothing unless the app was built with the agency's Firebase files. */
 export function startCrashReports(): void {
-  if (Constants.expoConfig?.extra?.crashReports)
+  // Expo Go has no Firebase even then, and Metro treats a module that throws as fatal.
+  if (Constants.expoConfig?.extra?.crashReports && !isRunningInExpoGo())
     starting = connect().catch(() => null);
 }
 

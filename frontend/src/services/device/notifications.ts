@@ -1,9 +1,12 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from '../i18n';
 import type {
   DeviceNotification,
   DeviceNotifications,
   NoticeTarget,
+  NotificationPermission,
 } from './notification-types';
 
 const channelId = 'trips';
@@ -20,8 +23,10 @@ Notifications.setNotificationHandler({
   },
 });
 
-/** Android asks for permission only once a channel exists. On iOS this does nothing. */
+/** Android asks for permission only once a channel exists. */
 async function openChannel(): Promise<void> {
+  // Expo Go rejects the call, and shows notifications on a channel of its own.
+  if (Platform.OS !== 'android' || isRunningInExpoGo()) return;
   await Notifications.setNotificationChannelAsync(channelId, {
     name: i18n.t('messages.notices.title'),
     importance: Notifications.AndroidImportance.HIGH,
@@ -44,8 +49,7 @@ async function post(
 function readPermission({
   granted,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus):
-  'granted' | 'denied' | 'undetermined' {
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (granted) return 'granted';
   // Android reports "denied" before it has ever asked.
   return canAskAgain ? 'undetermined' : 'denied';

@@ -6,7 +6,14 @@ const OPTIONS = {
 
 /** Small values in the keychain. Reads are synchronous, so the first frame knows who is signed in. */
 export const secrets = {
-  read: (key: string): string | null => SecureStore.getItem(key, OPTIONS),
+  read(key: string): string | null {
+    try {
+      return SecureStore.getItem(key, OPTIONS);
+    } catch {
+      // Android's keystore can lose a key. Throwing here would crash every launch.
+      return null;
+    }
+  },
   write: (key: string, value: string): void =>
     SecureStore.setItem(key, value, OPTIONS),
   remove: (key: string): Promise<void> =>

@@ -1,55 +1,19 @@
-import DateTimePicker, {
-  DateTimePickerAndroid,
-} from '@react-native-community/datetimepicker';
-import { DateTime } from 'luxon';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { useFormat, useLocale } from '../../../hooks/use-format';
-import { Button } from '../button';
-import { Sheet } from '../sheet';
+import { useFormat } from '../../../hooks/use-format';
 import type { DateInputProps } from './date-input-props';
+import { useDatePicker } from './date-picker';
 import { PickerButton } from './field-frame';
 
-// The system pickers deal in instants. Reading and writing them in the phone's own
-// zone gives back the day that was picked, wherever the phone is.
-const toLocal = (value: string | null | undefined): Date | undefined =>
-  value ? DateTime.fromISO(value).toJSDate() : undefined;
-
-export function DateInput({
-  value,
-  onChange,
-  mode = 'date',
-  min,
-  max,
-  ...frame
-}: DateInputProps): ReactElement {
+export function DateInput(props: DateInputProps): ReactElement {
+  const { value, mode = 'date', label, hideLabel, hint, error } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const locale = useLocale();
-  const [draft, setDraft] = useState<Date | null>(null);
-  const limits = { mode, minimumDate: toLocal(min), maximumDate: toLocal(max) };
-
-  const choose = (picked: Date): void => {
-    const local = DateTime.fromJSDate(picked).toISO() ?? '';
-    setDraft(null);
-    onChange(mode === 'date' ? local.slice(0, 10) : local.slice(11, 16));
-  };
-  const open = (): void => {
-    const start = toLocal(value || min || max) ?? new Date();
-    if (Platform.OS !== 'android') return setDraft(start);
-    DateTimePickerAndroid.open({
-      ...limits,
-      value: start,
-      is24Hour: true,
-      onValueChange: (_, picked) => choose(picked),
-    });
-  };
-
+  const picker = useDatePicker(props);
   return (
     <>
       <PickerButton
-        {...frame}
+        {...{ label, hideLabel, hint, error }}
         text={
           value && mode === 'date'
             ? format.fullDate(value)
@@ -57,27 +21,9 @@ export function DateInput({
         }
         placeholder={t('common.choose')}
         icon={mode === 'date' ? 'calendar-outline' : 'clock-outline'}
-        onPress={open}
+        onPress={picker.open}
       />
-      {draft && (
-        <Sheet
-          visible
-          title={frame.label}
-          onClose={() => setDraft(null)}
-          footer={
-            <Button label={t('common.done')} onPress={() => choose(draft)} />
-          }
-        >
-          <DateTimePicker
-            {...limits}
-            value={draft}
-            display="spinner"
-            locale={locale}
-            themeVariant="light"
-            onValueChange={(_, picked) => setDraft(picked)}
-          />
-        </Sheet>
-      )}
+      {picker.sheet}
     </>
   );
 }

@@ -9,6 +9,7 @@ import {
 import { problemText } from '../../../services/error-text';
 import { ChipGroup, type Option } from '../chip';
 import { SwitchRow, type SwitchRowProps } from '../switch-row';
+import { BirthDateButton } from './birth-date-button';
 import { DateInput } from './date-input';
 import type { DateInputProps } from './date-input-props';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
@@ -52,6 +53,26 @@ export function TextField<Values extends FieldValues>({
       onChangeText={onChange}
       onBlur={onBlur}
       error={error}
+    />
+  );
+}
+
+/** Typed as digits, or on a phone chosen in the system's picker. */
+export function BirthDateField<Values extends FieldValues>(
+  props: FieldProps<Values, InputProps>,
+): ReactElement {
+  const { value, onChange } = useField(props);
+  return (
+    <TextField
+      {...props}
+      inputMode="numeric"
+      action={
+        <BirthDateButton
+          label={props.label}
+          typed={value ?? ''}
+          onChange={onChange}
+        />
+      }
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, spacing } from '../../../styles';
 import { Icon, type IconName } from '../icon';
@@ -6,6 +6,8 @@ import { FieldFrame, type FieldFrameProps, inputStyles } from './field-frame';
 
 export interface InputProps extends FieldFrameProps, TextInputProps {
   icon?: IconName;
+  /** A button inside the box, at its end. */
+  action?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -16,6 +18,7 @@ export function Input({
   hint,
   error,
   icon,
+  action,
   style,
   ...props
 }: InputProps): ReactElement {
@@ -41,6 +44,7 @@ export function Input({
             <Icon name={icon} color="secondaryText" />
           </View>
         )}
+        {action ? <View style={styles.action}>{action}</View> : null}
       </View>
     </FieldFrame>
   );
@@ -48,6 +52,13 @@ export function Input({
 
 const styles = StyleSheet.create({
   besideIcon: { paddingLeft: 42 },
+  action: {
+    position: 'absolute',
+    right: spacing.xs,
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+  },
   multiline: {
     minHeight: 104,
     paddingVertical: spacing.md,
