@@ -213,6 +213,9 @@ test('names are taken as typed, and a child who turns 12 is offered the adult pr
   ).toBeVisible();
   await expectAccessible(page);
 
+  await steps.button('Same family name: SATŌ').click();
+  await expect(page.getByText('On the ticket: SATO/KEN')).toBeVisible();
+  await expect(steps.field('Given name').nth(1)).toBeFocused();
   await steps.field('Family name').nth(1).fill('O’Neil');
   await steps.button('Book as an adult').click();
   await expect(page.getByRole('heading', { name: 'Adult 2' })).toBeVisible();

@@ -8,7 +8,14 @@ import { PAYMENT_JSON, refundFields } from './booking-sql';
 import type { Booking } from './booking.entity';
 
 const TRAVELLER_JSON = jsonObject(
-  columns('traveller', 'id', 'nameLatin', 'familyName', 'birthDate'),
+  columns(
+    'traveller',
+    'id',
+    'bookingId',
+    'nameLatin',
+    'familyName',
+    'birthDate',
+  ),
 );
 
 // The ids are in a sub-select so that PostgreSQL plans this once, not for each request.

@@ -47,6 +47,7 @@ export class BookedOptionsDto {
 
 export class TravellerDto {
   id!: string;
+  bookingId!: string;
   /** Family name first. */
   nameLatin!: string;
   familyName!: string;

@@ -15,6 +15,8 @@ interface NameFieldsProps<Values extends FieldValues> {
   control: Control<Values>;
   family: FieldPath<Values>;
   given: FieldPath<Values>;
+  /** The keyboard's return key was pressed in one of the two. */
+  onReturn?: (part: 'family' | 'given') => void;
 }
 
 // A keyboard's suggestions must never change the spelling of a name.
@@ -29,6 +31,7 @@ export function NameFields<Values extends FieldValues>({
   control,
   family,
   given,
+  onReturn,
 }: NameFieldsProps<Values>): ReactElement {
   const { t } = useTranslation();
   const [familyName, givenName]: string[] = useWatch({
@@ -55,6 +58,7 @@ export function NameFields<Values extends FieldValues>({
             {...AS_TYPED}
             control={control}
             name={family}
+            onSubmitEditing={() => onReturn?.('family')}
             label={t('booking.names.family')}
             placeholder={t('booking.names.familyExample')}
           />
@@ -64,6 +68,7 @@ export function NameFields<Values extends FieldValues>({
             {...AS_TYPED}
             control={control}
             name={given}
+            onSubmitEditing={() => onReturn?.('given')}
             label={t('booking.names.given')}
             placeholder={t('booking.names.givenExample')}
           />

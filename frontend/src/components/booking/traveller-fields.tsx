@@ -1,7 +1,9 @@
 import {
   ageOn,
+  cleanLatinName,
   isCalendarDate,
   isChildOn,
+  isLatinName,
   type PastTravellerDto,
   readDate,
 } from '@travel-booking/contract';
@@ -63,6 +65,17 @@ export function TravellerFields({
         isChild === isChildOn(person.birthDate, booking.departureDate),
     )
     .slice(0, MAX_SUGGESTIONS);
+  const focus = (field: keyof TravellerEntry): void =>
+    form.setFocus(`travellers.${index}.${field}`);
+  const leadFamily = cleanLatinName(entries[0].familyName);
+  const offersFamilyName =
+    index > 0 && suggestions.length === 0 && isLatinName(leadFamily);
+  const takeFamilyName = (): void => {
+    form.setValue(`travellers.${index}.familyName`, leadFamily, {
+      shouldValidate: true,
+    });
+    focus('givenName');
+  };
 
   return (
     <Card variant="outline">
@@ -88,8 +101,22 @@ export function TravellerFields({
             ))}
           </Row>
         )}
+        {offersFamilyName && (
+          <Row>
+            <Chip
+              role="button"
+              icon="account-multiple-outline"
+              selected={nameInput(entries[index]).familyName === leadFamily}
+              label={t('booking.names.sameFamily', { name: leadFamily })}
+              onPress={takeFamilyName}
+            />
+          </Row>
+        )}
         <NameFields
           control={control}
+          onReturn={(part) =>
+            focus(part === 'family' ? 'givenName' : 'birthDate')
+          }
           family={`travellers.${index}.familyName`}
           given={`travellers.${index}.givenName`}
         />

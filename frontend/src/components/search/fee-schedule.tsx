@@ -22,11 +22,18 @@ function FeeRow({
 }): ReactElement {
   const color = free ? 'success' : 'text';
   return (
-    <Row role="listitem" justify="space-between" gap="md" style={styles.row}>
+    <Row wrap role="listitem" style={styles.row}>
       <Text variant="small" bold={free} color={color}>
         {when}
       </Text>
-      <Text variant="small" bold tabular align="right" color={color}>
+      <Text
+        variant="small"
+        bold
+        tabular
+        align="right"
+        color={color}
+        style={styles.fee}
+      >
         {fee}
       </Text>
     </Row>
@@ -74,7 +81,9 @@ export function FeeSchedule({
 }
 
 const styles = StyleSheet.create({
+  fee: { flexGrow: 1 },
   row: {
+    rowGap: 0,
     paddingVertical: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

@@ -42,7 +42,12 @@ export function LegTimes({
           <Icon name={KIND_ICONS[leg.mode]} size={18} color="secondaryText" />
           <View style={styles.line} />
         </Row>
-        <Text variant="caption" color="secondaryText" align="center">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+        >
           {format.duration(legMinutes(leg, date))}
         </Text>
       </Column>

@@ -6,6 +6,7 @@ import type {
 export const booking = {
   title: 'Booking',
   offline: 'You’re offline. Booking needs a connection.',
+  holding: 'Holding your places…',
   unavailable: 'This date isn’t available',
   otherDates: 'See other dates',
   stepOf: 'Step {{step}} of {{steps}}',
@@ -41,6 +42,7 @@ export const booking = {
     given: 'Given name',
     familyExample: 'e.g. SATO',
     givenExample: 'e.g. HANA',
+    sameFamily: 'Same family name: {{name}}',
     onTicket: 'On the ticket: {{name}}',
     oneName: 'Only one name? Enter it as the family name.',
     birthDate: 'Date of birth',

@@ -67,6 +67,8 @@ export const search = {
     full: 'Full',
     noDeparture: 'No departure',
     cheapest: 'Lowest this month',
+    loading: 'Loading prices…',
+    offline: 'You’re offline. Prices will show once you’re connected.',
     legend:
       'Lowest total in yen for {{party}}. The month’s best is in bold green; “–” means no departure.',
   },

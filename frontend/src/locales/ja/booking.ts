@@ -3,6 +3,7 @@ import type { booking as english } from '../en/booking';
 export const booking: typeof english = {
   title: 'ご予約',
   offline: 'オフラインです。ご予約には接続が必要です。',
+  holding: '仮押さえしています…',
   unavailable: 'この日程はご予約いただけません',
   otherDates: 'ほかの日程を見る',
   stepOf: 'ステップ {{step}} / {{steps}}',
@@ -38,6 +39,7 @@ export const booking: typeof english = {
     given: '名（ローマ字）',
     familyExample: '例：SATO',
     givenExample: '例：HANA',
+    sameFamily: '同じ姓（{{name}}）を使う',
     onTicket: 'チケットの表記：{{name}}',
     oneName: '姓名の区別がない方は「姓」にご入力ください。',
     birthDate: '生年月日',

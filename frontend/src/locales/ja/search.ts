@@ -71,6 +71,8 @@ export const search: typeof english = {
     full: '満席',
     noDeparture: '設定なし',
     cheapest: '今月の最安値',
+    loading: '代金を読み込んでいます…',
+    offline: 'オフラインです。接続すると代金を表示します。',
     legend:
       '{{party}}の合計の最安値（円）です。緑の太字はこの月の最安値、「–」は設定なしです。',
   },

@@ -60,7 +60,12 @@ export function BookScreen(): ReactElement {
           action={{ label: t('booking.otherDates'), onPress: otherDates }}
         />
       ) : (
-        <QueryState query={hold} />
+        <QueryState
+          query={hold}
+          skeleton={
+            <EmptyState icon="timer-outline" title={t('booking.holding')} />
+          }
+        />
       )}
     </Screen>
   );

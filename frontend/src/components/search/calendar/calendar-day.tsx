@@ -114,7 +114,14 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: colors.sage, borderColor: colors.text },
   included: { backgroundColor: colors.sageFill },
   past: { opacity: 0.35 },
-  note: { fontSize: 11, lineHeight: 15, minHeight: 15, letterSpacing: -0.3 },
+  note: {
+    alignSelf: 'stretch',
+    textAlign: 'center',
+    fontSize: 11,
+    lineHeight: 15,
+    minHeight: 15,
+    letterSpacing: -0.3,
+  },
   holiday: {
     position: 'absolute',
     top: 7,

@@ -133,11 +133,15 @@ export function PriceCalendar({
         error={calendar.error}
         onRetry={() => void calendar.refetch()}
       />
-      <Text variant="caption" color="secondaryText">
-        {t('search.calendar.legend', {
-          party: format.party(filter.adults, filter.children),
-        })}
-      </Text>
+      {(days ?? !calendar.error) && (
+        <Text variant="caption" color="secondaryText">
+          {days
+            ? t('search.calendar.legend', {
+                party: format.party(filter.adults, filter.children),
+              })
+            : t(`search.calendar.${calendar.isPaused ? 'offline' : 'loading'}`)}
+        </Text>
+      )}
       {days?.map(
         ({ date, holiday }) =>
           holiday && (

@@ -7,9 +7,10 @@ import { spacing } from '../../../styles';
 import { DestinationArticles } from '../../articles/destination-articles';
 import { Column, TextTabs } from '../../ui';
 import { DepartureCalendar } from './departure-calendar';
+import { DeparturePrice } from './departure-price';
 import { HotelTab } from './hotel-tab';
 import { OutlineTab } from './outline-tab';
-import { PriceBreakdown, TermsTab } from './terms-tab';
+import { TermsTab } from './terms-tab';
 import { TransportTab } from './transport-tab';
 
 const TABS = ['outline', 'hotel', 'transport', 'prices', 'terms'] as const;
@@ -61,7 +62,7 @@ export function ProductTabs({
         )}
         {tab === 'prices' && <DepartureCalendar choice={choice} />}
         {tab === 'prices' && departure && (
-          <PriceBreakdown departure={departure} party={party} />
+          <DeparturePrice departure={departure} party={party} />
         )}
         {tab === 'terms' && (
           <TermsTab product={product} departure={departure} party={party} />

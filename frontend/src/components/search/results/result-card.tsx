@@ -8,10 +8,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
-import { colors, spacing } from '../../../styles';
+import { colors, sizes, spacing } from '../../../styles';
 import { Badge, Card, Column, Fact, Icon, Picture, Row, Text } from '../../ui';
 import { KIND_ICONS } from '../catalog-icons';
 import { arrivalClock } from '../leg-times';
@@ -66,6 +66,7 @@ export const ResultCard = memo(function ResultCard({
   const navigation = useNavigation();
   const format = useFormat();
   const text = useCatalogText();
+  const isWide = useWindowDimensions().width >= sizes.readableWidth;
   const { departure } = result;
   const days = lastTripDay(result, result.returnLeg);
   const open = (): void =>
@@ -78,7 +79,10 @@ export const ResultCard = memo(function ResultCard({
 
   return (
     <Card flush testID="result-card" onPress={open}>
-      <Picture picture={result.pictureIds[0]} aspectRatio={2.1} />
+      <Picture
+        picture={result.pictureIds[0]}
+        aspectRatio={isWide ? 3.4 : 2.1}
+      />
       <Column gap="sm" style={styles.body}>
         <Text variant="heading">{text.read(result, 'title')}</Text>
         <Column gap="xs">

@@ -86,7 +86,7 @@ export function ResultsToolbar({
 const styles = StyleSheet.create({
   bar: {
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
