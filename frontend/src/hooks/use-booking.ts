@@ -71,7 +71,7 @@ export function useBooking(bookingId: string): UseQueryResult<TimedBooking> {
 }
 
 /** Shows the server's latest word on a booking, which no older reply may then replace. */
-export async function showBooking(
+async function showBooking(
   queryClient: QueryClient,
   booking: BookingDto,
 ): Promise<void> {

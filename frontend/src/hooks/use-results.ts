@@ -57,12 +57,16 @@ export function useResults(): Results {
   useEffect(() => {
     if (search.destinationId && !destination) return;
     const { departureAreaId, ...rest } = search;
-    editDraft({
-      ...rest,
-      ...(departureAreaId && { departureAreaId }),
-      typeChosen: true,
+    // These redraw the form and Home underneath, which the tap should not wait for.
+    const timer = setTimeout(() => {
+      editDraft({
+        ...rest,
+        ...(departureAreaId && { departureAreaId }),
+        typeChosen: true,
+      });
+      rememberSearch({ search, destination: destination ?? null });
     });
-    rememberSearch({ search, destination: destination ?? null });
+    return () => clearTimeout(timer);
   }, [search, destination]);
 
   return {

@@ -28,7 +28,7 @@ export interface ReceiptFacts {
 }
 
 /** The tax inside a tax-inclusive price, rounded down once for the whole receipt. */
-export function includedTax(amountYen: number): number {
+function includedTax(amountYen: number): number {
   return Math.floor(
     (amountYen * CONSUMPTION_TAX_PERCENT) / (100 + CONSUMPTION_TAX_PERCENT),
   );

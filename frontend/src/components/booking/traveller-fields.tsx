@@ -17,7 +17,7 @@ import {
   nameInput,
   type TravellerEntry,
 } from '../../utils/traveller-entry';
-import { Banner, Card, Chip, Column, Row, Text, TextField } from '../ui';
+import { Banner, BirthDateField, Card, Chip, Column, Row, Text } from '../ui';
 import { NameFields } from './name-fields';
 
 export interface NamesForm {
@@ -120,12 +120,11 @@ export function TravellerFields({
           family={`travellers.${index}.familyName`}
           given={`travellers.${index}.givenName`}
         />
-        <TextField
+        <BirthDateField
           control={control}
           name={`travellers.${index}.birthDate`}
           label={t('booking.names.birthDate')}
           placeholder={t('booking.names.birthDateExample')}
-          inputMode="numeric"
           hint={
             age >= 0
               ? t('booking.names.born', {

@@ -2,12 +2,16 @@ import { lastTripDay } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AfterFirstFrame } from '../../components/search/after-first-frame';
 import { BookFooter } from '../../components/search/product/book-footer';
 import { ProductGallery } from '../../components/search/product/product-gallery';
 import { ProductTabs } from '../../components/search/product/product-tabs';
 import { TripChoice } from '../../components/search/product/trip-choice';
-import { Column, QueryState, Screen } from '../../components/ui';
+import {
+  AfterFirstFrame,
+  Column,
+  QueryState,
+  Screen,
+} from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useProductChoice } from '../../hooks/use-product-choice';
 import { spacing } from '../../styles';

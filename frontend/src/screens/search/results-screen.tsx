@@ -1,12 +1,12 @@
 import { SEARCH_SORTS } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AfterFirstFrame } from '../../components/search/after-first-frame';
 import { NoResults } from '../../components/search/results/no-results';
 import { ResultCard } from '../../components/search/results/result-card';
 import { ResultsToolbar } from '../../components/search/results/results-toolbar';
 import { TransportSwitch } from '../../components/search/results/transport-switch';
 import {
+  AfterFirstFrame,
   ChipGroup,
   Column,
   ErrorBanner,

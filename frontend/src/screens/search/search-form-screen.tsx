@@ -7,7 +7,6 @@ import {
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AfterFirstFrame } from '../../components/search/after-first-frame';
 import { DatesSheet } from '../../components/search/calendar/dates-sheet';
 import { DestinationSheet } from '../../components/search/form/destination-sheet';
 import { NightsChips } from '../../components/search/form/nights-chips';
@@ -17,6 +16,7 @@ import { PartySteppers } from '../../components/search/party-steppers';
 import { RecentSearches } from '../../components/search/recent-searches';
 import { SummaryButton } from '../../components/search/summary-button';
 import {
+  AfterFirstFrame,
   ChipGroup,
   Column,
   Divider,

@@ -1,7 +1,6 @@
 import { monthOf } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AfterFirstFrame } from '../after-first-frame';
 import { firstOnSale } from '../../../hooks/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
@@ -15,7 +14,7 @@ import {
   tripFilter,
   type TripSearch,
 } from '../../../utils/trip-search';
-import { Button, ChipGroup, DateInput, Sheet } from '../../ui';
+import { AfterFirstFrame, Button, ChipGroup, DateInput, Sheet } from '../../ui';
 import { PriceCalendar } from './price-calendar';
 
 interface DatesSheetProps {
