@@ -1,10 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import {
-  AndroidConfig,
   type ConfigPlugin,
   withAndroidManifest,
   withEntitlementsPlist,
-  withPodfileProperties,
 } from 'expo/config-plugins';
 import firebaseFiles from './firebase-files';
 
@@ -27,27 +25,10 @@ const withCompanionQuery: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** Lets a trial build reach the demo on the local network, which iOS allows as it is. */
-const withCleartextDemo: ConfigPlugin = (config) =>
-  withAndroidManifest(config, (mod) => {
-    if (process.env.SERVER_URL?.startsWith('http:'))
-      AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$[
-        'android:usesCleartextTraffic'
-      ] = 'true';
-    return mod;
-  });
-
 /** Notifications are raised on the device, so the app needs no remote push entitlement. */
 const withoutRemotePush: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
-    return mod;
-  });
-
-/** Firebase's iOS SDK comes through Swift Package Manager, which needs dynamic frameworks. */
-const withFirebaseLinkage: ConfigPlugin = (config) =>
-  withPodfileProperties(config, (mod) => {
-    if (firebaseFiles) mod.modResults['ios.useFrameworks'] = 'dynamic';
     return mod;
   });
 
@@ -93,6 +74,22 @@ const config: ExpoConfig = {
   // Set for the web build alone: a base path would also move a phone build's assets.
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
   plugins: [
+    // Listed first so that it runs last: it removes the line that Firebase's plugin looks for.
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // Built with Xcode 27, an app without scenes is stopped at launch.
+          enableSceneSupport: true,
+          // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+          ...(firebaseFiles && { useFrameworks: 'dynamic' }),
+        },
+        // Lets a trial build reach the demo on the local network, which iOS allows as it is.
+        android: {
+          usesCleartextTraffic: process.env.SERVER_URL?.startsWith('http:'),
+        },
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -129,6 +126,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default withFirebaseLinkage(
-  withoutRemotePush(withCleartextDemo(withCompanionQuery(config))),
-);
+export default withoutRemotePush(withCompanionQuery(config));
