@@ -9,6 +9,7 @@ import { PriceCalendarService } from './search/price-calendar.service';
 import { SearchController } from './search/search.controller';
 import { SearchService } from './search/search.service';
 import { SuggestionsService } from './search/suggestions.service';
+import { WideSearches } from './search/wide-searches';
 
 @Module({
   controllers: [
@@ -21,6 +22,7 @@ import { SuggestionsService } from './search/suggestions.service';
     SearchService,
     PriceCalendarService,
     SuggestionsService,
+    WideSearches,
     DestinationsService,
     ProductsService,
     DeparturesService,

@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import {
   addDays,
+  AGENCY_ZONE,
   ageOn,
   dateInZone,
   daysBetween,
+  instantInZone,
   isPastDate,
   todayInJapan,
   weekdayOf,
@@ -42,5 +44,18 @@ test('date arithmetic agrees with luxon', () => {
       expect(daysBetween(today, addDays(today, days))).toBe(days);
     }),
     { seed: 3 },
+  );
+});
+
+it('places a Japanese time where the zone database does', () => {
+  fc.assert(
+    fc.property(fc.nat(20_000), fc.nat(24 * 60 - 1), (day, minute) => {
+      const date = addDays('2000-01-01', day);
+      const time = new Date(minute * 60_000).toISOString().slice(11, 16);
+      expect(instantInZone(date, time, AGENCY_ZONE)).toEqual(
+        instantInZone(date, time, 'Japan'),
+      );
+    }),
+    { seed: 1 },
   );
 });

@@ -48,13 +48,6 @@ const resultFields: SqlFields<SearchResultDto> = {
 
 const RESULT_JSON = jsonObject(resultFields);
 
-/** How a product's own departures are ranked. */
-function bestFirst({ sort, children, dateTo }: ProductSearchQueryDto): string {
-  if (sort === 'departure') return 'date';
-  // For adults alone this is the same order, and an index has it ready for an open-ended search.
-  return children || dateTo ? 'total_yen, date' : 'price_per_adult, date';
-}
-
 /** Ranks on the few columns that decide the order, and only then describes one page. */
 export function searchStatement(
   query: ProductSearchQueryDto,
@@ -83,7 +76,7 @@ export function searchStatement(
       page.matches, page.total_yen as "totalYen", page.date, page.product_id as "productId"
     from (
       select * from (
-        select departure.*, count(*) over () as matches from ${bestDeparturesSql(sql, bestFirst(query))}
+        select departure.*, count(*) over () as matches from ${bestDeparturesSql(sql, byPrice ? sql.cheapestFirst : 'date')}
       ) matched
       where ${afterCursor}
       order by ${order}, product_id

@@ -13,6 +13,7 @@ import { Access } from '../../common/access';
 import { PriceCalendarService } from './price-calendar.service';
 import { SearchService } from './search.service';
 import { SuggestionsService } from './suggestions.service';
+import { WideSearches } from './wide-searches';
 
 @Controller()
 @Access('public')
@@ -21,6 +22,7 @@ export class SearchController {
     private readonly search: SearchService,
     private readonly calendar: PriceCalendarService,
     private readonly suggestions: SuggestionsService,
+    private readonly wide: WideSearches,
   ) {}
 
   /** Each product once, at its cheapest or earliest departure that has room for the party. */
@@ -28,7 +30,7 @@ export class SearchController {
   @Header('Content-Type', 'application/json; charset=utf-8')
   @ApiOkResponse({ type: SearchResultPageDto })
   products(@Query() query: ProductSearchQueryDto): Promise<string> {
-    return this.search.searchAsJson(query);
+    return this.wide.inTurn(query, () => this.search.searchAsJson(query));
   }
 
   /** The party's lowest total for each day of a month. */
@@ -36,7 +38,7 @@ export class SearchController {
   priceCalendar(
     @Query() query: PriceCalendarQueryDto,
   ): Promise<PriceCalendarDto> {
-    return this.calendar.month(query);
+    return this.wide.inTurn(query, () => this.calendar.month(query));
   }
 
   /** The cheapest stay+rail beside the cheapest stay+flight; `market` and `type` are ignored. */
@@ -44,12 +46,12 @@ export class SearchController {
   transportComparison(
     @Query() filter: DatedTripFilterDto,
   ): Promise<TransportComparisonDto> {
-    return this.search.compareTransport(filter);
+    return this.wide.inTurn(filter, () => this.search.compareTransport(filter));
   }
 
   /** Nearby dates and places in the same region, for a search that finds nothing. */
   @Get('search-suggestions')
   suggest(@Query() filter: DatedTripFilterDto): Promise<SearchSuggestionsDto> {
-    return this.suggestions.suggest(filter);
+    return this.wide.inTurn(filter, () => this.suggestions.suggest(filter));
   }
 }

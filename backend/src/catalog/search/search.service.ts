@@ -70,7 +70,7 @@ export class SearchService {
         select type, total_yen as "lowestTotalYen", date, ${OUTBOUND_LEG} as leg
         from (
           select distinct on (product.type) product.type, departure.product_id, departure.date, departure.total_yen
-          from ${bestDeparturesSql(sql, 'total_yen, date')}
+          from ${bestDeparturesSql(sql, sql.cheapestFirst)}
           order by product.type, departure.total_yen, departure.date, departure.product_id
         ) cheapest
         order by type desc`),

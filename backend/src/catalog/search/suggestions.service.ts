@@ -51,7 +51,8 @@ export class SuggestionsService {
     const around = saleWindow(
       {
         dateFrom: addDays(asked.from, -NEARBY_DAYS),
-        dateTo: addDays(lastAsked, NEARBY_DAYS),
+        // With no last date, every later one was asked for already.
+        dateTo: filter.dateTo ? addDays(lastAsked, NEARBY_DAYS) : asked.from,
       },
       this.clock.now(),
     );

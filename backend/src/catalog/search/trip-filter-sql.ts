@@ -18,6 +18,8 @@ export interface TripFilterSql {
   departure: string;
   hasRoom: string;
   total: string;
+  /** Ranks one product's departures by the party's total. */
+  cheapestFirst: string;
 }
 
 function partyOf({ adults = 1, children = 0 }: TripFilterDto): Party {
@@ -116,6 +118,11 @@ export function tripFilterSql(
     departure: conditions.filter(Boolean).join(' and '),
     hasRoom: `${seatsLeftSql('departure')} >= ${values.add(partySize(party), 'integer')}`,
     total,
+    // For adults alone this is the same order, and an index has it ready for an open-ended search.
+    cheapestFirst:
+      party.children === 0 && dates.to === OPEN_ENDED
+        ? 'price_per_adult, date'
+        : 'total_yen, date',
   };
 }
 
