@@ -1,7 +1,6 @@
 import type { PaymentDto } from '@travel-booking/contract';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { useCheckout } from '../../hooks/use-checkout';
 import { Banner, Fact, Section } from '../ui';
 import { BookedTerms } from './booked-terms';
@@ -25,21 +24,18 @@ export function PaymentStep(props: StepProps): ReactElement {
   const { booking, goTo } = props;
   const { t } = useTranslation();
   const checkout = useCheckout(booking);
-  const setback = checkout.isPending ? null : setbackOf(booking.payment);
-  // A phone returns from the payment page still scrolled down to the terms.
-  const scroll = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (setback) scroll.current?.scrollTo({ y: 0 });
-  }, [setback]);
+  const { payment } = booking;
+  const setback = checkout.isPending ? null : setbackOf(payment);
   const pay = (): void => {
     if (!checkout.isPending) checkout.mutate();
   };
   return (
     <StepFrame
+      // News of a payment starts the page from its top. A phone would come back still scrolled to the terms.
+      key={`${payment?.id} ${payment?.failure}`}
       {...props}
       step="payment"
       error={checkout.error}
-      scrollRef={scroll}
       action={{
         label: t('booking.payment.pay'),
         busy: checkout.isPending,

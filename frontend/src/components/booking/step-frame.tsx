@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TimedBooking } from '../../hooks/use-booking';
 import { useOnline } from '../../hooks/use-online';
 import { errorText } from '../../services/error-text';
@@ -25,7 +25,6 @@ interface StepFrameProps extends StepProps {
   step: BookingStep;
   action: Action;
   error: unknown;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -36,7 +35,6 @@ export function StepFrame({
   step,
   action,
   error,
-  scrollRef,
   children,
 }: StepFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -56,7 +54,6 @@ export function StepFrame({
           onPress={onClose}
         />
       }
-      scrollRef={scrollRef}
       offlineMessage={t('booking.offline')}
       top={
         <>
