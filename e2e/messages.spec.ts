@@ -52,10 +52,13 @@ test('pending messages go with their member’s sign-out, and are never sent as 
 }) => {
   const { member, trip, stored } = await memberWithTrip(server);
   await openAs(page, member, 'messages');
-  await button(page, new RegExp(trip.number)).click();
-  await expect(page.getByText('No messages yet')).toBeVisible();
+  const thread = button(page, new RegExp(trip.number));
+  await expect(thread).toBeVisible();
   await context.setOffline(true);
+  await expect(page.getByText('You’re offline').last()).toBeVisible();
+  await thread.click();
   await write(page, 'A private matter');
+  await expect(page.getByText('Earlier messages will appear')).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Account' }).click();
   await button(page, 'Sign out').click();

@@ -9,6 +9,7 @@ import { useSavedTrips } from '../stores/saved-trips.store';
 import { syncTrips } from '../stores/trip-sync';
 import { useSession } from '../stores/session.store';
 import { planReminders } from '../utils/reminder-plan';
+import { useAgency } from './use-agency';
 import { useLocale } from './use-format';
 import { useOpenNotice } from './use-notices';
 import { useNotificationPermission } from './use-notification-permission';
@@ -90,6 +91,8 @@ function useScheduledReminders(): void {
 /** Runs for the life of the app. */
 export function useLiveUpdates(): void {
   useSocket();
+  // Asked for now, so that staff hours show in a thread first opened offline.
+  useAgency();
   useRaisedNotices();
   useScheduledReminders();
 }

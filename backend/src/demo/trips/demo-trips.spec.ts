@@ -34,8 +34,9 @@ it('has a past trip and a cancelled one', async () => {
   ]);
 });
 
-it('leaves the member a reply and one other notice to read', async () => {
-  expect((await member.http.get('/notices')).body.unreadCount).toBe(2);
+it('leaves the member three notices to read, tomorrow’s reminder among them', async () => {
+  await app.runJobs();
+  expect((await member.http.get('/notices')).body.unreadCount).toBe(3);
 });
 
 it.each([0, 1, 200])(

@@ -52,8 +52,12 @@ export function ConversationFrame({
     );
   }
 
+  const isUnknownOffline = query.fetchStatus === 'paused' && !query.data;
   const footer = (
     <>
+      {isUnknownOffline && messages.length > 0 && (
+        <Banner tone="neutral" message={t('messages.thread.historyLater')} />
+      )}
       {isExpired ? (
         <Banner
           tone="warning"
@@ -81,7 +85,6 @@ export function ConversationFrame({
       />
     </>
   );
-  const isUnknownOffline = query.fetchStatus === 'paused' && !query.data;
 
   return (
     <Screen

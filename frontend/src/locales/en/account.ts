@@ -15,7 +15,7 @@ export const account = {
     lead: 'These fill in your next bookings, so spell your name as in your passport. Existing bookings don’t change.',
     birthDate: 'Date of birth',
     nameLocal: 'Name in your own script',
-    nameLocalExample: '佐藤 花',
+    nameLocalExample: 'e.g. 佐藤 花',
     phone: 'Phone',
   },
   notifications: {

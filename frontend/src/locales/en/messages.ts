@@ -15,6 +15,9 @@ export const messages = {
     empty: 'No messages yet',
     emptyHint: 'Each trip you book gets its own conversation with our staff.',
     findTrip: 'Find a trip',
+    agent: 'Members’ messages are in the inbox',
+    agentHint: 'This list is for your own trips.',
+    openInbox: 'Open the inbox',
   },
   thread: {
     field: 'Message',
@@ -37,7 +40,7 @@ export const messages = {
       'Hear about replies and itinerary changes, and get a reminder before you leave.',
     turnOn: 'Turn on notifications',
     refused:
-      'Notifications are off in this device’s settings. Everything still appears under Notices.',
+      'Notifications are off. To be alerted, turn them on in this device’s settings.',
   },
   notices: {
     title: 'Notices',

@@ -17,7 +17,7 @@ export const account: typeof english = {
     lead: '次回のご予約から自動で入力されます。お名前はパスポートと同じ綴りでご登録ください。既存のご予約は変わりません。',
     birthDate: '生年月日',
     nameLocal: 'お名前（漢字など）',
-    nameLocalExample: '佐藤 花',
+    nameLocalExample: '例：佐藤 花',
     phone: '電話番号',
   },
   notifications: {

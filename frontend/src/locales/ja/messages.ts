@@ -22,6 +22,9 @@ export const messages: typeof english = {
     empty: 'メッセージはまだありません',
     emptyHint: 'ご予約後は、旅行ごとにスタッフとメッセージでやり取りできます。',
     findTrip: '旅行を探す',
+    agent: 'お客様のメッセージは受信箱へ',
+    agentHint: 'ここにはご自身の旅行のやり取りが表示されます。',
+    openInbox: '受信箱を開く',
   },
   thread: {
     field: 'メッセージ本文',
@@ -44,7 +47,7 @@ export const messages: typeof english = {
       'スタッフからの返信や旅程の変更、ご出発前のご案内を通知でお届けします。',
     turnOn: '通知をオンにする',
     refused:
-      '端末の設定で通知がオフになっています。届いた内容は「お知らせ」ですべて確認できます。',
+      '通知がオフになっています。受け取るには、端末の設定でオンにしてください。',
   },
   notices: {
     title: 'お知らせ',

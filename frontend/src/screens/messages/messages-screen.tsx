@@ -45,9 +45,36 @@ function HeaderActions(): ReactElement {
   );
 }
 
+function NoThreads(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const isAgent = useSession(({ user }) => user?.role === 'agent');
+  return isAgent ? (
+    <EmptyState
+      icon="inbox-outline"
+      title={t('messages.list.agent')}
+      message={t('messages.list.agentHint')}
+      action={{
+        label: t('messages.list.openInbox'),
+        onPress: () => navigation.navigate('StaffInbox'),
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon="message-text-outline"
+      title={t('messages.list.empty')}
+      message={t('messages.list.emptyHint')}
+      action={{
+        label: t('messages.list.findTrip'),
+        onPress: () => openTab('Home'),
+      }}
+    />
+  );
+}
+
 export function MessagesScreen(): ReactElement {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
   const isGuest = useSession(({ user }) => user === null);
   const threads = useThreads();
   const { permission } = useNotificationPermission();
@@ -74,17 +101,7 @@ export function MessagesScreen(): ReactElement {
         header={
           permission === 'undetermined' ? <PermissionBanner /> : undefined
         }
-        empty={
-          <EmptyState
-            icon="message-text-outline"
-            title={t('messages.list.empty')}
-            message={t('messages.list.emptyHint')}
-            action={{
-              label: t('messages.list.findTrip'),
-              onPress: () => openTab('Home'),
-            }}
-          />
-        }
+        empty={<NoThreads />}
       />
     </Screen>
   );
