@@ -219,7 +219,8 @@ test.describe('with no catalog', () => {
       wordItem(2, '·', 'Dry ones'),
       wordItem(1, '2.', 'Map'),
       `<b style="font-weight:normal"><p><span style="font-weight:700;font-size:30px">Go</span> <u>early</u>, <a href="https://example.com/" class="ad">here</a> or <a href="ftp://example.com/">there</a>.<img src="/banner.png"></p></b>`,
-      `<table><tr><td>Bus</td><td>9:00</td></tr></table>`,
+      `<table><tr><td><h3>Getting there</h3><p>One.</p><p>Two.</p>`,
+      `<table><tr><td><p><a href="https://example.com/bus">Bus</a></p></td><td> 9:00 </td></tr></table></td></tr></table>`,
     ].join('\n');
     const editor = await server.as(EDITOR);
     await openAs(page, editor, 'staff/articles');
@@ -238,7 +239,8 @@ test.describe('with no catalog', () => {
       '<h2>Packing</h2>' +
         '<ol><li><p>Shoes</p><ul><li><p>Dry ones</p></li></ul></li><li><p>Map</p></li></ol>' +
         '<p><strong>Go</strong> early, <a href="https://example.com/">here</a> or there.</p>' +
-        '<p>Bus · 9:00</p>',
+        '<h3>Getting there</h3><p>One.</p><p>Two.</p>' +
+        '<p><a href="https://example.com/bus">Bus</a> · 9:00</p>',
     );
   });
 });

@@ -120,7 +120,8 @@ test('An agent edits an itinerary, its contacts and an airport’s status', asyn
   await openAs(page, agent, `staff/bookings/${trip.id}/itinerary`);
 
   await button(page, 'Add an item').click();
-  await page.getByLabel('Title', { exact: true }).fill('Sunset cruise');
+  await expect(page.getByLabel('Title', { exact: true })).toBeFocused();
+  await page.keyboard.type('Sunset cruise');
   await page.getByLabel('Start time', { exact: true }).fill('17:30');
   await page.getByLabel('End time', { exact: true }).fill('16:00');
   await button(page, 'Add a contact').click();

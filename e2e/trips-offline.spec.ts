@@ -65,6 +65,7 @@ test('tickets outlast a login portal and damaged storage; a withdrawn one goes a
   server,
 }) => {
   const { agent, trip, ticketPath } = await familyWithTickets(page, server);
+  await expect.poll(() => savedFileNames(page)).toContain('list_past.1.record');
   await context.route(
     (url) => !url.pathname.startsWith('/app/'),
     (route) =>
@@ -79,6 +80,8 @@ test('tickets outlast a login portal and damaged storage; a withdrawn one goes a
     page.getByText('Barcode not saved for SATO TARO.'),
   ).toBeVisible();
   await expect(page.getByText('This is your saved copy.')).toBeVisible();
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await expect(page.getByText('No past trips')).toBeVisible();
   await page.goto(ticketPath);
   await expectScans(page, 0);
 

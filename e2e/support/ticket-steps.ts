@@ -23,7 +23,8 @@ export async function familyWithTickets(page: Page, server: DemoServer) {
     place: 'Okinawa',
     type: 'stay_flight',
     inDays: 95,
-    names: FAMILY,
+    // The first name wraps, which takes room from the tallest barcode.
+    names: FAMILY.with(0, `${FAMILY[0]} MARGARETHE WILHELMINA`),
   });
   const trip = await issueBarcodes(agent, booked);
   await openAs(page, await server.as(EMAIL));

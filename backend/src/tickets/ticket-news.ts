@@ -9,8 +9,8 @@ export const ISSUED: TripNews = {
       body: `We have issued tickets for ${trip}. Open the app while you are online to save them to your phone.`,
     }),
     ja: (trip) => ({
-      title: 'チケットを発行しました',
-      body: `${trip}のチケットを発行しました。電波の届く場所でアプリを開き、端末に保存してください。`,
+      title: 'チケットを発券しました',
+      body: `${trip}のチケットを発券しました。電波の届く場所でアプリを開き、端末に保存してください。`,
     }),
   },
 };
@@ -23,8 +23,8 @@ export const REISSUED: TripNews = {
       body: `We have reissued a ticket for ${trip}, and the earlier one is no longer valid. Open the app while you are online to save the new one.`,
     }),
     ja: (trip) => ({
-      title: 'チケットを再発行しました',
-      body: `${trip}のチケットを再発行しました。以前のチケットはご利用いただけません。電波の届く場所でアプリを開き、新しいチケットを保存してください。`,
+      title: 'チケットを再発券しました',
+      body: `${trip}のチケットを再発券しました。以前のチケットはご利用いただけません。電波の届く場所でアプリを開き、新しいチケットを保存してください。`,
     }),
   },
 };

@@ -10,10 +10,9 @@ import { BY_CURSOR } from '../services/query-client';
 import type { EndedGroup } from '../services/trip-archive';
 import { fetchTripList } from '../services/trips-service';
 import { openSavedTrips } from '../stores/saved-trips.store';
+import { endedListKey } from '../stores/trip-sync';
 
 type Pages = InfiniteData<TripListDto, unknown>;
-
-const listKey = (group: EndedGroup): string[] => ['trips', 'list', group];
 
 /** Past or cancelled trips. The pages seen last replace the sync's copy, which is read only when the list is opened. */
 export function useEndedTrips(
@@ -22,7 +21,7 @@ export function useEndedTrips(
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     ...BY_CURSOR,
-    queryKey: listKey(group),
+    queryKey: endedListKey(group),
     queryFn: ({ pageParam }) => fetchTripList(group, pageParam),
     staleTime: 0,
   });
@@ -46,7 +45,7 @@ export function useEndedTrips(
           pageParams: [undefined],
         };
         queryClient.setQueryData<Pages>(
-          listKey(group),
+          endedListKey(group),
           (newer) => (newer ? undefined : saved),
           { updatedAt: 0 },
         );

@@ -11,7 +11,7 @@ import type {
 } from '@travel-booking/contract';
 import { useState } from 'react';
 import type { PickedPhoto } from '../services/device/photo-library';
-import { hasErrorCode } from '../services/request-error';
+import { hasErrorCode, RequestError } from '../services/request-error';
 import {
   fetchStaffTickets,
   issueTickets,
@@ -24,6 +24,7 @@ import {
   NO_DRAFTS,
   placeCode,
   slotsOf,
+  withoutIssued,
   type Drafts,
   type LooseCode,
   type Slot,
@@ -55,13 +56,34 @@ export function useTicketedTrip(
   });
 }
 
+type FilePicker = () => Promise<PickedPhoto | null>;
+
+export interface BarcodeReader {
+  readFrom: (picker: FilePicker) => void;
+  isReading: boolean;
+  /** The server's refusal, or the picker's, which rejects a file that it can't open. */
+  error: Error | null;
+}
+
 export function useBarcodeReader(
   onRead: (barcodes: ReadBarcodeDto[]) => void,
-): UseMutationResult<ReadBarcodeDto[], Error, PickedPhoto> {
-  return useMutation({
+): BarcodeReader {
+  const read = useMutation({
     mutationFn: readBarcodeFile,
     onSuccess: (barcodes) => onRead(barcodes),
   });
+  const pick = useMutation({
+    mutationFn: (picker: FilePicker) =>
+      picker().catch(() => {
+        throw new RequestError('file_unsupported');
+      }),
+    onSuccess: (file) => void (file && read.mutate(file)),
+  });
+  return {
+    readFrom: pick.mutate,
+    isReading: read.isPending,
+    error: pick.error ?? read.error,
+  };
 }
 
 export interface TicketDesk {
@@ -94,18 +116,18 @@ export function useTicketDesk({ trip, tickets }: TicketedTrip): TicketDesk {
   const drafted = slots.filter(({ key }) => key in drafts.bySlot);
 
   const issue = useMutation({
-    mutationFn: () =>
-      issueTickets({
+    mutationFn: async () => {
+      const sent = drafts.bySlot;
+      await issueTickets({
         bookingId: trip.id,
         tickets: drafted.map(({ key, ticket }) => {
-          const { input, barcode } = drafts.bySlot[key];
+          const { input, barcode } = sent[key];
           return { ...input, barcodeId: barcode?.id, version: ticket?.version };
         }),
-      }),
-    onSuccess: () => {
-      setDrafts(({ loose }) => ({ bySlot: {}, loose }));
-      refreshAfterStaffWrite();
+      });
+      setDrafts((current) => withoutIssued(current, sent));
     },
+    onSuccess: refreshAfterStaffWrite,
     onError: reloadOnConflict,
   });
   const withdraw = useMutation({
@@ -115,7 +137,7 @@ export function useTicketDesk({ trip, tickets }: TicketedTrip): TicketDesk {
   });
 
   const change = (next: (current: Drafts) => Drafts): void => {
-    issue.reset();
+    if (!issue.isPending) issue.reset();
     withdraw.reset();
     setDrafts(next);
   };

@@ -56,11 +56,6 @@ export class TripArchive {
     return this.newestOf(await generationsOf(key).catch(() => []));
   }
 
-  /** Goes by the file's name, and reads nothing. */
-  async has(key: keyof Records): Promise<boolean> {
-    return (await generationsOf(key).catch(() => [])).length > 0;
-  }
-
   async readLiveTrips(): Promise<TripDto[]> {
     const generations = await listGenerations().catch(() => []);
     const keys = new Set(

@@ -34,7 +34,7 @@ import {
   startSession,
   useSession,
 } from './session.store';
-import { syncTrips } from './trip-sync';
+import { endedListKey, syncTrips } from './trip-sync';
 
 const hawaii = trip('hawaii', {
   tickets: [ticket('hana', 'h1'), ticket('taro', 't1')],
@@ -124,7 +124,9 @@ describe('a sync', () => {
     setTime('2027-04-01T00:00:00Z');
     network.trips = [okinawa];
     network.ended.cancelled.unshift(hawaii);
+    queryClient.setQueryData(endedListKey('cancelled'), { pages: [] });
     await syncTrips();
+    expect(queryClient.getQueryData(endedListKey('cancelled'))).toBeUndefined();
     expect([await listed('past'), await listed('cancelled')]).toEqual([
       ['kyoto'],
       ['hawaii', 'paris'],
@@ -312,6 +314,14 @@ describe('faulty storage', () => {
       fileNamed('live_hawaii').bytesSync().slice(0, 300),
     );
     await expectWholeAfterRestart();
+  });
+
+  it('fetches a damaged list of past trips again after a restart', async () => {
+    fileNamed('list_past').write('torn');
+    network.ended = { past: [trip('kyoto')] };
+    await restartApp();
+    await syncTrips();
+    expect(await (await openSavedTrips()).read('list_past')).toHaveLength(1);
   });
 
   it('starts empty when the folder cannot be read', async () => {

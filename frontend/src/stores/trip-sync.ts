@@ -1,7 +1,11 @@
 import { type TripDto, tripStatusAt } from '@travel-booking/contract';
 import { queryClient } from '../services/query-client';
 import { serverNow } from '../services/server-clock';
-import { ENDED_GROUPS, type TripArchive } from '../services/trip-archive';
+import {
+  ENDED_GROUPS,
+  type EndedGroup,
+  type TripArchive,
+} from '../services/trip-archive';
 import {
   fetchBarcode,
   fetchLiveTrips,
@@ -19,6 +23,12 @@ export const tripKey = (bookingId: string): string[] => [
   'trips',
   'detail',
   bookingId,
+];
+
+export const endedListKey = (group: EndedGroup): string[] => [
+  'trips',
+  'list',
+  group,
 ];
 
 /** The sync doesn't say why a trip left it, so its dates do, until the trip is fetched again. */
@@ -124,8 +134,13 @@ async function saveEndedLists(
   hasTripEnded: boolean,
 ): Promise<void> {
   for (const group of ENDED_GROUPS) {
-    if (!hasTripEnded && (await archive.has(`list_${group}`))) continue;
+    if (!hasTripEnded && (await archive.read(`list_${group}`))) continue;
     await archive.write(`list_${group}`, (await fetchTripList(group)).items);
+    // Pages still in memory are older, and offline they would be shown and saved in its place.
+    queryClient.removeQueries({
+      queryKey: endedListKey(group),
+      type: 'inactive',
+    });
   }
 }
 
@@ -140,10 +155,11 @@ async function syncOnce(): Promise<void> {
     await saveTrips(archive, trips);
     updateSavedTrips(archive, () => ({ etag }));
     await saveBarcodes(archive, trips);
-    await saveEndedLists(
-      archive,
-      known.trips.some((old) => !trips.some(({ id }) => id === old.id)),
-    );
+    if (etag !== known.etag || known.syncError)
+      await saveEndedLists(
+        archive,
+        known.trips.some((old) => !trips.some(({ id }) => id === old.id)),
+      );
   } catch (error) {
     syncError = error;
   }

@@ -3,6 +3,8 @@ import { radius } from './layout';
 
 /** Points, before the reader's text size is applied. Everything else is in `em`. */
 export const ARTICLE_FONT_SIZE = 17;
+/** The same in a browser, where `rem` follows the reader's text size. */
+export const ARTICLE_WEB_FONT_SIZE = `${ARTICLE_FONT_SIZE / 16}rem`;
 
 // A map pin, drawn with borders so that the page needs no picture or icon font.
 const PIN = `content: ''; display: inline-block; box-sizing: border-box; width: 0.72em; height: 0.72em; margin-right: 0.42em;

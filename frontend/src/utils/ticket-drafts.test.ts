@@ -10,6 +10,7 @@ import {
   NO_DRAFTS,
   placeCode,
   slotsOf,
+  withoutIssued,
 } from './ticket-drafts';
 
 const flight = {
@@ -82,6 +83,14 @@ describe('ticket drafts', () => {
       },
       loose: [],
     });
+  });
+
+  it('keeps a pass that was read while others were being issued', () => {
+    const sent = addBarcodes(NO_DRAFTS, [pass('a', 'SATO/HANA')], trip, slots);
+    const since = addBarcodes(sent, [pass('b', 'SATO/KEN')], trip, slots);
+    expect(Object.keys(withoutIssued(since, sent.bySlot).bySlot)).toEqual([
+      'out/ken',
+    ]);
   });
 
   it('leaves strangers, doubles and other codes to the agent, and asks to confirm a stranger', () => {

@@ -191,6 +191,14 @@ export function addBarcodes(
   }, drafts);
 }
 
+/** What was drafted or changed while the request was on its way stays. */
+export function withoutIssued(drafts: Drafts, sent: Drafts['bySlot']): Drafts {
+  const unsent = Object.entries(drafts.bySlot).filter(
+    ([key, draft]) => sent[key] !== draft,
+  );
+  return { ...drafts, bySlot: Object.fromEntries(unsent) };
+}
+
 export function mismatchesOf(
   pass: BoardingPassDto | null | undefined,
   { traveller, item }: Slot,

@@ -23,13 +23,15 @@ interface CardProps {
 }
 
 /** `Tue 5 Jan 2027 · 3 min read` */
-export function useByline(): (article: ArticleCardDto) => string {
+export function useByline(
+  wording: 'readingTime' | 'readingTimeShort' = 'readingTime',
+): (article: ArticleCardDto) => string {
   const { t } = useTranslation();
   const format = useFormat();
   return ({ publishedAt, readingMinutes }) =>
     [
       format.fullDate(todayInJapan(new Date(publishedAt))),
-      t('articles.readingTime', { minutes: readingMinutes }),
+      t(`articles.${wording}`, { minutes: readingMinutes }),
     ].join(' · ');
 }
 
@@ -100,7 +102,7 @@ export function ArticlePost({
 }
 
 export function ArticleRow({ article }: CardProps): ReactElement {
-  const byline = useByline();
+  const byline = useByline('readingTimeShort');
   return (
     <Opener article={article} style={styles.row}>
       <Picture
@@ -111,9 +113,7 @@ export function ArticleRow({ article }: CardProps): ReactElement {
       />
       <Column grow gap="xs">
         <Places article={article} />
-        <Text bold numberOfLines={3}>
-          {article.title}
-        </Text>
+        <Text bold>{article.title}</Text>
         <Text variant="caption" color="secondaryText">
           {byline(article)}
         </Text>
@@ -138,6 +138,6 @@ export function ArticleRows({
 
 const styles = StyleSheet.create({
   post: { gap: spacing.md, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   thumbnail: { width: THUMBNAIL, height: THUMBNAIL * 0.8 },
 });

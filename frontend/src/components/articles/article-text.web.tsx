@@ -6,10 +6,8 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import { ARTICLE_CSS, ARTICLE_FONT_SIZE } from '../../styles/article-css';
+import { ARTICLE_CSS, ARTICLE_WEB_FONT_SIZE } from '../../styles/article-css';
 import type { ArticleTextProps } from './article-text-props';
-
-const BROWSER_FONT_SIZE = 16;
 
 /** A browser needs no web view. The page's content policy bars inline scripts and other hosts. */
 export function ArticleText({
@@ -47,7 +45,7 @@ export function ArticleText({
         ref={root}
         lang={locale}
         className="article-body"
-        style={{ fontSize: `${ARTICLE_FONT_SIZE / BROWSER_FONT_SIZE}rem` }}
+        style={{ fontSize: ARTICLE_WEB_FONT_SIZE }}
         onClick={follow}
         dangerouslySetInnerHTML={markup}
       />

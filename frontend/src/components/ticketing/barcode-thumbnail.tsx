@@ -33,7 +33,12 @@ export function BarcodeThumbnail({
         accessibilityLabel={t('ticketing.barcode.picture', { format })}
         style={styles.picture}
       />
-      <Text variant="caption" color="secondaryText" align="center">
+      <Text
+        variant="caption"
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         {moduleSize ? format : t('ticketing.barcode.cropped', { format })}
       </Text>
     </View>

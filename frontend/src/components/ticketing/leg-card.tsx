@@ -32,16 +32,18 @@ export function LegCard({
             <Text bold role="heading" aria-level={2}>
               {localized(item, 'title', locale)}
             </Text>
-            <Text variant="small" color="secondaryText">
-              {service}
-            </Text>
+            <Row wrap justify="space-between" style={styles.facts}>
+              <Text variant="small" color="secondaryText">
+                {service}
+              </Text>
+              <Text variant="small" color="secondaryText" tabular>
+                {t('ticketing.tickets.progress', {
+                  issued: slots.filter(({ ticket }) => ticket).length,
+                  total: slots.length,
+                })}
+              </Text>
+            </Row>
           </Column>
-          <Text variant="small" color="secondaryText" tabular>
-            {t('ticketing.tickets.progress', {
-              issued: slots.filter(({ ticket }) => ticket).length,
-              total: slots.length,
-            })}
-          </Text>
         </Row>
         {slots.map((slot) => (
           <Fragment key={slot.key}>
@@ -55,6 +57,7 @@ export function LegCard({
 }
 
 const styles = StyleSheet.create({
+  facts: { rowGap: 0 },
   head: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

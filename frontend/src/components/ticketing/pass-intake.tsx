@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBarcodeReader } from '../../hooks/use-ticketing';
 import { pickDocument } from '../../services/device/file-picker';
-import {
-  pickPhoto,
-  type PickedPhoto,
-} from '../../services/device/photo-library';
+import { pickPhoto } from '../../services/device/photo-library';
 import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';
 import { Banner, Button, Card, Column, Row, Text } from '../ui';
@@ -26,9 +23,6 @@ export function PassIntake({
     showToast(t('ticketing.intake.read', { count: barcodes.length }));
   };
   const reader = useBarcodeReader(accept);
-  const readFrom = (pick: () => Promise<PickedPhoto | null>) => (): void => {
-    void pick().then((file) => file && reader.mutate(file));
-  };
 
   return (
     <Card variant="quiet">
@@ -44,16 +38,16 @@ export function PassIntake({
             variant="secondary"
             icon="file-upload-outline"
             label={t('ticketing.intake.file')}
-            busy={reader.isPending}
-            onPress={readFrom(pickDocument)}
+            busy={reader.isReading}
+            onPress={() => reader.readFrom(pickDocument)}
             style={styles.main}
           />
           <Button
             variant="outline"
             icon="image-outline"
             label={t('ticketing.intake.photo')}
-            disabled={reader.isPending}
-            onPress={readFrom(pickPhoto)}
+            disabled={reader.isReading}
+            onPress={() => reader.readFrom(pickPhoto)}
             style={styles.other}
           />
           <Button

@@ -99,10 +99,8 @@ export function TicketSheet({
               ? 'ticketing.sheet.replaceBarcode'
               : 'ticketing.sheet.addBarcode',
           )}
-          busy={reader.isPending}
-          onPress={() =>
-            void pickDocument().then((file) => file && reader.mutate(file))
-          }
+          busy={reader.isReading}
+          onPress={() => reader.readFrom(pickDocument)}
         />
         {barcode && (
           <Button
@@ -116,7 +114,7 @@ export function TicketSheet({
       {reader.error && (
         <Banner tone="danger" message={errorText(reader.error, 'ticketing')} />
       )}
-      <FieldRow narrow>
+      <FieldRow>
         {codeField('ticketNumber')}
         {codeField('reservationNumber')}
       </FieldRow>

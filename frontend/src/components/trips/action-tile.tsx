@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, sizes, spacing } from '../../styles';
+import { colors, radius, spacing } from '../../styles';
 import { Icon, type IconName, Tappable, Text } from '../ui';
 
 interface ActionTileProps {
@@ -9,7 +9,7 @@ interface ActionTileProps {
   onPress: () => void;
 }
 
-/** A secondary button that shares a row: its label drops below its icon when room is short. */
+/** A secondary button that shares a row with others, its label below its icon. */
 export function ActionTile({
   icon,
   label,
@@ -28,14 +28,10 @@ export function ActionTile({
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    padding: spacing.sm,
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.md,
     backgroundColor: colors.sage,
   },

@@ -2,11 +2,14 @@ import type { ItineraryItemDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/use-format';
-import { type ColorName, colors } from '../../styles';
+import { type ColorName, colors, spacing } from '../../styles';
 import { namesOf, type Place } from '../../utils/leg-names';
 import { timesOf } from '../../utils/trip-times';
 import { Column, Icon, Row, Text } from '../ui';
 import { KIND_ICONS } from '../search/catalog-icons';
+
+/** Three columns share a phone's width, so their text grows only this far. */
+const LARGEST = 1.5;
 
 interface RouteLineProps {
   item: ItineraryItemDto;
@@ -19,6 +22,7 @@ interface RouteLineProps {
 interface EndProps {
   place: Place;
   time: string | null;
+  dayShift?: string;
   align: 'left' | 'right';
   ink: ColorName;
   quietInk: ColorName;
@@ -28,6 +32,7 @@ interface EndProps {
 function End({
   place: { code, name },
   time,
+  dayShift,
   align,
   ink,
   quietInk,
@@ -39,7 +44,7 @@ function End({
           variant="display"
           color={ink}
           align={align}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={LARGEST}
         >
           {code}
         </Text>
@@ -50,9 +55,19 @@ function End({
           tabular
           color={ink}
           align={align}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={LARGEST}
         >
           {time}
+          {dayShift ? (
+            <Text
+              variant="caption"
+              bold
+              color={ink}
+              maxFontSizeMultiplier={LARGEST}
+            >
+              {` ${dayShift}`}
+            </Text>
+          ) : null}
         </Text>
       ) : null}
       {name ? (
@@ -61,6 +76,7 @@ function End({
           bold={!code}
           color={code ? quietInk : ink}
           align={align}
+          maxFontSizeMultiplier={LARGEST}
         >
           {name}
         </Text>
@@ -86,7 +102,8 @@ export function RouteLine({
     <End
       {...inks}
       place={to}
-      time={ends && `${ends} ${dayShift}`.trim()}
+      time={ends}
+      dayShift={dayShift}
       align={stacked ? 'left' : 'right'}
     />
   );
@@ -98,7 +115,12 @@ export function RouteLine({
     />
   );
   const length = (
-    <Text variant="caption" color={inks.quietInk}>
+    <Text
+      variant="caption"
+      color={inks.quietInk}
+      align="center"
+      maxFontSizeMultiplier={1.2}
+    >
       {duration}
     </Text>
   );
@@ -134,7 +156,7 @@ export function RouteLine({
 
 const styles = StyleSheet.create({
   end: { flex: 1 },
-  between: { flex: 0.9, paddingTop: 8 },
+  between: { flex: 0.9, paddingTop: spacing.sm },
   track: { alignSelf: 'stretch' },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
   inverseRule: { backgroundColor: colors.info },

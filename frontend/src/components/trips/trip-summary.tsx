@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../stores/session.store';
 import { spacing } from '../../styles';
-import { Badge, Column, Row, Text } from '../ui';
+import { Badge, Button, Column, Row, Text } from '../ui';
 import { ActionTile } from './action-tile';
 import { CompanionButton } from './companion-button';
 import { ContactsButton } from './contacts-button';
@@ -18,6 +18,16 @@ export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwn = useSession((session) => session.user?.id === trip.userId);
+  const hasContacts = trip.product.market === 'overseas' && goesAhead(trip);
+  const companion = canOpenCompanion(trip, now) && trip.companion;
+  const message = {
+    icon: 'message-text-outline',
+    label: t('trips.messageAgency'),
+    onPress: () =>
+      navigation.navigate(isOwn ? 'Thread' : 'StaffThread', {
+        bookingId: trip.id,
+      }),
+  } as const;
 
   return (
     <Column style={styles.summary}>
@@ -37,23 +47,15 @@ export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
         </Row>
       </Row>
       <SavedState bookingId={trip.id} />
-      <Row align="stretch">
-        <ActionTile
-          icon="message-text-outline"
-          label={t('trips.messageAgency')}
-          onPress={() =>
-            navigation.navigate(isOwn ? 'Thread' : 'StaffThread', {
-              bookingId: trip.id,
-            })
-          }
-        />
-        {trip.product.market === 'overseas' && goesAhead(trip) && (
-          <ContactsButton contacts={trip.contacts} />
-        )}
-        {trip.companion && canOpenCompanion(trip, now) && (
-          <CompanionButton companion={trip.companion} />
-        )}
-      </Row>
+      {hasContacts || companion ? (
+        <Row align="stretch">
+          <ActionTile {...message} />
+          {hasContacts && <ContactsButton contacts={trip.contacts} />}
+          {companion && <CompanionButton companion={companion} />}
+        </Row>
+      ) : (
+        <Button compact variant="secondary" {...message} />
+      )}
     </Column>
   );
 }

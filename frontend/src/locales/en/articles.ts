@@ -17,6 +17,7 @@ export const articles = {
   savedHereHint: 'Articles that you have opened stay readable offline.',
   savedCopy: 'You’re offline. This is your saved copy.',
   readingTime: '{{minutes}} min read',
+  readingTimeShort: '{{minutes}} min',
   findTripsTo: 'Find trips: {{place}}',
   trips: 'Trips from this article',
   related: 'Keep reading',

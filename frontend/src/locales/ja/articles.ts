@@ -19,6 +19,7 @@ export const articles: typeof english = {
   savedHereHint: '一度開いた記事は、オフラインでも読めます。',
   savedCopy: 'オフラインです。保存した記事を表示しています。',
   readingTime: '約{{minutes}}分で読めます',
+  readingTimeShort: '約{{minutes}}分',
   findTripsTo: '旅を探す：{{place}}',
   trips: 'この記事の旅へ',
   related: 'あわせて読みたい',

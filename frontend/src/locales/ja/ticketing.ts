@@ -3,7 +3,7 @@ import type { ticketing as english } from '../en/ticketing';
 export const ticketing: typeof english = {
   closed: {
     held: 'この予約はお支払い前です',
-    cancelled: 'この予約はキャンセル済みです',
+    cancelled: 'この予約は取消済みです',
   },
   tickets: {
     title: 'チケット',
@@ -64,11 +64,11 @@ export const ticketing: typeof english = {
     name: '氏名：搭乗券は {{pass}}、予約は {{booking}}',
     flight: '便：搭乗券は {{pass}}、予約は {{booking}}',
     date: '日付：搭乗券は {{pass}}、予約は {{booking}}',
-    confirm: '確認済み（このまま発券）',
+    confirm: '確認のうえ発券する',
   },
   fields: {
     ticketNumber: 'チケット番号',
-    reservationNumber: '予約番号',
+    reservationNumber: '予約番号（PNR等）',
     airlineCode: '航空会社コード',
     car: '号車',
     seat: '座席',
@@ -84,7 +84,7 @@ export const ticketing: typeof english = {
   issue: {
     submit_one: '1枚を発券',
     submit_other: '{{count}}枚を発券',
-    hint: 'お客様にお知らせとメールを1通ずつ送ります。',
+    hint: 'お客様にお知らせとメールが届きます。',
     unchecked_one: '確認が必要なチケットが1枚あります。',
     unchecked_other: '確認が必要なチケットが{{count}}枚あります。',
     done_one: '1枚を発券しました',

@@ -41,7 +41,7 @@ export const trips: typeof english = {
   number: '予約番号',
   numbered: '予約番号 {{number}}',
 
-  messageAgency: 'メッセージを送る',
+  messageAgency: 'メッセージ',
   tabs: {
     itinerary: '旅程',
     tickets: 'チケット',
@@ -59,7 +59,7 @@ export const trips: typeof english = {
     saving: 'オフライン用に保存しています…',
     tripMissing: '最新の旅行情報を保存できていません。',
     barcodesMissing: '{{names}} 様のバーコードが未保存です。',
-    connect: '通信できる場所でアプリを開いてください。',
+    connect: '電波の届く場所でアプリを開いてください。',
     freeSpace: '端末の空き容量を増やしてください。',
   },
   sync: {
@@ -70,7 +70,7 @@ export const trips: typeof english = {
   checkIn: {
     online: 'オンラインチェックイン',
     barcode: 'バーコードを表示',
-    counter: 'カウンターでチェックインしてください',
+    counter: 'カウンターでチェックイン',
     showTicket: 'チケットを表示',
   },
   ticket: {
@@ -84,27 +84,32 @@ export const trips: typeof english = {
     car: '号車',
     carNamed: '{{car}}号車',
     seat: '座席',
-    reservationNumber: '予約番号',
+    airlineReservation: '航空会社の予約番号',
+    railReservation: '列車の予約番号',
     ticketNumber: 'チケット番号',
     collection: 'きっぷの受け取り方',
     barcodeOf: '{{name}} 様のバーコード',
     enlarge: 'バーコードだけを表示',
     shrink: 'チケット全体を表示',
     sample: '見本（ご利用いただけません）',
-    travellerOf: '{{total}}名中{{index}}人目',
+    travellerOf: '{{total}}人中{{index}}人目',
     legOf: '区間 {{index}}/{{total}}',
     previous: '前のチケット',
     next: '次のチケット',
     otherLeg: '区間を切り替える',
     share: 'このチケットを送る',
     cannotShare: 'チケットを共有できませんでした。',
-    changed: 'チケットが変更されました。通信するか、カウンターへお越しください',
-    notSaved: 'バーコードが未保存です。通信するか、カウンターへお越しください',
+    changed:
+      'チケットが変更されました。インターネットに接続するか、カウンターへお越しください。',
+    fetching: 'バーコードを取得しています…',
+    notSaved:
+      'バーコードが保存されていません。インターネットに接続するか、カウンターへお越しください。',
     useNumbers: 'この画面の番号を係員にお伝えください。',
     notIssued: 'チケットはまだ発券されていません。発券でき次第お知らせします。',
     withdrawn: 'このチケットは無効になりました',
     tripCancelled: 'このご旅行は取り消されました',
-    withdrawnHint: '最新の内容の確認やお問い合わせは、旅行の詳細からどうぞ。',
+    withdrawnHint:
+      '最新の内容の確認やお問い合わせは、旅行の詳細をご利用ください。',
     openTrip: '旅行の詳細を開く',
   },
   delay: {
@@ -113,7 +118,7 @@ export const trips: typeof english = {
     delayedBy: '{{airport}}：出発便に約{{duration}}の遅れ',
     ground_stop: '{{airport}}：出発を見合わせています',
     closed: '{{airport}}：空港は閉鎖中です',
-    asOf: '現地時間 {{time}} 時点',
+    asOf: '現地時間 {{time}} 時点の空港の状況です。',
   },
   stay: {
     checkIn: 'チェックイン {{time}}から',
@@ -137,7 +142,7 @@ export const trips: typeof english = {
     price: '旅行代金',
   },
   companion: {
-    open: 'リゾートアプリを開く',
+    open: 'リゾート\nアプリ',
     installFirst: 'リゾートアプリが必要です',
     explanation:
       'リゾートアプリは別のアプリのため、先にインストールが必要です。インストール後に旅路アプリのこの画面から開くと、ご予約が引き継がれます。',

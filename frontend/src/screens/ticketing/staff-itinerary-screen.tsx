@@ -38,7 +38,8 @@ function Items({ form, trip }: PartProps): ReactElement {
         startDate: trip.departureDate,
         startTime: '',
       },
-      { shouldFocus: false },
+      // The focus brings the new item into view, at the foot of a long list.
+      { focusName: `items.${fields.length}.title` },
     );
   return (
     <Section title={bookingLine(trip)} hint={t('ticketing.itinerary.hint')}>

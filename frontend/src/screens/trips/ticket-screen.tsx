@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TicketDto } from '@travel-booking/contract';
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOfflineMessage } from '../../components/trips/sync-banner';
 import { TicketView } from '../../components/trips/ticket/ticket-view';
 import { EmptyState, QueryState, Screen } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
+import { usePageTitle } from '../../hooks/use-page-title';
 import { useTrip } from '../../hooks/use-trip';
 
 export function TicketScreen(): ReactElement {
@@ -15,7 +16,7 @@ export function TicketScreen(): ReactElement {
   const query = useTrip(bookingId);
   const offlineMessage = useOfflineMessage();
   const title = t('trips.ticket.title');
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  usePageTitle(title);
   const show = useCallback(
     ({ id }: TicketDto) => navigation.setParams({ ticketId: id } as never),
     [navigation],

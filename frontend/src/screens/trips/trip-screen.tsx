@@ -3,7 +3,6 @@ import { localized, type TripDto } from '@travel-booking/contract';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-
 import { CouponList } from '../../components/trips/coupon-list';
 import { Itinerary } from '../../components/trips/itinerary';
 import { LegList } from '../../components/trips/leg-list';
@@ -13,6 +12,7 @@ import { TripDetails } from '../../components/trips/trip-details';
 import { goesAhead } from '../../components/trips/trip-panel';
 import { TripSummary } from '../../components/trips/trip-summary';
 import {
+  AfterFirstFrame,
   Column,
   PictureHeader,
   QueryState,
@@ -32,7 +32,6 @@ const PANELS = {
   itinerary: Itinerary,
   tickets: LegList,
   stay: StayCards,
-
   coupons: CouponList,
   details: TripDetails,
 };
@@ -81,7 +80,9 @@ function TripContent({ trip }: { trip: TripDto }): ReactElement {
         />
       )}
       <Column gap="xl" style={styles.panel}>
-        <Panel trip={trip} now={now} />
+        <AfterFirstFrame>
+          <Panel trip={trip} now={now} />
+        </AfterFirstFrame>
       </Column>
     </>
   );

@@ -72,16 +72,19 @@ async function show(ui, params, user = HANA) {
   return view;
 }
 
+const layOut = (area) =>
+  act(() =>
+    area.props.onLayout({
+      nativeEvent: { layout: { width: 390, height: 700 } },
+    }),
+  );
+
 async function showTicket() {
   const view = await show(<TicketScreen />, {
     bookingId: 'hawaii',
     ticketId: 'hana',
   });
-  act(() =>
-    screen
-      .getByTestId('pass-area')
-      .props.onLayout({ nativeEvent: { layout: { width: 390, height: 700 } } }),
-  );
+  layOut(screen.getByTestId('pass-area'));
   return view;
 }
 
@@ -159,6 +162,26 @@ describe('Ticket view', () => {
     expect(new File(uri).bytesSync()).toEqual(imageOf('hana'));
     await act(wipeSavedTrips);
     expect(new File(uri).exists).toBe(false);
+  });
+
+  it('sends nobody to the counter while a first download is only slow', async () => {
+    network.trips = [family];
+    let fail;
+    const failing = new Promise((resolve) => (fail = resolve));
+    network.intercept = (config) =>
+      config.url.startsWith('/barcodes/')
+        ? failing.then(() => dropConnection(config))
+        : undefined;
+    const syncing = syncTrips();
+    renderScreen(<TicketScreen />, {
+      params: { bookingId: 'hawaii', ticketId: 'hana' },
+      user: HANA,
+    });
+    layOut(await screen.findByTestId('pass-area'));
+    expect(screen.getByText('Getting your barcode…')).toBeTruthy();
+    fail();
+    await act(() => syncing);
+    expect(screen.getByText(/^Barcode not saved: connect/)).toBeTruthy();
   });
 
   it('takes a void barcode off the screen, though its successor cannot be fetched', async () => {

@@ -23,14 +23,32 @@ function rename(element: Element, tagName: string): Element {
   return renamed;
 }
 
-/** Articles have no tables, so a row becomes one line. */
-function flattenRow(row: HTMLTableRowElement): void {
+/** Newsletters and older pages lay whole articles out in cells. */
+function holdsBlocks(cell: Element): boolean {
+  return (
+    cell.querySelector('h2, h3, ul, ol, blockquote, table') !== null ||
+    cell.querySelectorAll('p, div').length > 1
+  );
+}
+
+function lineOf(row: Element, cells: Element[]): Element {
   const line = row.ownerDocument.createElement('p');
-  line.textContent = [...row.cells]
-    .map((cell) => cell.textContent?.trim())
-    .filter(Boolean)
-    .join(' · ');
-  row.closest('table')?.before(line);
+  for (const cell of cells) {
+    const wrapper = cell.querySelector('p, div');
+    wrapper?.replaceWith(' ', ...wrapper.childNodes, ' ');
+    if (line.hasChildNodes()) line.append(' · ');
+    line.append(...cell.childNodes);
+  }
+  return line;
+}
+
+/** Articles have no tables, so a row becomes one line, or the blocks that its cells hold. */
+function flattenRow(row: HTMLTableRowElement): void {
+  const cells = [...row.cells].filter((cell) => cell.textContent?.trim());
+  const parts = cells.some(holdsBlocks)
+    ? cells.map((cell) => rename(cell, 'div'))
+    : [lineOf(row, cells)];
+  row.closest('table')?.before(...parts);
   row.remove();
 }
 

@@ -10,7 +10,7 @@ import { runCommand } from '../../../services/rich-text/editor-commands';
 import { mountEditor } from '../../../services/rich-text/mount-editor';
 import {
   ARTICLE_EDITOR_CSS,
-  ARTICLE_FONT_SIZE,
+  ARTICLE_WEB_FONT_SIZE,
 } from '../../../styles/article-css';
 import type { TextAreaProps } from './text-area-props';
 
@@ -49,7 +49,7 @@ export function TextArea({
         style={{
           flex: '1 1 0',
           overflowY: 'auto',
-          fontSize: ARTICLE_FONT_SIZE,
+          fontSize: ARTICLE_WEB_FONT_SIZE,
         }}
       />
     </>

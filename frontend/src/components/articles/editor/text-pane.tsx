@@ -8,7 +8,7 @@ import {
 } from '@travel-booking/contract';
 import { lazy, type ReactElement, Suspense, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../hooks/use-format';
 import { serverUrl } from '../../../services/device/server-address';
 import type { DraftContent } from '../../../services/local-drafts';
@@ -17,7 +17,6 @@ import {
   type EditorCommand,
   NOTHING_SELECTED,
 } from '../../../services/rich-text/editor-protocol';
-import { colors, sizes, spacing, typography } from '../../../styles';
 import { LoadingState } from '../../ui';
 import { EditorToolbar, type ToolSheet } from './editor-toolbar';
 import { LinkSheet } from './link-sheet';
@@ -25,6 +24,7 @@ import { PictureSheet } from './picture-sheet';
 import { PlaceSheet } from './place-sheet';
 import { SuggestedPlaces } from './suggested-places';
 import type { TextAreaHandle } from './text-area-props';
+import { TitleInput } from './title-input';
 
 const TextArea = lazy(async () => ({
   default: (await import('./text-area')).TextArea,
@@ -71,14 +71,9 @@ export function TextPane({ content, onEdit }: PaneProps): ReactElement {
 
   return (
     <>
-      <TextInput
-        aria-label={t('articles.editor.headline')}
-        placeholder={t('articles.editor.headline')}
-        placeholderTextColor={colors.secondaryText}
+      <TitleInput
         value={content.title}
-        onChangeText={(title) => onEdit({ title })}
-        maxLength={ARTICLE_LIMITS.title}
-        style={styles.title}
+        onChange={(title) => onEdit({ title })}
       />
       <EditorToolbar selection={selection} onCommand={run} onOpen={setSheet} />
       <View style={styles.text}>
@@ -125,12 +120,5 @@ export function TextPane({ content, onEdit }: PaneProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: {
-    minHeight: sizes.input + spacing.xs,
-    paddingHorizontal: spacing.lg,
-    color: colors.text,
-    fontSize: typography.heading.fontSize + 2,
-    fontWeight: typography.heading.fontWeight,
-  },
   text: { flex: 1 },
 });

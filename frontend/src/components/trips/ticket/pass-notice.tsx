@@ -4,8 +4,35 @@ import { useTranslation } from 'react-i18next';
 import type { BarcodeState } from '../../../hooks/use-barcode';
 import { useLocale } from '../../../hooks/use-format';
 import { useHandOff } from '../../../hooks/use-hand-off';
+import { useConnected } from '../../../hooks/use-trip-sync';
 import { eitherLanguage } from '../../../utils/leg-names';
 import { Banner, Button } from '../../ui';
+
+/** Stands in the barcode's place. A first download that is merely slow is no reason to queue at the counter. */
+export function MissingBarcode({
+  changed,
+  busy,
+  retry,
+}: Extract<BarcodeState, { kind: 'missing' }>): ReactElement {
+  const { t } = useTranslation();
+  const connected = useConnected();
+  if (busy && connected && !changed)
+    return (
+      <Banner
+        icon="download-circle-outline"
+        title={t('trips.ticket.fetching')}
+        message={t('trips.ticket.useNumbers')}
+      />
+    );
+  return (
+    <Banner
+      tone="warning"
+      title={t(changed ? 'trips.ticket.changed' : 'trips.ticket.notSaved')}
+      message={t('trips.ticket.useNumbers')}
+      action={{ label: t('common.retry'), busy, onPress: retry }}
+    />
+  );
+}
 
 interface PassNoticeProps {
   ticket: TicketDto;
@@ -29,20 +56,6 @@ export function PassNotice({
   const link = ticket.checkInUrl ?? item.checkInUrl;
   return (
     <>
-      {barcode.kind === 'missing' && (
-        <Banner
-          tone="warning"
-          title={t(
-            barcode.changed ? 'trips.ticket.changed' : 'trips.ticket.notSaved',
-          )}
-          message={t('trips.ticket.useNumbers')}
-          action={{
-            label: t('common.retry'),
-            busy: barcode.busy,
-            onPress: barcode.retry,
-          }}
-        />
-      )}
       {barcode.kind === 'none' && item.kind === 'flight' && !link && (
         <Banner
           icon="account-tie-outline"

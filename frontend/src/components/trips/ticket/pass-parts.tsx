@@ -15,7 +15,8 @@ export type PassLabel =
   | 'terminal'
   | 'car'
   | 'seat'
-  | 'reservationNumber'
+  | 'airlineReservation'
+  | 'railReservation'
   | 'ticketNumber';
 
 interface PassFieldProps {

@@ -1,5 +1,5 @@
 import type { ItineraryItemDto, TicketDto } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { BarcodeState } from '../../../hooks/use-barcode';
@@ -11,11 +11,11 @@ import { timesOf } from '../../../utils/trip-times';
 import { Column, Row, Tappable, Text } from '../../ui';
 import { RouteLine } from '../route-line';
 import { BarcodeImage } from './barcode-image';
-import { PassNotice } from './pass-notice';
+import { MissingBarcode, PassNotice } from './pass-notice';
 import { PassField, Perforation } from './pass-parts';
 
-/** The passenger's name stands above the barcode, and both show without scrolling. */
-const NAME_HEIGHT = 84;
+/** Of a name on one line at the usual text size, until it has been measured. */
+const USUAL_NAME_HEIGHT = 68;
 /** Beside a turned barcode, the route needs this much. */
 const SIDE_WIDTH = 128;
 const NUMBERS_HEIGHT = 96;
@@ -40,7 +40,12 @@ export function Pass({
   const { t } = useTranslation();
   const locale = useLocale();
   const format = useFormat();
-  const height = room.height - NAME_HEIGHT;
+  // The passenger's name stands above the barcode, and both show without scrolling.
+  const [nameHeight, setNameHeight] = useState(USUAL_NAME_HEIGHT);
+  const height = Math.max(
+    room.height / 2,
+    room.height - nameHeight - spacing.lg,
+  );
   const fit =
     barcode.kind === 'ready'
       ? fitBarcode(
@@ -60,7 +65,7 @@ export function Pass({
   const code = barcode.kind === 'ready' && fit && (
     <Tappable
       aria-label={t('trips.ticket.enlarge')}
-      style={styles.code}
+      style={!fit.turned && styles.code}
       onPress={onEnlarge}
     >
       <BarcodeImage
@@ -83,7 +88,12 @@ export function Pass({
 
   return (
     <View style={styles.pass}>
-      <Row gap="lg" align="flex-start" style={styles.name}>
+      <Row
+        gap="lg"
+        align="flex-start"
+        style={styles.name}
+        onLayout={({ nativeEvent }) => setNameHeight(nativeEvent.layout.height)}
+      >
         <Column grow>
           <PassField
             large={ticket.travellerName.length <= 16}
@@ -95,7 +105,7 @@ export function Pass({
         <PassField large label="seat" value={ticket.seat} align="right" />
       </Row>
       {fit?.turned ? (
-        <Row gap="none" style={styles.turned}>
+        <Row gap="none" align="flex-start" style={styles.turned}>
           <Column grow justify="space-evenly" style={styles.side}>
             <RouteLine item={item} stacked />
             {service}
@@ -104,6 +114,11 @@ export function Pass({
         </Row>
       ) : (
         code
+      )}
+      {barcode.kind === 'missing' && (
+        <View style={styles.missing}>
+          <MissingBarcode {...barcode} />
+        </View>
       )}
       <Perforation />
       <Column style={styles.stub}>
@@ -117,7 +132,9 @@ export function Pass({
         )}
         <Row gap="md" justify="space-between" align="flex-start" wrap>
           <PassField
-            label="reservationNumber"
+            label={
+              item.kind === 'flight' ? 'airlineReservation' : 'railReservation'
+            }
             value={ticket.reservationNumber}
           />
           <PassField label="ticketNumber" value={ticket.ticketNumber} />
@@ -151,6 +168,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
+  missing: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   side: { alignSelf: 'stretch' },
   stub: {
     paddingTop: spacing.xs,
