@@ -22,7 +22,9 @@ test('a newcomer signs up, fills in the profile, changes language and signs out'
   await page.getByRole('button', { name: /^Profile/ }).click();
   await page.getByLabel('Family name').fill('佐藤');
   await page.getByLabel('Given name').fill('José');
-  await page.getByLabel('Date of birth').fill('1990-04-23');
+  await page
+    .getByRole('textbox', { name: 'Date of birth', exact: true })
+    .fill('１９９００４２３');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(
     page.getByText('Use Latin letters as in the passport'),

@@ -5,7 +5,6 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   '@10play',
 ];
 

@@ -13,6 +13,11 @@ import {
 } from '../services/device/crash-reports';
 import { ErrorBoundary } from './error-boundary';
 
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+}));
+
 const mockUncaught = jest.fn();
 // As the library does, the first call installs a handler that sends whatever it is given.
 jest.mock('@react-native-firebase/crashlytics', () => {

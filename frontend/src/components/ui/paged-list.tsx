@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type {
   InfiniteData,
   UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { colors, spacing, type SpacingName } from '../../styles';
 import { ErrorBanner } from './banner';
@@ -22,7 +21,7 @@ interface PagedListProps<Item> {
   gap?: SpacingName | 'none';
 }
 
-/** An endless, recycled list with every query state. Use it in `<Screen scroll={false}>`. */
+/** An endless, windowed list with every query state. Use it in `<Screen scroll={false}>`. */
 export function PagedList<Item>({
   query,
   renderItem,
@@ -44,8 +43,9 @@ export function PagedList<Item>({
   );
   const loadMore = (): void =>
     void query.fetchNextPage({ cancelRefetch: false });
+  // Not FlashList, which throws when a list shrinks during layout (its issues 2291 and 2440).
   return (
-    <FlashList
+    <FlatList
       {...refresh}
       data={items}
       keyExtractor={keyOf}
@@ -76,8 +76,7 @@ export function PagedList<Item>({
         query.hasNextPage && !query.isFetchNextPageError ? loadMore : undefined
       }
       onEndReachedThreshold={1.5}
-      // A new first item, as after a change of order, should show rather than hide above the fold.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,17 +1,19 @@
 import {
-  addDays,
   splitLatinName,
-  todayInJapan,
   UpdateProfileDto,
   type UserDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NameFields } from '../../components/booking/name-fields';
-import { DateField, FormScreen, Text, TextField } from '../../components/ui';
+import {
+  BirthDateField,
+  FormScreen,
+  Text,
+  TextField,
+} from '../../components/ui';
 import { rememberAccount } from '../../hooks/use-account';
 import { useDtoForm } from '../../hooks/use-dto-form';
-import { useNow } from '../../hooks/use-now';
 import { updateMe } from '../../services/session-service';
 import { useSession } from '../../stores/session.store';
 import { showToast } from '../../stores/toast.store';
@@ -35,7 +37,6 @@ export function ProfileScreen(): ReactElement {
   const user = useSession((session) => session.user);
   const dtoForm = useDtoForm(UpdateProfileDto, formValues(user));
   const { form, control } = dtoForm;
-  const yesterday = addDays(todayInJapan(useNow()), -1);
 
   const save = async (changes: UpdateProfileDto): Promise<void> => {
     const saved = await updateMe(changes);
@@ -63,11 +64,11 @@ export function ProfileScreen(): ReactElement {
         placeholder={t('account.profile.nameLocalExample')}
         autoComplete="name"
       />
-      <DateField
+      <BirthDateField
         control={control}
         name="birthDate"
         label={t('account.profile.birthDate')}
-        max={yesterday}
+        hint={t('booking.names.birthDateHint')}
       />
       <TextField
         control={control}

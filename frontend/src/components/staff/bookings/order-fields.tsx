@@ -25,6 +25,7 @@ import { useFormat } from '../../../hooks/use-format';
 import { findMember } from '../../../services/staff-bookings-service';
 import {
   Banner,
+  BirthDateField,
   Checkbox,
   ChipsField,
   Section,
@@ -191,12 +192,11 @@ export function PartyFields({
               autoCapitalize="characters"
               autoCorrect={false}
             />
-            <TextField
+            <BirthDateField
               control={control}
               name={`travellers.${index}.birthDate`}
               label={t('booking.names.birthDate')}
               hint={t('booking.names.birthDateHint')}
-              inputMode="numeric"
             />
           </FieldRow>
         </RowCard>
