@@ -12,6 +12,10 @@ import { readSettings } from '../../src/common/read-settings';
 import { Scheduler } from '../../src/common/scheduler';
 import type { Mode } from '../../src/common/settings';
 import { Database } from '../../src/database/database';
+import {
+  openDatabase,
+  type DatabaseLocation,
+} from '../../src/database/open-database';
 import { MailService } from '../../src/mail/mail.service';
 import { startServer } from '../../src/server/start-server';
 import { UsersService } from '../../src/users/users.service';
@@ -24,6 +28,8 @@ export interface TestAppOptions {
   now?: string;
   /** Leaves jobs on their timers; otherwise they run only on `runJobs()`. */
   timers?: boolean;
+  /** The SQL of a stored database to start from. */
+  dump?: string;
 }
 
 /** A database of its own on the server that `npm run test:postgres` started. */
@@ -42,6 +48,7 @@ export async function startTestApp({
   mode = 'demo',
   now,
   timers,
+  dump,
 }: TestAppOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'travel-booking-test-'));
   const serverUrl = process.env.TEST_DATABASE_URL;
@@ -58,6 +65,13 @@ export async function startTestApp({
     SESSION_DAYS: '3650',
     ...env,
   });
+  if (dump) {
+    const stored = await openDatabase(settings as DatabaseLocation);
+    const connection = await stored.pool.acquireConnection();
+    await connection.query(dump);
+    await stored.pool.releaseConnection(connection);
+    await stored.close();
+  }
   const clock = new TestClock();
   if (now) clock.set(now);
   const server = await startServer(settings, { clock });
