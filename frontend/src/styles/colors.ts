@@ -22,7 +22,6 @@ export const colors = {
   warningFill: '#FFF4D6',
   danger: '#C0392B',
   dangerFill: '#FDF0EE',
-  black: '#000000',
   transparent: 'transparent',
   scrim: 'rgba(0, 0, 0, 0.45)',
 } as const;

@@ -77,6 +77,8 @@ export function PagedList<Item>({
       }
       onEndReachedThreshold={1.5}
       windowSize={7}
+      // A batch is drawn in one go, and ten picture cards would stall the scroll.
+      maxToRenderPerBatch={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
