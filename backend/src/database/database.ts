@@ -55,6 +55,9 @@ export class Database {
     }
     const afterCommit: OpenTransaction['afterCommit'] = [];
     const result = await this.orm.em.fork().transactional(async (em) => {
+      // knex hands over a transaction even when its BEGIN failed, with the error on this promise.
+      const begun = em.getTransactionContext<Knex.Transaction>();
+      if (begun?.isCompleted()) await begun.executionPromise;
       const opened: OpenTransaction = { em, afterCommit, isOver: false };
       try {
         return await this.context.run(opened, () => work(em));

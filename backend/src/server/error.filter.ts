@@ -16,6 +16,10 @@ const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large' };
 const UNAVAILABLE =
   /^(0800.|53...|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
 
+/** The driver gives these no code, and the ORM puts the query in front of them. */
+const CONNECTION_LOST =
+  /(Connection terminated( unexpectedly)?|is not queryable)$/;
+
 function asApiError(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;
   if (error instanceof OptimisticLockError) return editConflict();
@@ -57,7 +61,7 @@ function asApiError(error: unknown): ApiError | null {
   if (
     UNAVAILABLE.test(code) ||
     name === 'KnexTimeoutError' ||
-    /^(Connection terminated|Client has encountered)/.test(message)
+    CONNECTION_LOST.test(message)
   ) {
     return new ApiError(
       503,
