@@ -1,5 +1,12 @@
 const transform = { '\\.ts$': '@swc/jest' };
 
+const onEmbedded = { testMatch: ['**/*.spec.ts'] };
+const onServer = {
+  testMatch: ['**/*.spec.ts', '**/*.postgres.ts'],
+  // These would run no differently: one starts the embedded demo, the others decode pictures.
+  testPathIgnorePatterns: ['/test/commands', '/tickets/barcodes/'],
+};
+
 module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
@@ -9,10 +16,7 @@ module.exports = {
       displayName: 'api',
       rootDir: 'backend',
       roots: ['src', 'test'],
-      testMatch: [
-        '**/*.spec.ts',
-        ...(process.env.TEST_DATABASE_URL ? ['**/*.postgres.ts'] : []),
-      ],
+      ...(process.env.TEST_DATABASE_URL ? onServer : onEmbedded),
       transform,
       globalSetup: '<rootDir>/test/support/create-blank-database.js',
       moduleNameMapper: {
