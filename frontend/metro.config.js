@@ -4,11 +4,6 @@ const { buildEditorPage } = require('./editor-page/build');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so a launch to a ticket skips most screens.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
 const ALIASES = {
   'class-validator': require.resolve('./class-validator-subset'),
 };
