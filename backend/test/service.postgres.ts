@@ -1,9 +1,12 @@
+import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client } from 'pg';
+import sharp from 'sharp';
 import supertest from 'supertest';
+import { WebSocket } from 'ws';
 import { freePort } from '../../scripts/free-port';
 import { command } from './support/command';
 import { createServerDatabase } from './support/test-app';
@@ -17,7 +20,7 @@ afterAll(() => rmSync(dataDir, { recursive: true }));
 
 const newDatabase = () => createServerDatabase(process.env.TEST_DATABASE_URL!);
 
-async function start(args: string[], DATABASE_URL: string) {
+async function start(args: string[], DATABASE_URL: string, env = {}) {
   const [port, unused] = [await freePort(), await freePort()];
   const node = command(args, {
     DATABASE_URL,
@@ -31,9 +34,11 @@ async function start(args: string[], DATABASE_URL: string) {
     SMTP_URL: `smtp://127.0.0.1:${unused}`,
     MAIL_FROM: 'trips@example.com',
     AGENCY_NAME: 'Test Travel',
+    ...env,
   });
   running.push(node);
-  return { ...node, http: supertest(`http://127.0.0.1:${port}`) };
+  const url = `http://127.0.0.1:${port}`;
+  return { ...node, url, http: supertest(url) };
 }
 
 async function connect(url: string) {
@@ -151,4 +156,56 @@ test('a node that is told to stop finishes the request under way', async () => {
   await db.end();
   expect(await reply).toBe(200);
   expect((await stopping).code).toBe(0);
+});
+
+test('a node with a 160 MB heap refuses what is past its limits, and keeps serving', async () => {
+  const node = await start(['demo', '--empty'], await newDatabase(), {
+    NODE_OPTIONS: '--max-old-space-size=160',
+  });
+  await node.printed('running');
+  const { token } = (
+    await node.http
+      .post('/auth/session')
+      .send({ email: 'agent@example.com', password: 'demo-travel-1' })
+  ).body;
+  const post = async (path: string, body: string | FormData, headers = {}) =>
+    (
+      await fetch(node.url + path, {
+        method: 'POST',
+        body,
+        headers: { Authorization: `Bearer ${token}`, ...headers },
+      })
+    ).json();
+  const upload = (path: string, bytes: Buffer) => {
+    const form = new FormData();
+    form.set('file', new Blob([new Uint8Array(bytes)]), 'pass.png');
+    return post(path, form);
+  };
+  const hugeText = JSON.stringify({ text: 'x'.repeat(60_000_000) });
+  const manyPixels = await sharp({
+    create: { width: 12_000, height: 12_000, channels: 3, background: 'white' },
+  })
+    .png()
+    .toBuffer();
+
+  expect(
+    await Promise.all(
+      [1, 2, 3, 4].map(() =>
+        post('/bookings', hugeText, { 'Content-Type': 'application/json' }),
+      ),
+    ),
+  ).toMatchObject(Array(4).fill({ statusCode: 413 }));
+  for (const path of ['/staff/barcodes', '/staff/pictures']) {
+    expect(await upload(path, Buffer.from(hugeText))).toMatchObject({
+      statusCode: 413,
+    });
+    expect(await upload(path, manyPixels)).toMatchObject({
+      message: expect.stringContaining('megapixels'),
+    });
+  }
+  const socket = new WebSocket(`${node.url}/socket`).on('error', () => {});
+  await once(socket, 'open');
+  socket.send(hugeText.slice(0, 1_000_000));
+  expect((await once(socket, 'close'))[0]).toBe(1009);
+  await node.http.get('/ready').expect(200);
 });
