@@ -3,22 +3,18 @@ import {
   dateRule,
   idRule,
   type CreateCouponDto,
+  type FieldProblems,
   type SearchPageQueryDto,
   type StaffCouponDto,
   type StaffCouponPageDto,
-  type UpdateCouponDto,
 } from '@travel-booking/contract';
-import { Destination } from '../catalog/entities';
-import type { Actor } from '../common/access';
-import { invalidInput, notFound } from '../common/api-error';
-import { Clock } from '../common/clock';
+import { StaffRecords } from '../catalog/staff/staff-records';
 import {
   containsPattern,
   pageSize,
   readCursor,
   toPage,
 } from '../common/paging';
-import { Database } from '../database/database';
 import { Coupon } from './coupon.entity';
 import { COUPON_COLUMNS } from './coupons.service';
 
@@ -33,11 +29,13 @@ function toStaffCouponDto(row: CouponRow): StaffCouponDto {
 }
 
 @Injectable()
-export class StaffCouponsService {
-  constructor(
-    private readonly db: Database,
-    private readonly clock: Clock,
-  ) {}
+export class StaffCouponsService extends StaffRecords<
+  Coupon,
+  CreateCouponDto,
+  StaffCouponDto
+> {
+  protected readonly entity = Coupon;
+  protected readonly what = 'coupon';
 
   /** Last to end first, which leaves the expired ones at the bottom. */
   async list(query: SearchPageQueryDto): Promise<StaffCouponPageDto> {
@@ -58,50 +56,29 @@ export class StaffCouponsService {
     ]);
   }
 
-  async get(id: string): Promise<StaffCouponDto> {
-    const row = await this.db.queryOne<CouponRow>(
-      `${SELECT_COUPONS} where c.id = $1`,
-      [id],
+  protected async present(coupons: Coupon[]): Promise<StaffCouponDto[]> {
+    const rows = await this.db.query<CouponRow>(
+      `${SELECT_COUPONS} where c.id = any($1::uuid[])`,
+      [coupons.map(({ id }) => id)],
     );
-    if (!row) throw notFound('coupon');
-    return toStaffCouponDto(row);
+    return rows.map(toStaffCouponDto);
   }
 
-  create(actor: Actor, fields: CreateCouponDto): Promise<StaffCouponDto> {
-    return this.db.transaction(async (em) => {
-      await this.check(fields);
-      const coupon = em.create(Coupon, { ...fields });
-      coupon.stamp(actor, this.clock.now());
-      return this.get(coupon.id);
-    });
-  }
-
-  update(
-    actor: Actor,
-    id: string,
-    { version, ...fields }: UpdateCouponDto,
-  ): Promise<StaffCouponDto> {
-    return this.db.transaction(async (em) => {
-      const coupon = await em.findOne(Coupon, id);
-      if (!coupon) throw notFound('coupon');
-      await this.check(fields);
-      coupon.stamp(actor, this.clock.now(), version);
-      em.assign(coupon, fields, { ignoreUndefined: true });
-      return this.get(id);
-    });
-  }
-
-  async remove(id: string): Promise<void> {
-    if (!(await this.db.em.nativeDelete(Coupon, id))) throw notFound('coupon');
-  }
-
-  private async check({
+  protected override async problemsOf({
     destinationId,
     validFrom,
     validTo,
-  }: CreateCouponDto): Promise<void> {
-    if (validTo < validFrom) throw invalidInput({ validTo: 'coupon_period' });
-    if (!(await this.db.em.count(Destination, destinationId)))
-      throw invalidInput({ destinationId: 'choice' });
+  }: CreateCouponDto): Promise<FieldProblems> {
+    if (validTo < validFrom) return { validTo: 'coupon_period' };
+    return (await this.exists('destination where id = $1', destinationId))
+      ? {}
+      : { destinationId: 'choice' };
+  }
+
+  /** A Japanese text that is left out stays as it is. */
+  protected override columnsOf(input: CreateCouponDto): object {
+    return Object.fromEntries(
+      Object.entries(input).filter(([, value]) => value !== undefined),
+    );
   }
 }

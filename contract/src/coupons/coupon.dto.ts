@@ -1,11 +1,6 @@
-import { StaffRecordDto, type Page } from '../common/common.dto';
-import {
-  CalendarDate,
-  Id,
-  Nullable,
-  Text,
-  WholeNumber,
-} from '../common/fields';
+import type { Page, StaffRecordDto } from '../common/common.dto';
+import { CalendarDate, Id, Text } from '../common/fields';
+import { TITLE, Twin, Version } from '../staff-catalog/staff-fields';
 
 export class CouponDto {
   id!: string;
@@ -21,18 +16,14 @@ export class CouponDto {
   timeZone!: string;
 }
 
-export class StaffCouponDto extends StaffRecordDto {
-  destinationId!: string;
+export class StaffCouponDto extends CouponDto implements StaffRecordDto {
   destinationName!: string;
   destinationNameJa!: string | null;
-  title!: string;
-  titleJa!: string | null;
-  code!: string;
-  conditions!: string;
-  conditionsJa!: string | null;
-  validFrom!: string;
-  validTo!: string;
-  timeZone!: string;
+  /** Send it back with an edit; a stale one gets 409 `edit_conflict`. */
+  version!: number;
+  /** The e-mail address of whoever saved it last. */
+  updatedBy!: string;
+  updatedAt!: string;
 }
 
 export class StaffCouponPageDto implements Page<StaffCouponDto> {
@@ -44,11 +35,10 @@ export class CreateCouponDto {
   @Id()
   destinationId!: string;
 
-  @Text({ max: 120 })
+  @Text(TITLE)
   title!: string;
 
-  @Nullable()
-  @Text({ max: 120 })
+  @Twin(TITLE)
   titleJa?: string | null;
 
   /** Kept as typed: a partner's till may tell upper case from lower. */
@@ -58,8 +48,7 @@ export class CreateCouponDto {
   @Text({ max: 1000 })
   conditions!: string;
 
-  @Nullable()
-  @Text({ max: 1000 })
+  @Twin({ max: 1000 })
   conditionsJa?: string | null;
 
   @CalendarDate()
@@ -70,6 +59,6 @@ export class CreateCouponDto {
 }
 
 export class UpdateCouponDto extends CreateCouponDto {
-  @WholeNumber({ min: 1, max: 2 ** 31 - 1 })
+  @Version()
   version!: number;
 }

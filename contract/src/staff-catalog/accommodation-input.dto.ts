@@ -18,21 +18,19 @@ import {
   type MealPlan,
 } from '../catalog/catalog-codes';
 import { SearchPageQueryDto } from '../common/common.dto';
-import { Version } from './version';
+import { NOTE, TITLE, Twin, Version } from './staff-fields';
 
 export class AccommodationInputDto {
-  @Text({ max: 120 })
+  @Text(TITLE)
   name!: string;
 
-  @Nullable()
-  @Text({ max: 120 })
+  @Twin(TITLE)
   nameJa: string | null = null;
 
   @Text({ max: 300 })
   address!: string;
 
-  @Nullable()
-  @Text({ max: 300 })
+  @Twin({ max: 300 })
   addressJa: string | null = null;
 
   @Phone()
@@ -72,18 +70,16 @@ export class RoomPlanInputDto {
   @Id()
   accommodationId!: string;
 
-  @Text({ max: 120 })
+  @Text(TITLE)
   name!: string;
 
-  @Nullable()
-  @Text({ max: 120 })
+  @Twin(TITLE)
   nameJa: string | null = null;
 
-  @Text({ min: 0, max: 1000 })
+  @Text(NOTE)
   description: string = '';
 
-  @Nullable()
-  @Text({ max: 1000 })
+  @Twin(NOTE)
   descriptionJa: string | null = null;
 
   @OneOf(MEAL_PLANS)

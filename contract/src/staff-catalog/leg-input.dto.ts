@@ -13,8 +13,10 @@ import {
 import { LEG_MODES, type LegMode } from '../catalog/catalog-codes';
 import { SearchPageQueryDto } from '../common/common.dto';
 import { AGENCY_ZONE } from '../rules/calendar';
-import { Version } from './version';
+import { Twin, Version } from './staff-fields';
 
+const NAME = { max: 80 };
+const LABEL = { max: 60 };
 const AIRPORT = /^[A-Z]{3}$/;
 
 /** A daily train or flight in one class. Times are local; a flight needs its airline and airport codes. */
@@ -22,36 +24,32 @@ export class LegInputDto {
   @OneOf(LEG_MODES)
   mode!: LegMode;
 
-  @Text({ max: 80 })
+  @Text(NAME)
   carrier!: string;
 
-  @Nullable()
-  @Text({ max: 80 })
+  @Twin(NAME)
   carrierJa: string | null = null;
 
   @Nullable()
   @Code(/^[A-Z0-9]{2}$/, 'airline_code')
   carrierCode: string | null = null;
 
-  @Text({ max: 60 })
+  @Text(LABEL)
   serviceNumber!: string;
 
-  @Nullable()
-  @Text({ max: 60 })
+  @Twin(LABEL)
   serviceNumberJa: string | null = null;
 
-  @Text({ max: 60 })
+  @Text(LABEL)
   travelClass!: string;
 
-  @Nullable()
-  @Text({ max: 60 })
+  @Twin(LABEL)
   travelClassJa: string | null = null;
 
-  @Text({ max: 80 })
+  @Text(NAME)
   fromName!: string;
 
-  @Nullable()
-  @Text({ max: 80 })
+  @Twin(NAME)
   fromNameJa: string | null = null;
 
   @Nullable()
@@ -68,11 +66,10 @@ export class LegInputDto {
   @TimeOfDay()
   departureTime!: string;
 
-  @Text({ max: 80 })
+  @Text(NAME)
   toName!: string;
 
-  @Nullable()
-  @Text({ max: 80 })
+  @Twin(NAME)
   toNameJa: string | null = null;
 
   @Nullable()

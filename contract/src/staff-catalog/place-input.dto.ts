@@ -8,25 +8,26 @@ import {
   WholeNumber,
   textRule,
 } from '../common/fields';
-import { Version } from './version';
+import { Twin, Version } from './staff-fields';
+
+const NAME = { max: 80 };
 
 export class DestinationInputDto {
-  @Text({ max: 80 })
+  @Text(NAME)
   name!: string;
 
-  @Nullable()
-  @Text({ max: 80 })
+  @Twin(NAME)
   nameJa: string | null = null;
 
   /** Other names that people search by, such as the kana reading. */
-  @ListOf(textRule({ max: 80 }), { max: 30 })
+  @ListOf(textRule(NAME), { max: 30 })
   aliases: string[] = [];
 
   /** ISO 3166-1 alpha-2. */
   @Code(/^[A-Z]{2}$/, 'country')
   country!: string;
 
-  @Text({ max: 80 })
+  @Text(NAME)
   region!: string;
 
   /** The wider place that holds this one: Kansai for Kyoto. */
@@ -59,11 +60,10 @@ export class StaffDestinationPageDto {
 }
 
 export class DepartureAreaInputDto {
-  @Text({ max: 80 })
+  @Text(NAME)
   name!: string;
 
-  @Nullable()
-  @Text({ max: 80 })
+  @Twin(NAME)
   nameJa: string | null = null;
 
   /** The lowest is listed first. */

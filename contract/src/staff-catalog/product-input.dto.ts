@@ -23,10 +23,11 @@ import {
 } from '../catalog/catalog-codes';
 import { NamedPlaceDto } from '../catalog/destination.dto';
 import { SearchPageQueryDto } from '../common/common.dto';
-import { Version } from './version';
+import { NOTE, TITLE, Twin, Version } from './staff-fields';
 
 const TRIP_DAY = { min: 1, max: MAX_NIGHTS + 5 };
 const PERCENT = { min: 0, max: 100 };
+const LONG_TEXT = { min: 0, max: 4000 };
 const EXTRA = { max: 2_000_000 };
 
 export class OutlineItemInputDto {
@@ -43,18 +44,16 @@ export class OutlineItemInputDto {
   @OneOf(OUTLINE_KINDS)
   kind!: OutlineKind;
 
-  @Text({ max: 120 })
+  @Text(TITLE)
   title!: string;
 
-  @Nullable()
-  @Text({ max: 120 })
+  @Twin(TITLE)
   titleJa: string | null = null;
 
-  @Text({ min: 0, max: 1000 })
+  @Text(NOTE)
   detail: string = '';
 
-  @Nullable()
-  @Text({ max: 1000 })
+  @Twin(NOTE)
   detailJa: string | null = null;
 }
 
@@ -105,18 +104,16 @@ export class ProductInputDto {
   @OneOf(PRODUCT_TYPES)
   type!: ProductType;
 
-  @Text({ max: 120 })
+  @Text(TITLE)
   title!: string;
 
-  @Nullable()
-  @Text({ max: 120 })
+  @Twin(TITLE)
   titleJa: string | null = null;
 
-  @Text({ min: 0, max: 4000 })
+  @Text(LONG_TEXT)
   description: string = '';
 
-  @Nullable()
-  @Text({ max: 4000 })
+  @Twin(LONG_TEXT)
   descriptionJa: string | null = null;
 
   @Id()
@@ -154,18 +151,16 @@ export class ProductInputDto {
   @ListOf(() => CancellationTierInputDto, { max: 12 })
   cancellationSchedule: CancellationTierInputDto[] = [];
 
-  @Text({ min: 0, max: 4000 })
+  @Text(LONG_TEXT)
   cancellationTerms: string = '';
 
-  @Nullable()
-  @Text({ max: 4000 })
+  @Twin(LONG_TEXT)
   cancellationTermsJa: string | null = null;
 
-  @Text({ min: 0, max: 1000 })
+  @Text(NOTE)
   ageBands: string = '';
 
-  @Nullable()
-  @Text({ max: 1000 })
+  @Twin(NOTE)
   ageBandsJa: string | null = null;
 
   @Flag()

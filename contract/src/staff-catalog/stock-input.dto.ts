@@ -9,7 +9,7 @@ import {
   wholeNumberRule,
 } from '../common/fields';
 import { PageQueryDto } from '../common/common.dto';
-import { Version } from './version';
+import { Version } from './staff-fields';
 
 const STOCK = { min: 0, max: 100_000 };
 

@@ -2,38 +2,28 @@ import { Injectable } from '@nestjs/common';
 import type {
   AccommodationInputDto,
   FieldProblems,
-  Page,
-  SearchPageQueryDto,
   StaffAccommodationDto,
 } from '@travel-booking/contract';
 import { Accommodation } from '../entities';
-import { listEntities, textOf, type Listing } from './staff-lists';
-import { StaffRecords } from './staff-records';
-
-const LISTING: Listing = {
-  table: 'accommodation',
-  sortKey: 'name',
-  searched: textOf('name', 'name_ja', 'address', 'address_ja'),
-};
+import { asStored, NamedRecords } from './named-records';
+import { textOf, type Listing } from './staff-lists';
 
 @Injectable()
-export class StaffAccommodationsService extends StaffRecords<
+export class StaffAccommodationsService extends NamedRecords<
   Accommodation,
   AccommodationInputDto,
   StaffAccommodationDto
 > {
   protected readonly entity = Accommodation;
   protected readonly what = 'accommodation';
+  protected readonly present = asStored;
 
-  list(query: SearchPageQueryDto): Promise<Page<StaffAccommodationDto>> {
-    return listEntities(this.db, Accommodation, LISTING, query, this.present);
-  }
-
-  protected present(accommodations: Accommodation[]): StaffAccommodationDto[] {
-    return accommodations.map((house) => ({
-      ...house,
-      ...house.staffFields(),
-    }));
+  protected listing(): Listing {
+    return {
+      table: 'accommodation',
+      sortKey: 'name',
+      searched: textOf('name', 'name_ja', 'address', 'address_ja'),
+    };
   }
 
   protected override problemsOf({

@@ -1,25 +1,15 @@
 import { Module } from '@nestjs/common';
-import { StaffAccommodationsController } from './staff-accommodations.controller';
 import { StaffAccommodationsService } from './staff-accommodations.service';
-import {
-  StaffLegAllotmentsController,
-  StaffRoomAllotmentsController,
-} from './staff-allotments.controller';
 import {
   StaffLegAllotmentsService,
   StaffRoomAllotmentsService,
 } from './staff-allotments.service';
-import { StaffDepartureAreasController } from './staff-departure-areas.controller';
+import { STAFF_CATALOG_CONTROLLERS } from './staff-catalog.controller';
 import { StaffDepartureAreasService } from './staff-departure-areas.service';
-import { StaffDeparturesController } from './staff-departures.controller';
 import { StaffDeparturesService } from './staff-departures.service';
-import { StaffDestinationsController } from './staff-destinations.controller';
 import { StaffDestinationsService } from './staff-destinations.service';
-import { StaffLegsController } from './staff-legs.controller';
 import { StaffLegsService } from './staff-legs.service';
-import { StaffProductsController } from './staff-products.controller';
 import { StaffProductsService } from './staff-products.service';
-import { StaffRoomPlansController } from './staff-room-plans.controller';
 import { StaffRoomPlansService } from './staff-room-plans.service';
 
 const SERVICES = [
@@ -35,17 +25,7 @@ const SERVICES = [
 ];
 
 @Module({
-  controllers: [
-    StaffDestinationsController,
-    StaffDepartureAreasController,
-    StaffAccommodationsController,
-    StaffRoomPlansController,
-    StaffLegsController,
-    StaffProductsController,
-    StaffDeparturesController,
-    StaffLegAllotmentsController,
-    StaffRoomAllotmentsController,
-  ],
+  controllers: STAFF_CATALOG_CONTROLLERS,
   providers: SERVICES,
   exports: SERVICES,
 })

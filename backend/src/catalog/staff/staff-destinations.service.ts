@@ -3,17 +3,15 @@ import {
   marketOfCountry,
   type DestinationInputDto,
   type FieldProblems,
-  type Page,
-  type SearchPageQueryDto,
   type StaffDestinationDto,
 } from '@travel-booking/contract';
 import { placesWithinSql } from '../catalog-sql';
 import { Destination } from '../entities';
-import { listEntities, textOf } from './staff-lists';
-import { StaffRecords } from './staff-records';
+import { asStored, NamedRecords } from './named-records';
+import { textOf, type Listing } from './staff-lists';
 
 @Injectable()
-export class StaffDestinationsService extends StaffRecords<
+export class StaffDestinationsService extends NamedRecords<
   Destination,
   DestinationInputDto,
   StaffDestinationDto
@@ -21,27 +19,23 @@ export class StaffDestinationsService extends StaffRecords<
   protected readonly entity = Destination;
   protected readonly what = 'destination';
 
-  list(query: SearchPageQueryDto): Promise<Page<StaffDestinationDto>> {
-    const searched = textOf(
-      'name',
-      'name_ja',
-      'region',
-      `array_to_string(aliases, ' ')`,
-    );
-    return listEntities(
-      this.db,
-      Destination,
-      { table: 'destination', sortKey: 'name', searched },
-      query,
-      this.present,
-    );
+  protected listing(): Listing {
+    return {
+      table: 'destination',
+      sortKey: 'name',
+      searched: textOf(
+        'name',
+        'name_ja',
+        'region',
+        `array_to_string(aliases, ' ')`,
+      ),
+    };
   }
 
   protected present(destinations: Destination[]): StaffDestinationDto[] {
-    return destinations.map((destination) => {
-      const { searchKeys, regionKey, ...fields } = destination;
-      return { ...fields, ...destination.staffFields() };
-    });
+    return asStored(destinations).map(
+      ({ searchKeys, regionKey, ...fields }) => fields,
+    );
   }
 
   protected override async problemsOf(

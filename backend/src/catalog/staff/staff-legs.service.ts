@@ -5,53 +5,45 @@ import {
   type FieldProblems,
   type LegInputDto,
   type LegQueryDto,
-  type Page,
   type StaffLegDto,
 } from '@travel-booking/contract';
 import { Leg } from '../entities';
-import { listEntities, textOf, type Listing } from './staff-lists';
-import { StaffRecords } from './staff-records';
+import { asStored, NamedRecords } from './named-records';
+import { textOf, type Listing } from './staff-lists';
 
 const FLIGHT_CODES = ['carrierCode', 'fromAirport', 'toAirport'] as const;
 
-const LISTING: Listing = {
-  table: 'leg',
-  sortKey: `from_name || ' ' || to_name || ' ' || departure_time`,
-  searched: textOf(
-    ...[
-      'carrier',
-      'service_number',
-      'travel_class',
-      'from_name',
-      'to_name',
-    ].flatMap((column) => [column, `${column}_ja`]),
-    `replace(service_number, ' ', '')`,
-    'from_airport',
-    'to_airport',
-  ),
-};
+const SEARCHED = textOf(
+  ...[
+    'carrier',
+    'service_number',
+    'travel_class',
+    'from_name',
+    'to_name',
+  ].flatMap((column) => [column, `${column}_ja`]),
+  `replace(service_number, ' ', '')`,
+  'from_airport',
+  'to_airport',
+);
 
 @Injectable()
-export class StaffLegsService extends StaffRecords<
+export class StaffLegsService extends NamedRecords<
   Leg,
   LegInputDto,
-  StaffLegDto
+  StaffLegDto,
+  LegQueryDto
 > {
   protected readonly entity = Leg;
   protected readonly what = 'train or flight';
+  protected readonly present = asStored;
 
-  list(query: LegQueryDto): Promise<Page<StaffLegDto>> {
-    return listEntities(
-      this.db,
-      Leg,
-      { ...LISTING, filters: { mode: [query.mode, 'text'] } },
-      query,
-      this.present,
-    );
-  }
-
-  protected present(legs: Leg[]): StaffLegDto[] {
-    return legs.map((leg) => ({ ...leg, ...leg.staffFields() }));
+  protected listing(query: LegQueryDto): Listing {
+    return {
+      table: 'leg',
+      sortKey: `from_name || ' ' || to_name || ' ' || departure_time`,
+      searched: SEARCHED,
+      filters: { mode: [query.mode, 'text'] },
+    };
   }
 
   protected override async problemsOf(

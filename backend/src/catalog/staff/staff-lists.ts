@@ -1,4 +1,3 @@
-import type { EntityClass, EntityDictionary } from '@mikro-orm/core';
 import {
   idRule,
   plainWidth,
@@ -73,25 +72,6 @@ export async function listRows<Row extends object>(
   ]);
   return {
     items: items.map(({ sortKey: _sortKey, ...row }) => row as Row),
-    nextCursor,
-  };
-}
-
-export async function listEntities<Saved extends object, Dto>(
-  db: Database,
-  entity: EntityClass<Saved>,
-  listing: Listing,
-  query: SearchPageQueryDto,
-  present: (records: Saved[]) => Dto[] | Promise<Dto[]>,
-): Promise<Page<Dto>> {
-  const { items, nextCursor } = await listRows<EntityDictionary<Saved>>(
-    db,
-    listing,
-    query,
-  );
-  const { em } = db;
-  return {
-    items: await present(items.map((row) => em.map(entity, row))),
     nextCursor,
   };
 }

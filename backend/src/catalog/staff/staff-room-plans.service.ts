@@ -1,36 +1,32 @@
 import { Injectable } from '@nestjs/common';
 import type {
   FieldProblems,
-  Page,
   RoomPlanInputDto,
   RoomPlanQueryDto,
   StaffRoomPlanDto,
 } from '@travel-booking/contract';
 import { RoomPlan } from '../entities';
-import { listEntities, textOf, type Listing } from './staff-lists';
-import { StaffRecords } from './staff-records';
+import { asStored, NamedRecords } from './named-records';
+import { textOf, type Listing } from './staff-lists';
 
 @Injectable()
-export class StaffRoomPlansService extends StaffRecords<
+export class StaffRoomPlansService extends NamedRecords<
   RoomPlan,
   RoomPlanInputDto,
-  StaffRoomPlanDto
+  StaffRoomPlanDto,
+  RoomPlanQueryDto
 > {
   protected readonly entity = RoomPlan;
   protected readonly what = 'room plan';
+  protected readonly present = asStored;
 
-  list(query: RoomPlanQueryDto): Promise<Page<StaffRoomPlanDto>> {
-    const listing: Listing = {
+  protected listing(query: RoomPlanQueryDto): Listing {
+    return {
       table: 'room_plan',
       sortKey: 'name',
       searched: textOf('name', 'name_ja'),
       filters: { accommodation_id: [query.accommodationId, 'uuid'] },
     };
-    return listEntities(this.db, RoomPlan, listing, query, this.present);
-  }
-
-  protected present(plans: RoomPlan[]): StaffRoomPlanDto[] {
-    return plans.map((plan) => ({ ...plan, ...plan.staffFields() }));
   }
 
   protected override async problemsOf(
