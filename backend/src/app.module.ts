@@ -1,4 +1,5 @@
-import { Module, type DynamicModule } from '@nestjs/common';
+import { Module, type DynamicModule, type Type } from '@nestjs/common';
+import { createRequire } from 'node:module';
 import { ArticlesModule } from './articles/articles.module';
 import { AuthModule } from './auth/auth.module';
 import { BookingsModule } from './bookings/bookings.module';
@@ -16,8 +17,15 @@ import { TicketsModule } from './tickets/tickets.module';
 import { TripsModule } from './trips/trips.module';
 import { UsersModule } from './users/users.module';
 import { CoreModule, type Core } from './database/core.module';
-import { DemoModule } from './demo/demo.module';
 import { StatusController } from './server/status.controller';
+
+/** A real agency's server never loads the demo or its sandbox. */
+function loadDemo(): Type {
+  const { DemoModule } = createRequire(__filename)(
+    './demo/demo.module',
+  ) as typeof import('./demo/demo.module');
+  return DemoModule;
+}
 
 @Module({
   // Express tries routes in order, so the busiest come first.
@@ -43,7 +51,7 @@ import { StatusController } from './server/status.controller';
 })
 export class AppModule {
   static of(core: Core): DynamicModule {
-    const demoOnly = core.settings.mode === 'demo' ? [DemoModule] : [];
+    const demoOnly = core.settings.mode === 'demo' ? [loadDemo()] : [];
     return { module: AppModule, imports: [CoreModule.of(core), ...demoOnly] };
   }
 }

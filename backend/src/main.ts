@@ -1,6 +1,5 @@
 #!/usr/bin/env node
-import { ROLES, type Role } from '@travel-booking/contract';
-import { Argument, Command } from 'commander';
+import { Command } from 'commander';
 import { StartupError } from './common/startup-error';
 
 // Each command loads its code when it runs, so that --help answers at once.
@@ -32,8 +31,8 @@ program
   .command('grant')
   .description('give a role to an e-mail address')
   .argument('<email>')
-  .addArgument(new Argument('<role>').choices(ROLES))
-  .action(async (email: string, role: Role) =>
+  .argument('<role>', 'member, agent or editor')
+  .action(async (email: string, role: string) =>
     (await import('./cli/database-commands.js')).grant(email, role),
   );
 

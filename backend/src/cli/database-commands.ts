@@ -1,4 +1,4 @@
-import { checkDto, type Role } from '@travel-booking/contract';
+import { checkDto, ROLES } from '@travel-booking/contract';
 import { ROLE_CHANGED } from '../auth/sessions.service';
 import { EmailForm } from '../auth/sign-in-forms';
 import { Clock } from '../common/clock';
@@ -30,7 +30,12 @@ export function migrate(): Promise<void> {
   });
 }
 
-export function grant(typedEmail: string, role: Role): Promise<void> {
+export function grant(typedEmail: string, typedRole: string): Promise<void> {
+  const role = ROLES.find((known) => known === typedRole);
+  if (!role)
+    throw new StartupError(
+      `${typedRole} is not a role: choose from ${ROLES.join(', ')}.`,
+    );
   const { value: form } = checkDto(EmailForm, { email: typedEmail });
   if (!form) throw new StartupError(`${typedEmail} is not an e-mail address.`);
   return withDatabase(async (db) => {

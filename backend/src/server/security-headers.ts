@@ -1,6 +1,6 @@
-import { APP_SCHEME } from '@travel-booking/contract';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
+import { otherAppOrigins } from '../common/app-address';
 import type { Settings } from '../common/settings';
 
 export function securityHeaders(settings: Settings): RequestHandler {
@@ -18,17 +18,7 @@ export function securityHeaders(settings: Settings): RequestHandler {
         baseUri: ["'none'"],
         frameAncestors: [self],
         // Browsers apply this to the redirect that follows a form, too.
-        formAction: [
-          self,
-          `${APP_SCHEME}:`,
-          ...(settings.mode === 'demo'
-            ? [
-                'exp:',
-                `http://localhost:${settings.port}`,
-                `http://127.0.0.1:${settings.port}`,
-              ]
-            : []),
-        ],
+        formAction: [self, ...otherAppOrigins(settings)],
       },
     },
     strictTransportSecurity: settings.publicUrl.startsWith('https:'),

@@ -12,10 +12,7 @@ import { readSettings } from '../../src/common/read-settings';
 import { Scheduler } from '../../src/common/scheduler';
 import type { Mode } from '../../src/common/settings';
 import { Database } from '../../src/database/database';
-import {
-  openDatabase,
-  type DatabaseLocation,
-} from '../../src/database/open-database';
+import { openDatabase } from '../../src/database/open-database';
 import { MailService } from '../../src/mail/mail.service';
 import { startServer } from '../../src/server/start-server';
 import { UsersService } from '../../src/users/users.service';
@@ -66,7 +63,7 @@ export async function startTestApp({
     ...env,
   });
   if (dump) {
-    const stored = await openDatabase(settings as DatabaseLocation);
+    const stored = await openDatabase(settings);
     const connection = await stored.pool.acquireConnection();
     await connection.query(dump);
     await stored.pool.releaseConnection(connection);
