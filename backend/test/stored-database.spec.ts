@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { changedIndexStatements } from '../src/database/changed-indexes';
 import { startTestApp } from './support/test-app';
 
 // Each folder is a released database (`pg_dump --inserts --no-owner`) with what that
@@ -37,6 +38,18 @@ test.each(readdirSync(FIXTURES))('%s opens whole', async (name) => {
           .digest('hex'),
       ).toBe(sha256);
     }
+
+    // What `migration:check` relies on to see an index that changed under the same name.
+    expect(await changedIndexStatements(app.db)).toEqual([]);
+    await app.db.query('drop index barcode_due');
+    await app.db.query('create index barcode_due on barcode (discard_after)');
+    const mending = await changedIndexStatements(app.db);
+    expect(mending).toEqual([
+      'drop index if exists "barcode_due"',
+      expect.stringContaining('WHERE (discard_after IS NOT NULL)'),
+    ]);
+    for (const statement of mending) await app.db.query(statement);
+    expect(await changedIndexStatements(app.db)).toEqual([]);
   } finally {
     await app.close();
   }

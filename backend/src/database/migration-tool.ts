@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { changedIndexStatements } from './changed-indexes';
 import { openDatabase } from './open-database';
 
 // `check` fails when entities and migrations differ; `create NAME` writes the difference.
@@ -16,7 +17,10 @@ async function missingStatements(): Promise<string[]> {
     const { up } = await database.orm.schema.getUpdateSchemaMigrationSQL({
       wrap: false,
     });
-    return up.split(/;\n+/).filter((statement) => statement.trim());
+    return [
+      ...up.split(/;\n+/).filter((statement) => statement.trim()),
+      ...(await changedIndexStatements(database)),
+    ];
   } finally {
     await database.close();
     await rm(dataDir, { recursive: true });
