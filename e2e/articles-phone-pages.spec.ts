@@ -64,7 +64,7 @@ test('the phone’s editor page obeys each bridge message once and reports the t
     locale: 'en',
     label: 'Text',
     placeholder: '',
-    apiUrl: '',
+    pictureSource: { origin: '', query: '' },
     css: '',
   });
   await page.getByRole('textbox', { name: 'Text' }).click();

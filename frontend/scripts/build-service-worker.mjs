@@ -20,8 +20,9 @@ export async function buildServiceWorker(directory) {
     sourcemap: false,
     runtimeCaching: [
       {
-        // Pictures are public and never change. Nothing private passes through the worker's caches.
-        urlPattern: ({ url }) => url.pathname.startsWith('/pictures/'),
+        // Pictures never change. Staff, who also see unpublished ones, ask with a query and pass by.
+        urlPattern: ({ url }) =>
+          url.pathname.startsWith('/pictures/') && !url.search,
         handler: 'CacheFirst',
         options: {
           cacheName: 'pictures',

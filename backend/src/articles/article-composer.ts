@@ -5,8 +5,6 @@ import {
   chipIdsIn,
   factsOf,
   judge,
-  openingOf,
-  localized,
   pictureIdsIn,
   plainTextOf,
   replaceChips,
@@ -14,13 +12,14 @@ import {
   type NamedPlaceDto,
 } from '@travel-booking/contract';
 import { invalidInput } from '../common/api-error';
+import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import type { StaffRecord } from '../database/row';
+import { keepPictures } from '../media/keep-pictures';
 import { PicturesService } from '../media/pictures.service';
-import { placesJson } from './article-sql';
+import { findPlaces, namesById, wordsOf } from './article-words';
 import type { Article } from './article.entity';
 import { cleanBody, resolveReferences } from './clean-body';
-import { toSearchVector } from './search-terms';
 
 export type ComposedArticle = Omit<
   Article,
@@ -39,9 +38,11 @@ function refuseBodyIf(isRefused: boolean, problem: string): void {
 export class ArticleComposer {
   constructor(
     private readonly db: Database,
+    private readonly clock: Clock,
     private readonly pictures: PicturesService,
   ) {}
 
+  /** Inside a transaction, its places can't be renamed nor its pictures deleted until that ends. */
   async compose(content: ArticleContentDto): Promise<ComposedArticle> {
     const { title, summary, heroAlt } = content;
     const heroPictureId = content.heroPictureId ?? null;
@@ -60,11 +61,11 @@ export class ArticleComposer {
       `too_many_pictures:${ARTICLE_LIMITS.pictures}`,
     );
 
-    const places = await this.places([
+    const places = await this.lockPlaces([
       ...new Set([...destinationIds, ...chipIds]),
     ]);
     const linkedDestinationIds = places.map(({ id }) => id);
-    const pictureIds = await this.storedPictureIds(
+    const pictureIds = await this.keepStoredPictures(
       heroPictureId ? [heroPictureId, ...bodyPictureIds] : bodyPictureIds,
     );
     if (destinationIds.some((id) => !linkedDestinationIds.includes(id)))
@@ -77,16 +78,12 @@ export class ArticleComposer {
       `${title}\n${plainTextOf(replaceChips(cleaned, () => ' '))}`,
     );
     const body = resolveReferences(cleaned, {
-      destinationNames: new Map(
-        places.map((place) => [place.id, localized(place, 'name', locale)]),
-      ),
+      destinationNames: namesById(places, locale),
       pictureIds,
     });
     // Escaping can lengthen a body, and what is stored must be accepted when it is saved again.
     refuseBodyIf(judge(articleBodyRule, body) !== null, 'body_too_large');
 
-    const text = plainTextOf(body);
-    const placeNames = places.flatMap(({ name, nameJa }) => [name, nameJa]);
     return {
       title,
       summary,
@@ -95,24 +92,23 @@ export class ArticleComposer {
       heroAlt,
       destinationIds,
       linkedDestinationIds,
-      teaser: summary || openingOf(text, locale),
+      pictureIds: [...pictureIds],
       locale,
       readingMinutes,
-      searchTerms: toSearchVector(
-        [title, summary, ...placeNames, text].join('\n'),
-      ),
+      ...wordsOf({ title, summary, body, locale }, places),
     };
   }
 
-  private async places(ids: string[]): Promise<NamedPlaceDto[]> {
-    const [{ places }] = await this.db.query<{ places: NamedPlaceDto[] }>(
-      `select ${placesJson('$1')} as places`,
+  private async lockPlaces(ids: string[]): Promise<NamedPlaceDto[]> {
+    await this.db.query(
+      'select from destination where id = any($1) for key share',
       [ids],
     );
-    return places;
+    return findPlaces(this.db, ids);
   }
 
-  private async storedPictureIds(ids: string[]): Promise<Set<string>> {
+  private async keepStoredPictures(ids: string[]): Promise<Set<string>> {
+    await keepPictures(this.db, this.clock.now(), { ids, isPublic: false });
     return new Set((await this.pictures.findMany(ids)).map(({ id }) => id));
   }
 }

@@ -14,6 +14,7 @@ class ReadyMadeTerms extends Type<string, string> {
 @Index({ properties: ['publishedAt', 'id'] })
 @Index({ properties: ['updatedAt', 'id'] })
 @Index({ properties: ['linkedDestinationIds'], type: 'gin' })
+@Index({ properties: ['pictureIds'], type: 'gin' })
 @Index({ properties: ['searchTerms'], type: 'gin' })
 export class Article extends StaffRecord {
   @Property({ type: 'text' })
@@ -46,6 +47,10 @@ export class Article extends StaffRecord {
   /** The destinations under the title, then those only in the text. */
   @Property({ type: 'array', columnType: 'uuid[]' })
   linkedDestinationIds!: string[];
+
+  /** The cover and the pictures in the text. */
+  @Property({ type: 'array', columnType: 'uuid[]', defaultRaw: "'{}'" })
+  pictureIds!: string[];
 
   /** The summary, or else the opening of the text. */
   @Property({ type: 'text' })

@@ -14,6 +14,7 @@ import {
   type TestApp,
   type TestPerson,
 } from '../../test/support/test-app';
+import type { Destination } from '../catalog/entities';
 import { PicturesService } from '../media/pictures.service';
 
 const LONG_AGO = '2020-01-01T00:00:00Z';
@@ -52,6 +53,16 @@ async function write(fields: object = {}) {
     .expect(201);
   return body;
 }
+
+const rename = (
+  agent: TestPerson,
+  { id, version, country, region, timeZone }: Destination,
+  names: object,
+) =>
+  agent.http
+    .put(`/staff/destinations/${id}`)
+    .send({ version, country, region, timeZone, ...names })
+    .expect(200);
 
 const read = async (id: string, query: object = {}) =>
   (await app.guest.get(`/articles/${id}`).query(query).expect(200)).body;
@@ -149,21 +160,46 @@ describe('reading', () => {
     expect(chips[0].lowestPricePerAdult).toBeNull();
   });
 
-  it('follows a destination that is renamed', async () => {
-    const place = await make.destination({ name: 'Edo' });
-    const { id } = await write({
+  it('follows a destination that is renamed, in chips, teasers and search, and one that is deleted', async () => {
+    const agent = await app.signIn('agent');
+    const place = await make.destination({ name: 'Edo', nameJa: '江戸' });
+    const { id, version } = await write({
       destinationIds: [place.id],
-      body: `<p>${chipMarkup(place.id, 'Edo')}</p>`,
+      body: `<p>In ${chipMarkup(place.id, 'Edo')}</p>`,
     });
 
-    await app.db.query(`update destination set name = 'Tokyo' where id = $1`, [
-      place.id,
-    ]);
+    await rename(agent, place, { name: 'Tokyo', nameJa: '東京' });
 
     expect(await read(id)).toMatchObject({
+      summary: 'In Tokyo',
+      body: `<p>In ${chipMarkup(place.id, 'Tokyo')}</p>`,
       places: [{ name: 'Tokyo' }],
       chips: [{ destination: { id: place.id, name: 'Tokyo' } }],
     });
+    for (const q of ['tokyo', '東京'])
+      expect(await titles({ q })).toEqual(['A walk']);
+    for (const q of ['edo', '江戸']) expect(await titles({ q })).toEqual([]);
+
+    await agent.http.delete(`/staff/destinations/${place.id}`).expect(204);
+
+    expect(await titles({ q: '東京' })).toEqual([]);
+    expect((await editor.http.get(`/staff/articles/${id}`)).body).toMatchObject(
+      { version, body: '<p>In Tokyo</p>', destinationIds: [] },
+    );
+  });
+
+  it('finds by its new name a destination that was renamed while articles on it were being saved', async () => {
+    const agent = await app.signIn('agent');
+    const place = await make.destination({ name: 'Naniwa' });
+    const save = () => write({ destinationIds: [place.id] });
+
+    await Promise.all([
+      ...[1, 2, 3].map(save),
+      rename(agent, place, { name: 'Osaka' }),
+      ...[4, 5, 6].map(save),
+    ]);
+
+    expect(await titles({ q: 'osaka' })).toHaveLength(6);
   });
 
   it('puts articles on the same place before newer ones among the related', async () => {

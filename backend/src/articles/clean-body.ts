@@ -83,17 +83,25 @@ export interface KnownReferences {
   pictureIds: ReadonlySet<string>;
 }
 
-/** Gives each chip of a clean body its place's name, and drops what points at nothing. */
-export function resolveReferences(
-  cleaned: string,
-  known: KnownReferences,
+/** Gives each chip its place's name. One whose place is gone becomes plain text. */
+export function labelChips(
+  body: string,
+  destinationNames: ReadonlyMap<string, string>,
 ): string {
-  const withChips = replaceChips(cleaned, (id, label) => {
-    const name = known.destinationNames.get(id);
+  return replaceChips(body, (id, label) => {
+    const name = destinationNames.get(id);
     return name === undefined
       ? label.replace(/<[^>]*>/g, '')
       : chipMarkup(id, name);
   });
+}
+
+/** Labels the chips of a clean body, and drops the pictures that aren't stored. */
+export function resolveReferences(
+  cleaned: string,
+  known: KnownReferences,
+): string {
+  const withChips = labelChips(cleaned, known.destinationNames);
   return cleanBody(
     replacePictures(withChips, (id, alt) =>
       known.pictureIds.has(id)

@@ -106,8 +106,8 @@ export class StaffArticlesService {
   }
 
   async create(dto: CreateArticleDto, actor: Actor): Promise<StaffArticleDto> {
-    const content = await this.composer.compose(dto);
     return this.db.transaction(async (em) => {
+      const content = await this.composer.compose(dto);
       if (dto.id && (await em.count(Article, { id: dto.id })))
         throw editConflict();
       const article = em.create(Article, {
@@ -127,11 +127,12 @@ export class StaffArticlesService {
     dto: UpdateArticleDto,
     actor: Actor,
   ): Promise<StaffArticleDto> {
-    const content = await this.composer.compose(dto);
-    return this.change(id, dto.version, actor, {
-      ...content,
-      saveId: dto.saveId ?? randomUUID(),
-    });
+    return this.db.transaction(async () =>
+      this.change(id, dto.version, actor, {
+        ...(await this.composer.compose(dto)),
+        saveId: dto.saveId ?? randomUUID(),
+      }),
+    );
   }
 
   async publish(

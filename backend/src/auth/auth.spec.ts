@@ -5,6 +5,7 @@ import { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 import { AuthorizationCodesService } from './authorization-codes.service';
 import { CredentialsService } from './credentials.service';
+import { SessionsService } from './sessions.service';
 
 const PASSWORD = 'correct horse';
 const REDIRECT = 'tabiji://signed-in';
@@ -212,6 +213,42 @@ describe('a session', () => {
     await app.client(first).delete('/auth/session').expect(204);
     expect(await refusal(first)).toBe('session_revoked');
     await app.client(second).get('/me').expect(200);
+  });
+
+  test('takes its push token with it, and leaves that of another phone', async () => {
+    const member = await app.signIn();
+    const openSession = async () =>
+      app.client(await app.get(SessionsService).open(await stored(member.id)));
+    const stored = (id: string) => app.get(UsersService).get(id);
+    const tokenNow = async () => (await stored(member.id)).pushToken;
+    const register = (phone: typeof member.http) =>
+      phone.patch('/me').send({ pushToken: 'phone-1' }).expect(200);
+    const signOut = (phone: typeof member.http) =>
+      phone.delete('/auth/session').expect(204);
+
+    await register(member.http);
+    await signOut(await openSession());
+    expect(await tokenNow()).toBe('phone-1');
+    await signOut(member.http);
+    expect(await tokenNow()).toBeNull();
+
+    // Its session expired, and the member signed in again before signing out.
+    await register(await openSession());
+    app.clock.advance(31 * DAY_MS);
+    await signOut(await openSession());
+    expect(await tokenNow()).toBeNull();
+
+    // As a password reset does.
+    await register(await openSession());
+    await app.get(SessionsService).end({ userId: member.id });
+    expect(await tokenNow()).toBeNull();
+
+    // Someone else signs in on the phone.
+    await register(await openSession());
+    const next = await app.signIn();
+    await register(next.http);
+    expect(await tokenNow()).toBeNull();
+    expect((await stored(next.id)).pushToken).toBe('phone-1');
   });
 
   test('ends on a reset, with the old password', async () => {

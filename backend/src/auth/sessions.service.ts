@@ -9,6 +9,7 @@ import { Settings } from '../common/settings';
 import { Broadcast } from '../database/broadcast';
 import { Database } from '../database/database';
 import type { User } from '../users/user.entity';
+import { UsersService } from '../users/users.service';
 import { Session } from './session.entity';
 
 /** Broadcast when sessions end early. With no `sessionId`, all of the user's have. */
@@ -48,6 +49,7 @@ export class SessionsService {
     private readonly settings: Settings,
     private readonly jwt: JwtService,
     private readonly broadcast: Broadcast,
+    private readonly users: UsersService,
     scheduler: Scheduler,
   ) {
     scheduler.every('forget-sessions', DAY_MS, () =>
@@ -103,6 +105,15 @@ export class SessionsService {
         Session,
         sessionId ? { id: sessionId } : { userId },
         { revoked: true },
+      );
+      const live = await em.find(Session, {
+        userId,
+        revoked: false,
+        expiresAt: { $gt: this.clock.now() },
+      });
+      await this.users.dropPushToken(
+        userId,
+        live.map(({ id }) => id),
       );
       await this.broadcast.publish(SESSIONS_ENDED, ended);
     });

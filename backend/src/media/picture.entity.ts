@@ -2,7 +2,7 @@ import { Entity, PrimaryKey, Property } from '@mikro-orm/core';
 import { References, Row } from '../database/row';
 import { User } from '../users/user.entity';
 
-/** Never changes once stored, which is why its copies may be cached for good. */
+/** Its bytes never change once stored, which is why its copies may be cached for good. */
 @Entity()
 export class Picture extends Row {
   @Property({ type: 'integer' })
@@ -23,6 +23,14 @@ export class Picture extends Row {
 
   @Property({ type: 'timestamptz' })
   uploadedAt!: Date;
+
+  /** The catalog has shown it. An article's pictures are public only while the article is. */
+  @Property({ type: 'boolean', default: false })
+  isPublic!: boolean;
+
+  /** When it was last saved into a record, found in one, or opened by staff. */
+  @Property({ type: 'timestamptz', defaultRaw: 'now()' })
+  lastUsedAt!: Date;
 }
 
 /** A picture at one served width, made the first time that it is asked for. */

@@ -20,6 +20,11 @@ import { Row } from '../database/row';
   expression:
     'create index account_search on account using gin (email gin_trgm_ops, name_local gin_trgm_ops)',
 })
+@Index({
+  name: 'account_push_token',
+  expression:
+    'create index account_push_token on account (push_token) where push_token is not null',
+})
 export class User extends Row {
   /** The subject of this person's tokens. */
   @Property({ type: 'uuid' })
@@ -55,6 +60,10 @@ export class User extends Row {
 
   @Property({ type: 'text', nullable: true })
   pushToken: string | null = null;
+
+  /** The session that gave the token, which tells one of a member's phones from another. */
+  @Property({ type: 'uuid', nullable: true })
+  pushSessionId: string | null = null;
 
   @Property({ type: 'jsonb' })
   notifications: NotificationSettingsDto & Opt = {

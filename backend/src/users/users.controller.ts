@@ -8,7 +8,12 @@ import {
   Post,
 } from '@nestjs/common';
 import { UpdateProfileDto, UserDto } from '@travel-booking/contract';
-import { Access, CurrentActor, type Actor } from '../common/access';
+import {
+  Access,
+  CurrentActor,
+  type Actor,
+  type SessionActor,
+} from '../common/access';
 import { Clock } from '../common/clock';
 import { toUserDto, UsersService } from './users.service';
 
@@ -27,10 +32,12 @@ export class UsersController {
 
   @Patch()
   async updateProfile(
-    @CurrentActor() actor: Actor,
+    @CurrentActor() actor: SessionActor,
     @Body() changes: UpdateProfileDto,
   ): Promise<UserDto> {
-    return toUserDto(await this.users.updateProfile(actor.id, changes));
+    return toUserDto(
+      await this.users.updateProfile(actor.id, changes, actor.sessionId),
+    );
   }
 
   /** Asks the agency to erase the member's personal details. */

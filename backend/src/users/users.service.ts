@@ -13,6 +13,8 @@ import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { User } from './user.entity';
 
+const NO_PUSH = { pushToken: null, pushSessionId: null };
+
 export function toUserDto(user: User): UserDto {
   return {
     id: user.id,
@@ -79,6 +81,7 @@ export class UsersService {
   updateProfile(
     id: string,
     { givenNameLatin, ...changes }: UpdateProfileDto,
+    sessionId: string | null = null,
   ): Promise<User> {
     if (changes.birthDate && !isPastDate(changes.birthDate, this.clock.now())) {
       throw invalidInput({ birthDate: 'not_past' });
@@ -86,14 +89,28 @@ export class UsersService {
     if (givenNameLatin !== undefined)
       changes.nameLatin = wholeName(changes.familyNameLatin, givenNameLatin);
     return this.db.transaction(async (em) => {
+      const { pushToken } = changes;
+      // The phone's last user may have signed out where the server couldn't be told.
+      if (pushToken)
+        await em.nativeUpdate(User, { pushToken, id: { $ne: id } }, NO_PUSH);
       const user = em.assign(await this.get(id), changes, {
         ignoreUndefined: true,
       });
+      if (pushToken !== undefined) user.pushSessionId = sessionId;
       user.familyNameLatin =
         user.nameLatin &&
         splitLatinName(user.nameLatin, user.familyNameLatin).family;
       return user;
     });
+  }
+
+  /** Drops the push token, unless the session that gave it is among `liveSessionIds`. */
+  async dropPushToken(id: string, liveSessionIds: string[]): Promise<void> {
+    await this.db.query(
+      `update account set push_token = null, push_session_id = null
+       where id = $1 and push_token is not null and (push_session_id = any($2)) is not true`,
+      [id, liveSessionIds],
+    );
   }
 
   /** Leaves an account that names nobody and that nobody can enter. */
@@ -108,7 +125,7 @@ export class UsersService {
       nameLocal: null,
       birthDate: null,
       phone: null,
-      pushToken: null,
+      ...NO_PUSH,
       deletionRequestedAt: null,
     });
   }

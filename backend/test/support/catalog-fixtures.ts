@@ -21,6 +21,7 @@ import {
   RoomPlan,
 } from '../../src/catalog/entities';
 import { StaffRecord } from '../../src/database/row';
+import { keepPictures } from '../../src/media/keep-pictures';
 import type { TestApp } from './test-app';
 
 type Extras = { extraPerAdult?: number; extraPerChild?: number };
@@ -174,6 +175,10 @@ export function catalogFixtures(app: Pick<TestApp, 'db' | 'clock'>) {
     const destinationId =
       data.destinationId ??
       (await destination(market === 'overseas' ? HONOLULU : {})).id;
+    await keepPictures(app.db, app.clock.now(), {
+      ids: data.pictureIds ?? [],
+      isPublic: data.published ?? true,
+    });
     return save(Product, {
       title: 'Kyoto temples by bullet train',
       nights: 2,

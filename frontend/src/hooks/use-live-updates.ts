@@ -12,7 +12,10 @@ import { planReminders } from '../utils/reminder-plan';
 import { useAgency } from './use-agency';
 import { useLocale } from './use-format';
 import { useOpenNotice } from './use-notices';
-import { useNotificationPermission } from './use-notification-permission';
+import {
+  registerForPush,
+  useNotificationPermission,
+} from './use-notification-permission';
 
 // Whatever the device fails to show or schedule is still listed under Notices.
 const ignoreFailure = (): void => {};
@@ -67,6 +70,15 @@ function useRaisedNotices(): void {
   );
 }
 
+/** The server drops a token when its session ends, so each new session gives it again. */
+function usePushToken(): void {
+  const token = useSession((session) => session.token);
+  const isAllowed = useNotificationPermission().permission === 'granted';
+  useEffect(() => {
+    if (token && isAllowed) registerForPush().catch(ignoreFailure);
+  }, [token, isAllowed]);
+}
+
 function useScheduledReminders(): void {
   const trips = useSavedTrips((saved) => (saved.loaded ? saved.trips : null));
   const locale = useLocale();
@@ -94,5 +106,6 @@ export function useLiveUpdates(): void {
   // Asked for now, so that staff hours show in a thread first opened offline.
   useAgency();
   useRaisedNotices();
+  usePushToken();
   useScheduledReminders();
 }

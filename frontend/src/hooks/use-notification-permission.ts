@@ -12,7 +12,8 @@ interface PermissionState {
   ask: () => void;
 }
 
-async function register(): Promise<void> {
+/** Asks for permission if it must, and gives the server this device's token. */
+export async function registerForPush(): Promise<void> {
   const pushToken = await pushGateway.register();
   await queryClient.invalidateQueries({ queryKey: PERMISSION_KEY });
   if (pushToken) await updateMe({ pushToken });
@@ -26,6 +27,6 @@ export function useNotificationPermission(): PermissionState {
     networkMode: 'always',
     staleTime: 0,
   });
-  const { mutate } = useMutation({ mutationFn: register });
+  const { mutate } = useMutation({ mutationFn: registerForPush });
   return { permission: data, ask: mutate };
 }

@@ -2,6 +2,7 @@ import type { SessionDto, UserDto } from '@travel-booking/contract';
 import { create } from 'zustand';
 import { connectSession } from '../services/api-client';
 import { secrets, reloadOnChangeElsewhere } from '../services/device/secrets';
+import { connectStaffToken } from '../services/picture-url';
 import { queryClient, wipeQueries } from '../services/query-client';
 import { deleteSession } from '../services/session-service';
 
@@ -85,6 +86,11 @@ export function handleUnauthorized(code: string): void {
 connectSession({
   getToken: () => useSession.getState().token,
   onUnauthorized: handleUnauthorized,
+});
+
+connectStaffToken(() => {
+  const { user, token } = useSession.getState();
+  return user?.role === 'member' ? null : token;
 });
 
 // The window that changed the account has wiped the storage; this one only has to forget.

@@ -4,6 +4,7 @@ import type {
   FieldProblems,
   StaffAccommodationDto,
 } from '@travel-booking/contract';
+import type { PictureUse } from '../../media/keep-pictures';
 import { Accommodation } from '../entities';
 import { asStored, NamedRecords } from './named-records';
 import { textOf, type Listing } from './staff-lists';
@@ -30,6 +31,10 @@ export class StaffAccommodationsService extends NamedRecords<
     pictureId,
   }: AccommodationInputDto): Promise<FieldProblems> {
     return this.unknownReference('pictureId', 'picture', pictureId);
+  }
+
+  protected override picturesOf(input: AccommodationInputDto): PictureUse {
+    return { ids: [input.pictureId], isPublic: true };
   }
 
   protected override columnsOf(input: AccommodationInputDto): object {

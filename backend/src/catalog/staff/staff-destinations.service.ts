@@ -5,10 +5,14 @@ import {
   type FieldProblems,
   type StaffDestinationDto,
 } from '@travel-booking/contract';
+import type { Actor } from '../../common/access';
+import type { PictureUse } from '../../media/keep-pictures';
 import { placesWithinSql } from '../catalog-sql';
 import { Destination } from '../entities';
 import { asStored, NamedRecords } from './named-records';
 import { textOf, type Listing } from './staff-lists';
+
+type NameListener = (destinationId: string) => Promise<void>;
 
 @Injectable()
 export class StaffDestinationsService extends NamedRecords<
@@ -18,6 +22,38 @@ export class StaffDestinationsService extends NamedRecords<
 > {
   protected readonly entity = Destination;
   protected readonly what = 'destination';
+  private readonly nameListeners: NameListener[] = [];
+
+  /** Called in the transaction that renames or deletes a destination. */
+  onNameChange(listener: NameListener): void {
+    this.nameListeners.push(listener);
+  }
+
+  override update(
+    actor: Actor,
+    id: string,
+    edit: DestinationInputDto & { version: number },
+  ): Promise<StaffDestinationDto> {
+    return this.db.transaction(async () => {
+      const keepsNames = await this.exists(
+        'destination where (id, version, name) = ($1, $2, $3) and name_ja is not distinct from $4',
+        id,
+        edit.version,
+        edit.name,
+        edit.nameJa,
+      );
+      const saved = await super.update(actor, id, edit);
+      if (!keepsNames) await this.announceNameChange(id);
+      return saved;
+    });
+  }
+
+  override remove(id: string): Promise<void> {
+    return this.db.transaction(async () => {
+      await super.remove(id);
+      await this.announceNameChange(id);
+    });
+  }
 
   protected listing(): Listing {
     return {
@@ -68,5 +104,13 @@ export class StaffDestinationsService extends NamedRecords<
     )
       problems.country = 'fixed_by_products';
     return problems;
+  }
+
+  protected override picturesOf(input: DestinationInputDto): PictureUse {
+    return { ids: [input.pictureId], isPublic: true };
+  }
+
+  private async announceNameChange(id: string): Promise<void> {
+    for (const listener of this.nameListeners) await listener(id);
   }
 }

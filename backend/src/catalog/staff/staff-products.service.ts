@@ -14,6 +14,7 @@ import {
   type StaffProductQueryDto,
   type StaffProductRowDto,
 } from '@travel-booking/contract';
+import type { PictureUse } from '../../media/keep-pictures';
 import {
   columns,
   jsonArray,
@@ -129,6 +130,10 @@ export class StaffProductsService extends StaffRecords<
       )),
       ...productProblems(input),
     };
+  }
+
+  protected override picturesOf(input: ProductInputDto): PictureUse {
+    return { ids: input.pictureIds, isPublic: input.published };
   }
 
   protected override columnsOf({

@@ -17,6 +17,7 @@ import {
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import type { StaffRecord } from '../../database/row';
+import { keepPictures, type PictureUse } from '../../media/keep-pictures';
 
 export function refuseProblems(problems: FieldProblems): void {
   if (Object.keys(problems).length > 0) throw invalidInput(problems);
@@ -51,7 +52,7 @@ export abstract class StaffRecords<
   /** Gives the new ids in the inputs' order. */
   createAll(actor: Actor, inputs: Input[]): Promise<string[]> {
     return this.db.transaction(async (em) => {
-      for (const input of inputs) refuseProblems(await this.problemsOf(input));
+      for (const input of inputs) await this.accept(input);
       const records = inputs.map((input) =>
         em.create(
           this.entity,
@@ -74,7 +75,7 @@ export abstract class StaffRecords<
     await this.db.transaction(async (em) => {
       const record = await this.find(id, LockMode.PESSIMISTIC_WRITE);
       if (record.version !== version) throw editConflict();
-      refuseProblems(await this.problemsOf(input, record));
+      await this.accept(input, record);
       await this.removeParts(em, id);
       record.stamp(actor, this.clock.now());
       Object.assign(record, this.columnsOf(input));
@@ -105,6 +106,10 @@ export abstract class StaffRecords<
     _before?: Saved,
   ): Promise<FieldProblems> {
     return {};
+  }
+
+  protected picturesOf(_input: Input): PictureUse {
+    return { ids: [], isPublic: false };
   }
 
   protected columnsOf(input: Input): object {
@@ -139,6 +144,11 @@ export abstract class StaffRecords<
     return id === null || (await this.exists(`${table} where id = $1`, id))
       ? {}
       : { [path]: 'gone' };
+  }
+
+  private async accept(input: Input, before?: Saved): Promise<void> {
+    await keepPictures(this.db, this.clock.now(), this.picturesOf(input));
+    refuseProblems(await this.problemsOf(input, before));
   }
 
   private async find(

@@ -1,7 +1,7 @@
 import { Node } from '@tiptap/core';
 import { bodyPicturePath, pictureIdAt } from '@travel-booking/contract';
 
-import type { BodyChip, BodyPicture } from './editor-protocol';
+import type { BodyChip, BodyPicture, EditorSetup } from './editor-protocol';
 
 export const ChipNode = Node.create({
   name: 'chip',
@@ -44,7 +44,7 @@ function readPicture(
   };
 }
 
-export const PictureNode = Node.create<{ apiUrl: string }>({
+export const PictureNode = Node.create<EditorSetup['pictureSource']>({
   name: 'picture',
   group: 'block',
   atom: true,
@@ -76,10 +76,11 @@ export const PictureNode = Node.create<{ apiUrl: string }>({
   addNodeView() {
     return ({ node }) => {
       const { pictureId, alt, caption } = node.attrs as BodyPicture;
+      const { origin, query } = this.options;
       const dom = document.createElement('figure');
       dom.append(
         Object.assign(document.createElement('img'), {
-          src: this.options.apiUrl + bodyPicturePath(pictureId),
+          src: origin + bodyPicturePath(pictureId) + query,
           alt,
         }),
         Object.assign(document.createElement('figcaption'), {

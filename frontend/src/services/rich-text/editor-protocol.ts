@@ -31,8 +31,8 @@ export interface EditorSetup {
   locale: Locale;
   label: string;
   placeholder: string;
-  /** Where pictures are fetched from. */
-  apiUrl: string;
+  /** What goes before and after a picture's path to fetch it. */
+  pictureSource: { origin: string; query: string };
 }
 
 export type EditorCommand =

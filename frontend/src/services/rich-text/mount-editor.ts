@@ -36,7 +36,7 @@ export function mountEditor(
       }),
       Placeholder.configure({ placeholder: setup.placeholder }),
       ChipNode,
-      PictureNode.configure({ apiUrl: setup.apiUrl }),
+      PictureNode.configure(setup.pictureSource),
     ],
     editorProps: {
       attributes: {

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../hooks/use-format';
 import { serverUrl } from '../../../services/device/server-address';
+import { picturePassQuery } from '../../../services/picture-url';
 import type { DraftContent } from '../../../services/local-drafts';
 import {
   type BodyChip,
@@ -85,7 +86,7 @@ export function TextPane({ content, onEdit }: PaneProps): ReactElement {
               locale,
               label: t('articles.editor.body'),
               placeholder: t('articles.editor.bodyPlaceholder'),
-              apiUrl: serverUrl,
+              pictureSource: { origin: serverUrl, query: picturePassQuery() },
             }}
             onChange={(body) => onEdit({ body })}
             onSelect={setSelection}

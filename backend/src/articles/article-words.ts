@@ -1,0 +1,52 @@
+import {
+  localized,
+  openingOf,
+  plainTextOf,
+  type Locale,
+  type NamedPlaceDto,
+} from '@travel-booking/contract';
+import type { Database } from '../database/database';
+import { placesJson } from './article-sql';
+import type { Article } from './article.entity';
+import { toSearchVector } from './search-terms';
+
+/** In the order asked for; an unknown id is left out. */
+export async function findPlaces(
+  db: Database,
+  ids: string[],
+): Promise<NamedPlaceDto[]> {
+  const [{ places }] = await db.query<{ places: NamedPlaceDto[] }>(
+    `select ${placesJson('$1')} as places`,
+    [ids],
+  );
+  return places;
+}
+
+export function namesById(
+  places: NamedPlaceDto[],
+  locale: Locale,
+): Map<string, string> {
+  return new Map(
+    places.map((place) => [place.id, localized(place, 'name', locale)]),
+  );
+}
+
+/** The stored columns that repeat an article's words and the names of its places. */
+export function wordsOf(
+  {
+    title,
+    summary,
+    body,
+    locale,
+  }: Pick<Article, 'title' | 'summary' | 'body' | 'locale'>,
+  places: NamedPlaceDto[],
+): Pick<Article, 'teaser' | 'searchTerms'> {
+  const text = plainTextOf(body);
+  const placeNames = places.flatMap(({ name, nameJa }) => [name, nameJa]);
+  return {
+    teaser: summary || openingOf(text, locale),
+    searchTerms: toSearchVector(
+      [title, summary, ...placeNames, text].join('\n'),
+    ),
+  };
+}
