@@ -4,30 +4,34 @@ import { accessRefused, notFound } from '../common/api-error';
 import { BookingRows } from './booking-rows';
 import type { Booking } from './booking.entity';
 
+type Asker = Pick<Actor, 'id' | 'role'>;
+
 /** The one place that decides who may see or change a booking and all that hangs on it. */
 @Injectable()
 export class BookingAccess {
   constructor(private readonly rows: BookingRows) {}
 
-  /** For its owner and for agents. */
-  async readable(
-    actor: Pick<Actor, 'id' | 'role'>,
-    bookingId: string,
-  ): Promise<Booking> {
-    const booking = await this.rows.find(bookingId);
-    if (!booking) throw notFound('booking');
-    if (booking.userId !== actor.id && actor.role !== 'agent')
-      throw accessRefused();
+  async readable(actor: Asker, bookingId: string): Promise<Booking> {
+    return this.requireOwnerOrAgent(actor, await this.find(bookingId));
+  }
+
+  async owned(actor: Asker, bookingId: string): Promise<Booking> {
+    return this.requireOwner(actor, await this.find(bookingId));
+  }
+
+  requireOwnerOrAgent(actor: Asker, booking: Booking): Booking {
+    return actor.role === 'agent' ? booking : this.requireOwner(actor, booking);
+  }
+
+  /** Agents change bookings by their own routes. */
+  requireOwner(actor: Asker, booking: Booking): Booking {
+    if (booking.userId !== actor.id) throw accessRefused();
     return booking;
   }
 
-  /** For its owner alone; agents change bookings by their own routes. */
-  async owned(
-    actor: Pick<Actor, 'id' | 'role'>,
-    bookingId: string,
-  ): Promise<Booking> {
-    const booking = await this.readable(actor, bookingId);
-    if (booking.userId !== actor.id) throw accessRefused();
+  private async find(bookingId: string): Promise<Booking> {
+    const booking = await this.rows.find(bookingId);
+    if (!booking) throw notFound('booking');
     return booking;
   }
 }

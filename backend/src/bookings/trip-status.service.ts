@@ -1,4 +1,3 @@
-import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import {
   MINUTE_MS,
@@ -9,7 +8,8 @@ import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
-import { Booking } from './booking.entity';
+import { BookingRows } from './booking-rows';
+import type { Booking } from './booking.entity';
 
 /** Moves paid bookings on as their days pass. Replies judge the status afresh, so they never wait for this. */
 @Injectable()
@@ -17,6 +17,7 @@ export class TripStatusService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly rows: BookingRows,
     scheduler: Scheduler,
   ) {
     scheduler.every('trip-status', MINUTE_MS, () => this.moveOn());
@@ -24,10 +25,7 @@ export class TripStatusService {
 
   /** A paid booking, locked so that edits, issues and a cancellation take turns. Call in a transaction. */
   async lockPaid(bookingId: string): Promise<Booking> {
-    const booking = await this.db.em.findOne(Booking, bookingId, {
-      lockMode: LockMode.PESSIMISTIC_WRITE,
-      refresh: true,
-    });
+    const booking = await this.rows.lock(bookingId);
     if (!booking) throw notFound('booking');
     if (booking.status === 'held' || booking.status === 'cancelled') {
       throw new ApiError(
@@ -44,6 +42,13 @@ export class TripStatusService {
     Object.assign(booking, { startsAt, endsAt });
     if (booking.status !== 'held')
       booking.status = tripStatusAt(booking, this.clock.now());
+  }
+
+  /** For a booking from `lockPaid`. */
+  saveSpan(booking: Booking, span: TripSpan): Promise<void> {
+    const moved = { ...booking };
+    this.setSpan(moved, span);
+    return this.rows.saveChanges(booking, moved);
   }
 
   private moveOn(): Promise<unknown> {

@@ -1,17 +1,6 @@
 import type { EntityClass } from '@mikro-orm/core';
 import type { Database } from './database';
-
-const selects = new Map<EntityClass<object>, string>();
-
-function selectFrom(db: Database, entity: EntityClass<object>): string {
-  const { props, tableName } = db.orm.getMetadata(entity);
-  const columns = props.map(
-    ({ name, fieldNames }) => `"${fieldNames[0]}" as "${name}"`,
-  );
-  const select = `select ${columns.join(', ')} from "${tableName}"`;
-  selects.set(entity, select);
-  return select;
-}
+import { tableOf } from './table';
 
 /**
  * An entity's rows by one prepared statement, for hot reads: building and tracking entities costs
@@ -23,8 +12,9 @@ export function readRows<Entity extends object>(
   clauses: string,
   values: unknown[],
 ): Promise<Readonly<Entity>[]> {
+  const { name, selectList } = tableOf(db, entity);
   return db.query<Entity>(
-    `${selects.get(entity) ?? selectFrom(db, entity)} ${clauses}`,
+    `select ${selectList} from "${name}" ${clauses}`,
     values,
   );
 }

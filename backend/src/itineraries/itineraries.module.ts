@@ -4,6 +4,7 @@ import { NoticesModule } from '../notices/notices.module';
 import { RealtimeModule } from '../realtime/realtime.module';
 import { AirportDelaysService } from './airport-delays.service';
 import { ItinerariesService } from './itineraries.service';
+import { ItineraryRows } from './itinerary-rows';
 import { StaffAirportDelaysController } from './staff-airport-delays.controller';
 import { StaffItinerariesController } from './staff-itineraries.controller';
 import { TripAnnouncer } from './trip-announcer';
@@ -11,7 +12,12 @@ import { TripAnnouncer } from './trip-announcer';
 @Module({
   imports: [BookingsModule, NoticesModule, RealtimeModule],
   controllers: [StaffItinerariesController, StaffAirportDelaysController],
-  providers: [ItinerariesService, AirportDelaysService, TripAnnouncer],
+  providers: [
+    ItineraryRows,
+    ItinerariesService,
+    AirportDelaysService,
+    TripAnnouncer,
+  ],
   exports: [ItinerariesService, AirportDelaysService, TripAnnouncer],
 })
 export class ItinerariesModule {}

@@ -2,14 +2,15 @@ import { Injectable } from '@nestjs/common';
 import {
   DELAY_STATUS_LIFETIME_MS,
   tripSpanOf,
+  type AccommodationDto,
   type FieldProblems,
   type SaveItineraryDto,
   type StaffItineraryDto,
 } from '@travel-booking/contract';
-import { isDeepStrictEqual } from 'node:util';
+import { isoInstant } from '../bookings/booking-sql';
 import type { Booking } from '../bookings/booking.entity';
 import { TripStatusService } from '../bookings/trip-status.service';
-import { Accommodation, Destination } from '../catalog/entities';
+import { accommodationFields, jsonObject } from '../catalog/catalog-sql';
 import type { Actor } from '../common/access';
 import {
   ApiError,
@@ -19,17 +20,29 @@ import {
 } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import { inTripOrder, type ContactDraft, type ItemDraft } from './drafts';
+import type { ItemDraft } from './drafts';
 import { ItineraryItem } from './itinerary-item.entity';
+import { ItineraryRows } from './itinerary-rows';
 import { contactsJson, itemsJson } from './itinerary-sql';
-import { Itinerary } from './itinerary.entity';
 import { LocalContact } from './local-contact.entity';
 import { planContacts } from './plan-contacts';
 import { planItinerary } from './plan-itinerary';
 import { readContact, readItem } from './read-edits';
 import { TripAnnouncer, type TripNews } from './trip-announcer';
 
-const CONTENT = `select ${itemsJson('$1', '$2')} as items, ${contactsJson('$1')} as contacts`;
+const FOR_STAFF = `select id, version, updated_by as "updatedBy", ${isoInstant('updated_at')} as "updatedAt",
+    booking_id as "bookingId", ${itemsJson('$1', '$2')} as items, ${contactsJson('$1')} as contacts
+  from itinerary where booking_id = $1`;
+
+/** What a first itinerary needs from the catalog, beside the booking's own copy. */
+interface Surroundings {
+  lodging: AccommodationDto | null;
+  country: string | null;
+}
+
+const SURROUNDINGS = `select
+  (select ${jsonObject(accommodationFields('lodging'))} from accommodation lodging where id = $1) as lodging,
+  (select country from destination where id = $2) as country`;
 
 const CHANGED: TripNews = {
   kind: 'itinerary_changed',
@@ -45,52 +58,42 @@ const CHANGED: TripNews = {
   },
 };
 
-function holds(row: object, values: object): boolean {
-  return Object.entries(values).every(([key, value]) =>
-    isDeepStrictEqual(Reflect.get(row, key), value),
-  );
-}
-
 @Injectable()
 export class ItinerariesService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly rows: ItineraryRows,
     private readonly tripStatus: TripStatusService,
     private readonly announcer: TripAnnouncer,
   ) {}
 
-  /** Writes a booking's first itinerary, in the transaction that loaded and confirms it. */
-  writeFromBooking(booking: Booking): Promise<void> {
-    return this.db.transaction(async (em) => {
-      const { accommodationId, destinationId, market } = booking.product;
-      const lodging = accommodationId
-        ? await em.findOne(Accommodation, accommodationId)
-        : null;
-      em.create(Itinerary, {
-        bookingId: booking.id,
-        updatedBy: '',
-        updatedAt: this.clock.now(),
-      });
-      this.writeItems(booking, [], planItinerary(booking, lodging));
-      if (market === 'overseas') {
-        const destination = await em.findOne(Destination, destinationId);
-        this.writeContacts(
-          booking,
-          [],
-          planContacts(destination?.country ?? '', lodging),
-        );
-      }
-    });
+  /** Writes a booking's first itinerary, in the transaction that locked and confirms it, and that saves its span. */
+  async writeFromBooking(booking: Booking): Promise<void> {
+    const { id: bookingId, product } = booking;
+    const [{ lodging, country }] = await this.db.query<Surroundings>(
+      SURROUNDINGS,
+      [product.accommodationId, product.destinationId],
+    );
+    const items = planItinerary(booking, lodging);
+    await this.rows.create(bookingId, this.clock.now());
+    await this.rows.writeItems(bookingId, [], items);
+    if (product.market === 'overseas')
+      await this.rows.writeContacts(
+        bookingId,
+        [],
+        planContacts(country ?? '', lodging),
+      );
+    this.tripStatus.setSpan(booking, tripSpanOf(items, booking.timeZone));
   }
 
   async read(bookingId: string): Promise<StaffItineraryDto> {
-    const itinerary = await this.db.em.findOne(Itinerary, { bookingId });
-    if (!itinerary) throw notFound('itinerary');
-    const [content] = await this.db.query<
-      Pick<StaffItineraryDto, 'items' | 'contacts'>
-    >(CONTENT, [bookingId, this.clock.after(-DELAY_STATUS_LIFETIME_MS)]);
-    return { ...itinerary.staffFields(), bookingId, ...content };
+    const found = await this.db.queryOne<StaffItineraryDto>(FOR_STAFF, [
+      bookingId,
+      this.clock.after(-DELAY_STATUS_LIFETIME_MS),
+    ]);
+    if (!found) throw notFound('itinerary');
+    return found;
   }
 
   /** However many edits a save holds, the member gets one notice; with none, no notice. */
@@ -99,27 +102,29 @@ export class ItinerariesService {
     edit: SaveItineraryDto,
     actor: Actor,
   ): Promise<StaffItineraryDto> {
-    return this.db.transaction(async (em) => {
+    return this.db.transaction(async () => {
       const booking = await this.tripStatus.lockPaid(bookingId);
-      const itinerary = await em.findOneOrFail(Itinerary, { bookingId });
-      if (edit.version !== itinerary.version) throw editConflict();
-      const inOrder = { orderBy: { position: 'asc' } } as const;
-      const items = await em.find(ItineraryItem, { bookingId }, inOrder);
-      const contacts = await em.find(LocalContact, { bookingId }, inOrder);
-
+      const { version, items, contacts } = await this.rows.read(bookingId);
+      if (edit.version !== version) throw editConflict();
       const drafts = await this.checkedItems(booking, items, edit);
-      await this.refuseToStrandTickets(bookingId, drafts);
-      const itemsChanged = this.writeItems(booking, items, drafts);
-      const contactsChanged = this.writeContacts(
-        booking,
-        contacts,
-        edit.contacts.map(readContact),
-      );
-      if (itemsChanged || contactsChanged) {
-        itinerary.stamp(actor, this.clock.now());
+      await this.refuseToStrandTickets(items, drafts);
+
+      const changes = [
+        await this.rows.writeItems(bookingId, items, drafts),
+        await this.rows.writeContacts(
+          bookingId,
+          contacts,
+          edit.contacts.map(readContact),
+        ),
+      ];
+      if (changes.includes(true)) {
+        await this.rows.stamp(bookingId, actor, this.clock.now());
+        await this.tripStatus.saveSpan(
+          booking,
+          tripSpanOf(drafts, booking.timeZone),
+        );
         await this.announcer.announce(booking, CHANGED);
       }
-      await em.flush();
       return this.read(bookingId);
     });
   }
@@ -135,9 +140,10 @@ export class ItinerariesService {
     existing: ItineraryItem[],
     edit: SaveItineraryDto,
   ): Promise<ItemDraft[]> {
-    const lodgings = await this.db.em.find(Accommodation, {
-      id: edit.items.flatMap(({ accommodationId }) => accommodationId ?? []),
-    });
+    const lodgings = await this.db.query<{ id: string }>(
+      'select id from accommodation where id = any ($1)',
+      [edit.items.flatMap(({ accommodationId }) => accommodationId ?? [])],
+    );
     const unclaimedIds = new Set<string>(existing.map(({ id }) => id));
     const fields: FieldProblems = {};
     const drafts = edit.items.map((input, index) => {
@@ -160,22 +166,21 @@ export class ItinerariesService {
     return drafts;
   }
 
+  /** An item that is removed, or becomes another kind, must have no ticket. */
   private async refuseToStrandTickets(
-    bookingId: string,
+    existing: ItineraryItem[],
     drafts: ItemDraft[],
   ): Promise<void> {
-    const ticketed = await this.db.query<{
-      id: string;
-      kind: string;
-      title: string;
-    }>(
-      `select id, kind, title from itinerary_item item where booking_id = $1
-       and exists (select from ticket where itinerary_item_id = item.id and withdrawn_at is null)`,
-      [bookingId],
-    );
-    const stranded = ticketed.find(
+    const lost = existing.filter(
       ({ id, kind }) =>
         !drafts.some((draft) => draft.id === id && draft.kind === kind),
+    );
+    if (lost.length === 0) return;
+    const stranded = await this.db.queryOne<{ title: string }>(
+      `select title from itinerary_item item where id = any ($1)
+       and exists (select from ticket where itinerary_item_id = item.id and withdrawn_at is null)
+       order by position`,
+      [lost.map(({ id }) => id)],
     );
     if (stranded)
       throw new ApiError(
@@ -183,46 +188,5 @@ export class ItinerariesService {
         'item_has_tickets',
         `Withdraw the tickets of "${stranded.title}" first.`,
       );
-  }
-
-  /** True when anything differs from `existing`. */
-  private writeItems(
-    booking: Booking,
-    existing: ItineraryItem[],
-    drafts: ItemDraft[],
-  ): boolean {
-    const { em } = this.db;
-    const removed = existing.filter(
-      ({ id }) => !drafts.some((draft) => draft.id === id),
-    );
-    let changed = removed.length > 0;
-    em.remove(removed);
-    for (const draft of inTripOrder(drafts)) {
-      const item = existing.find(({ id }) => id === draft.id);
-      if (item && holds(item, draft)) continue;
-      changed = true;
-      if (item) em.assign(item, draft);
-      else em.create(ItineraryItem, { ...draft, bookingId: booking.id });
-    }
-    this.tripStatus.setSpan(booking, tripSpanOf(drafts, booking.timeZone));
-    return changed;
-  }
-
-  private writeContacts(
-    booking: Booking,
-    existing: LocalContact[],
-    drafts: ContactDraft[],
-  ): boolean {
-    if (
-      existing.length === drafts.length &&
-      drafts.every((draft, index) => holds(existing[index], draft))
-    )
-      return false;
-    const { em } = this.db;
-    em.remove(existing);
-    drafts.forEach((draft, position) =>
-      em.create(LocalContact, { ...draft, position, bookingId: booking.id }),
-    );
-    return true;
   }
 }

@@ -6,10 +6,8 @@ import {
   type NoticeText,
 } from '@travel-booking/contract';
 import type { Booking } from '../bookings/booking.entity';
-import { Database } from '../database/database';
 import { NoticesService } from '../notices/notices.service';
 import { RealtimeService } from '../realtime/realtime.service';
-import { User } from '../users/user.entity';
 
 export interface TripNews {
   kind: NoticeKind;
@@ -22,7 +20,6 @@ export interface TripNews {
 @Injectable()
 export class TripAnnouncer {
   constructor(
-    private readonly db: Database,
     private readonly notices: NoticesService,
     private readonly realtime: RealtimeService,
   ) {}
@@ -42,12 +39,8 @@ export class TripAnnouncer {
           `「${localized(product, 'title', 'ja')}」（予約番号 ${number}）`,
         ),
       },
-      emailTo: isMailed ? await this.addressOf(booking) : undefined,
+      mail: isMailed ? { to: booking.contactEmail } : undefined,
     });
     await this.realtime.toUser(userId, 'itinerary.changed', { bookingId });
-  }
-
-  private async addressOf({ contactEmail, userId }: Booking): Promise<string> {
-    return contactEmail ?? (await this.db.em.findOneOrFail(User, userId)).email;
   }
 }

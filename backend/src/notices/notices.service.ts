@@ -26,13 +26,14 @@ export interface OutgoingNotice {
   bookingId?: string | null;
   kind: NoticeKind;
   text: Record<Locale, NoticeText>;
-  /** Also mails the title and body to this address. */
-  emailTo?: string;
+  /** Also mails the title and body; to the account's own address if `to` is null. */
+  mail?: { to: string | null };
   /** A member gets one notice for each booking and key, however often it is sent. */
   dedupeKey?: string;
 }
 
 interface Recipient {
+  email: string;
   locale: Locale;
   pushToken: string | null;
   notifications: NotificationSettingsDto;
@@ -79,7 +80,7 @@ export class NoticesService {
       bookingId = null,
       kind,
       text,
-      emailTo,
+      mail,
       dedupeKey = null,
     } = notice;
     const id = randomUUID();
@@ -91,7 +92,7 @@ export class NoticesService {
            on conflict do nothing
            returning user_id
          )
-         select a.locale, a.push_token as "pushToken", a.notifications from stored join account a on a.id = user_id`,
+         select a.email, a.locale, a.push_token as "pushToken", a.notifications from stored join account a on a.id = user_id`,
         [
           id,
           userId,
@@ -106,12 +107,16 @@ export class NoticesService {
         ],
       );
       if (!recipient) return;
-      const { locale, pushToken, notifications } = recipient;
+      const { email, locale, pushToken, notifications } = recipient;
       const { title, body } = text[locale];
       if (notifications[SETTING_OF[kind]])
         await this.gateway.push({ noticeId: id, pushToken, title, body });
-      if (emailTo)
-        await this.mail.queue({ to: emailTo, subject: title, text: body });
+      if (mail)
+        await this.mail.queue({
+          to: mail.to ?? email,
+          subject: title,
+          text: body,
+        });
       await this.realtime.toUser(userId, 'notice.new', { id, kind, bookingId });
     });
   }

@@ -55,7 +55,7 @@ describe('a notice', () => {
     const member = await app.signIn('member', { locale: 'ja' });
     await Promise.all(
       [1, 2].map(() =>
-        send(member, { dedupeKey: 'once', emailTo: member.email }),
+        send(member, { dedupeKey: 'once', mail: { to: member.email } }),
       ),
     );
     expect(await noticesOf(member, 'itinerary_changed')).toMatchObject([

@@ -1,6 +1,11 @@
 import { MAX_LIVE_HOLDS } from '@travel-booking/contract';
 import { seatsLeftSql } from '../catalog-sql';
 
+/** Locks the holds that `clauses` pick, and reads each as a `LockedHold`. */
+export function lockHoldsSql(clauses: string): string {
+  return `select id, departure_id as "departureId", seats, claims, state from seat_hold where ${clauses} for update`;
+}
+
 // Parts for the statements that create a booking. Taking the seats in the very
 // statement that stores it keeps a busy departure's row locked for no round trip.
 

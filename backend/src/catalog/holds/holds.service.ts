@@ -3,6 +3,7 @@ import { Clock } from '../../common/clock';
 import { Scheduler } from '../../common/scheduler';
 import { Database } from '../../database/database';
 import { applyMoves, movesOf } from './allotment-moves';
+import { lockHoldsSql } from './hold-sql';
 import type { AllotmentClaim, HoldState, SeatHold } from './seat-hold.entity';
 
 export type LockedHold = Pick<
@@ -15,9 +16,9 @@ export type ExpiryListener = (holdIds: string[]) => Promise<void>;
 
 const SWEEP_MS = 1000;
 const SWEEP_BATCH = 500;
-const HOLD_COLUMNS = 'id, departure_id as "departureId", seats, claims, state';
+const IS_OVERDUE = `state = 'held' and expires_at <= $1`;
 
-/** The only writer of the held and sold counters. Locks go hold, then departure, then allotments. */
+/** The only writer of the held and sold counters. Locks go hold, booking, departure, allotments. */
 @Injectable()
 export class HoldsService {
   private readonly expiryListeners: ExpiryListener[] = [];
@@ -32,13 +33,6 @@ export class HoldsService {
 
   onExpired(listener: ExpiryListener): void {
     this.expiryListeners.push(listener);
-  }
-
-  lock(id: string): Promise<LockedHold | undefined> {
-    return this.db.queryOne<LockedHold>(
-      `select ${HOLD_COLUMNS} from seat_hold where id = $1 for update`,
-      [id],
-    );
   }
 
   /** Returns the id of a leg or room plan that has too few left; the caller must then roll back. */
@@ -71,17 +65,18 @@ export class HoldsService {
 
   async releaseOverdue(): Promise<void> {
     const now = this.clock.now();
-    const overdue = `from seat_hold where state = 'held' and expires_at <= $1`;
     for (;;) {
       const departures = await this.db.query<{ id: string }>(
-        `select distinct departure_id as id ${overdue}`,
+        `select distinct departure_id as id from seat_hold where ${IS_OVERDUE}`,
         [now],
       );
       if (departures.length === 0) return;
       for (const departure of departures) {
         await this.db.transaction(async () => {
           const holds = await this.db.query<LockedHold>(
-            `select ${HOLD_COLUMNS} ${overdue} and departure_id = $2 order by id limit ${SWEEP_BATCH} for update`,
+            lockHoldsSql(
+              `${IS_OVERDUE} and departure_id = $2 order by id limit ${SWEEP_BATCH}`,
+            ),
             [now, departure.id],
           );
           if (holds.length === 0) return;
@@ -101,7 +96,7 @@ export class HoldsService {
     const perUnit = { held: change('held'), sold: change('sold') };
     const seats = holds.reduce((sum, hold) => sum + hold.seats, 0);
     await this.db.query(
-      `with holds as (update seat_hold set state = $2 where id = any ($1))
+      `with holds as (update seat_hold set state = $2 where id = any ((select $1::uuid[])::uuid[]))
        update departure set seats_held = seats_held + $4, seats_sold = seats_sold + $5 where id = $3`,
       [
         holds.map(({ id }) => id),

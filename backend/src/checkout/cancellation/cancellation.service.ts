@@ -10,10 +10,10 @@ import { BookingAccess } from '../../bookings/booking-access';
 import type { Booking } from '../../bookings/booking.entity';
 import { Payment } from '../../bookings/payment.entity';
 import type { Refund } from '../../bookings/refund.entity';
-
 import type { Actor } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
+import { readRows } from '../../database/read-rows';
 import { BookingLock } from '../booking-lock';
 import { checkoutError } from '../checkout-error';
 import { BookingNotices } from '../notices/booking-notices';
@@ -36,7 +36,6 @@ export class CancellationService {
     private readonly clock: Clock,
     private readonly access: BookingAccess,
     private readonly lock: BookingLock,
-
     private readonly checkouts: OpenCheckouts,
     private readonly watcher: PaymentWatcher,
     private readonly refunds: RefundsService,
@@ -106,13 +105,18 @@ export class CancellationService {
       cancelledAt: now,
       cancellationFeeYen: quote.feeYen,
     });
-    const payment = await this.db.em.findOneOrFail(Payment, {
-      bookingId: booking.id,
-      accepted: true,
-    });
-    const refund = this.refunds.owe(payment, quote.refundYen, 'cancellation');
+    const [payment] = await readRows(
+      this.db,
+      Payment,
+      'where booking_id = $1 and accepted',
+      [booking.id],
+    );
+    const refund = await this.refunds.owe(
+      payment,
+      quote.refundYen,
+      'cancellation',
+    );
     await this.notices.cancelled(booking, quote);
-
     return refund;
   }
 

@@ -4,10 +4,8 @@ import type {
   NoticeKind,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
-
 import { Clock } from '../../common/clock';
 import { NoticesService } from '../../notices/notices.service';
-import { UsersService } from '../../users/users.service';
 import {
   cancelledText,
   confirmedText,
@@ -22,7 +20,6 @@ export class BookingNotices {
   constructor(
     private readonly clock: Clock,
     private readonly notices: NoticesService,
-    private readonly users: UsersService,
   ) {}
 
   confirmed(booking: Booking): Promise<void> {
@@ -53,12 +50,12 @@ export class BookingNotices {
     );
   }
 
-  private async send(
-    { id, userId, contactEmail }: Booking,
+  private send(
+    { id: bookingId, userId, contactEmail }: Booking,
     kind: NoticeKind,
     text: Bilingual,
   ): Promise<void> {
-    const emailTo = contactEmail ?? (await this.users.get(userId)).email;
-    await this.notices.send({ userId, bookingId: id, kind, text, emailTo });
+    const mail = { to: contactEmail };
+    return this.notices.send({ userId, bookingId, kind, text, mail });
   }
 }

@@ -6,6 +6,7 @@ import {
   type OpenGatewayPaymentDto,
 } from '@travel-booking/contract';
 import { log } from '../../common/log';
+import { sendRequest } from '../../common/send-request';
 import { Settings } from '../../common/settings';
 import { checkoutError } from '../checkout-error';
 
@@ -85,23 +86,25 @@ export class GatewayClient {
   ): Promise<{ status: number; reply: unknown }> {
     const { url, apiKey } = this.settings.gateway;
     try {
-      const response = await fetch(`${url}/payments/${id}${path}`, {
-        method,
-        headers: {
-          Authorization: `Bearer ${apiKey}`,
-          'Content-Type': 'application/json',
+      const { status, text } = await sendRequest(
+        `${url}/payments/${id}${path}`,
+        {
+          method,
+          headers: {
+            Authorization: `Bearer ${apiKey}`,
+            'Content-Type': 'application/json',
+          },
+          body: body && JSON.stringify(body),
+          timeoutMs: TIMEOUT_MS,
         },
-        body: body && JSON.stringify(body),
-        redirect: 'error',
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      });
-      const text = await response.text();
+      );
       return {
-        status: response.status,
-        reply: response.ok && text ? JSON.parse(text) : null,
+        status,
+        reply: status === 200 && text ? JSON.parse(text) : null,
       };
     } catch (error) {
-      throw unavailable(id, (error as Error).name);
+      const { code, name } = error as NodeJS.ErrnoException;
+      throw unavailable(id, code ?? name);
     }
   }
 }

@@ -12,17 +12,20 @@ import type { StrayReason } from '../notices/notice-texts';
 import { RefundsService } from '../refunds/refunds.service';
 import { OpenCheckouts } from './open-checkouts';
 
-/** Takes the id, the reference and the reported status. Money that has arrived is never overruled. */
-const NOTE_REPORT = `update payment set gateway_ref = $2,
-    status = case when $3 not in ('pending', 'paid') and status = 'pending' then 'failed' else status end,
-    failure = case when $3 not in ('pending', 'paid') and status = 'pending' then $3 else failure end,
-    next_check_at = case when $3 in ('pending', 'paid') then next_check_at end
-  where id = $1 and method = 'gateway'
-  returning booking_id as "bookingId"`;
+/** Takes the id, the reference and a status other than `paid`. Money that has arrived is never overruled. */
+const NOTE_UNPAID = `update payment set gateway_ref = $2,
+    status = case when $3 <> 'pending' and status = 'pending' then 'failed' else status end,
+    failure = case when $3 <> 'pending' and status = 'pending' then $3 else failure end,
+    next_check_at = case when $3 = 'pending' then next_check_at end
+  where id = $1 and method = 'gateway' returning id`;
 
+/** Returns no row if the money was recorded before. A voided attempt can be paid too, while a later one is open. */
 const RECEIVE = `update payment
-  set status = 'paid', failure = null, next_check_at = null, amount_yen = $2, paid_at = $3, accepted = $4
-  where id = $1 and paid_at is null returning id`;
+  set status = 'paid', failure = null, next_check_at = null, gateway_ref = $2, amount_yen = $3, paid_at = $4, accepted = $5
+  where id = $1 and paid_at is null
+  returning exists (
+    select from payment other where other.booking_id = payment.booking_id and other.id <> $1 and other.status = 'pending'
+  ) as "isAnotherOpen"`;
 
 /** Only a live hold whose current total the money equals can keep it. */
 function whyNotKept(
@@ -50,40 +53,29 @@ export class Settlement {
     private readonly notices: BookingNotices,
   ) {}
 
-  async record({
-    id,
-    ref,
-    status,
-    amountYen,
-  }: GatewayPaymentDto): Promise<void> {
-    const known = await this.db.queryOne<{ bookingId: string }>(NOTE_REPORT, [
-      id,
-      ref,
-      status,
-    ]);
-    if (!known) throw notFound('payment');
+  async record(reported: GatewayPaymentDto): Promise<void> {
+    const { id, ref, status } = reported;
     if (status === 'paid')
-      await this.lock.asSystem(known.bookingId, ({ booking }) =>
-        this.receive(booking, id, amountYen),
+      await this.lock.asGateway(id, ({ booking }) =>
+        this.receive(booking, reported),
       );
+    else if (!(await this.db.queryOne(NOTE_UNPAID, [id, ref, status])))
+      throw notFound('payment');
   }
 
   private async receive(
     booking: Booking,
-    id: string,
-    amountYen: number,
+    { id, ref, amountYen }: GatewayPaymentDto,
   ): Promise<void> {
     const now = this.clock.now();
     const reason = whyNotKept(booking, amountYen, now);
-    const isNews = await this.db.queryOne(RECEIVE, [
-      id,
-      amountYen,
-      now,
-      reason === null,
-    ]);
-    if (!isNews) return;
+    const received = await this.db.queryOne<{ isAnotherOpen: boolean }>(
+      RECEIVE,
+      [id, ref, amountYen, now, reason === null],
+    );
+    if (!received) return;
     if (reason) {
-      this.refunds.owe(
+      await this.refunds.owe(
         { id, bookingId: booking.id, method: 'gateway' },
         amountYen,
         reason,
@@ -91,8 +83,8 @@ export class Settlement {
       await this.notices.strayPayment(booking, amountYen, reason);
       return;
     }
-    // A voided attempt can confirm too, while a later one is open.
-    await this.checkouts.close([booking.id], 'voided');
+    if (received.isAnotherOpen)
+      await this.checkouts.close([booking.id], 'voided');
     await this.confirmation.confirm(booking, now);
   }
 }

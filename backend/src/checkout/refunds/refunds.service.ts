@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { HOUR_MS, type RefundReason } from '@travel-booking/contract';
+import { randomUUID } from 'node:crypto';
 import type { Payment } from '../../bookings/payment.entity';
 import { Refund } from '../../bookings/refund.entity';
 import { Clock } from '../../common/clock';
 import { Scheduler } from '../../common/scheduler';
 import { Database } from '../../database/database';
+import { writeRows } from '../../database/write-rows';
 import { GatewayClient } from '../payments/gateway-client';
 import { ignoreGatewayFailure, workThrough } from '../payments/work-through';
 
@@ -44,24 +46,36 @@ export class RefundsService {
   }
 
   /** Call inside the transaction that makes the money owed. */
-  owe(
-    payment: Pick<Payment, 'id' | 'bookingId' | 'method'>,
+  async owe(
+    {
+      id: paymentId,
+      bookingId,
+      method,
+    }: Pick<Payment, 'id' | 'bookingId' | 'method'>,
     amountYen: number,
     reason: RefundReason,
-  ): Refund | null {
+  ): Promise<Refund | null> {
     if (amountYen === 0) return null;
     const now = this.clock.now();
-    const { bookingId, method } = payment;
-    this.db.afterCommit(() => this.scheduler.wake(SEND_REFUNDS_JOB));
-    return this.db.em.create(Refund, {
+    const isAutomatic = method === 'gateway';
+    const refund: Refund = {
+      id: randomUUID(),
       bookingId,
-      paymentId: payment.id,
+      paymentId,
       amountYen,
       reason,
       method,
-      nextAttemptAt: method === 'gateway' ? now : null,
+      nextAttemptAt: isAutomatic ? now : null,
+      status: 'pending',
+      attempts: 0,
       createdAt: now,
-    });
+      completedAt: null,
+      completedBy: null,
+    };
+    await writeRows(this.db, Refund, [refund]);
+    if (isAutomatic)
+      this.db.afterCommit(() => this.scheduler.wake(SEND_REFUNDS_JOB));
+    return refund;
   }
 
   /** One try ahead of its turn. A failure leaves it pending. */

@@ -54,8 +54,9 @@ export class StaffBookingsController {
     @Body() order: CreateStaffBookingDto,
     @RequestKey() requestKey: string | null,
   ): Promise<StaffBookingDto> {
-    const { id } = await this.bookings.create(agent, order, { requestKey });
-    return this.booking(agent, id);
+    return this.lookup.describe(
+      await this.bookings.create(agent, order, { requestKey }),
+    );
   }
 
   /** Cancels with the fee, or waives it. */

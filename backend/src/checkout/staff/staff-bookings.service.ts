@@ -1,11 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { CreateStaffBookingDto } from '@travel-booking/contract';
+import { randomUUID } from 'node:crypto';
 import type { Booking } from '../../bookings/booking.entity';
 import { Payment } from '../../bookings/payment.entity';
 import { HoldsService } from '../../catalog/holds/holds.service';
 import type { Actor } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
+import { writeRows } from '../../database/write-rows';
 import { UsersService } from '../../users/users.service';
 import { BookingLock } from '../booking-lock';
 import { checkoutError } from '../checkout-error';
@@ -50,7 +52,7 @@ export class StaffBookingsService {
       totalYen,
     } = order;
     await this.holds.releaseOverdue();
-    return this.db.transaction(async (em) => {
+    return this.db.transaction(async () => {
       if (requestKey)
         await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [
           agent.id + requestKey,
@@ -75,15 +77,21 @@ export class StaffBookingsService {
         if (totalYen !== undefined && totalYen !== booking.totalYen)
           throw checkoutError('total_changed', { totalYen: 'invalid' });
         Object.assign(booking, { updatedBy: agent.email, updatedAt: soldAt });
-        em.create(Payment, {
-          bookingId: booking.id,
-          amountYen: booking.totalYen,
-          status: 'paid',
-          method: 'elsewhere',
-          accepted: true,
-          paidAt: soldAt,
-          createdAt: soldAt,
-        });
+        await writeRows(this.db, Payment, [
+          {
+            id: randomUUID(),
+            bookingId: booking.id,
+            amountYen: booking.totalYen,
+            status: 'paid',
+            method: 'elsewhere',
+            accepted: true,
+            paidAt: soldAt,
+            createdAt: soldAt,
+            failure: null,
+            gatewayRef: null,
+            nextCheckAt: null,
+          },
+        ]);
         await this.confirmation.confirm(booking, soldAt);
         return booking;
       });

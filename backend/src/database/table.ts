@@ -1,0 +1,28 @@
+import type { EntityClass } from '@mikro-orm/core';
+import type { Database } from './database';
+
+/** An entity's table, for statements that leave the ORM out. */
+export interface Table {
+  name: string;
+  /** Column names by property. */
+  columns: Record<string, string>;
+  /** Every column, named as its property. */
+  selectList: string;
+}
+
+const tables = new Map<EntityClass<object>, Table>();
+
+export function tableOf(db: Database, entity: EntityClass<object>): Table {
+  const known = tables.get(entity);
+  if (known) return known;
+  const { props, tableName: name } = db.orm.getMetadata(entity);
+  const columns = Object.fromEntries(
+    props.map((property) => [property.name, property.fieldNames[0]]),
+  );
+  const selectList = Object.entries(columns)
+    .map(([property, column]) => `"${name}"."${column}" as "${property}"`)
+    .join(', ');
+  const table = { name, columns, selectList };
+  tables.set(entity, table);
+  return table;
+}

@@ -1,0 +1,36 @@
+import type { EntityClass } from '@mikro-orm/core';
+import type { Database } from './database';
+import { tableOf, type Table } from './table';
+
+/** An entity's columns, without its methods. */
+export type Fields<Entity> = {
+  [
+    Key in keyof Entity as Entity[Key] extends CallableFunction ? never : Key
+  ]: Entity[Key];
+};
+
+/** Named as `json_populate_record` wants them. */
+export function byColumn({ columns }: Table, fields: object): object {
+  const row: Record<string, unknown> = {};
+  for (const [property, value] of Object.entries(fields))
+    row[columns[property]] = value;
+  return row;
+}
+
+/** Stores whole rows by one prepared statement, for hot writes. A row whose id is there already is replaced. */
+export async function writeRows<Entity extends { id: string }>(
+  db: Database,
+  entity: EntityClass<Entity>,
+  rows: NoInfer<Fields<Entity>>[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const table = tableOf(db, entity);
+  const replaced = Object.values(table.columns)
+    .filter((column) => column !== 'id')
+    .map((column) => `"${column}" = excluded."${column}"`);
+  await db.query(
+    `insert into "${table.name}" select * from json_populate_recordset(null::"${table.name}", $1)
+     on conflict (id) do update set ${replaced}`,
+    [JSON.stringify(rows.map((row) => byColumn(table, row)))],
+  );
+}
