@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import {
   addDays,
   feePeriods,
@@ -7,6 +7,7 @@ import {
   todayInJapan,
   type DestinationDto,
   type ProductDto,
+  type SearchResultDto,
   type SearchResultPageDto,
   type TransportComparisonDto,
 } from '@travel-booking/contract';
@@ -14,6 +15,7 @@ import { bookingSteps } from './support/booking-steps';
 import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
+import { issueBarcodes } from './support/trip-scenes';
 
 const { en, ja } = FORMATS;
 
@@ -21,6 +23,8 @@ const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 const radio = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true });
+const checkbox = (page: Page, name: string) =>
+  page.getByRole('checkbox', { name, exact: true });
 const cards = (page: Page) =>
   page.getByTestId('result-card').filter({ visible: true });
 const inDays = (server: DemoServer, days: number) =>
@@ -181,6 +185,42 @@ test('results switch between rail and air, filter, and survive a reload', async 
   await expect(cards(page).first()).toContainText(
     en.yen(options[1].lowestTotalYen),
   );
+
+  const anywhere = { type: 'stay_rail', adults: 2 };
+  const { items } = await findTrips(server, {
+    ...anywhere,
+    ...dates,
+    limit: 100,
+  });
+  const filters: [Locator, (trip: SearchResultDto) => unknown][] = [
+    [radio(page, '2'), ({ nights }) => nights === 2],
+    [
+      checkbox(page, 'Before 09:00'),
+      ({ outboundLeg }) => outboundLeg!.departureTime < '09:00',
+    ],
+    [checkbox(page, 'No meals'), ({ meals }) => meals === 'room_only'],
+    [
+      checkbox(page, 'Large shared bath'),
+      ({ accommodation }) => accommodation!.facilities.includes('public_bath'),
+    ],
+  ];
+  await page.goto(`/app/results?${query({ ...anywhere, date, flex: 'near' })}`);
+  await button(page, 'Filters').click();
+  const showing = ({ length }: SearchResultDto[]) =>
+    button(page, new RegExp(`^Show ${length} trips?$`));
+  let left = items;
+  for (const [chip, fits] of filters) {
+    expect(left.every(fits), `${chip} leaves some out`).toBe(false);
+    left = left.filter(fits);
+    await chip.click();
+    await expect(showing(left)).toBeVisible();
+  }
+  await expectAccessible(page);
+  await showing(left).click();
+  await expect(cards(page).first()).toContainText(left[0].title);
+  await button(page, 'Filters (4)').click();
+  await button(page, 'Clear all').click();
+  await expect(showing(items)).toBeVisible();
 });
 
 test('a long list loads its later pages as it scrolls', async ({
@@ -268,7 +308,7 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
   test.describe(`on a phone in ${timezoneId}`, () => {
     test.use({ timezoneId });
 
-    test('the day that is picked is the day that is searched and booked', async ({
+    test('the day that is picked is the day that is searched, booked and ticketed', async ({
       page,
       server,
     }) => {
@@ -294,9 +334,17 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
       await expect(
         page.getByText(`Day 1 · ${en.date(date)}`).last(),
       ).toBeVisible();
-      expect((await member.get('/bookings')).items).toMatchObject([
-        { departureDate: date },
-      ]);
+      const { items } = await member.get('/bookings');
+      expect(items).toMatchObject([{ departureDate: date }]);
+
+      const agent = await server.as('agent@example.com');
+      const trip = await agent.get(`/bookings/${items[0].id}`);
+      await issueBarcodes(agent, trip);
+      await button(page, 'View trip').click();
+      await button(page, 'Show barcode').click();
+      const pass = page.getByTestId('pass-area');
+      await expect(pass).toContainText(`Date${en.date(date)}`);
+      await expect(pass).toContainText(trip.options.outboundLeg.departureTime);
     });
   });
 }

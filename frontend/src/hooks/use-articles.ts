@@ -18,8 +18,10 @@ import {
 } from '../services/articles-service';
 import { BY_CURSOR } from '../services/query-client';
 import { savedArticleCards } from '../services/saved-articles';
+import { useLocale } from './use-format';
 
 export const ARTICLE_LISTS = ['articles', 'list'];
+const SUGGESTED = 3;
 
 export function useArticles(
   filter: Omit<ArticleQueryDto, 'cursor'>,
@@ -30,6 +32,17 @@ export function useArticles(
     queryFn: ({ pageParam }) => fetchArticles({ ...filter, cursor: pageParam }),
     placeholderData: keepPreviousData,
   });
+}
+
+/** A few of the latest articles, those in the reader's language first. */
+export function useSuggestedArticles(destinationId?: string): ArticleCardDto[] {
+  const locale = useLocale();
+  const list = useArticles({ destinationId, limit: 3 * SUGGESTED });
+  const latest = (!list.isPlaceholderData && list.data?.pages[0].items) || [];
+  return [
+    ...latest.filter((article) => article.locale === locale),
+    ...latest.filter((article) => article.locale !== locale),
+  ].slice(0, SUGGESTED);
 }
 
 export function useArticlePlaces(): UseQueryResult<NamedPlaceDto[]> {

@@ -10,6 +10,7 @@ const PERMISSION_KEY = ['notification-permission'];
 interface PermissionState {
   permission: NotificationPermission | undefined;
   ask: () => void;
+  openSettings?: () => void;
 }
 
 /** Asks for permission if it must, and gives the server this device's token. */
@@ -28,5 +29,9 @@ export function useNotificationPermission(): PermissionState {
     staleTime: 0,
   });
   const { mutate } = useMutation({ mutationFn: registerForPush });
-  return { permission: data, ask: mutate };
+  return {
+    permission: data,
+    ask: mutate,
+    openSettings: deviceNotifications.openSettings,
+  };
 }

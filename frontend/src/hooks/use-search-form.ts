@@ -47,12 +47,12 @@ export function useDepartureArea(): DepartureAreaDto | undefined {
 /** The places with most on sale from the reader's area. */
 export function usePopularOffers(
   market: Market,
-): DestinationOfferDto[] | undefined {
-  const areasKnown = useDepartureAreas().isSuccess;
+): UseQueryResult<DestinationOfferDto[]> {
+  const areasKnown = useDepartureAreas().isFetched;
   const departureAreaId = useDepartureArea()?.id;
   return useDestinationOffers(
     areasKnown ? { market, departureAreaId } : undefined,
-  ).data;
+  );
 }
 
 function typeInMarket(market: Market): ProductType {

@@ -56,7 +56,7 @@ export interface Refinements {
   timeOfDay: DayPart[];
 }
 
-export const NO_REFINEMENTS: Refinements = {
+const NO_REFINEMENTS: Refinements = {
   maxTotalYen: undefined,
   meals: [],
   facilities: [],
@@ -181,15 +181,20 @@ export function refinementParams({
   };
 }
 
-export function countRefinements({
-  maxTotalYen,
-  meals,
-  facilities,
-  timeOfDay,
-}: Refinements): number {
-  return (
-    (maxTotalYen ? 1 : 0) + meals.length + facilities.length + timeOfDay.length
-  );
+/** The params that clear everything `countFilters` counts. */
+export const NO_FILTERS = {
+  ...refinementParams(NO_REFINEMENTS),
+  nights: undefined,
+};
+
+/** The nights are asked in the form, and are a filter among the others in the results. */
+export function countFilters(
+  { nights }: TripSearch,
+  { maxTotalYen, meals, facilities, timeOfDay }: Refinements,
+): number {
+  return [nights, maxTotalYen, ...meals, ...facilities, ...timeOfDay].filter(
+    (filter) => filter !== undefined,
+  ).length;
 }
 
 export function tripFilter(

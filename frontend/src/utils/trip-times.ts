@@ -1,10 +1,11 @@
 import {
-  addDays,
   type BookingDto,
   dateInZone,
+  dateOfTripDay,
   daysBetween,
   FORMATS,
   type ItineraryItemDto,
+  lastTripDay,
   type Locale,
   MINUTE_MS,
   todayInJapan,
@@ -80,14 +81,16 @@ export function tripDates(
   locale: Locale,
   now: Date,
 ): string {
-  const { checkInDay, nights } = trip.product;
   const last = trip.itinerary?.at(-1);
   const lastDate = last
     ? dateInZone(
         new Date(last.end ?? last.start),
         last.endZone ?? last.startZone,
       )
-    : addDays(trip.departureDate, checkInDay - 1 + nights);
+    : dateOfTripDay(
+        trip.departureDate,
+        lastTripDay(trip.product, trip.options.returnLeg),
+      );
   const range = FORMATS[locale].dateRange(trip.departureDate, lastDate);
   const dated = locale === 'ja' ? trip.departureDate : lastDate;
   const year = dated.slice(0, 4);

@@ -60,6 +60,16 @@ describe('times', () => {
     );
   });
 
+  it('ends a listed trip, which has no itinerary, on the day that its flight lands', () => {
+    const listed = trip('a', {
+      itinerary: undefined,
+      options: { returnLeg: { day: 4, arrivalDayOffset: 1 } },
+    });
+    expect(tripDates(listed, 'en', new Date('2027-01-01'))).toBe(
+      'Wed 10 Mar – Sun 14 Mar',
+    );
+  });
+
   it('does not let a stay of several nights stand as what is next', () => {
     const stay = flight({
       id: 'stay',

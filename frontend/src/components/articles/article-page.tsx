@@ -2,7 +2,7 @@ import type { ArticleCardDto, ArticleDto } from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArticlePictures } from '../../hooks/use-article';
-import { type QueryLike, QueryState, Screen } from '../ui';
+import { type QueryLike, QueryState, Screen, TextSkeleton } from '../ui';
 import { ArticleContent } from './article-content';
 import { ArticleHeader } from './article-header';
 
@@ -39,7 +39,7 @@ export function ArticlePage({
           actions={actions}
         />
       )}
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={card && <TextSkeleton />}>
         {(article) => <ArticleContent article={article} pictures={pictures} />}
       </QueryState>
     </Screen>

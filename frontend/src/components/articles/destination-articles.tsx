@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useArticles } from '../../hooks/use-articles';
+import { useSuggestedArticles } from '../../hooks/use-articles';
 import { Section } from '../ui';
 import { ArticleRows } from './article-cards';
 
@@ -11,9 +11,8 @@ export function DestinationArticles({
   destinationId: string;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const list = useArticles({ destinationId, limit: 3 });
-  const articles = list.data?.pages[0].items;
-  if (!articles?.length || list.isPlaceholderData) return null;
+  const articles = useSuggestedArticles(destinationId);
+  if (articles.length === 0) return null;
   return (
     <Section title={t('articles.about')}>
       <ArticleRows articles={articles} />

@@ -2,8 +2,9 @@ import { type BookingDto, lastTripDay } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import { useFormat } from '../../hooks/use-format';
-import { spacing } from '../../styles';
+import { useFormat, useLocale } from '../../hooks/use-format';
+import { useNow } from '../../hooks/use-now';
+import { tripDates } from '../../utils/trip-times';
 import { Column, Picture, Row, Text } from '../ui';
 
 const PICTURE_SIZE = 72;
@@ -19,16 +20,13 @@ export function BookingSummary({
   const format = useFormat();
   const text = useCatalogText();
   const { fontScale } = useWindowDimensions();
+  const dates = tripDates(booking, useLocale(), useNow());
   const { product } = booking;
-  const length =
-    product.type === 'flight'
-      ? []
-      : [
-          text.length(
-            product.nights,
-            lastTripDay(product, booking.options.returnLeg),
-          ),
-        ];
+  const days = lastTripDay(product, booking.options.returnLeg);
+  const facts = [
+    product.type !== 'flight' && text.length(product.nights, days),
+    format.party(booking.adults, booking.children),
+  ];
   return (
     <Row gap="md" align="flex-start">
       {fontScale <= MAX_SCALE_WITH_PICTURE && (
@@ -42,23 +40,16 @@ export function BookingSummary({
       <Column grow gap="none">
         <Text bold>{text.read(product, 'title')}</Text>
         <Text variant="small" color="secondaryText">
-          {format.fullDate(booking.departureDate)}
+          {dates}
         </Text>
-        <Row wrap style={styles.facts}>
-          {[...length, format.party(booking.adults, booking.children)].map(
-            (fact) => (
-              <Text key={fact} variant="small" color="secondaryText">
-                {fact}
-              </Text>
-            ),
-          )}
-        </Row>
+        <Text variant="small" color="secondaryText">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { rowGap: 0, columnGap: spacing.md },
   picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
 });

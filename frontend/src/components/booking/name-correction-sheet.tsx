@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { TravellerDto, TripDto } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
@@ -55,8 +56,28 @@ export function NameCorrectionSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<TravellerDto | null>(null);
+  const navigation = useNavigation();
+  const messageAgency = (): void => {
+    onClose();
+    navigation.navigate('Thread', { bookingId: trip.id });
+  };
   return (
-    <Sheet visible title={t('booking.correction.title')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('booking.correction.title')}
+      onClose={onClose}
+      footer={
+        !chosen &&
+        trip.tickets.length > 0 && (
+          <Button
+            variant="secondary"
+            icon="message-text-outline"
+            label={t('booking.cancel.messageAgency')}
+            onPress={messageAgency}
+          />
+        )
+      }
+    >
       <Text variant="small" color="secondaryText">
         {t('booking.correction.intro')}
       </Text>
@@ -72,7 +93,7 @@ export function NameCorrectionSheet({
                 key={traveller.id}
                 icon="lock-outline"
                 title={traveller.nameLatin}
-                subtitle={t('booking.errors.ticket_issued')}
+                subtitle={t('booking.correction.issued')}
               />
             ) : (
               <ListRow

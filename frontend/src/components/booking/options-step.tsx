@@ -11,7 +11,14 @@ import { useDepartureOffer } from '../../hooks/use-catalog';
 import { useChoices } from '../../hooks/use-choices';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { type BookingDraft, draftOf } from '../../stores/booking-drafts.store';
-import { ChipsField, QueryState, Section, Text, TextField } from '../ui';
+import {
+  ChipsField,
+  QueryState,
+  RowSkeletons,
+  Section,
+  Text,
+  TextField,
+} from '../ui';
 import { PriceBreakdown } from './price-breakdown';
 import { StepFrame, type StepProps } from './step-frame';
 import { TripChoices } from './trip-choices';
@@ -54,7 +61,7 @@ export function OptionsStep(props: StepProps): ReactElement {
         onPress: save,
       }}
     >
-      <QueryState query={offer}>
+      <QueryState query={offer} skeleton={<RowSkeletons />}>
         {(data) => (
           <>
             {[data.outboundLegs, data.returnLegs, data.roomPlans].some(

@@ -13,6 +13,7 @@ import {
   QueryState,
   Screen,
   type ScreenProps,
+  TextSkeleton,
 } from '../ui';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
@@ -107,7 +108,7 @@ export function ConversationFrame({
           message={t('messages.thread.historyLater')}
         />
       ) : (
-        <QueryState query={query}>
+        <QueryState query={query} skeleton={<TextSkeleton />}>
           {() => (
             <EmptyState
               icon="message-text-outline"

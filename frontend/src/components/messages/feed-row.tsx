@@ -65,7 +65,12 @@ export function FeedRow({
               style={[styles.mark, unread === true ? styles.dot : styles.count]}
             >
               {unread !== true && (
-                <Text variant="caption" bold color="inverse">
+                <Text
+                  variant="caption"
+                  bold
+                  color="inverse"
+                  maxFontSizeMultiplier={1.3}
+                >
                   {unread}
                 </Text>
               )}

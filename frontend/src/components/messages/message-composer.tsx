@@ -79,7 +79,7 @@ export function MessageComposer({
         </Tappable>
       </Row>
       {(error || length >= COUNT_FROM) && (
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text role="alert" variant="small" color="danger">
             {error}
           </Text>

@@ -10,13 +10,19 @@ export function PermissionBanner({
   explainRefusal?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { permission, ask } = useNotificationPermission();
+  const { permission, ask, openSettings } = useNotificationPermission();
   if (permission === 'denied' && explainRefusal) {
     return (
       <Banner
         tone="neutral"
         icon="bell-off-outline"
         message={t('messages.permission.refused')}
+        action={
+          openSettings && {
+            label: t('messages.permission.openSettings'),
+            onPress: openSettings,
+          }
+        }
       />
     );
   }

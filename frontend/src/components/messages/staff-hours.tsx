@@ -12,7 +12,9 @@ export function StaffHours(): ReactElement | null {
   return (
     <Row style={styles.strip}>
       <Icon name="clock-outline" size={18} />
-      <Text variant="small">{t('messages.staffHours', { ...hours })}</Text>
+      <Text variant="small" maxFontSizeMultiplier={1.5}>
+        {t('messages.staffHours', { ...hours })}
+      </Text>
     </Row>
   );
 }

@@ -33,5 +33,5 @@ export function FacilityList({
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  item: { width: '50%', paddingRight: spacing.sm },
+  item: { width: '50%', flexGrow: 1, paddingRight: spacing.sm },
 });

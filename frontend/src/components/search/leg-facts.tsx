@@ -1,8 +1,9 @@
 import type { LegDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useCatalogText } from '../../hooks/use-catalog-text';
+import { Fact } from '../ui';
+import { KIND_ICONS } from './catalog-icons';
 import { LegTimes } from './leg-times';
-import { Text } from '../ui';
 
 /** What stands below a train's or flight's number. */
 export function LegFacts({
@@ -15,11 +16,11 @@ export function LegFacts({
   const { read } = useCatalogText();
   return (
     <>
-      <Text
-        variant="small"
-        color="secondaryText"
-      >{`${read(leg, 'carrier')} · ${read(leg, 'travelClass')}`}</Text>
       <LegTimes leg={leg} date={date} />
+      <Fact
+        icon={KIND_ICONS[leg.mode]}
+        text={`${read(leg, 'carrier')} · ${read(leg, 'travelClass')}`}
+      />
     </>
   );
 }

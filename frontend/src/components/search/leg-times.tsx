@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useFormat } from '../../hooks/use-format';
 import { colors } from '../../styles';
-import { Column, Icon, Row, Text } from '../ui';
-import { KIND_ICONS } from './catalog-icons';
+import { Column, Row, Text } from '../ui';
 
 /** `17:25 +1` for an arrival on the next day. */
 export function arrivalClock({
@@ -27,43 +26,44 @@ export function LegTimes({
   const format = useFormat();
   const { read } = useCatalogText();
   return (
-    <Row align="flex-start">
-      <Column grow gap="none">
-        <Text variant="heading" tabular>
+    <Column gap="none">
+      <Row>
+        <Text variant="heading" tabular maxFontSizeMultiplier={1.6}>
           {leg.departureTime}
         </Text>
-        <Text variant="small" color="secondaryText">
-          {read(leg, 'fromName')}
-        </Text>
-      </Column>
-      <Column grow gap="none" align="center">
-        <Row gap="xs" style={styles.route}>
+        <Row grow gap="xs" justify="center">
           <View style={styles.line} />
-          <Icon name={KIND_ICONS[leg.mode]} size={18} color="secondaryText" />
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {format.duration(legMinutes(leg, date))}
+          </Text>
           <View style={styles.line} />
         </Row>
         <Text
-          variant="caption"
-          color="secondaryText"
-          align="center"
-          maxFontSizeMultiplier={1.3}
+          variant="heading"
+          tabular
+          align="right"
+          maxFontSizeMultiplier={1.6}
         >
-          {format.duration(legMinutes(leg, date))}
-        </Text>
-      </Column>
-      <Column grow gap="none">
-        <Text variant="heading" tabular align="right">
           {arrivalClock(leg)}
+        </Text>
+      </Row>
+      <Row align="flex-start" justify="space-between" gap="md">
+        <Text variant="small" color="secondaryText">
+          {read(leg, 'fromName')}
         </Text>
         <Text variant="small" color="secondaryText" align="right">
           {read(leg, 'toName')}
         </Text>
-      </Column>
-    </Row>
+      </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  route: { alignSelf: 'stretch', minHeight: 26 },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
 });

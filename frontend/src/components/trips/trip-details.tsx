@@ -1,7 +1,7 @@
-import { tripStatusAt } from '@travel-booking/contract';
+import { lastTripDay, tripStatusAt } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/use-format';
+import { useCatalogText } from '../../hooks/use-catalog-text';
 import { BookedTerms } from '../booking/booked-terms';
 import { BookingActions } from '../booking/booking-actions';
 import { PriceBreakdown } from '../booking/price-breakdown';
@@ -10,8 +10,9 @@ import type { TripPanelProps } from './trip-panel';
 
 export function TripDetails({ trip, now }: TripPanelProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const text = useCatalogText();
   const { type, nights } = trip.product;
+  const days = lastTripDay(trip.product, trip.options.returnLeg);
   return (
     <>
       {trip.travellers.length > 0 && (
@@ -23,7 +24,7 @@ export function TripDetails({ trip, now }: TripPanelProps): ReactElement {
       )}
       <Section
         title={t('trips.details.price')}
-        hint={`${t(`common.productTypes.${type}`)} · ${format.nights(nights)}`}
+        hint={`${t(`common.productTypes.${type}`)} · ${text.length(nights, days)}`}
       >
         <PriceBreakdown booking={trip} />
       </Section>

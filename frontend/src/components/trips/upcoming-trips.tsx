@@ -7,29 +7,31 @@ import {
 
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useOpenTab } from '../../hooks/use-navigation';
 import { useNow } from '../../hooks/use-now';
 import { useSavedTrips } from '../../stores/saved-trips.store';
 import { useSession } from '../../stores/session.store';
-import { PictureTile } from '../search/home/picture-tile';
+import { PictureTile, useSquareTile } from '../search/home/picture-tile';
 import { SidewaysRow } from '../search/sideways-row';
 import { Button, Card, Column, Icon, Row, Section, Text } from '../ui';
 import type { TripPanelProps } from './trip-panel';
 import { useCountdown } from './trip-status-badge';
+
+const TILE_SIZE = 164;
 
 function TripTile({ trip, now }: TripPanelProps): ReactElement {
   const navigation = useNavigation();
   const locale = useLocale();
   const date = useFormat().date(trip.departureDate);
   const countdown = useCountdown(trip, now);
+  const tile = useSquareTile(TILE_SIZE);
   return (
     <PictureTile
       pictureId={trip.product.pictureId}
       title={localized(trip.product, 'destinationName', locale)}
       subtitle={`${date} · ${countdown}`}
-      style={styles.tile}
+      style={tile}
       onPress={() => navigation.navigate('Trip', { bookingId: trip.id })}
     />
   );
@@ -91,5 +93,3 @@ export function UpcomingTrips(): ReactElement | null {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ tile: { width: 164, minHeight: 164 } });

@@ -42,7 +42,7 @@ export function Chip({
         ]}
       >
         {shownIcon && <Icon name={shownIcon} size={18} />}
-        <Text variant="small" bold={selected}>
+        <Text variant="small" bold={selected} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.fill,
   },
+  label: { minWidth: 0 },
   selected: { backgroundColor: colors.sage },
   disabled: { opacity: 0.45 },
   group: { rowGap: 2 },

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../styles';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
+
+/** With larger text, a value beside the title would break the title's words. */
+const MAX_SCALE_SIDE_BY_SIDE = 1.3;
 
 interface ListRowProps {
   title: string;
@@ -33,6 +36,7 @@ export function ListRow({
   accessibilityLabel,
   testID,
 }: ListRowProps): ReactElement {
+  const stacked = PixelRatio.getFontScale() > MAX_SCALE_SIDE_BY_SIDE;
   const content = (
     <>
       {icon && (
@@ -45,8 +49,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && stacked ? <Text color="secondaryText">{value}</Text> : null}
       </Column>
-      {value ? (
+      {value && !stacked ? (
         <Text color="secondaryText" align="right" style={styles.value}>
           {value}
         </Text>
@@ -120,7 +125,9 @@ export function Fact({
   return (
     <Row align="flex-start">
       <Icon name={icon} size={18} color="secondaryText" beside="small" />
-      <Text variant="small">{text}</Text>
+      <Text variant="small" style={styles.fact}>
+        {text}
+      </Text>
     </Row>
   );
 }
@@ -136,6 +143,8 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   value: { maxWidth: '50%' },
+  // Lets a browser break a word that is wider than the row, as a phone does.
+  fact: { minWidth: 0 },
   disabled: { opacity: 0.45 },
   detail: { flexShrink: 0, maxWidth: '70%' },
 });

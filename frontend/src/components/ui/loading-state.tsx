@@ -7,11 +7,11 @@ import {
   View,
 } from 'react-native';
 import { colors, radius, spacing } from '../../styles';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 
 const SKELETON_AFTER_MS = 3000;
 
-export function Skeleton({
+function Skeleton({
   height,
   width = '100%',
 }: {
@@ -23,13 +23,41 @@ export function Skeleton({
 
 function CardSkeletons(): ReactElement {
   return (
-    <Column gap="xl" style={styles.cards}>
+    <Column gap="xl">
       {[0, 1].map((key) => (
         <Column key={key} gap="sm">
           <Skeleton height={150} />
           <Skeleton height={20} width="70%" />
           <Skeleton height={16} width="45%" />
         </Column>
+      ))}
+    </Column>
+  );
+}
+
+/** For a list whose rows lead with a thumbnail or an icon. */
+export function RowSkeletons(): ReactElement {
+  return (
+    <Column gap="xl">
+      {[0, 1, 2, 3].map((key) => (
+        <Row key={key} gap="md">
+          <Skeleton height={56} width={56} />
+          <Column grow gap="sm">
+            <Skeleton height={18} width="55%" />
+            <Skeleton height={14} width="85%" />
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** For the text below a `PictureHeader`, so it brings its own margin. */
+export function TextSkeleton(): ReactElement {
+  return (
+    <Column style={styles.text}>
+      {(['100%', '95%', '100%', '90%', '60%'] as const).map((width, key) => (
+        <Skeleton key={key} height={16} width={width} />
       ))}
     </Column>
   );
@@ -68,6 +96,6 @@ export function LoadingState({
 
 const styles = StyleSheet.create({
   block: { borderRadius: radius.md, backgroundColor: colors.fill },
-  cards: { padding: spacing.lg },
+  text: { padding: spacing.lg },
   spinner: { paddingVertical: 64 },
 });

@@ -65,10 +65,15 @@ export function PictureHeader({
       </Row>
       <LinearGradient
         colors={pictureShade}
-        locations={[0, 0.45, 1]}
+        locations={[0, 0.3, 1]}
         style={styles.caption}
       >
-        <Text role="heading" variant="title" color="inverse">
+        <Text
+          role="heading"
+          variant="title"
+          color="inverse"
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -41,6 +41,8 @@ export function ErrorState({
           action={back}
         />
       );
+    // A screen's only input is its address, so a refused one is a broken link.
+    case 400:
     case 404:
       return (
         <EmptyState

@@ -157,7 +157,8 @@ export const booking = {
   correction: {
     title: 'Correct a name',
     intro:
-      'You can correct a spelling until that traveller’s ticket is issued.',
+      'You can correct a spelling until that traveller’s ticket is issued. After that, message us.',
+    issued: 'Ticket issued',
     saved: 'Name corrected',
   },
   cancel: {

@@ -116,7 +116,7 @@ export const common = {
     choice: 'Choose one of the options.',
     email: 'Enter an e-mail address such as hana@example.com.',
     phone: 'Enter a phone number such as 090-1234-5678.',
-    latin_name: 'Use Latin letters as in the passport, 1–40 in all.',
+    latin_name: 'Use Latin letters as in the passport (up to 40).',
     https_url: 'Enter a link that starts with https://',
     not_past: 'Enter a date in the past.',
   } satisfies Record<CommonProblemCode, string>,

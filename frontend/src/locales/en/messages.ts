@@ -39,6 +39,7 @@ export const messages = {
     offer:
       'Hear about replies and itinerary changes, and get a reminder before you leave.',
     turnOn: 'Turn on notifications',
+    openSettings: 'Open settings',
     refused:
       'Notifications are off. To be alerted, turn them on in this device’s settings.',
   },

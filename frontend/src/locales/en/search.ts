@@ -81,6 +81,7 @@ export const search = {
     childAges: 'Under {{age}}, with a seat',
   },
   results: {
+    title: 'Search results',
     edit: 'Change search',
     count_one: '{{count}} trip',
     count_other: '{{count}} trips',

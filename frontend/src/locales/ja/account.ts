@@ -14,7 +14,7 @@ export const account: typeof english = {
   profile: {
     title: 'プロフィール',
     invitation: '登録しておくと予約がスムーズです',
-    lead: '次回のご予約から自動で入力されます。お名前はパスポートと同じ綴りでご登録ください。既存のご予約は変わりません。',
+    lead: '次回のご予約から自動で入力されます。お名前はパスポートと同じつづりでご登録ください。既存のご予約は変わりません。',
     birthDate: '生年月日',
     nameLocal: 'お名前（漢字など）',
     nameLocalExample: '例：佐藤 花',

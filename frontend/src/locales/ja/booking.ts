@@ -150,7 +150,9 @@ export const booking: typeof english = {
   },
   correction: {
     title: 'お名前の訂正',
-    intro: 'チケットの発行前であれば、つづりを訂正できます。',
+    intro:
+      'チケットの発行前であれば、つづりを訂正できます。発行後はメッセージでご相談ください。',
+    issued: 'チケット発行済み',
     saved: 'お名前を訂正しました',
   },
   cancel: {

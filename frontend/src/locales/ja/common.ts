@@ -118,8 +118,7 @@ export const common: typeof english = {
     choice: '選択肢から選んでください。',
     email: 'メールアドレスを正しく入力してください（例：hana@example.com）。',
     phone: '電話番号を正しく入力してください（例：090-1234-5678）。',
-    latin_name:
-      'パスポートと同じローマ字で、姓名あわせて40文字以内で入力してください。',
+    latin_name: 'パスポートと同じローマ字（計40文字以内）で入力してください。',
     https_url: 'https:// で始まるURLを入力してください。',
     not_past: '過去の日付を入力してください。',
   },

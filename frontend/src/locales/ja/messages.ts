@@ -6,7 +6,7 @@ export const messages: typeof english = {
   tripTo: '{{place}}旅行',
   today: '今日',
   you: 'あなた',
-  cancelled: 'キャンセル済み',
+  cancelled: '取消済み',
   unread: '未読',
   unreadCount: '未読{{unread}}件',
   preview: '{{label}}：{{text}}',
@@ -21,7 +21,7 @@ export const messages: typeof english = {
     start: 'お気軽にご相談ください',
     empty: 'メッセージはまだありません',
     emptyHint: 'ご予約後は、旅行ごとにスタッフとメッセージでやり取りできます。',
-    findTrip: '旅行を探す',
+    findTrip: '旅を探す',
     agent: 'お客様のメッセージは受信箱へ',
     agentHint: 'ここにはご自身の旅行のやり取りが表示されます。',
     openInbox: '受信箱を開く',
@@ -46,6 +46,7 @@ export const messages: typeof english = {
     offer:
       'スタッフからの返信や旅程の変更、ご出発前のご案内を通知でお届けします。',
     turnOn: '通知をオンにする',
+    openSettings: '設定を開く',
     refused:
       '通知がオフになっています。受け取るには、端末の設定でオンにしてください。',
   },

@@ -85,6 +85,7 @@ export const search: typeof english = {
     childAges: '{{age}}歳未満・座席あり',
   },
   results: {
+    title: '検索結果',
     edit: '検索条件を変更',
     count_one: '{{count}}件',
     count_other: '{{count}}件',

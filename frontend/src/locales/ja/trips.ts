@@ -25,7 +25,7 @@ export const trips: typeof english = {
     hint: 'アプリ・ウェブ・店舗でのご予約が、ここに表示されます。',
     inTravelHint: 'ご出発日になると、ここに表示されます。',
   },
-  findTrip: '旅行を探す',
+  findTrip: '旅を探す',
   home: {
     title: 'これからのご旅行',
     seeAll: 'ご旅行をすべて見る',
@@ -109,7 +109,7 @@ export const trips: typeof english = {
     withdrawn: 'このチケットは無効になりました',
     tripCancelled: 'このご旅行は取り消されました',
     withdrawnHint:
-      '最新の内容の確認やお問い合わせは、旅行の詳細をご利用ください。',
+      '最新の内容は旅行の詳細でご確認ください。お問い合わせもそちらから承ります。',
     openTrip: '旅行の詳細を開く',
   },
   delay: {

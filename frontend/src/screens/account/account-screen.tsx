@@ -39,7 +39,9 @@ function Identity({ user }: { user: UserDto }): ReactElement {
         <Text variant="heading">
           {names.find(Boolean) ?? t('account.welcome')}
         </Text>
-        <Text color="secondaryText">{user.email}</Text>
+        <Text variant="small" color="secondaryText">
+          {user.email}
+        </Text>
         <Badge label={t(`account.roles.${user.role}`)} tone="info" />
       </Column>
     </Card>

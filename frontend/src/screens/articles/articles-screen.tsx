@@ -8,6 +8,7 @@ import {
   ArticleRow,
   ArticleRows,
 } from '../../components/articles/article-cards';
+import { SidewaysRow } from '../../components/search/sideways-row';
 import {
   ChipGroup,
   Column,
@@ -78,19 +79,20 @@ export function ArticlesScreen(): ReactElement {
         returnKeyType="search"
         clearButtonMode="while-editing"
       />
-      <ChipGroup
-        scroll
-        label={t('articles.filterLabel')}
-        value={placeId}
-        onChange={setPlaceId}
-        options={[
-          { value: EVERY_PLACE, label: t('articles.allPlaces') },
-          ...(places.data ?? []).map((place) => ({
-            value: place.id,
-            label: localized(place, 'name', locale),
-          })),
-        ]}
-      />
+      <SidewaysRow>
+        <ChipGroup
+          label={t('articles.filterLabel')}
+          value={placeId}
+          onChange={setPlaceId}
+          options={[
+            { value: EVERY_PLACE, label: t('articles.allPlaces') },
+            ...(places.data ?? []).map((place) => ({
+              value: place.id,
+              label: localized(place, 'name', locale),
+            })),
+          ]}
+        />
+      </SidewaysRow>
     </Column>
   );
 

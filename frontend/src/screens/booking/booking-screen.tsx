@@ -4,7 +4,12 @@ import { CancelledBooking } from '../../components/booking/cancelled-booking';
 import { Confirmation } from '../../components/booking/confirmation';
 import { EndedHold } from '../../components/booking/ended-hold';
 import { HeldBooking } from '../../components/booking/held-booking';
-import { EmptyState, QueryState, Screen } from '../../components/ui';
+import {
+  EmptyState,
+  QueryState,
+  RowSkeletons,
+  Screen,
+} from '../../components/ui';
 import { useBooking } from '../../hooks/use-booking';
 import { useDraftsLoaded } from '../../hooks/use-booking-draft';
 import { useHasPassed } from '../../hooks/use-countdown';
@@ -24,7 +29,7 @@ export function BookingScreen(): ReactElement {
   if (!booking || !draftsLoaded) {
     return (
       <Screen title={t('booking.title')}>
-        <QueryState query={query} />
+        <QueryState query={query} skeleton={<RowSkeletons />} />
       </Screen>
     );
   }

@@ -16,8 +16,10 @@ import {
   Button,
   confirm,
   QueryState,
+  RowSkeletons,
   Screen,
   Section,
+  TextSkeleton,
 } from '../../components/ui';
 import { useBooking, useBookingAction } from '../../hooks/use-booking';
 import { useFormat } from '../../hooks/use-format';
@@ -106,7 +108,7 @@ function CancelForm({ booking }: { booking: BookingDto }): ReactElement {
           }}
         />
       ) : (
-        <QueryState query={quote}>
+        <QueryState query={quote} skeleton={<TextSkeleton />}>
           {(figures) => (
             <Section
               title={t('booking.cancel.today')}
@@ -134,7 +136,7 @@ export function CancelTripScreen(): ReactElement {
   if (query.data) return <CancelForm booking={query.data} />;
   return (
     <Screen title={t('booking.cancel.title')}>
-      <QueryState query={query} />
+      <QueryState query={query} skeleton={<RowSkeletons />} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   IconButton,
   PagedList,
   Row,
+  RowSkeletons,
   Screen,
 } from '../../components/ui';
 import { useOpenTab } from '../../hooks/use-navigation';
@@ -96,6 +97,7 @@ export function MessagesScreen(): ReactElement {
       <PagedList
         query={threads}
         gap="none"
+        skeleton={<RowSkeletons />}
         keyOf={({ bookingId }) => bookingId}
         renderItem={(thread) => <ThreadRow thread={thread} />}
         header={

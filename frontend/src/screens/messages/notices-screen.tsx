@@ -8,6 +8,7 @@ import {
   EmptyState,
   type IconName,
   PagedList,
+  RowSkeletons,
   Screen,
   Text,
 } from '../../components/ui';
@@ -82,6 +83,7 @@ export function NoticesScreen(): ReactElement {
       <PagedList
         query={notices}
         gap="none"
+        skeleton={<RowSkeletons />}
         keyOf={({ id }) => id}
         renderItem={renderNotice}
         header={

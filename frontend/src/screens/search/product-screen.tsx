@@ -11,6 +11,7 @@ import {
   Column,
   QueryState,
   Screen,
+  TextSkeleton,
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useProductChoice } from '../../hooks/use-product-choice';
@@ -64,7 +65,7 @@ export function ProductScreen(): ReactElement {
       <Column style={styles.choice}>
         <TripChoice choice={choice} days={days} />
       </Column>
-      <QueryState query={product}>
+      <QueryState query={product} skeleton={<TextSkeleton />}>
         {(data) => (
           <AfterFirstFrame>
             <ProductTabs product={data} choice={choice} />

@@ -18,7 +18,7 @@ import {
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useResults } from '../../hooks/use-results';
-import { NO_REFINEMENTS, refinementParams } from '../../utils/trip-search';
+import { NO_FILTERS } from '../../utils/trip-search';
 
 export function ResultsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,8 +26,9 @@ export function ResultsScreen(): ReactElement {
   const results = useResults();
   const { search, list, destination, area, change, edit } = results;
   const total = list.data?.pages[0].total;
-  const place =
-    search.destinationId && !destination ? '…' : text.place(destination);
+  const place = text.place(destination);
+  const route = area ? `${text.place(area)} → ${place}` : place;
+  const isPlaceKnown = !search.destinationId || destination !== undefined;
 
   const header = (
     <Column gap="sm">
@@ -60,20 +61,14 @@ export function ResultsScreen(): ReactElement {
       search={search}
       refinements={results.refinements}
       onChangeDate={(date) => change({ date, flex: 'exact' })}
-      onSearchInstead={(changes) =>
-        change({
-          ...refinementParams(NO_REFINEMENTS),
-          nights: undefined,
-          ...changes,
-        })
-      }
+      onSearchInstead={(changes) => change({ ...NO_FILTERS, ...changes })}
       onEdit={edit}
     />
   );
 
   return (
     <Screen
-      title={area ? `${text.place(area)} → ${place}` : place}
+      title={isPlaceKnown ? route : t('search.results.title')}
       subtitle={t(`common.productTypes.${search.type}`)}
       actions={
         <IconButton
@@ -83,7 +78,7 @@ export function ResultsScreen(): ReactElement {
         />
       }
       top={<ResultsToolbar results={results} />}
-      offlineMessage={t('search.offlinePrices')}
+      offlineMessage={total ? t('search.offlinePrices') : undefined}
       scroll={false}
     >
       <AfterFirstFrame>
@@ -91,7 +86,9 @@ export function ResultsScreen(): ReactElement {
           query={list}
           keyOf={({ id }) => id}
           renderItem={(result) => <ResultCard result={result} party={search} />}
-          header={total === 0 ? undefined : header}
+          header={
+            total === 0 || (!list.data && !list.isFetching) ? undefined : header
+          }
           empty={empty}
         />
       </AfterFirstFrame>

@@ -18,6 +18,8 @@ export interface DeviceNotifications {
   canSchedule: boolean;
   permission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<NotificationPermission>;
+  /** Opens the app's page in the system's settings, which a browser can't do. */
+  openSettings?: () => void;
   /** `quiet` leaves it in the list, with no banner or sound. */
   show: (notification: DeviceNotification, quiet: boolean) => Promise<void>;
   schedule: (notification: DeviceNotification, at: number) => Promise<void>;

@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { i18n } from '../i18n';
 import type {
   DeviceNotification,
@@ -63,6 +63,7 @@ export const deviceNotifications: DeviceNotifications = {
     await openChannel();
     return readPermission(await Notifications.requestPermissionsAsync());
   },
+  openSettings: () => void Linking.openSettings(),
   show: (notification, quiet) => post(notification, { channelId }, quiet),
   schedule: (notification, date) =>
     post(

@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useDestinations } from '../../../hooks/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useDebounced } from '../../../hooks/use-debounced';
-import { Column, EmptyState, Input, QueryState, Sheet } from '../../ui';
+import {
+  Column,
+  EmptyState,
+  Input,
+  QueryState,
+  RowSkeletons,
+  Sheet,
+} from '../../ui';
 import {
   DestinationMatches,
   DestinationsByRegion,
@@ -50,7 +57,7 @@ export function DestinationSheet({
         autoCapitalize="none"
         enterKeyHint="search"
       />
-      <QueryState query={matches}>
+      <QueryState query={matches} skeleton={<RowSkeletons />}>
         {(places) => {
           if (!q) {
             return (

@@ -38,6 +38,7 @@ export function SearchFooter({
         color="secondaryText"
         align="center"
         aria-live="polite"
+        maxFontSizeMultiplier={1.5}
       >
         {outlook}
       </Text>

@@ -1,13 +1,26 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { pictureShade, radius, spacing } from '../../../styles';
-import { Picture, Tappable, Text } from '../../ui';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
+import { colors, pictureShade, radius, spacing } from '../../../styles';
+import { Column, Icon, type IconName, Picture, Tappable, Text } from '../../ui';
 
 const TILE_WIDTH = 240;
 
+/** A square tile that widens with the reader's text, so that a place's name stays whole. */
+export function useSquareTile(size: number): ViewStyle {
+  const scale = Math.min(useWindowDimensions().fontScale, 1.8);
+  return { width: size * scale, minHeight: size };
+}
+
 interface PictureTileProps {
   pictureId: string | null | undefined;
+  /** Stands in while there is no picture. */
+  icon?: IconName;
   title: string;
   subtitle: string;
   onPress: () => void;
@@ -16,6 +29,7 @@ interface PictureTileProps {
 
 export function PictureTile({
   pictureId,
+  icon = 'map-marker-outline',
   title,
   subtitle,
   onPress,
@@ -27,14 +41,20 @@ export function PictureTile({
       onPress={onPress}
       style={[styles.tile, style]}
     >
-      <Picture
-        picture={pictureId}
-        width={TILE_WIDTH}
-        style={StyleSheet.absoluteFill}
-      />
+      {pictureId ? (
+        <Picture
+          picture={pictureId}
+          width={TILE_WIDTH}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Column align="center" style={[StyleSheet.absoluteFill, styles.blank]}>
+          <Icon name={icon} size={56} color="primary" />
+        </Column>
+      )}
       <LinearGradient
         colors={pictureShade}
-        locations={[0, 0.45, 1]}
+        locations={[0, 0.35, 1]}
         style={styles.caption}
       >
         <Text variant="heading" color="inverse">
@@ -54,5 +74,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.md,
   },
+  blank: { paddingTop: spacing.xl, backgroundColor: colors.info },
   caption: { padding: spacing.md, paddingTop: spacing.xl },
 });

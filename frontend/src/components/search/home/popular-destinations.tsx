@@ -1,27 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
+import { useOnline } from '../../../hooks/use-online';
 import {
   useDepartureArea,
   usePopularOffers,
 } from '../../../hooks/use-search-form';
-import { Section } from '../../ui';
+import { ErrorBanner, LoadingState, Section } from '../../ui';
 import { SidewaysRow } from '../sideways-row';
-import { PictureTile } from './picture-tile';
+import { PictureTile, useSquareTile } from './picture-tile';
 
 const TILE_SIZE = 148;
 
+/** Its loading and error states speak for the rest of Home, whose parts draw nothing until they load. */
 export function PopularDestinations(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { place } = useCatalogText();
   const area = useDepartureArea();
-  const offers = usePopularOffers('domestic');
-  const width = TILE_SIZE * Math.min(useWindowDimensions().fontScale, 1.8);
+  const queryClient = useQueryClient();
+  const { data: offers, error, isPending } = usePopularOffers('domestic');
+  const online = useOnline();
+  const tile = useSquareTile(TILE_SIZE);
+  if (!offers && online) {
+    return isPending ? (
+      <LoadingState />
+    ) : (
+      <ErrorBanner
+        error={error}
+        onRetry={() => void queryClient.invalidateQueries()}
+      />
+    );
+  }
   if (!offers?.length) return null;
   return (
     <Section
@@ -47,7 +61,7 @@ export function PopularDestinations(): ReactElement | null {
                 destinationId: destination.id,
               })
             }
-            style={{ width, minHeight: TILE_SIZE }}
+            style={tile}
           />
         ))}
       </SidewaysRow>

@@ -21,12 +21,13 @@ function MarketTile({ market }: { market: Market }): ReactElement {
   const navigation = useNavigation();
   const flexBasis = MARKET_TILE_WIDTH * useWindowDimensions().fontScale;
   // The first places are tiles of their own just below.
-  const cover = usePopularOffers(market)?.findLast(
+  const cover = usePopularOffers(market).data?.findLast(
     ({ destination }) => destination.pictureId,
   );
   return (
     <PictureTile
       pictureId={cover?.destination.pictureId}
+      icon={market === 'domestic' ? 'train' : 'airplane'}
       title={t(`common.markets.${market}`)}
       subtitle={t(`search.home.${market}`)}
       onPress={() => navigation.navigate('SearchForm', { market })}

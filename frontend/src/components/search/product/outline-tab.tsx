@@ -1,7 +1,7 @@
 import { dateOfTripDay, type ProductDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { spacing } from '../../../styles';
@@ -74,9 +74,7 @@ function EventRow({
   const { icon, title, detail } = useEventText(product, event);
   return (
     <Row align="flex-start" style={styles.event}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={18} color="primary" />
-      </View>
+      <Icon name={icon} size={18} color="primary" beside="small" />
       <Column grow gap="none">
         <Text variant="small">{title}</Text>
         {detail ? (
@@ -129,7 +127,4 @@ export function OutlineTab({
   );
 }
 
-const styles = StyleSheet.create({
-  event: { marginTop: spacing.xs },
-  icon: { paddingTop: 1 },
-});
+const styles = StyleSheet.create({ event: { marginTop: spacing.xs } });

@@ -11,13 +11,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/use-format';
+import type { Results } from '../../../hooks/use-results';
 import {
-  countRefinements,
-  NO_REFINEMENTS,
+  countFilters,
+  NO_FILTERS,
+  refinementParams,
   type Refinements,
-  type TripSearch,
 } from '../../../utils/trip-search';
 import { Button, Chip, ChipGroup, FieldFrame, Row, Sheet } from '../../ui';
+import { NightsChips } from '../form/nights-chips';
 
 const BUDGETS_PER_PERSON: Record<Market, number[]> = {
   domestic: [20_000, 30_000, 40_000, 50_000, 70_000],
@@ -65,31 +67,26 @@ function CodeChips<Code extends string>({
 }
 
 interface FilterSheetProps {
-  search: TripSearch;
-  refinements: Refinements;
-  /** Undefined while it is being counted. */
-  matchCount: number | undefined;
-  onChange: (refinements: Refinements) => void;
+  results: Results;
   onClose: () => void;
 }
 
 /** Filters apply as they are tapped, and the button counts what is left. */
 export function FilterSheet({
-  search,
-  refinements,
-  matchCount,
-  onChange,
+  results: { search, refinements, list, change },
   onClose,
 }: FilterSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { type } = search;
-  const change = (changes: Partial<Refinements>): void =>
-    onChange({ ...refinements, ...changes });
+  const market = marketOfType(type);
+  const matchCount = list.data?.pages[0].total;
+  const refine = (changes: Partial<Refinements>): void =>
+    change(refinementParams({ ...refinements, ...changes }));
   const budgetLabel = t('search.filters.budget', {
     party: format.party(search.adults, search.children),
   });
-  const budgets = BUDGETS_PER_PERSON[marketOfType(type)].map(
+  const budgets = BUDGETS_PER_PERSON[market].map(
     (each) => each * partySize(search),
   );
 
@@ -98,8 +95,8 @@ export function FilterSheet({
       <Button
         variant="link"
         label={t('search.filters.clear')}
-        disabled={countRefinements(refinements) === 0}
-        onPress={() => onChange(NO_REFINEMENTS)}
+        disabled={countFilters(search, refinements) === 0}
+        onPress={() => change(NO_FILTERS)}
       />
       <Button
         label={
@@ -130,16 +127,21 @@ export function FilterSheet({
             })),
           ]}
           value={refinements.maxTotalYen}
-          onChange={(maxTotalYen) => change({ maxTotalYen })}
+          onChange={(maxTotalYen) => refine({ maxTotalYen })}
         />
       </FieldFrame>
+      <NightsChips
+        market={market}
+        nights={search.nights}
+        onChange={(nights) => change({ nights })}
+      />
       {usesDepartureArea(type) && type !== 'stay_car' && (
         <CodeChips
           label={t('search.filters.timeOfDay')}
           codes={DAY_PARTS}
           labelOf={(part) => t(`search.dayPart.${part}`)}
           chosen={refinements.timeOfDay}
-          onChange={(timeOfDay) => change({ timeOfDay })}
+          onChange={(timeOfDay) => refine({ timeOfDay })}
         />
       )}
       {type !== 'flight' && (
@@ -149,14 +151,14 @@ export function FilterSheet({
             codes={MEAL_PLANS}
             labelOf={(meals) => t(`search.meals.${meals}`)}
             chosen={refinements.meals}
-            onChange={(meals) => change({ meals })}
+            onChange={(meals) => refine({ meals })}
           />
           <CodeChips
             label={t('search.product.facilities')}
             codes={FACILITIES}
             labelOf={(facility) => t(`search.facility.${facility}`)}
             chosen={refinements.facilities}
-            onChange={(facilities) => change({ facilities })}
+            onChange={(facilities) => refine({ facilities })}
           />
         </>
       )}

@@ -4,12 +4,20 @@ import { useSearchSuggestions } from '../../../hooks/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import {
-  countRefinements,
+  countFilters,
   datedTripFilter,
   type Refinements,
   type TripSearch,
 } from '../../../utils/trip-search';
-import { Button, Column, ListRow, QueryState, Section, Text } from '../../ui';
+import {
+  Button,
+  Column,
+  ListRow,
+  QueryState,
+  RowSkeletons,
+  Section,
+  Text,
+} from '../../ui';
 import { TYPE_ICONS } from '../catalog-icons';
 
 interface NoResultsProps {
@@ -35,8 +43,7 @@ export function NoResults({
   const suggestions = useSearchSuggestions(
     datedTripFilter(search, refinements),
   );
-  const isFiltered =
-    countRefinements(refinements) > 0 || search.nights !== undefined;
+  const isFiltered = countFilters(search, refinements) > 0;
   const party = format.party(search.adults, search.children);
   const from = (total: number): string =>
     t('search.fromPrice', { price: format.yen(total) });
@@ -60,7 +67,7 @@ export function NoResults({
           />
         )}
       </Column>
-      <QueryState query={suggestions}>
+      <QueryState query={suggestions} skeleton={<RowSkeletons />}>
         {({ dates, places }) => (
           <>
             {dates.length > 0 && (

@@ -19,16 +19,25 @@ import { SeatsLeft } from '../seats-left';
 
 function IncludedLeg({ leg }: { leg: IncludedLegDto }): ReactElement {
   const { read } = useCatalogText();
-  const route = `${read(leg, 'fromName')} ${leg.departureTime} → ${read(leg, 'toName')} ${arrivalClock(leg)}`;
   return (
     <Row align="flex-start">
-      <Icon name={KIND_ICONS[leg.mode]} size={18} color="secondaryText" />
-      <Row grow wrap style={styles.leg}>
-        <Text variant="small">{route}</Text>
-        <Text variant="small" color="secondaryText">
-          {read(leg, 'serviceNumber')}
+      <Icon
+        name={KIND_ICONS[leg.mode]}
+        size={18}
+        color="secondaryText"
+        beside="small"
+      />
+      <Column grow gap="none">
+        <Text variant="small">
+          <Text variant="small" bold tabular>
+            {`${leg.departureTime} – ${arrivalClock(leg)}`}
+          </Text>
+          {` · ${read(leg, 'serviceNumber')}`}
         </Text>
-      </Row>
+        <Text variant="small" color="secondaryText">
+          {`${read(leg, 'fromName')} → ${read(leg, 'toName')}`}
+        </Text>
+      </Column>
     </Row>
   );
 }
@@ -137,7 +146,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  leg: { rowGap: 0 },
   unitPrices: { flexShrink: 1 },
   total: { flexGrow: 1 },
   badges: {

@@ -6,7 +6,7 @@ import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import type { Results } from '../../../hooks/use-results';
 import { colors, spacing } from '../../../styles';
-import { countRefinements, refinementParams } from '../../../utils/trip-search';
+import { countFilters } from '../../../utils/trip-search';
 import { Chip } from '../../ui';
 import { DatesSheet } from '../calendar/dates-sheet';
 import { PartySheet } from '../party-sheet';
@@ -15,16 +15,17 @@ import { FilterSheet } from './filter-sheet';
 
 /** Stays above the list, so dates, party and filters change without going back to the form. */
 export function ResultsToolbar({
-  results: { search, refinements, list, change },
+  results,
 }: {
   results: Results;
 }): ReactElement {
   const { t } = useTranslation();
+  const { search, refinements, change } = results;
   const format = useFormat();
   const text = useCatalogText();
   const [sheet, setSheet] = useState<'dates' | 'party' | 'filters'>();
   const close = (): void => setSheet(undefined);
-  const filterCount = countRefinements(refinements);
+  const filterCount = countFilters(search, refinements);
   return (
     <View style={styles.bar}>
       <SidewaysRow>
@@ -51,13 +52,6 @@ export function ResultsToolbar({
           }
           onPress={() => setSheet('filters')}
         />
-        {search.nights !== undefined && (
-          <Chip
-            selected
-            label={format.nights(search.nights)}
-            onPress={() => change({ nights: undefined })}
-          />
-        )}
       </SidewaysRow>
       {sheet === 'dates' && (
         <DatesSheet
@@ -70,15 +64,7 @@ export function ResultsToolbar({
       {sheet === 'party' && (
         <PartySheet party={search} onChange={change} onClose={close} />
       )}
-      {sheet === 'filters' && (
-        <FilterSheet
-          search={search}
-          refinements={refinements}
-          matchCount={list.data?.pages[0].total}
-          onChange={(changed) => change(refinementParams(changed))}
-          onClose={close}
-        />
-      )}
+      {sheet === 'filters' && <FilterSheet results={results} onClose={close} />}
     </View>
   );
 }

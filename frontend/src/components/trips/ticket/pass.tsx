@@ -75,14 +75,21 @@ export function Pass({
       />
     </Tappable>
   );
+  // The last field of a row ends where the route does, unless large text puts it on a line of its own.
+  const last = PixelRatio.getFontScale() > 1 ? 'left' : 'right';
+  const lastOfService = fit?.turned ? 'left' : last;
   const service = (
     <>
       <PassField
         label={item.kind === 'flight' ? 'flight' : 'train'}
         value={namesOf(item, locale).service}
       />
-      <PassField label="date" value={format.date(timesOf(item, locale).date)} />
-      <PassField label="terminal" value={item.terminal} />
+      <PassField
+        label="date"
+        value={format.date(timesOf(item, locale).date)}
+        align={item.terminal ? 'left' : lastOfService}
+      />
+      <PassField label="terminal" value={item.terminal} align={lastOfService} />
     </>
   );
 
@@ -137,7 +144,11 @@ export function Pass({
             }
             value={ticket.reservationNumber}
           />
-          <PassField label="ticketNumber" value={ticket.ticketNumber} />
+          <PassField
+            label="ticketNumber"
+            value={ticket.ticketNumber}
+            align={ticket.reservationNumber ? last : 'left'}
+          />
         </Row>
         <PassNotice ticket={ticket} item={item} barcode={barcode} />
       </Column>

@@ -17,7 +17,12 @@ export interface FieldFrameProps {
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
     <Row role="alert" gap="xs" align="flex-start">
-      <Icon name="alert-circle-outline" size={18} color="danger" />
+      <Icon
+        name="alert-circle-outline"
+        size={18}
+        color="danger"
+        beside="small"
+      />
       <Text variant="small" color="danger">
         {message}
       </Text>
