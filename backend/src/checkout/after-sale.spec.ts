@@ -372,6 +372,10 @@ describe('agents', () => {
       number,
       number.slice(0, 6).toLowerCase(),
       member.email.toUpperCase(),
+      member.email.slice(3),
+      member.email.slice(9, -5),
+      member.email.slice(0, member.email.indexOf('@') + 1),
+      member.email.slice(9, 30),
       'jose ono',
       'ＪＯＳＥ',
       '大野',
@@ -381,7 +385,9 @@ describe('agents', () => {
         [id],
       ]);
     }
-    for (const q of ['%', '_', '\\', "'", '...'])
+    expect((await search({ q: '@example.com' })).items).not.toEqual([]);
+    const elsewhere = member.email.replace('.com', '.org');
+    for (const q of ['%', '_', '\\', "'", '...', '%@%', '😀@', elsewhere])
       expect([q, (await search({ q })).items]).toEqual([q, []]);
   });
 

@@ -1,5 +1,6 @@
 import { Entity, Index, Property } from '@mikro-orm/core';
-import { StaffRecord } from '../database/row';
+import { Departure } from '../catalog/entities';
+import { References, StaffRecord } from '../database/row';
 
 /** What an agent sent from the composer. Each recipient has a notice of their own. */
 @Entity()
@@ -17,4 +18,16 @@ export class Announcement extends StaffRecord {
   /** Set when it went to one member, so that it is erased with their other details. */
   @Property({ type: 'uuid', nullable: true, index: true })
   onlyUserId: string | null = null;
+
+  /** Set when it was addressed to a booking. */
+  @Property({ type: 'text', nullable: true })
+  bookingNumber: string | null = null;
+
+  /** Set when it was addressed to a departure. */
+  @References(() => Departure, {
+    nullable: true,
+    index: true,
+    deleteRule: 'set null',
+  })
+  departureId: string | null = null;
 }

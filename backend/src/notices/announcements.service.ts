@@ -3,10 +3,13 @@ import {
   idRule,
   type AnnouncementDto,
   type AnnouncementPageDto,
+  type BookedDepartureDto,
   type SearchPageQueryDto,
   type SendAnnouncementDto,
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
+import { isoInstant } from '../bookings/booking-sql';
+import { columns, jsonObject, type SqlFields } from '../catalog/catalog-sql';
 import type { Actor } from '../common/access';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -22,10 +25,30 @@ import { Announcement } from './announcement.entity';
 import { Audiences } from './audiences';
 import { NoticesService } from './notices.service';
 
-function toAnnouncementDto(announcement: Announcement): AnnouncementDto {
-  const { title, body, count } = announcement;
-  return { ...announcement.staffFields(), title, body, count };
-}
+const departureFields: SqlFields<BookedDepartureDto> = {
+  ...columns('departure', 'id', 'date'),
+  ...columns('product', 'title', 'titleJa'),
+};
+
+const sentFields: SqlFields<AnnouncementDto> = {
+  ...columns(
+    'sent',
+    'id',
+    'version',
+    'updatedBy',
+    'title',
+    'body',
+    'count',
+    'bookingNumber',
+  ),
+  updatedAt: isoInstant('sent.updated_at'),
+  email: 'account.email',
+  departure: `(select ${jsonObject(departureFields)}
+    from departure join product on product.id = departure.product_id where departure.id = sent.departure_id)`,
+};
+
+const SELECT_SENT = `select ${jsonObject(sentFields)} as sent
+  from announcement sent left join account on account.id = sent.only_user_id`;
 
 @Injectable()
 export class AnnouncementsService {
@@ -40,9 +63,8 @@ export class AnnouncementsService {
     const { id = randomUUID(), title, body, count } = request;
     return this.db.transaction(async (em) => {
       await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [id]);
-      const repeated = await em.findOne(Announcement, id);
-      if (repeated?.title === title && repeated.body === body)
-        return toAnnouncementDto(repeated);
+      const repeated = await this.find(id);
+      if (repeated?.title === title && repeated.body === body) return repeated;
       if (repeated)
         throw new ApiError(
           409,
@@ -62,35 +84,44 @@ export class AnnouncementsService {
       for (const recipient of recipients)
         await this.notices.send({ ...recipient, kind: 'announcement', text });
 
-      const onlyUserId = request.departureId ? null : recipients[0].userId;
-      const announcement = em.create(Announcement, {
+      const { bookingNumber = null, departureId = null } = request;
+      em.create(Announcement, {
         id,
         title,
         body,
         count: recipients.length,
-        onlyUserId,
-      });
-      announcement.stamp(actor, this.clock.now());
-      await em.flush();
-      return toAnnouncementDto(announcement);
+        onlyUserId: departureId ? null : recipients[0].userId,
+        bookingNumber,
+        departureId,
+      }).stamp(actor, this.clock.now());
+      return (await this.find(id))!;
     });
   }
 
   async list(query: SearchPageQueryDto): Promise<AnnouncementPageDto> {
-    const cursor = readCursor<[string, string]>(query, [cursorInstant, idRule]);
-    const found = this.db.em
-      .createQueryBuilder(Announcement)
-      .orderBy({ updatedAt: 'desc', id: 'desc' })
-      .limit(pageSize(query) + 1);
-    if (cursor) found.andWhere('(updated_at, id) < (?, ?)', cursor);
-    if (query.q)
-      found.andWhere(`concat_ws(' ', title, body) ilike ?`, [
-        containsPattern(query.q),
-      ]);
+    const [sentAt, id] = readCursor<[string, string]>(query, [
+      cursorInstant,
+      idRule,
+    ]) ?? ['infinity', null];
+    const rows = await this.db.query<{ sent: AnnouncementDto }>(
+      `${SELECT_SENT}
+       where (sent.updated_at, sent.id) < ($1, $2)
+         and concat_ws(' ', sent.title, sent.body, sent.booking_number, account.email) ilike $3
+       order by sent.updated_at desc, sent.id desc limit $4`,
+      [sentAt, id, containsPattern(query.q ?? ''), pageSize(query) + 1],
+    );
     return toPage(
-      (await found.getResult()).map(toAnnouncementDto),
+      rows.map(({ sent }) => sent),
       query,
       (last) => [last.updatedAt, last.id],
     );
+  }
+
+  private async find(id: string): Promise<AnnouncementDto | undefined> {
+    const row = await this.db.queryOne<{ sent: AnnouncementDto }>(
+      `${SELECT_SENT} where sent.id = $1`,
+      [id],
+    );
+    return row?.sent;
   }
 }

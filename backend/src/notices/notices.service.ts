@@ -15,6 +15,7 @@ import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
 import { Database } from '../database/database';
+import { readRows } from '../database/read-rows';
 import { MailService } from '../mail/mail.service';
 import { RealtimeService } from '../realtime/realtime.service';
 import { Announcement } from './announcement.entity';
@@ -129,12 +130,10 @@ export class NoticesService {
       cursorInstant,
       idRule,
     ]) ?? ['infinity', userId];
-    const notices = await this.db.query<Notice>(
-      `select id, user_id as "userId", booking_id as "bookingId", kind, title, body, dedupe_key as "dedupeKey",
-         title_ja as "titleJa", body_ja as "bodyJa",
-              pushed, sent_at as "sentAt", read_at as "readAt"
-       from notice where user_id = $1 and (sent_at, id) < ($2, $3)
-       order by sent_at desc, id desc limit $4`,
+    const notices = await readRows(
+      this.db,
+      Notice,
+      'where user_id = $1 and (sent_at, id) < ($2, $3) order by sent_at desc, id desc limit $4',
       [userId, sentAt, id, pageSize(query) + 1],
     );
     const [{ unreadCount }] = await this.db.query<{ unreadCount: number }>(

@@ -1,5 +1,7 @@
 import type { NoticeDto, NoticeKind } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { bookingFixtures } from '../../test/support/booking-fixtures';
 import { catalogFixtures } from '../../test/support/catalog-fixtures';
 import {
@@ -239,8 +241,44 @@ describe('the composer', () => {
       await agent.http.get('/staff/notices').query({ q: 'typhoon' }).expect(200)
     ).body;
     expect(history.items).toMatchObject([
-      { id, count: 2, updatedBy: agent.email },
+      {
+        id,
+        count: 2,
+        updatedBy: agent.email,
+        email: null,
+        departure: {
+          id: departureId,
+          date: '2027-04-01',
+          title: 'Cherry blossoms',
+        },
+      },
     ]);
+  });
+
+  it('lists what was sent before audiences were stored', async () => {
+    const released = await startTestApp({
+      dump: `${readFileSync(join(__dirname, '../../test/fixtures/database-v1/dump.sql'))}
+        insert into public.announcement
+        select gen_random_uuid(), 1, 'aoi@example.com', '2027-01-05Z', 'Snow', 'Dress warmly.', 1, id
+        from public.account where email = 'hana@example.com'`,
+    });
+    try {
+      const { http } = await released.signIn('agent');
+      expect((await http.get('/staff/notices')).body.items).toMatchObject([
+        {
+          title: 'Snow',
+          body: 'Dress warmly.',
+          count: 1,
+          updatedBy: 'aoi@example.com',
+          updatedAt: '2027-01-05T00:00:00.000Z',
+          email: 'hana@example.com',
+          bookingNumber: null,
+          departure: null,
+        },
+      ]);
+    } finally {
+      await released.close();
+    }
   });
 
   it('still reaches a departure that is under way', async () => {
@@ -293,9 +331,18 @@ describe('the composer', () => {
           .expect(200)
       ).body;
     expect(await history((await history()).nextCursor)).toMatchObject({
-      items: [{ title: 'Dear Hana' }],
+      items: [
+        { bookingNumber: booking.number, email: hana.email, departure: null },
+      ],
       nextCursor: null,
     });
+    expect(
+      (await agent.http.get('/staff/notices').query({ q: hana.email })).body
+        .items,
+    ).toMatchObject([
+      { bookingNumber: null },
+      { bookingNumber: booking.number },
+    ]);
     await app.get(NoticesService).eraseFor(hana.id);
     expect([
       ...(await history()).items,

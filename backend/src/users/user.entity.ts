@@ -21,6 +21,10 @@ import { Row } from '../database/row';
     'create index account_search on account using gin (email gin_trgm_ops, name_local gin_trgm_ops)',
 })
 @Index({
+  name: 'account_mailbox_ending',
+  expression: `create index account_mailbox_ending on account ((reverse(split_part(email, '@', 1)) collate "C"))`,
+})
+@Index({
   name: 'account_push_token',
   expression:
     'create index account_push_token on account (push_token) where push_token is not null',

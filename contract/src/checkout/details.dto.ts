@@ -39,6 +39,11 @@ export class TravellerInputDto extends TravellerNameDto {
   birthDate!: string;
 }
 
+/** One for each seat, adults first. */
+export function Travellers(): PropertyDecorator {
+  return ListOf(() => TravellerInputDto, { min: 1, max: MAX_TRAVELLERS });
+}
+
 export class ContactInputDto {
   @Email()
   email!: string;
@@ -75,7 +80,7 @@ export class OptionsInputDto {
 export class UpdateBookingDto {
   /** One for each seat, adults first. */
   @Optional()
-  @ListOf(() => TravellerInputDto, { min: 1, max: MAX_TRAVELLERS })
+  @Travellers()
   travellers?: TravellerInputDto[];
 
   @Optional()

@@ -9,20 +9,12 @@ import {
 import { BookingDto } from '../bookings/booking.dto';
 import { PaymentDto, RefundDto } from '../bookings/payment.dto';
 import { SearchPageQueryDto } from '../common/common.dto';
-import {
-  Email,
-  Id,
-  ListOf,
-  Nested,
-  OneOf,
-  Optional,
-  Yen,
-} from '../common/fields';
+import { Email, Id, Nested, OneOf, Optional, Yen } from '../common/fields';
 import {
   ContactInputDto,
-  MAX_TRAVELLERS,
   OptionsInputDto,
   TravellerInputDto,
+  Travellers,
 } from './details.dto';
 import { HoldSeatsDto } from './hold.dto';
 import { MAX_TOTAL_YEN } from './pay.dto';
@@ -36,7 +28,7 @@ export class CreateStaffBookingDto extends HoldSeatsDto {
   @OneOf(STAFF_CHANNELS)
   channel!: StaffChannel;
 
-  @ListOf(() => TravellerInputDto, { min: 1, max: MAX_TRAVELLERS })
+  @Travellers()
   travellers!: TravellerInputDto[];
 
   @Optional()

@@ -42,23 +42,30 @@ export class SendAnnouncementDto extends AnnouncementDraftDto {
   count?: number;
 }
 
-export class AnnouncementDto extends StaffRecordDto {
-  title!: string;
-  body!: string;
-  count!: number;
-}
-
-export class AnnouncementPageDto implements Page<AnnouncementDto> {
-  items!: AnnouncementDto[];
-  nextCursor!: string | null;
-}
-
-/** A departure that somebody has booked and that has not ended. */
+/** A departure that somebody has booked. */
 export class BookedDepartureDto {
   id!: string;
   date!: string;
   title!: string;
   titleJa!: string | null;
+}
+
+/** `updatedBy` sent it, at `updatedAt`. */
+export class AnnouncementDto extends StaffRecordDto {
+  title!: string;
+  body!: string;
+  count!: number;
+  /** The member's address, when it went to one booking or one member. */
+  email!: string | null;
+  /** Set when it was addressed to a booking. */
+  bookingNumber!: string | null;
+  /** Set when it was addressed to a departure. */
+  departure!: BookedDepartureDto | null;
+}
+
+export class AnnouncementPageDto implements Page<AnnouncementDto> {
+  items!: AnnouncementDto[];
+  nextCursor!: string | null;
 }
 
 export class BookedDeparturePageDto implements Page<BookedDepartureDto> {

@@ -7,7 +7,6 @@ import type {
   OutlineItem,
   UnitPrices,
 } from '@travel-booking/contract';
-
 import {
   columns,
   jsonObject,
@@ -46,23 +45,21 @@ export interface HoldProspect {
   hasOverdueHolds: boolean;
 }
 
+export const COPIED_FROM_PRODUCT = [
+  'id',
+  'market',
+  'type',
+  'title',
+  'titleJa',
+  'nights',
+  'checkInDay',
+  'destinationId',
+  'accommodationId',
+  'companionEligible',
+] as const;
+
 const productFields: SqlFields<BookedProductDto> = {
-  ...columns(
-    'product',
-    'id',
-    'market',
-    'type',
-    'title',
-    'titleJa',
-    'nights',
-    'checkInDay',
-  ),
-  ...columns(
-    'product',
-    'destinationId',
-    'accommodationId',
-    'companionEligible',
-  ),
+  ...columns('product', ...COPIED_FROM_PRODUCT),
   pictureId: 'coalesce(product.picture_ids[1], place.picture_id)',
   destinationName: 'place.name',
   destinationNameJa: 'place.name_ja',
