@@ -6,6 +6,7 @@ import { DestinationsService } from './destinations/destinations.service';
 import { ProductsController } from './products/products.controller';
 import { ProductsService } from './products/products.service';
 import { PriceCalendarService } from './search/price-calendar.service';
+import { ProductCards } from './search/product-cards';
 import { SearchController } from './search/search.controller';
 import { SearchService } from './search/search.service';
 import { SuggestionsService } from './search/suggestions.service';
@@ -20,6 +21,7 @@ import { WideSearches } from './search/wide-searches';
   ],
   providers: [
     SearchService,
+    ProductCards,
     PriceCalendarService,
     SuggestionsService,
     WideSearches,

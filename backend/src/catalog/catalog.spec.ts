@@ -71,6 +71,15 @@ describe('destination type-ahead', () => {
     },
   );
 
+  it('puts a name before an alias that begins alike', async () => {
+    await make.destination({ name: 'Fuji Five Lakes', aliases: ['Niko'] });
+    await make.destination({ name: 'Niigata' });
+    expect(await names({ q: 'ni' })).toEqual(['Niigata', 'Fuji Five Lakes']);
+    await app.db.query(
+      `delete from destination where name in ('Niigata', 'Fuji Five Lakes')`,
+    );
+  });
+
   it.each(['%', '_', '\\', "'", 'zzz'])('matches nothing for %s', async (q) => {
     expect(await names({ q })).toEqual([]);
   });

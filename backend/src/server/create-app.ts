@@ -43,7 +43,8 @@ export async function createApp(core: Core): Promise<NestExpressApplication> {
     requestLog,
     securityHeaders(core.settings),
     defaultHeaders(core.clock),
-    compression(),
+    // A reply this small arrives in one round trip as it is.
+    compression({ threshold: '8kb' }),
   );
   serveWebApp(app);
   serveApiDocs(app);

@@ -28,18 +28,20 @@ const POPULAR_COUNT = 10;
 const DESTINATION_JSON = jsonObject(destinationFields('place'));
 const MARKET = destinationFields('place').market;
 
-// Rank 0 is a whole name, 1 its start, 2 a place inside either, 3 any other part, 4 inside that.
+// Rank 0 is a whole name or alias, 1 the start of the name (the first key), 2 of another key,
+// 3 a place inside any of those, 4 any other part, 5 inside that.
 const FIND = `
   with recursive matched (id, rank) as (
     select id, case
         when $1 = '' or $1 = any (search_keys) then 0
-        when exists (select from unnest(search_keys) key where starts_with(key, $1)) then 1
-        when starts_with(region_key, $1) then 2
-        when strpos(array_to_string(search_keys, ' '), $1) > 0 then 3
+        when starts_with(search_keys[1], $1) then 1
+        when exists (select from unnest(search_keys) key where starts_with(key, $1)) then 2
+        when starts_with(region_key, $1) then 3
+        when strpos(array_to_string(search_keys, ' '), $1) > 0 then 4
       end
     from destination
     union
-    select child.id, case when matched.rank <= 2 then 2 else 4 end
+    select child.id, case when matched.rank <= 3 then 3 else 5 end
     from matched join destination child on child.parent_id = matched.id
     where matched.rank is not null
   )

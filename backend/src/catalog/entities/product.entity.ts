@@ -24,6 +24,11 @@ import { Destination } from './destination.entity';
   properties: ['destinationId', 'type', 'departureAreaId'],
 })
 @Index({ name: 'product_by_type', properties: ['type', 'departureAreaId'] })
+@Index({
+  name: 'product_on_sale',
+  expression:
+    'create index product_on_sale on product (departure_area_id, market, destination_id) where published',
+})
 @Index({ name: 'product_by_title', properties: ['title', 'id'] })
 @Index({
   name: 'product_title_search',

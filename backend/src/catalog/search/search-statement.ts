@@ -5,50 +5,29 @@ import {
   type SearchResultDto,
 } from '@travel-booking/contract';
 import { cursorNumber, pageSize, readCursor } from '../../common/paging';
-import {
-  accommodationSummaryFields,
-  departureFields,
-  jsonObject,
-  legSummaryFields,
-  placeFields,
-  productBasicsFields,
-  type SqlFields,
-} from '../catalog-sql';
+import { departureFields, jsonObject, type SqlFields } from '../catalog-sql';
 import { saleWindow } from '../sale-window';
 import { SqlValues, type Statement } from '../sql-values';
-import {
-  bestDeparturesSql,
-  defaultLegSql,
-  tripFilterSql,
-} from './trip-filter-sql';
+import { bestDeparturesSql, tripFilterSql } from './trip-filter-sql';
+
+export type Offer = Pick<SearchResultDto, 'departure' | 'totalYen'>;
 
 export interface SearchRow {
-  /** A `SearchResultDto` as JSON text. */
-  item: string;
-  matches: number;
-  totalYen: number;
-  date: string;
   productId: string;
+  /** An `Offer` as JSON text. */
+  offer: string;
+  edition: string;
+  matches: number;
 }
 
-const LEG_JSON = jsonObject({ ...legSummaryFields('leg'), day: 'link.day' });
-
-const resultFields: SqlFields<SearchResultDto> = {
-  ...productBasicsFields('product'),
-  destination: `(select ${jsonObject(placeFields('place'))} from destination place where place.id = product.destination_id)`,
-  accommodation: `(select ${jsonObject(accommodationSummaryFields('hotel'))}
-    from accommodation hotel where hotel.id = product.accommodation_id)`,
-  meals: `(select plan.meals from product_room_plan link join room_plan plan on plan.id = link.room_plan_id
-    where link.product_id = product.id and link.is_default)`,
-  outboundLeg: defaultLegSql(LEG_JSON, 'product.id', 'outbound'),
-  returnLeg: defaultLegSql(LEG_JSON, 'product.id', 'return'),
+const offerFields: SqlFields<Offer> = {
   departure: jsonObject(departureFields('page')),
   totalYen: 'page.total_yen',
 };
 
-const RESULT_JSON = jsonObject(resultFields);
+const OFFER_JSON = jsonObject(offerFields);
 
-/** Ranks on the few columns that decide the order, and only then describes one page. */
+/** Ranks on the few columns that decide the order, and only then prints one page. */
 export function searchStatement(
   query: ProductSearchQueryDto,
   now: Date,
@@ -72,8 +51,8 @@ export function searchStatement(
     afterCursor = `(${order}, product_id) > (${byPrice ? `${total}, ${date}` : `${date}, ${total}`}, ${id})`;
   }
   return values.statement(`
-    select (select ${RESULT_JSON}::text from product where product.id = page.product_id) as item,
-      page.matches, page.total_yen as "totalYen", page.date, page.product_id as "productId"
+    select page.product_id as "productId", ${OFFER_JSON}::text as offer,
+      (select id from catalog_edition) as edition, page.matches
     from (
       select * from (
         select departure.*, count(*) over () as matches from ${bestDeparturesSql(sql, byPrice ? sql.cheapestFirst : 'date')}

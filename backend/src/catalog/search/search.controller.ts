@@ -1,4 +1,4 @@
-import { Controller, Get, Header, Query } from '@nestjs/common';
+import { Controller, Get, Query, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import {
   DatedTripFilterDto,
@@ -9,6 +9,7 @@ import {
   SearchSuggestionsDto,
   TransportComparisonDto,
 } from '@travel-booking/contract';
+import type { Response } from 'express';
 import { Access } from '../../common/access';
 import { PriceCalendarService } from './price-calendar.service';
 import { SearchService } from './search.service';
@@ -27,10 +28,18 @@ export class SearchController {
 
   /** Each product once, at its cheapest or earliest departure that has room for the party. */
   @Get('products')
-  @Header('Content-Type', 'application/json; charset=utf-8')
   @ApiOkResponse({ type: SearchResultPageDto })
-  products(@Query() query: ProductSearchQueryDto): Promise<string> {
-    return this.wide.inTurn(query, () => this.search.searchAsJson(query));
+  async products(
+    @Query() query: ProductSearchQueryDto,
+    @Res() response: Response,
+  ): Promise<void> {
+    const json = await this.wide.inTurn(query, () =>
+      this.search.searchAsJson(query),
+    );
+    response
+      .setHeader('Content-Type', 'application/json; charset=utf-8')
+      .setHeader('Content-Length', json.length)
+      .end(json);
   }
 
   /** The party's lowest total for each day of a month. */

@@ -13,7 +13,12 @@ import { Database } from '../../database/database';
 import { jsonObject, legSummaryFields } from '../catalog-sql';
 import { saleWindow } from '../sale-window';
 import { SqlValues } from '../sql-values';
-import { searchStatement, type SearchRow } from './search-statement';
+import { ProductCards } from './product-cards';
+import {
+  searchStatement,
+  type Offer,
+  type SearchRow,
+} from './search-statement';
 import {
   bestDeparturesSql,
   defaultLegSql,
@@ -39,20 +44,46 @@ export class SearchService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly cards: ProductCards,
   ) {}
 
-  /** A `SearchResultPageDto` as JSON text: parsing the rows only to print them would halve the rate. */
-  async searchAsJson(query: ProductSearchQueryDto): Promise<string> {
+  /** A `SearchResultPageDto` as JSON: parsing the rows only to print them would halve the rate. */
+  async searchAsJson(query: ProductSearchQueryDto): Promise<Buffer> {
     const rows = await this.db.query<SearchRow>(
       ...searchStatement(query, this.clock.now()),
     );
     const { items, nextCursor } = toPage(
       rows,
       query,
-      ({ totalYen, date, productId }) => [totalYen, date, productId],
+      ({ offer, productId }) => {
+        const { totalYen, departure } = JSON.parse(offer) as Offer;
+        return [totalYen, departure.date, productId];
+      },
     );
-    const results = items.map(({ item }) => item).join(',');
-    return `{"items":[${results}],"nextCursor":${JSON.stringify(nextCursor)},"total":${rows[0]?.matches ?? 0}}`;
+    const parts: Uint8Array[] = [];
+    if (items.length > 0) {
+      const cards = await this.cards.including(
+        items.map(({ productId }) => productId),
+        items[0].edition,
+      );
+      for (const { productId, offer } of items) {
+        const card = cards.get(productId);
+        const comma = parts.length > 0 ? ',' : '';
+        // Two JSON objects become one by dropping the braces where they meet.
+        if (card)
+          parts.push(
+            Buffer.from(`${comma}${offer.slice(0, -1)},`),
+            card.subarray(1),
+          );
+      }
+    }
+    return Buffer.concat([
+      Buffer.from(
+        `{"total":${rows[0]?.matches ?? 0},"nextCursor":${JSON.stringify(nextCursor)},"items":[`,
+      ),
+      ...parts,
+      Buffer.from(']}'),
+    ]);
   }
 
   async compareTransport(

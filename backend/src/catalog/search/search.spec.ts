@@ -193,6 +193,44 @@ describe('product search', () => {
     );
     expect(await search()).toMatchObject([{ totalYen: 41_000 }]);
   });
+
+  // Plain SQL stands for another node or an operator: this node is told nothing.
+  it.each([
+    [`update product set title = 'New' where id = $1`, { title: 'New' }],
+    [
+      `update destination set name = 'New' where id = (select destination_id from product where id = $1)`,
+      { destination: { name: 'New' } },
+    ],
+    [
+      `update accommodation set name = 'New' where id = (select accommodation_id from product where id = $1)`,
+      { accommodation: { name: 'New' } },
+    ],
+    [
+      `update leg set service_number = 'New' where id in (select leg_id from product_leg where product_id = $1)`,
+      { outboundLeg: { serviceNumber: 'New' } },
+    ],
+    [
+      `update room_plan set meals = 'none' where id in (select room_plan_id from product_room_plan where product_id = $1)`,
+      { meals: 'none' },
+    ],
+    ['delete from product_leg where product_id = $1', { returnLeg: null }],
+    ['delete from product_room_plan where product_id = $1', { meals: null }],
+  ])('shows at once: %s', async (change, shown) => {
+    const { product } = await make.trip({ product: { destinationId } });
+    expect(await search()).not.toMatchObject([shown]);
+    await app.db.query(change, [product.id]);
+    expect(await search()).toMatchObject([shown]);
+  });
+
+  it('reads a card once while only prices and seats change', async () => {
+    const productId = await sell([{ pricePerAdult: 40_000 }]);
+    await search();
+    await app.db.em.nativeUpdate(Departure, { productId }, { seatsSold: 1 });
+    const query = jest.spyOn(app.db, 'query');
+    expect(await search()).toMatchObject([{ departure: { seatsSold: 1 } }]);
+    expect(query).toHaveBeenCalledTimes(1);
+    query.mockRestore();
+  });
 });
 
 describe('price calendar', () => {
