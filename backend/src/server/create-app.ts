@@ -9,6 +9,7 @@ import { Scheduler } from '../common/scheduler';
 import type { Settings } from '../common/settings';
 import type { Core } from '../database/core.module';
 import { ErrorFilter } from './error.filter';
+import { HttpAdapter } from './http-adapter';
 import { serveApiDocs } from './openapi';
 import { requestLog } from './request-log';
 import { securityHeaders } from './security-headers';
@@ -28,6 +29,7 @@ function defaultHeaders(clock: Clock): RequestHandler {
 export async function createApp(core: Core): Promise<NestExpressApplication> {
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.of(core),
+    new HttpAdapter(),
     {
       logger: ['error', 'fatal'],
       abortOnError: false,
