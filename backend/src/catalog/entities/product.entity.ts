@@ -6,9 +6,12 @@ import type {
   ProductType,
 } from '@travel-booking/contract';
 import { References, StaffRecord } from '../../database/row';
+import { charactersOf, textOf } from '../word-search';
 import { Accommodation } from './accommodation.entity';
 import { DepartureArea } from './departure-area.entity';
 import { Destination } from './destination.entity';
+
+const TITLES = textOf('title', 'title_ja');
 
 @Entity()
 @Check({
@@ -32,7 +35,11 @@ import { Destination } from './destination.entity';
 @Index({ name: 'product_by_title', properties: ['title', 'id'] })
 @Index({
   name: 'product_title_search',
-  expression: `create index product_title_search on product using gin (normalize(coalesce(title, '') || ' ' || coalesce(title_ja, ''), nfkc) gin_trgm_ops)`,
+  expression: `create index product_title_search on product using gin (${TITLES} gin_trgm_ops)`,
+})
+@Index({
+  name: 'product_title_characters',
+  expression: `create index product_title_characters on product using gin (${charactersOf(TITLES)})`,
 })
 export class Product extends StaffRecord {
   @Property({ type: 'text' })

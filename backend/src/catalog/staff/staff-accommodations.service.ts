@@ -6,8 +6,9 @@ import type {
 } from '@travel-booking/contract';
 import type { PictureUse } from '../../media/keep-pictures';
 import { Accommodation } from '../entities';
+import { textOf } from '../word-search';
 import { asStored, NamedRecords } from './named-records';
-import { textOf, type Listing } from './staff-lists';
+import type { Listing } from './staff-lists';
 
 @Injectable()
 export class StaffAccommodationsService extends NamedRecords<

@@ -603,6 +603,23 @@ describe('every record', () => {
       await problemsOf(agent.http.get('/staff/products?cursor=nonsense')),
     ).toEqual({ cursor: 'invalid' });
   });
+
+  test('a search needs every word, however many or short, in any width', async () => {
+    const title = 'Two nights by the old canal at Otaru, no.';
+    const [seven, eight] = [
+      await make.product({ title: `${title} 7`, titleJa: '小樽ＳＰＡの宿' }),
+      await make.product({ title: `${title} 8`, titleJa: '樽と小道' }),
+    ];
+    const search = async (q: string) =>
+      (await read(`products?${new URLSearchParams({ q })}`)).items.map(
+        (item: any) => item.id,
+      );
+    expect(await search(title)).toEqual([seven.id, eight.id]);
+    expect(await search(`${title} ８`)).toEqual([eight.id]);
+    expect(await search('樽')).toEqual([seven.id, eight.id]);
+    for (const q of ['小樽', '樽s', 'spa 宿', 'OTARU ＡＴ 7'])
+      expect(await search(q)).toEqual([seven.id]);
+  });
 });
 
 test('a place cannot lie within itself, or change market under its products', async () => {
@@ -640,6 +657,8 @@ test('a leg must arrive after it leaves, by its zones and not by its clock times
     toZone: 'Pacific/Honolulu',
     arrivalTime: '08:00',
   };
+  expect(await read('airports/HNL')).toEqual({ timeZone: pacific.toZone });
+  await agent.http.get('/staff/airports/0X0').expect(404);
   expect(await create('legs', pacific)).toMatchObject({
     carrierCode: 'NH',
     fromAirport: 'HND',

@@ -4,8 +4,9 @@ import type {
   StaffDepartureAreaDto,
 } from '@travel-booking/contract';
 import { DepartureArea } from '../entities';
+import { textOf } from '../word-search';
 import { asStored, NamedRecords } from './named-records';
-import { textOf, type Listing } from './staff-lists';
+import type { Listing } from './staff-lists';
 
 @Injectable()
 export class StaffDepartureAreasService extends NamedRecords<

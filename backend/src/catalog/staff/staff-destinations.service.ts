@@ -9,8 +9,9 @@ import type { Actor } from '../../common/access';
 import type { PictureUse } from '../../media/keep-pictures';
 import { placesWithinSql } from '../catalog-sql';
 import { Destination } from '../entities';
+import { textOf } from '../word-search';
 import { asStored, NamedRecords } from './named-records';
-import { textOf, type Listing } from './staff-lists';
+import type { Listing } from './staff-lists';
 
 type NameListener = (destinationId: string) => Promise<void>;
 

@@ -8,8 +8,9 @@ import {
   type StaffLegDto,
 } from '@travel-booking/contract';
 import { Leg } from '../entities';
+import { textOf } from '../word-search';
 import { asStored, NamedRecords } from './named-records';
-import { textOf, type Listing } from './staff-lists';
+import type { Listing } from './staff-lists';
 
 const FLIGHT_CODES = ['carrierCode', 'fromAirport', 'toAirport'] as const;
 

@@ -1,36 +1,24 @@
 import {
   idRule,
-  plainWidth,
   textRule,
   type Page,
   type SearchPageQueryDto,
 } from '@travel-booking/contract';
-import {
-  containsPattern,
-  pageSize,
-  readCursor,
-  toPage,
-} from '../../common/paging';
+import { pageSize, readCursor, toPage } from '../../common/paging';
 import type { Database } from '../../database/database';
 import { SqlValues } from '../sql-values';
-
-const MAX_WORDS = 6;
+import { holdsEveryWord } from '../word-search';
 
 /** How one table, aliased `listed`, is listed. All of it is SQL. */
 export interface Listing {
   table: string;
   /** One text that orders the rows. */
   sortKey: string;
-  /** The text in which each word of a search must appear. */
+  /** The text in which each word of a search must appear: see `textOf`. */
   searched: string;
   /** Columns that must equal a value, where one is given. */
   filters?: Record<string, [value: unknown, type: string]>;
   select?: (values: SqlValues) => string;
-}
-
-/** Joins columns that may be null into one text to search. */
-export function textOf(...columns: string[]): string {
-  return columns.map((column) => `coalesce(${column}, '')`).join(` || ' ' || `);
 }
 
 export async function listRows<Row extends object>(
@@ -43,15 +31,8 @@ export async function listRows<Row extends object>(
     textRule({ max: 1000, exact: true }),
     idRule,
   ]);
-  const words = plainWidth(query.q ?? '')
-    .split(' ')
-    .filter(Boolean)
-    .slice(0, MAX_WORDS);
   const conditions = [
-    ...words.map(
-      (word) =>
-        `normalize(${searched}, nfkc) ilike ${values.add(containsPattern(word), 'text')}`,
-    ),
+    ...holdsEveryWord(searched, query.q ?? '', values),
     ...Object.entries(filters)
       .filter(([, [value]]) => value !== undefined)
       .map(

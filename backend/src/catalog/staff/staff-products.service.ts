@@ -24,7 +24,8 @@ import {
   ROOM_PLAN_ORDER,
 } from '../catalog-sql';
 import { Product, ProductLeg, ProductRoomPlan } from '../entities';
-import { listRows, textOf, type Listing } from './staff-lists';
+import { textOf } from '../word-search';
+import { listRows, type Listing } from './staff-lists';
 import { StaffRecords } from './staff-records';
 
 const CHOICE = columns('link', 'isDefault', 'extraPerAdult', 'extraPerChild');

@@ -6,8 +6,9 @@ import type {
   StaffRoomPlanDto,
 } from '@travel-booking/contract';
 import { RoomPlan } from '../entities';
+import { textOf } from '../word-search';
 import { asStored, NamedRecords } from './named-records';
-import { textOf, type Listing } from './staff-lists';
+import type { Listing } from './staff-lists';
 
 @Injectable()
 export class StaffRoomPlansService extends NamedRecords<
