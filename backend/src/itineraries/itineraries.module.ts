@@ -6,12 +6,17 @@ import { AirportDelaysService } from './airport-delays.service';
 import { ItinerariesService } from './itineraries.service';
 import { ItineraryRows } from './itinerary-rows';
 import { StaffAirportDelaysController } from './staff-airport-delays.controller';
+import { StaffAirportsController } from './staff-airports.controller';
 import { StaffItinerariesController } from './staff-itineraries.controller';
 import { TripAnnouncer } from './trip-announcer';
 
 @Module({
   imports: [BookingsModule, NoticesModule, RealtimeModule],
-  controllers: [StaffItinerariesController, StaffAirportDelaysController],
+  controllers: [
+    StaffItinerariesController,
+    StaffAirportDelaysController,
+    StaffAirportsController,
+  ],
   providers: [
     ItineraryRows,
     ItinerariesService,

@@ -115,6 +115,10 @@ export class StaffLegPageDto {
   nextCursor!: string | null;
 }
 
+export class AirportDto {
+  timeZone!: string;
+}
+
 export class LegQueryDto extends SearchPageQueryDto {
   @Optional()
   @OneOf(LEG_MODES)

@@ -2,6 +2,7 @@ import {
   type LegInputDto,
   localized,
   type StaffAccommodationDto,
+  type StaffDepartureDto,
   type StaffDestinationDto,
   type StaffRoomPlanDto,
 } from '@travel-booking/contract';
@@ -23,6 +24,7 @@ export interface CatalogLabels {
   ) => Label;
   leg: (leg: Omit<LegInputDto, 'hasAllotment'>) => Label;
   product: (product: ProductTitle) => Label;
+  departure: (departure: StaffDepartureDto) => Label;
 }
 
 /** How each kind of record reads in the console's lists and pickers. */
@@ -58,6 +60,13 @@ export function useCatalogLabels(): CatalogLabels {
         subtitle: `${localized(leg, 'fromName', locale)} ${leg.departureTime} → ${localized(leg, 'toName', locale)} ${leg.arrivalTime}${days}`,
       };
     },
+    departure: ({ date, pricePerAdult, pricePerChild }) => ({
+      title: format.fullDate(date),
+      subtitle: t('staff.departure.prices', {
+        adult: format.yen(pricePerAdult),
+        child: format.yen(pricePerChild),
+      }),
+    }),
     product: (product) => ({
       title: localized(product, 'title', locale),
       subtitle: `${t(`common.productTypes.${product.type}`)} · ${format.nights(product.nights)}`,

@@ -1,10 +1,14 @@
-import type { DtoClass, StaffRecordDto } from '@travel-booking/contract';
+import {
+  checkDto,
+  type DtoClass,
+  type StaffRecordDto,
+} from '@travel-booking/contract';
 import { useState } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import { hasErrorCode } from '../services/request-error';
 import type { StaffResource } from '../services/staff-service';
 import { mergeEdits } from '../utils/merge-edits';
-import { type DtoForm, useDtoForm } from './use-dto-form';
+import { type DtoForm, useCheckedForm } from './use-dto-form';
 import { refreshAfterStaffWrite, rememberRecord } from './use-staff-records';
 
 export interface RecordFormOptions<
@@ -17,6 +21,8 @@ export interface RecordFormOptions<
   blank: DefaultValues<Input>;
   /** For a record whose fields are not named as the form's are. */
   toValues?: (record: Saved) => DefaultValues<Input>;
+  /** Empties the fields that the form hides, before the check. */
+  tidy?: (typed: Input) => Input;
 }
 
 export interface RecordFormState<
@@ -54,12 +60,15 @@ export function useRecordForm<
   options: RecordFormOptions<Saved, Input>,
   opened: Saved | undefined,
 ): RecordFormState<Saved, Input> {
-  const { resource, dto } = options;
+  const { resource, dto, tidy = (typed) => typed } = options;
   const valuesOf = (saved: Saved | undefined): Input =>
     formValues(options, saved);
   const [record, setRecord] = useState(opened);
   const [conflicted, setConflicted] = useState(false);
-  const dtoForm = useDtoForm(dto, valuesOf(opened) as DefaultValues<Input>);
+  const dtoForm = useCheckedForm<Input>(
+    (typed) => checkDto(dto, tidy(typed)),
+    valuesOf(opened) as DefaultValues<Input>,
+  );
   const { form } = dtoForm;
 
   const adopt = (saved: Saved): void => {
@@ -83,11 +92,19 @@ export function useRecordForm<
   };
 
   const save = async (values: Input): Promise<Saved | undefined> => {
+    const sent = JSON.parse(JSON.stringify(form.getValues())) as Input;
     try {
       const saved = await (record
         ? resource.update(record.id, { ...values, version: record.version })
         : resource.create(values));
+      // What was typed while the save was under way stays, unsaved.
+      const { values: latest } = mergeEdits(
+        sent,
+        form.getValues(),
+        valuesOf(saved),
+      );
       adopt(saved);
+      form.reset(latest, { keepDefaultValues: true });
       refreshAfterStaffWrite();
       return saved;
     } catch (failure) {

@@ -10,6 +10,7 @@ import {
 import type { Page } from '@travel-booking/contract';
 import { BY_CURSOR, queryClient } from '../services/query-client';
 import type { ListParams, StaffSource } from '../services/staff-service';
+import { useOnline } from './use-online';
 
 export interface RecordSource<Saved> {
   name: string;
@@ -24,7 +25,8 @@ export function useStaffList<Item>(
     ...BY_CURSOR,
     queryKey: ['staff', source.name, 'list', params],
     queryFn: ({ pageParam }) => source.list({ ...params, cursor: pageParam }),
-    placeholderData: keepPreviousData,
+    // Offline, the rows of another search would pass for this one's.
+    placeholderData: useOnline() ? keepPreviousData : undefined,
     staleTime: 0,
   });
 }

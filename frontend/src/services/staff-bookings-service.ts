@@ -56,8 +56,8 @@ export async function cancelAsAgent(
 export async function settleRefund({
   id,
   method,
-}: StaffRefundDto): Promise<void> {
-  await apiClient.post(
-    `/staff/refunds/${id}/${method === 'elsewhere' ? 'complete' : 'retry'}`,
-  );
+}: StaffRefundDto): Promise<StaffRefundDto> {
+  const step = method === 'elsewhere' ? 'complete' : 'retry';
+  return (await apiClient.post<StaffRefundDto>(`/staff/refunds/${id}/${step}`))
+    .data;
 }

@@ -1,6 +1,8 @@
 import type {
   AccommodationInputDto,
+  AirportDto,
   AllotmentInputDto,
+  CreateCouponDto,
   DateRangeDto,
   DepartureAreaInputDto,
   DepartureInputDto,
@@ -11,6 +13,7 @@ import type {
   RoomPlanInputDto,
   StaffAccommodationDto,
   StaffAllotmentDto,
+  StaffCouponDto,
   StaffDepartureAreaDto,
   StaffDepartureDto,
   StaffDestinationDto,
@@ -42,6 +45,15 @@ export const staffDepartures = staffResource<
   StaffDepartureDto,
   DepartureInputDto
 >('departures');
+
+export const staffCoupons = staffResource<StaffCouponDto, CreateCouponDto>(
+  'coupons',
+);
+export const staffAirports = {
+  name: 'airports',
+  get: async (code: string): Promise<AirportDto> =>
+    (await apiClient.get<AirportDto>(`/staff/airports/${code}`)).data,
+};
 
 /** Products are listed as rows, which hold less than the record. */
 export const staffProductRows = staffSource<StaffProductRowDto>('products');

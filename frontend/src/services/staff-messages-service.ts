@@ -3,13 +3,11 @@ import type {
   AudienceDto,
   AudienceQueryDto,
   BookedDepartureDto,
-  CreateCouponDto,
   InboxThreadDto,
   SendAnnouncementDto,
-  StaffCouponDto,
 } from '@travel-booking/contract';
 import { apiClient } from './api-client';
-import { staffResource, staffSource } from './staff-service';
+import { staffSource } from './staff-service';
 
 export const inboxThreads = {
   ...staffSource<InboxThreadDto>('threads'),
@@ -19,9 +17,6 @@ export const inboxThreads = {
 export const announcements = staffSource<AnnouncementDto>('notices');
 export const bookedDepartures =
   staffSource<BookedDepartureDto>('notices/departures');
-export const coupons = staffResource<StaffCouponDto, CreateCouponDto>(
-  'coupons',
-);
 
 export async function closeThread(
   bookingId: string,

@@ -3,7 +3,8 @@ import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles';
-import { type Bound, Row, TextField } from '../ui';
+import { Row, TextField } from '../ui';
+import type { Labelled } from './labelled';
 
 interface FieldRowProps {
   children: ReactNode;
@@ -26,21 +27,13 @@ export function FieldRow({ children, narrow }: FieldRowProps): ReactElement {
   );
 }
 
-interface BilingualFieldProps<
-  Values extends FieldValues,
-> extends Bound<Values> {
-  label: string;
-  hint?: string;
-  multiline?: boolean;
-}
-
 /** A text and its optional Japanese twin: `title` and `titleJa`. */
 export function BilingualField<Values extends FieldValues>({
   name,
   label,
   hint,
   ...props
-}: BilingualFieldProps<Values>): ReactElement {
+}: Labelled<Values> & { multiline?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <FieldRow>
@@ -52,6 +45,19 @@ export function BilingualField<Values extends FieldValues>({
       />
     </FieldRow>
   );
+}
+
+export function NumberField<Values extends FieldValues>(
+  props: Labelled<Values>,
+): ReactElement {
+  return <TextField {...props} inputMode="numeric" />;
+}
+
+/** Typed, as 930 or 09:30: quicker than a picker for copying a timetable, and always 24-hour. */
+export function TimeField<Values extends FieldValues>(
+  props: Labelled<Values>,
+): ReactElement {
+  return <TextField {...props} placeholder="--:--" inputMode="numeric" />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,12 @@ import { Button, type ButtonProps, Row } from '../ui';
 export type Link = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
 
 /** The screens that belong to a saved record. */
-export function Links({ links }: { links: (Link | false)[] }): ReactElement {
+export function Links({
+  links,
+}: {
+  links: (Link | false)[];
+}): ReactElement | null {
+  if (!links.some(Boolean)) return null;
   return (
     <Row wrap>
       {links.map(

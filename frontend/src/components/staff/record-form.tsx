@@ -12,17 +12,18 @@ import {
   useRecordForm,
 } from '../../hooks/use-record-form';
 import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
-import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';
 import {
   Banner,
   Button,
   Column,
   confirm,
+  ErrorBanner,
   FormScreen,
   QueryState,
   Screen,
 } from '../ui';
+import { type Link, Links } from './links';
 import { SavedBy } from './saved-by';
 
 /** Stands for the id in the address of a record that is not saved yet. */
@@ -33,10 +34,17 @@ export interface RecordFormProps<
   Input extends FieldValues,
 > extends RecordFormOptions<Saved, Input> {
   title: string;
+  /** Names the record, or what it belongs to. */
+  subtitle?: (record: Saved | undefined) => string | undefined;
   /** `NEW_RECORD` for a new one. */
   id: string;
   /** A new record starts as a copy of this one, but for the `changes`. */
-  copyOf?: { id: string | undefined; changes?: Partial<Input> };
+  copyOf?: {
+    id: string | undefined;
+    changes?: (original: Input) => Partial<Input>;
+  };
+  /** The screens that belong to the record, once it is saved. */
+  links?: (record: Saved) => (Link | false)[];
   /** Can't be deleted. */
   permanent?: boolean;
   /** Keeps the screen open after a save, where it would go back. */
@@ -64,9 +72,7 @@ function DeleteButton({
   };
   return (
     <>
-      {deletion.error && (
-        <Banner tone="danger" message={errorText(deletion.error)} />
-      )}
+      <ErrorBanner error={deletion.error} />
       <Button
         variant="dangerLink"
         icon="trash-can-outline"
@@ -85,6 +91,8 @@ function OpenRecordForm<
 >({
   opened,
   title,
+  subtitle,
+  links,
   permanent,
   onSaved,
   children,
@@ -130,6 +138,7 @@ function OpenRecordForm<
   return (
     <FormScreen
       title={title}
+      subtitle={subtitle?.(record)}
       dtoForm={state}
       onSubmit={save}
       notice={conflict}
@@ -147,6 +156,7 @@ function OpenRecordForm<
         )
       }
     >
+      {record && links && <Links links={links(record)} />}
       {children(state)}
     </FormScreen>
   );
@@ -176,11 +186,9 @@ export function RecordForm<
   }
   if (!isNew)
     return <OpenRecordForm key={id} {...props} opened={opened.data} />;
-  const blank = opened.data
-    ? ({
-        ...formValues(props, opened.data),
-        ...copyOf?.changes,
-      } as DefaultValues<Input>)
+  const original = opened.data && formValues(props, opened.data);
+  const blank = original
+    ? ({ ...original, ...copyOf?.changes?.(original) } as DefaultValues<Input>)
     : props.blank;
   return <OpenRecordForm key={id} {...props} blank={blank} />;
 }

@@ -1,116 +1,37 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDebounced } from '../../hooks/use-debounced';
 import { useStaffList } from '../../hooks/use-staff-records';
 import type { ListParams, StaffSource } from '../../services/staff-service';
-import { colors, sizes, spacing } from '../../styles';
+import { sizes, spacing } from '../../styles';
 import {
   type Action,
   Button,
   Column,
   EmptyState,
-  Icon,
   IconButton,
   type IconName,
-  Input,
   PagedList,
   Row,
   Screen,
-  Tappable,
-  Text,
 } from '../ui';
-
-interface SearchBoxProps {
-  label: string;
-  value: string;
-  onChange: (text: string) => void;
-}
-
-export function SearchBox({
-  label,
-  value,
-  onChange,
-}: SearchBoxProps): ReactElement {
-  return (
-    <Input
-      hideLabel
-      label={label}
-      placeholder={label}
-      icon="magnify"
-      value={value}
-      onChangeText={onChange}
-      maxLength={100}
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="search"
-    />
-  );
-}
-
-/** What is typed in a `SearchBox`, and the `q` to send for it once the typing pauses. */
-export function useSearchText(): {
-  text: string;
-  setText: (text: string) => void;
-  q: string | undefined;
-} {
-  const [text, setText] = useState('');
-  return { text, setText, q: useDebounced(text.trim()) || undefined };
-}
-
-interface RecordRowProps {
-  title: string;
-  subtitle?: string;
-  /** A thumbnail. */
-  leading?: ReactNode;
-  /** Below the text. */
-  badges?: ReactNode;
-  /** A short badge: at the right where there is room, and otherwise below. */
-  trailing?: ReactNode;
-  onPress: () => void;
-}
-
-export function RecordRow({
-  title,
-  subtitle,
-  leading,
-  badges,
-  trailing,
-  onPress,
-}: RecordRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  return (
-    <Tappable onPress={onPress} style={styles.row}>
-      {leading}
-      <Row wrap style={styles.middle}>
-        <Column
-          gap="none"
-          style={[styles.words, { flexBasis: 170 * fontScale }]}
-        >
-          <Text bold>{title}</Text>
-          {subtitle ? (
-            <Text variant="small" color="secondaryText">
-              {subtitle}
-            </Text>
-          ) : null}
-          {badges ? <View style={styles.badges}>{badges}</View> : null}
-        </Column>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      </Row>
-      <Icon name="chevron-right" color="secondaryText" />
-    </Tappable>
-  );
-}
+import { SearchBox, useSearchText } from './list-tools';
 
 export interface RecordListProps<Item> {
   title: string;
+  /** Whose records these are. */
+  subtitle?: string;
   source: StaffSource<Item>;
   /** Sent with every page, beside `q` and `cursor`. */
   params?: ListParams;
   /** Says what can be searched for. Leave out for a list with no search. */
   searchLabel?: string;
-  /** Chips or a summary, which stay in view above the rows. */
+  /** Stay in view above the rows. */
   filters?: ReactNode;
+  /** Given while a filter hides some rows. */
+  onShowAll?: false | (() => void);
+  /** Scrolls away with the rows. */
+  header?: ReactElement;
   add?: Action;
   empty: { icon: IconName; title: string; message?: string };
   renderItem: (item: Item) => ReactElement;
@@ -120,19 +41,25 @@ export interface RecordListProps<Item> {
 /** The whole screen for a searchable, paged list. */
 export function RecordList<Item>({
   title,
+  subtitle,
   source,
   params,
   searchLabel,
   filters,
+  onShowAll,
   add,
   empty,
-  renderItem,
   keyOf = (item) => (item as { id: string }).id,
+  ...list
 }: RecordListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { text, setText, q } = useSearchText();
   const query = useStaffList(source, { ...params, q });
   const atDesk = useWindowDimensions().width > sizes.readableWidth;
+  const showAll = (): void => {
+    setText('');
+    if (onShowAll) onShowAll();
+  };
   const tools = (searchLabel || (add && atDesk) || filters) && (
     <Column gap="sm" style={styles.tools}>
       <Row justify="flex-end">
@@ -149,34 +76,28 @@ export function RecordList<Item>({
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       scroll={false}
       top={tools}
       actions={
-        add &&
-        !atDesk && (
-          <IconButton
-            icon="plus"
-            color="primary"
-            label={add.label}
-            onPress={add.onPress}
-          />
-        )
+        add && !atDesk && <IconButton {...add} icon="plus" color="primary" />
       }
     >
       <PagedList
+        {...list}
         query={query}
         gap="none"
         keyOf={keyOf}
-        renderItem={renderItem}
         empty={
-          q ? (
+          q || onShowAll ? (
             <EmptyState
               icon="magnify"
               title={t('staff.list.noMatch')}
-              message={t('staff.list.noMatchHint')}
+              message={q && t('staff.list.noMatchHint')}
+              action={{ label: t('staff.list.showAll'), onPress: showAll }}
             />
           ) : (
-            <EmptyState {...empty} />
+            <EmptyState {...empty} action={atDesk ? undefined : add} />
           )
         }
       />
@@ -187,17 +108,4 @@ export function RecordList<Item>({
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   search: { flex: 1 },
-  middle: { flex: 1, rowGap: spacing.xs },
-  words: { flexGrow: 1, flexShrink: 1 },
-  trailing: { maxWidth: '100%' },
-  badges: { paddingTop: spacing.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 56,
-    paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
 });

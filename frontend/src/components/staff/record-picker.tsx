@@ -20,25 +20,22 @@ import {
   Text,
   useField,
 } from '../ui';
-import { RecordRow, SearchBox, useSearchText } from './record-list';
-
-export interface RecordLabel {
-  title: string;
-  subtitle?: string;
-}
+import { SearchBox, useSearchText } from './list-tools';
+import { RecordRow } from './record-row';
+import type { RecordLabel } from './record-text';
 
 interface RecordChoices<Item> {
   source: StaffSource<Item>;
   params?: ListParams;
   describe: (item: Item) => RecordLabel;
-  /** Hides the search box, for a list that takes no `q`. */
-  unsearchable?: boolean;
   /** Says where to make one when there is nothing to choose. */
   emptyHint?: string;
 }
 
 interface RecordSheetProps<Item> extends RecordChoices<Item> {
   title: string;
+  /** Ids that are already chosen, and so not offered. */
+  taken?: string[];
   onPick: (item: Item) => void;
   onClear?: () => void;
   onClose: () => void;
@@ -50,7 +47,7 @@ export function RecordSheet<Item extends { id: string }>({
   source,
   params,
   describe,
-  unsearchable,
+  taken = [],
   emptyHint,
   onPick,
   onClear,
@@ -59,7 +56,9 @@ export function RecordSheet<Item extends { id: string }>({
   const { t } = useTranslation();
   const { text, setText, q } = useSearchText();
   const query = useStaffList(source, { ...params, q });
-  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const items = (query.data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .filter(({ id }) => !taken.includes(id));
   const closing = (act: () => void) => (): void => {
     onClose();
     act();
@@ -81,13 +80,7 @@ export function RecordSheet<Item extends { id: string }>({
       }
     >
       <Column>
-        {!unsearchable && (
-          <SearchBox
-            label={t('common.search')}
-            value={text}
-            onChange={setText}
-          />
-        )}
+        <SearchBox label={t('common.search')} value={text} onChange={setText} />
         <QueryState query={query}>
           {() => (
             <Column gap="none">
@@ -98,7 +91,7 @@ export function RecordSheet<Item extends { id: string }>({
                   onPress={closing(() => onPick(item))}
                 />
               ))}
-              {items.length === 0 && (
+              {items.length === 0 && !query.hasNextPage && (
                 <Text color="secondaryText">
                   {(!q && emptyHint) || t('staff.list.noMatch')}
                 </Text>

@@ -11,7 +11,8 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { problemText } from '../../services/error-text';
-import { Button, Card, Column, FieldError, IconButton, Row, Text } from '../ui';
+import { Button, Card, Column, FieldError, IconButton, Row } from '../ui';
+import { type RecordLabel, RecordText } from './record-text';
 
 interface ListErrorProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -31,9 +32,7 @@ export function ListError<Values extends FieldValues>({
   return problem ? <FieldError message={problemText(problem)} /> : null;
 }
 
-interface RowCardProps {
-  title: string;
-  subtitle?: string;
+interface RowCardProps extends RecordLabel {
   onRemove?: () => void;
   children: ReactNode;
 }
@@ -50,12 +49,7 @@ export function RowCard({
       <Column role="group" aria-label={title}>
         <Row align="flex-start">
           <Column grow gap="none">
-            <Text bold>{title}</Text>
-            {subtitle ? (
-              <Text variant="small" color="secondaryText">
-                {subtitle}
-              </Text>
-            ) : null}
+            <RecordText title={title} subtitle={subtitle} />
           </Column>
           {onRemove && (
             <Row style={{ margin: -10 }}>

@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import {
   AIRPORT_STATUSES,
+  checkDto,
   SaveAirportDelayDto,
   type AirportDelayDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDtoForm } from '../../hooks/use-dto-form';
+import { useCheckedForm } from '../../hooks/use-dto-form';
 import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
 import { hasErrorCode, RequestError } from '../../services/request-error';
 import {
@@ -15,7 +16,7 @@ import {
   saveAirportDelay,
 } from '../../services/ticketing-service';
 import { showToast } from '../../stores/toast.store';
-import { SavedBy } from '../staff';
+import { CODE_INPUT, SavedBy } from '../staff';
 import { Button, ChipsField, ErrorBanner, Row, TextField } from '../ui';
 import { FormSheet } from './form-sheet';
 
@@ -25,9 +26,17 @@ interface DelaySheetProps {
   onClose: () => void;
 }
 
+/** The minutes are hidden unless flights are delayed, and then don't count. */
+function checkDelay(
+  typed: SaveAirportDelayDto,
+): ReturnType<typeof checkDto<SaveAirportDelayDto>> {
+  const delayMinutes = typed.status === 'delayed' ? typed.delayMinutes : null;
+  return checkDto(SaveAirportDelayDto, { ...typed, delayMinutes });
+}
+
 export function DelaySheet({ delay, onClose }: DelaySheetProps): ReactElement {
   const { t } = useTranslation();
-  const dtoForm = useDtoForm(SaveAirportDelayDto, {
+  const dtoForm = useCheckedForm(checkDelay, {
     airportIata: delay?.airportIata ?? '',
     status: delay?.status ?? 'delayed',
     delayMinutes: delay?.delayMinutes ?? null,
@@ -70,8 +79,7 @@ export function DelaySheet({ delay, onClose }: DelaySheetProps): ReactElement {
           name="airportIata"
           label={t('ticketing.delays.airport')}
           hint={t('ticketing.delays.airportHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
+          {...CODE_INPUT}
         />
       )}
       <ChipsField

@@ -1,5 +1,4 @@
 import {
-  localized,
   OUTLINE_KINDS,
   takesTickets,
   type ItineraryInputDto,
@@ -9,9 +8,15 @@ import {
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../hooks/use-format';
+import { useCatalogLabels } from '../../hooks/use-catalog-labels';
 import { staffAccommodations } from '../../services/staff-catalog-service';
-import { BilingualField, FieldRow, RecordField } from '../staff';
+import {
+  BilingualField,
+  CODE_INPUT,
+  FieldRow,
+  PLAIN_INPUT,
+  RecordField,
+} from '../staff';
 import { ChipsField, Column, DateField, TextField, type Bound } from '../ui';
 import { KIND_ICONS } from '../search/catalog-icons';
 
@@ -23,12 +28,6 @@ interface ItemFieldsProps {
 
 type ItemField = Exclude<keyof ItineraryItemInputDto, 'id' | `${string}Ja`>;
 
-const CODE_INPUT = {
-  autoCapitalize: 'characters',
-  autoCorrect: false,
-} as const;
-const PLAIN_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
-
 /** The fields of one itinerary item, which follow its kind. */
 export function ItemFields({
   form: { control },
@@ -36,7 +35,7 @@ export function ItemFields({
   trip,
 }: ItemFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const labels = useCatalogLabels();
   const kind = useWatch({ control, name: `items.${index}.kind` });
   const field = (
     name: ItemField,
@@ -59,7 +58,7 @@ export function ItemFields({
         {...field('kind')}
         options={OUTLINE_KINDS.map((value) => ({
           value,
-          label: t(`ticketing.kinds.${value}`),
+          label: t(`staff.outline.kinds.${value}`),
           icon: KIND_ICONS[value],
         }))}
       />
@@ -101,9 +100,7 @@ export function ItemFields({
           {...field('accommodationId')}
           clearable
           source={staffAccommodations}
-          describe={(lodging) => ({
-            title: localized(lodging, 'name', locale),
-          })}
+          describe={labels.accommodation}
         />
       )}
       <BilingualField {...field('detail')} multiline />

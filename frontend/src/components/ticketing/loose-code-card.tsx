@@ -7,8 +7,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/use-format';
 import { findSlot, type LooseCode, type Slot } from '../../utils/ticket-drafts';
-import { FieldRow } from '../staff';
-import { Button, Card, Column, Row, Select, Text } from '../ui';
+import { FieldRow, RecordText } from '../staff';
+import { Button, Card, Column, Row, Select } from '../ui';
 import { BarcodeThumbnail } from './barcode-thumbnail';
 import { serviceAndTime } from './leg-text';
 
@@ -41,12 +41,14 @@ export function LooseCodeCard({
       <Column role="group" aria-label={title}>
         <Row gap="md">
           <Column grow gap="none">
-            <Text bold>{title}</Text>
-            <Text variant="small" color="secondaryText">
-              {leg
-                ? `${passFlightNumber(leg)} · ${leg.from} → ${leg.to}`
-                : t('ticketing.loose.notAPassHint')}
-            </Text>
+            <RecordText
+              title={title}
+              subtitle={
+                leg
+                  ? `${passFlightNumber(leg)} · ${leg.from} → ${leg.to}`
+                  : t('ticketing.loose.notAPassHint')
+              }
+            />
           </Column>
           <BarcodeThumbnail barcode={barcode} />
         </Row>

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { RequestError } from '../../services/request-error';
 import { drawPastedBarcode } from '../../services/ticketing-service';
+import { PLAIN_INPUT } from '../staff';
 import { ChipsField, TextField } from '../ui';
 import { FormSheet } from './form-sheet';
 
@@ -44,8 +45,7 @@ export function PasteSheet({ onRead, onClose }: PasteSheetProps): ReactElement {
         label={t('ticketing.paste.text')}
         hint={t('ticketing.paste.textHint')}
         multiline
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...PLAIN_INPUT}
       />
       <ChipsField
         control={control}

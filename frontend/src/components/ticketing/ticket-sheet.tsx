@@ -14,7 +14,7 @@ import {
   type Slot,
   type TicketDraft,
 } from '../../utils/ticket-drafts';
-import { BilingualField, FieldRow } from '../staff';
+import { BilingualField, CODE_INPUT, FieldRow, PLAIN_INPUT } from '../staff';
 import { Banner, Button, Row, Text, TextField } from '../ui';
 import { BarcodeThumbnail } from './barcode-thumbnail';
 import { FormSheet } from './form-sheet';
@@ -26,11 +26,6 @@ interface TicketSheetProps {
   onDone: (draft: TicketDraft) => void;
   onClose: () => void;
 }
-
-const CODE_INPUT = {
-  autoCapitalize: 'characters',
-  autoCorrect: false,
-} as const;
 
 /** One ticket's details, typed in or corrected. Nothing is issued until the whole batch is. */
 export function TicketSheet({
@@ -140,8 +135,7 @@ export function TicketSheet({
               : undefined
           }
           inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
+          {...PLAIN_INPUT}
         />
       )}
     </FormSheet>

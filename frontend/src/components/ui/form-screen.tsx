@@ -23,6 +23,7 @@ export function confirmDiscard(): Promise<boolean> {
 
 export interface FormScreenProps<Values extends FieldValues> {
   title: string;
+  subtitle?: string;
   dtoForm: DtoForm<Values>;
   /** Call `allowLeaving` before navigating away from saved work. */
   onSubmit: (values: Values, allowLeaving: () => void) => Promise<unknown>;
@@ -37,6 +38,7 @@ export interface FormScreenProps<Values extends FieldValues> {
 /** A screen that is one form: its button and failures stay in view, and leaving unsaved work asks first. */
 export function FormScreen<Values extends FieldValues>({
   title,
+  subtitle,
   dtoForm: { control, submit, submitting, error },
   onSubmit,
   submitLabel,
@@ -51,6 +53,7 @@ export function FormScreen<Values extends FieldValues>({
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       footer={
         <>
           {notice}

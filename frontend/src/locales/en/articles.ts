@@ -33,7 +33,6 @@ export const articles = {
     new: 'New article',
     untitled: 'Untitled',
     states: { draft: 'Draft', scheduled: 'Scheduled', published: 'Published' },
-    stateFilter: 'Filter by state',
     edited: 'Edited {{when}} by {{who}}',
     goesLive: 'Goes live {{when}} Japan time',
     unsent: 'Changes only on this device',

@@ -89,25 +89,6 @@ export const messages = {
     send: 'Send',
     sent: 'Sent to {{recipients}}',
   },
-  coupons: {
-    title: 'Coupons',
-    new: 'New coupon',
-    edit: 'Edit coupon',
-    search: 'Title, code or destination',
-    empty: 'No coupons yet',
-    emptyHint:
-      'A coupon shows on every trip to its destination while it is valid.',
-    states: { upcoming: 'Not started', valid: 'Valid', expired: 'Expired' },
-    destination: 'Destination',
-    destinationHint: 'A region’s coupon shows on trips to every place in it.',
-    couponTitle: 'Title',
-    code: 'Code',
-    conditions: 'Conditions',
-    validFrom: 'Valid from',
-    validTo: 'Valid to',
-    period: '{{from}} – {{to}}',
-    periodHint: 'Both days count, by the destination’s calendar.',
-  },
   errors: {
     audience_changed:
       'The number of members has just changed. Review it and send again.',
@@ -117,6 +98,5 @@ export const messages = {
     booking_number: 'Enter the 8-character booking number.',
     no_recipient: 'Nobody matches this. Check it and try again.',
     one_audience: 'Choose one audience.',
-    coupon_period: 'Choose a day on or after the first valid day.',
   },
 };

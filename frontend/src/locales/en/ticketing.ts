@@ -123,14 +123,6 @@ export const ticketing = {
     checkInUrl: 'Online check-in link',
     accommodationId: 'Accommodation',
   },
-  kinds: {
-    flight: 'Flight',
-    rail: 'Train',
-    car: 'Car',
-    stay: 'Stay',
-    activity: 'Activity',
-    transfer: 'Transfer',
-  },
   contacts: {
     title: 'Local contacts',
     hint: 'The member can call these from the trip, and sees them offline too.',

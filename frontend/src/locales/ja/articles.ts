@@ -35,7 +35,6 @@ export const articles: typeof english = {
     new: '新しい記事',
     untitled: '無題',
     states: { draft: '下書き', scheduled: '公開予約', published: '公開中' },
-    stateFilter: '状態で絞り込む',
     edited: '{{when}} {{who}} が更新',
     goesLive: '{{when}}（日本時間）に公開',
     unsent: 'この端末にだけある変更',

@@ -96,24 +96,6 @@ export const messages: typeof english = {
     send: '送信',
     sent: '{{recipients}}に送信しました',
   },
-  coupons: {
-    title: 'クーポン',
-    new: 'クーポンを作成',
-    edit: 'クーポンを編集',
-    search: '名称・コード・目的地',
-    empty: 'クーポンはまだありません',
-    emptyHint: '有効期間中、その目的地へのすべての旅行に表示されます。',
-    states: { upcoming: '開始前', valid: '有効', expired: '期限切れ' },
-    destination: '目的地',
-    destinationHint: '地方を選ぶと、域内の全目的地が対象になります。',
-    couponTitle: '名称',
-    code: 'コード',
-    conditions: '利用条件',
-    validFrom: '開始日',
-    validTo: '終了日',
-    period: '{{from}}〜{{to}}',
-    periodHint: '開始日と終了日を含みます（現地の日付）。',
-  },
   errors: {
     audience_changed:
       '対象の人数が変わりました。確認して、もう一度送信してください。',
@@ -123,6 +105,5 @@ export const messages: typeof english = {
     booking_number: '8文字の予約番号を入力してください。',
     no_recipient: '該当する会員がいません。入力内容をご確認ください。',
     one_audience: '送信先は1つだけ選んでください。',
-    coupon_period: '開始日以降の日付を選んでください。',
   },
 };

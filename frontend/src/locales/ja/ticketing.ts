@@ -127,14 +127,6 @@ export const ticketing: typeof english = {
     checkInUrl: 'オンラインチェックインのURL',
     accommodationId: '宿泊施設',
   },
-  kinds: {
-    flight: '航空便',
-    rail: '列車',
-    car: 'レンタカー',
-    stay: '宿泊',
-    activity: '観光・体験',
-    transfer: '送迎',
-  },
   contacts: {
     title: '現地連絡先',
     hint: 'お客様は旅行の画面から電話をかけられます。オフラインでも表示されます。',

@@ -15,8 +15,6 @@ export type MessagesParams = {
   StaffThread: { bookingId: string };
   StaffNotice: { bookingNumber?: string } | undefined;
   StaffSentNotices: undefined;
-  StaffCoupons: undefined;
-  StaffCoupon: { couponId: string };
 };
 
 const staffScreens = (): Promise<typeof import('../../screens/staff')> =>
@@ -54,16 +52,6 @@ export const messagesArea: Area<MessagesParams> = {
       path: 'staff/notices',
       access: 'agent',
       screen: onDemand(staffScreens, 'SentNoticesScreen'),
-    },
-    StaffCoupons: {
-      path: 'staff/coupons',
-      access: 'editor',
-      screen: onDemand(staffScreens, 'StaffCouponsScreen'),
-    },
-    StaffCoupon: {
-      path: 'staff/coupons/:couponId',
-      access: 'editor',
-      screen: onDemand(staffScreens, 'CouponFormScreen'),
     },
   },
   useBackground: useLiveUpdates,

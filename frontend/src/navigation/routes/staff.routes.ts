@@ -1,3 +1,4 @@
+import type { CatalogFormParams } from '../../components/staff/catalog';
 import type * as StaffScreens from '../../screens/staff';
 import type { AllotmentKind } from '../../services/staff-catalog-service';
 import type { Access, Area, Route } from '../area';
@@ -13,23 +14,25 @@ export type StaffParams = {
   StaffNewBooking: undefined;
   StaffRefunds: undefined;
   StaffProducts: undefined;
-  StaffProduct: { id: string; copyOf?: string };
+  StaffProduct: CatalogFormParams;
   StaffDepartures: { productId: string };
   StaffDeparture: { productId: string; id: string };
   StaffDepartureRange: { productId: string };
   StaffLegs: undefined;
-  StaffLeg: { id: string; copyOf?: string };
+  StaffLeg: CatalogFormParams;
   StaffAccommodations: undefined;
-  StaffAccommodation: { id: string };
+  StaffAccommodation: CatalogFormParams;
   StaffRoomPlans: { accommodationId: string };
-  StaffRoomPlan: { accommodationId: string; id: string };
+  StaffRoomPlan: CatalogFormParams & { accommodationId: string };
   StaffAllotments: AllotmentOwner;
   StaffAllotment: AllotmentOwner & { id: string };
   StaffAllotmentRange: AllotmentOwner;
   StaffDestinations: undefined;
-  StaffDestination: { id: string };
+  StaffDestination: CatalogFormParams;
   StaffAreas: undefined;
-  StaffArea: { id: string };
+  StaffArea: CatalogFormParams;
+  StaffCoupons: undefined;
+  StaffCoupon: CatalogFormParams;
 };
 
 function route(
@@ -96,5 +99,7 @@ export const staffArea: Area<StaffParams> = {
     StaffDestination: route('staff/destinations/:id', 'DestinationScreen'),
     StaffAreas: route('staff/departure-areas', 'AreasScreen'),
     StaffArea: route('staff/departure-areas/:id', 'AreaScreen'),
+    StaffCoupons: route('staff/coupons', 'CouponsScreen', 'editor'),
+    StaffCoupon: route('staff/coupons/:id', 'CouponScreen', 'editor'),
   },
 };

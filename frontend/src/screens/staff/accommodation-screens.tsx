@@ -5,21 +5,19 @@ import { useTranslation } from 'react-i18next';
 import {
   BilingualField,
   FieldRow,
-  NEW_RECORD,
-  RecordForm,
-  RecordList,
-  RecordRow,
+  type FieldsProps,
+  Thumbnail,
+  TimeField,
+  useLabelled,
 } from '../../components/staff';
 import {
+  CatalogForm,
+  CatalogList,
   PictureIdField,
-  Thumbnail,
   TicksField,
-  TimeField,
-} from '../../components/staff/catalog/catalog-fields';
-import { Links } from '../../components/staff/links';
+} from '../../components/staff/catalog';
 import { TextField } from '../../components/ui';
 import { useCatalogLabels } from '../../hooks/use-catalog-labels';
-import { useParams } from '../../hooks/use-navigation';
 import { staffAccommodations } from '../../services/staff-catalog-service';
 
 const BLANK: AccommodationInputDto = {
@@ -31,113 +29,63 @@ const BLANK: AccommodationInputDto = {
 };
 
 export function AccommodationsScreen(): ReactElement {
-  const { t } = useTranslation();
   const labels = useCatalogLabels();
-  const navigation = useNavigation();
-  const open = (id: string): void =>
-    navigation.navigate('StaffAccommodation', { id });
+  const { navigate } = useNavigation();
   return (
-    <RecordList
-      title={t('staff.menu.StaffAccommodations.title')}
+    <CatalogList
+      kind="accommodation"
       source={staffAccommodations}
-      searchLabel={t('staff.accommodation.search')}
-      add={{
-        label: t('staff.accommodation.add'),
-        onPress: () => open(NEW_RECORD),
-      }}
-      empty={{
-        icon: 'bed-outline',
-        title: t('staff.accommodation.none'),
-        message: t('staff.accommodation.noneHint'),
-      }}
-      renderItem={(house) => (
-        <RecordRow
-          {...labels.accommodation(house)}
-          leading={<Thumbnail pictureId={house.pictureId} />}
-          onPress={() => open(house.id)}
-        />
-      )}
+      rowOf={(house) => ({
+        ...labels.accommodation(house),
+        leading: <Thumbnail picture={house.pictureId} />,
+      })}
+      onOpen={(id) => navigate('StaffAccommodation', { id })}
     />
+  );
+}
+
+function Fields({ form }: FieldsProps<AccommodationInputDto>): ReactElement {
+  const { t } = useTranslation();
+  const field = useLabelled(form.control, 'accommodation');
+  return (
+    <>
+      <BilingualField {...field('name')} />
+      <BilingualField {...field('address')} />
+      <TextField {...field('phone')} inputMode="tel" />
+      <FieldRow narrow>
+        <TimeField {...field('checkInTime')} />
+        <TimeField {...field('checkOutTime')} />
+      </FieldRow>
+      <TicksField
+        {...field('facilities')}
+        options={FACILITIES.map((value) => ({
+          value,
+          label: t(`search.facility.${value}`),
+        }))}
+      />
+      <PictureIdField {...field('pictureId')} />
+    </>
   );
 }
 
 export function AccommodationScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { id } = useParams<'StaffAccommodation'>();
+  const { navigate } = useNavigation();
   return (
-    <RecordForm
-      title={t(
-        id === NEW_RECORD
-          ? 'staff.accommodation.add'
-          : 'staff.accommodation.title',
-      )}
-      id={id}
+    <CatalogForm
+      kind="accommodation"
       resource={staffAccommodations}
       dto={AccommodationInputDto}
       blank={BLANK}
-      onSaved={(saved) => navigation.setParams({ id: saved.id })}
+      links={({ id: accommodationId }) => [
+        {
+          label: t('staff.roomPlan.list'),
+          icon: 'bed-king-outline',
+          onPress: () => navigate('StaffRoomPlans', { accommodationId }),
+        },
+      ]}
     >
-      {({ control, record }) => (
-        <>
-          {record && (
-            <Links
-              links={[
-                {
-                  label: t('staff.roomPlan.list'),
-                  icon: 'bed-king-outline',
-                  onPress: () =>
-                    navigation.navigate('StaffRoomPlans', {
-                      accommodationId: record.id,
-                    }),
-                },
-              ]}
-            />
-          )}
-          <BilingualField
-            control={control}
-            name="name"
-            label={t('staff.field.name')}
-          />
-          <BilingualField
-            control={control}
-            name="address"
-            label={t('staff.accommodation.address')}
-          />
-          <TextField
-            control={control}
-            name="phone"
-            label={t('staff.field.phone')}
-            inputMode="tel"
-          />
-          <FieldRow narrow>
-            <TimeField
-              control={control}
-              name="checkInTime"
-              label={t('staff.accommodation.checkInTime')}
-            />
-            <TimeField
-              control={control}
-              name="checkOutTime"
-              label={t('staff.accommodation.checkOutTime')}
-            />
-          </FieldRow>
-          <TicksField
-            control={control}
-            name="facilities"
-            label={t('staff.accommodation.facilities')}
-            options={FACILITIES.map((value) => ({
-              value,
-              label: t(`search.facility.${value}`),
-            }))}
-          />
-          <PictureIdField
-            control={control}
-            name="pictureId"
-            label={t('staff.field.picture')}
-          />
-        </>
-      )}
-    </RecordForm>
+      {({ form }) => <Fields form={form} />}
+    </CatalogForm>
   );
 }

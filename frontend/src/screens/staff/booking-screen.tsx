@@ -3,7 +3,7 @@ import type { StaffBookingDto } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingSummary } from '../../components/booking/booking-summary';
-import { SavedBy } from '../../components/staff';
+import { Links, SavedBy } from '../../components/staff';
 import { BookingBadges } from '../../components/staff/bookings/booking-badges';
 import {
   BookingChoices,
@@ -11,7 +11,6 @@ import {
   BookingPeople,
 } from '../../components/staff/bookings/booking-facts';
 import { CancelSheet } from '../../components/staff/bookings/cancel-sheet';
-import { Links } from '../../components/staff/links';
 import { Button, Column, QueryState, Row, Screen } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
 import { useStaffRecord } from '../../hooks/use-staff-records';

@@ -7,9 +7,8 @@ import {
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordList, RecordRow } from '../../components/staff';
+import { FilterChips, RecordList, RecordRow } from '../../components/staff';
 import { BookingBadges } from '../../components/staff/bookings/booking-badges';
-import { ChipGroup } from '../../components/ui';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
 import { staffBookings } from '../../services/staff-bookings-service';
@@ -35,7 +34,7 @@ export function BookingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { departureId } = useParams<'StaffBookings'>();
-  const [status, setStatus] = useState<BookingStatus | ''>('');
+  const [status, setStatus] = useState<BookingStatus>();
   return (
     <RecordList
       title={t(
@@ -44,27 +43,23 @@ export function BookingsScreen(): ReactElement {
           : 'staff.menu.StaffBookings.title',
       )}
       source={staffBookings}
-      params={{ departureId, status: status || undefined }}
+      params={{ departureId, status }}
       searchLabel={t('staff.booking.search')}
       add={{
         label: t('staff.newBooking.title'),
         onPress: () => navigation.navigate('StaffNewBooking'),
       }}
       filters={
-        <ChipGroup
-          scroll
-          label={t('staff.list.filter')}
+        <FilterChips
           value={status}
           onChange={setStatus}
-          options={[
-            { value: '', label: t('staff.list.all') },
-            ...BOOKING_STATUSES.map((value) => ({
-              value,
-              label: t(`trips.status.${value}`),
-            })),
-          ]}
+          options={BOOKING_STATUSES.map((value) => ({
+            value,
+            label: t(`trips.status.${value}`),
+          }))}
         />
       }
+      onShowAll={status && (() => setStatus(undefined))}
       empty={{
         icon: 'book-search-outline',
         title: t('staff.booking.none'),

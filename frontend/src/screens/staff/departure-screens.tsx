@@ -2,23 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import {
   DepartureInputDto,
   DepartureRangeDto,
-  localized,
+  type StaffDepartureDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
-import type { Control, FieldPath } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldRow, NumberField, useLabelled } from '../../components/staff';
 import {
-  FieldRow,
-  NEW_RECORD,
-  RecordForm,
-  RecordRow,
-} from '../../components/staff';
-import { DatedList } from '../../components/staff/catalog/dated-list';
-import { Links } from '../../components/staff/links';
-import { RangeForm } from '../../components/staff/catalog/range-form';
-import { StockLeft } from '../../components/staff/stock-left';
-import { DateField, Text, TextField } from '../../components/ui';
-import { useFormat, useLocale } from '../../hooks/use-format';
+  seatCounts,
+  type Stock,
+  StockDayForm,
+  StockList,
+  StockRangeForm,
+} from '../../components/staff/stock';
+import { useCatalogLabels } from '../../hooks/use-catalog-labels';
 import { useParams } from '../../hooks/use-navigation';
 import { useStaffRecord } from '../../hooks/use-staff-records';
 import {
@@ -26,158 +23,73 @@ import {
   staffProductTitles,
 } from '../../services/staff-catalog-service';
 
-type Sale = Pick<
-  DepartureInputDto,
-  'pricePerAdult' | 'pricePerChild' | 'seatsTotal'
->;
+type Sale = Omit<DepartureInputDto, 'date'>;
 
-const BLANK_SALE = {
-  pricePerAdult: undefined,
-  pricePerChild: undefined,
-  seatsTotal: undefined,
-};
-
-function useProductTitle(productId: string): string | undefined {
-  const locale = useLocale();
-  const product = useStaffRecord(staffProductTitles, productId).data;
-  return product && localized(product, 'title', locale);
-}
-
-function SaleFields<Values extends Sale>({
+function SaleFields({
   control,
-  seatsHint,
+  takenHint,
 }: {
-  control: Control<Values>;
-  seatsHint?: string;
+  control: Control<Sale>;
+  takenHint?: string;
 }): ReactElement {
-  const { t } = useTranslation();
-  const field = (name: keyof Sale, hint?: string): ReactElement => (
-    <TextField
-      control={control}
-      name={name as FieldPath<Values>}
-      label={t(`staff.departure.${name}`)}
-      hint={hint}
-      inputMode="numeric"
-    />
-  );
+  const field = useLabelled(control, 'departure');
   return (
     <FieldRow narrow>
-      {field('pricePerAdult')}
-      {field('pricePerChild')}
-      {field('seatsTotal', seatsHint)}
+      <NumberField {...field('pricePerAdult')} />
+      <NumberField {...field('pricePerChild')} />
+      <NumberField {...field('seatsTotal')} hint={takenHint} />
     </FieldRow>
   );
 }
 
-export function DeparturesScreen(): ReactElement {
+function useDepartures(): Stock<StaffDepartureDto, Sale> {
   const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
+  const labels = useCatalogLabels();
+  const { navigate } = useNavigation();
   const { productId } = useParams<'StaffDepartures'>();
-  const open = (id: string): void =>
-    navigation.navigate('StaffDeparture', { productId, id });
-  return (
-    <DatedList
-      title={t('staff.departure.list')}
-      owner={useProductTitle(productId)}
-      source={staffDepartures}
-      params={{ productId }}
-      onAddRange={() =>
-        navigation.navigate('StaffDepartureRange', { productId })
-      }
-      onAddDay={() => open(NEW_RECORD)}
-      empty={{
-        icon: 'calendar-month-outline',
-        title: t('staff.departure.none'),
-        message: t('staff.departure.noneHint'),
-      }}
-      renderItem={(departure) => (
-        <RecordRow
-          title={format.fullDate(departure.date)}
-          subtitle={t('staff.departure.prices', {
-            adult: format.yen(departure.pricePerAdult),
-            child: format.yen(departure.pricePerChild),
-          })}
-          trailing={
-            <StockLeft
-              total={departure.seatsTotal}
-              held={departure.seatsHeld}
-              sold={departure.seatsSold}
-            />
-          }
-          onPress={() => open(departure.id)}
-        />
-      )}
-    />
-  );
+  const product = useStaffRecord(staffProductTitles, productId).data;
+  return {
+    resource: staffDepartures,
+    dayDto: DepartureInputDto,
+    rangeDto: DepartureRangeDto,
+    ownerField: { productId },
+    ownerName: product && labels.product(product).title,
+    words: {
+      list: t('staff.departure.list'),
+      day: t('staff.departure.title'),
+      none: t('staff.departure.none'),
+      noneHint: t('staff.departure.noneHint'),
+    },
+    blank: {
+      pricePerAdult: undefined,
+      pricePerChild: undefined,
+      seatsTotal: undefined,
+    },
+    renderAmounts: (control, takenHint) => (
+      <SaleFields control={control} takenHint={takenHint} />
+    ),
+    countsOf: seatCounts,
+    subtitleOf: (departure) => labels.departure(departure).subtitle,
+    linksOf: ({ id: departureId }) => [
+      {
+        label: t('staff.departure.bookings'),
+        icon: 'account-group-outline',
+        onPress: () => navigate('StaffBookings', { departureId }),
+      },
+    ],
+    openDay: (id) => navigate('StaffDeparture', { productId, id }),
+    openRange: () => navigate('StaffDepartureRange', { productId }),
+  };
+}
+
+export function DeparturesScreen(): ReactElement {
+  return <StockList stock={useDepartures()} />;
 }
 
 export function DepartureScreen(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
-  const { productId, id } = useParams<'StaffDeparture'>();
-  const owner = useProductTitle(productId);
-  return (
-    <RecordForm
-      title={t('staff.departure.title')}
-      id={id}
-      resource={staffDepartures}
-      dto={DepartureInputDto}
-      blank={{ productId, date: '', ...BLANK_SALE }}
-    >
-      {({ control, record }) => (
-        <>
-          <Text color="secondaryText">{owner}</Text>
-          {record ? (
-            <Text variant="heading">{format.fullDate(record.date)}</Text>
-          ) : (
-            <DateField
-              control={control}
-              name="date"
-              label={t('staff.field.date')}
-            />
-          )}
-          <SaleFields
-            control={control}
-            seatsHint={
-              record &&
-              t('staff.stock.taken', {
-                held: record.seatsHeld,
-                sold: record.seatsSold,
-              })
-            }
-          />
-          {record && (
-            <Links
-              links={[
-                {
-                  label: t('staff.departure.bookings'),
-                  icon: 'account-group-outline',
-                  onPress: () =>
-                    navigation.navigate('StaffBookings', {
-                      departureId: record.id,
-                    }),
-                },
-              ]}
-            />
-          )}
-        </>
-      )}
-    </RecordForm>
-  );
+  return <StockDayForm stock={useDepartures()} />;
 }
 
 export function DepartureRangeScreen(): ReactElement {
-  const { productId } = useParams<'StaffDepartureRange'>();
-  return (
-    <RangeForm
-      owner={useProductTitle(productId)}
-      stock={staffDepartures}
-      dto={DepartureRangeDto}
-      blank={{ productId, ...BLANK_SALE }}
-    >
-      {(control) => <SaleFields control={control} />}
-    </RangeForm>
-  );
+  return <StockRangeForm stock={useDepartures()} />;
 }

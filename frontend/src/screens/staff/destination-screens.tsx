@@ -5,25 +5,24 @@ import {
   type StaffDestinationDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   BilingualField,
+  CODE_INPUT,
   FieldRow,
-  NEW_RECORD,
+  type FieldsProps,
+  PLAIN_INPUT,
   RecordField,
-  RecordForm,
-  RecordList,
-  RecordRow,
+  Thumbnail,
+  useLabelled,
 } from '../../components/staff';
 import {
+  CatalogForm,
+  CatalogList,
   PictureIdField,
-  Thumbnail,
   WordsField,
-} from '../../components/staff/catalog/catalog-fields';
+} from '../../components/staff/catalog';
 import { TextField } from '../../components/ui';
 import { useCatalogLabels } from '../../hooks/use-catalog-labels';
-import { useParams } from '../../hooks/use-navigation';
 import { staffDestinations } from '../../services/staff-catalog-service';
 
 const BLANK: DestinationInputDto = {
@@ -35,118 +34,65 @@ const BLANK: DestinationInputDto = {
 };
 
 export function DestinationsScreen(): ReactElement {
-  const { t } = useTranslation();
-  const labels = useCatalogLabels();
-  const navigation = useNavigation();
-  const open = (id: string): void =>
-    navigation.navigate('StaffDestination', { id });
+  const { destination } = useCatalogLabels();
+  const { navigate } = useNavigation();
   return (
-    <RecordList
-      title={t('staff.menu.StaffDestinations.title')}
+    <CatalogList
+      kind="destination"
       source={staffDestinations}
-      searchLabel={t('staff.list.searchByName')}
-      add={{
-        label: t('staff.destination.add'),
-        onPress: () => open(NEW_RECORD),
-      }}
-      empty={{
-        icon: 'map-marker-outline',
-        title: t('staff.destination.none'),
-        message: t('staff.destination.noneHint'),
-      }}
-      renderItem={(place) => (
-        <RecordRow
-          {...labels.destination(place)}
-          leading={<Thumbnail pictureId={place.pictureId} />}
-          onPress={() => open(place.id)}
-        />
-      )}
+      onOpen={(id) => navigate('StaffDestination', { id })}
+      rowOf={(place) => ({
+        ...destination(place),
+        leading: <Thumbnail picture={place.pictureId} />,
+      })}
     />
   );
 }
 
-/** Fills in what a place shares with the one that holds it, but for what was typed. */
-function inherit(
-  form: UseFormReturn<DestinationInputDto>,
-  parent: StaffDestinationDto,
-): void {
-  for (const field of ['region', 'country', 'timeZone'] as const) {
-    if (form.getValues(field) === BLANK[field])
-      form.setValue(field, parent[field], {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
-  }
+function Fields({ form }: FieldsProps<DestinationInputDto>): ReactElement {
+  const field = useLabelled(form.control, 'destination');
+  // What a place shares with the one that holds it is filled in, but for what was typed.
+  const inherit = (parent: StaffDestinationDto | null): void => {
+    for (const name of ['region', 'country', 'timeZone'] as const) {
+      if (parent && form.getValues(name) === BLANK[name])
+        form.setValue(name, parent[name], {
+          shouldDirty: true,
+          shouldValidate: true,
+        });
+    }
+  };
+  return (
+    <>
+      <BilingualField {...field('name')} />
+      <WordsField {...field('aliases')} />
+      <FieldRow>
+        <RecordField
+          {...field('parentId')}
+          clearable
+          source={staffDestinations}
+          describe={useCatalogLabels().destination}
+          onPicked={inherit}
+        />
+        <TextField {...field('region')} />
+      </FieldRow>
+      <FieldRow narrow>
+        <TextField {...field('country')} {...CODE_INPUT} />
+        <TextField {...field('timeZone')} {...PLAIN_INPUT} />
+      </FieldRow>
+      <PictureIdField {...field('pictureId')} />
+    </>
+  );
 }
 
 export function DestinationScreen(): ReactElement {
-  const { t } = useTranslation();
-  const labels = useCatalogLabels();
-  const { id } = useParams<'StaffDestination'>();
   return (
-    <RecordForm
-      title={t(
-        id === NEW_RECORD ? 'staff.destination.add' : 'staff.destination.title',
-      )}
-      id={id}
+    <CatalogForm
+      kind="destination"
       resource={staffDestinations}
       dto={DestinationInputDto}
       blank={BLANK}
     >
-      {({ control, form }) => (
-        <>
-          <BilingualField
-            control={control}
-            name="name"
-            label={t('staff.field.name')}
-          />
-          <WordsField
-            control={control}
-            name="aliases"
-            label={t('staff.destination.aliases')}
-            hint={t('staff.destination.aliasesHint')}
-          />
-          <FieldRow>
-            <RecordField
-              clearable
-              control={control}
-              name="parentId"
-              label={t('staff.destination.parent')}
-              hint={t('staff.destination.parentHint')}
-              source={staffDestinations}
-              describe={labels.destination}
-              onPicked={(parent) => parent && inherit(form, parent)}
-            />
-            <TextField
-              control={control}
-              name="region"
-              label={t('staff.destination.region')}
-              hint={t('staff.destination.regionHint')}
-            />
-          </FieldRow>
-          <FieldRow narrow>
-            <TextField
-              control={control}
-              name="country"
-              label={t('staff.destination.country')}
-              hint={t('staff.destination.countryHint')}
-              autoCapitalize="characters"
-            />
-            <TextField
-              control={control}
-              name="timeZone"
-              label={t('staff.destination.timeZone')}
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
-          </FieldRow>
-          <PictureIdField
-            control={control}
-            name="pictureId"
-            label={t('staff.field.picture')}
-          />
-        </>
-      )}
-    </RecordForm>
+      {({ form }) => <Fields form={form} />}
+    </CatalogForm>
   );
 }

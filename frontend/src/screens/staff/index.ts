@@ -7,6 +7,7 @@ export * from './allotment-screens';
 export * from './area-screens';
 export * from './booking-screen';
 export * from './bookings-screen';
+export * from './coupon-screens';
 export * from './departure-screens';
 export * from './destination-screens';
 export * from './leg-screens';

@@ -4,19 +4,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BilingualField,
-  NEW_RECORD,
-  RecordForm,
-  RecordList,
-  RecordRow,
+  type FieldsProps,
+  NumberField,
+  useLabelled,
 } from '../../components/staff';
-import { Links } from '../../components/staff/links';
 import {
-  Badge,
-  ChipsField,
-  SwitchField,
-  Text,
-  TextField,
-} from '../../components/ui';
+  AllotmentBadge,
+  CatalogForm,
+  CatalogList,
+  useAllotmentLink,
+} from '../../components/staff/catalog';
+import { ChipsField, SwitchField } from '../../components/ui';
 import { useCatalogLabels } from '../../hooks/use-catalog-labels';
 import { useParams } from '../../hooks/use-navigation';
 import { useStaffRecord } from '../../hooks/use-staff-records';
@@ -25,121 +23,72 @@ import {
   staffRoomPlans,
 } from '../../services/staff-catalog-service';
 
-function HouseName({ id }: { id: string }): ReactElement {
-  const labels = useCatalogLabels();
-  const house = useStaffRecord(staffAccommodations, id).data;
-  return (
-    <Text color="secondaryText">{house && labels.named(house).title}</Text>
-  );
+const BLANK: Partial<RoomPlanInputDto> = {
+  ...new RoomPlanInputDto(),
+  name: '',
+  meals: 'breakfast',
+  sleeps: 2,
+};
+
+function useHouse(): { accommodationId: string; name: string | undefined } {
+  const { named } = useCatalogLabels();
+  const { accommodationId } = useParams<'StaffRoomPlans'>();
+  const house = useStaffRecord(staffAccommodations, accommodationId).data;
+  return { accommodationId, name: house && named(house).title };
 }
 
 export function RoomPlansScreen(): ReactElement {
-  const { t } = useTranslation();
   const labels = useCatalogLabels();
-  const navigation = useNavigation();
-  const { accommodationId } = useParams<'StaffRoomPlans'>();
-  const open = (id: string): void =>
-    navigation.navigate('StaffRoomPlan', { accommodationId, id });
+  const { navigate } = useNavigation();
+  const { accommodationId, name } = useHouse();
   return (
-    <RecordList
-      title={t('staff.roomPlan.list')}
+    <CatalogList
+      kind="roomPlan"
+      subtitle={name}
       source={staffRoomPlans}
       params={{ accommodationId }}
-      searchLabel={t('staff.list.searchByName')}
-      add={{ label: t('staff.roomPlan.add'), onPress: () => open(NEW_RECORD) }}
-      filters={<HouseName id={accommodationId} />}
-      empty={{
-        icon: 'bed-king-outline',
-        title: t('staff.roomPlan.none'),
-        message: t('staff.roomPlan.noneHint'),
-      }}
-      renderItem={(plan) => (
-        <RecordRow
-          {...labels.roomPlan(plan)}
-          badges={
-            plan.hasAllotment && <Badge label={t('staff.allotment.badge')} />
-          }
-          onPress={() => open(plan.id)}
-        />
-      )}
+      rowOf={(plan) => ({
+        ...labels.roomPlan(plan),
+        badges: plan.hasAllotment && <AllotmentBadge />,
+      })}
+      onOpen={(id) => navigate('StaffRoomPlan', { accommodationId, id })}
     />
   );
 }
 
-export function RoomPlanScreen(): ReactElement {
+function Fields({ form }: FieldsProps<RoomPlanInputDto>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { accommodationId, id } = useParams<'StaffRoomPlan'>();
+  const field = useLabelled(form.control, 'roomPlan');
   return (
-    <RecordForm
-      title={t(
-        id === NEW_RECORD ? 'staff.roomPlan.add' : 'staff.roomPlan.title',
-      )}
-      id={id}
+    <>
+      <BilingualField {...field('name')} />
+      <BilingualField {...field('description')} multiline />
+      <ChipsField
+        {...field('meals')}
+        options={MEAL_PLANS.map((value) => ({
+          value,
+          label: t(`search.meals.${value}`),
+        }))}
+      />
+      <NumberField {...field('sleeps')} />
+      <SwitchField {...field('hasAllotment')} />
+    </>
+  );
+}
+
+export function RoomPlanScreen(): ReactElement {
+  const { accommodationId, name } = useHouse();
+  const allotmentLink = useAllotmentLink('room');
+  return (
+    <CatalogForm
+      kind="roomPlan"
+      subtitle={() => name}
       resource={staffRoomPlans}
       dto={RoomPlanInputDto}
-      blank={{
-        ...new RoomPlanInputDto(),
-        accommodationId,
-        name: '',
-        meals: 'breakfast',
-        sleeps: 2,
-      }}
-      onSaved={(saved) => navigation.setParams({ id: saved.id })}
+      blank={{ ...BLANK, accommodationId }}
+      links={(plan) => [allotmentLink(plan)]}
     >
-      {({ control, record }) => (
-        <>
-          <HouseName id={accommodationId} />
-          {record?.hasAllotment && (
-            <Links
-              links={[
-                {
-                  label: t('staff.allotment.title.room'),
-                  icon: 'calendar-month-outline',
-                  onPress: () =>
-                    navigation.navigate('StaffAllotments', {
-                      kind: 'room',
-                      ownerId: record.id,
-                    }),
-                },
-              ]}
-            />
-          )}
-          <BilingualField
-            control={control}
-            name="name"
-            label={t('staff.field.name')}
-          />
-          <BilingualField
-            control={control}
-            name="description"
-            label={t('staff.field.description')}
-            multiline
-          />
-          <ChipsField
-            control={control}
-            name="meals"
-            label={t('staff.roomPlan.meals')}
-            options={MEAL_PLANS.map((value) => ({
-              value,
-              label: t(`search.meals.${value}`),
-            }))}
-          />
-          <TextField
-            control={control}
-            name="sleeps"
-            label={t('staff.roomPlan.sleeps')}
-            hint={t('staff.roomPlan.sleepsHint')}
-            inputMode="numeric"
-          />
-          <SwitchField
-            control={control}
-            name="hasAllotment"
-            label={t('staff.allotment.has')}
-            hint={t('staff.allotment.hasHint')}
-          />
-        </>
-      )}
-    </RecordForm>
+      {({ form }) => <Fields form={form} />}
+    </CatalogForm>
   );
 }

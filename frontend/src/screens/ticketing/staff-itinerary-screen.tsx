@@ -24,6 +24,21 @@ interface PartProps {
   trip: TripDto;
 }
 
+const NO_FLIGHT = {
+  airportIata: null,
+  arrivalIata: null,
+  carrierCode: null,
+  checkInUrl: null,
+};
+
+/** Only a flight's form shows its codes, so a mistake left in them must not hold up another kind. */
+function withoutUnusedFields(typed: ItineraryInputDto): ItineraryInputDto {
+  const items = typed.items.map((item) =>
+    item.kind === 'flight' ? item : { ...item, ...NO_FLIGHT },
+  );
+  return { ...typed, items };
+}
+
 function Items({ form, trip }: PartProps): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({
@@ -121,6 +136,7 @@ export function StaffItineraryScreen(): ReactElement {
           dto={ItineraryInputDto}
           blank={{ items: [], contacts: [] }}
           toValues={toItineraryInput}
+          tidy={withoutUnusedFields}
         >
           {({ form }) => (
             <>

@@ -3,12 +3,12 @@ import {
   type CreateStaffBookingDto,
   firstDateOnSale,
   isCalendarDate,
+  type StaffDepartureDto,
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
-import { useFormat } from '../../../hooks/use-format';
 import { serverNow } from '../../../services/server-clock';
 import {
   staffDepartures,
@@ -25,9 +25,31 @@ import {
   useField,
 } from '../../ui';
 import { RecordPicker } from '../record-picker';
-import { StockLeft } from '../stock-left';
+import { seatCounts, StockLeft } from '../stock/stock-left';
 
 const DATES_SHOWN = 4;
+
+interface DepartureCardProps {
+  departure: StaffDepartureDto;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function DepartureCard({
+  departure,
+  ...card
+}: DepartureCardProps): ReactElement {
+  const { title, subtitle } = useCatalogLabels().departure(departure);
+  return (
+    <ChoiceCard {...card} disabled={departure.seatsLeft === 0}>
+      <Text bold>{title}</Text>
+      <Text variant="small">{subtitle}</Text>
+      <Row wrap>
+        <StockLeft {...seatCounts(departure)} />
+      </Row>
+    </ChoiceCard>
+  );
+}
 
 interface DepartureListProps {
   productId: string;
@@ -43,7 +65,6 @@ function DepartureList({
   onChange,
 }: DepartureListProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const firstDate = firstDateOnSale(new Date(serverNow()));
   const [typed, setTyped] = useState(firstDate);
   const params = {
@@ -79,40 +100,14 @@ function DepartureList({
                 aria-label={t('staff.departure.title')}
                 gap="sm"
               >
-                {items.map(
-                  ({
-                    id,
-                    date,
-                    pricePerAdult,
-                    pricePerChild,
-                    seatsTotal,
-                    seatsHeld,
-                    seatsSold,
-                    seatsLeft,
-                  }) => (
-                    <ChoiceCard
-                      key={id}
-                      selected={id === value}
-                      disabled={seatsLeft === 0}
-                      onPress={() => onChange(id)}
-                    >
-                      <Row wrap justify="space-between">
-                        <Text bold>{format.fullDate(date)}</Text>
-                        <StockLeft
-                          total={seatsTotal}
-                          held={seatsHeld}
-                          sold={seatsSold}
-                        />
-                      </Row>
-                      <Text variant="small">
-                        {t('staff.departure.prices', {
-                          adult: format.yen(pricePerAdult),
-                          child: format.yen(pricePerChild),
-                        })}
-                      </Text>
-                    </ChoiceCard>
-                  ),
-                )}
+                {items.map((departure) => (
+                  <DepartureCard
+                    key={departure.id}
+                    departure={departure}
+                    selected={departure.id === value}
+                    onPress={() => onChange(departure.id)}
+                  />
+                ))}
               </Column>
             )
           }
@@ -146,7 +141,7 @@ export function DepartureChoice({
   return (
     <>
       <RecordPicker
-        label={t('staff.product.title')}
+        label={t('staff.product.heading')}
         error={productId ? undefined : error}
         source={staffProductTitles}
         params={{ published: 'true' }}

@@ -10,18 +10,13 @@ import {
   Column,
   FieldError,
   FieldFrame,
-  type FieldFrameProps,
   Input,
   type Option,
-  Picture,
   Row,
-  TextField,
   useField,
 } from '../../ui';
 import { FieldRow } from '../field-layout';
-
-type Labelled<Values extends FieldValues> = Bound<Values> &
-  Pick<FieldFrameProps, 'label' | 'hint'>;
+import type { Labelled } from '../labelled';
 
 /** Any number of choices among a few. */
 export function TicksField<Values extends FieldValues, Value>({
@@ -87,13 +82,6 @@ export function WordsField<Values extends FieldValues>({
       onBlur={onBlur}
     />
   );
-}
-
-/** Typed, as 930 or 09:30: quicker than a picker for copying a timetable, and always 24-hour. */
-export function TimeField<Values extends FieldValues>(
-  props: Labelled<Values>,
-): ReactElement {
-  return <TextField {...props} placeholder="--:--" inputMode="numeric" />;
 }
 
 export function PictureIdField<Values extends FieldValues>({
@@ -168,26 +156,7 @@ export function GalleryField<Values extends FieldValues>({
   );
 }
 
-const THUMBNAIL = 56;
-
-export function Thumbnail({
-  pictureId,
-}: {
-  pictureId: string | null;
-}): ReactElement {
-  return (
-    <Picture
-      rounded
-      picture={pictureId}
-      width={THUMBNAIL}
-      aspectRatio={1}
-      style={styles.thumbnail}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   ticks: { rowGap: 0 },
   tile: { width: '47%', maxWidth: 163 },
-  thumbnail: { width: THUMBNAIL },
 });

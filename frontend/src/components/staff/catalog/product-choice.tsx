@@ -1,20 +1,28 @@
 import { type ProductInputDto } from '@travel-booking/contract';
 import { type ReactElement, type ReactNode } from 'react';
-import { type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Checkbox, FieldError, TextField, useField } from '../../ui';
-import { FieldRow } from '../field-layout';
-import { type RecordLabel } from '../record-picker';
+import { Checkbox, FieldError, useField } from '../../ui';
+import { FieldRow, NumberField } from '../field-layout';
+import { type FieldsProps, useLabelled } from '../labelled';
+import type { RecordLabel } from '../record-text';
 import { RowCard } from '../repeating-rows';
 
-export type ProductForm = UseFormReturn<ProductInputDto>;
-export type ChoicePath = `legs.${number}` | `roomPlans.${number}`;
+export type ProductPartProps = FieldsProps<ProductInputDto>;
+type ChoicePath = `legs.${number}` | `roomPlans.${number}`;
 
 export const FREE = { extraPerAdult: 0, extraPerChild: 0 };
 export const EDITED = { shouldDirty: true };
 
-export interface ChoiceRowProps {
-  form: ProductForm;
+/** Says where to make a part of a product when there is none to choose. */
+export function useMakeFirst(): (
+  kind: 'accommodation' | 'area' | 'destination' | 'leg',
+) => string {
+  const { t } = useTranslation();
+  return (kind) =>
+    t('staff.product.makeFirst', { menu: t(`staff.${kind}.list`) });
+}
+
+export interface ChoiceRowProps extends ProductPartProps {
   path: ChoicePath;
   /** The other choices of its kind, of which one is included. */
   rivals: ChoicePath[];
@@ -35,6 +43,7 @@ export function ProductChoice({
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
+  const field = useLabelled(control, 'product');
   const included = useField({ control, name: `${path}.isDefault` });
   const include = (): void => {
     for (const rival of rivals) {
@@ -61,20 +70,10 @@ export function ProductChoice({
         <FieldRow narrow>
           {children}
           {!included.value && (
-            <TextField
-              control={control}
-              name={`${path}.extraPerAdult`}
-              label={t('staff.product.extraPerAdult')}
-              inputMode="numeric"
-            />
+            <NumberField {...field(`${path}.extraPerAdult`)} />
           )}
           {!included.value && (
-            <TextField
-              control={control}
-              name={`${path}.extraPerChild`}
-              label={t('staff.product.extraPerChild')}
-              inputMode="numeric"
-            />
+            <NumberField {...field(`${path}.extraPerChild`)} />
           )}
         </FieldRow>
       )}

@@ -13,7 +13,9 @@ import {
   useStaffRecord,
 } from '../../../hooks/use-staff-records';
 import { staffLegs } from '../../../services/staff-catalog-service';
-import { Button, Column, Section, Text, TextField, useField } from '../../ui';
+import { Button, Column, Section, Text, useField } from '../../ui';
+import { NumberField } from '../field-layout';
+import { useLabelled } from '../labelled';
 import { RecordSheet } from '../record-picker';
 import { ListError } from '../repeating-rows';
 import {
@@ -21,14 +23,14 @@ import {
   EDITED,
   FREE,
   ProductChoice,
-  type ProductForm,
+  type ProductPartProps,
+  useMakeFirst,
 } from './product-choice';
 
 function LegRow({
   index,
   ...row
 }: Omit<ChoiceRowProps, 'path'> & { index: number }): ReactElement {
-  const { t } = useTranslation();
   const labels = useCatalogLabels();
   const { control } = row.form;
   const { value, error } = useField({ control, name: `legs.${index}.legId` });
@@ -40,18 +42,17 @@ function LegRow({
       label={leg && labels.leg(leg)}
       recordError={error}
     >
-      <TextField
-        control={control}
-        name={`legs.${index}.day`}
-        label={t('staff.product.day')}
-        inputMode="numeric"
-      />
+      <NumberField {...useLabelled(control, 'product')(`legs.${index}.day`)} />
     </ProductChoice>
   );
 }
 
 /** The day on which the stay ends. When it moves, the legs that returned on it move too. */
-function useReturnDay({ control, getValues, setValue }: ProductForm): number {
+function useReturnDay({
+  control,
+  getValues,
+  setValue,
+}: ProductPartProps['form']): number {
   const [nights, checkInDay] = useWatch({
     control,
     name: ['nights', 'checkInDay'],
@@ -72,10 +73,7 @@ function useReturnDay({ control, getValues, setValue }: ProductForm): number {
 export function ProductLegs({
   form,
   mode,
-}: {
-  form: ProductForm;
-  mode: LegMode;
-}): ReactElement {
+}: ProductPartProps & { mode: LegMode }): ReactElement {
   const { t } = useTranslation();
   const labels = useCatalogLabels();
   const { fields, append, remove } = useFieldArray({
@@ -83,6 +81,7 @@ export function ProductLegs({
     name: 'legs',
   });
   const [adding, setAdding] = useState<LegDirection | null>(null);
+  const makeFirst = useMakeFirst();
   const returnDay = useReturnDay(form);
   const indexesOf = (direction: LegDirection): number[] =>
     fields.flatMap((leg, index) => (leg.direction === direction ? index : []));
@@ -122,9 +121,8 @@ export function ProductLegs({
           source={staffLegs}
           params={{ mode }}
           describe={labels.leg}
-          emptyHint={t('staff.product.makeFirst', {
-            menu: t('staff.menu.StaffLegs.title'),
-          })}
+          emptyHint={makeFirst('leg')}
+          taken={indexesOf(adding).map((index) => fields[index].legId)}
           onClose={() => setAdding(null)}
           onPick={(leg) => {
             rememberRecord(staffLegs, leg);

@@ -14,7 +14,8 @@ import {
   type ChoiceRowProps,
   FREE,
   ProductChoice,
-  type ProductForm,
+  type ProductPartProps,
+  useMakeFirst,
 } from './product-choice';
 
 function RoomPlanRow({
@@ -37,11 +38,7 @@ function RoomPlanRow({
   );
 }
 
-export function ProductRoomPlans({
-  form,
-}: {
-  form: ProductForm;
-}): ReactElement {
+export function ProductRoomPlans({ form }: ProductPartProps): ReactElement {
   const { t } = useTranslation();
   const labels = useCatalogLabels();
   const { control } = form;
@@ -51,6 +48,7 @@ export function ProductRoomPlans({
     name: 'roomPlans',
   });
   const [adding, setAdding] = useState(false);
+  const makeFirst = useMakeFirst();
   const rivals = fields.map((_plan, index) => `roomPlans.${index}` as const);
   return (
     <Column>
@@ -78,9 +76,8 @@ export function ProductRoomPlans({
           source={staffRoomPlans}
           params={{ accommodationId }}
           describe={labels.roomPlan}
-          emptyHint={t('staff.product.makeFirst', {
-            menu: t('staff.menu.StaffAccommodations.title'),
-          })}
+          emptyHint={makeFirst('accommodation')}
+          taken={fields.map((plan) => plan.roomPlanId)}
           onClose={() => setAdding(false)}
           onPick={(plan) => {
             rememberRecord(staffRoomPlans, plan);

@@ -1,15 +1,13 @@
 import {
-  type Market,
   marketOfType,
   MARKETS,
   needsOwnFeeSchedule,
   OUTLINE_KINDS,
   PRODUCT_TYPES_BY_MARKET,
-  type ProductInputDto,
   usesDepartureArea,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
 import {
@@ -17,110 +15,84 @@ import {
   staffAreas,
   staffDestinations,
 } from '../../../services/staff-catalog-service';
-import { Section, SelectField, SwitchField, TextField } from '../../ui';
-import { BilingualField, FieldRow } from '../field-layout';
+import { Column, Section, SelectField, SwitchField } from '../../ui';
+import {
+  BilingualField,
+  FieldRow,
+  NumberField,
+  TimeField,
+} from '../field-layout';
+import { useLabelled } from '../labelled';
 import { RecordField } from '../record-picker';
 import { RepeatingRows } from '../repeating-rows';
-import { GalleryField, TimeField } from './catalog-fields';
+import { GalleryField } from './catalog-fields';
+import { type ProductPartProps, useMakeFirst } from './product-choice';
 import { ProductRoomPlans } from './product-room-plans';
-
-interface SectionProps {
-  form: UseFormReturn<ProductInputDto>;
-}
 
 export function ProductBasics({
   form: { control },
-}: SectionProps): ReactElement {
+}: ProductPartProps): ReactElement {
   const { t } = useTranslation();
   const labels = useCatalogLabels();
+  const field = useLabelled(control, 'product');
+  const makeFirst = useMakeFirst();
   const [type, departureAreaId] = useWatch({
     control,
     name: ['type', 'departureAreaId'],
   });
-  const typesOf = (market: Market): { value: string; label: string }[] =>
+  const types = MARKETS.flatMap((market) =>
     PRODUCT_TYPES_BY_MARKET[market].map((value) => ({
       value,
       label: `${t(`common.markets.${market}`)} · ${t(`common.productTypes.${value}`)}`,
-    }));
+    })),
+  );
   return (
-    <Section title={t('staff.product.basics')}>
-      <SelectField
-        control={control}
-        name="type"
-        label={t('staff.product.type')}
-        options={MARKETS.flatMap(typesOf)}
-      />
-      <BilingualField
-        control={control}
-        name="title"
-        label={t('staff.product.name')}
-      />
-      <BilingualField
-        control={control}
-        name="description"
-        label={t('staff.field.description')}
-        multiline
-      />
-      <FieldRow>
-        <RecordField
-          control={control}
-          name="destinationId"
-          label={t('staff.destination.title')}
-          source={staffDestinations}
-          describe={labels.destination}
-          emptyHint={t('staff.product.makeFirst', {
-            menu: t('staff.menu.StaffDestinations.title'),
-          })}
-        />
-        {(usesDepartureArea(type) || departureAreaId) && (
+    <>
+      <Column>
+        <SelectField {...field('type')} options={types} />
+        <BilingualField {...field('title')} />
+        <BilingualField {...field('description')} multiline />
+        <FieldRow>
           <RecordField
-            clearable
-            control={control}
-            name="departureAreaId"
-            label={t('staff.area.title')}
-            source={staffAreas}
-            describe={labels.named}
-            emptyHint={t('staff.product.makeFirst', {
-              menu: t('staff.menu.StaffAreas.title'),
-            })}
+            {...field('destinationId')}
+            source={staffDestinations}
+            describe={labels.destination}
+            emptyHint={makeFirst('destination')}
           />
-        )}
-      </FieldRow>
-      <FieldRow narrow>
-        <TextField
-          control={control}
-          name="nights"
-          label={t('staff.product.nights')}
-          inputMode="numeric"
-        />
-        <TextField
-          control={control}
-          name="checkInDay"
-          label={t('staff.product.checkInDay')}
-          hint={t('staff.product.checkInDayHint')}
-          inputMode="numeric"
-        />
-      </FieldRow>
-    </Section>
+          {(usesDepartureArea(type) || departureAreaId) && (
+            <RecordField
+              {...field('departureAreaId')}
+              clearable
+              source={staffAreas}
+              describe={labels.named}
+              emptyHint={makeFirst('area')}
+            />
+          )}
+        </FieldRow>
+        <FieldRow narrow>
+          <NumberField {...field('nights')} />
+          <NumberField {...field('checkInDay')} />
+        </FieldRow>
+      </Column>
+      <Section title={t('staff.product.sale')}>
+        <SwitchField {...field('published')} />
+        <SwitchField {...field('companionEligible')} />
+      </Section>
+    </>
   );
 }
 
-export function ProductStay({ form }: SectionProps): ReactElement {
+export function ProductStay({ form }: ProductPartProps): ReactElement {
   const { t } = useTranslation();
-  const labels = useCatalogLabels();
-  const { control } = form;
+  const field = useLabelled(form.control, 'product');
   return (
     <Section title={t('staff.product.stay')} hint={t('staff.product.stayHint')}>
       <RecordField
+        {...field('accommodationId')}
         clearable
-        control={control}
-        name="accommodationId"
-        label={t('staff.accommodation.title')}
         source={staffAccommodations}
-        describe={labels.accommodation}
-        emptyHint={t('staff.product.makeFirst', {
-          menu: t('staff.menu.StaffAccommodations.title'),
-        })}
+        describe={useCatalogLabels().accommodation}
+        emptyHint={useMakeFirst()('accommodation')}
       />
       <ProductRoomPlans form={form} />
     </Section>
@@ -129,14 +101,15 @@ export function ProductStay({ form }: SectionProps): ReactElement {
 
 export function ProductOutline({
   form: { control, getValues },
-}: SectionProps): ReactElement {
+}: ProductPartProps): ReactElement {
   const { t } = useTranslation();
+  const field = useLabelled(control, 'outline');
   const kinds = OUTLINE_KINDS.map((value) => ({
     value,
     label: t(`staff.outline.kinds.${value}`),
   }));
   return (
-    <Section title={t('staff.outline.title')} hint={t('staff.outline.hint')}>
+    <Section title={t('staff.outline.heading')} hint={t('staff.outline.hint')}>
       <RepeatingRows
         control={control}
         name="outline"
@@ -156,40 +129,16 @@ export function ProductOutline({
         {(index) => (
           <>
             <FieldRow narrow>
-              <TextField
-                control={control}
-                name={`outline.${index}.day`}
-                label={t('staff.product.day')}
-                inputMode="numeric"
-              />
+              <NumberField {...field(`outline.${index}.day`)} />
               <SelectField
-                control={control}
-                name={`outline.${index}.kind`}
-                label={t('staff.outline.kind')}
+                {...field(`outline.${index}.kind`)}
                 options={kinds}
               />
-              <TimeField
-                control={control}
-                name={`outline.${index}.time`}
-                label={t('staff.outline.time')}
-              />
-              <TimeField
-                control={control}
-                name={`outline.${index}.endTime`}
-                label={t('staff.outline.endTime')}
-              />
+              <TimeField {...field(`outline.${index}.time`)} />
+              <TimeField {...field(`outline.${index}.endTime`)} />
             </FieldRow>
-            <BilingualField
-              control={control}
-              name={`outline.${index}.title`}
-              label={t('staff.outline.heading')}
-            />
-            <BilingualField
-              control={control}
-              name={`outline.${index}.detail`}
-              label={t('staff.outline.detail')}
-              multiline
-            />
+            <BilingualField {...field(`outline.${index}.title`)} />
+            <BilingualField {...field(`outline.${index}.detail`)} multiline />
           </>
         )}
       </RepeatingRows>
@@ -199,12 +148,13 @@ export function ProductOutline({
 
 export function ProductTerms({
   form: { control },
-}: SectionProps): ReactElement {
+}: ProductPartProps): ReactElement {
   const { t } = useTranslation();
+  const field = useLabelled(control, 'terms');
   const type = useWatch({ control, name: 'type' });
   return (
     <Section
-      title={t('staff.terms.title')}
+      title={t('staff.terms.heading')}
       hint={
         needsOwnFeeSchedule(type)
           ? t('staff.terms.ownHint')
@@ -218,74 +168,22 @@ export function ProductTerms({
         addLabel={t('staff.terms.add')}
         newRow={() => ({ peakPercent: null })}
       >
-        {(index) => (
+        {(row) => (
           <FieldRow narrow>
-            <TextField
-              control={control}
-              name={`cancellationSchedule.${index}.fromDay`}
-              label={t('staff.terms.fromDay')}
-              hint={t('staff.terms.fromDayHint')}
-              inputMode="numeric"
-            />
-            <TextField
-              control={control}
-              name={`cancellationSchedule.${index}.percent`}
-              label={t('staff.terms.percent')}
-              inputMode="numeric"
-            />
-            <TextField
-              control={control}
-              name={`cancellationSchedule.${index}.peakPercent`}
-              label={t('staff.terms.peakPercent')}
-              hint={t('staff.terms.peakPercentHint')}
-              inputMode="numeric"
+            <NumberField {...field(`cancellationSchedule.${row}.fromDay`)} />
+            <NumberField {...field(`cancellationSchedule.${row}.percent`)} />
+            <NumberField
+              {...field(`cancellationSchedule.${row}.peakPercent`)}
             />
           </FieldRow>
         )}
       </RepeatingRows>
-      <BilingualField
-        control={control}
-        name="cancellationTerms"
-        label={t('staff.terms.text')}
-        multiline
-      />
-      <BilingualField
-        control={control}
-        name="ageBands"
-        label={t('staff.terms.ageBands')}
-        multiline
-      />
+      <BilingualField {...field('cancellationTerms')} multiline />
+      <BilingualField {...field('ageBands')} multiline />
     </Section>
   );
 }
 
-export function ProductPictures({
-  form: { control },
-}: SectionProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Section title={t('staff.product.pictures')}>
-      <GalleryField control={control} name="pictureIds" />
-    </Section>
-  );
-}
-
-export function ProductSale({ form: { control } }: SectionProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Section title={t('staff.product.sale')}>
-      <SwitchField
-        control={control}
-        name="companionEligible"
-        label={t('staff.product.companion')}
-        hint={t('staff.product.companionHint')}
-      />
-      <SwitchField
-        control={control}
-        name="published"
-        label={t('staff.product.published')}
-        hint={t('staff.product.publishedHint')}
-      />
-    </Section>
-  );
+export function ProductPictures({ form }: ProductPartProps): ReactElement {
+  return <GalleryField control={form.control} name="pictureIds" />;
 }

@@ -1,16 +1,16 @@
 import { PRODUCT_SHAPES, type ProductInputDto } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
-import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../styles';
 import { Column, TextTabs } from '../../ui';
+import type { ProductPartProps } from './product-choice';
 import { ProductLegs } from './product-legs';
 import {
   ProductBasics,
   ProductOutline,
   ProductPictures,
-  ProductSale,
   ProductStay,
   ProductTerms,
 } from './product-sections';
@@ -52,11 +52,7 @@ function useTab(flawed: Tab[], submitCount: number): [Tab, (tab: Tab) => void] {
 }
 
 /** One form in parts. All stay mounted, so that what is typed on one tab can move fields on another. */
-export function ProductTabs({
-  form,
-}: {
-  form: UseFormReturn<ProductInputDto>;
-}): ReactElement {
+export function ProductTabs({ form }: ProductPartProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const { errors, submitCount } = useFormState({ control });
@@ -81,12 +77,7 @@ export function ProductTabs({
   const parts: Record<Tab, { label: string; content: ReactElement }> = {
     basics: {
       label: t('staff.product.basics'),
-      content: (
-        <>
-          <ProductBasics form={form} />
-          <ProductSale form={form} />
-        </>
-      ),
+      content: <ProductBasics form={form} />,
     },
     stay: {
       label: t('staff.product.stay'),
@@ -97,7 +88,7 @@ export function ProductTabs({
       content: <ProductLegs form={form} mode={mode} />,
     },
     outline: {
-      label: t('staff.outline.title'),
+      label: t('staff.outline.heading'),
       content: <ProductOutline form={form} />,
     },
     pictures: {

@@ -8,22 +8,18 @@ import {
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { RecordList, RecordRow } from '../../../components/staff';
 import {
-  Badge,
-  Banner,
-  ChipGroup,
-  ListRow,
-  Picture,
-  type Tone,
-} from '../../../components/ui';
+  FilterChips,
+  RecordList,
+  RecordRow,
+  Thumbnail,
+} from '../../../components/staff';
+import { Badge, Banner, ListRow, type Tone } from '../../../components/ui';
 import { useFormat } from '../../../hooks/use-format';
 import { localDrafts } from '../../../services/local-drafts';
 import { staffSource } from '../../../services/staff-service';
 import { startDraft } from '../../../stores/open-drafts';
 
-const THUMBNAIL = 56;
 const ROWS = staffSource<StaffArticleRowDto>('articles');
 const TONES: Record<ArticleState, Tone> = {
   draft: 'neutral',
@@ -82,14 +78,7 @@ function ArticleRecord({
               who: article.updatedBy.split('@')[0],
             })
       }
-      leading={
-        <Picture
-          rounded
-          picture={article.hero}
-          width={THUMBNAIL}
-          style={styles.thumbnail}
-        />
-      }
+      leading={<Thumbnail picture={article.hero} />}
       trailing={
         <Badge tone={TONES[state]} label={t(`articles.desk.states.${state}`)} />
       }
@@ -101,34 +90,30 @@ function ArticleRecord({
 export function StaffArticlesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [state, setState] = useState<ArticleState | ''>('');
+  const [state, setState] = useState<ArticleState>();
   const open: Open = (articleId) =>
     navigation.navigate('StaffArticle', { articleId });
   return (
     <RecordList
       title={t('articles.title')}
       source={ROWS}
-      params={{ state: state || undefined }}
+      params={{ state }}
       searchLabel={t('articles.searchLabel')}
       add={{ label: t('articles.desk.new'), onPress: () => open(startDraft()) }}
       filters={
         <>
-          <ChipGroup
-            scroll
-            label={t('articles.desk.stateFilter')}
+          <FilterChips
             value={state}
             onChange={setState}
-            options={[
-              { value: '' as const, label: t('articles.allPlaces') },
-              ...ARTICLE_STATES.map((value) => ({
-                value,
-                label: t(`articles.desk.states.${value}`),
-              })),
-            ]}
+            options={ARTICLE_STATES.map((value) => ({
+              value,
+              label: t(`articles.desk.states.${value}`),
+            }))}
           />
           <UnsentDrafts open={open} />
         </>
       }
+      onShowAll={state && (() => setState(undefined))}
       empty={{
         icon: 'book-open-page-variant-outline',
         title: t('articles.desk.empty'),
@@ -138,7 +123,3 @@ export function StaffArticlesScreen(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: THUMBNAIL, height: THUMBNAIL },
-});

@@ -1,5 +1,3 @@
-export * from './coupon-form-screen';
-export * from './coupons-screen';
 export * from './inbox-screen';
 export * from './inbox-thread-screen';
 export * from './notice-composer-screen';

@@ -2,13 +2,12 @@ import {
   addDays,
   type DateRangeDto,
   datesInRange,
-  type DtoClass,
   isCalendarDate,
   rangeProblems,
   type WeekdayRange,
 } from '@travel-booking/contract';
-import type { ReactElement, ReactNode } from 'react';
-import { type Control, type DefaultValues, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { type Control, type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDtoForm } from '../../../hooks/use-dto-form';
 import { useFormat } from '../../../hooks/use-format';
@@ -16,12 +15,20 @@ import { useGoBack } from '../../../hooks/use-navigation';
 import { refreshAfterStaffWrite } from '../../../hooks/use-staff-records';
 import { saveRange } from '../../../services/staff-catalog-service';
 import { showToast } from '../../../stores/toast.store';
-import { DateField, FormScreen, SwitchField, Text } from '../../ui';
+import { DateField, FormScreen, SwitchField } from '../../ui';
+import { TicksField } from '../catalog/catalog-fields';
 import { FieldRow } from '../field-layout';
-import { TicksField } from './catalog-fields';
+import { useLabelled } from '../labelled';
+import type { StockDay, StockProps } from './stock';
 
 const A_SUNDAY = '2023-01-01';
 const WEEK = [1, 2, 3, 4, 5, 6, 0];
+const BLANK: DateRangeDto = {
+  dateFrom: '',
+  dateTo: '',
+  weekdays: WEEK,
+  overwrite: false,
+};
 
 function countDates(range: WeekdayRange): number {
   const isUsable =
@@ -31,40 +38,29 @@ function countDates(range: WeekdayRange): number {
   return isUsable ? datesInRange(range).length : 0;
 }
 
-interface RangeFormProps<Range extends DateRangeDto> {
-  owner: string | undefined;
-  stock: { name: string };
-  dto: DtoClass<Range>;
-  blank: Partial<Range>;
-  children: (control: Control<Range>) => ReactNode;
-}
-
 /** Sets up many days at once: the chosen weekdays between two dates. */
-export function RangeForm<Range extends DateRangeDto>({
-  owner,
-  stock,
-  dto,
-  blank,
-  children,
-}: RangeFormProps<Range>): ReactElement {
+export function StockRangeForm<
+  Day extends StockDay,
+  Amounts extends FieldValues,
+>({ stock }: StockProps<Day, Amounts>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const goBack = useGoBack();
-  const dtoForm = useDtoForm(dto, {
-    dateFrom: '',
-    dateTo: '',
-    weekdays: WEEK,
-    overwrite: false,
-    ...blank,
-  } as DefaultValues<Range>);
-  const control = dtoForm.control as unknown as Control<DateRangeDto>;
+  const dtoForm = useDtoForm<DateRangeDto>(stock.rangeDto, {
+    ...stock.ownerField,
+    ...stock.blank,
+    ...BLANK,
+  });
+  const { control } = dtoForm;
+  const field = useLabelled(control, 'range');
   const count = countDates(useWatch({ control }) as WeekdayRange);
 
   const save = async (
-    range: Range,
+    range: DateRangeDto,
     allowLeaving: () => void,
   ): Promise<void> => {
-    showToast(t('staff.range.saved', { ...(await saveRange(stock, range)) }));
+    const counts = await saveRange(stock.resource, range);
+    showToast(t('staff.range.saved', { ...counts }));
     refreshAfterStaffWrite();
     allowLeaving();
     goBack();
@@ -73,39 +69,24 @@ export function RangeForm<Range extends DateRangeDto>({
   return (
     <FormScreen
       title={t('staff.range.title')}
+      subtitle={stock.ownerName}
       dtoForm={dtoForm}
       onSubmit={save}
       submitLabel={count ? t('staff.range.save', { count }) : undefined}
     >
-      <Text color="secondaryText">{owner}</Text>
       <FieldRow>
-        <DateField
-          control={control}
-          name="dateFrom"
-          label={t('staff.range.dateFrom')}
-        />
-        <DateField
-          control={control}
-          name="dateTo"
-          label={t('staff.range.dateTo')}
-        />
+        <DateField {...field('dateFrom')} />
+        <DateField {...field('dateTo')} />
       </FieldRow>
       <TicksField
-        control={control}
-        name="weekdays"
-        label={t('staff.range.weekdays')}
+        {...field('weekdays')}
         options={WEEK.map((value) => ({
           value,
           label: format.weekday(addDays(A_SUNDAY, value)),
         }))}
       />
-      {children(dtoForm.control)}
-      <SwitchField
-        control={control}
-        name="overwrite"
-        label={t('staff.range.overwrite')}
-        hint={t('staff.range.overwriteHint')}
-      />
+      {stock.renderAmounts(control as unknown as Control<Amounts>)}
+      <SwitchField {...field('overwrite')} />
     </FormScreen>
   );
 }

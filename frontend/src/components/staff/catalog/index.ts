@@ -1,0 +1,3 @@
+export * from './allotment-parts';
+export * from './catalog-fields';
+export * from './catalog-screens';
