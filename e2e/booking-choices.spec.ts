@@ -106,6 +106,11 @@ for (const locale of ['en', 'ja'] as const) {
         await expect(
           page.getByText(localized(room, 'name', locale)).first(),
         ).toBeVisible();
+        await expect(
+          page.getByText(
+            `${localized(trip.accommodation!, 'name', locale)} · `,
+          ),
+        ).toBeVisible();
         await steps.pay();
         const number = await steps.bookingNumber();
         const { id } = (

@@ -193,12 +193,12 @@ test('results switch between rail and air, filter, and survive a reload', async 
     limit: 100,
   });
   const filters: [Locator, (trip: SearchResultDto) => unknown][] = [
-    [radio(page, '2'), ({ nights }) => nights === 2],
     [
       checkbox(page, 'Before 09:00'),
       ({ outboundLeg }) => outboundLeg!.departureTime < '09:00',
     ],
     [checkbox(page, 'No meals'), ({ meals }) => meals === 'room_only'],
+    [radio(page, '2'), ({ nights }) => nights === 2],
     [
       checkbox(page, 'Large shared bath'),
       ({ accommodation }) => accommodation!.facilities.includes('public_bath'),

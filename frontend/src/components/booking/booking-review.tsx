@@ -9,7 +9,7 @@ import { useFormat, useLocale } from '../../hooks/use-format';
 import type { BookingStep } from '../../stores/booking-drafts.store';
 import { LegFacts } from '../search/leg-facts';
 import { type Action, Card, Column, Fact, Section, Text } from '../ui';
-import { RoomFacts } from './trip-choices';
+import { RoomFacts, useStayLine } from './trip-choices';
 
 /** Everything that was entered and chosen, each part with a way back to its step. */
 export function BookingReview({
@@ -22,6 +22,7 @@ export function BookingReview({
   const { t } = useTranslation();
   const format = useFormat();
   const locale = useLocale();
+  const stay = useStayLine(booking);
   const { outboundLeg, returnLeg, roomPlan, seatPreference, request } =
     booking.options;
   const change = (
@@ -74,10 +75,9 @@ export function BookingReview({
         })}
         {roomPlan && (
           <Card variant="outline">
-            <Text
-              variant="small"
-              color="secondaryText"
-            >{`${t('booking.options.room')} · ${t('booking.options.nights', { count: booking.product.nights })}`}</Text>
+            <Text variant="small" color="secondaryText">
+              {stay}
+            </Text>
             <Text bold>{localized(roomPlan, 'name', locale)}</Text>
             <RoomFacts plan={roomPlan} booking={booking} />
           </Card>

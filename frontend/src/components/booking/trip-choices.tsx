@@ -10,6 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChosenIds } from '../../hooks/use-choices';
+import { useProduct } from '../../hooks/use-catalog';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { LegFacts } from '../search/leg-facts';
 import { Text } from '../ui';
@@ -20,6 +21,17 @@ interface TripChoicesProps {
   offer: DepartureOfferDto;
   pending: ChosenIds;
   onChoose: (field: ChoiceField, id: string) => void;
+}
+
+/** "Hotel Lilac · 2 nights". A booking holds only its hotel's id, so the name follows once the product has loaded. */
+export function useStayLine({ product }: BookingDto): string {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const hotel = useProduct(product.id).data?.accommodation;
+  const nights = t('booking.options.nights', { count: product.nights });
+  return hotel && hotel.id === product.accommodationId
+    ? `${localized(hotel, 'name', locale)} · ${nights}`
+    : nights;
 }
 
 export function RoomFacts({
@@ -48,6 +60,7 @@ export function TripChoices({
 }: TripChoicesProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const stay = useStayLine(booking);
   const locale = useLocale();
   return (
     <>
@@ -77,7 +90,7 @@ export function TripChoices({
       })}
       <ChoiceList
         title={t('booking.options.room')}
-        hint={t('booking.options.nights', { count: booking.product.nights })}
+        hint={stay}
         unit="rooms"
         party={booking}
         held={booking.options.roomPlan}

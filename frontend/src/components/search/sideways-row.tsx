@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../styles';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { sizes, spacing } from '../../styles';
 
 /** Scrolls sideways out to the edges of a padded screen. */
 export function SidewaysRow({
@@ -8,10 +8,12 @@ export function SidewaysRow({
 }: {
   children: ReactNode;
 }): ReactElement {
+  // At a desk there may be only a mouse, which needs a bar to drag.
+  const isWide = useWindowDimensions().width > sizes.readableWidth;
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.content}

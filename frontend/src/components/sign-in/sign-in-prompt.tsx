@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { useOnline } from '../../hooks/use-online';
+import { useSession } from '../../stores/session.store';
 import { signIn } from '../../stores/sign-in';
 import { spacing } from '../../styles';
 import { Button, Column, ErrorBanner, Fact, Text } from '../ui';
@@ -14,7 +15,24 @@ interface SignInPromptProps {
   children?: ReactNode;
 }
 
-/** Invites a guest to sign in. They come back to the screen that holds it. */
+function Benefits(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column style={styles.benefits}>
+      <Fact
+        icon="bag-suitcase-outline"
+        text={t('common.signIn.benefitTrips')}
+      />
+      <Fact icon="barcode-scan" text={t('common.signIn.benefitTickets')} />
+      <Fact
+        icon="message-text-outline"
+        text={t('common.signIn.benefitMessages')}
+      />
+    </Column>
+  );
+}
+
+/** Invites a guest to sign in, or a member whose session has ended. They come back to the screen that holds it. */
 export function SignInPrompt({
   title,
   message,
@@ -22,6 +40,7 @@ export function SignInPrompt({
 }: SignInPromptProps): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const isGuest = useSession(({ status }) => status !== 'expired');
   const attempt = useMutation({ mutationFn: signIn });
   return (
     <Column gap="xl" justify="center" style={styles.prompt}>
@@ -32,23 +51,17 @@ export function SignInPrompt({
           style={styles.mark}
         />
         <Text variant="title" align="center" role="heading" aria-level={2}>
-          {title ?? t('common.signIn.required')}
+          {isGuest
+            ? (title ?? t('common.signIn.required'))
+            : t('common.signIn.expired')}
         </Text>
         <Text color="secondaryText" align="center">
-          {message ?? t('common.signIn.invitation')}
+          {isGuest
+            ? (message ?? t('common.signIn.invitation'))
+            : t('common.signIn.expiredHint')}
         </Text>
       </Column>
-      <Column style={styles.benefits}>
-        <Fact
-          icon="bag-suitcase-outline"
-          text={t('common.signIn.benefitTrips')}
-        />
-        <Fact icon="barcode-scan" text={t('common.signIn.benefitTickets')} />
-        <Fact
-          icon="message-text-outline"
-          text={t('common.signIn.benefitMessages')}
-        />
-      </Column>
+      {isGuest && <Benefits />}
       <Column>
         <ErrorBanner error={attempt.error} />
         <Button
@@ -58,9 +71,11 @@ export function SignInPrompt({
           onPress={attempt.mutate}
         />
         {children}
-        <Text variant="small" color="secondaryText" align="center">
-          {t(online ? 'common.signIn.newHere' : 'common.errors.offline')}
-        </Text>
+        {(isGuest || !online) && (
+          <Text variant="small" color="secondaryText" align="center">
+            {t(online ? 'common.signIn.newHere' : 'common.errors.offline')}
+          </Text>
+        )}
       </Column>
     </Column>
   );

@@ -30,6 +30,10 @@ interface PictureHeaderProps {
 /** The bar takes over as the title reaches the top of the screen. */
 const CAPTION_HEIGHT = 130;
 
+/** Past three lines on a phone, where a Japanese character is as wide as two letters. */
+const isLong = (title: string): boolean =>
+  title.replace(/[^ -~]/g, '..').length > 80;
+
 /** The top of a detail screen. Use it as the first child of `<Screen header="none">`. */
 export function PictureHeader({
   picture,
@@ -70,7 +74,7 @@ export function PictureHeader({
       >
         <Text
           role="heading"
-          variant="title"
+          variant={isLong(title) ? 'heading' : 'title'}
           color="inverse"
           maxFontSizeMultiplier={1.4}
         >

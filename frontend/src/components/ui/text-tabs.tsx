@@ -60,6 +60,7 @@ export function TextTabs<Value extends string>({
                 style={[styles.tab, selected && styles.selected]}
               >
                 <Text
+                  variant={width < NARROW ? 'small' : 'body'}
                   bold={selected}
                   color={selected ? 'text' : 'secondaryText'}
                 >
@@ -81,7 +82,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   tabs: { flexDirection: 'row', gap: 20, paddingHorizontal: spacing.lg },
-  close: { gap: spacing.sm },
+  close: { gap: spacing.md },
   tab: {
     minHeight: 48,
     minWidth: sizes.touchTarget,

@@ -1,4 +1,9 @@
 import {
+  checkDto,
+  type Checked,
+  isCalendarDate,
+  isPastDate,
+  readDate,
   splitLatinName,
   UpdateProfileDto,
   type UserDto,
@@ -8,12 +13,14 @@ import { useTranslation } from 'react-i18next';
 import { NameFields } from '../../components/booking/name-fields';
 import {
   BirthDateField,
+  Column,
   FormScreen,
   Text,
   TextField,
 } from '../../components/ui';
 import { rememberAccount } from '../../hooks/use-account';
-import { useDtoForm } from '../../hooks/use-dto-form';
+import { useCheckedForm } from '../../hooks/use-dto-form';
+import { serverNow } from '../../services/server-clock';
 import { updateMe } from '../../services/session-service';
 import { useSession } from '../../stores/session.store';
 import { showToast } from '../../stores/toast.store';
@@ -32,10 +39,19 @@ function formValues(user: UserDto | null): UpdateProfileDto {
   };
 }
 
+/** The DTO has no clock, so the server's rule for a birth date is added to it. */
+function checkProfile(input: UpdateProfileDto): Checked<UpdateProfileDto> {
+  const checked = checkDto(UpdateProfileDto, input);
+  const born = readDate(input.birthDate ?? '');
+  return isCalendarDate(born) && !isPastDate(born, new Date(serverNow()))
+    ? { fields: { ...checked.fields, birthDate: 'not_past' } }
+    : checked;
+}
+
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useSession((session) => session.user);
-  const dtoForm = useDtoForm(UpdateProfileDto, formValues(user));
+  const dtoForm = useCheckedForm(checkProfile, formValues(user));
   const { form, control } = dtoForm;
 
   const save = async (changes: UpdateProfileDto): Promise<void> => {
@@ -52,11 +68,13 @@ export function ProfileScreen(): ReactElement {
       onSubmit={save}
     >
       <Text color="secondaryText">{t('account.profile.lead')}</Text>
-      <NameFields
-        control={control}
-        family="familyNameLatin"
-        given="givenNameLatin"
-      />
+      <Column gap="sm">
+        <NameFields
+          control={control}
+          family="familyNameLatin"
+          given="givenNameLatin"
+        />
+      </Column>
       <TextField
         control={control}
         name="nameLocal"

@@ -5,7 +5,10 @@ import { renderScreen } from '../../../test/render';
 import { HANA, trip } from '../../../test/trip-samples';
 import { firstOnSale } from '../../hooks/use-catalog';
 import * as bookings from '../../services/booking-service';
-import { fetchDepartureOffer } from '../../services/catalog-service';
+import {
+  fetchDepartureOffer,
+  fetchProduct,
+} from '../../services/catalog-service';
 import { RequestError } from '../../services/request-error';
 import { fetchTrip } from '../../services/trips-service';
 import {
@@ -99,6 +102,7 @@ beforeEach(() => {
   jest.mocked(bookings.checkPayment).mockImplementation(async () => booking);
   jest.mocked(bookings.updateBooking).mockImplementation(async () => booking);
   jest.mocked(bookings.fetchPastTravellers).mockResolvedValue([]);
+  jest.mocked(fetchProduct).mockResolvedValue({} as never);
   jest.mocked(fetchDepartureOffer).mockResolvedValue({
     outboundLegs: [NOZOMI, HIKARI],
     returnLegs: [],

@@ -18,16 +18,9 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen title={t('common.signIn.title')}>
-      {status === 'expired' ? (
-        <SignInPrompt
-          title={t('common.signIn.expired')}
-          message={t('common.signIn.expiredHint')}
-        >
-          <SavedTicketsButton />
-        </SignInPrompt>
-      ) : (
-        <SignInPrompt title={t('common.signIn.welcome')} />
-      )}
+      <SignInPrompt title={t('common.signIn.welcome')}>
+        {status === 'expired' && <SavedTicketsButton />}
+      </SignInPrompt>
     </Screen>
   );
 }

@@ -5,8 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { spacing } from '../../../styles';
-import { outlineDays, type OutlineEvent } from '../../../utils/trip-outline';
 import {
+  includedLeg,
+  outlineDays,
+  type OutlineEvent,
+} from '../../../utils/trip-outline';
+import {
+  Card,
   Column,
   Icon,
   type IconName,
@@ -16,6 +21,7 @@ import {
   Timeline,
 } from '../../ui';
 import { KIND_ICONS } from '../catalog-icons';
+import { IncludedFacts } from '../included-facts';
 import { arrivalClock } from '../leg-times';
 
 interface EventText {
@@ -87,6 +93,26 @@ function EventRow({
   );
 }
 
+function Included({ product }: { product: ProductDto }): ReactElement | null {
+  const { t } = useTranslation();
+  const { type, accommodation, legs, roomPlans } = product;
+  if (!accommodation && legs.length === 0) return null;
+  return (
+    <Card variant="quiet">
+      <Text bold role="heading" aria-level={2}>
+        {t('search.product.inThePrice')}
+      </Text>
+      <IncludedFacts
+        type={type}
+        outboundLeg={includedLeg(product, 'outbound')}
+        returnLeg={includedLeg(product, 'return')}
+        accommodation={accommodation}
+        meals={roomPlans.find(({ isDefault }) => isDefault)?.meals}
+      />
+    </Card>
+  );
+}
+
 export function OutlineTab({
   product,
   date,
@@ -119,6 +145,7 @@ export function OutlineTab({
   });
   return (
     <>
+      <Included product={product} />
       {product.description ? <Text>{read(product, 'description')}</Text> : null}
       <Section title={t('search.product.dayByDay')}>
         <Timeline entries={entries} />

@@ -17,6 +17,9 @@ import { SeatsLeft } from '../seats-left';
 import { SummaryButton } from '../summary-button';
 import { DepartureCalendar } from './departure-calendar';
 
+/** Six weeks and their holidays, so that the arrows stay put from month to month. */
+const TALLEST_MONTH = 500;
+
 function FreeCancellation({
   product,
   date,
@@ -105,11 +108,12 @@ export function TripChoice({
       )}
       <Sheet
         visible={sheet === 'date'}
-        tall
         title={t('search.product.chooseDate')}
         onClose={close}
       >
-        <DepartureCalendar choice={choice} onChosen={close} />
+        <Column style={{ minHeight: TALLEST_MONTH }}>
+          <DepartureCalendar choice={choice} onChosen={close} />
+        </Column>
       </Sheet>
       {sheet === 'party' && (
         <PartySheet

@@ -1,7 +1,6 @@
 import {
   dateOfTripDay,
   lastTripDay,
-  type IncludedLegDto,
   type Party,
   type SearchResultDto,
 } from '@travel-booking/contract';
@@ -12,57 +11,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { colors, sizes, spacing } from '../../../styles';
-import { Badge, Card, Column, Fact, Icon, Picture, Row, Text } from '../../ui';
-import { KIND_ICONS } from '../catalog-icons';
-import { arrivalClock } from '../leg-times';
+import { Badge, Card, Column, Fact, Picture, Row, Text } from '../../ui';
+import { IncludedFacts } from '../included-facts';
 import { SeatsLeft } from '../seats-left';
-
-function IncludedLeg({ leg }: { leg: IncludedLegDto }): ReactElement {
-  const { read } = useCatalogText();
-  return (
-    <Row align="flex-start">
-      <Icon
-        name={KIND_ICONS[leg.mode]}
-        size={18}
-        color="secondaryText"
-        beside="small"
-      />
-      <Column grow gap="none">
-        <Text variant="small">
-          <Text variant="small" bold tabular>
-            {`${leg.departureTime} – ${arrivalClock(leg)}`}
-          </Text>
-          {` · ${read(leg, 'serviceNumber')}`}
-        </Text>
-        <Text variant="small" color="secondaryText">
-          {`${read(leg, 'fromName')} → ${read(leg, 'toName')}`}
-        </Text>
-      </Column>
-    </Row>
-  );
-}
-
-function IncludedFacts({ result }: { result: SearchResultDto }): ReactElement {
-  const { t } = useTranslation();
-  const { read } = useCatalogText();
-  const { outboundLeg, returnLeg, accommodation, meals } = result;
-  const stay = [
-    accommodation && read(accommodation, 'name'),
-    meals && t(`search.meals.${meals}`),
-  ];
-  return (
-    <>
-      {outboundLeg && <IncludedLeg leg={outboundLeg} />}
-      {returnLeg && <IncludedLeg leg={returnLeg} />}
-      {result.type === 'stay_car' && (
-        <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />
-      )}
-      {accommodation && (
-        <Fact icon={KIND_ICONS.stay} text={stay.filter(Boolean).join(' · ')} />
-      )}
-    </>
-  );
-}
 
 export const ResultCard = memo(function ResultCard({
   result,
@@ -87,12 +38,17 @@ export const ResultCard = memo(function ResultCard({
     });
 
   return (
-    <Card flush testID="result-card" onPress={open}>
+    <Card
+      flush
+      testID="result-card"
+      onPress={open}
+      style={isWide && styles.wide}
+    >
       <Picture
         picture={result.pictureIds[0]}
-        aspectRatio={isWide ? 3.4 : 2.1}
+        style={isWide ? styles.beside : styles.above}
       />
-      <Column gap="sm" style={styles.body}>
+      <Column grow={isWide} gap="sm" style={styles.body}>
         <Text variant="heading">{text.read(result, 'title')}</Text>
         <Column gap="xs">
           <Fact
@@ -102,7 +58,7 @@ export const ResultCard = memo(function ResultCard({
               dateOfTripDay(departure.date, days),
             )}
           />
-          <IncludedFacts result={result} />
+          <IncludedFacts {...result} />
         </Column>
         <Row wrap align="flex-end" style={styles.prices}>
           <Column gap="none" style={styles.unitPrices}>
@@ -129,7 +85,7 @@ export const ResultCard = memo(function ResultCard({
           </Column>
         </Row>
       </Column>
-      <View style={styles.badges}>
+      <View style={[styles.badges, isWide && styles.besideBadges]}>
         <Badge
           label={`${text.place(result.destination)} · ${text.length(result.nights, days)}`}
         />
@@ -140,6 +96,10 @@ export const ResultCard = memo(function ResultCard({
 });
 
 const styles = StyleSheet.create({
+  // A wide window has the picture beside the text, so that several trips can be compared.
+  wide: { flexDirection: 'row' },
+  above: { aspectRatio: 2.1 },
+  beside: { width: '40%' },
   body: { padding: spacing.md },
   prices: {
     paddingTop: spacing.sm,
@@ -158,4 +118,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  besideBadges: { maxWidth: '36%' },
 });
