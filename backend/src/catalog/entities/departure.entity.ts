@@ -25,6 +25,10 @@ import { Product } from './product.entity';
   name: 'departure_cheapest',
   properties: ['productId', 'pricePerAdult', 'date'],
 })
+@Index({
+  name: 'departure_child_prices',
+  properties: ['productId', 'pricePerChild'],
+})
 export class Departure extends StaffRecord {
   @References(() => Product, { deleteRule: 'cascade' })
   productId!: string;

@@ -8,7 +8,11 @@ import { cursorNumber, pageSize, readCursor } from '../../common/paging';
 import { departureFields, jsonObject, type SqlFields } from '../catalog-sql';
 import { saleWindow } from '../sale-window';
 import { SqlValues, type Statement } from '../sql-values';
-import { bestDeparturesSql, tripFilterSql } from './trip-filter-sql';
+import {
+  bestDeparturesSql,
+  EARLIEST_FIRST,
+  tripFilterSql,
+} from './trip-filter-sql';
 
 export type Offer = Pick<SearchResultDto, 'departure' | 'totalYen'>;
 
@@ -55,7 +59,7 @@ export function searchStatement(
       (select id from catalog_edition) as edition, page.matches
     from (
       select * from (
-        select departure.*, count(*) over () as matches from ${bestDeparturesSql(sql, byPrice ? sql.cheapestFirst : 'date')}
+        select departure.*, count(*) over () as matches from ${bestDeparturesSql(sql, byPrice ? sql.cheapestFirst : EARLIEST_FIRST)}
       ) matched
       where ${afterCursor}
       order by ${order}, product_id

@@ -13,7 +13,11 @@ import { destinationFields, jsonObject } from '../catalog-sql';
 import { saleWindow, type DateWindow } from '../sale-window';
 import { SqlValues } from '../sql-values';
 import { calendarStatement, type CalendarRow } from './calendar-statement';
-import { bestDeparturesSql, tripFilterSql } from './trip-filter-sql';
+import {
+  bestDeparturesSql,
+  EARLIEST_FIRST,
+  tripFilterSql,
+} from './trip-filter-sql';
 
 const NEARBY_DAYS = 30;
 const MAX_DATES = 6;
@@ -102,7 +106,7 @@ export class SuggestionsService {
         select ${DESTINATION_JSON} as destination, type, date, total_yen as "totalYen"
         from (
           select distinct on (product.destination_id) product.destination_id, product.type, date, total_yen
-          from ${bestDeparturesSql(sql, 'date')}
+          from ${bestDeparturesSql(sql, EARLIEST_FIRST)}
             and product.destination_id = any (${neighbours})
             and (product.destination_id <> ${origin} or product.type <> ${askedType})
           order by product.destination_id, ${preference}

@@ -18,9 +18,11 @@ export interface TripFilterSql {
   departure: string;
   hasRoom: string;
   total: string;
-  /** Ranks one product's departures by the party's total. */
+  /** Ends a query on one product's departures, so that the party's lowest total comes first. */
   cheapestFirst: string;
 }
+
+export const EARLIEST_FIRST = 'order by date';
 
 function partyOf({ adults = 1, children = 0 }: TripFilterDto): Party {
   return { adults, children };
@@ -96,6 +98,26 @@ function productConditions(
   return conditions.filter(Boolean).join(' and ');
 }
 
+/**
+ * With no last date a product has hundreds of departures, so they are read by adult price.
+ * For adults alone the first is the cheapest. With children, its total rules out every
+ * departure that would cost more even at the product's lowest child price.
+ */
+function cheapestOfAllDates(
+  bookable: string,
+  total: string,
+  adults: string,
+  children?: string,
+): string {
+  if (!children) return 'order by price_per_adult, date';
+  const lowestChildPrice =
+    '(select min(price_per_child) from departure where product_id = product.id)';
+  return `and departure.price_per_adult <= (
+      select (${total} - ${children} * ${lowestChildPrice}) / ${adults}
+      from departure where ${bookable} order by price_per_adult limit 1)
+    order by total_yen, date`;
+}
+
 export function tripFilterSql(
   filter: TripFilterDto,
   dates: DateWindow,
@@ -103,8 +125,9 @@ export function tripFilterSql(
   types?: ProductType[],
 ): TripFilterSql {
   const party = partyOf(filter);
-  const total = `(departure.price_per_adult * ${values.add(party.adults, 'integer')}
-    + departure.price_per_child * ${values.add(party.children, 'integer')})`;
+  const adults = values.add(party.adults, 'integer');
+  const children = values.add(party.children, 'integer');
+  const total = `(departure.price_per_adult * ${adults} + departure.price_per_child * ${children})`;
   const conditions = [
     'departure.product_id = product.id',
     `departure.date >= ${values.add(dates.from, 'date')}`,
@@ -113,26 +136,35 @@ export function tripFilterSql(
     filter.maxTotalYen &&
       `${total} <= ${values.add(filter.maxTotalYen, 'integer')}`,
   ];
+  const departure = conditions.filter(Boolean).join(' and ');
+  const hasRoom = `${seatsLeftSql('departure')} >= ${values.add(partySize(party), 'integer')}`;
   return {
     product: productConditions(filter, values, types),
-    departure: conditions.filter(Boolean).join(' and '),
-    hasRoom: `${seatsLeftSql('departure')} >= ${values.add(partySize(party), 'integer')}`,
+    departure,
+    hasRoom,
     total,
-    // For adults alone this is the same order, and an index has it ready for an open-ended search.
     cheapestFirst:
-      party.children === 0 && dates.to === OPEN_ENDED
-        ? 'price_per_adult, date'
-        : 'total_yen, date',
+      dates.to === OPEN_ENDED
+        ? cheapestOfAllDates(
+            `${departure} and ${hasRoom}`,
+            total,
+            adults,
+            party.children > 0 ? children : undefined,
+          )
+        : 'order by total_yen, date',
   };
 }
 
 /** Each matching product with its best departure that has room, aliased `departure`, and its `total_yen`. */
-export function bestDeparturesSql(sql: TripFilterSql, order: string): string {
+export function bestDeparturesSql(
+  sql: TripFilterSql,
+  bestFirst: string,
+): string {
   return `product cross join lateral (
       select departure.id, departure.product_id, departure.date, departure.price_per_adult, departure.price_per_child,
         departure.seats_total, departure.seats_held, departure.seats_sold, ${sql.total} as total_yen
       from departure where ${sql.departure} and ${sql.hasRoom}
-      order by ${order} limit 1
+      ${bestFirst} limit 1
     ) departure
     where ${sql.product}`;
 }
