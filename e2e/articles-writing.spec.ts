@@ -19,7 +19,7 @@ const expectStatus = (page: Page, status: string) =>
 const articleIdOf = (page: Page) => page.url().split('/').pop();
 
 async function startArticle(page: Page, title: string) {
-  await button(page, 'New article').click();
+  await button(page, 'New article').first().click();
   await field(page, 'Title').fill(title);
   await textArea(page).click();
 }
