@@ -9,13 +9,9 @@ import {
 } from '@travel-booking/contract';
 import { DateTime } from 'luxon';
 import { catalogFixtures } from '../../test/support/catalog-fixtures';
+import type { TestApp, TestPerson } from '../../test/support/test-app';
 import {
-  startTestApp,
-  type TestApp,
-  type TestPerson,
-} from '../../test/support/test-app';
-import {
-  ticketFixtures,
+  withTicketDesk,
   type TicketFixtures,
 } from '../../test/support/ticket-fixtures';
 import { RealtimeService } from '../realtime/realtime.service';
@@ -24,12 +20,10 @@ let app: TestApp;
 let agent: TestPerson;
 let desk: TicketFixtures;
 
-beforeAll(async () => {
-  app = await startTestApp({ now: '2027-02-01T03:00:00Z' });
-  agent = await app.signIn('agent');
-  desk = ticketFixtures(app, agent);
-});
-afterAll(() => app.close());
+withTicketDesk(
+  '2027-02-01T03:00:00Z',
+  (ready) => ({ app, agent, desk } = ready),
+);
 
 const departure = { date: '2027-03-12' };
 const hawaii = {

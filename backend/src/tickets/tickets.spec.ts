@@ -9,13 +9,9 @@ import {
   passLegOf,
   pdfOf,
 } from '../../test/support/barcode-files';
+import type { TestApp, TestPerson } from '../../test/support/test-app';
 import {
-  startTestApp,
-  type TestApp,
-  type TestPerson,
-} from '../../test/support/test-app';
-import {
-  ticketFixtures,
+  withTicketDesk,
   type TicketFixtures,
 } from '../../test/support/ticket-fixtures';
 import { TicketsService } from './tickets.service';
@@ -24,12 +20,10 @@ let app: TestApp;
 let agent: TestPerson;
 let desk: TicketFixtures;
 
-beforeAll(async () => {
-  app = await startTestApp({ now: '2027-12-30T03:00:00Z' });
-  agent = await app.signIn('agent');
-  desk = ticketFixtures(app, agent);
-});
-afterAll(() => app.close());
+withTicketDesk(
+  '2027-12-30T03:00:00Z',
+  (ready) => ({ app, agent, desk } = ready),
+);
 
 /** Places passes by the rule that the agent's screen uses. */
 const placed = (trip: TripDto, barcodes: ReadBarcodeDto[]) =>

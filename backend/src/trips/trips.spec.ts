@@ -5,13 +5,9 @@ import {
 } from '@travel-booking/contract';
 import { bookingFixtures } from '../../test/support/booking-fixtures';
 import { catalogFixtures } from '../../test/support/catalog-fixtures';
+import type { TestApp, TestPerson } from '../../test/support/test-app';
 import {
-  startTestApp,
-  type TestApp,
-  type TestPerson,
-} from '../../test/support/test-app';
-import {
-  ticketFixtures,
+  withTicketDesk,
   type TicketFixtures,
 } from '../../test/support/ticket-fixtures';
 import { Booking } from '../bookings/booking.entity';
@@ -23,13 +19,8 @@ let app: TestApp;
 let agent: TestPerson;
 let desk: TicketFixtures;
 
-beforeAll(async () => {
-  app = await startTestApp({ now: NOW });
-  agent = await app.signIn('agent');
-  desk = ticketFixtures(app, agent);
-});
+withTicketDesk(NOW, (ready) => ({ app, agent, desk } = ready));
 afterEach(() => app.clock.set(NOW));
-afterAll(() => app.close());
 
 const hawaii = {
   product: { type: 'flight_hotel', nights: 3, companionEligible: true },

@@ -6,7 +6,7 @@ import type {
 } from '@travel-booking/contract';
 import { bookingFixtures, type BookingOrder } from './booking-fixtures';
 import { catalogFixtures, type CatalogFixtures } from './catalog-fixtures';
-import type { TestApp, TestPerson } from './test-app';
+import { startTestApp, type TestApp, type TestPerson } from './test-app';
 
 type Sale = Parameters<CatalogFixtures['trip']>[0];
 
@@ -85,3 +85,21 @@ export function ticketFixtures(app: TestApp, agent: TestPerson) {
 }
 
 export type TicketFixtures = ReturnType<typeof ticketFixtures>;
+
+/** Gives a test file a server whose clock starts at `now`, an agent and that agent's fixtures. */
+export function withTicketDesk(
+  now: string | undefined,
+  take: (ready: {
+    app: TestApp;
+    agent: TestPerson;
+    desk: TicketFixtures;
+  }) => void,
+) {
+  let app: TestApp;
+  beforeAll(async () => {
+    app = await startTestApp({ now });
+    const agent = await app.signIn('agent');
+    take({ app, agent, desk: ticketFixtures(app, agent) });
+  });
+  afterAll(() => app.close());
+}

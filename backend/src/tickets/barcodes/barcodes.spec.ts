@@ -2,10 +2,12 @@ import {
   BARCODE_FORMATS,
   BARCODE_LIMITS,
   DAY_MS,
+  MINUTE_MS,
   type ReadBarcodeDto,
 } from '@travel-booking/contract';
 import fc from 'fast-check';
 import { createHash } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 import sharp from 'sharp';
 import {
   boardingPassText,
@@ -13,15 +15,12 @@ import {
   pdfOf,
   screenshotOf,
 } from '../../../test/support/barcode-files';
+import type { TestApp, TestPerson } from '../../../test/support/test-app';
 import {
-  startTestApp,
-  type TestApp,
-  type TestPerson,
-} from '../../../test/support/test-app';
-import {
-  ticketFixtures,
+  withTicketDesk,
   type TicketFixtures,
 } from '../../../test/support/ticket-fixtures';
+import { BarcodeEngine } from './barcode-engine';
 import { toGrey } from './engine/grey-image';
 import { scan } from './engine/scan';
 
@@ -29,12 +28,7 @@ let app: TestApp;
 let agent: TestPerson;
 let desk: TicketFixtures;
 
-beforeAll(async () => {
-  app = await startTestApp();
-  agent = await app.signIn('agent');
-  desk = ticketFixtures(app, agent);
-});
-afterAll(() => app.close());
+withTicketDesk(undefined, (ready) => ({ app, agent, desk } = ready));
 
 const LEG = { from: 'HND', to: 'CTS', flight: 'NH 51', dayOfYear: 45 };
 const PASS = boardingPassText('SATO/HANAMS', LEG);
@@ -212,6 +206,17 @@ describe('refusing', () => {
     sharp({ create: { width, height, channels: 3, background: 'white' } })
       .png({ compressionLevel: 1 })
       .toBuffer();
+  const sheetOf = async (count: number) =>
+    sharp(
+      await Promise.all(
+        Array.from({ length: count }, (_, index) =>
+          drawCode('QR', `TICKET ${1000 + index}`, { scale: 2 }),
+        ),
+      ),
+      { join: { across: 9, background: 'white' } },
+    )
+      .png()
+      .toBuffer();
   const stored = async () => (await app.db.query('select from barcode')).length;
 
   it.each<[string, number, string, () => Promise<Buffer>]>([
@@ -255,6 +260,7 @@ describe('refusing', () => {
     ],
     ['over 50 megapixels', 413, 'too_many_pixels', () => blank(10_000, 5001)],
     ['over 20 pages', 413, 'too_many_pages', () => pdfOf(Array(21).fill([]))],
+    ['over 80 codes', 413, 'too_many_codes', () => sheetOf(81)],
   ])('%s', async (_what, status, code, file) => {
     const before = await stored();
     expect((await desk.upload(await file())).body).toMatchObject({
@@ -262,6 +268,51 @@ describe('refusing', () => {
       code,
     });
     expect(await stored()).toBe(before);
+  });
+
+  it('but not exactly 80 codes', async () => {
+    expect(await desk.read(await sheetOf(80))).toHaveLength(80);
+  });
+
+  it('a file that takes over a minute, and reads the next one', async () => {
+    const slowFile = await pdfOf(Array(20).fill([]));
+    const realTimeout = AbortSignal.timeout.bind(AbortSignal);
+    const timeout = jest
+      .spyOn(AbortSignal, 'timeout')
+      .mockImplementationOnce(() => realTimeout(500));
+    const before = await stored();
+
+    const { body } = await desk.upload(slowFile).expect(422);
+
+    expect(timeout).toHaveBeenCalledWith(MINUTE_MS);
+    timeout.mockRestore();
+    expect(body.fields).toEqual({ file: 'reading_too_slow' });
+    expect(await stored()).toBe(before);
+    await expectToCarry(await desk.paste(PASS, 'QR'), 'QR', PASS);
+  });
+
+  it('a job behind 16 that wait, and finishes those', async () => {
+    const engine = app.get(BarcodeEngine);
+    const job = {
+      kind: 'payload',
+      format: 'QR',
+      payload: Buffer.from('A'),
+    } as const;
+
+    const outcomes = await Promise.allSettled(
+      Array.from({ length: 60 }, () => engine.run(job)),
+    );
+
+    const refusals = outcomes.filter((one) => one.status === 'rejected');
+    const taken = outcomes.length - refusals.length;
+    // Those that a thread took up at once never waited.
+    expect(taken).toBeGreaterThanOrEqual(16);
+    expect(taken).toBeLessThanOrEqual(
+      16 + Math.ceil(availableParallelism() / 4),
+    );
+    for (const { reason } of refusals)
+      expect([reason.statusCode, reason.code]).toEqual([429, 'barcodes_busy']);
+    expect(await engine.run(job)).toHaveLength(1);
   });
 
   it('text that does not fit the format', async () => {
