@@ -1,4 +1,7 @@
 import { argon2id, hash, verify } from 'argon2';
+import { nativeWorkQueue } from '../common/native-work';
+
+const inTurn = nativeWorkQueue();
 
 const COST = {
   type: argon2id,
@@ -13,7 +16,7 @@ function asTyped(password: string): string {
 }
 
 export function hashPassword(password: string): Promise<string> {
-  return hash(asTyped(password), COST);
+  return inTurn(() => hash(asTyped(password), COST));
 }
 
 /** Takes as long for an address with no password, so timing tells nobody who has one. */
@@ -21,7 +24,8 @@ export async function passwordMatches(
   passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, asTyped(password));
+  if (passwordHash)
+    return inTurn(() => verify(passwordHash, asTyped(password)));
   await hashPassword(password);
   return false;
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { DAY_MS, type SignedOutCode } from '@travel-booking/contract';
+import { randomUUID } from 'node:crypto';
 import type { SessionActor } from '../common/access';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -8,6 +9,7 @@ import { Scheduler } from '../common/scheduler';
 import { Settings } from '../common/settings';
 import { Broadcast } from '../database/broadcast';
 import { Database } from '../database/database';
+import { writeRows } from '../database/write-rows';
 import type { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 import { Session } from './session.entity';
@@ -62,9 +64,13 @@ export class SessionsService {
   /** Returns the new session's token. */
   async open(user: User): Promise<string> {
     const expiresAt = this.clock.after(this.settings.sessionDays * DAY_MS);
-    const session = await this.db.transaction(async (em) =>
-      em.create(Session, { userId: user.id, expiresAt, revoked: false }),
-    );
+    const session = {
+      id: randomUUID(),
+      userId: user.id,
+      expiresAt,
+      revoked: false,
+    };
+    await writeRows(this.db, Session, [session]);
     return this.jwt.sign({
       sub: user.authId,
       sid: session.id,

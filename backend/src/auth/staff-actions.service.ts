@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import { StaffAction } from './staff-action.entity';
 
 @Injectable()
 export class StaffActionsService {
@@ -20,17 +19,16 @@ export class StaffActionsService {
   ): Promise<void> {
     if (method === 'GET' || method === 'HEAD') return;
     const id = randomUUID();
-    await this.db.em.insert(StaffAction, {
-      id,
-      userId: actor.id,
-      request: `${method} ${path}`,
-      requestedAt: this.clock.now(),
-    });
+    await this.db.query(
+      'insert into staff_action (id, user_id, request, requested_at) values ($1, $2, $3, $4)',
+      [id, actor.id, `${method} ${path}`, this.clock.now()],
+    );
     response?.once('finish', () =>
       this.db.afterCommit(() =>
-        this.db.em.nativeUpdate(StaffAction, id, {
-          status: response.statusCode,
-        }),
+        this.db.query('update staff_action set status = $2 where id = $1', [
+          id,
+          response.statusCode,
+        ]),
       ),
     );
   }

@@ -1,6 +1,9 @@
 import { MAX_PICTURE_WIDTH } from '@travel-booking/contract';
 import type { Sharp } from 'sharp';
 import { ApiError } from '../common/api-error';
+import { nativeWorkQueue } from '../common/native-work';
+
+const inTurn = nativeWorkQueue();
 
 const MAX_MEGAPIXELS = 110;
 const PLACEHOLDER_SIDE = 20;
@@ -45,6 +48,10 @@ async function open(bytes: Buffer): Promise<Sharp> {
 /** Turns an upload upright, caps its size and drops all metadata, the GPS position included. */
 export async function preparePicture(upload: Buffer): Promise<PreparedPicture> {
   checkFormat(upload);
+  return inTurn(() => convert(upload));
+}
+
+async function convert(upload: Buffer): Promise<PreparedPicture> {
   const { data: jpeg, info } = await (
     await open(upload)
   )
@@ -82,8 +89,8 @@ export async function resizePicture(
   jpeg: Buffer,
   width: number,
 ): Promise<Buffer> {
-  return (await open(jpeg))
+  const picture = (await open(jpeg))
     .resize({ width, withoutEnlargement: true })
-    .webp({ quality: 82, effort: 2 })
-    .toBuffer();
+    .webp({ quality: 82, effort: 2 });
+  return inTurn(() => picture.toBuffer());
 }

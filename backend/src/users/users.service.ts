@@ -8,9 +8,10 @@ import {
   type UserDto,
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
-import { invalidInput } from '../common/api-error';
+import { invalidInput, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { readRows } from '../database/read-rows';
 import { User } from './user.entity';
 
 const NO_PUSH = { pushToken: null, pushSessionId: null };
@@ -52,16 +53,21 @@ export class UsersService {
     private readonly clock: Clock,
   ) {}
 
-  get(id: string): Promise<User> {
-    return this.db.em.findOneOrFail(User, id);
+  async get(id: string): Promise<Readonly<User>> {
+    const [user] = await readRows(this.db, User, 'where id = $1', [id]);
+    if (!user) throw notFound('account');
+    return user;
   }
 
-  findByEmail(email: string): Promise<User | null> {
-    return this.db.em.findOne(User, { email: email.toLowerCase() });
+  async findByEmail(email: string): Promise<Readonly<User> | null> {
+    const [user = null] = await readRows(this.db, User, 'where email = $1', [
+      email.toLowerCase(),
+    ]);
+    return user;
   }
 
   /** A new account has no password: nobody can enter it until the address is proved. */
-  findOrCreateByEmail(email: string): Promise<User> {
+  findOrCreateByEmail(email: string): Promise<Readonly<User>> {
     return this.db.transaction(async (em) => {
       const known = await this.findByEmail(email);
       if (known) return known;
@@ -93,7 +99,7 @@ export class UsersService {
       // The phone's last user may have signed out where the server couldn't be told.
       if (pushToken)
         await em.nativeUpdate(User, { pushToken, id: { $ne: id } }, NO_PUSH);
-      const user = em.assign(await this.get(id), changes, {
+      const user = em.assign(await em.findOneOrFail(User, id), changes, {
         ignoreUndefined: true,
       });
       if (pushToken !== undefined) user.pushSessionId = sessionId;
@@ -137,8 +143,8 @@ export class UsersService {
       Pick<User, 'role' | 'passwordHash' | 'locale' | 'deletionRequestedAt'>
     >,
   ): Promise<User> {
-    return this.db.transaction(async () =>
-      Object.assign(await this.get(id), changes),
+    return this.db.transaction(async (em) =>
+      Object.assign(await em.findOneOrFail(User, id), changes),
     );
   }
 }
