@@ -1,4 +1,9 @@
-const transform = { '\\.ts$': '@swc/jest' };
+const { readFileSync } = require('node:fs');
+
+// With import() turned into require(), V8 compiles each library once for all of a worker's files.
+const swc = JSON.parse(readFileSync(`${__dirname}/.swcrc`, 'utf8'));
+swc.module.ignoreDynamic = false;
+const transform = { '\\.ts$': ['@swc/jest', { ...swc, swcrc: false }] };
 
 const onEmbedded = { testMatch: ['**/*.spec.ts'] };
 const onServer = {
@@ -10,6 +15,7 @@ const onServer = {
 module.exports = {
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
+  testSequencer: './backend/test/support/longest-first.js',
   projects: [
     { displayName: 'rules', rootDir: 'contract', roots: ['src'], transform },
     {
@@ -18,7 +24,8 @@ module.exports = {
       roots: ['src', 'test'],
       ...(process.env.TEST_DATABASE_URL ? onServer : onEmbedded),
       transform,
-      globalSetup: '<rootDir>/test/support/create-blank-database.js',
+      globalSetup: '<rootDir>/test/support/create-templates.js',
+      testEnvironment: '<rootDir>/test/support/server-environment.js',
       moduleNameMapper: {
         '^@travel-booking/contract$': '<rootDir>/../contract/src',
       },

@@ -75,6 +75,11 @@ test('an editor publishes an article with a picture and a chip, and a guest goes
   const path = `/staff/articles/${articleIdOf(page)}`;
   const first = await editor.get(path);
   await page.reload();
+  // A draft's picture is served only to staff.
+  await expect(textArea(page).locator('figure img')).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
   await textArea(page)
     .locator('p')
     .first()

@@ -39,7 +39,6 @@ function tally<Report>(
 }
 
 async function jest(
-  nodeFlags: string[],
   options: string[],
   env: Record<string, string> = {},
 ): Promise<Tally> {
@@ -52,23 +51,16 @@ async function jest(
     `--outputFile=${file}`,
     ...options,
   ];
-  const succeeded = await runNode([...nodeFlags, ...args], env);
+  const succeeded = await runNode(args, env);
   return tally<Record<string, number>>(file, succeeded, (report) => ({
     passed: report.numPassedTests,
     failed: report.numTotalTests - report.numPassedTests,
   }));
 }
 
-// PGlite loads parts of itself with import().
-const WITH_IMPORT = ['--experimental-vm-modules', '--no-warnings'];
-
 const SUITES: Record<string, () => Promise<Tally>> = {
-  server: () => jest(WITH_IMPORT, []),
-  app: () =>
-    jest(
-      ['--no-experimental-vm-modules'],
-      ['--config=frontend/jest.config.js'],
-    ),
+  server: () => jest([]),
+  app: () => jest(['--config=frontend/jest.config.js']),
   browser: async () => {
     const file = join(reports, 'playwright.json');
     const args = [
@@ -92,7 +84,7 @@ const SUITES: Record<string, () => Promise<Tally>> = {
   postgres: async () => {
     const postgres = await startPostgres({ fsync: 'off' });
     try {
-      return await jest(WITH_IMPORT, ['--selectProjects=api'], {
+      return await jest(['--selectProjects=api'], {
         TEST_DATABASE_URL: postgres.url,
       });
     } finally {

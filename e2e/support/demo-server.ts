@@ -1,9 +1,14 @@
 import type { Role, SessionDto } from '@travel-booking/contract';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { cpSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { TestClock } from '../../backend/test/support/test-clock';
 import { freePort } from '../../scripts/free-port';
+
+const {
+  keepEngineCompiled,
+} = require('../../backend/test/support/keep-engine-compiled');
 
 /** A file of the built backend, such as `mail/mail.service`. */
 export const built = (file: string) => require(`../../backend/dist/${file}.js`);
@@ -19,7 +24,8 @@ export async function startDemoServer({
   empty?: boolean;
 }) {
   const dataDir = await mkdtemp(join(tmpdir(), 'travel-booking-e2e-'));
-  if (copyOf) await cp(copyOf, dataDir, { recursive: true });
+  if (copyOf) cpSync(copyOf, dataDir, { recursive: true });
+  await keepEngineCompiled();
   const clock = new TestClock();
   const env = {
     PORT: String(await freePort()),

@@ -1,7 +1,8 @@
 import type { Type } from '@nestjs/common';
 import type { Locale, Role } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { cpSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
@@ -30,11 +31,14 @@ export interface TestAppOptions {
 }
 
 /** A database of its own on the server that `npm run test:postgres` started. */
-export async function createServerDatabase(serverUrl: string) {
+export async function createServerDatabase(
+  serverUrl: string,
+  template: 'template1' | 'migrated' = 'template1',
+) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const client = new Client(serverUrl);
   await client.connect();
-  await client.query(`create database ${name}`);
+  await client.query(`create database ${name} template ${template}`);
   await client.end();
   return new URL(`/${name}`, serverUrl).href;
 }
@@ -49,14 +53,21 @@ export async function startTestApp({
 }: TestAppOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'travel-booking-test-'));
   const serverUrl = process.env.TEST_DATABASE_URL;
+  const { BLANK_DATABASE, MIGRATED_DATABASE } = process.env;
   if (!serverUrl)
-    await cp(process.env.BLANK_DATABASE!, join(dataDir, 'postgres'), {
-      recursive: true,
-    });
+    cpSync(
+      (dump ? BLANK_DATABASE : MIGRATED_DATABASE)!,
+      join(dataDir, 'postgres'),
+      {
+        recursive: true,
+      },
+    );
   const settings = readSettings(mode, {
     PORT: String(await freePort()),
     DATA_DIR: dataDir,
-    DATABASE_URL: serverUrl && (await createServerDatabase(serverUrl)),
+    DATABASE_URL:
+      serverUrl &&
+      (await createServerDatabase(serverUrl, dump ? 'template1' : 'migrated')),
     // debug adds error messages to the log.
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     SESSION_DAYS: '3650',

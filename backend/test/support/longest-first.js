@@ -1,0 +1,10 @@
+const { default: Sequencer } = require('@jest/test-sequencer');
+
+const isLong = ({ path }) => path.includes('generated-requests');
+
+/** A fresh clone has no timings, so Jest goes by file size and would leave the longest run for last. */
+module.exports = class LongestFirst extends Sequencer {
+  sort(tests) {
+    return super.sort(tests).sort((a, b) => isLong(b) - isLong(a));
+  }
+};
