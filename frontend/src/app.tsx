@@ -10,7 +10,6 @@ import {
 import { ErrorBoundary } from './components/error-boundary';
 import { ConfirmHost, LoadingState, ToastHost } from './components/ui';
 import { useLocale } from './hooks/use-format';
-import { useFreshUser } from './hooks/use-fresh-user';
 import { RootNavigator } from './navigation/root-navigator';
 import { AREAS } from './navigation/routes';
 import { watchConnectivity } from './services/device/connectivity';
@@ -19,6 +18,7 @@ import { setPageLanguage } from './services/device/page';
 import { takeGrantFromLaunch } from './services/device/sign-in-page';
 import { errorText } from './services/error-text';
 import { persistOptions, queryClient } from './services/query-client';
+import { openSavedTrips } from './stores/saved-trips.store';
 import { registerWipe } from './stores/session.store';
 import { redeemGrant } from './stores/sign-in';
 import { showToast } from './stores/toast.store';
@@ -29,6 +29,8 @@ AppState.addEventListener('change', (state) =>
   focusManager.setFocused(state === 'active'),
 );
 for (const { wipe } of AREAS) if (wipe) registerWipe(wipe);
+// Storage is read while the first screen is drawn, so that the next ticket is there at once.
+void openSavedTrips();
 
 const launchGrant = takeGrantFromLaunch();
 const launchSignIn =
@@ -42,7 +44,6 @@ function Content(): ReactElement {
   const [signingIn, setSigningIn] = useState(Boolean(launchSignIn));
   useEffect(() => void launchSignIn?.then(() => setSigningIn(false)), []);
   useEffect(() => setPageLanguage(locale), [locale]);
-  useFreshUser();
   return signingIn ? <LoadingState /> : <RootNavigator />;
 }
 

@@ -1,8 +1,9 @@
 import { type Format, FORMATS, type Locale } from '@travel-booking/contract';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { currentLocale, watchLocale } from '../services/i18n';
 
 export function useLocale(): Locale {
-  return useTranslation().i18n.language as Locale;
+  return useSyncExternalStore(watchLocale, currentLocale);
 }
 
 export function useFormat(): Format {

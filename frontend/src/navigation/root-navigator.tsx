@@ -5,11 +5,14 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect, useState } from 'react';
+import { AfterFirstFrame } from '../components/ui';
+import { useFreshUser } from '../hooks/use-fresh-user';
 import { noteScreens, restoreScreens } from '../services/device/outside-page';
 import { useSession } from '../stores/session.store';
 import { colors } from '../styles';
 import { Gate } from './gate';
 import { linking } from './linking';
+import { DETACH_COVERED_SCREENS, pageLayout } from './page';
 import { AREAS, type RootParams, ROUTES } from './routes';
 import { Tabs } from './tabs';
 
@@ -25,13 +28,37 @@ const THEME = {
   },
 };
 
-// Without `flex` a screen on the web grows with its content instead of scrolling.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  detachPreviousScreen: DETACH_COVERED_SCREENS,
+  // Without `flex` a screen on the web grows with its content instead of scrolling.
+  cardStyle: { flex: 1 },
+};
+
+// Made once, since a screen is drawn again whenever its function changes.
+const SCREENS = Object.entries(ROUTES).map(
+  ([name, { access, screen: Content }]) => (
+    <Stack.Screen key={name} name={name}>
+      {() => (
+        <Gate access={access}>
+          <Content />
+        </Gate>
+      )}
+    </Stack.Screen>
+  ),
+);
 
 function Background({ useWork }: { useWork: () => void }): null {
   useWork();
   return null;
 }
+
+const BACKGROUND = [
+  useFreshUser,
+  ...AREAS.map((area) => area.useBackground),
+].map(
+  (useWork, index) => useWork && <Background key={index} useWork={useWork} />,
+);
 
 export function RootNavigator(): ReactElement {
   const navigation = useNavigationContainerRef<RootParams>();
@@ -66,23 +93,11 @@ export function RootNavigator(): ReactElement {
         setReady(true);
       }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={pageLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {Object.entries(ROUTES).map(([name, { access, screen: Content }]) => (
-          <Stack.Screen key={name} name={name}>
-            {() => (
-              <Gate access={access}>
-                <Content />
-              </Gate>
-            )}
-          </Stack.Screen>
-        ))}
+        {SCREENS}
       </Stack.Navigator>
-      {ready &&
-        AREAS.map(
-          ({ useBackground }, index) =>
-            useBackground && <Background key={index} useWork={useBackground} />,
-        )}
+      {ready && <AfterFirstFrame>{BACKGROUND}</AfterFirstFrame>}
     </NavigationContainer>
   );
 }

@@ -2,14 +2,14 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Tappable, Text } from '../components/ui';
 import type { TabName } from '../hooks/use-navigation';
 import { colors, radius, readable, spacing } from '../styles';
 import type { Tab } from './area';
+import { pageLayout } from './page';
 import { accountTab } from './routes/account.routes';
 import { articlesTab } from './routes/articles.routes';
 import { messagesTab } from './routes/messages.routes';
@@ -42,17 +42,16 @@ const TABS: Record<TabName, Tab & { icon: IconName; activeIcon: IconName }> = {
 export const TAB_NAMES = Object.keys(TABS) as TabName[];
 
 const Navigator = createBottomTabNavigator();
-const UNPAINTED = { contentVisibility: 'hidden' } as ViewStyle;
 const useNoBadge = (): number => 0;
 
-function TabButton({
+const TabButton = memo(function TabButton({
   name,
   active,
-  onPress,
+  open,
 }: {
   name: TabName;
   active: boolean;
-  onPress: () => void;
+  open: (name: TabName) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const { icon, activeIcon, useBadge = useNoBadge } = TABS[name];
@@ -65,7 +64,7 @@ function TabButton({
       aria-label={
         count ? t('common.withUnread', { label, unread: count }) : label
       }
-      onPress={onPress}
+      onPress={() => open(name)}
       style={styles.tab}
     >
       <View>
@@ -98,7 +97,7 @@ function TabButton({
       </Text>
     </Tappable>
   );
-}
+});
 
 function TabBar({
   state,
@@ -113,23 +112,10 @@ function TabBar({
             key={key}
             name={name as TabName}
             active={index === state.index}
-            onPress={() => navigation.navigate(name)}
+            open={navigation.navigate}
           />
         ))}
       </View>
-    </View>
-  );
-}
-
-/** In a browser a tab stays behind the open one, where it would still be painted and reached by keyboard. */
-function TabPage({ children }: { children: ReactNode }): ReactElement {
-  const route = useRoute();
-  const inert = useNavigationState(
-    ({ routes, index }) => routes[index].key !== route.key,
-  );
-  return (
-    <View {...{ inert }} style={[styles.page, inert && UNPAINTED]}>
-      {children}
     </View>
   );
 }
@@ -138,7 +124,7 @@ export function Tabs(): ReactElement {
   return (
     <Navigator.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenLayout={pageLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (
@@ -153,7 +139,6 @@ export function Tabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
   bar: {
     borderTopWidth: 1,
     borderTopColor: colors.divider,

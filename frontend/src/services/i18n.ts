@@ -1,9 +1,9 @@
 import type { Locale } from '@travel-booking/contract';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '../locales/en';
 import { ja } from '../locales/ja';
+import { deviceLanguage } from './device/language';
 import { secrets } from './device/secrets';
 
 declare module 'i18next' {
@@ -22,7 +22,7 @@ export const i18n = createInstance().use(initReactI18next);
 
 void i18n.init({
   resources: { en: { translation: en }, ja: { translation: ja } },
-  lng: toLocale(secrets.read(LOCALE_KEY) ?? getLocales()[0]?.languageCode),
+  lng: toLocale(secrets.read(LOCALE_KEY) ?? deviceLanguage()),
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },
@@ -30,6 +30,11 @@ void i18n.init({
 
 export function currentLocale(): Locale {
   return toLocale(i18n.language);
+}
+
+export function watchLocale(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
 }
 
 /** Switches the app's language, and keeps the choice on this device. */

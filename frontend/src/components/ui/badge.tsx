@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, spacing } from '../../styles';
+import { colors, radius, spacing, stylesFor } from '../../styles';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -18,10 +18,10 @@ export function Badge({
   tone = 'neutral',
   icon,
 }: BadgeProps): ReactElement {
-  const { fill, ink } = TONES[tone];
+  const { ink } = TONES[tone];
   return (
     <Row style={styles.frame}>
-      <Row gap="xs" style={[styles.badge, { backgroundColor: colors[fill] }]}>
+      <Row gap="xs" style={[styles.badge, fills[tone]]}>
         {icon && <Icon name={icon} size={14} color={ink} />}
         <Text variant="caption" bold color={ink}>
           {label}
@@ -30,6 +30,10 @@ export function Badge({
     </Row>
   );
 }
+
+const fills = stylesFor(TONES, ({ fill }) => ({
+  backgroundColor: colors[fill],
+}));
 
 const styles = StyleSheet.create({
   frame: { maxWidth: '100%' },

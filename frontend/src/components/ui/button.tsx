@@ -5,7 +5,14 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { type ColorName, colors, radius, sizes, spacing } from '../../styles';
+import {
+  type ColorName,
+  colors,
+  radius,
+  sizes,
+  spacing,
+  stylesFor,
+} from '../../styles';
 import { Icon, type IconName } from './icon';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -46,7 +53,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactElement {
-  const { fill, edge, ink } = VARIANTS[variant];
+  const { fill, ink } = VARIANTS[variant];
   return (
     <Tappable
       {...props}
@@ -55,7 +62,7 @@ export function Button({
       disabled={disabled || busy}
       style={[
         styles.button,
-        { backgroundColor: colors[fill], borderColor: colors[edge] },
+        looks[variant],
         compact && styles.compact,
         fill === 'transparent' && styles.bare,
         disabled && styles.disabled,
@@ -78,6 +85,11 @@ export function Button({
     </Tappable>
   );
 }
+
+const looks = stylesFor(VARIANTS, ({ fill, edge }) => ({
+  backgroundColor: colors[fill],
+  borderColor: colors[edge],
+}));
 
 const styles = StyleSheet.create({
   button: {

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
 import {
   type ColorName,
@@ -23,7 +23,7 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds an icon carries the accessible name. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 22,
   color = 'text',
@@ -42,4 +42,4 @@ export function Icon({
       style={{ width: size, height, lineHeight: height }}
     />
   );
-}
+});

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, spacing, type SpacingName, stylesFor } from '../../styles';
 
 interface BoxProps extends ViewProps {
   gap?: SpacingName | 'none';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof aligned;
+  justify?: keyof typeof justified;
   /** Takes the room left over in its parent. */
   grow?: boolean;
 }
@@ -23,8 +23,8 @@ export function Column({
       {...props}
       style={[
         gaps[gap],
-        align === 'center' ? styles.centred : align && { alignItems: align },
-        justify && { justifyContent: justify },
+        align && aligned[align],
+        justify && justified[justify],
         grow && styles.grow,
         style,
       ]}
@@ -59,8 +59,23 @@ const gaps = stylesFor({ ...spacing, none: 0 }, (size) => ({
   columnGap: size,
 }));
 
+const aligned = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justified = StyleSheet.create({
+  'flex-start': { justifyContent: 'flex-start' },
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+  'space-evenly': { justifyContent: 'space-evenly' },
+});
+
 const styles = StyleSheet.create({
-  centred: { alignItems: 'center' },
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },

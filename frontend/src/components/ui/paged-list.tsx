@@ -47,6 +47,7 @@ export function PagedList<Item>({
   return (
     <FlatList
       {...refresh}
+      testID="list"
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
@@ -77,8 +78,9 @@ export function PagedList<Item>({
       }
       onEndReachedThreshold={1.5}
       windowSize={7}
+      initialNumToRender={gap === 'none' ? 12 : 4}
       // A batch is drawn in one go, and ten picture cards would stall the scroll.
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={gap === 'none' ? 6 : 2}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -2,7 +2,9 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
@@ -55,19 +57,25 @@ export function usePinnedBar(): {
   scrollProps: ScrollViewProps;
   bar: ReactElement | null;
 } {
-  const [offered, offer] = useState<PictureBar | null>(null);
-  const [scrolledPast, setScrolledPast] = useState(false);
-  const pinned = scrolledPast && offered !== null;
+  // Held outside state until it is needed, so that an offer doesn't draw the screen again.
+  const offered = useRef<PictureBar | null>(null);
+  const scrolled = useRef(0);
+  const [shown, setShown] = useState<PictureBar | null>(null);
+  const offer = useCallback((bar: PictureBar | null) => {
+    offered.current = bar;
+    setShown(bar && scrolled.current > bar.offset ? bar : null);
+  }, []);
+  const pinned = shown !== null;
   return {
-    pinning: useMemo(() => ({ pinned, offer }), [pinned]),
-    scrollProps: offered
-      ? {
-          scrollEventThrottle: 32,
-          onScroll: ({ nativeEvent }) =>
-            setScrolledPast(nativeEvent.contentOffset.y > offered.offset),
-        }
-      : {},
-    bar: pinned ? <PinnedBar {...offered} /> : null,
+    pinning: useMemo(() => ({ pinned, offer }), [pinned, offer]),
+    scrollProps: {
+      scrollEventThrottle: 32,
+      onScroll: ({ nativeEvent }) => {
+        scrolled.current = nativeEvent.contentOffset.y;
+        offer(offered.current);
+      },
+    },
+    bar: shown && <PinnedBar {...shown} />,
   };
 }
 

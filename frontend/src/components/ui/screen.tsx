@@ -22,6 +22,8 @@ export interface ScreenProps extends Omit<HeaderProps, 'variant'> {
   header?: HeaderProps['variant'] | 'none';
   /** Stays in view below the header. */
   top?: ReactNode;
+  /** Comes before the children, and is drawn at once where a tab's children wait a frame. */
+  lead?: ReactNode;
   /** Stays in view at the foot, above the keyboard. */
   footer?: ReactNode;
   /** Turn off when the content is a list that scrolls itself. */
@@ -40,6 +42,7 @@ export function Screen({
   children,
   header,
   top,
+  lead,
   footer,
   scroll = true,
   padded = scroll && header !== 'none',
@@ -54,9 +57,14 @@ export function Screen({
   const { pinning, scrollProps, bar } = usePinnedBar();
   usePageTitle(headerProps.title);
 
-  const body = inTab ? <AfterFirstFrame>{children}</AfterFirstFrame> : children;
+  const body = (
+    <>
+      {lead}
+      {inTab ? <AfterFirstFrame>{children}</AfterFirstFrame> : children}
+    </>
+  );
   const variant = header ?? (inTab ? 'large' : 'bar');
-  const column = [readable, wide && styles.wide];
+  const column = [styles.readable, wide && styles.wide];
   const content = [column, styles.content, padded && styles.padded];
   const offline = offlineMessage !== null && (
     <OfflineBanner message={offlineMessage} />
@@ -83,7 +91,7 @@ export function Screen({
         {top ? <View style={column}>{top}</View> : null}
         {scroll ? (
           <ScrollView
-            {...scrollProps}
+            {...(variant === 'none' && scrollProps)}
             // Lets a keyboard scroll a page that has nothing to focus.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -109,6 +117,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  readable,
   wide: { maxWidth: sizes.wideWidth },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   content: { flexGrow: 1 },
