@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 /** Sales and fees follow the agency's calendar. */
 export const AGENCY_ZONE = 'Asia/Tokyo';
@@ -45,6 +45,20 @@ export function dateInZone(instant: Date, zone: string): string {
     numberingSystem: 'latn',
     outputCalendar: 'gregory',
   });
+}
+
+/**
+ * A date whose UTC fields are what clocks in `zone`, or the device's own, show at `instant`.
+ * Only other zones than those two need `Intl`, which is slow to start on a phone.
+ */
+export function wallClock(instant: string | number, zone?: string): Date {
+  const moment = new Date(instant);
+  const utcMs = moment.getTime();
+  if (zone === AGENCY_ZONE) return new Date(utcMs + JAPAN_OFFSET_MS);
+  const minutesAhead = zone
+    ? IANAZone.create(zone).offset(utcMs)
+    : -moment.getTimezoneOffset();
+  return new Date(utcMs + minutesAhead * MINUTE_MS);
 }
 
 /** The instant at which clocks in `zone` show `time` (`HH:mm`) on `date`. */

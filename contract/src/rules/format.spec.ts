@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DateTime } from 'luxon';
 import { FORMATS } from './format';
 
 const { en, ja } = FORMATS;
@@ -42,6 +43,31 @@ test('a time shows in its own zone, across a daylight-saving change', () => {
   );
   expect(ja.dateTime('2027-03-14T07:30:00Z', 'Pacific/Honolulu')).toBe(
     '3月13日(土) 21:30',
+  );
+});
+
+test('dates and times agree with Luxon in any zone, the device’s too', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 0, max: Date.parse('2100-01-01') }),
+      fc.constantFrom(
+        undefined,
+        'Asia/Tokyo',
+        'Asia/Kathmandu',
+        'Europe/London',
+        'Pacific/Kiritimati',
+      ),
+      (instant, zone) => {
+        const moment = DateTime.fromMillis(instant, { zone, locale: 'en-US' });
+        expect(en.dateTime(instant, zone)).toBe(
+          moment.toFormat('ccc d LLL HH:mm'),
+        );
+        expect(en.fullDate(moment.toISODate()!)).toBe(
+          moment.toFormat('ccc d LLL yyyy'),
+        );
+      },
+    ),
+    { seed: 1 },
   );
 });
 

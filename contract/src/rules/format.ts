@@ -1,10 +1,10 @@
 import type { Locale } from '../common/locale';
-import { DateTime } from 'luxon';
+import { wallClock } from './calendar';
 
 // Names come from these tables, not from Intl, so every phone and browser reads alike.
 const WEEKDAYS = {
-  en: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
-  ja: ['月', '火', '水', '木', '金', '土', '日'],
+  en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+  ja: ['日', '月', '火', '水', '木', '金', '土'],
 };
 const MONTHS = [
   'January',
@@ -22,10 +22,8 @@ const MONTHS = [
 ];
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
-const calendarDay = (date: string): DateTime =>
-  DateTime.fromISO(date, { zone: 'utc' });
-const inZone = (instant: string | number, zone?: string): DateTime =>
-  DateTime.fromJSDate(new Date(instant), { zone });
+// A date or a month parses as UTC midnight, so like a `wallClock` it is read by its UTC fields.
+const calendarDay = (date: string): Date => new Date(date);
 
 export interface Format {
   /** `¥48,600` */
@@ -62,17 +60,19 @@ function createFormat(locale: Locale): Format {
   const ja = locale === 'ja';
   const yen = (amount: number): string =>
     `${amount < 0 ? '−' : ''}¥${String(Math.abs(amount)).replace(/\B(?=(\d{3})+$)/g, ',')}`;
-  const weekday = (day: DateTime): string => WEEKDAYS[locale][day.weekday - 1];
-  const dayAndMonth = (day: DateTime): string =>
+  const weekday = (day: Date): string => WEEKDAYS[locale][day.getUTCDay()];
+  const dayAndMonth = (day: Date): string =>
     ja
-      ? `${day.month}月${day.day}日`
-      : `${day.day} ${MONTHS[day.month - 1]?.slice(0, 3)}`;
-  const withYear = (day: DateTime): string =>
-    ja ? `${day.year}年${dayAndMonth(day)}` : `${dayAndMonth(day)} ${day.year}`;
-  const withWeekday = (day: DateTime, text = dayAndMonth(day)): string =>
+      ? `${day.getUTCMonth() + 1}月${day.getUTCDate()}日`
+      : `${day.getUTCDate()} ${MONTHS[day.getUTCMonth()]?.slice(0, 3)}`;
+  const withYear = (day: Date): string =>
+    ja
+      ? `${day.getUTCFullYear()}年${dayAndMonth(day)}`
+      : `${dayAndMonth(day)} ${day.getUTCFullYear()}`;
+  const withWeekday = (day: Date, text = dayAndMonth(day)): string =>
     ja ? `${text}(${weekday(day)})` : `${weekday(day)} ${text}`;
-  const clock = (moment: DateTime): string =>
-    `${twoDigits(moment.hour)}:${twoDigits(moment.minute)}`;
+  const clock = (moment: Date): string =>
+    `${twoDigits(moment.getUTCHours())}:${twoDigits(moment.getUTCMinutes())}`;
   const date = (value: string): string => withWeekday(calendarDay(value));
 
   return {
@@ -87,8 +87,9 @@ function createFormat(locale: Locale): Format {
     dateRange: (from, to) =>
       from === to ? date(from) : `${date(from)}${ja ? '〜' : ' – '}${date(to)}`,
     month: (value) => {
-      const { year, month } = calendarDay(value);
-      return ja ? `${year}年${month}月` : `${MONTHS[month - 1]} ${year}`;
+      const day = calendarDay(value);
+      const [year, month] = [day.getUTCFullYear(), day.getUTCMonth()];
+      return ja ? `${year}年${month + 1}月` : `${MONTHS[month]} ${year}`;
     },
     nights: (count) => {
       if (count === 0) return ja ? '日帰り' : 'Day trip';
@@ -104,9 +105,9 @@ function createFormat(locale: Locale): Format {
         : '';
       return `${adults} ${adults === 1 ? 'adult' : 'adults'}${young}`;
     },
-    time: (instant, zone) => clock(inZone(instant, zone)),
+    time: (instant, zone) => clock(wallClock(instant, zone)),
     dateTime: (instant, zone) => {
-      const moment = inZone(instant, zone);
+      const moment = wallClock(instant, zone);
       return `${withWeekday(moment)} ${clock(moment)}`;
     },
     duration: (total) => {
