@@ -4,7 +4,7 @@ import { DeletionScreen } from '../../screens/account/deletion-screen';
 import { NotificationSettingsScreen } from '../../screens/account/notification-settings-screen';
 import { ProfileScreen } from '../../screens/account/profile-screen';
 import type { Area, Tab } from '../area';
-import { onDemand } from '../on-demand';
+import { staffScreen } from '../staff-screen';
 
 export type AccountParams = {
   Profile: undefined;
@@ -35,10 +35,7 @@ export const accountArea: Area<AccountParams> = {
     StaffDeletions: {
       path: 'staff/deletions',
       access: 'agent',
-      screen: onDemand(
-        () => import('../../screens/staff'),
-        'DeletionRequestsScreen',
-      ),
+      screen: staffScreen('DeletionRequestsScreen'),
     },
   },
   useBackground: useLanguageSync,

@@ -3,7 +3,7 @@ import { ArticlesScreen } from '../../screens/articles/articles-screen';
 import { localDrafts } from '../../services/local-drafts';
 import { wipeSavedArticles } from '../../services/saved-articles';
 import type { Area, Tab } from '../area';
-import { onDemand } from '../on-demand';
+import { staffScreen } from '../staff-screen';
 
 export type ArticlesParams = {
   Article: { articleId: string };
@@ -11,9 +11,6 @@ export type ArticlesParams = {
   StaffArticle: { articleId: string };
   StaffArticlePreview: { articleId: string };
 };
-
-const staffScreens = (): Promise<typeof import('../../screens/staff')> =>
-  import('../../screens/staff');
 
 export const articlesTab: Tab = { screen: ArticlesScreen };
 
@@ -27,17 +24,17 @@ export const articlesArea: Area<ArticlesParams> = {
     StaffArticles: {
       path: 'staff/articles',
       access: 'editor',
-      screen: onDemand(staffScreens, 'StaffArticlesScreen'),
+      screen: staffScreen('StaffArticlesScreen'),
     },
     StaffArticle: {
       path: 'staff/articles/:articleId',
       access: 'editor',
-      screen: onDemand(staffScreens, 'ArticleEditorScreen'),
+      screen: staffScreen('ArticleEditorScreen'),
     },
     StaffArticlePreview: {
       path: 'staff/articles/:articleId/preview',
       access: 'editor',
-      screen: onDemand(staffScreens, 'ArticlePreviewScreen'),
+      screen: staffScreen('ArticlePreviewScreen'),
     },
   },
   wipe: () => Promise.all([wipeSavedArticles(), localDrafts.clear()]),

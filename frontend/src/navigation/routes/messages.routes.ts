@@ -6,7 +6,7 @@ import { ThreadScreen } from '../../screens/messages/thread-screen';
 import { pushGateway } from '../../services/push-gateway';
 import { wipeOutbox } from '../../stores/outbox.store';
 import type { Area, Tab } from '../area';
-import { onDemand } from '../on-demand';
+import { staffScreen } from '../staff-screen';
 
 export type MessagesParams = {
   Thread: { bookingId: string };
@@ -16,9 +16,6 @@ export type MessagesParams = {
   StaffNotice: { bookingNumber?: string } | undefined;
   StaffSentNotices: undefined;
 };
-
-const staffScreens = (): Promise<typeof import('../../screens/staff')> =>
-  import('../../screens/staff');
 
 export const messagesTab: Tab = {
   screen: MessagesScreen,
@@ -36,22 +33,22 @@ export const messagesArea: Area<MessagesParams> = {
     StaffInbox: {
       path: 'staff/inbox',
       access: 'agent',
-      screen: onDemand(staffScreens, 'InboxScreen'),
+      screen: staffScreen('InboxScreen'),
     },
     StaffThread: {
       path: 'staff/inbox/:bookingId',
       access: 'agent',
-      screen: onDemand(staffScreens, 'InboxThreadScreen'),
+      screen: staffScreen('InboxThreadScreen'),
     },
     StaffNotice: {
       path: 'staff/notice',
       access: 'agent',
-      screen: onDemand(staffScreens, 'NoticeComposerScreen'),
+      screen: staffScreen('NoticeComposerScreen'),
     },
     StaffSentNotices: {
       path: 'staff/notices',
       access: 'agent',
-      screen: onDemand(staffScreens, 'SentNoticesScreen'),
+      screen: staffScreen('SentNoticesScreen'),
     },
   },
   useBackground: useLiveUpdates,

@@ -1,8 +1,7 @@
 import type { CatalogFormParams } from '../../components/staff/catalog';
-import type * as StaffScreens from '../../screens/staff';
 import type { AllotmentKind } from '../../services/staff-catalog-service';
 import type { Access, Area, Route } from '../area';
-import { onDemand } from '../on-demand';
+import { staffScreen, type StaffScreenName } from '../staff-screen';
 
 type AllotmentOwner = { kind: AllotmentKind; ownerId: string };
 
@@ -37,13 +36,13 @@ export type StaffParams = {
 
 function route(
   path: string,
-  screen: keyof typeof StaffScreens,
+  screen: StaffScreenName,
   access: Access = 'agent',
 ): Route {
   return {
     path,
     access,
-    screen: onDemand(() => import('../../screens/staff'), screen),
+    screen: staffScreen(screen),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Area } from '../area';
-import { onDemand } from '../on-demand';
+import { staffScreen } from '../staff-screen';
 
 export type TicketingParams = {
   StaffItinerary: { bookingId: string };
@@ -12,26 +12,17 @@ export const ticketingArea: Area<TicketingParams> = {
     StaffItinerary: {
       path: 'staff/bookings/:bookingId/itinerary',
       access: 'agent',
-      screen: onDemand(
-        () => import('../../screens/staff'),
-        'StaffItineraryScreen',
-      ),
+      screen: staffScreen('StaffItineraryScreen'),
     },
     StaffTickets: {
       path: 'staff/bookings/:bookingId/tickets',
       access: 'agent',
-      screen: onDemand(
-        () => import('../../screens/staff'),
-        'StaffTicketsScreen',
-      ),
+      screen: staffScreen('StaffTicketsScreen'),
     },
     StaffDelays: {
       path: 'staff/delays',
       access: 'agent',
-      screen: onDemand(
-        () => import('../../screens/staff'),
-        'StaffDelaysScreen',
-      ),
+      screen: staffScreen('StaffDelaysScreen'),
     },
   },
 };
