@@ -18,6 +18,7 @@ import {
 } from '../services/articles-service';
 import { BY_CURSOR } from '../services/query-client';
 import { savedArticleCards } from '../services/saved-articles';
+import { useRefetchOnReturn } from './use-catalog';
 import { useLocale } from './use-format';
 
 export const ARTICLE_LISTS = ['articles', 'list'];
@@ -53,12 +54,14 @@ export function useArticlePlaces(): UseQueryResult<NamedPlaceDto[]> {
 }
 
 export function useSavedArticleCards(enabled: boolean): ArticleCardDto[] {
-  const { data } = useQuery({
-    queryKey: ['articles', 'saved-cards'],
-    queryFn: savedArticleCards,
-    networkMode: 'always',
-    staleTime: 0,
-    enabled,
-  });
+  const { data } = useRefetchOnReturn(
+    useQuery({
+      queryKey: ['articles', 'saved-cards'],
+      queryFn: savedArticleCards,
+      networkMode: 'always',
+      staleTime: 0,
+      enabled,
+    }),
+  );
   return data ?? [];
 }

@@ -1,8 +1,12 @@
-import { localized, type NamedPlaceDto } from '@travel-booking/contract';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import {
+  FORMATS,
+  type Locale,
+  localized,
+  type NamedPlaceDto,
+} from '@travel-booking/contract';
+import { i18n } from '../services/i18n';
 import { NEAR_DAYS, type SearchDates } from '../utils/trip-search';
-import { useFormat, useLocale } from './use-format';
+import { useLocale } from './use-format';
 
 export interface CatalogText {
   /** A bilingual field in the reader's language. */
@@ -17,29 +21,31 @@ export interface CatalogText {
   length: (nights: number, days: number) => string;
 }
 
+function catalogText(locale: Locale): CatalogText {
+  const t = i18n.getFixedT(locale);
+  const format = FORMATS[locale];
+  return {
+    read: (record, key) => localized(record, key, locale),
+    place: (place) =>
+      place ? localized(place, 'name', locale) : t('search.form.anywhere'),
+    dates: ({ date, flex }) => {
+      if (flex === 'month') return format.month(date);
+      return flex === 'near'
+        ? t('search.dates.around', {
+            date: format.date(date),
+            days: NEAR_DAYS,
+          })
+        : format.date(date);
+    },
+    length: (nights, days) =>
+      days === nights + 1
+        ? format.nights(nights)
+        : t('search.longerTrip', { count: nights, days }),
+  };
+}
+
+const TEXTS = { en: catalogText('en'), ja: catalogText('ja') };
+
 export function useCatalogText(): CatalogText {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const format = useFormat();
-  return useMemo(
-    () => ({
-      read: (record, key) => localized(record, key, locale),
-      place: (place) =>
-        place ? localized(place, 'name', locale) : t('search.form.anywhere'),
-      dates: ({ date, flex }) => {
-        if (flex === 'month') return format.month(date);
-        return flex === 'near'
-          ? t('search.dates.around', {
-              date: format.date(date),
-              days: NEAR_DAYS,
-            })
-          : format.date(date);
-      },
-      length: (nights, days) =>
-        days === nights + 1
-          ? format.nights(nights)
-          : t('search.longerTrip', { count: nights, days }),
-    }),
-    [t, locale, format],
-  );
+  return TEXTS[useLocale()];
 }

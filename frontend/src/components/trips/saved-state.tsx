@@ -11,14 +11,19 @@ export function SavedState({
   bookingId: string;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { trips, barcodes, unsavedIds, syncing } = useSavedTrips();
-  const trip = trips.find(({ id }) => id === bookingId);
+  const trip = useSavedTrips(({ trips }) =>
+    trips.find(({ id }) => id === bookingId),
+  );
+  const barcodes = useSavedTrips((state) => state.barcodes);
+  const tripMissing = useSavedTrips((state) =>
+    state.unsavedIds.includes(bookingId),
+  );
+  const syncing = useSavedTrips((state) => state.syncing);
   if (!trip) return null;
 
   const missing = [...ticketsByBarcode([trip])].filter(
     ([sha256]) => !barcodes[sha256]?.saved,
   );
-  const tripMissing = unsavedIds.includes(bookingId);
   if (!tripMissing && missing.length === 0) {
     return (
       <Row gap="xs">

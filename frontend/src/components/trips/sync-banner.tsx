@@ -11,10 +11,11 @@ import { Banner } from '../ui';
 export function useLastSync(): string | undefined {
   const { t } = useTranslation();
   const format = useFormat();
-  const syncedAt = useSavedTrips((state) => state.syncedAt);
-  return syncedAt
-    ? t('trips.sync.last', { time: format.dateTime(syncedAt) })
-    : undefined;
+  // The text changes by the minute, and the time at every sync.
+  const time = useSavedTrips(({ syncedAt }) =>
+    syncedAt ? format.dateTime(syncedAt) : undefined,
+  );
+  return time && t('trips.sync.last', { time });
 }
 
 /** The text of the offline banner on screens that show saved trips. */

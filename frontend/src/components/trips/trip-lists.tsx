@@ -63,16 +63,21 @@ export function LiveTrips({
 }): ReactElement {
   const online = useOnline();
   const expired = useSession((session) => session.status === 'expired');
-  const { loaded, trips, syncedAt, syncing, syncError } = useSavedTrips();
+  const trips = useSavedTrips((state) => state.trips);
+  const known =
+    useSavedTrips((state) => state.syncedAt !== null) || trips.length > 0;
+  // A sync that changes nothing leaves the cards alone.
+  const waiting = useSavedTrips(
+    (state) => !known && (!state.loaded || state.syncing),
+  );
+  const syncError = useSavedTrips((state) => (known ? null : state.syncError));
   const listed = trips.filter((trip) => tripGroupAt(trip, now) === group);
-  const known = syncedAt !== null || trips.length > 0;
   return (
     <QueryState
       query={{
         data: known ? listed : undefined,
         error: expired ? EXPIRED : syncError,
-        fetchStatus:
-          !loaded || syncing ? 'fetching' : online ? 'idle' : 'paused',
+        fetchStatus: waiting ? 'fetching' : online ? 'idle' : 'paused',
         refetch: syncTrips,
       }}
     >

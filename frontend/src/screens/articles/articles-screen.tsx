@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { localized } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ export function ArticlesScreen(): ReactElement {
   const places = useArticlePlaces();
   const online = useOnline();
   const isUnreachable = !online || articles.isLoadingError;
-  const saved = useSavedArticleCards(useIsFocused() && isUnreachable);
+  const saved = useSavedArticleCards(isUnreachable);
 
   if (isUnreachable && saved.length > 0) {
     return (

@@ -15,8 +15,8 @@ export function HomeScreen(): ReactElement {
     <Screen
       title={t('search.home.title')}
       offlineMessage={t('search.home.offline')}
+      lead={<NextTicketCard />}
     >
-      <NextTicketCard />
       <ResumeBookingCard />
       <SearchEntries />
       <RecentSearches />

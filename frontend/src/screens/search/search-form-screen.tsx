@@ -3,18 +3,18 @@ import {
   marketOfType,
   MARKETS,
   usesDepartureArea,
-  type DestinationDto,
 } from '@travel-booking/contract';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatesSheet } from '../../components/search/calendar/dates-sheet';
-import { DestinationSheet } from '../../components/search/form/destination-sheet';
 import { NightsChips } from '../../components/search/form/nights-chips';
 import { SearchFooter } from '../../components/search/form/search-footer';
+import {
+  DatesButton,
+  DestinationButton,
+} from '../../components/search/form/sheet-buttons';
 import { TypePicker } from '../../components/search/form/type-picker';
 import { PartySteppers } from '../../components/search/party-steppers';
 import { RecentSearches } from '../../components/search/recent-searches';
-import { SummaryButton } from '../../components/search/summary-button';
 import {
   AfterFirstFrame,
   ChipGroup,
@@ -27,11 +27,7 @@ import {
   TextTabs,
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import {
-  chooseDestination,
-  chooseMarket,
-  useSearchForm,
-} from '../../hooks/use-search-form';
+import { chooseMarket, useSearchForm } from '../../hooks/use-search-form';
 import { editDraft } from '../../stores/search.store';
 
 export function SearchFormScreen(): ReactElement {
@@ -39,14 +35,7 @@ export function SearchFormScreen(): ReactElement {
   const navigation = useNavigation();
   const text = useCatalogText();
   const { search, destination, areas, failed } = useSearchForm();
-  const [sheet, setSheet] = useState<'destination' | 'dates'>();
   const market = marketOfType(search.type);
-  const close = (): void => setSheet(undefined);
-  const choose = (place: DestinationDto | null): void => {
-    close();
-    if (place) chooseDestination(place);
-    else chooseMarket(market);
-  };
 
   return (
     <Screen
@@ -76,14 +65,7 @@ export function SearchFormScreen(): ReactElement {
         <Text variant="title" role="heading" aria-level={2}>
           {t('search.form.question')}
         </Text>
-        <SummaryButton
-          icon="map-marker-outline"
-          label={t('search.form.destination')}
-          value={
-            search.destinationId && !destination ? '…' : text.place(destination)
-          }
-          onPress={() => setSheet('destination')}
-        />
+        <DestinationButton search={search} destination={destination} />
         <AfterFirstFrame>
           <TypePicker
             type={search.type}
@@ -102,12 +84,7 @@ export function SearchFormScreen(): ReactElement {
               />
             </FieldFrame>
           )}
-          <SummaryButton
-            icon="calendar-blank-outline"
-            label={t('search.form.dates')}
-            value={text.dates(search)}
-            onPress={() => setSheet('dates')}
-          />
+          <DatesButton search={search} />
           <PartySteppers party={search} onChange={editDraft} />
           <Divider />
           <NightsChips
@@ -117,13 +94,9 @@ export function SearchFormScreen(): ReactElement {
           />
         </AfterFirstFrame>
       </Column>
-      <RecentSearches />
-      {sheet === 'destination' && (
-        <DestinationSheet market={market} onChoose={choose} onClose={close} />
-      )}
-      {sheet === 'dates' && (
-        <DatesSheet search={search} onChange={editDraft} onClose={close} />
-      )}
+      <AfterFirstFrame>
+        <RecentSearches />
+      </AfterFirstFrame>
     </Screen>
   );
 }

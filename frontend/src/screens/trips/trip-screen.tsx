@@ -69,21 +69,21 @@ function TripContent({ trip }: { trip: TripDto }): ReactElement {
         subtitle={`${tripDates(trip, locale, now)} · ${format.party(trip.adults, trip.children)}`}
       />
       <TripSummary trip={trip} now={now} />
-      {tabs.length > 1 && (
-        <TextTabs
-          tabs={tabs.map((value) => ({
-            value,
-            label: t(`trips.tabs.${value}`),
-          }))}
-          value={tab}
-          onChange={(value) => navigation.setParams({ tab: value } as never)}
-        />
-      )}
-      <Column gap="xl" style={styles.panel}>
-        <AfterFirstFrame>
+      <AfterFirstFrame>
+        {tabs.length > 1 && (
+          <TextTabs
+            tabs={tabs.map((value) => ({
+              value,
+              label: t(`trips.tabs.${value}`),
+            }))}
+            value={tab}
+            onChange={(value) => navigation.setParams({ tab: value } as never)}
+          />
+        )}
+        <Column gap="xl" style={styles.panel}>
           <Panel trip={trip} now={now} />
-        </AfterFirstFrame>
-      </Column>
+        </Column>
+      </AfterFirstFrame>
     </>
   );
 }

@@ -1,8 +1,20 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../../../styles';
-import { Icon, Picture, PictureHeader, Tappable, Text } from '../../ui';
+import {
+  AfterFirstFrame,
+  Icon,
+  Picture,
+  PictureHeader,
+  Tappable,
+  Text,
+} from '../../ui';
 
 interface ProductGalleryProps {
   pictureIds: string[];
@@ -44,8 +56,16 @@ export function ProductGallery({
         setShown(Math.round(nativeEvent.contentOffset.x / width))
       }
     >
-      {pictureIds.map((id) => (
-        <Picture key={id} picture={id} style={[styles.picture, { width }]} />
+      {pictureIds.map((id, index) => (
+        <View key={id} style={[styles.page, { width }]}>
+          {index === 0 ? (
+            <Picture picture={id} style={styles.page} />
+          ) : (
+            <AfterFirstFrame>
+              <Picture picture={id} style={styles.page} />
+            </AfterFirstFrame>
+          )}
+        </View>
       ))}
     </ScrollView>
   );
@@ -75,7 +95,7 @@ export function ProductGallery({
 }
 
 const styles = StyleSheet.create({
-  picture: { height: '100%' },
+  page: { height: '100%' },
   counter: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
