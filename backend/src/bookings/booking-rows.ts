@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
 import { tableOf, type Table } from '../database/table';
@@ -57,7 +58,7 @@ export class BookingRows {
     return readRows(
       this.db,
       Booking,
-      'where id = any ($1) order by array_position($1, id)',
+      'where id = any ((select $1::uuid[])::uuid[]) order by array_position($1, id)',
       [ids],
     );
   }
@@ -65,7 +66,8 @@ export class BookingRows {
   /** Writes the properties that were assigned another value, and leaves the rest as the row has them. */
   async saveChanges(before: Booking, after: Booking): Promise<void> {
     const changes = Object.entries(after).filter(
-      ([property, value]) => value !== before[property as keyof Booking],
+      ([property, value]) =>
+        !isDeepStrictEqual(value, before[property as keyof Booking]),
     );
     if (changes.length > 0)
       await this.db.query(this.update, [

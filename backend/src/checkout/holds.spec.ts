@@ -118,6 +118,26 @@ describe('holding seats', () => {
     ).toBeGreaterThan(5);
   });
 
+  it('gives the last 3 seats to exactly 3 of 12 simultaneous store sales, and keeps nothing of the rest', async () => {
+    const departureId = await newDeparture({ seatsTotal: 3 });
+    const agent = await shop.app.signIn('agent');
+    const replies = await atOnce(12, () =>
+      agent.http.post('/staff/bookings').send({
+        email: member.email,
+        channel: 'store',
+        departureId,
+        adults: 1,
+        travellers: [{ nameLatin: 'SATO HANA', birthDate: '1990-04-23' }],
+      }),
+    );
+    expect(replies.map(({ body }) => body.code ?? body.status).sort()).toEqual([
+      ...Array(3).fill('confirmed'),
+      ...Array(9).fill('sold_out'),
+    ]);
+    expect(await shop.seats(departureId)).toEqual({ held: 0, sold: 3 });
+    expect((await member.http.get('/bookings')).body.items).toHaveLength(3);
+  });
+
   it('refuses 2 adults and 2 children when 3 seats are free', async () => {
     const departureId = await newDeparture({ seatsTotal: 3 });
     expect((await hold(departureId, 2, 2).expect(409)).body.code).toBe(

@@ -56,7 +56,10 @@ export class Database {
       result = await this.context.run(opened, work, opened.em);
       await opened.flush();
       opened.isOver = true;
-      await connection.query('COMMIT');
+      const { command } = await connection.query('COMMIT');
+      // PostgreSQL rolls back without an error when `work` has swallowed a failed statement.
+      if (command !== 'COMMIT')
+        throw new Error('The transaction was rolled back.');
     } catch (error) {
       opened.isOver = true;
       // This fails only on a lost connection, which the server has rolled back and the pool drops.

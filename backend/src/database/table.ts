@@ -8,6 +8,8 @@ export interface Table {
   columns: Record<string, string>;
   /** Every column, named as its property. */
   selectList: string;
+  /** Stores the rows of a JSON array, whose keys are column names. */
+  upsert: string;
 }
 
 const tables = new Map<EntityClass<object>, Table>();
@@ -22,7 +24,12 @@ export function tableOf(db: Database, entity: EntityClass<object>): Table {
   const selectList = Object.entries(columns)
     .map(([property, column]) => `"${name}"."${column}" as "${property}"`)
     .join(', ');
-  const table = { name, columns, selectList };
+  const replaced = Object.values(columns)
+    .filter((column) => column !== 'id')
+    .map((column) => `"${column}" = excluded."${column}"`);
+  const upsert = `insert into "${name}" select * from json_populate_recordset(null::"${name}", $1)
+    on conflict (id) do update set ${replaced}`;
+  const table = { name, columns, selectList, upsert };
   tables.set(entity, table);
   return table;
 }

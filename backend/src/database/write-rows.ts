@@ -25,12 +25,7 @@ export async function writeRows<Entity extends { id: string }>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const table = tableOf(db, entity);
-  const replaced = Object.values(table.columns)
-    .filter((column) => column !== 'id')
-    .map((column) => `"${column}" = excluded."${column}"`);
-  await db.query(
-    `insert into "${table.name}" select * from json_populate_recordset(null::"${table.name}", $1)
-     on conflict (id) do update set ${replaced}`,
-    [JSON.stringify(rows.map((row) => byColumn(table, row)))],
-  );
+  await db.query(table.upsert, [
+    JSON.stringify(rows.map((row) => byColumn(table, row))),
+  ]);
 }

@@ -72,9 +72,10 @@ function inboxStatement(
   const { after, order, start } = INBOX_PARTS[part];
   const [, at, id] = cursor?.[0] === part ? cursor : [part, start, null];
   const values = new SqlValues();
+  // As an array the matches lead. With `in`, PostgreSQL may walk every thread in order instead.
   return values.statement(`${SELECT_INBOX}
     where ${after} (${values.add(at, 'timestamptz')}, ${values.add(id, 'uuid')})
-      ${search ? `and t.booking_id in (${matchingBookingIds(search, values)})` : ''}
+      ${search ? `and t.booking_id = any (array(${matchingBookingIds(search, values)}))` : ''}
     order by ${order} limit ${values.add(limit, 'integer')}`);
 }
 

@@ -186,10 +186,20 @@ export function Instant(): PropertyDecorator {
   );
 }
 
+const zonesSeen = new Set<string>();
+
+/** Asking Intl is slow, and an itinerary names the same few zones many times. */
+function isTimeZone(text: string): boolean {
+  if (zonesSeen.has(text)) return true;
+  const isValid = /^[A-Za-z]/.test(text) && IANAZone.isValidZone(text);
+  if (isValid) zonesSeen.add(text);
+  return isValid;
+}
+
 export function TimeZone(): PropertyDecorator {
   return Field(
     stringRule({ example: 'Asia/Tokyo' }, plainWidth, (text) =>
-      /^[A-Za-z]/.test(text) && IANAZone.isValidZone(text) ? null : 'time_zone',
+      isTimeZone(text) ? null : 'time_zone',
     ),
   );
 }

@@ -1,13 +1,9 @@
 import { MAX_LIVE_HOLDS } from '@travel-booking/contract';
-import { seatsLeftSql } from '../catalog-sql';
 
 /** Locks the holds that `clauses` pick, and reads each as a `LockedHold`. */
 export function lockHoldsSql(clauses: string): string {
   return `select id, departure_id as "departureId", seats, claims, state from seat_hold where ${clauses} for update`;
 }
-
-// Parts for the statements that create a booking. Taking the seats in the very
-// statement that stores it keeps a busy departure's row locked for no round trip.
 
 /** The lowest slot that the holder has free, or null. */
 export function freeSlotSql(holderId: string): string {
@@ -25,7 +21,6 @@ export function hasOverdueHoldsSql(
 }
 
 export interface NewHold {
-  id: string;
   departureId: string;
   seats: number;
   holderId: string;
@@ -33,24 +28,28 @@ export interface NewHold {
   expiresAt: Date;
 }
 
-/** Takes `$1` to `$6`. `hold` has one row if the seats were taken, and none if too few are left. */
-export const TAKE_SEATS = `with seats as (
-    update departure set seats_held = seats_held + $3
-    where id = $2 and ${seatsLeftSql('departure')} >= $3
-    returning id
-  ), hold as (
-    insert into seat_hold (id, departure_id, seats, holder_id, slot, expires_at, state, claims)
-    select $1, id, $3, $4, $5, $6, 'held', '[]' from seats
-    returning id
-  )`;
+/** The check that fails the whole statement when too few seats are left. */
+export const SEATS_CHECK = 'departure_seats';
+
+/**
+ * Runs `storeBooking`, which returns an id, stores that booking's hold, and takes its seats; all of it or
+ * none. The seats come last, so a busy departure's row is locked for little more than the commit. Takes `$1` to `$5`.
+ */
+export function takeSeatsSql(storeBooking: string): string {
+  return `with stored as (${storeBooking}), hold as (
+      insert into seat_hold (id, departure_id, seats, holder_id, slot, expires_at, state, claims)
+      select id, $1, $2, $3, $4, $5, 'held', '[]' from stored
+      returning seats
+    )
+    update departure set seats_held = seats_held + (select seats from hold) where id = $1`;
+}
 
 export function takeSeatsValues({
-  id,
   departureId,
   seats,
   holderId,
   slot,
   expiresAt,
 }: NewHold): unknown[] {
-  return [id, departureId, seats, holderId, slot, expiresAt];
+  return [departureId, seats, holderId, slot, expiresAt];
 }

@@ -18,6 +18,13 @@ const SWEEP_MS = 1000;
 const SWEEP_BATCH = 500;
 const IS_OVERDUE = `state = 'held' and expires_at <= $1`;
 
+/** Takes the holds, their new state, their departure, and what each seat adds to its two counters. */
+const MOVE_SEATS = `with holds as (
+    update seat_hold set state = $2 where id = any ((select $1::uuid[])::uuid[]) returning seats
+  )
+  update departure set seats_held = seats_held + $4 * moved.seats, seats_sold = seats_sold + $5 * moved.seats
+  from (select sum(seats) as seats from holds) moved where id = $3`;
+
 /** The only writer of the held and sold counters. Locks go hold, booking, departure, allotments. */
 @Injectable()
 export class HoldsService {
@@ -94,18 +101,13 @@ export class HoldsService {
     const change = (counter: HoldState): number =>
       Number(to === counter) - Number(from === counter);
     const perUnit = { held: change('held'), sold: change('sold') };
-    const seats = holds.reduce((sum, hold) => sum + hold.seats, 0);
-    await this.db.query(
-      `with holds as (update seat_hold set state = $2 where id = any ((select $1::uuid[])::uuid[]))
-       update departure set seats_held = seats_held + $4, seats_sold = seats_sold + $5 where id = $3`,
-      [
-        holds.map(({ id }) => id),
-        to,
-        departureId,
-        seats * perUnit.held,
-        seats * perUnit.sold,
-      ],
-    );
+    await this.db.query(MOVE_SEATS, [
+      holds.map(({ id }) => id),
+      to,
+      departureId,
+      perUnit.held,
+      perUnit.sold,
+    ]);
     await applyMoves(
       this.db,
       movesOf(

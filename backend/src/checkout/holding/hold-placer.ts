@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { isOnSale, MINUTE_MS, partySize } from '@travel-booking/contract';
+import type { DatabaseError } from 'pg';
 import { BookingRows } from '../../bookings/booking-rows';
 import type { Booking } from '../../bookings/booking.entity';
-import { takeSeatsValues } from '../../catalog/holds/hold-sql';
+import { SEATS_CHECK, takeSeatsValues } from '../../catalog/holds/hold-sql';
 import { HoldsService } from '../../catalog/holds/holds.service';
 import { ApiError, notFound } from '../../common/api-error';
 import { Settings } from '../../common/settings';
@@ -20,7 +21,9 @@ import {
 export const ABANDON_LIMIT = { max: 100, windowMs: 10 * MINUTE_MS };
 
 const MAX_ROUNDS = 10;
-const UNIQUE_VIOLATION = '23505';
+
+/** The slot, key or number was just taken, or the departure was just deleted. */
+const LOST_RACES = ['23505', '23503'];
 
 export interface PlacedHold {
   booking: Booking;
@@ -90,7 +93,6 @@ export class HoldPlacer {
   ): Promise<boolean> {
     const isOwnHold = booking.channel === 'app';
     const hold = takeSeatsValues({
-      id: booking.id,
       departureId: booking.departureId,
       seats: partySize(booking),
       holderId: booking.userId,
@@ -98,15 +100,14 @@ export class HoldPlacer {
       expiresAt,
     });
     try {
-      return (
-        (await this.db.query(WRITE_HOLD, [...hold, this.rows.toJson(booking)]))
-          .length > 0
-      );
+      await this.db.query(WRITE_HOLD, [...hold, this.rows.toJson(booking)]);
+      return true;
     } catch (error) {
-      // The slot, key or number was just taken. An agent's sale is in a transaction, which cannot go on.
-      if (isOwnHold && (error as { code?: string }).code === UNIQUE_VIOLATION)
-        return false;
-      throw error;
+      const { code = '', constraint } = error as DatabaseError;
+      const isFull = constraint === SEATS_CHECK;
+      if (isOwnHold && (isFull || LOST_RACES.includes(code))) return false;
+      // An agent's sale is in a transaction, which cannot go on.
+      throw isFull ? checkoutError('sold_out') : error;
     }
   }
 }

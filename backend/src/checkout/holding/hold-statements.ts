@@ -18,7 +18,7 @@ import {
 import {
   freeSlotSql,
   hasOverdueHoldsSql,
-  TAKE_SEATS,
+  takeSeatsSql,
 } from '../../catalog/holds/hold-sql';
 
 /** What a booking copies from the catalog. */
@@ -102,6 +102,7 @@ export const READ_PROSPECT = `select
     (select count(*) from booking where user_id = $2 and created_at > $5 and confirmed_at is null) as "recentlyAbandoned",
     ${hasOverdueHoldsSql('$1', '$2', '$4')} as "hasOverdueHolds"`;
 
-/** Takes the hold's six values and the booking's row. Returns no row when too few seats are left. */
-export const WRITE_HOLD = `${TAKE_SEATS}
-  insert into booking select draft.* from hold, json_populate_record(null::booking, $7) draft returning id`;
+/** Takes the hold's five values and the booking's row. */
+export const WRITE_HOLD = takeSeatsSql(
+  'insert into booking select * from json_populate_record(null::booking, $6) returning id',
+);

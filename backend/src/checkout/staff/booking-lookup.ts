@@ -19,7 +19,6 @@ import {
 } from '../../catalog/catalog-sql';
 import { SqlValues } from '../../catalog/sql-values';
 import { notFound } from '../../common/api-error';
-
 import {
   cursorInstant,
   pageSize,
@@ -45,7 +44,7 @@ const MEMBER = `select ${jsonObject(memberFields)} as member from account`;
 
 const FOR_AGENTS = `select (${MEMBER} where account.id = asked.user_id),
     (select ${jsonArray(PAYMENT_JSON, 'payment.created_at')} from payment where booking_id = asked.id) as payments
-  from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (id, user_id, turn)
+  from unnest((select $1::uuid[]), (select $2::uuid[])) with ordinality as asked (id, user_id, turn)
   order by turn`;
 
 /** What agents read. */
