@@ -133,13 +133,14 @@ test('a node that is told to stop finishes the request under way', async () => {
   const node = await start(['serve'], url);
   await node.printed('listening');
   const db = await connect(url);
-  await db.query('begin; lock table destination');
-  const reply = node.http.get('/destinations').then(({ status }) => status);
+  // No job reads this table, so whatever waits for it is the request.
+  await db.query('begin; lock table departure_area');
+  const reply = node.http.get('/departure-areas').then(({ status }) => status);
   while (
     (
       await db.query(
         'select from pg_locks where not granted and relation = $1::regclass',
-        ['destination'],
+        ['departure_area'],
       )
     ).rowCount === 0
   )
