@@ -18,7 +18,7 @@ import {
   travellerInput,
   travellerProblems,
 } from '../../utils/traveller-entry';
-import { Column, Text } from '../ui';
+import { AfterFirstFrame, Column, Text } from '../ui';
 import { BookingSummary } from './booking-summary';
 import { StepFrame, type StepProps } from './step-frame';
 import { type NamesForm, TravellerFields } from './traveller-fields';
@@ -82,21 +82,23 @@ export function NamesStep(props: StepProps): ReactElement {
       action={{ label: t('common.continue'), busy: submitting, onPress: save }}
     >
       <BookingSummary booking={booking} />
-      <Column gap="lg">
-        <Text variant="small" color="secondaryText">
-          {t(`booking.names.intro.${booking.product.market}`)}
-        </Text>
-        {Array.from({ length: partySize(booking) }, (_, index) => (
-          <TravellerFields
-            key={index}
-            form={form}
-            index={index}
-            booking={booking}
-            pastTravellers={past.data ?? []}
-            onBookAsAdult={() => bookAsAdult(index)}
-          />
-        ))}
-      </Column>
+      <AfterFirstFrame>
+        <Column gap="lg">
+          <Text variant="small" color="secondaryText">
+            {t(`booking.names.intro.${booking.product.market}`)}
+          </Text>
+          {Array.from({ length: partySize(booking) }, (_, index) => (
+            <TravellerFields
+              key={index}
+              form={form}
+              index={index}
+              booking={booking}
+              pastTravellers={past.data ?? []}
+              onBookAsAdult={() => bookAsAdult(index)}
+            />
+          ))}
+        </Column>
+      </AfterFirstFrame>
     </StepFrame>
   );
 }

@@ -12,6 +12,7 @@ import { useChoices } from '../../hooks/use-choices';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { type BookingDraft, draftOf } from '../../stores/booking-drafts.store';
 import {
+  AfterFirstFrame,
   ChipsField,
   QueryState,
   RowSkeletons,
@@ -71,41 +72,45 @@ export function OptionsStep(props: StepProps): ReactElement {
                 {t('booking.options.intro')}
               </Text>
             )}
-            <TripChoices
-              booking={booking}
-              offer={data}
-              pending={choices.pending}
-              onChoose={choices.choose}
-            />
+            <AfterFirstFrame>
+              <TripChoices
+                booking={booking}
+                offer={data}
+                pending={choices.pending}
+                onChoose={choices.choose}
+              />
+            </AfterFirstFrame>
           </>
         )}
       </QueryState>
-      <Section
-        title={t('booking.options.wishes')}
-        hint={t('booking.options.wishesHint')}
-      >
-        {(outboundLeg ?? returnLeg) && (
-          <ChipsField
+      <AfterFirstFrame>
+        <Section
+          title={t('booking.options.wishes')}
+          hint={t('booking.options.wishesHint')}
+        >
+          {(outboundLeg ?? returnLeg) && (
+            <ChipsField
+              control={control}
+              name="seatPreference"
+              label={t('booking.options.seatPreference')}
+              options={preferences.map((value) => ({
+                value,
+                label: t(`booking.seats.${value}`),
+              }))}
+            />
+          )}
+          <TextField
+            multiline
             control={control}
-            name="seatPreference"
-            label={t('booking.options.seatPreference')}
-            options={preferences.map((value) => ({
-              value,
-              label: t(`booking.seats.${value}`),
-            }))}
+            name="request"
+            label={requestLabel}
+            placeholder={t('booking.options.requestExample')}
           />
-        )}
-        <TextField
-          multiline
-          control={control}
-          name="request"
-          label={requestLabel}
-          placeholder={t('booking.options.requestExample')}
-        />
-      </Section>
-      <Section title={t('booking.price.title')}>
-        <PriceBreakdown booking={booking} />
-      </Section>
+        </Section>
+        <Section title={t('booking.price.title')}>
+          <PriceBreakdown booking={booking} />
+        </Section>
+      </AfterFirstFrame>
     </StepFrame>
   );
 }

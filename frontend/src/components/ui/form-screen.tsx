@@ -6,6 +6,7 @@ import type { DtoForm } from '../../hooks/use-dto-form';
 import { useUnsavedGuard } from '../../hooks/use-unsaved-guard';
 import { errorText } from '../../services/error-text';
 import { i18n } from '../../services/i18n';
+import { AfterFirstFrame } from './after-first-frame';
 import { Banner } from './banner';
 import { Button } from './button';
 import { confirm } from './confirm';
@@ -74,8 +75,10 @@ export function FormScreen<Values extends FieldValues>({
         </>
       }
     >
-      {children}
-      {renderEnd?.(allowLeaving)}
+      <AfterFirstFrame>
+        {children}
+        {renderEnd?.(allowLeaving)}
+      </AfterFirstFrame>
     </Screen>
   );
 }

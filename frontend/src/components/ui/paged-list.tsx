@@ -78,9 +78,10 @@ export function PagedList<Item>({
       }
       onEndReachedThreshold={1.5}
       windowSize={7}
-      initialNumToRender={gap === 'none' ? 12 : 4}
+      // The list adds the rest of the screenful once it has measured these.
+      initialNumToRender={gap === 'none' ? 5 : 3}
       // A batch is drawn in one go, and ten picture cards would stall the scroll.
-      maxToRenderPerBatch={gap === 'none' ? 6 : 2}
+      maxToRenderPerBatch={gap === 'none' ? 8 : 2}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { localized, type TripDto } from '@travel-booking/contract';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CouponList } from '../../components/trips/coupon-list';
@@ -59,7 +59,8 @@ function TripContent({ trip }: { trip: TripDto }): ReactElement {
   const asked = useParams<'Trip'>().tab;
   const tabs = tabsOf(trip);
   const tab = tabs.find((candidate) => candidate === asked) ?? tabs[0];
-  const Panel = PANELS[tab];
+  // The underline moves at the tap, and the panel follows.
+  const Panel = PANELS[useDeferredValue(tab)];
   return (
     <>
       <PictureHeader

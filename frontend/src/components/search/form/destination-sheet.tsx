@@ -6,6 +6,7 @@ import { useDestinations } from '../../../hooks/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useDebounced } from '../../../hooks/use-debounced';
 import {
+  AfterFirstFrame,
   Column,
   EmptyState,
   Input,
@@ -67,7 +68,9 @@ export function DestinationSheet({
                   subtitle={t(`search.destination.everywhere.${market}`)}
                   onPress={() => onChoose(null)}
                 />
-                <DestinationsByRegion places={places} onChoose={onChoose} />
+                <AfterFirstFrame>
+                  <DestinationsByRegion places={places} onChoose={onChoose} />
+                </AfterFirstFrame>
               </Column>
             );
           }

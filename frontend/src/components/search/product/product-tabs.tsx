@@ -1,5 +1,5 @@
 import type { ProductDto } from '@travel-booking/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ProductChoice } from '../../../hooks/use-product-choice';
@@ -24,7 +24,9 @@ export function ProductTabs({
   choice: ProductChoice;
 }): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<ProductTab>('outline');
+  const [chosen, setChosen] = useState<ProductTab>('outline');
+  // The underline moves at the tap, and the panel follows.
+  const tab = useDeferredValue(chosen);
   const { departure, party } = choice;
   const { accommodation, legs } = product;
   const tabs = TABS.filter(
@@ -39,8 +41,8 @@ export function ProductTabs({
           value,
           label: t(`search.product.tabs.${value}`),
         }))}
-        value={tab}
-        onChange={setTab}
+        value={chosen}
+        onChange={setChosen}
       />
       <Column role="tabpanel" gap="xl" style={styles.panel}>
         {tab === 'outline' && (

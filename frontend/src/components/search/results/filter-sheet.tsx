@@ -18,7 +18,15 @@ import {
   refinementParams,
   type Refinements,
 } from '../../../utils/trip-search';
-import { Button, Chip, ChipGroup, FieldFrame, Row, Sheet } from '../../ui';
+import {
+  AfterFirstFrame,
+  Button,
+  Chip,
+  ChipGroup,
+  FieldFrame,
+  Row,
+  Sheet,
+} from '../../ui';
 import { NightsChips } from '../form/nights-chips';
 
 const BUDGETS_PER_PERSON: Record<Market, number[]> = {
@@ -112,6 +120,7 @@ export function FilterSheet({
   return (
     <Sheet
       visible
+      tall
       title={t('search.filters.title')}
       onClose={onClose}
       footer={footer}
@@ -135,33 +144,35 @@ export function FilterSheet({
         nights={search.nights}
         onChange={(nights) => change({ nights })}
       />
-      {usesDepartureArea(type) && type !== 'stay_car' && (
-        <CodeChips
-          label={t('search.filters.timeOfDay')}
-          codes={DAY_PARTS}
-          labelOf={(part) => t(`search.dayPart.${part}`)}
-          chosen={refinements.timeOfDay}
-          onChange={(timeOfDay) => refine({ timeOfDay })}
-        />
-      )}
-      {type !== 'flight' && (
-        <>
+      <AfterFirstFrame>
+        {usesDepartureArea(type) && type !== 'stay_car' && (
           <CodeChips
-            label={t('search.filters.meals')}
-            codes={MEAL_PLANS}
-            labelOf={(meals) => t(`search.meals.${meals}`)}
-            chosen={refinements.meals}
-            onChange={(meals) => refine({ meals })}
+            label={t('search.filters.timeOfDay')}
+            codes={DAY_PARTS}
+            labelOf={(part) => t(`search.dayPart.${part}`)}
+            chosen={refinements.timeOfDay}
+            onChange={(timeOfDay) => refine({ timeOfDay })}
           />
-          <CodeChips
-            label={t('search.product.facilities')}
-            codes={FACILITIES}
-            labelOf={(facility) => t(`search.facility.${facility}`)}
-            chosen={refinements.facilities}
-            onChange={(facilities) => refine({ facilities })}
-          />
-        </>
-      )}
+        )}
+        {type !== 'flight' && (
+          <>
+            <CodeChips
+              label={t('search.filters.meals')}
+              codes={MEAL_PLANS}
+              labelOf={(meals) => t(`search.meals.${meals}`)}
+              chosen={refinements.meals}
+              onChange={(meals) => refine({ meals })}
+            />
+            <CodeChips
+              label={t('search.product.facilities')}
+              codes={FACILITIES}
+              labelOf={(facility) => t(`search.facility.${facility}`)}
+              chosen={refinements.facilities}
+              onChange={(facilities) => refine({ facilities })}
+            />
+          </>
+        )}
+      </AfterFirstFrame>
     </Sheet>
   );
 }
