@@ -15,10 +15,11 @@ export function connectStaffToken(getter: () => string | null): void {
 export function picturePassQuery(): string {
   const claims = getStaffToken()?.split('.')[1];
   if (!claims) return '';
-  const { sid } = JSON.parse(
-    atob(claims.replace(/-/g, '+').replace(/_/g, '/')),
-  );
-  return `?pass=${sid}`;
+  const base64 = claims
+    .replace(/-/g, '+')
+    .replace(/_/g, '/')
+    .padEnd(Math.ceil(claims.length / 4) * 4, '=');
+  return `?pass=${JSON.parse(atob(base64)).sid}`;
 }
 
 /** The address of the served size that suits a picture drawn `width` points wide. */

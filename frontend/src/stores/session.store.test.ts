@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
 import { apiClient } from '../services/api-client';
 import { secrets } from '../services/device/secrets';
+import { pictureUrl } from '../services/picture-url';
 import { queryClient } from '../services/query-client';
 import { serverNow } from '../services/server-clock';
 import {
@@ -109,4 +110,19 @@ test('the clock follows the server, but not a reply from a cache', async () => {
   );
   await apiClient.get('/agency');
   expect(Math.abs(serverNow() - serverTime)).toBeLessThan(60_000);
+});
+
+it('gives staff, and nobody else, a pass in each picture’s address', async () => {
+  const claims = Buffer.from('{"sub":"??>~","sid":"s-1"}').toString(
+    'base64url',
+  );
+  const addressFor = async (role) => {
+    await startSession({ token: `h.${claims}.s`, user: { id: role, role } });
+    return pictureUrl('p', 100);
+  };
+
+  expect(await addressFor('member')).toMatch(/\/pictures\/p\/320$/);
+  expect(await addressFor('editor')).toMatch(/\/320\?pass=s-1$/);
+  await forgetAccount();
+  expect(pictureUrl('p', 100)).toMatch(/\/320$/);
 });
