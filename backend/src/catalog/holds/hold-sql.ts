@@ -5,19 +5,25 @@ export function lockHoldsSql(clauses: string): string {
   return `select id, departure_id as "departureId", seats, claims, state from seat_hold where ${clauses} for update`;
 }
 
+export function isOverdueSql(now: string): string {
+  return `state = 'held' and expires_at <= ${now}`;
+}
+
 /** The lowest slot that the holder has free, or null. */
 export function freeSlotSql(holderId: string): string {
   return `(select min(free) from generate_series(1, ${MAX_LIVE_HOLDS}) free
     where free <> all (array(select slot from seat_hold where holder_id = ${holderId} and state = 'held' and slot is not null)))`;
 }
 
+/** `offset 0` makes it start from the few overdue holds, and never from all that a departure has sold. */
 export function hasOverdueHoldsSql(
   departureId: string,
   holderId: string,
   now: string,
 ): string {
-  return `exists (select from seat_hold
-    where state = 'held' and expires_at <= ${now} and (departure_id = ${departureId} or holder_id = ${holderId}))`;
+  return `exists (
+    select from (select departure_id, holder_id from seat_hold where ${isOverdueSql(now)} order by expires_at offset 0) overdue
+    where departure_id = ${departureId} or holder_id = ${holderId})`;
 }
 
 export interface NewHold {

@@ -3,7 +3,7 @@ import { Clock } from '../../common/clock';
 import { Scheduler } from '../../common/scheduler';
 import { Database } from '../../database/database';
 import { applyMoves, movesOf } from './allotment-moves';
-import { lockHoldsSql } from './hold-sql';
+import { isOverdueSql, lockHoldsSql } from './hold-sql';
 import type { AllotmentClaim, HoldState, SeatHold } from './seat-hold.entity';
 
 export type LockedHold = Pick<
@@ -16,7 +16,7 @@ export type ExpiryListener = (holdIds: string[]) => Promise<void>;
 
 const SWEEP_MS = 1000;
 const SWEEP_BATCH = 500;
-const IS_OVERDUE = `state = 'held' and expires_at <= $1`;
+const IS_OVERDUE = isOverdueSql('$1');
 
 /** Takes the holds, their new state, their departure, and what each seat adds to its two counters. */
 const MOVE_SEATS = `with holds as (
