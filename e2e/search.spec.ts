@@ -15,7 +15,7 @@ import { bookingSteps } from './support/booking-steps';
 import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
-import { issueBarcodes } from './support/trip-scenes';
+import { appIsKeptOffline, issueBarcodes } from './support/trip-scenes';
 
 const { en, ja } = FORMATS;
 
@@ -349,7 +349,7 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
   });
 }
 
-test('offline, search and booking say so and wait', async ({
+test('offline, search and booking say so and wait; a broken link and a failed Home each have a way on', async ({
   page,
   server,
   context,
@@ -357,6 +357,7 @@ test('offline, search and booking say so and wait', async ({
   const [{ id }] = (await findTrips(server, { type: 'escorted_tour' })).items;
   await page.goto(`/app/products/${id}`);
   await expect(button(page, 'Book')).toBeEnabled();
+  await appIsKeptOffline(page);
   await context.setOffline(true);
   await expect(button(page, 'Book')).toBeDisabled();
 
@@ -366,4 +367,12 @@ test('offline, search and booking say so and wait', async ({
   await expect(button(page, 'Search')).toBeDisabled();
   await context.setOffline(false);
   await expect(button(page, 'Search')).toBeEnabled();
+
+  await context.route('**/destination-offers?*', (route) => route.abort());
+  await page.goto('/app/products/half-a-link');
+  await button(page, 'Go back').click();
+  await expect(page.getByText('We couldn’t reach the server')).toBeVisible();
+  await context.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(page.getByText('Trips from Tokyo')).toBeVisible();
 });

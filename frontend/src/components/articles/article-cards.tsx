@@ -60,7 +60,7 @@ function Places({ article }: CardProps): ReactElement | null {
   const locale = useLocale();
   if (article.places.length === 0) return null;
   return (
-    <Text variant="caption" bold color="accentText" numberOfLines={1}>
+    <Text variant="caption" bold color="accentText" numberOfLines={2}>
       {article.places
         .map((place) => localized(place, 'name', locale))
         .join(' · ')}

@@ -11,9 +11,9 @@ import {
   ErrorBanner,
   ErrorState,
   QueryState,
+  RowSkeletons,
   Screen,
   type ScreenProps,
-  TextSkeleton,
 } from '../ui';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
@@ -108,7 +108,7 @@ export function ConversationFrame({
           message={t('messages.thread.historyLater')}
         />
       ) : (
-        <QueryState query={query} skeleton={<TextSkeleton />}>
+        <QueryState query={query} skeleton={<RowSkeletons />}>
           {() => (
             <EmptyState
               icon="message-text-outline"

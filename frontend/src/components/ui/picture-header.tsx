@@ -76,7 +76,7 @@ export function PictureHeader({
           role="heading"
           variant={isLong(title) ? 'heading' : 'title'}
           color="inverse"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={isLong(title) ? 1.8 : 1.4}
         >
           {title}
         </Text>

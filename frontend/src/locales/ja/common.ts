@@ -37,7 +37,7 @@ export const common: typeof english = {
   offline: 'オフラインです',
   needsConnection: 'インターネット接続が必要です',
   needsConnectionHint:
-    '接続が戻ると自動で読み込みます。保存済みの旅行とチケットはそのままご利用いただけます。',
+    '接続が戻ると自動で読み込みます。保存済みの旅程とチケットは使えます。',
   accessRefused: 'アクセスできません',
   accessRefusedHint:
     'このアカウントでは表示できないページです。ログイン中のアカウントをご確認ください。',
@@ -79,7 +79,7 @@ export const common: typeof english = {
     keepEditing: '編集を続ける',
   },
   errors: {
-    unknown: 'エラーが発生しました。もう一度お試しください。',
+    unknown: 'エラーが発生しました。時間をおいて、もう一度お試しください。',
     offline: 'オフラインです。接続してからもう一度お試しください。',
     network:
       'サーバーに接続できませんでした。通信環境をご確認のうえ、もう一度お試しください。',

@@ -10,7 +10,7 @@ export const search: typeof english = {
   soldOut: '満席',
   longerTrip_one: '{{count}}泊{{days}}日',
   longerTrip_other: '{{count}}泊{{days}}日',
-  offlinePrices: 'オフラインです。代金・空席は最新でない場合があります。',
+  offlinePrices: 'オフラインです。代金・空席は前回の情報です。',
   home: {
     title: '次は、どこへ？',
     prompt: '行き先・日程から旅を探す',
@@ -19,7 +19,7 @@ export const search: typeof english = {
     places: 'おすすめの行き先',
     placesFrom: '{{area}}発の旅',
     placesHint: '大人1名あたりの最安値',
-    offline: 'オフラインです。保存済みの旅行とチケットは使えます。',
+    offline: 'オフラインです。旅程とチケットは使えます。',
   },
   recent: { title: '最近の検索', clear: '最近の検索を消去' },
   form: {
@@ -92,8 +92,8 @@ export const search: typeof english = {
     sort: '並び順',
     sorts: { price: '安い順', departure: '出発日順' },
     transport: '列車と飛行機の比較',
-    byRail: '列車で行く',
-    byAir: '飛行機で行く',
+    byRail: '列車',
+    byAir: '飛行機',
     oneWay: '片道 {{duration}}',
     carIncluded: 'レンタカー付き',
   },

@@ -19,7 +19,6 @@ import {
   RowSkeletons,
   Screen,
   Section,
-  TextSkeleton,
 } from '../../components/ui';
 import { useBooking, useBookingAction } from '../../hooks/use-booking';
 import { useFormat } from '../../hooks/use-format';
@@ -108,7 +107,7 @@ function CancelForm({ booking }: { booking: BookingDto }): ReactElement {
           }}
         />
       ) : (
-        <QueryState query={quote} skeleton={<TextSkeleton />}>
+        <QueryState query={quote} skeleton={<RowSkeletons />}>
           {(figures) => (
             <Section
               title={t('booking.cancel.today')}

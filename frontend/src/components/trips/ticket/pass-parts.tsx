@@ -7,7 +7,7 @@ import { Text } from '../../ui';
 const NOTCH = 20;
 const DASHES = Array.from({ length: 28 }, (_, index) => index);
 
-export type PassLabel =
+type PassLabel =
   | 'passenger'
   | 'flight'
   | 'train'
