@@ -25,6 +25,12 @@ async function takeScreenshots() {
   const shoot = async (page: Page) => {
     await page.waitForLoadState('networkidle');
     await page.waitForTimeout(2000);
+    // The server draws each size of a picture when it is first asked for, and the app fades it in.
+    await page.evaluate(`Promise.all([...document.images].map((image) => {
+      image.loading = 'eager';
+      return image.decode();
+    }))`);
+    await page.waitForTimeout(500);
     shots.push(await page.screenshot());
   };
 
