@@ -22,8 +22,11 @@ export interface Leg {
 export type CheckInWay =
   { kind: 'link'; url: string } | { kind: 'barcode' } | { kind: 'counter' };
 
+/** Not by `localeCompare`, which would start `Intl` on the way to the first ticket. */
 export function bySoonest(a: BookingDto, b: BookingDto): number {
-  return a.startsAt.localeCompare(b.startsAt) || a.id.localeCompare(b.id);
+  return (
+    Date.parse(a.startsAt) - Date.parse(b.startsAt) || (a.id < b.id ? -1 : 1)
+  );
 }
 
 export function barcodeOf(ticket: TicketDto): TicketDto['barcode'] {
