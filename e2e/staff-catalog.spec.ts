@@ -95,7 +95,7 @@ test.describe('from an empty database', () => {
       'Arrives at': '11:44',
     });
     await save();
-    await button('Make a copy').click();
+    await button('Duplicate').click();
     await expect(heading('New train or flight')).toBeVisible();
     await fill({ Class: 'Green Car' });
     await field('Limited by an allotment').check();
@@ -244,7 +244,7 @@ test('two agents edit one record: neither’s change is lost, and leaving unsave
     checkInTime: '16:00',
   });
 
-  await mine.button('Delete').click();
+  await mine.button('Delete this hotel or inn').click();
   await mine.sheet.getByRole('button', { name: 'Delete' }).click();
   await expect(mine.text(/can’t be deleted, because/)).toBeVisible();
   await mine.backTo('Hotels and inns');

@@ -123,4 +123,13 @@ export class LegQueryDto extends SearchPageQueryDto {
   @Optional()
   @OneOf(LEG_MODES)
   mode?: LegMode;
+
+  /** Exactly as on the leg, and not its Japanese twin. */
+  @Optional()
+  @Text(NAME)
+  fromName?: string;
+
+  @Optional()
+  @Text(NAME)
+  toName?: string;
 }

@@ -63,6 +63,7 @@ export interface BarcodeReader {
   isReading: boolean;
   /** The server's refusal, or the picker's, which rejects a file that it can't open. */
   error: Error | null;
+  clearError: () => void;
 }
 
 export function useBarcodeReader(
@@ -83,6 +84,10 @@ export function useBarcodeReader(
     readFrom: pick.mutate,
     isReading: read.isPending,
     error: pick.error ?? read.error,
+    clearError: () => {
+      pick.reset();
+      if (read.isError) read.reset();
+    },
   };
 }
 

@@ -17,7 +17,7 @@ import type { PickedPhoto } from './device/photo-library';
 import { RequestError } from './request-error';
 import { staffResource, type StaffResource } from './staff-service';
 
-/** Sending 15 MB and reading 20 pages take far longer than an ordinary request. */
+/** Sending 15 MB and reading 20 pages take far longer than an ordinary request, and a pasted code may wait behind them. */
 const READING_TIMEOUT_MS = 3 * MINUTE_MS;
 
 const itineraryRoutes = staffResource<StaffItineraryDto, ItineraryInputDto>(
@@ -85,6 +85,9 @@ export async function readBarcodeFile({
 export async function drawPastedBarcode(
   pasted: PastedBarcodeDto,
 ): Promise<ReadBarcodeDto[]> {
-  return (await apiClient.post<ReadBarcodeListDto>('/staff/barcodes', pasted))
-    .data.items;
+  return (
+    await apiClient.post<ReadBarcodeListDto>('/staff/barcodes', pasted, {
+      timeout: READING_TIMEOUT_MS,
+    })
+  ).data.items;
 }

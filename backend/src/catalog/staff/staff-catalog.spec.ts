@@ -663,6 +663,11 @@ test('a leg must arrive after it leaves, by its zones and not by its clock times
     carrierCode: 'NH',
     fromAirport: 'HND',
   });
+  const { id } = await create('legs', { ...pacific, toName: 'Oahu' });
+  const between = async (fromName: string, toName: string) =>
+    (await read(`legs?${new URLSearchParams({ fromName, toName })}`)).items;
+  expect(await between(pacific.fromName, 'Oahu')).toMatchObject([{ id }]);
+  expect(await between('Oahu', pacific.fromName)).toEqual([]);
   expect(
     await problemsOf(post('legs', { ...pacific, toZone: 'Asia/Tokyo' })),
   ).toEqual({ arrivalTime: 'arrives_before_leaving' });

@@ -43,7 +43,11 @@ export class StaffLegsService extends NamedRecords<
       table: 'leg',
       sortKey: `from_name || ' ' || to_name || ' ' || departure_time`,
       searched: SEARCHED,
-      filters: { mode: [query.mode, 'text'] },
+      filters: {
+        mode: [query.mode, 'text'],
+        from_name: [query.fromName, 'text'],
+        to_name: [query.toName, 'text'],
+      },
     };
   }
 

@@ -1,9 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../styles';
-import { Row, TextField } from '../ui';
+import { Column, Row, TextField } from '../ui';
 import type { Labelled } from './labelled';
 
 interface FieldRowProps {
@@ -12,16 +12,19 @@ interface FieldRowProps {
   narrow?: boolean;
 }
 
+const NARROW = 130;
+const USUAL = 260;
+
 /** Fields side by side where they fit, and one below another where they don't. */
 export function FieldRow({ children, narrow }: FieldRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = (narrow ? NARROW : USUAL) * fontScale;
   return (
     <Row wrap align="flex-start" style={styles.row}>
       {Children.map(
         children,
         (child) =>
-          child && (
-            <View style={[styles.cell, narrow && styles.narrow]}>{child}</View>
-          ),
+          child && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
       )}
     </Row>
   );
@@ -32,18 +35,25 @@ export function BilingualField<Values extends FieldValues>({
   name,
   label,
   hint,
+  long,
   ...props
-}: Labelled<Values> & { multiline?: boolean }): ReactElement {
+}: Labelled<Values> & {
+  multiline?: boolean;
+  /** Each takes a whole line, at a desk too. */
+  long?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
+  const Pair = long ? Column : FieldRow;
   return (
-    <FieldRow>
+    <Pair>
       <TextField {...props} name={name} label={label} hint={hint} />
       <TextField
         {...props}
         name={`${name}Ja` as FieldPath<Values>}
         label={t('staff.form.inJapanese', { label })}
+        placeholder={t('staff.form.twinOptional')}
       />
-    </FieldRow>
+    </Pair>
   );
 }
 
@@ -62,6 +72,5 @@ export function TimeField<Values extends FieldValues>(
 
 const styles = StyleSheet.create({
   row: { gap: spacing.md },
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
-  narrow: { flexBasis: 130 },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

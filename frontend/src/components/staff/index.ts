@@ -1,4 +1,5 @@
 export * from './field-layout';
+export * from './folding-card';
 export * from './labelled';
 export * from './links';
 export * from './list-tools';
@@ -7,5 +8,6 @@ export * from './record-list';
 export * from './record-picker';
 export * from './record-row';
 export * from './record-text';
+export * from './remove-button';
 export * from './repeating-rows';
 export * from './saved-by';

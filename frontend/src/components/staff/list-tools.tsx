@@ -31,12 +31,12 @@ export function SearchBox({
 }
 
 /** What is typed in a `SearchBox`, and the `q` to send for it once the typing pauses. */
-export function useSearchText(): {
+export function useSearchText(first = ''): {
   text: string;
   setText: (text: string) => void;
   q: string | undefined;
 } {
-  const [text, setText] = useState('');
+  const [text, setText] = useState(first);
   return { text, setText, q: useDebounced(text.trim()) || undefined };
 }
 

@@ -15,15 +15,16 @@ import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
 import { showToast } from '../../stores/toast.store';
 import {
   Banner,
-  Button,
   Column,
   confirm,
   ErrorBanner,
   FormScreen,
   QueryState,
   Screen,
+  TextSkeleton,
 } from '../ui';
 import { type Link, Links } from './links';
+import { RemoveButton } from './remove-button';
 import { SavedBy } from './saved-by';
 
 /** Stands for the id in the address of a record that is not saved yet. */
@@ -33,6 +34,7 @@ export interface RecordFormProps<
   Saved extends StaffRecordDto,
   Input extends FieldValues,
 > extends RecordFormOptions<Saved, Input> {
+  /** The kind of record, which its Delete button names too. */
   title: string;
   /** Names the record, or what it belongs to. */
   subtitle?: (record: Saved | undefined) => string | undefined;
@@ -53,9 +55,11 @@ export interface RecordFormProps<
 }
 
 function DeleteButton({
+  what,
   remove,
   onDeleted,
 }: {
+  what: string;
   remove: () => Promise<unknown>;
   onDeleted: () => void;
 }): ReactElement {
@@ -63,7 +67,7 @@ function DeleteButton({
   const deletion = useMutation({ mutationFn: remove, onSuccess: onDeleted });
   const ask = async (): Promise<void> => {
     const sure = await confirm({
-      title: t('staff.form.deleteTitle'),
+      title: t('staff.form.deleteTitle', { what }),
       message: t('staff.form.deleteMessage'),
       confirmLabel: t('common.delete'),
       destructive: true,
@@ -73,13 +77,10 @@ function DeleteButton({
   return (
     <>
       <ErrorBanner error={deletion.error} />
-      <Button
-        variant="dangerLink"
-        icon="trash-can-outline"
-        label={t('common.delete')}
+      <RemoveButton
+        label={t('staff.form.delete', { what })}
         busy={deletion.isPending}
         onPress={() => void ask()}
-        style={{ alignSelf: 'flex-start' }}
       />
     </>
   );
@@ -148,6 +149,7 @@ function OpenRecordForm<
             {record.updatedBy ? <SavedBy record={record} /> : null}
             {!permanent && (
               <DeleteButton
+                what={title.toLowerCase()}
                 remove={() => options.resource.remove(record.id)}
                 onDeleted={() => closeDeleted(allowLeaving)}
               />
@@ -180,7 +182,7 @@ export function RecordForm<
   if (loadedId && !opened.data) {
     return (
       <Screen title={title}>
-        <QueryState query={opened} />
+        <QueryState query={opened} skeleton={<TextSkeleton />} />
       </Screen>
     );
   }

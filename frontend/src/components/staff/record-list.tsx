@@ -13,6 +13,7 @@ import {
   type IconName,
   PagedList,
   Row,
+  RowSkeletons,
   Screen,
 } from '../ui';
 import { SearchBox, useSearchText } from './list-tools';
@@ -26,6 +27,8 @@ export interface RecordListProps<Item> {
   params?: ListParams;
   /** Says what can be searched for. Leave out for a list with no search. */
   searchLabel?: string;
+  /** What the search box starts with. */
+  firstSearch?: string;
   /** Stay in view above the rows. */
   filters?: ReactNode;
   /** Given while a filter hides some rows. */
@@ -45,6 +48,7 @@ export function RecordList<Item>({
   source,
   params,
   searchLabel,
+  firstSearch,
   filters,
   onShowAll,
   add,
@@ -53,7 +57,7 @@ export function RecordList<Item>({
   ...list
 }: RecordListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const { text, setText, q } = useSearchText();
+  const { text, setText, q } = useSearchText(firstSearch);
   const query = useStaffList(source, { ...params, q });
   const atDesk = useWindowDimensions().width > sizes.readableWidth;
   const showAll = (): void => {
@@ -87,6 +91,7 @@ export function RecordList<Item>({
         {...list}
         query={query}
         gap="none"
+        skeleton={<RowSkeletons />}
         keyOf={keyOf}
         empty={
           q || onShowAll ? (
@@ -106,6 +111,6 @@ export function RecordList<Item>({
 }
 
 const styles = StyleSheet.create({
-  tools: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  tools: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   search: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,6 +16,7 @@ import {
   type FieldFrameProps,
   PickerButton,
   QueryState,
+  RowSkeletons,
   Sheet,
   Text,
   useField,
@@ -36,6 +37,7 @@ interface RecordSheetProps<Item> extends RecordChoices<Item> {
   title: string;
   /** Ids that are already chosen, and so not offered. */
   taken?: string[];
+  filters?: ReactNode;
   onPick: (item: Item) => void;
   onClear?: () => void;
   onClose: () => void;
@@ -48,6 +50,7 @@ export function RecordSheet<Item extends { id: string }>({
   params,
   describe,
   taken = [],
+  filters,
   emptyHint,
   onPick,
   onClear,
@@ -81,7 +84,8 @@ export function RecordSheet<Item extends { id: string }>({
     >
       <Column>
         <SearchBox label={t('common.search')} value={text} onChange={setText} />
-        <QueryState query={query}>
+        {filters}
+        <QueryState query={query} skeleton={<RowSkeletons />}>
           {() => (
             <Column gap="none">
               {items.map((item) => (

@@ -11,8 +11,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { problemText } from '../../services/error-text';
-import { Button, Card, Column, FieldError, IconButton, Row } from '../ui';
-import { type RecordLabel, RecordText } from './record-text';
+import { Button, Card, Column, FieldError, IconButton, Row, Text } from '../ui';
 
 interface ListErrorProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -32,14 +31,14 @@ export function ListError<Values extends FieldValues>({
   return problem ? <FieldError message={problemText(problem)} /> : null;
 }
 
-interface RowCardProps extends RecordLabel {
+interface RowCardProps {
+  title: string;
   onRemove?: () => void;
   children: ReactNode;
 }
 
 export function RowCard({
   title,
-  subtitle,
   onRemove,
   children,
 }: RowCardProps): ReactElement {
@@ -49,7 +48,7 @@ export function RowCard({
       <Column role="group" aria-label={title}>
         <Row align="flex-start">
           <Column grow gap="none">
-            <RecordText title={title} subtitle={subtitle} />
+            <Text bold>{title}</Text>
           </Column>
           {onRemove && (
             <Row style={{ margin: -10 }}>

@@ -8,6 +8,8 @@ import { Banner, Button, Column, confirmDiscard, Sheet } from '../ui';
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
   dtoForm: DtoForm<Values>;
+  /** Something outside the form's fields has changed. */
+  hasOtherChanges?: boolean;
   submitLabel: string;
   onSubmit: (values: Values) => Promise<unknown> | void;
   onClose: () => void;
@@ -18,6 +20,7 @@ interface FormSheetProps<Values extends FieldValues> {
 export function FormSheet<Values extends FieldValues>({
   title,
   dtoForm: { control, submit, submitting, error },
+  hasOtherChanges,
   submitLabel,
   onSubmit,
   onClose,
@@ -25,7 +28,7 @@ export function FormSheet<Values extends FieldValues>({
 }: FormSheetProps<Values>): ReactElement {
   const { isDirty } = useFormState({ control });
   const leave = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (!(isDirty || hasOtherChanges) || (await confirmDiscard())) onClose();
   };
   const send = submit(async (values) => {
     await onSubmit(values);

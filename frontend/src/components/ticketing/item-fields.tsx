@@ -16,6 +16,7 @@ import {
   FieldRow,
   PLAIN_INPUT,
   RecordField,
+  TimeField,
 } from '../staff';
 import { ChipsField, Column, DateField, TextField, type Bound } from '../ui';
 import { KIND_ICONS } from '../search/catalog-icons';
@@ -65,12 +66,12 @@ export function ItemFields({
       <BilingualField {...field('title')} />
       <FieldRow narrow>
         <DateField {...field('startDate')} />
-        <DateField {...field('startTime')} mode="time" />
+        <TimeField {...field('startTime')} />
         {isOverseas && <TextField {...field('startZone')} {...zone} />}
       </FieldRow>
       <FieldRow narrow>
         <DateField {...field('endDate')} />
-        <DateField {...field('endTime')} mode="time" />
+        <TimeField {...field('endTime')} />
         {isOverseas && <TextField {...field('endZone')} {...zone} />}
       </FieldRow>
       {takesTickets({ kind }) && (

@@ -1,4 +1,4 @@
-import type { ReadBarcodeDto } from '@travel-booking/contract';
+import type { LegMode, ReadBarcodeDto } from '@travel-booking/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,8 +12,10 @@ import { PasteSheet } from './paste-sheet';
 
 /** Takes in what the airline or railway sent. */
 export function PassIntake({
+  kind,
   onRead,
 }: {
+  kind: LegMode;
   onRead: (barcodes: ReadBarcodeDto[]) => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -23,14 +25,18 @@ export function PassIntake({
     showToast(t('ticketing.intake.read', { count: barcodes.length }));
   };
   const reader = useBarcodeReader(accept);
+  const paste = (): void => {
+    reader.clearError();
+    setPasting(true);
+  };
 
   return (
     <Card variant="quiet">
       <Column>
         <Column gap="xs">
-          <Text bold>{t('ticketing.intake.title')}</Text>
+          <Text bold>{t(`ticketing.intake.title.${kind}`)}</Text>
           <Text variant="small" color="secondaryText">
-            {t('ticketing.intake.hint')}
+            {t(`ticketing.intake.hint.${kind}`)}
           </Text>
         </Column>
         <Row wrap>
@@ -54,7 +60,7 @@ export function PassIntake({
             variant="outline"
             icon="content-paste"
             label={t('ticketing.intake.paste')}
-            onPress={() => setPasting(true)}
+            onPress={paste}
             style={styles.other}
           />
         </Row>

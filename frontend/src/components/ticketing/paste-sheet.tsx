@@ -45,6 +45,7 @@ export function PasteSheet({ onRead, onClose }: PasteSheetProps): ReactElement {
         label={t('ticketing.paste.text')}
         hint={t('ticketing.paste.textHint')}
         multiline
+        autoFocus
         {...PLAIN_INPUT}
       />
       <ChipsField

@@ -78,6 +78,7 @@ export function TicketSheet({
     <FormSheet
       title={slot.traveller.nameLatin}
       dtoForm={dtoForm}
+      hasOtherChanges={barcode !== draft.barcode}
       submitLabel={t('ticketing.sheet.done')}
       onSubmit={finish}
       onClose={onClose}

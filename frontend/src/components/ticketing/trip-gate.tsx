@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../hooks/use-navigation';
 import { useTicketedTrip, type TicketedTrip } from '../../hooks/use-ticketing';
-import { EmptyState, QueryState, Screen } from '../ui';
+import { EmptyState, QueryState, RowSkeletons, Screen } from '../ui';
 
 interface TripGateProps {
   title: string;
@@ -24,7 +24,7 @@ export function TripGate({
     return children(query.data);
   return (
     <Screen title={title}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<RowSkeletons />}>
         {() => (
           <EmptyState
             icon="lock-outline"

@@ -88,6 +88,8 @@ export const messages = {
     confirmHint: 'A notice can’t be taken back.',
     send: 'Send',
     sent: 'Sent to {{recipients}}',
+    sentTo: 'To: {{audience}}',
+    sentBy: 'Sent by {{who}}, {{when}}',
   },
   errors: {
     audience_changed:

@@ -58,17 +58,19 @@ export const staff = {
     more: 'Show more',
   },
   form: {
-    copy: 'Make a copy',
+    copy: 'Duplicate',
     inJapanese: '{{label}} in Japanese',
     savedBy: 'Last saved by {{who}}, {{when}}',
     removeRow: 'Remove {{title}}',
-    deleteTitle: 'Delete this?',
+    deleteTitle: 'Delete this {{what}}?',
     deleteMessage: 'This can’t be undone.',
     deleted: 'Deleted',
     conflictTitle: 'Not saved yet: {{who}} changed this on {{when}}',
     conflictMessage:
       'The form now shows their version with your changes on top. Check it, then save again.',
     useTheirs: 'Drop my changes',
+    delete: 'Delete this {{what}}',
+    twinOptional: 'Optional',
   },
   field: {
     name: 'Name',
@@ -233,7 +235,7 @@ export const staff = {
       'Unpublishing takes it out of search. Trips already booked stay as they are.',
     noDepartures: 'No departures on sale',
     onSaleUntil: 'On sale to {{date}}',
-    view: 'View as a traveller',
+    view: 'View',
     tabWithProblems: '{{tab}} (check)',
     termsTab: 'Terms',
     basics: 'Basics',
@@ -278,6 +280,10 @@ export const staff = {
     list: 'Products',
     departureAreaId: 'Departure area',
     accommodationId: 'Hotel or inn',
+    inPrice: 'In the price',
+    removeChoice: 'Stop offering this',
+    noneOnRoute:
+      'No others run between these places. Choose All to see the rest.',
   },
   outline: {
     heading: 'Day by day',
@@ -338,6 +344,7 @@ export const staff = {
       gateway: 'Through the payment service',
       elsewhere: 'Taken in a store or on the website',
     },
+    refund: 'Refund owed',
   },
   newBooking: {
     title: 'Record a booking',
@@ -382,8 +389,11 @@ export const staff = {
       pending: 'No refunds are owed',
       succeeded: 'No refunds yet',
     },
-    noneHint:
-      'Refunds of store and web bookings wait here, as do any that the payment service has not made yet.',
+    noneHint: {
+      pending:
+        'Refunds of store and web bookings wait here, as do any that the payment service has not made yet.',
+      succeeded: 'Each is listed here once it has been made.',
+    },
     method: {
       elsewhere: 'By hand',
       gateway: 'Payment service',
@@ -403,12 +413,14 @@ export const staff = {
     },
     settled: {
       elsewhere: 'Marked as refunded',
-      gateway: 'The payment service was asked again',
+      gateway: 'Refunded to the card',
     },
     question: 'Has {{amount}} been handed back?',
     questionHint:
       'This only records it: no money moves. The member will see it as refunded.',
     yes: 'Yes, it has',
+    nextAttempt: 'next try {{when}}',
+    stillStuck: 'The payment service still hasn’t made it. We’ll keep trying.',
   },
   coupon: {
     list: 'Coupons',

@@ -11,8 +11,12 @@ export const ticketing = {
     noLegsHint: 'Add one to the itinerary, then issue its tickets here.',
   },
   intake: {
-    title: 'Add boarding passes',
-    hint: 'Use the PDF, screenshot or photo that the airline sent. Each pass finds its traveller and flight. Up to 15 MB and 20 pages.',
+    title: { flight: 'Add boarding passes', rail: 'Add e-tickets' },
+    hint: {
+      flight:
+        'Use the PDF, screenshot or photo that the airline sent. Each pass finds its traveller and flight. Up to 15 MB and 20 pages.',
+      rail: 'If the railway sent codes, use its PDF, screenshot or photo. For tickets to collect, choose Enter beside a name.',
+    },
     file: 'Choose a PDF or picture',
     photo: 'Photos',
     paste: 'Paste text',

@@ -95,6 +95,8 @@ export const messages: typeof english = {
     confirmHint: '送信後は取り消せません。',
     send: '送信',
     sent: '{{recipients}}に送信しました',
+    sentTo: '送信先：{{audience}}',
+    sentBy: '送信者：{{who}}（{{when}}）',
   },
   errors: {
     audience_changed:

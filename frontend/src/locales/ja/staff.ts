@@ -16,7 +16,7 @@ export const staff: typeof english = {
       title: 'お知らせを送る',
       hint: '予約・会員・出発日ごとに送信',
     },
-    StaffRefunds: { title: '返金', hint: '滞っている返金と手動での返金' },
+    StaffRefunds: { title: '返金', hint: '未完了の返金と手動での返金' },
     StaffDelays: { title: '空港の遅延情報', hint: '米国発のフライトに表示' },
     StaffDeletions: {
       title: 'データ削除の申請',
@@ -28,31 +28,33 @@ export const staff: typeof english = {
       title: 'ホテル・旅館',
       hint: '宿泊プランと客室の在庫',
     },
-    StaffDestinations: { title: '目的地', hint: '行き先と、それを含む地方' },
+    StaffDestinations: { title: '目的地', hint: '行き先と地方の登録' },
     StaffAreas: { title: '出発地', hint: '旅の出発エリア' },
-    StaffArticles: { title: '読みもの', hint: '作成・予約公開・公開' },
+    StaffArticles: { title: '読みもの', hint: '記事の作成と公開' },
     StaffCoupons: { title: 'クーポン', hint: '目的地で使える割引' },
   },
   list: {
     filter: '表示',
     all: 'すべて',
     showAll: 'すべて表示',
-    noMatch: '該当するものがありません',
+    noMatch: '見つかりませんでした',
     noMatchHint: '表記を確かめるか、短い言葉で検索してください。',
     more: 'さらに表示',
   },
   form: {
-    copy: '複製する',
+    copy: '複製',
     inJapanese: '{{label}}（日本語）',
     savedBy: '最終更新：{{when}} {{who}}',
     removeRow: '{{title}}を削除',
-    deleteTitle: '削除しますか？',
+    deleteTitle: 'この{{what}}を削除しますか？',
     deleteMessage: 'この操作は元に戻せません。',
     deleted: '削除しました',
     conflictTitle: '未保存：{{when}}に {{who}} が更新しました',
     conflictMessage:
-      '最新の内容にあなたの変更を重ねて表示しています。確認のうえ、もう一度保存してください。',
+      '最新の内容に、入力中の変更を反映して表示しています。確認のうえ、もう一度保存してください。',
     useTheirs: '自分の変更を破棄',
+    delete: 'この{{what}}を削除',
+    twinOptional: '任意（空欄なら共通の内容を表示）',
   },
   field: {
     name: '名称',
@@ -62,7 +64,7 @@ export const staff: typeof english = {
     pictureId: '写真',
     hasAllotment: '在庫を管理する',
     hasAllotmentHint:
-      'これに変更するお客様は、日付ごとの在庫から引き当てます。在庫のない日は売り切れになります。',
+      'この便・プランへの変更を、日付ごとの在庫の範囲で受け付けます。在庫を設定していない日は売り切れになります。',
     day: '何日目',
     destinationId: '目的地',
   },
@@ -128,7 +130,7 @@ export const staff: typeof english = {
     noneHint: '便とクラスごとに登録すると、どの商品でも使えます。',
     service: '便の情報',
     mode: '種別',
-    carrier: '運行会社',
+    carrier: '鉄道・航空会社',
     carrierCode: '航空会社コード',
     serviceNumber: '列車名・便名',
     serviceExample: { rail: '例：Nozomi 21', flight: '例：NH 186' },
@@ -195,10 +197,10 @@ export const staff: typeof english = {
     title: '出発日',
     list: '出発日と料金',
     none: 'この期間の出発日がありません',
-    noneHint: '期間を指定して、料金と販売数を設定してください。',
+    noneHint: '期間を指定して、料金と販売枠を設定してください。',
     pricePerAdult: '大人料金（円）',
     pricePerChild: '子ども料金（円）',
-    seatsTotal: '販売数',
+    seatsTotal: '販売枠',
     prices: '大人{{adult}} / 子ども{{child}}',
     bookings: 'この出発日の予約',
   },
@@ -215,7 +217,7 @@ export const staff: typeof english = {
       '非公開にすると検索に表示されなくなります。予約済みの旅行には影響しません。',
     noDepartures: '販売中の出発日なし',
     onSaleUntil: '{{date}}発まで販売中',
-    view: 'お客様向けの表示',
+    view: '表示確認',
     tabWithProblems: '{{tab}}（要確認）',
     termsTab: '条件',
     basics: '基本情報',
@@ -235,7 +237,8 @@ export const staff: typeof english = {
       rail: '列車',
       flight: '航空便',
     },
-    choicesHint: '往路・復路とも1便が料金に含まれ、ほかの便には変更できます。',
+    choicesHint:
+      '往路・復路それぞれ1便を基本料金に含めます。お客様はほかの便にも変更できます。',
     outbound: '往路',
     return: '復路',
     addLeg: {
@@ -260,6 +263,10 @@ export const staff: typeof english = {
     list: '商品',
     departureAreaId: '出発地',
     accommodationId: 'ホテル・旅館',
+    inPrice: '基本料金',
+    removeChoice: '選択肢から外す',
+    noneOnRoute:
+      'この区間にほかの便はありません。「すべて」から選んでください。',
   },
   outline: {
     heading: '行程',
@@ -319,6 +326,7 @@ export const staff: typeof english = {
       gateway: '決済サービス',
       elsewhere: '店舗・ウェブサイトで受領',
     },
+    refund: '返金の手続き',
   },
   newBooking: {
     title: '予約を登録',
@@ -362,8 +370,11 @@ export const staff: typeof english = {
       pending: '未返金はありません',
       succeeded: '返金の履歴はありません',
     },
-    noneHint:
-      '店舗・ウェブ予約の返金と、決済サービスで完了していない返金がここに表示されます。',
+    noneHint: {
+      pending:
+        '店舗・ウェブ予約の返金と、決済サービスで完了していない返金がここに表示されます。',
+      succeeded: '完了した返金がここに表示されます。',
+    },
     method: {
       elsewhere: '手動で返金',
       gateway: '決済サービス',
@@ -383,12 +394,14 @@ export const staff: typeof english = {
     },
     settled: {
       elsewhere: '返金済みにしました',
-      gateway: '決済サービスに再依頼しました',
+      gateway: 'カードに返金しました',
     },
     question: '{{amount}}を返金しましたか？',
     questionHint:
       '記録のみで、送金は行われません。お客様には返金済みと表示されます。',
     yes: '返金しました',
+    nextAttempt: '次回 {{when}}',
+    stillStuck: '返金できませんでした。自動で再試行を続けます。',
   },
   coupon: {
     list: 'クーポン',
@@ -418,7 +431,7 @@ export const staff: typeof english = {
     gone: '削除されています。選び直してください。',
     fixed: '保存後は変更できません。',
     fixed_by_products: '商品で使われているため、この変更はできません。',
-    inside_itself: '自身や、その中の目的地は選べません。',
+    inside_itself: 'この目的地や、その下位の目的地は選べません。',
     other_market:
       '国内の商品には国内の、海外の商品には海外の目的地を選んでください。',
     other_accommodation: '選択したホテル・旅館のプランではありません。',
@@ -442,6 +455,6 @@ export const staff: typeof english = {
     range_too_long: '一度に設定できるのは{{limit}}日までです。',
     no_dates: '期間内に該当する曜日がありません。',
     changed_by_other:
-      'この項目は相手も変更しています。保存すると、あなたの入力内容になります。',
+      'ほかの担当者も変更した項目です。保存すると、この内容で上書きします。',
   },
 };

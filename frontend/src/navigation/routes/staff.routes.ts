@@ -11,7 +11,7 @@ export type StaffParams = {
   StaffBookings: { departureId?: string } | undefined;
   StaffBooking: { bookingId: string };
   StaffNewBooking: undefined;
-  StaffRefunds: undefined;
+  StaffRefunds: { q?: string } | undefined;
   StaffProducts: undefined;
   StaffProduct: CatalogFormParams;
   StaffDepartures: { productId: string };

@@ -50,7 +50,7 @@ function Fields({ form }: FieldsProps<AccommodationInputDto>): ReactElement {
   return (
     <>
       <BilingualField {...field('name')} />
-      <BilingualField {...field('address')} />
+      <BilingualField {...field('address')} long />
       <TextField {...field('phone')} inputMode="tel" />
       <FieldRow narrow>
         <TimeField {...field('checkInTime')} />

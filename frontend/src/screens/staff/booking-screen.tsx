@@ -11,13 +11,20 @@ import {
   BookingPeople,
 } from '../../components/staff/bookings/booking-facts';
 import { CancelSheet } from '../../components/staff/bookings/cancel-sheet';
-import { Button, Column, QueryState, Row, Screen } from '../../components/ui';
+import {
+  Button,
+  Column,
+  QueryState,
+  Row,
+  RowSkeletons,
+  Screen,
+} from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
 import { useStaffRecord } from '../../hooks/use-staff-records';
 import { staffBookings } from '../../services/staff-bookings-service';
 
 function BookingLinks({
-  booking: { id: bookingId, number, status },
+  booking: { id: bookingId, number, status, refunds },
 }: {
   booking: StaffBookingDto;
 }): ReactElement {
@@ -27,6 +34,11 @@ function BookingLinks({
   return (
     <Links
       links={[
+        refunds.some((refund) => refund.status === 'pending') && {
+          label: t('staff.booking.refund'),
+          icon: 'cash-refund',
+          onPress: () => navigate('StaffRefunds', { q: number }),
+        },
         isTrip && {
           label: t('staff.booking.itinerary'),
           icon: 'timeline-text-outline',
@@ -106,7 +118,7 @@ export function BookingScreen(): ReactElement {
       title={t('staff.booking.title', { number: query.data?.number ?? '' })}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={<RowSkeletons />}>
         {(booking) => <BookingDetail booking={booking} />}
       </QueryState>
     </Screen>

@@ -11,7 +11,9 @@ import { FilterChips, RecordList, RecordRow } from '../../components/staff';
 import { BookingBadges } from '../../components/staff/bookings/booking-badges';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
+import { useStaffRecord } from '../../hooks/use-staff-records';
 import { staffBookings } from '../../services/staff-bookings-service';
+import { staffDepartures } from '../../services/staff-catalog-service';
 
 function BookingRow({ booking }: { booking: StaffBookingDto }): ReactElement {
   const navigation = useNavigation();
@@ -34,6 +36,8 @@ export function BookingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { departureId } = useParams<'StaffBookings'>();
+  const departure = useStaffRecord(staffDepartures, departureId).data;
+  const format = useFormat();
   const [status, setStatus] = useState<BookingStatus>();
   return (
     <RecordList
@@ -42,6 +46,7 @@ export function BookingsScreen(): ReactElement {
           ? 'staff.departure.bookings'
           : 'staff.menu.StaffBookings.title',
       )}
+      subtitle={departure && format.fullDate(departure.date)}
       source={staffBookings}
       params={{ departureId, status }}
       searchLabel={t('staff.booking.search')}

@@ -53,10 +53,12 @@ export function LegsScreen(): ReactElement {
 
 export function LegScreen(): ReactElement {
   const { t } = useTranslation();
+  const labels = useCatalogLabels();
   const allotmentLink = useAllotmentLink('leg');
   return (
     <CatalogForm
       kind="leg"
+      subtitle={(leg) => leg && labels.leg(leg).title}
       resource={staffLegs}
       dto={LegInputDto}
       blank={BLANK_LEG}

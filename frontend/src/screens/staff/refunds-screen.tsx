@@ -21,6 +21,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useFormat } from '../../hooks/use-format';
+import { useParams } from '../../hooks/use-navigation';
 import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
 import {
   settleRefund,
@@ -35,8 +36,12 @@ function SettleButton({ refund }: { refund: StaffRefundDto }): ReactElement {
   const { method } = refund;
   const settle = useMutation({
     mutationFn: () => settleRefund(refund),
-    onSuccess: () => {
-      showToast(t(`staff.refund.settled.${method}`));
+    onSuccess: ({ status }) => {
+      showToast(
+        status === 'pending'
+          ? t('staff.refund.stillStuck')
+          : t(`staff.refund.settled.${method}`),
+      );
       refreshAfterStaffWrite();
     },
   });
@@ -68,7 +73,14 @@ function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { bookingId, method, attempts, completedAt, completedBy } = refund;
+  const {
+    bookingId,
+    method,
+    attempts,
+    nextAttemptAt,
+    completedAt,
+    completedBy,
+  } = refund;
   const booking = t('staff.booking.title', { number: refund.bookingNumber });
   const progress = completedAt
     ? [
@@ -80,11 +92,15 @@ function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
           when: format.dateTime(refund.createdAt),
         }),
         attempts > 0 && t('staff.refund.attempts', { attempts }),
+        nextAttemptAt &&
+          t('staff.refund.nextAttempt', {
+            when: format.dateTime(nextAttemptAt),
+          }),
       ];
   return (
     <Card variant="outline" style={styles.card}>
       <Column role="group" aria-label={booking} gap="sm">
-        <Row justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="heading">{format.yen(refund.amountYen)}</Text>
           <Badge
             tone={completedAt ? 'success' : 'warning'}
@@ -118,6 +134,7 @@ export function RefundsScreen(): ReactElement {
       source={staffRefunds}
       params={{ status }}
       searchLabel={t('staff.booking.search')}
+      firstSearch={useParams<'StaffRefunds'>().q}
       filters={
         <ChipGroup
           label={t('staff.list.filter')}
@@ -132,7 +149,7 @@ export function RefundsScreen(): ReactElement {
       empty={{
         icon: 'cash-refund',
         title: t(`staff.refund.none.${status}`),
-        message: t('staff.refund.noneHint'),
+        message: t(`staff.refund.noneHint.${status}`),
       }}
       renderItem={(refund) => <RefundCard refund={refund} />}
     />

@@ -57,7 +57,10 @@ function Items({ form, trip }: PartProps): ReactElement {
       { focusName: `items.${fields.length}.title` },
     );
   return (
-    <Section title={bookingLine(trip)} hint={t('ticketing.itinerary.hint')}>
+    <Section
+      title={t('staff.outline.heading')}
+      hint={t('ticketing.itinerary.hint')}
+    >
       <Column gap="sm">
         {fields.map(({ id }, index) => (
           <ItemCard
@@ -131,6 +134,7 @@ export function StaffItineraryScreen(): ReactElement {
         <RecordForm
           permanent
           title={title}
+          subtitle={() => bookingLine(trip)}
           id={bookingId}
           resource={itineraryOf(bookingId)}
           dto={ItineraryInputDto}

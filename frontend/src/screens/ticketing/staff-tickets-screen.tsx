@@ -82,7 +82,12 @@ function TicketDeskScreen(ticketed: TicketedTrip): ReactElement {
       }
     >
       {slots.length > 0 ? (
-        <PassIntake onRead={desk.add} />
+        <PassIntake
+          kind={
+            slots.some(({ item }) => item.kind === 'flight') ? 'flight' : 'rail'
+          }
+          onRead={desk.add}
+        />
       ) : (
         <EmptyState
           icon="ticket-outline"

@@ -43,6 +43,10 @@ export function ArticleEditor({
     content: draft.content,
     onEdit: (changes: Partial<DraftContent>) => session.edit(changes),
   };
+  const publishing = {
+    disabled: conflict !== null,
+    onPress: () => setPublishing(true),
+  };
   // These have a notice of their own: the offline banner, sign-in, the conflict.
   const isExplained =
     !online ||
@@ -66,13 +70,19 @@ export function ArticleEditor({
               })
             }
           />
-          <Button
-            compact
-            variant={isDraft ? 'primary' : 'outline'}
-            label={t(`articles.publishing.${isDraft ? 'open' : 'manage'}`)}
-            disabled={conflict !== null}
-            onPress={() => setPublishing(true)}
-          />
+          {isDraft ? (
+            <Button
+              compact
+              label={t('articles.publishing.open')}
+              {...publishing}
+            />
+          ) : (
+            <IconButton
+              icon="cog-outline"
+              label={t('articles.publishing.manage')}
+              {...publishing}
+            />
+          )}
         </Row>
       }
       top={

@@ -95,5 +95,5 @@ export function DetailsPane({ content, onEdit }: PaneProps): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { padding: spacing.lg, gap: spacing.xl },
-  chips: { rowGap: 0 },
+  chips: { rowGap: 2 },
 });

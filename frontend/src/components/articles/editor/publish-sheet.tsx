@@ -70,12 +70,14 @@ function ScheduleForm({
             error={isToCome ? undefined : t('articles.publishing.notFuture')}
           />
         </Column>
-        <DateInput
-          mode="time"
-          label={t('articles.publishing.time')}
-          value={time}
-          onChange={setTime}
-        />
+        <Column style={styles.time}>
+          <DateInput
+            mode="time"
+            label={t('articles.publishing.time')}
+            value={time}
+            onChange={setTime}
+          />
+        </Column>
       </Row>
       <Button
         variant="secondary"
@@ -180,4 +182,7 @@ export function PublishSheet({
   );
 }
 
-const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 170 } });
+const styles = StyleSheet.create({
+  date: { flexGrow: 2, flexBasis: 170 },
+  time: { flexGrow: 1 },
+});

@@ -5,25 +5,22 @@ import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
 import { useFormat } from '../../../hooks/use-format';
 import { CancellationFigures } from '../../booking/cancellation-figures';
 import { PriceBreakdown } from '../../booking/price-breakdown';
-import { Column, DetailRow, Section, Text } from '../../ui';
+import { Column, Section, Text } from '../../ui';
+import type { RecordLabel } from '../record-text';
 
 interface FactsProps {
   booking: StaffBookingDto;
 }
 
-function Entry({
-  title,
-  subtitle,
-}: {
-  title: string;
-  subtitle?: string;
-}): ReactElement {
+function Entry({ title, subtitle }: RecordLabel): ReactElement {
   return (
     <Column gap="none">
       <Text selectable>{title}</Text>
-      <Text variant="small" color="secondaryText">
-        {subtitle}
-      </Text>
+      {subtitle ? (
+        <Text variant="small" color="secondaryText">
+          {subtitle}
+        </Text>
+      ) : null}
     </Column>
   );
 }
@@ -116,10 +113,10 @@ export function BookingMoney({ booking }: FactsProps): ReactElement {
         <CancellationFigures {...cancellation} />
       )}
       {refunds.map(({ id, status, amountYen, reason }) => (
-        <DetailRow
+        <Entry
           key={id}
-          label={t(`staff.refund.reason.${reason}`)}
-          value={t(`booking.refund.${status}`, {
+          subtitle={t(`staff.refund.reason.${reason}`)}
+          title={t(`booking.refund.${status}`, {
             amount: format.yen(amountYen),
           })}
         />

@@ -34,6 +34,7 @@ import {
   TextField,
 } from '../../ui';
 import { FieldRow } from '../field-layout';
+import { CODE_INPUT, PLAIN_INPUT } from '../labelled';
 import { ListError, RowCard } from '../repeating-rows';
 
 interface OrderProps {
@@ -87,8 +88,7 @@ export function MemberFields({
         name="email"
         label={t('staff.newBooking.email')}
         inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...PLAIN_INPUT}
       />
       {member?.signedUp ? (
         <Banner
@@ -189,8 +189,7 @@ export function PartyFields({
               name={`travellers.${index}.nameLatin`}
               label={t('staff.newBooking.name')}
               hint={t('staff.newBooking.nameHint')}
-              autoCapitalize="characters"
-              autoCorrect={false}
+              {...CODE_INPUT}
             />
             <BirthDateField
               control={control}
@@ -237,7 +236,7 @@ export function OptionFields({
     const price = choice.isDefault
       ? t('search.product.included')
       : format.yenDifference(extraTotal(choice, party));
-    return `${title}\n${subtitle} · ${left !== null && left < needed ? t('booking.options.soldOut') : price}`;
+    return `${title}\n${subtitle}\n${left !== null && left < needed ? t('booking.options.soldOut') : price}`;
   };
 
   return (

@@ -157,6 +157,6 @@ export function GalleryField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  ticks: { rowGap: 0 },
+  ticks: { rowGap: 2 },
   tile: { width: '47%', maxWidth: 163 },
 });

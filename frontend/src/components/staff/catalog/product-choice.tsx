@@ -1,11 +1,14 @@
-import { type ProductInputDto } from '@travel-booking/contract';
-import { type ReactElement, type ReactNode } from 'react';
+import { type ProductInputDto, readYen } from '@travel-booking/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Checkbox, FieldError, useField } from '../../ui';
+import { useFormat } from '../../../hooks/use-format';
+import { Badge, Checkbox, FieldError, Row, Text, useField } from '../../ui';
 import { FieldRow, NumberField } from '../field-layout';
+import { FoldingCard } from '../folding-card';
 import { type FieldsProps, useLabelled } from '../labelled';
-import type { RecordLabel } from '../record-text';
-import { RowCard } from '../repeating-rows';
+import { type RecordLabel, RecordText } from '../record-text';
+import { RemoveButton } from '../remove-button';
 
 export type ProductPartProps = FieldsProps<ProductInputDto>;
 type ChoicePath = `legs.${number}` | `roomPlans.${number}`;
@@ -26,13 +29,41 @@ export interface ChoiceRowProps extends ProductPartProps {
   path: ChoicePath;
   /** The other choices of its kind, of which one is included. */
   rivals: ChoicePath[];
+  isJustAdded: boolean;
   onRemove: () => void;
 }
 
+function ChoicePrice({
+  form: { control },
+  path,
+}: Pick<ChoiceRowProps, 'form' | 'path'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const choice = useWatch({ control, name: path });
+  const extra = (typed: number): string => {
+    const yen = readYen(String(typed));
+    return typeof yen === 'number' ? format.yenDifference(yen) : '?';
+  };
+  return choice.isDefault ? (
+    <Row>
+      <Badge tone="success" icon="check" label={t('staff.product.inPrice')} />
+    </Row>
+  ) : (
+    <Text variant="small">
+      {t('staff.departure.prices', {
+        adult: extra(choice.extraPerAdult),
+        child: extra(choice.extraPerChild),
+      })}
+    </Text>
+  );
+}
+
+/** A train, a flight or a room plan that the product offers, and what it costs. */
 export function ProductChoice({
-  form: { control, setValue, clearErrors },
+  form,
   path,
   rivals,
+  isJustAdded,
   onRemove,
   label,
   recordError,
@@ -43,6 +74,7 @@ export function ProductChoice({
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
+  const { control, setValue, clearErrors } = form;
   const field = useLabelled(control, 'product');
   const included = useField({ control, name: `${path}.isDefault` });
   const include = (): void => {
@@ -50,15 +82,24 @@ export function ProductChoice({
       setValue(`${rival}.isDefault`, rival === path, EDITED);
       clearErrors(`${rival}.isDefault`);
     }
-    setValue(`${path}.extraPerAdult`, 0, EDITED);
-    setValue(`${path}.extraPerChild`, 0, EDITED);
+    for (const extra of ['extraPerAdult', 'extraPerChild'] as const) {
+      setValue(`${path}.${extra}`, 0, EDITED);
+      clearErrors(`${path}.${extra}`);
+    }
   };
   const error = recordError ?? included.error;
+  const title = label?.title ?? t('common.loading');
   return (
-    <RowCard
-      title={label?.title ?? t('common.loading')}
-      subtitle={label?.subtitle}
-      onRemove={onRemove}
+    <FoldingCard
+      name={title}
+      startsOpen={isJustAdded}
+      hasProblem={Boolean(get(useFormState({ control }).errors, path))}
+      summary={
+        <>
+          <RecordText title={title} subtitle={label?.subtitle} />
+          <ChoicePrice form={form} path={path} />
+        </>
+      }
     >
       <Checkbox
         label={t('staff.product.included')}
@@ -66,17 +107,18 @@ export function ProductChoice({
         onChange={include}
       />
       {error ? <FieldError message={error} /> : null}
-      {(children || !included.value) && (
+      {!included.value && (
         <FieldRow narrow>
-          {children}
-          {!included.value && (
-            <NumberField {...field(`${path}.extraPerAdult`)} />
-          )}
-          {!included.value && (
-            <NumberField {...field(`${path}.extraPerChild`)} />
-          )}
+          <NumberField {...field(`${path}.extraPerAdult`)} />
+          <NumberField {...field(`${path}.extraPerChild`)} />
         </FieldRow>
       )}
-    </RowCard>
+      {children}
+      <RemoveButton
+        compact
+        label={t('staff.product.removeChoice')}
+        onPress={onRemove}
+      />
+    </FoldingCard>
   );
 }

@@ -16,15 +16,14 @@ import { staffLegs } from '../../../services/staff-catalog-service';
 import { Button, Column, Section, Text, useField } from '../../ui';
 import { NumberField } from '../field-layout';
 import { useLabelled } from '../labelled';
-import { RecordSheet } from '../record-picker';
 import { ListError } from '../repeating-rows';
+import { AddLegSheet } from './add-leg-sheet';
 import {
   type ChoiceRowProps,
   EDITED,
   FREE,
   ProductChoice,
   type ProductPartProps,
-  useMakeFirst,
 } from './product-choice';
 
 function LegRow({
@@ -75,26 +74,28 @@ export function ProductLegs({
   mode,
 }: ProductPartProps & { mode: LegMode }): ReactElement {
   const { t } = useTranslation();
-  const labels = useCatalogLabels();
   const { fields, append, remove } = useFieldArray({
     control: form.control,
     name: 'legs',
   });
   const [adding, setAdding] = useState<LegDirection | null>(null);
-  const makeFirst = useMakeFirst();
+  const [addedId, setAddedId] = useState<string>();
   const returnDay = useReturnDay(form);
   const indexesOf = (direction: LegDirection): number[] =>
     fields.flatMap((leg, index) => (leg.direction === direction ? index : []));
 
   const legsOneWay = (direction: LegDirection): ReactElement => (
-    <Column>
-      <Text bold>{t(`staff.product.${direction}`)}</Text>
+    <Column gap="sm">
+      <Text bold role="heading" aria-level={3}>
+        {t(`staff.product.${direction}`)}
+      </Text>
       {indexesOf(direction).map((index, _position, indexes) => (
         <LegRow
           key={fields[index].id}
           form={form}
           index={index}
           rivals={indexes.map((other) => `legs.${other}` as const)}
+          isJustAdded={fields[index].legId === addedId}
           onRemove={() => remove(index)}
         />
       ))}
@@ -116,16 +117,14 @@ export function ProductLegs({
       {legsOneWay('return')}
       <ListError control={form.control} name="legs" />
       {adding && (
-        <RecordSheet
-          title={t(`staff.product.addLeg.${mode}.${adding}`)}
-          source={staffLegs}
-          params={{ mode }}
-          describe={labels.leg}
-          emptyHint={makeFirst('leg')}
-          taken={indexesOf(adding).map((index) => fields[index].legId)}
+        <AddLegSheet
+          mode={mode}
+          direction={adding}
+          offered={fields}
           onClose={() => setAdding(null)}
           onPick={(leg) => {
             rememberRecord(staffLegs, leg);
+            setAddedId(leg.id);
             const day = adding === 'return' ? returnDay : 1;
             append(
               {

@@ -49,15 +49,17 @@ export function ProductRoomPlans({ form }: ProductPartProps): ReactElement {
   });
   const [adding, setAdding] = useState(false);
   const makeFirst = useMakeFirst();
+  const [addedId, setAddedId] = useState<string>();
   const rivals = fields.map((_plan, index) => `roomPlans.${index}` as const);
   return (
-    <Column>
+    <Column gap="sm">
       {fields.map((plan, index) => (
         <RoomPlanRow
           key={plan.id}
           form={form}
           index={index}
           rivals={rivals}
+          isJustAdded={plan.roomPlanId === addedId}
           onRemove={() => remove(index)}
         />
       ))}
@@ -81,6 +83,7 @@ export function ProductRoomPlans({ form }: ProductPartProps): ReactElement {
           onClose={() => setAdding(false)}
           onPick={(plan) => {
             rememberRecord(staffRoomPlans, plan);
+            setAddedId(plan.id);
             append(
               { ...FREE, roomPlanId: plan.id, isDefault: fields.length === 0 },
               { shouldFocus: false },

@@ -50,7 +50,7 @@ export function ProductBasics({
     <>
       <Column>
         <SelectField {...field('type')} options={types} />
-        <BilingualField {...field('title')} />
+        <BilingualField {...field('title')} long />
         <BilingualField {...field('description')} multiline />
         <FieldRow>
           <RecordField

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/use-format';
 import { useParams } from '../../../hooks/use-navigation';
 import { DateField, Text } from '../../ui';
+import { Links } from '../links';
 import { RecordForm } from '../record-form';
 import type { StockDay, StockProps } from './stock';
 
@@ -24,7 +25,6 @@ export function StockDayForm<
       resource={stock.resource}
       dto={stock.dayDto}
       blank={blank as DefaultValues<Amounts & { date: string }>}
-      links={stock.linksOf}
     >
       {({ control, record }) => (
         <>
@@ -41,6 +41,7 @@ export function StockDayForm<
             control as unknown as Control<Amounts>,
             record && t('staff.stock.taken', { ...stock.countsOf(record) }),
           )}
+          {record && stock.linksOf && <Links links={stock.linksOf(record)} />}
         </>
       )}
     </RecordForm>

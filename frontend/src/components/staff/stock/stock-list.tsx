@@ -1,8 +1,9 @@
-import { isCalendarDate } from '@travel-booking/contract';
+import { isCalendarDate, todayInJapan } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/use-format';
+import { serverNow } from '../../../services/server-clock';
 import { Column, DateInput } from '../../ui';
 import { Links } from '../links';
 import { NEW_RECORD } from '../record-form';
@@ -17,7 +18,9 @@ export function StockList<Day extends StockDay, Amounts extends FieldValues>({
 }: StockProps<Day, Amounts>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [dateFrom, setDateFrom] = useState('');
+  const [dateFrom, setDateFrom] = useState(() =>
+    todayInJapan(new Date(serverNow())),
+  );
   const { words, openDay } = stock;
   return (
     <RecordList

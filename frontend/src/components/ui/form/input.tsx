@@ -61,6 +61,8 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 104,
+    // A phone's box grows with its text by itself.
+    ...({ fieldSizing: 'content' } as object),
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },

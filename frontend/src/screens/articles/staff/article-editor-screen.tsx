@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleEditor } from '../../../components/articles/editor/article-editor';
-import { QueryState, Screen } from '../../../components/ui';
+import { QueryState, Screen, TextSkeleton } from '../../../components/ui';
 import { useDraftSession } from '../../../hooks/use-draft';
 import { useParams } from '../../../hooks/use-navigation';
 
@@ -13,7 +13,7 @@ export function ArticleEditorScreen(): ReactElement {
     return <ArticleEditor key={articleId} session={session.data} />;
   return (
     <Screen title={t('articles.editor.title')}>
-      <QueryState query={session} />
+      <QueryState query={session} skeleton={<TextSkeleton />} />
     </Screen>
   );
 }

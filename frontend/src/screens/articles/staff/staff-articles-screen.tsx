@@ -16,7 +16,7 @@ import {
 } from '../../../components/staff';
 import { Badge, Banner, ListRow, type Tone } from '../../../components/ui';
 import { useFormat } from '../../../hooks/use-format';
-import { localDrafts } from '../../../services/local-drafts';
+import { type Draft, localDrafts } from '../../../services/local-drafts';
 import { staffSource } from '../../../services/staff-service';
 import { startDraft } from '../../../stores/open-drafts';
 
@@ -29,15 +29,14 @@ const TONES: Record<ArticleState, Tone> = {
 
 type Open = (articleId: string) => void;
 
-function UnsentDrafts({ open }: { open: Open }): ReactElement | null {
+function UnsentDrafts({
+  drafts,
+  open,
+}: {
+  drafts: Draft[];
+  open: Open;
+}): ReactElement {
   const { t } = useTranslation();
-  const { data: drafts } = useQuery({
-    queryKey: ['staff', 'articles', 'unsent'],
-    queryFn: localDrafts.list,
-    networkMode: 'always',
-    staleTime: 0,
-  });
-  if (!drafts?.length) return null;
   return (
     <Banner
       tone="warning"
@@ -79,7 +78,7 @@ function ArticleRecord({
             })
       }
       leading={<Thumbnail picture={article.hero} />}
-      trailing={
+      badges={
         <Badge tone={TONES[state]} label={t(`articles.desk.states.${state}`)} />
       }
       onPress={() => open(article.id)}
@@ -91,6 +90,12 @@ export function StaffArticlesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [state, setState] = useState<ArticleState>();
+  const { data: unsent } = useQuery({
+    queryKey: ['staff', 'articles', 'unsent'],
+    queryFn: localDrafts.list,
+    networkMode: 'always',
+    staleTime: 0,
+  });
   const open: Open = (articleId) =>
     navigation.navigate('StaffArticle', { articleId });
   return (
@@ -101,17 +106,19 @@ export function StaffArticlesScreen(): ReactElement {
       searchLabel={t('articles.searchLabel')}
       add={{ label: t('articles.desk.new'), onPress: () => open(startDraft()) }}
       filters={
-        <>
-          <FilterChips
-            value={state}
-            onChange={setState}
-            options={ARTICLE_STATES.map((value) => ({
-              value,
-              label: t(`articles.desk.states.${value}`),
-            }))}
-          />
-          <UnsentDrafts open={open} />
-        </>
+        <FilterChips
+          value={state}
+          onChange={setState}
+          options={ARTICLE_STATES.map((value) => ({
+            value,
+            label: t(`articles.desk.states.${value}`),
+          }))}
+        />
+      }
+      header={
+        unsent?.length ? (
+          <UnsentDrafts drafts={unsent} open={open} />
+        ) : undefined
       }
       onShowAll={state && (() => setState(undefined))}
       empty={{

@@ -52,7 +52,7 @@ function BookingAtHand({
           ].join(' · ')}
         </Text>
       </Column>
-      <Row wrap gap="lg">
+      <Row wrap gap="none" style={styles.actions}>
         <Button
           compact
           variant="link"
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.infoFill,
   },
+  actions: { flexShrink: 1, columnGap: spacing.lg },
   facts: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { AnnouncementDto } from '@travel-booking/contract';
+import { type AnnouncementDto, localized } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RecordList } from '../../../components/staff';
 import { Column, Text } from '../../../components/ui';
-import { useFormat } from '../../../hooks/use-format';
+import { useFormat, useLocale } from '../../../hooks/use-format';
 import { announcements } from '../../../services/staff-messages-service';
 import { colors, spacing } from '../../../styles';
 
@@ -13,11 +13,23 @@ function SentNotice({
   title,
   body,
   count,
+  email,
+  bookingNumber,
+  departure,
   updatedAt,
   updatedBy,
 }: AnnouncementDto): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const locale = useLocale();
+  const audience = [
+    bookingNumber && t('staff.booking.title', { number: bookingNumber }),
+    departure && format.date(departure.date),
+    departure && localized(departure, 'title', locale),
+    email ?? t('messages.composer.recipients', { count }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Column gap="xs" style={styles.row}>
       <Text bold>{title}</Text>
@@ -25,11 +37,13 @@ function SentNotice({
         {body}
       </Text>
       <Text variant="caption" color="secondaryText">
-        {[
-          t('messages.composer.recipients', { count }),
-          format.dateTime(updatedAt),
-          updatedBy,
-        ].join(' · ')}
+        {t('messages.composer.sentTo', { audience })}
+      </Text>
+      <Text variant="caption" color="secondaryText">
+        {t('messages.composer.sentBy', {
+          who: updatedBy,
+          when: format.dateTime(updatedAt),
+        })}
       </Text>
     </Column>
   );
