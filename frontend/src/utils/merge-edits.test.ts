@@ -36,3 +36,21 @@ test('a blank for a null, or keys in another order, is not a change of mine', ()
     clashes: [],
   });
 });
+
+test('edits to different rows of a list are both kept, unless the rows themselves changed', () => {
+  const list = (...titles: string[]) => ({
+    items: titles.map((title, index) => ({ id: `row-${index}`, title })),
+  });
+  const opened = list('Fly', 'Walk');
+  expect(mergeEdits(opened, list('Sail', 'Walk'), list('Fly', 'Run'))).toEqual({
+    values: list('Sail', 'Run'),
+    clashes: [],
+  });
+  expect(mergeEdits(opened, list('Sail', 'Walk'), list('Ride', 'Run'))).toEqual(
+    { values: list('Sail', 'Run'), clashes: ['items'] },
+  );
+  expect(mergeEdits(opened, list('Sail'), list('Fly', 'Run'))).toEqual({
+    values: list('Sail'),
+    clashes: ['items'],
+  });
+});
