@@ -200,6 +200,10 @@ describe('the authorization code', () => {
         .expect(400);
     }
     await visit({ code_challenge_method: 'plain' }).open().expect(400);
+    await app.guest
+      .get('/auth/authorize')
+      .set('Accept-Language', 'ja-JP,ja;q=0.9')
+      .expect(400, /<html lang="ja"/);
   });
 });
 

@@ -93,11 +93,12 @@ export class SignInPageController {
       const detail = explainProblems(
         fields ?? { redirect_uri: 'not_on_the_allow_list' },
       );
+      // A link that was cut short has usually lost its language too.
+      const language =
+        request.query.ui_locales ?? request.acceptsLanguages('en', 'ja');
       response
         .status(400)
-        .send(
-          this.page.drawBadRequest(localeOf(request.query.ui_locales), detail),
-        );
+        .send(this.page.drawBadRequest(localeOf(language), detail));
       return;
     }
     try {

@@ -1,4 +1,4 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
@@ -16,7 +16,7 @@ const IS_PUBLIC = `(is_public or (select count(*) > 0 from article
 
 /** A picture's bytes, for anyone once it has been published, and before that for staff alone. */
 @Injectable()
-export class PictureFiles {
+export class PictureFiles implements OnApplicationShutdown {
   /** Requests that arrive while a copy is being made share the one job. */
   private readonly copiesUnderWay = new Map<string, Promise<Buffer>>();
 
@@ -49,6 +49,11 @@ export class PictureFiles {
       await keepPictures(this.db, now, { ids: [id], isPublic });
     }
     return { bytes: bytes ?? (await this.copy(id, width!)), isPublic };
+  }
+
+  /** A copy outlives a request whose caller hung up, and still needs the database. */
+  async onApplicationShutdown(): Promise<void> {
+    await Promise.allSettled(this.copiesUnderWay.values());
   }
 
   private copy(id: string, width: number): Promise<Buffer> {

@@ -18,6 +18,7 @@ import {
   type TestPerson,
 } from '../../test/support/test-app';
 import { StaffProductsService } from '../catalog/staff/staff-products.service';
+import { PictureFiles } from './picture-files';
 import { UNUSED_PICTURE_DAYS } from './picture-sweeper';
 
 const NOW = '2027-01-10T03:00:00Z';
@@ -205,6 +206,22 @@ describe('pictures', () => {
 
     expect(body.code).toBe(code);
     expect(await app.db.query('select count(*) from picture')).toEqual(before);
+  });
+
+  it('finishes a copy under way before the server stops', async () => {
+    const id = await newPicture();
+    const files = app.get(PictureFiles);
+    const making = files['copy'](id, 640);
+
+    await files.onApplicationShutdown();
+
+    expect(
+      await app.db.query(
+        'select width from picture_copy where picture_id = $1',
+        [id],
+      ),
+    ).toEqual([{ width: 640 }]);
+    await making;
   });
 
   it('names the field when no file is sent', async () => {
