@@ -47,7 +47,7 @@ export function BarcodeThumbnail({
 
 const styles = StyleSheet.create({
   frame: {
-    width: 88,
+    width: 100,
     padding: spacing.xs,
     borderWidth: 1,
     borderColor: colors.divider,
