@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { wallClock } from '@travel-booking/contract';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
@@ -10,7 +10,7 @@ import { ErrorBanner, Text } from '../ui';
 import { MessageBubble } from './message-bubble';
 
 export function localDay(at: number): string {
-  return DateTime.fromMillis(at).toISODate() ?? '';
+  return wallClock(at).toISOString().slice(0, 10);
 }
 
 interface MessageListProps extends Omit<Conversation, 'query'> {
