@@ -85,8 +85,11 @@ export async function openEmbeddedPostgres(
     minThreads: 1,
     maxThreads: 1,
   });
+  // Asked at once, because Piscina puts a thread to sleep, timers and file reads too, until it has a task.
+  const opening = engine.run(undefined, { name: 'opened' });
+  opening.catch(() => undefined);
   return {
-    opened: () => engine.run(undefined, { name: 'opened' }),
+    opened: () => opening,
     connect: () => new EmbeddedSocket(engine),
     close: async () => {
       await engine.run(undefined, { name: 'close' });

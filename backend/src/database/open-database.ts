@@ -87,7 +87,9 @@ export async function openDatabase(
     await database.close();
     const { message, code } = error as NodeJS.ErrnoException;
     throw new StartupError(
-      `The database cannot be reached: ${message || code}.`,
+      embedded
+        ? `The database in ${dataDir} cannot be opened: restore that folder, or set DATA_DIR. It said: ${message || code}`
+        : `The database cannot be reached: ${message || code}.`,
     );
   }
   return database;
