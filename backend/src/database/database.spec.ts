@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { bookingFixtures } from '../../test/support/booking-fixtures';
 import { startTestApp, type TestApp } from '../../test/support/test-app';
 import { MailService } from '../mail/mail.service';
 import { User } from '../users/user.entity';
@@ -65,4 +66,26 @@ describe('a transaction', () => {
     const kept = await app.db.transaction(async (em) => em);
     await expect(kept.count(User)).rejects.toThrow('The transaction is over.');
   });
+});
+
+test('a running node goes on selling after the next release’s migration has added columns', async () => {
+  const agent = await app.signIn('agent');
+  const work = async () => {
+    const member = await app.signIn();
+    await bookingFixtures(app).paidBooking(member);
+    await bookingFixtures(app).storeBooking(agent, member.email);
+    for (const records of ['destinations', 'legs', 'products', 'bookings'])
+      await agent.http.get(`/staff/${records}`).expect(200);
+  };
+  await work();
+
+  const tables = await app.db.query<{ tablename: string }>(
+    `select tablename from pg_tables where schemaname = 'public'`,
+  );
+  for (const { tablename } of tables)
+    await app.db.query(
+      `alter table "${tablename}" add column added int not null default 0`,
+    );
+
+  await work();
 });

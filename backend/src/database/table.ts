@@ -14,6 +14,11 @@ export interface Table {
 
 const tables = new Map<EntityClass<object>, Table>();
 
+/** In place of `*`, which breaks a running node's statements when the next release's migration adds a column. */
+export function columnList(columns: string[]): string {
+  return columns.map((column) => `"${column}"`).join(', ');
+}
+
 export function tableOf(db: Database, entity: EntityClass<object>): Table {
   const known = tables.get(entity);
   if (known) return known;
@@ -27,7 +32,8 @@ export function tableOf(db: Database, entity: EntityClass<object>): Table {
   const replaced = Object.values(columns)
     .filter((column) => column !== 'id')
     .map((column) => `"${column}" = excluded."${column}"`);
-  const upsert = `insert into "${name}" select * from json_populate_recordset(null::"${name}", $1)
+  const names = columnList(Object.values(columns));
+  const upsert = `insert into "${name}" (${names}) select ${names} from json_populate_recordset(null::"${name}", $1)
     on conflict (id) do update set ${replaced}`;
   const table = { name, columns, selectList, upsert };
   tables.set(entity, table);

@@ -5,6 +5,7 @@ import type {
   StaffRecordDto,
 } from '@travel-booking/contract';
 import type { StaffRecord } from '../../database/row';
+import { columnList, tableOf } from '../../database/table';
 import { listRows, type Listing } from './staff-lists';
 import { StaffRecords } from './staff-records';
 
@@ -23,9 +24,11 @@ export abstract class NamedRecords<
   Query extends SearchPageQueryDto = SearchPageQueryDto,
 > extends StaffRecords<Saved, Input, Dto> {
   async list(query: Query): Promise<Page<Dto>> {
+    const { columns } = tableOf(this.db, this.entity);
     const { items, nextCursor } = await listRows<EntityDictionary<Saved>>(
       this.db,
       this.listing(query),
+      () => columnList(Object.values(columns)),
       query,
     );
     const { em } = this.db;

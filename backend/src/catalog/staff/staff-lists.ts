@@ -18,12 +18,12 @@ export interface Listing {
   searched: string;
   /** Columns that must equal a value, where one is given. */
   filters?: Record<string, [value: unknown, type: string]>;
-  select?: (values: SqlValues) => string;
 }
 
 export async function listRows<Row extends object>(
   db: Database,
-  { table, sortKey, searched, filters = {}, select = () => '*' }: Listing,
+  { table, sortKey, searched, filters = {} }: Listing,
+  select: (values: SqlValues) => string,
   query: SearchPageQueryDto,
 ): Promise<Page<Row>> {
   const values = new SqlValues();

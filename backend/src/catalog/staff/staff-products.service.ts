@@ -23,6 +23,7 @@ import {
   placeFields,
   ROOM_PLAN_ORDER,
 } from '../catalog-sql';
+import type { SqlValues } from '../sql-values';
 import { Product, ProductLeg, ProductRoomPlan } from '../entities';
 import { textOf } from '../word-search';
 import { listRows, type Listing } from './staff-lists';
@@ -88,15 +89,15 @@ export class StaffProductsService extends StaffRecords<
       sortKey: 'title',
       searched: textOf('title', 'title_ja'),
       filters: { published: [query.published, 'boolean'] },
-      select: (
-        values,
-      ) => `id, type, title, title_ja as "titleJa", nights, published,
+    };
+    const select = (
+      values: SqlValues,
+    ): string => `id, type, title, title_ja as "titleJa", nights, published,
         picture_ids[1] as "pictureId",
         (select ${jsonObject(placeFields('place'))} from destination place where place.id = listed.destination_id) as destination,
         (select max(date) from departure
-         where product_id = listed.id and date >= ${values.add(firstDateOnSale(this.clock.now()), 'date')}) as "lastDepartureDate"`,
-    };
-    return listRows(this.db, listing, query);
+         where product_id = listed.id and date >= ${values.add(firstDateOnSale(this.clock.now()), 'date')}) as "lastDepartureDate"`;
+    return listRows(this.db, listing, select, query);
   }
 
   protected present(products: Product[]): Promise<StaffProductDto[]> {

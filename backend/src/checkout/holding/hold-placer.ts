@@ -12,7 +12,7 @@ import { checkoutError } from '../checkout-error';
 import { draftBooking, type HoldRequest } from './draft-booking';
 import {
   READ_PROSPECT,
-  WRITE_HOLD,
+  writeHoldSql,
   type HoldProspect,
   type OfferCopy,
 } from './hold-statements';
@@ -34,12 +34,16 @@ export interface PlacedHold {
 /** Holds seats with one read, which locks nothing, and one write, which the database guards. */
 @Injectable()
 export class HoldPlacer {
+  private readonly writeHold: string;
+
   constructor(
     private readonly db: Database,
     private readonly settings: Settings,
     private readonly holds: HoldsService,
     private readonly rows: BookingRows,
-  ) {}
+  ) {
+    this.writeHold = writeHoldSql(Object.values(rows.table.columns));
+  }
 
   async place(request: HoldRequest, now: Date): Promise<PlacedHold> {
     const windowStart = new Date(now.getTime() - ABANDON_LIMIT.windowMs);
@@ -100,7 +104,7 @@ export class HoldPlacer {
       expiresAt,
     });
     try {
-      await this.db.query(WRITE_HOLD, [...hold, this.rows.toJson(booking)]);
+      await this.db.query(this.writeHold, [...hold, this.rows.toJson(booking)]);
       return true;
     } catch (error) {
       const { code = '', constraint } = error as DatabaseError;

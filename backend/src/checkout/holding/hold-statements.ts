@@ -20,6 +20,7 @@ import {
   hasOverdueHoldsSql,
   takeSeatsSql,
 } from '../../catalog/holds/hold-sql';
+import { columnList } from '../../database/table';
 
 /** What a booking copies from the catalog. */
 export interface OfferCopy extends UnitPrices {
@@ -103,6 +104,9 @@ export const READ_PROSPECT = `select
     ${hasOverdueHoldsSql('$1', '$2', '$4')} as "hasOverdueHolds"`;
 
 /** Takes the hold's five values and the booking's row. */
-export const WRITE_HOLD = takeSeatsSql(
-  'insert into booking select * from json_populate_record(null::booking, $6) returning id',
-);
+export function writeHoldSql(bookingColumns: string[]): string {
+  const names = columnList(bookingColumns);
+  return takeSeatsSql(
+    `insert into booking (${names}) select ${names} from json_populate_record(null::booking, $6) returning id`,
+  );
+}
