@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FeedRow } from '../../components/messages/feed-row';
 import { PermissionBanner } from '../../components/messages/permission-banner';
 import {
+  AfterFirstFrame,
   Button,
   EmptyState,
   type IconName,
@@ -80,25 +81,27 @@ export function NoticesScreen(): ReactElement {
         )
       }
     >
-      <PagedList
-        query={notices}
-        gap="none"
-        skeleton={<RowSkeletons />}
-        keyOf={({ id }) => id}
-        renderItem={renderNotice}
-        header={
-          permission === 'granted' ? undefined : (
-            <PermissionBanner explainRefusal />
-          )
-        }
-        empty={
-          <EmptyState
-            icon="bell-outline"
-            title={t('messages.notices.empty')}
-            message={t('messages.notices.emptyHint')}
-          />
-        }
-      />
+      <AfterFirstFrame>
+        <PagedList
+          query={notices}
+          gap="none"
+          skeleton={<RowSkeletons />}
+          keyOf={({ id }) => id}
+          renderItem={renderNotice}
+          header={
+            permission === 'granted' ? undefined : (
+              <PermissionBanner explainRefusal />
+            )
+          }
+          empty={
+            <EmptyState
+              icon="bell-outline"
+              title={t('messages.notices.empty')}
+              message={t('messages.notices.emptyHint')}
+            />
+          }
+        />
+      </AfterFirstFrame>
     </Screen>
   );
 }
