@@ -6,8 +6,9 @@ import {
   type DepartureAreaDto,
   type DestinationDto,
   type SearchSort,
+  type TransportComparisonDto,
 } from '@travel-booking/contract';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { editDraft, rememberSearch } from '../stores/search.store';
 import {
   datedTripFilter,
@@ -23,17 +24,47 @@ import {
   useDepartureAreas,
   useDestination,
   useSearchResults,
+  useTransportComparison,
 } from './use-catalog';
 import { useParams } from './use-navigation';
 
 export type ResultsParams = Partial<TripSearch> &
   RefinementParams & { sort?: SearchSort };
 
+/** How long the results wait for the rail and air switch that stands above them. */
+const SWITCH_WAIT_MS = 1000;
+
+interface Transport {
+  options: TransportComparisonDto['options'];
+  /** A list drawn now would be pushed down when the options arrive. */
+  isAwaited: boolean;
+}
+
+function useTransport(filter: DatedTripFilterDto): Transport {
+  const comparable =
+    filter.destinationId &&
+    (filter.type === 'stay_rail' || filter.type === 'stay_flight');
+  const { data, isLoading, isFetched } = useTransportComparison(
+    comparable ? filter : undefined,
+  );
+  const isFirstAsk = isLoading && !isFetched;
+  const [isOverdue, setOverdue] = useState(false);
+  useEffect(() => {
+    if (!isFirstAsk) return;
+    const timer = setTimeout(() => setOverdue(true), SWITCH_WAIT_MS);
+    return () => {
+      clearTimeout(timer);
+      setOverdue(false);
+    };
+  }, [isFirstAsk]);
+  return { options: data?.options ?? [], isAwaited: isFirstAsk && !isOverdue };
+}
+
 export interface Results {
   search: TripSearch;
   refinements: Refinements;
   sort: SearchSort;
-  filter: DatedTripFilterDto;
+  transport: Transport;
   list: UseInfiniteQueryResult<ResultPages>;
   destination: DestinationDto | undefined;
   area: DepartureAreaDto | undefined;
@@ -73,8 +104,8 @@ export function useResults(): Results {
     search,
     refinements,
     sort,
-    filter,
     list: useSearchResults({ ...filter, sort }),
+    transport: useTransport(filter),
     destination,
     area: usesDepartureArea(search.type) ? area : undefined,
     change: (changes) => navigation.setParams(changes as never),

@@ -60,7 +60,7 @@ export const search: typeof english = {
     exact: '日付指定',
     near: '前後{{days}}日',
     month: '月で探す',
-    around: '{{date}} 前後{{days}}日',
+    around: '{{date}} ±{{days}}日',
     use: '{{dates}}で決定',
     jump: '日付を直接指定',
     outOfRange: '{{from}}から{{to}}までの日付を選んでください。',

@@ -11,6 +11,7 @@ import {
   Column,
   ErrorBanner,
   IconButton,
+  LoadingState,
   PagedList,
   Row,
   Screen,
@@ -24,7 +25,7 @@ export function ResultsScreen(): ReactElement {
   const { t } = useTranslation();
   const text = useCatalogText();
   const results = useResults();
-  const { search, list, destination, area, change, edit } = results;
+  const { search, list, transport, destination, area, change, edit } = results;
   const total = list.data?.pages[0].total;
   const place = text.place(destination);
   const route = area ? `${text.place(area)} → ${place}` : place;
@@ -37,7 +38,8 @@ export function ResultsScreen(): ReactElement {
         onRetry={() => void list.refetch()}
       />
       <TransportSwitch
-        filter={results.filter}
+        options={transport.options}
+        value={search.type}
         onSwitch={(type) => change({ type })}
       />
       <Row wrap justify="space-between">
@@ -82,15 +84,23 @@ export function ResultsScreen(): ReactElement {
       scroll={false}
     >
       <AfterFirstFrame>
-        <PagedList
-          query={list}
-          keyOf={({ id }) => id}
-          renderItem={(result) => <ResultCard result={result} party={search} />}
-          header={
-            total === 0 || (!list.data && !list.isFetching) ? undefined : header
-          }
-          empty={empty}
-        />
+        {transport.isAwaited ? (
+          <LoadingState />
+        ) : (
+          <PagedList
+            query={list}
+            keyOf={({ id }) => id}
+            renderItem={(result) => (
+              <ResultCard result={result} party={search} />
+            )}
+            header={
+              total === 0 || (!list.data && !list.isFetching)
+                ? undefined
+                : header
+            }
+            empty={empty}
+          />
+        )}
       </AfterFirstFrame>
     </Screen>
   );

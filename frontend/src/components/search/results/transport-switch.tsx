@@ -1,46 +1,50 @@
-import type { DatedTripFilterDto, ProductType } from '@travel-booking/contract';
+import type {
+  ProductType,
+  TransportComparisonDto,
+} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useTransportComparison } from '../../../hooks/use-catalog';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../../hooks/use-format';
 import { colors, radius, spacing } from '../../../styles';
 import { Icon, Row, Tappable, Text } from '../../ui';
 import { TYPE_ICONS } from '../catalog-icons';
 
+/** Room for a price on one line. With large text the options stack. */
+const OPTION_WIDTH = 130;
+
 interface TransportSwitchProps {
-  filter: DatedTripFilterDto;
+  options: TransportComparisonDto['options'];
+  value: ProductType;
   onSwitch: (type: ProductType) => void;
 }
 
 /** Rail beside air, where the destination has both. */
 export function TransportSwitch({
-  filter,
+  options,
+  value,
   onSwitch,
 }: TransportSwitchProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const comparable =
-    filter.destinationId &&
-    (filter.type === 'stay_rail' || filter.type === 'stay_flight');
-  const options =
-    useTransportComparison(comparable ? filter : undefined).data?.options ?? [];
+  const flexBasis = OPTION_WIDTH * useWindowDimensions().fontScale;
   if (options.length < 2) return null;
   return (
     <Row
+      wrap
       role="radiogroup"
       aria-label={t('search.results.transport')}
       align="stretch"
     >
       {options.map(({ type, lowestTotalYen, journeyMinutes }) => {
-        const selected = type === filter.type;
+        const selected = type === value;
         return (
           <Tappable
             key={type}
             role="radio"
             aria-checked={selected}
             onPress={() => onSwitch(type)}
-            style={[styles.option, selected && styles.selected]}
+            style={[styles.option, { flexBasis }, selected && styles.selected]}
           >
             <Row gap="xs">
               <Icon name={TYPE_ICONS[type]} size={18} />
@@ -72,7 +76,8 @@ export function TransportSwitch({
 
 const styles = StyleSheet.create({
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 2,
