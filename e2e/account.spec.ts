@@ -32,6 +32,13 @@ test('a newcomer signs up, fills in the profile, changes language and signs out'
   await expectAccessible(page);
   await page.getByLabel('Family name').fill('Satō');
   await expect(page.getByText('On the ticket: SATO/JOSE')).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByLabel('Phone').fill('12');
+  await page.getByLabel('Given name').focus();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Some details need correcting')).toBeVisible();
+  await expect(page.getByText(/^Enter a phone number/)).toBeInViewport();
+  await page.getByLabel('Phone').clear();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByLabel('Family name')).toHaveValue('SATŌ');
   await page.getByRole('button', { name: 'Back' }).click();

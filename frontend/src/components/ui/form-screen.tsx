@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DtoForm } from '../../hooks/use-dto-form';
 import { useUnsavedGuard } from '../../hooks/use-unsaved-guard';
+import { revealFocusedField } from '../../services/device/page';
 import { errorText } from '../../services/error-text';
 import { i18n } from '../../services/i18n';
 import { AfterFirstFrame } from './after-first-frame';
@@ -51,6 +52,10 @@ export function FormScreen<Values extends FieldValues>({
   const { isDirty, errors, submitCount } = useFormState({ control });
   const allowLeaving = useUnsavedGuard(isDirty, confirmDiscard);
   const hasProblems = submitCount > 0 && Object.keys(errors).length > 0;
+  // A refused save focuses the first faulty field, and then the banner grows over it.
+  useEffect(() => {
+    if (submitCount > 0) revealFocusedField();
+  }, [submitCount]);
   return (
     <Screen
       title={title}

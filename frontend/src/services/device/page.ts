@@ -2,3 +2,6 @@
 export function setPageLanguage(_language: string): void {}
 
 export function setPageTitle(_title: string): void {}
+
+/** A phone scrolls to the focused field as its keyboard opens. */
+export function revealFocusedField(): void {}
