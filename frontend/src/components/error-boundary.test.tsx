@@ -1,4 +1,5 @@
 import { recordError } from '@react-native-firebase/crashlytics';
+import { onlineManager } from '@tanstack/react-query';
 import {
   fireEvent,
   render,
@@ -11,6 +12,7 @@ import {
   reportError,
   startCrashReports,
 } from '../services/device/crash-reports';
+import { queryClient, SAVED_ON_DEVICE } from '../services/query-client';
 import { ErrorBoundary } from './error-boundary';
 
 jest.mock('expo', () => ({
@@ -59,6 +61,26 @@ test('nothing is reported without the Firebase files', async () => {
   startCrashReports();
   await reportError(leakyError());
   expect(recordError).not.toHaveBeenCalled();
+});
+
+test('a retry drops the answer that broke the screen, but not what is saved for offline', () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  onlineManager.setOnline(false);
+  queryClient.setQueryDefaults(['agency'], SAVED_ON_DEVICE);
+  queryClient.setQueryData(['agency'], 'hours');
+  queryClient.setQueryData(['areas'], [null]);
+  function Areas() {
+    const areas = queryClient.getQueryData(['areas']) ?? [{ name: 'Tokyo' }];
+    return <Text>{areas[0].name}</Text>;
+  }
+  render(
+    <ErrorBoundary>
+      <Areas />
+    </ErrorBoundary>,
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(screen.getByText('Tokyo')).toBeOnTheScreen();
+  expect(queryClient.getQueryData(['agency'])).toBe('hours');
 });
 
 describe('with the Firebase files', () => {

@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportError } from '../services/device/crash-reports';
 import { i18n } from '../services/i18n';
+import { dropAnswers } from '../services/query-client';
 import { colors } from '../styles';
 import { EmptyState } from './ui';
 
@@ -20,6 +21,11 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
     void reportError(error);
   }
 
+  private readonly retry = (): void => {
+    dropAnswers();
+    this.setState({ failed: false });
+  };
+
   override render(): ReactNode {
     if (!this.state.failed) return this.props.children;
     return (
@@ -30,7 +36,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
           message={i18n.t('account.crash.message')}
           action={{
             label: i18n.t('common.retry'),
-            onPress: () => this.setState({ failed: false }),
+            onPress: this.retry,
           }}
         />
       </View>

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 export const queryClient = new QueryClient({
@@ -40,6 +40,13 @@ export async function wipeQueries(): Promise<void> {
   queryClient.removeQueries({ type: 'inactive' });
   void queryClient.resetQueries();
   await persister.removeClient();
+}
+
+/** After a crash, which an answer may have caused. Offline, those saved on the device stay, as nothing could replace them. */
+export function dropAnswers(): void {
+  queryClient.removeQueries({
+    predicate: ({ meta }) => onlineManager.isOnline() || !meta?.saved,
+  });
 }
 
 /** Spread into `useInfiniteQuery` for any `{items, nextCursor}` list. */

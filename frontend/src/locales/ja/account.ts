@@ -64,7 +64,7 @@ export const account: typeof english = {
   },
   crash: {
     title: '問題が発生しました',
-    message: 'ご予約と保存済みのチケットに影響はありません。',
+    message: 'ご予約とチケットに影響はありません。',
   },
   errors: {
     trip_ahead: 'これからの旅行があるため、まだ削除できません。',
