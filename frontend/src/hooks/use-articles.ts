@@ -18,6 +18,7 @@ import {
 } from '../services/articles-service';
 import { BY_CURSOR } from '../services/query-client';
 import { savedArticleCards } from '../services/saved-articles';
+import { byRelevance } from '../utils/article-order';
 import { useRefetchOnReturn } from './use-catalog';
 import { useLocale } from './use-format';
 
@@ -35,15 +36,12 @@ export function useArticles(
   });
 }
 
-/** A few of the latest articles, those in the reader's language first. */
+/** A few of the latest articles, the most relevant first. */
 export function useSuggestedArticles(destinationId?: string): ArticleCardDto[] {
   const locale = useLocale();
   const list = useArticles({ destinationId, limit: 3 * SUGGESTED });
   const latest = (!list.isPlaceholderData && list.data?.pages[0].items) || [];
-  return [
-    ...latest.filter((article) => article.locale === locale),
-    ...latest.filter((article) => article.locale !== locale),
-  ].slice(0, SUGGESTED);
+  return byRelevance(latest, locale, destinationId).slice(0, SUGGESTED);
 }
 
 export function useArticlePlaces(): UseQueryResult<NamedPlaceDto[]> {
