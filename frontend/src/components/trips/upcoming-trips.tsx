@@ -76,9 +76,12 @@ export function UpcomingTrips(): ReactElement | null {
   );
   if (trips.length === 0)
     return isGuest || everSynced ? <NoTripsCard isGuest={isGuest} /> : null;
+  const isTravelling = trips.some(
+    (trip) => tripStatusAt(trip, now) === 'in_travel',
+  );
   return (
     <Section
-      title={t('trips.home.title')}
+      title={t(isTravelling ? 'trips.home.travelling' : 'trips.home.title')}
       action={{
         label: t('common.seeAll'),
         accessibilityLabel: t('trips.home.seeAll'),

@@ -30,6 +30,7 @@ export const trips = {
   findTrip: 'Find a trip',
   home: {
     title: 'Upcoming trips',
+    travelling: 'Your trips',
     seeAll: 'See all trips',
     none: 'No trips yet',
     guestHint: 'Sign in to see your bookings and carry your tickets offline.',

@@ -28,6 +28,7 @@ export const trips: typeof english = {
   findTrip: '旅を探す',
   home: {
     title: 'これからのご旅行',
+    travelling: 'ご予約の旅行',
     seeAll: 'ご旅行をすべて見る',
     none: 'ご旅行の予定はまだありません',
     guestHint:
