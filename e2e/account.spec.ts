@@ -34,7 +34,10 @@ test('a newcomer signs up, fills in the profile, changes language and signs out'
   await expect(page.getByText('On the ticket: SATO/JOSE')).toBeVisible();
   await page.setViewportSize({ width: 320, height: 568 });
   await page.getByLabel('Phone').fill('12');
-  await page.getByLabel('Given name').focus();
+  await page.getByLabel('Phone').evaluate((field) => {
+    field.blur();
+    field.scrollIntoView({ block: 'end' });
+  });
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Some details need correcting')).toBeVisible();
   await expect(page.getByText(/^Enter a phone number/)).toBeInViewport();
