@@ -142,14 +142,18 @@ export function usePriceCalendar(
   return useLiveQuery('price-calendar', catalog.fetchPriceCalendar, query);
 }
 
+/** Asks only for a search by rail or air to one destination. */
 export function useTransportComparison(
-  filter: DatedTripFilterDto | undefined,
+  filter: DatedTripFilterDto,
 ): UseQueryResult<TransportComparisonDto> {
+  const isComparable =
+    filter.destinationId &&
+    (filter.type === 'stay_rail' || filter.type === 'stay_flight');
   // Switching between rail and air asks the same question.
   return useLiveQuery(
     'transport-comparison',
     catalog.fetchTransportComparison,
-    filter && { ...filter, type: undefined },
+    isComparable ? { ...filter, type: undefined } : undefined,
   );
 }
 

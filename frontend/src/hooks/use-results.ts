@@ -41,12 +41,7 @@ interface Transport {
 }
 
 function useTransport(filter: DatedTripFilterDto): Transport {
-  const comparable =
-    filter.destinationId &&
-    (filter.type === 'stay_rail' || filter.type === 'stay_flight');
-  const { data, isLoading, isFetched } = useTransportComparison(
-    comparable ? filter : undefined,
-  );
+  const { data, isLoading, isFetched } = useTransportComparison(filter);
   const isFirstAsk = isLoading && !isFetched;
   const [isOverdue, setOverdue] = useState(false);
   useEffect(() => {

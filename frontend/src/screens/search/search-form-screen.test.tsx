@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from '@travel-booking/contract';
 import { renderScreen } from '../../../test/render';
 import { firstOnSale } from '../../hooks/use-catalog';
+import { fetchTransportComparison } from '../../services/catalog-service';
 import { editDraft, wipeSearches } from '../../stores/search.store';
 import { SearchFormScreen } from './search-form-screen';
 
@@ -34,6 +35,7 @@ jest.mock('../../services/catalog-service', () => ({
   fetchDestinationOffers: async ({ ids }: { ids: string[] }) =>
     mockOffers.filter(({ destination }) => ids.includes(destination.id)),
   searchProducts: async () => ({ items: [], nextCursor: null, total: 0 }),
+  fetchTransportComparison: jest.fn(async () => ({ options: [] })),
 }));
 
 beforeEach(wipeSearches);
@@ -84,4 +86,8 @@ it('offers a type that the place sells, until the reader picks one', async () =>
   expect(
     screen.getByRole('radio', { name: 'Stay + rail', checked: true }),
   ).toBeTruthy();
+  // Asked for already, so that Results need not wait for it.
+  expect(fetchTransportComparison).toHaveBeenCalledWith(
+    expect.objectContaining({ destinationId: NAHA }),
+  );
 });

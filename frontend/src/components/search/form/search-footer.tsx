@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSearchResults } from '../../../hooks/use-catalog';
+import {
+  useSearchResults,
+  useTransportComparison,
+} from '../../../hooks/use-catalog';
 import { useFormat } from '../../../hooks/use-format';
 import { useOnline } from '../../../hooks/use-online';
 import { datedTripFilter, type TripSearch } from '../../../utils/trip-search';
@@ -17,8 +20,10 @@ export function SearchFooter({
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const page = useSearchResults({ ...datedTripFilter(search), sort: 'price' })
-    .data?.pages[0];
+  const filter = datedTripFilter(search);
+  const page = useSearchResults({ ...filter, sort: 'price' }).data?.pages[0];
+  // Results draws its list together with this answer.
+  useTransportComparison(filter);
   const cheapest = page?.items[0];
 
   // A space keeps the line's height, so the button never jumps.
