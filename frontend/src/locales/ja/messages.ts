@@ -59,7 +59,7 @@ export const messages: typeof english = {
   },
   inbox: {
     title: '受信箱',
-    search: '予約番号・氏名・メールアドレス',
+    search: '予約番号・メール・氏名',
     empty: 'メッセージはまだありません',
     emptyHint: '会員からのメッセージが届くと、ここに表示されます。',
     agency: '当社',
