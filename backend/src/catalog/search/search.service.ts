@@ -60,28 +60,11 @@ export class SearchService {
         return [totalYen, departure.date, productId];
       },
     );
-    const parts: Uint8Array[] = [];
-    if (items.length > 0) {
-      const cards = await this.cards.including(
-        items.map(({ productId }) => productId),
-        items[0].edition,
-      );
-      for (const { productId, offer } of items) {
-        const card = cards.get(productId);
-        const comma = parts.length > 0 ? ',' : '';
-        // Two JSON objects become one by dropping the braces where they meet.
-        if (card)
-          parts.push(
-            Buffer.from(`${comma}${offer.slice(0, -1)},`),
-            card.subarray(1),
-          );
-      }
-    }
     return Buffer.concat([
       Buffer.from(
         `{"total":${rows[0]?.matches ?? 0},"nextCursor":${JSON.stringify(nextCursor)},"items":[`,
       ),
-      ...parts,
+      ...(await this.withCards(items)),
       Buffer.from(']}'),
     ]);
   }
@@ -113,5 +96,21 @@ export class SearchService {
         journeyMinutes: leg && legMinutes(leg, date),
       })),
     };
+  }
+
+  /** The pieces of a JSON list of `SearchResultDto`s, without its brackets. */
+  private async withCards(rows: SearchRow[]): Promise<Uint8Array[]> {
+    if (rows.length === 0) return [];
+    const cards = await this.cards.including(
+      rows.map(({ productId }) => productId),
+      rows[0].edition,
+    );
+    return rows
+      .filter(({ productId }) => cards.has(productId))
+      .flatMap(({ productId, offer }, index) => [
+        // Two JSON objects become one by dropping the braces where they meet.
+        Buffer.from(`${index > 0 ? ',' : ''}${offer.slice(0, -1)},`),
+        cards.get(productId)!.subarray(1),
+      ]);
   }
 }
