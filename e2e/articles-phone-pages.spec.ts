@@ -3,7 +3,7 @@ import { chipMarkup } from '@travel-booking/contract';
 import {
   READER_SCRIPT,
   readerPage,
-} from '../frontend/src/services/reader-page';
+} from '../frontend/src/services/articles/reader-page';
 
 const { editorPageHtml } = require('../frontend/editor-page/build');
 

@@ -1,11 +1,11 @@
 import type { Editor } from '@tiptap/core';
 
-import { runCommand } from '../src/services/rich-text/editor-commands';
+import { runCommand } from '../src/services/articles/rich-text/editor-commands';
 import type {
   MessageFromPage,
   MessageToPage,
-} from '../src/services/rich-text/editor-protocol';
-import { mountEditor } from '../src/services/rich-text/mount-editor';
+} from '../src/services/articles/rich-text/editor-protocol';
+import { mountEditor } from '../src/services/articles/rich-text/mount-editor';
 
 /** The script of the page that tentap shows on a phone. It speaks tentap's bridge messages. */
 

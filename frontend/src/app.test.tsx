@@ -16,9 +16,9 @@ import { App } from './app';
 import { deviceNotifications } from './services/device/notifications';
 import { secrets } from './services/device/secrets';
 import { queryClient } from './services/query-client';
-import { closeSavedTrips } from './stores/saved-trips.store';
+import { closeSavedTrips } from './stores/trips/saved-trips.store';
 import { useSession } from './stores/session.store';
-import { syncTrips } from './stores/trip-sync';
+import { syncTrips } from './stores/trips/trip-sync';
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),

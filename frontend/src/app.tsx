@@ -18,7 +18,7 @@ import { setPageLanguage } from './services/device/page';
 import { takeGrantFromLaunch } from './services/device/sign-in-page';
 import { errorText } from './services/error-text';
 import { persistOptions, queryClient } from './services/query-client';
-import { openSavedTrips } from './stores/saved-trips.store';
+import { openSavedTrips } from './stores/trips/saved-trips.store';
 import { registerWipe } from './stores/session.store';
 import { redeemGrant } from './stores/sign-in';
 import { showToast } from './stores/toast.store';

@@ -7,7 +7,7 @@ import {
   openSavedTrips,
   useSavedTrips,
   wipeSavedTrips,
-} from '../src/stores/saved-trips.store';
+} from '../src/stores/trips/saved-trips.store';
 import { useSession } from '../src/stores/session.store';
 import { HANA, imageOf, sha256 } from './trip-samples';
 

@@ -5,7 +5,7 @@ import {
   type NamedPlaceDto,
 } from '@travel-booking/contract';
 import { i18n } from '../services/i18n';
-import { NEAR_DAYS, type SearchDates } from '../utils/trip-search';
+import { NEAR_DAYS, type SearchDates } from '../utils/search/trip-search';
 import { useLocale } from './use-format';
 
 export interface CatalogText {

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { serverNow } from '../services/server-clock';
-import { useSavedTrips } from '../stores/saved-trips.store';
+import { useSavedTrips } from '../stores/trips/saved-trips.store';
 
 const TICK_MS = 15_000;
 

@@ -6,7 +6,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect, useState } from 'react';
 import { AfterFirstFrame } from '../components/ui';
-import { useFreshUser } from '../hooks/use-fresh-user';
+import { useFreshUser } from '../hooks/account/use-fresh-user';
 import { noteScreens, restoreScreens } from '../services/device/outside-page';
 import { useSession } from '../stores/session.store';
 import { colors } from '../styles';

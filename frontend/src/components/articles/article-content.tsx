@@ -7,9 +7,9 @@ import {
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { LoadedPictures } from '../../hooks/use-article';
+import type { LoadedPictures } from '../../hooks/articles/use-article';
 import { useLocale } from '../../hooks/use-format';
-import { chipWords, readerHtml } from '../../services/article-html';
+import { chipWords, readerHtml } from '../../services/articles/article-html';
 import { openLink } from '../../services/device/outside-apps';
 import { showToast } from '../../stores/toast.store';
 import { spacing } from '../../styles';

@@ -1,7 +1,7 @@
 import type { ArticleCardDto, ArticleDto } from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useArticlePictures } from '../../hooks/use-article';
+import { useArticlePictures } from '../../hooks/articles/use-article';
 import { type QueryLike, QueryState, Screen, TextSkeleton } from '../ui';
 import { ArticleContent } from './article-content';
 import { ArticleHeader } from './article-header';

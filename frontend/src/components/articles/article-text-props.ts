@@ -1,5 +1,5 @@
 import type { Locale } from '@travel-booking/contract';
-import type { LoadedPictures } from '../../hooks/use-article';
+import type { LoadedPictures } from '../../hooks/articles/use-article';
 
 export interface ArticleTextProps {
   /** From `readerHtml`. */

@@ -6,7 +6,7 @@ import {
   type ReaderMessage,
   readerPage,
   showPictureScript,
-} from '../../services/reader-page';
+} from '../../services/articles/reader-page';
 import { ARTICLE_FONT_SIZE } from '../../styles/article-css';
 import type { ArticleTextProps } from './article-text-props';
 

@@ -11,11 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useFormat } from '../../hooks/use-format';
-import { useDepartureArea } from '../../hooks/use-search-form';
-import { searchProducts } from '../../services/catalog-service';
-import { useSearchStore } from '../../stores/search.store';
+import { useDepartureArea } from '../../hooks/search/use-search-form';
+import { searchProducts } from '../../services/search/catalog-service';
+import { useSearchStore } from '../../stores/search/search.store';
 import { spacing } from '../../styles';
-import { readParty } from '../../utils/trip-search';
+import { readParty } from '../../utils/search/trip-search';
 import { SidewaysRow } from '../search/sideways-row';
 import { Card, Column, Picture, Section, Text } from '../ui';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSuggestedArticles } from '../../hooks/use-articles';
+import { useSuggestedArticles } from '../../hooks/articles/use-articles';
 import { Section } from '../ui';
 import { ArticleRows } from './article-cards';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSuggestedArticles } from '../../hooks/use-articles';
+import { useSuggestedArticles } from '../../hooks/articles/use-articles';
 import { useOpenTab } from '../../hooks/use-navigation';
 import { Column, Section } from '../ui';
 import { ArticlePost } from './article-cards';

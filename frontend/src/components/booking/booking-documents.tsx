@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type BookingDto, isLiveStatus } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchCalendarFile } from '../../services/booking-service';
+import { fetchCalendarFile } from '../../services/booking/booking-service';
 import { shareFile } from '../../services/device/share-file';
 import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';

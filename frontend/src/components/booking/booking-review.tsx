@@ -6,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useLocale } from '../../hooks/use-format';
-import type { BookingStep } from '../../stores/booking-drafts.store';
+import type { BookingStep } from '../../stores/booking/booking-drafts.store';
 import { LegFacts } from '../search/leg-facts';
 import { type Action, Card, Column, Fact, Section, Text } from '../ui';
 import { RoomFacts, useStayLine } from './trip-choices';

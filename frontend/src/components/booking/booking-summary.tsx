@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useNow } from '../../hooks/use-now';
-import { tripDates } from '../../utils/trip-times';
+import { tripDates } from '../../utils/trips/trip-times';
 import { Column, Picture, Row, Text } from '../ui';
 
 const PICTURE_SIZE = 72;

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { BookingDto } from '@travel-booking/contract';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refreshEverything } from '../../hooks/use-booking';
+import { refreshEverything } from '../../hooks/booking/use-booking';
 import { useOpenTab } from '../../hooks/use-navigation';
 import { Button, Screen, Text } from '../ui';
 import { BookingSummary } from './booking-summary';

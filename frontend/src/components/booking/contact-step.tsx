@@ -1,14 +1,14 @@
 import { type BookingDto, ContactInputDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateBooking } from '../../hooks/use-booking';
-import { useKeepTyped } from '../../hooks/use-booking-draft';
+import { useUpdateBooking } from '../../hooks/booking/use-booking';
+import { useKeepTyped } from '../../hooks/booking/use-booking-draft';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import {
   type BookingDraft,
   draftOf,
   useBookingDrafts,
-} from '../../stores/booking-drafts.store';
+} from '../../stores/booking/booking-drafts.store';
 import { useSession } from '../../stores/session.store';
 import { Column, Text, TextField } from '../ui';
 import { StepFrame, type StepProps } from './step-frame';

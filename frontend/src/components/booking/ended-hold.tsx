@@ -2,15 +2,15 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { BookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBookingAction } from '../../hooks/use-booking';
+import { useBookingAction } from '../../hooks/booking/use-booking';
 import { useOnline } from '../../hooks/use-online';
-import { holdAgain } from '../../services/booking-service';
+import { holdAgain } from '../../services/booking/booking-service';
 import { errorText } from '../../services/error-text';
 import {
   draftOf,
   dropDraft,
   saveDraft,
-} from '../../stores/booking-drafts.store';
+} from '../../stores/booking/booking-drafts.store';
 import { Banner, Button, Card, EmptyState, Screen } from '../ui';
 import { BookingSummary } from './booking-summary';
 import { RefundLines } from './refund-lines';

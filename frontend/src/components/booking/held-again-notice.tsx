@@ -2,7 +2,7 @@ import type { BookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
-import { useBookingDrafts } from '../../stores/booking-drafts.store';
+import { useBookingDrafts } from '../../stores/booking/booking-drafts.store';
 import { Banner, Text } from '../ui';
 
 /** What differs from the hold that ended. It stays until the member moves to another step. */

@@ -1,14 +1,14 @@
 import type { BookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TimedBooking } from '../../hooks/use-booking';
-import { useLeaveHold } from '../../hooks/use-leave-hold';
+import type { TimedBooking } from '../../hooks/booking/use-booking';
+import { useLeaveHold } from '../../hooks/booking/use-leave-hold';
 import {
   BOOKING_STEPS,
   type BookingStep,
   saveDraft,
   useBookingDrafts,
-} from '../../stores/booking-drafts.store';
+} from '../../stores/booking/booking-drafts.store';
 import { askToRelease } from './ask-to-release';
 import { ContactStep } from './contact-step';
 import { NamesStep } from './names-step';

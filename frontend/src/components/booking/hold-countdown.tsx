@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useSecondsLeft } from '../../hooks/use-countdown';
+import { useSecondsLeft } from '../../hooks/booking/use-countdown';
 import { useFormat } from '../../hooks/use-format';
 import { colors, spacing } from '../../styles';
 import { Icon, Row, Text } from '../ui';

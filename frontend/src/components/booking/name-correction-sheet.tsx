@@ -4,15 +4,15 @@ import type { TravellerDto, TripDto } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { refreshEverything } from '../../hooks/use-booking';
+import { refreshEverything } from '../../hooks/booking/use-booking';
 import { useCheckedForm } from '../../hooks/use-dto-form';
-import { correctName } from '../../services/booking-service';
+import { correctName } from '../../services/booking/booking-service';
 import { showToast } from '../../stores/toast.store';
 import {
   type NameEntry,
   nameInput,
   nameProblems,
-} from '../../utils/traveller-entry';
+} from '../../utils/booking/traveller-entry';
 import { Button, Column, ErrorBanner, ListRow, Sheet, Text } from '../ui';
 import { NameFields } from './name-fields';
 

@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { nameProblems } from '../../utils/traveller-entry';
+import { nameProblems } from '../../utils/booking/traveller-entry';
 import { Fact, Row, TextField } from '../ui';
 
 interface NameFieldsProps<Values extends FieldValues> {

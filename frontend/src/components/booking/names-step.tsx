@@ -2,12 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { type BookingDto, partySize } from '@travel-booking/contract';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateBooking } from '../../hooks/use-booking';
-import { useKeepTyped } from '../../hooks/use-booking-draft';
+import { useUpdateBooking } from '../../hooks/booking/use-booking';
+import { useKeepTyped } from '../../hooks/booking/use-booking-draft';
 import { useCheckedForm } from '../../hooks/use-dto-form';
-import { fetchPastTravellers } from '../../services/booking-service';
+import { fetchPastTravellers } from '../../services/booking/booking-service';
 import { serverNow } from '../../services/server-clock';
-import { type BookingDraft, draftOf } from '../../stores/booking-drafts.store';
+import {
+  type BookingDraft,
+  draftOf,
+} from '../../stores/booking/booking-drafts.store';
 import { useSession } from '../../stores/session.store';
 import {
   BLANK_TRAVELLER,
@@ -17,7 +20,7 @@ import {
   type TravellerEntry,
   travellerInput,
   travellerProblems,
-} from '../../utils/traveller-entry';
+} from '../../utils/booking/traveller-entry';
 import { AfterFirstFrame, Column, Text } from '../ui';
 import { BookingSummary } from './booking-summary';
 import { StepFrame, type StepProps } from './step-frame';

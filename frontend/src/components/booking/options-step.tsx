@@ -5,12 +5,15 @@ import {
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateBooking } from '../../hooks/use-booking';
-import { useKeepTyped } from '../../hooks/use-booking-draft';
-import { useDepartureOffer } from '../../hooks/use-catalog';
-import { useChoices } from '../../hooks/use-choices';
+import { useUpdateBooking } from '../../hooks/booking/use-booking';
+import { useKeepTyped } from '../../hooks/booking/use-booking-draft';
+import { useDepartureOffer } from '../../hooks/search/use-catalog';
+import { useChoices } from '../../hooks/booking/use-choices';
 import { useDtoForm } from '../../hooks/use-dto-form';
-import { type BookingDraft, draftOf } from '../../stores/booking-drafts.store';
+import {
+  type BookingDraft,
+  draftOf,
+} from '../../stores/booking/booking-drafts.store';
 import {
   AfterFirstFrame,
   ChipsField,

@@ -1,7 +1,7 @@
 import type { PaymentDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCheckout } from '../../hooks/use-checkout';
+import { useCheckout } from '../../hooks/booking/use-checkout';
 import { Banner, Fact, Section } from '../ui';
 import { BookedTerms } from './booked-terms';
 import { BookingReview } from './booking-review';

@@ -2,7 +2,7 @@ import { ReceiptQueryDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDtoForm } from '../../hooks/use-dto-form';
-import { fetchReceipt } from '../../services/booking-service';
+import { fetchReceipt } from '../../services/booking/booking-service';
 import { printDocument, shareDocument } from '../../services/device/documents';
 import { Button, ErrorBanner, Sheet, TextField } from '../ui';
 

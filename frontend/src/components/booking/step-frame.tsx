@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TimedBooking } from '../../hooks/use-booking';
+import type { TimedBooking } from '../../hooks/booking/use-booking';
 import { useOnline } from '../../hooks/use-online';
 import { errorText } from '../../services/error-text';
 import {
   BOOKING_STEPS,
   type BookingStep,
-} from '../../stores/booking-drafts.store';
+} from '../../stores/booking/booking-drafts.store';
 import { colors, radius, spacing } from '../../styles';
 import { type Action, Banner, Button, IconButton, Row, Screen } from '../ui';
 import { HeldAgainNotice } from './held-again-notice';

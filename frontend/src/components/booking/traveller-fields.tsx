@@ -10,13 +10,13 @@ import {
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TimedBooking } from '../../hooks/use-booking';
+import type { TimedBooking } from '../../hooks/booking/use-booking';
 import { useFormat } from '../../hooks/use-format';
 import {
   entryOf,
   nameInput,
   type TravellerEntry,
-} from '../../utils/traveller-entry';
+} from '../../utils/booking/traveller-entry';
 import { Banner, BirthDateField, Card, Chip, Column, Row, Text } from '../ui';
 import { NameFields } from './name-fields';
 

@@ -9,8 +9,8 @@ import {
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChosenIds } from '../../hooks/use-choices';
-import { useProduct } from '../../hooks/use-catalog';
+import type { ChosenIds } from '../../hooks/booking/use-choices';
+import { useProduct } from '../../hooks/search/use-catalog';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { LegFacts } from '../search/leg-facts';
 import { Text } from '../ui';

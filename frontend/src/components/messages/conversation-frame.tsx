@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
-import type { Conversation, ShownMessage } from '../../hooks/use-conversation';
+import type {
+  Conversation,
+  ShownMessage,
+} from '../../hooks/messages/use-conversation';
 import { hasErrorCode } from '../../services/request-error';
 import { useSession } from '../../stores/session.store';
 import {

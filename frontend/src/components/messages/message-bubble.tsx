@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ShownMessage } from '../../hooks/use-conversation';
+import type { ShownMessage } from '../../hooks/messages/use-conversation';
 import { useFormat } from '../../hooks/use-format';
 import { errorText } from '../../services/error-text';
-import { dropMessage, queueMessage } from '../../stores/outbox.store';
+import { dropMessage, queueMessage } from '../../stores/messages/outbox.store';
 import { showToast } from '../../stores/toast.store';
 import { colors, radius, spacing } from '../../styles';
 import { Button, Column, confirm, Icon, type IconName, Row, Text } from '../ui';

@@ -2,9 +2,9 @@ import { judge, MAX_MESSAGE_LENGTH, textRule } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextStyle } from 'react-native';
-import { useMessageDraft } from '../../hooks/use-message-draft';
+import { useMessageDraft } from '../../hooks/messages/use-message-draft';
 import { problemText } from '../../services/error-text';
-import { queueMessage } from '../../stores/outbox.store';
+import { queueMessage } from '../../stores/messages/outbox.store';
 import { colors, radius, sizes, spacing, typography } from '../../styles';
 import { Column, Icon, Row, Tappable, Text } from '../ui';
 

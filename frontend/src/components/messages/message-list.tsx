@@ -2,7 +2,10 @@ import { wallClock } from '@travel-booking/contract';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
-import type { Conversation, ShownMessage } from '../../hooks/use-conversation';
+import type {
+  Conversation,
+  ShownMessage,
+} from '../../hooks/messages/use-conversation';
 import { useFormat } from '../../hooks/use-format';
 import { useNow } from '../../hooks/use-now';
 import { colors, spacing } from '../../styles';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
+import { useNotificationPermission } from '../../hooks/messages/use-notification-permission';
 import { Banner } from '../ui';
 
 /** Explains notifications before the device asks. With `explainRefusal` it also says when they are off. */

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../hooks/use-format';
-import { useOutbox } from '../../stores/outbox.store';
+import { useOutbox } from '../../stores/messages/outbox.store';
 import { radius, spacing } from '../../styles';
 import { Picture, Text } from '../ui';
 import { FeedRow } from './feed-row';

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { firstOnSale } from '../../hooks/use-catalog';
+import { firstOnSale } from '../../hooks/search/use-catalog';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useFormat } from '../../hooks/use-format';
-import { clearRecentSearches, useSearchStore } from '../../stores/search.store';
+import {
+  clearRecentSearches,
+  useSearchStore,
+} from '../../stores/search/search.store';
 import { spacing } from '../../styles';
-import { readSearch } from '../../utils/trip-search';
+import { readSearch } from '../../utils/search/trip-search';
 import { Card, Icon, Row, Section, Text } from '../ui';
 import { SidewaysRow } from './sideways-row';
 

@@ -10,8 +10,8 @@ import {
   type RecordFormOptions,
   type RecordFormState,
   useRecordForm,
-} from '../../hooks/use-record-form';
-import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
+} from '../../hooks/staff/use-record-form';
+import { refreshAfterStaffWrite } from '../../hooks/staff/use-staff-records';
 import { showToast } from '../../stores/toast.store';
 import {
   Banner,

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStaffList } from '../../hooks/use-staff-records';
-import type { ListParams, StaffSource } from '../../services/staff-service';
+import { useStaffList } from '../../hooks/staff/use-staff-records';
+import type {
+  ListParams,
+  StaffSource,
+} from '../../services/staff/staff-service';
 import { sizes, spacing } from '../../styles';
 import {
   type Action,

@@ -6,8 +6,11 @@ import {
   rememberRecord,
   useStaffList,
   useStaffRecord,
-} from '../../hooks/use-staff-records';
-import type { ListParams, StaffSource } from '../../services/staff-service';
+} from '../../hooks/staff/use-staff-records';
+import type {
+  ListParams,
+  StaffSource,
+} from '../../services/staff/staff-service';
 import {
   type Bound,
   Button,

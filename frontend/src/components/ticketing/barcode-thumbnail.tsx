@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../../services/device/server-address';
 import { useSession } from '../../stores/session.store';
 import { colors, spacing } from '../../styles';
-import type { DraftBarcode } from '../../utils/ticket-drafts';
+import type { DraftBarcode } from '../../utils/ticketing/ticket-drafts';
 import { Text } from '../ui';
 
 export function BarcodeThumbnail({

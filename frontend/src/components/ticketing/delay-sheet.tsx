@@ -9,12 +9,12 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCheckedForm } from '../../hooks/use-dto-form';
-import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
+import { refreshAfterStaffWrite } from '../../hooks/staff/use-staff-records';
 import { hasErrorCode, RequestError } from '../../services/request-error';
 import {
   airportDelays,
   saveAirportDelay,
-} from '../../services/ticketing-service';
+} from '../../services/ticketing/ticketing-service';
 import { showToast } from '../../stores/toast.store';
 import { CODE_INPUT, SavedBy } from '../staff';
 import { Button, ChipsField, ErrorBanner, Row, TextField } from '../ui';

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { TicketDesk } from '../../hooks/use-ticketing';
+import type { TicketDesk } from '../../hooks/ticketing/use-ticketing';
 import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';
-import { lacksNumber, needsConfirming } from '../../utils/ticket-drafts';
+import {
+  lacksNumber,
+  needsConfirming,
+} from '../../utils/ticketing/ticket-drafts';
 import { Banner, Button, Row, Text } from '../ui';
 
 /** Issues every draft at once, as soon as none needs checking. */

@@ -8,8 +8,8 @@ import {
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
-import { staffAccommodations } from '../../services/staff-catalog-service';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
+import { staffAccommodations } from '../../services/staff/staff-catalog-service';
 import {
   BilingualField,
   CODE_INPUT,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/use-format';
 import { colors, spacing } from '../../styles';
-import type { Slot } from '../../utils/ticket-drafts';
+import type { Slot } from '../../utils/ticketing/ticket-drafts';
 import { Card, Column, Divider, Icon, Row, Text } from '../ui';
 import { KIND_ICONS } from '../search/catalog-icons';
 import { serviceAndTime } from './leg-text';

@@ -6,7 +6,11 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/use-format';
-import { findSlot, type LooseCode, type Slot } from '../../utils/ticket-drafts';
+import {
+  findSlot,
+  type LooseCode,
+  type Slot,
+} from '../../utils/ticketing/ticket-drafts';
 import { FieldRow, RecordText } from '../staff';
 import { Button, Card, Column, Row, Select } from '../ui';
 import { BarcodeThumbnail } from './barcode-thumbnail';

@@ -9,7 +9,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
-import { mismatchesOf, type Slot } from '../../utils/ticket-drafts';
+import { mismatchesOf, type Slot } from '../../utils/ticketing/ticket-drafts';
 import { Banner, Text } from '../ui';
 
 interface MismatchNoticeProps {

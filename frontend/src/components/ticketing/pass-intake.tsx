@@ -2,7 +2,7 @@ import type { LegMode, ReadBarcodeDto } from '@travel-booking/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useBarcodeReader } from '../../hooks/use-ticketing';
+import { useBarcodeReader } from '../../hooks/ticketing/use-ticketing';
 import { pickDocument } from '../../services/device/file-picker';
 import { pickPhoto } from '../../services/device/photo-library';
 import { errorText } from '../../services/error-text';

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { RequestError } from '../../services/request-error';
-import { drawPastedBarcode } from '../../services/ticketing-service';
+import { drawPastedBarcode } from '../../services/ticketing/ticketing-service';
 import { PLAIN_INPUT } from '../staff';
 import { ChipsField, TextField } from '../ui';
 import { FormSheet } from './form-sheet';

@@ -9,7 +9,7 @@ import {
   needsConfirming,
   type Slot,
   type TicketDraft,
-} from '../../utils/ticket-drafts';
+} from '../../utils/ticketing/ticket-drafts';
 import {
   Badge,
   Button,

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { useLocale } from '../../hooks/use-format';
-import { useBarcodeReader } from '../../hooks/use-ticketing';
+import { useBarcodeReader } from '../../hooks/ticketing/use-ticketing';
 import { pickDocument } from '../../services/device/file-picker';
 import { errorText } from '../../services/error-text';
 import { RequestError } from '../../services/request-error';
@@ -13,7 +13,7 @@ import {
   withBarcode,
   type Slot,
   type TicketDraft,
-} from '../../utils/ticket-drafts';
+} from '../../utils/ticketing/ticket-drafts';
 import { BilingualField, CODE_INPUT, FieldRow, PLAIN_INPUT } from '../staff';
 import { Banner, Button, Row, Text, TextField } from '../ui';
 import { BarcodeThumbnail } from './barcode-thumbnail';

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../hooks/use-navigation';
-import { useTicketedTrip, type TicketedTrip } from '../../hooks/use-ticketing';
+import {
+  useTicketedTrip,
+  type TicketedTrip,
+} from '../../hooks/ticketing/use-ticketing';
 import { EmptyState, QueryState, RowSkeletons, Screen } from '../ui';
 
 interface TripGateProps {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHandOff } from '../../hooks/use-hand-off';
-import { useOpenTicket } from '../../hooks/use-open-ticket';
-import { useConnected } from '../../hooks/use-trip-sync';
+import { useHandOff } from '../../hooks/trips/use-hand-off';
+import { useOpenTicket } from '../../hooks/trips/use-open-ticket';
+import { useConnected } from '../../hooks/trips/use-trip-sync';
 import {
   barcodeOf,
   checkInWays,
   firstTicketOf,
   type Leg,
-} from '../../utils/trip-tickets';
+} from '../../utils/trips/trip-tickets';
 import { Button, Column, Fact } from '../ui';
 
 /** How to get on board: a flight's ways to check in, best first, or a train's tickets. */

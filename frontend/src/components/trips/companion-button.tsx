@@ -2,7 +2,7 @@ import type { CompanionDto } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useHandOff } from '../../hooks/use-hand-off';
+import { useHandOff } from '../../hooks/trips/use-hand-off';
 import { APP_STORES, isAppInstalled } from '../../services/device/outside-apps';
 import { Button, Column, Sheet, Text } from '../ui';
 import { ActionTile } from './action-tile';

@@ -2,7 +2,7 @@ import { type LocalContactDto, localized } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/use-format';
-import { useHandOff } from '../../hooks/use-hand-off';
+import { useHandOff } from '../../hooks/trips/use-hand-off';
 import { Card, Column, Icon, Row, Sheet, Text } from '../ui';
 import { ActionTile } from './action-tile';
 

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../hooks/use-format';
-import { useHandOff } from '../../hooks/use-hand-off';
+import { useHandOff } from '../../hooks/trips/use-hand-off';
 import { colors, radius, spacing } from '../../styles';
 import { Card, Column, EmptyState, Icon, Row, Text } from '../ui';
 import type { TripPanelProps } from './trip-panel';

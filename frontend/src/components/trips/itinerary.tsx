@@ -7,9 +7,9 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useLocale } from '../../hooks/use-format';
-import { namesOf } from '../../utils/leg-names';
-import { legsOf } from '../../utils/trip-tickets';
-import { daysOf, nextItemOf, timesOf } from '../../utils/trip-times';
+import { namesOf } from '../../utils/trips/leg-names';
+import { legsOf } from '../../utils/trips/trip-tickets';
+import { daysOf, nextItemOf, timesOf } from '../../utils/trips/trip-times';
 import { DestinationArticles } from '../articles/destination-articles';
 import { Badge, Column, Icon, Row, Section, Text, Timeline } from '../ui';
 import { CheckIn } from './check-in';

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useNow } from '../../hooks/use-now';
-import { useOpenTicket } from '../../hooks/use-open-ticket';
-import { useSavedTrips } from '../../stores/saved-trips.store';
+import { useOpenTicket } from '../../hooks/trips/use-open-ticket';
+import { useSavedTrips } from '../../stores/trips/saved-trips.store';
 import { colors, radius, sizes, spacing } from '../../styles';
-import { namesOf } from '../../utils/leg-names';
+import { namesOf } from '../../utils/trips/leg-names';
 import {
   barcodeOf,
   firstTicketOf,
   nextTicketedLeg,
-} from '../../utils/trip-tickets';
-import { timesOf } from '../../utils/trip-times';
+} from '../../utils/trips/trip-tickets';
+import { timesOf } from '../../utils/trips/trip-times';
 import { Icon, Row, Tappable, Text } from '../ui';
 import { RouteLine } from './route-line';
 

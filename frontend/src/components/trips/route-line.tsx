@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/use-format';
 import { type ColorName, colors, spacing } from '../../styles';
-import { namesOf, type Place } from '../../utils/leg-names';
-import { timesOf } from '../../utils/trip-times';
+import { namesOf, type Place } from '../../utils/trips/leg-names';
+import { timesOf } from '../../utils/trips/trip-times';
 import { Column, Icon, Row, Text } from '../ui';
 import { KIND_ICONS } from '../search/catalog-icons';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSavedTrips } from '../../stores/saved-trips.store';
-import { ticketsByBarcode } from '../../utils/trip-tickets';
+import { useSavedTrips } from '../../stores/trips/saved-trips.store';
+import { ticketsByBarcode } from '../../utils/trips/trip-tickets';
 import { Icon, Row, Text } from '../ui';
 
 /** Says "Saved for offline" only when the trip and every barcode are in storage, and otherwise what is not. */

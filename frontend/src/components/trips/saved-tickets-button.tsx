@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../hooks/use-navigation';
 import { useNow } from '../../hooks/use-now';
-import { useOpenTicket } from '../../hooks/use-open-ticket';
-import { useSavedTrips } from '../../stores/saved-trips.store';
-import { firstTicketOf, nextTicketedLeg } from '../../utils/trip-tickets';
+import { useOpenTicket } from '../../hooks/trips/use-open-ticket';
+import { useSavedTrips } from '../../stores/trips/saved-trips.store';
+import { firstTicketOf, nextTicketedLeg } from '../../utils/trips/trip-tickets';
 import { Button } from '../ui';
 
 /** The way past sign-in after a session expires: to the next ticket, or to the saved trips if none is ahead. */

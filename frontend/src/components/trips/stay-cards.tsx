@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/use-format';
-import { useHandOff } from '../../hooks/use-hand-off';
+import { useHandOff } from '../../hooks/trips/use-hand-off';
 import { spacing } from '../../styles';
 import { FacilityList } from '../search/facility-list';
 import { Card, Column, Fact, Icon, ListRow, Picture, Text } from '../ui';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
 import { useOnline } from '../../hooks/use-online';
-import { useSavedTrips } from '../../stores/saved-trips.store';
+import { useSavedTrips } from '../../stores/trips/saved-trips.store';
 import { useSession } from '../../stores/session.store';
-import { syncTrips } from '../../stores/trip-sync';
+import { syncTrips } from '../../stores/trips/trip-sync';
 import { Banner } from '../ui';
 
 export function useLastSync(): string | undefined {

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { colors, radius, spacing } from '../../styles';
-import { tripDates } from '../../utils/trip-times';
+import { tripDates } from '../../utils/trips/trip-times';
 import { Badge, Card, Column, Fact, Picture, Row, Text } from '../ui';
 import { SavedState } from './saved-state';
 import { TripStatusBadge, useCountdown } from './trip-status-badge';

@@ -5,14 +5,14 @@ import {
 } from '@travel-booking/contract';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEndedTrips } from '../../hooks/use-ended-trips';
+import { useEndedTrips } from '../../hooks/trips/use-ended-trips';
 import { useOpenTab } from '../../hooks/use-navigation';
 import { useOnline } from '../../hooks/use-online';
 import { RequestError } from '../../services/request-error';
-import type { EndedGroup } from '../../services/trip-archive';
-import { useSavedTrips } from '../../stores/saved-trips.store';
+import type { EndedGroup } from '../../services/trips/trip-archive';
+import { useSavedTrips } from '../../stores/trips/saved-trips.store';
 import { useSession } from '../../stores/session.store';
-import { syncTrips } from '../../stores/trip-sync';
+import { syncTrips } from '../../stores/trips/trip-sync';
 import { Column, EmptyState, PagedList, QueryState } from '../ui';
 import { SyncBanner } from './sync-banner';
 import { TripCard } from './trip-card';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useOpenTab } from '../../hooks/use-navigation';
 import { useNow } from '../../hooks/use-now';
-import { useSavedTrips } from '../../stores/saved-trips.store';
+import { useSavedTrips } from '../../stores/trips/saved-trips.store';
 import { useSession } from '../../stores/session.store';
 import { PictureTile, useSquareTile } from '../search/home/picture-tile';
 import { SidewaysRow } from '../search/sideways-row';

@@ -1,4 +1,4 @@
-import { useLanguageSync } from '../../hooks/use-account';
+import { useLanguageSync } from '../../hooks/account/use-account';
 import { AccountScreen } from '../../screens/account/account-screen';
 import { DeletionScreen } from '../../screens/account/deletion-screen';
 import { NotificationSettingsScreen } from '../../screens/account/notification-settings-screen';

@@ -1,7 +1,7 @@
 import { ArticleScreen } from '../../screens/articles/article-screen';
 import { ArticlesScreen } from '../../screens/articles/articles-screen';
-import { localDrafts } from '../../services/local-drafts';
-import { wipeSavedArticles } from '../../services/saved-articles';
+import { localDrafts } from '../../services/articles/local-article-drafts';
+import { wipeSavedArticles } from '../../services/articles/saved-articles';
 import type { Area, Tab } from '../area';
 import { staffScreen } from '../staff-screen';
 

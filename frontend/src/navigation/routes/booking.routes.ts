@@ -1,7 +1,7 @@
 import { BookScreen } from '../../screens/booking/book-screen';
 import { BookingScreen } from '../../screens/booking/booking-screen';
 import { CancelTripScreen } from '../../screens/booking/cancel-trip-screen';
-import { wipeBookingDrafts } from '../../stores/booking-drafts.store';
+import { wipeBookingDrafts } from '../../stores/booking/booking-drafts.store';
 import type { Area } from '../area';
 
 export type BookingParams = {

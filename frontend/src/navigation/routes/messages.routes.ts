@@ -1,10 +1,10 @@
-import { useLiveUpdates } from '../../hooks/use-live-updates';
-import { useUnreadMessages } from '../../hooks/use-threads';
+import { useLiveUpdates } from '../../hooks/messages/use-live-updates';
+import { useUnreadMessages } from '../../hooks/messages/use-threads';
 import { MessagesScreen } from '../../screens/messages/messages-screen';
 import { NoticesScreen } from '../../screens/messages/notices-screen';
 import { ThreadScreen } from '../../screens/messages/thread-screen';
-import { pushGateway } from '../../services/push-gateway';
-import { wipeOutbox } from '../../stores/outbox.store';
+import { pushGateway } from '../../services/messages/push-gateway';
+import { wipeOutbox } from '../../stores/messages/outbox.store';
 import type { Area, Tab } from '../area';
 import { staffScreen } from '../staff-screen';
 

@@ -1,10 +1,10 @@
-import type { ResultsParams } from '../../hooks/use-results';
-import type { SearchFormParams } from '../../hooks/use-search-form';
+import type { ResultsParams } from '../../hooks/search/use-results';
+import type { SearchFormParams } from '../../hooks/search/use-search-form';
 import { HomeScreen } from '../../screens/search/home-screen';
 import { ProductScreen } from '../../screens/search/product-screen';
 import { ResultsScreen } from '../../screens/search/results-screen';
 import { SearchFormScreen } from '../../screens/search/search-form-screen';
-import { wipeSearches } from '../../stores/search.store';
+import { wipeSearches } from '../../stores/search/search.store';
 import type { Area, Tab } from '../area';
 
 export type SearchParams = {

@@ -1,5 +1,5 @@
 import type { CatalogFormParams } from '../../components/staff/catalog';
-import type { AllotmentKind } from '../../services/staff-catalog-service';
+import type { AllotmentKind } from '../../services/staff/staff-catalog-service';
 import type { Access, Area, Route } from '../area';
 import { staffScreen, type StaffScreenName } from '../staff-screen';
 

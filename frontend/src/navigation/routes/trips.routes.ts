@@ -1,8 +1,8 @@
-import { useTripSync } from '../../hooks/use-trip-sync';
+import { useTripSync } from '../../hooks/trips/use-trip-sync';
 import { TicketScreen } from '../../screens/trips/ticket-screen';
 import { TripScreen, type TripTab } from '../../screens/trips/trip-screen';
 import { TripsScreen } from '../../screens/trips/trips-screen';
-import { wipeSavedTrips } from '../../stores/saved-trips.store';
+import { wipeSavedTrips } from '../../stores/trips/saved-trips.store';
 import type { Area, Tab } from '../area';
 
 export type TripsParams = {

@@ -17,7 +17,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useLocale } from '../../hooks/use-format';
-import { useUnreadNotices } from '../../hooks/use-notices';
+import { useUnreadNotices } from '../../hooks/messages/use-notices';
 import { setLocale } from '../../services/i18n';
 import { signOut, useSession } from '../../stores/session.store';
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { RecordList, RecordRow } from '../../components/staff';
 import { Badge, confirm } from '../../components/ui';
 import { useFormat } from '../../hooks/use-format';
-import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
-import { eraseMember } from '../../services/account-service';
+import { refreshAfterStaffWrite } from '../../hooks/staff/use-staff-records';
+import { eraseMember } from '../../services/account/account-service';
 import { errorText } from '../../services/error-text';
-import { staffSource } from '../../services/staff-service';
+import { staffSource } from '../../services/staff/staff-service';
 import { showToast } from '../../stores/toast.store';
 
 const deletionRequests = staffSource<DeletionRequestDto>('deletion-requests');

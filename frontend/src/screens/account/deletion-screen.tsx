@@ -9,12 +9,12 @@ import {
   Section,
   Text,
 } from '../../components/ui';
-import { useAccountChange } from '../../hooks/use-account';
+import { useAccountChange } from '../../hooks/account/use-account';
 import { useFormat } from '../../hooks/use-format';
 import {
   requestDeletion,
   withdrawDeletionRequest,
-} from '../../services/account-service';
+} from '../../services/account/account-service';
 import { useSession } from '../../stores/session.store';
 
 export function DeletionScreen(): ReactElement {

@@ -9,7 +9,7 @@ import {
   SwitchRow,
   Text,
 } from '../../components/ui';
-import { useAccountChange } from '../../hooks/use-account';
+import { useAccountChange } from '../../hooks/account/use-account';
 import { updateMe } from '../../services/session-service';
 import { useSession } from '../../stores/session.store';
 

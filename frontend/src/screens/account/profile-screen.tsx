@@ -18,7 +18,7 @@ import {
   Text,
   TextField,
 } from '../../components/ui';
-import { rememberAccount } from '../../hooks/use-account';
+import { rememberAccount } from '../../hooks/account/use-account';
 import { useCheckedForm } from '../../hooks/use-dto-form';
 import { serverNow } from '../../services/server-clock';
 import { updateMe } from '../../services/session-service';

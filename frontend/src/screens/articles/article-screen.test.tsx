@@ -4,7 +4,7 @@ import { chipMarkup } from '@travel-booking/contract';
 import { openURL } from 'expo-linking';
 import { renderScreen } from '../../../test/render';
 import { apiClient } from '../../services/api-client';
-import { wipeSavedArticles } from '../../services/saved-articles';
+import { wipeSavedArticles } from '../../services/articles/saved-articles';
 import { ArticleScreen } from './article-screen';
 
 const mockInjected = [];

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticlePage } from '../../components/articles/article-page';
 import { IconButton } from '../../components/ui';
-import { useArticle } from '../../hooks/use-article';
+import { useArticle } from '../../hooks/articles/use-article';
 import { useParams } from '../../hooks/use-navigation';
 import { shareLink } from '../../services/device/share-link';
 import { showToast } from '../../stores/toast.store';

@@ -23,7 +23,7 @@ import {
   useArticlePlaces,
   useArticles,
   useSavedArticleCards,
-} from '../../hooks/use-articles';
+} from '../../hooks/articles/use-articles';
 import { useDebounced } from '../../hooks/use-debounced';
 import { useLocale } from '../../hooks/use-format';
 import { useOnline } from '../../hooks/use-online';

@@ -7,7 +7,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResumeBookingCard } from '../../components/booking/resume-booking-card';
 import { Banner, EmptyState, QueryState, Screen } from '../../components/ui';
-import { useNewHold } from '../../hooks/use-booking';
+import { useNewHold } from '../../hooks/booking/use-booking';
 import { useParams } from '../../hooks/use-navigation';
 import { errorText } from '../../services/error-text';
 import { hasErrorCode } from '../../services/request-error';

@@ -3,23 +3,23 @@ import { addDays } from '@travel-booking/contract';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { renderScreen } from '../../../test/render';
 import { HANA, trip } from '../../../test/trip-samples';
-import { firstOnSale } from '../../hooks/use-catalog';
-import * as bookings from '../../services/booking-service';
+import { firstOnSale } from '../../hooks/search/use-catalog';
+import * as bookings from '../../services/booking/booking-service';
 import {
   fetchDepartureOffer,
   fetchProduct,
-} from '../../services/catalog-service';
+} from '../../services/search/catalog-service';
 import { RequestError } from '../../services/request-error';
-import { fetchTrip } from '../../services/trips-service';
+import { fetchTrip } from '../../services/trips/trips-service';
 import {
   saveDraft,
   wipeBookingDrafts,
-} from '../../stores/booking-drafts.store';
+} from '../../stores/booking/booking-drafts.store';
 import { BookingScreen } from './booking-screen';
 
-jest.mock('../../services/booking-service');
-jest.mock('../../services/catalog-service');
-jest.mock('../../services/trips-service');
+jest.mock('../../services/booking/booking-service');
+jest.mock('../../services/search/catalog-service');
+jest.mock('../../services/trips/trips-service');
 jest.mock('expo-web-browser');
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 

@@ -10,9 +10,9 @@ import {
   RowSkeletons,
   Screen,
 } from '../../components/ui';
-import { useBooking } from '../../hooks/use-booking';
-import { useDraftsLoaded } from '../../hooks/use-booking-draft';
-import { useHasPassed } from '../../hooks/use-countdown';
+import { useBooking } from '../../hooks/booking/use-booking';
+import { useDraftsLoaded } from '../../hooks/booking/use-booking-draft';
+import { useHasPassed } from '../../hooks/booking/use-countdown';
 import { useParams } from '../../hooks/use-navigation';
 
 /** One address for the whole flow. The server's word on the booking decides what it shows. */

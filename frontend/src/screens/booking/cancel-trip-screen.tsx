@@ -20,14 +20,14 @@ import {
   Screen,
   Section,
 } from '../../components/ui';
-import { useBooking, useBookingAction } from '../../hooks/use-booking';
+import { useBooking, useBookingAction } from '../../hooks/booking/use-booking';
 import { useFormat } from '../../hooks/use-format';
 import { useGoBack, useParams } from '../../hooks/use-navigation';
 import { useOnline } from '../../hooks/use-online';
 import {
   cancelBooking,
   fetchCancellationQuote,
-} from '../../services/booking-service';
+} from '../../services/booking/booking-service';
 import { errorText } from '../../services/error-text';
 import { hasErrorCode } from '../../services/request-error';
 

@@ -15,9 +15,9 @@ import {
   Screen,
 } from '../../components/ui';
 import { useOpenTab } from '../../hooks/use-navigation';
-import { useUnreadNotices } from '../../hooks/use-notices';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
-import { useThreads } from '../../hooks/use-threads';
+import { useUnreadNotices } from '../../hooks/messages/use-notices';
+import { useNotificationPermission } from '../../hooks/messages/use-notification-permission';
+import { useThreads } from '../../hooks/messages/use-threads';
 import { useSession } from '../../stores/session.store';
 
 function HeaderActions(): ReactElement {

@@ -18,8 +18,8 @@ import {
   useNotices,
   useOpenNotice,
   useUnreadNotices,
-} from '../../hooks/use-notices';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
+} from '../../hooks/messages/use-notices';
+import { useNotificationPermission } from '../../hooks/messages/use-notification-permission';
 import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';
 

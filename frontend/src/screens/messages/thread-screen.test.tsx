@@ -4,14 +4,14 @@ import { renderScreen } from '../../../test/render';
 import {
   fetchMessages,
   markMessagesRead,
-} from '../../services/messages-service';
+} from '../../services/messages/messages-service';
 import { RequestError } from '../../services/request-error';
 import {
   markFailed,
   openOutbox,
   useOutbox,
   wipeOutbox,
-} from '../../stores/outbox.store';
+} from '../../stores/messages/outbox.store';
 import { ThreadScreen } from './thread-screen';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'client-1' }));
@@ -24,7 +24,7 @@ jest.mock('../../services/session-service', () => ({
     staffHours: { opens: '10:00', closes: '18:00' },
   }),
 }));
-jest.mock('../../services/messages-service', () => ({
+jest.mock('../../services/messages/messages-service', () => ({
   fetchThreads: async () => ({ items: [], nextCursor: null, unreadCount: 0 }),
   fetchMessages: jest.fn(),
   markMessagesRead: jest.fn(),

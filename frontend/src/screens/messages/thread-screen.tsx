@@ -7,11 +7,11 @@ import { StaffHours } from '../../components/messages/staff-hours';
 import { useBookingLine } from '../../components/messages/thread-row';
 import { IconButton } from '../../components/ui';
 import { useAgency } from '../../hooks/use-agency';
-import { useConversation } from '../../hooks/use-conversation';
+import { useConversation } from '../../hooks/messages/use-conversation';
 import { useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
-import { useNotificationPermission } from '../../hooks/use-notification-permission';
-import { useThread } from '../../hooks/use-threads';
+import { useNotificationPermission } from '../../hooks/messages/use-notification-permission';
+import { useThread } from '../../hooks/messages/use-threads';
 
 export function ThreadScreen(): ReactElement {
   const { t } = useTranslation();

@@ -14,9 +14,9 @@ import {
   TextSkeleton,
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import { useProductChoice } from '../../hooks/use-product-choice';
+import { useProductChoice } from '../../hooks/search/use-product-choice';
 import { spacing } from '../../styles';
-import { includedLeg } from '../../utils/trip-outline';
+import { includedLeg } from '../../utils/search/trip-outline';
 
 export function ProductScreen(): ReactElement {
   const { t } = useTranslation();

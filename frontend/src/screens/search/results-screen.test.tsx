@@ -5,7 +5,7 @@ import { ResultsScreen } from './results-screen';
 const HIROSHIMA = '00000000-0000-4000-8000-000000000001';
 let mockCompare: (comparison: object) => void;
 
-jest.mock('../../services/catalog-service', () => ({
+jest.mock('../../services/search/catalog-service', () => ({
   fetchDestination: async (id: string) => ({ id, name: 'Hiroshima' }),
   fetchDepartureAreas: async () => [],
   searchProducts: async () => ({ items: [], nextCursor: null, total: 3 }),

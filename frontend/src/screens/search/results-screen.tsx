@@ -18,8 +18,8 @@ import {
   Text,
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import { useResults } from '../../hooks/use-results';
-import { NO_FILTERS } from '../../utils/trip-search';
+import { useResults } from '../../hooks/search/use-results';
+import { NO_FILTERS } from '../../utils/search/trip-search';
 
 export function ResultsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { CommonActions } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from '@travel-booking/contract';
 import { renderScreen } from '../../../test/render';
-import { firstOnSale } from '../../hooks/use-catalog';
-import { fetchTransportComparison } from '../../services/catalog-service';
-import { editDraft, wipeSearches } from '../../stores/search.store';
+import { firstOnSale } from '../../hooks/search/use-catalog';
+import { fetchTransportComparison } from '../../services/search/catalog-service';
+import { editDraft, wipeSearches } from '../../stores/search/search.store';
 import { SearchFormScreen } from './search-form-screen';
 
 const id = (digit: number) => `00000000-0000-4000-8000-00000000000${digit}`;
@@ -28,7 +28,7 @@ const mockAreas = [
   { id: OSAKA_AREA, name: 'Osaka' },
 ];
 
-jest.mock('../../services/catalog-service', () => ({
+jest.mock('../../services/search/catalog-service', () => ({
   fetchDestination: async (asked: string) =>
     mockOffers.find(({ destination }) => destination.id === asked)?.destination,
   fetchDepartureAreas: async () => mockAreas,

@@ -27,8 +27,11 @@ import {
   TextTabs,
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import { chooseMarket, useSearchForm } from '../../hooks/use-search-form';
-import { editDraft } from '../../stores/search.store';
+import {
+  chooseMarket,
+  useSearchForm,
+} from '../../hooks/search/use-search-form';
+import { editDraft } from '../../stores/search/search.store';
 
 export function SearchFormScreen(): ReactElement {
   const { t } = useTranslation();

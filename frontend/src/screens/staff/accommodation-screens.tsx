@@ -17,8 +17,8 @@ import {
   TicksField,
 } from '../../components/staff/catalog';
 import { TextField } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
-import { staffAccommodations } from '../../services/staff-catalog-service';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
+import { staffAccommodations } from '../../services/staff/staff-catalog-service';
 
 const BLANK: AccommodationInputDto = {
   ...new AccommodationInputDto(),

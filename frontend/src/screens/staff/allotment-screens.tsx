@@ -13,15 +13,15 @@ import {
   StockRangeForm,
 } from '../../components/staff/stock';
 import { TextField } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
 import { useParams } from '../../hooks/use-navigation';
-import { useStaffRecord } from '../../hooks/use-staff-records';
+import { useStaffRecord } from '../../hooks/staff/use-staff-records';
 import {
   type AllotmentKind,
   staffAllotments,
   staffLegs,
   staffRoomPlans,
-} from '../../services/staff-catalog-service';
+} from '../../services/staff/staff-catalog-service';
 
 function useOwnerName(kind: AllotmentKind, id: string): string | undefined {
   const labels = useCatalogLabels();

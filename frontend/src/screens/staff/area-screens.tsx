@@ -8,8 +8,8 @@ import {
   useLabelled,
 } from '../../components/staff';
 import { CatalogForm, CatalogList } from '../../components/staff/catalog';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
-import { staffAreas } from '../../services/staff-catalog-service';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
+import { staffAreas } from '../../services/staff/staff-catalog-service';
 
 export function AreasScreen(): ReactElement {
   const { navigate } = useNavigation();

@@ -20,8 +20,8 @@ import {
   Screen,
 } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
-import { useStaffRecord } from '../../hooks/use-staff-records';
-import { staffBookings } from '../../services/staff-bookings-service';
+import { useStaffRecord } from '../../hooks/staff/use-staff-records';
+import { staffBookings } from '../../services/staff/staff-bookings-service';
 
 function BookingLinks({
   booking: { id: bookingId, number, status, refunds },

@@ -11,9 +11,9 @@ import { FilterChips, RecordList, RecordRow } from '../../components/staff';
 import { BookingBadges } from '../../components/staff/bookings/booking-badges';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
-import { useStaffRecord } from '../../hooks/use-staff-records';
-import { staffBookings } from '../../services/staff-bookings-service';
-import { staffDepartures } from '../../services/staff-catalog-service';
+import { useStaffRecord } from '../../hooks/staff/use-staff-records';
+import { staffBookings } from '../../services/staff/staff-bookings-service';
+import { staffDepartures } from '../../services/staff/staff-catalog-service';
 
 function BookingRow({ booking }: { booking: StaffBookingDto }): ReactElement {
   const navigation = useNavigation();

@@ -17,13 +17,13 @@ import {
 } from '../../components/staff';
 import { CatalogForm, CatalogList } from '../../components/staff/catalog';
 import { Badge, DateField, TextField, type Tone } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { serverNow } from '../../services/server-clock';
 import {
   staffCoupons,
   staffDestinations,
-} from '../../services/staff-catalog-service';
+} from '../../services/staff/staff-catalog-service';
 
 const TONES: Record<CouponState, Tone> = {
   upcoming: 'info',

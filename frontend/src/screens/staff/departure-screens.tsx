@@ -15,13 +15,13 @@ import {
   StockList,
   StockRangeForm,
 } from '../../components/staff/stock';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
 import { useParams } from '../../hooks/use-navigation';
-import { useStaffRecord } from '../../hooks/use-staff-records';
+import { useStaffRecord } from '../../hooks/staff/use-staff-records';
 import {
   staffDepartures,
   staffProductTitles,
-} from '../../services/staff-catalog-service';
+} from '../../services/staff/staff-catalog-service';
 
 type Sale = Omit<DepartureInputDto, 'date'>;
 

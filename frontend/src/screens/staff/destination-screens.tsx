@@ -22,8 +22,8 @@ import {
   WordsField,
 } from '../../components/staff/catalog';
 import { TextField } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
-import { staffDestinations } from '../../services/staff-catalog-service';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
+import { staffDestinations } from '../../services/staff/staff-catalog-service';
 
 const BLANK: DestinationInputDto = {
   ...new DestinationInputDto(),

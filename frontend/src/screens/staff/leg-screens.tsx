@@ -12,13 +12,13 @@ import {
 } from '../../components/staff/catalog';
 import { LegFields } from '../../components/staff/catalog/leg-fields';
 import { Icon } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
-import { staffLegs } from '../../services/staff-catalog-service';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
+import { staffLegs } from '../../services/staff/staff-catalog-service';
 import {
   BLANK_LEG,
   theWayBack,
   withoutUnusedFields,
-} from '../../utils/leg-input';
+} from '../../utils/staff/leg-input';
 
 export function LegsScreen(): ReactElement {
   const { t } = useTranslation();

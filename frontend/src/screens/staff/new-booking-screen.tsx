@@ -30,12 +30,12 @@ import { useFormat } from '../../hooks/use-format';
 import {
   refreshAfterStaffWrite,
   rememberRecord,
-} from '../../hooks/use-staff-records';
-import { fetchDepartureOffer } from '../../services/catalog-service';
+} from '../../hooks/staff/use-staff-records';
+import { fetchDepartureOffer } from '../../services/search/catalog-service';
 import {
   recordBooking,
   staffBookings,
-} from '../../services/staff-bookings-service';
+} from '../../services/staff/staff-bookings-service';
 import { showToast } from '../../stores/toast.store';
 
 const BLANK: CreateStaffBookingDto = {

@@ -7,7 +7,7 @@ import {
   staffDestinations,
   staffLegs,
   staffProducts,
-} from '../../services/staff-catalog-service';
+} from '../../services/staff/staff-catalog-service';
 import { ProductScreen } from './product-screens';
 
 const id = (n: number) =>

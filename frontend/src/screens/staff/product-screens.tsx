@@ -10,12 +10,12 @@ import { FilterChips, Thumbnail } from '../../components/staff';
 import { CatalogForm, CatalogList } from '../../components/staff/catalog';
 import { ProductTabs } from '../../components/staff/catalog/product-tabs';
 import { Badge } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import {
   staffProductRows,
   staffProducts,
-} from '../../services/staff-catalog-service';
+} from '../../services/staff/staff-catalog-service';
 
 const BLANK: Partial<ProductInputDto> = {
   ...new ProductInputDto(),

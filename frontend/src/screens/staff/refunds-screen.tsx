@@ -22,11 +22,11 @@ import {
 } from '../../components/ui';
 import { useFormat } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
-import { refreshAfterStaffWrite } from '../../hooks/use-staff-records';
+import { refreshAfterStaffWrite } from '../../hooks/staff/use-staff-records';
 import {
   settleRefund,
   staffRefunds,
-} from '../../services/staff-bookings-service';
+} from '../../services/staff/staff-bookings-service';
 import { showToast } from '../../stores/toast.store';
 import { spacing } from '../../styles';
 

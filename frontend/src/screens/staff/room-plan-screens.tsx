@@ -15,13 +15,13 @@ import {
   useAllotmentLink,
 } from '../../components/staff/catalog';
 import { ChipsField, SwitchField } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
 import { useParams } from '../../hooks/use-navigation';
-import { useStaffRecord } from '../../hooks/use-staff-records';
+import { useStaffRecord } from '../../hooks/staff/use-staff-records';
 import {
   staffAccommodations,
   staffRoomPlans,
-} from '../../services/staff-catalog-service';
+} from '../../services/staff/staff-catalog-service';
 
 const BLANK: Partial<RoomPlanInputDto> = {
   ...new RoomPlanInputDto(),

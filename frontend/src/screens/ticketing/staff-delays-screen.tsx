@@ -9,7 +9,7 @@ import { DelaySheet } from '../../components/ticketing/delay-sheet';
 import { Badge } from '../../components/ui';
 import { useFormat } from '../../hooks/use-format';
 import { serverNow } from '../../services/server-clock';
-import { airportDelays } from '../../services/ticketing-service';
+import { airportDelays } from '../../services/ticketing/ticketing-service';
 
 function StatusBadge({ delay }: { delay: AirportDelayDto }): ReactElement {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { bookingLine } from '../../components/ticketing/leg-text';
 import { TripGate } from '../../components/ticketing/trip-gate';
 import { Button, Column, Section, TextField } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
-import { itineraryOf } from '../../services/ticketing-service';
+import { itineraryOf } from '../../services/ticketing/ticketing-service';
 
 interface PartProps {
   form: UseFormReturn<ItineraryInputDto>;

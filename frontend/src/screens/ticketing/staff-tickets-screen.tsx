@@ -19,12 +19,15 @@ import {
   Section,
 } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
-import { useTicketDesk, type TicketedTrip } from '../../hooks/use-ticketing';
+import {
+  useTicketDesk,
+  type TicketedTrip,
+} from '../../hooks/ticketing/use-ticketing';
 import { useUnsavedGuard } from '../../hooks/use-unsaved-guard';
 import { problemText } from '../../services/error-text';
 import { RequestError } from '../../services/request-error';
 import { showToast } from '../../stores/toast.store';
-import { draftOf, type Slot } from '../../utils/ticket-drafts';
+import { draftOf, type Slot } from '../../utils/ticketing/ticket-drafts';
 
 function problemOfDraft(error: unknown, index: number): string | undefined {
   const fields =

@@ -7,7 +7,7 @@ import { TicketView } from '../../components/trips/ticket/ticket-view';
 import { EmptyState, QueryState, Screen } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
 import { usePageTitle } from '../../hooks/use-page-title';
-import { useTrip } from '../../hooks/use-trip';
+import { useTrip } from '../../hooks/trips/use-trip';
 
 export function TicketScreen(): ReactElement {
   const { t } = useTranslation();

@@ -22,11 +22,11 @@ import {
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
 import { useNow } from '../../hooks/use-now';
-import { useTrip } from '../../hooks/use-trip';
-import { syncTrips } from '../../stores/trip-sync';
+import { useTrip } from '../../hooks/trips/use-trip';
+import { syncTrips } from '../../stores/trips/trip-sync';
 import { spacing } from '../../styles';
-import { legsOf } from '../../utils/trip-tickets';
-import { tripDates } from '../../utils/trip-times';
+import { legsOf } from '../../utils/trips/trip-tickets';
+import { tripDates } from '../../utils/trips/trip-times';
 
 const PANELS = {
   itinerary: Itinerary,

@@ -12,9 +12,9 @@ import {
 } from '../../components/trips/trip-lists';
 import { Screen, TextTabs } from '../../components/ui';
 import { useNow } from '../../hooks/use-now';
-import { useSavedTrips } from '../../stores/saved-trips.store';
+import { useSavedTrips } from '../../stores/trips/saved-trips.store';
 import { useSession } from '../../stores/session.store';
-import { syncTrips } from '../../stores/trip-sync';
+import { syncTrips } from '../../stores/trips/trip-sync';
 
 const GROUPS: ListedGroup[] = ['upcoming', 'in_travel', 'past', 'cancelled'];
 

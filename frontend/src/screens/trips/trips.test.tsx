@@ -26,8 +26,8 @@ import {
   setTime,
 } from '../../../test/trips-device';
 import { queryClient } from '../../services/query-client';
-import { wipeSavedTrips } from '../../stores/saved-trips.store';
-import { syncTrips } from '../../stores/trip-sync';
+import { wipeSavedTrips } from '../../stores/trips/saved-trips.store';
+import { syncTrips } from '../../stores/trips/trip-sync';
 import { TicketScreen } from './ticket-screen';
 import { TripScreen } from './trip-screen';
 import { TripsScreen } from './trips-screen';

@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAutosaved } from '../../../hooks/use-draft';
+import { useAutosaved } from '../../../hooks/articles/use-article-draft';
 import { useOnline } from '../../../hooks/use-online';
-import type { DraftContent } from '../../../services/local-drafts';
+import type { DraftContent } from '../../../services/articles/local-article-drafts';
 import { hasErrorCode } from '../../../services/request-error';
-import type { DraftSession, DraftState } from '../../../stores/draft-session';
+import type {
+  DraftSession,
+  DraftState,
+} from '../../../stores/articles/article-draft-session';
 import { spacing } from '../../../styles';
 import { Button, Column, IconButton, Row, Screen, TextTabs } from '../../ui';
 import { DetailsPane } from './details-pane';

@@ -2,7 +2,7 @@ import { ARTICLE_LIMITS, localized } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useAllPlaces } from '../../../hooks/use-all-places';
+import { useAllPlaces } from '../../../hooks/articles/use-all-places';
 import { useLocale } from '../../../hooks/use-format';
 import { spacing } from '../../../styles';
 import { Chip, FieldFrame, Input, Row } from '../../ui';

@@ -5,7 +5,7 @@ import type {
   EditorCommand,
   EditorSelection,
   Format,
-} from '../../../services/rich-text/editor-protocol';
+} from '../../../services/articles/rich-text/editor-protocol';
 import { colors, radius, sizes, spacing } from '../../../styles';
 import { Icon, type IconName, Tappable } from '../../ui';
 

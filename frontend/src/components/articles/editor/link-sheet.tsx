@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EditorCommand } from '../../../services/rich-text/editor-protocol';
-import { readLinkAddress } from '../../../utils/link-address';
+import type { EditorCommand } from '../../../services/articles/rich-text/editor-protocol';
+import { readLinkAddress } from '../../../utils/articles/link-address';
 import { Button, Input, Sheet } from '../../ui';
 
 interface LinkSheetProps {

@@ -5,7 +5,7 @@ import { problemText } from '../../../services/error-text';
 import type {
   BodyPicture,
   EditorCommand,
-} from '../../../services/rich-text/editor-protocol';
+} from '../../../services/articles/rich-text/editor-protocol';
 import { Button, Column, confirmDiscard, Input, Sheet } from '../../ui';
 import { PictureField } from '../picture-field';
 

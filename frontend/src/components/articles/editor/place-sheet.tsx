@@ -1,8 +1,8 @@
 import { type DestinationDto, localized } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useLocale } from '../../../hooks/use-format';
-import { fetchDestinationPage } from '../../../services/articles-service';
-import type { StaffSource } from '../../../services/staff-service';
+import { fetchDestinationPage } from '../../../services/articles/articles-service';
+import type { StaffSource } from '../../../services/staff/staff-service';
 import { RecordSheet } from '../../staff';
 
 const DESTINATIONS: StaffSource<DestinationDto> = {

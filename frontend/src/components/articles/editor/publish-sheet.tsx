@@ -12,10 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
-import { refreshAfterStaffWrite } from '../../../hooks/use-staff-records';
-import type { Draft } from '../../../services/local-drafts';
+import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
+import type { Draft } from '../../../services/articles/local-article-drafts';
 import { serverNow } from '../../../services/server-clock';
-import type { DraftSession } from '../../../stores/draft-session';
+import type { DraftSession } from '../../../stores/articles/article-draft-session';
 import { showToast } from '../../../stores/toast.store';
 import {
   Banner,

@@ -3,10 +3,10 @@ import { plainTextOf, type StaffArticleDto } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/use-format';
-import { refreshAfterStaffWrite } from '../../../hooks/use-staff-records';
+import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
 import { problemText } from '../../../services/error-text';
 import { hasErrorCode } from '../../../services/request-error';
-import type { DraftSession } from '../../../stores/draft-session';
+import type { DraftSession } from '../../../stores/articles/article-draft-session';
 import { showToast } from '../../../stores/toast.store';
 import {
   Banner,

@@ -8,7 +8,7 @@ import {
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useAllPlaces } from '../../../hooks/use-all-places';
+import { useAllPlaces } from '../../../hooks/articles/use-all-places';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { useLocale } from '../../../hooks/use-format';
 import { colors, spacing } from '../../../styles';
@@ -16,7 +16,7 @@ import {
   findMentions,
   type NamedPlace,
   namesOf,
-} from '../../../utils/place-mentions';
+} from '../../../utils/articles/place-mentions';
 import { Chip, Row, Text } from '../../ui';
 
 interface SuggestedPlacesProps {

@@ -3,7 +3,7 @@ import type {
   EditorCommand,
   EditorListeners,
   EditorSetup,
-} from '../../../services/rich-text/editor-protocol';
+} from '../../../services/articles/rich-text/editor-protocol';
 
 export interface TextAreaHandle {
   run: (command: EditorCommand) => void;

@@ -11,7 +11,7 @@ import { editorPage } from '../../../../editor-page/page-html';
 import type {
   MessageFromPage,
   MessageToPage,
-} from '../../../services/rich-text/editor-protocol';
+} from '../../../services/articles/rich-text/editor-protocol';
 import {
   ARTICLE_EDITOR_CSS,
   ARTICLE_FONT_SIZE,

@@ -6,8 +6,8 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
-import { runCommand } from '../../../services/rich-text/editor-commands';
-import { mountEditor } from '../../../services/rich-text/mount-editor';
+import { runCommand } from '../../../services/articles/rich-text/editor-commands';
+import { mountEditor } from '../../../services/articles/rich-text/mount-editor';
 import {
   ARTICLE_EDITOR_CSS,
   ARTICLE_WEB_FONT_SIZE,

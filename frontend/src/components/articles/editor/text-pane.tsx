@@ -12,12 +12,12 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../hooks/use-format';
 import { serverUrl } from '../../../services/device/server-address';
 import { picturePassQuery } from '../../../services/picture-url';
-import type { DraftContent } from '../../../services/local-drafts';
+import type { DraftContent } from '../../../services/articles/local-article-drafts';
 import {
   type BodyChip,
   type EditorCommand,
   NOTHING_SELECTED,
-} from '../../../services/rich-text/editor-protocol';
+} from '../../../services/articles/rich-text/editor-protocol';
 import { LoadingState } from '../../ui';
 import { EditorToolbar, type ToolSheet } from './editor-toolbar';
 import { LinkSheet } from './link-sheet';

@@ -1,7 +1,7 @@
 import { monthOf } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { firstOnSale } from '../../../hooks/use-catalog';
+import { firstOnSale } from '../../../hooks/search/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import {
@@ -13,7 +13,7 @@ import {
   type SearchDates,
   tripFilter,
   type TripSearch,
-} from '../../../utils/trip-search';
+} from '../../../utils/search/trip-search';
 import { AfterFirstFrame, Button, ChipGroup, DateInput, Sheet } from '../../ui';
 import { PriceCalendar } from './price-calendar';
 

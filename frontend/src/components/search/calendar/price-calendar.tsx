@@ -10,7 +10,10 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { firstOnSale, usePriceCalendar } from '../../../hooks/use-catalog';
+import {
+  firstOnSale,
+  usePriceCalendar,
+} from '../../../hooks/search/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { spacing } from '../../../styles';
@@ -18,7 +21,7 @@ import {
   dateBounds,
   lastSearchableDate,
   type SearchDates,
-} from '../../../utils/trip-search';
+} from '../../../utils/search/trip-search';
 import { Column, ErrorBanner, IconButton, Row, Text } from '../../ui';
 import { CALENDAR_COLUMN, CalendarDay, weekdayColor } from './calendar-day';
 

@@ -2,7 +2,7 @@ import type { DestinationDto, Market } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDestinations } from '../../../hooks/use-catalog';
+import { useDestinations } from '../../../hooks/search/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useDebounced } from '../../../hooks/use-debounced';
 import {

@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import {
   useSearchResults,
   useTransportComparison,
-} from '../../../hooks/use-catalog';
+} from '../../../hooks/search/use-catalog';
 import { useFormat } from '../../../hooks/use-format';
 import { useOnline } from '../../../hooks/use-online';
-import { datedTripFilter, type TripSearch } from '../../../utils/trip-search';
+import {
+  datedTripFilter,
+  type TripSearch,
+} from '../../../utils/search/trip-search';
 import { Button, Text } from '../../ui';
 
 /** Runs the search while the form is filled in, so that the count shows here and the results open at once. */

@@ -5,9 +5,9 @@ import { useCatalogText } from '../../../hooks/use-catalog-text';
 import {
   chooseDestination,
   chooseMarket,
-} from '../../../hooks/use-search-form';
-import { editDraft } from '../../../stores/search.store';
-import type { TripSearch } from '../../../utils/trip-search';
+} from '../../../hooks/search/use-search-form';
+import { editDraft } from '../../../stores/search/search.store';
+import type { TripSearch } from '../../../utils/search/trip-search';
 import { DatesSheet } from '../calendar/dates-sheet';
 import { SummaryButton } from '../summary-button';
 import { DestinationSheet } from './destination-sheet';

@@ -8,7 +8,7 @@ import { useOnline } from '../../../hooks/use-online';
 import {
   useDepartureArea,
   usePopularOffers,
-} from '../../../hooks/use-search-form';
+} from '../../../hooks/search/use-search-form';
 import { ErrorBanner, LoadingState, Section } from '../../ui';
 import { SidewaysRow } from '../sideways-row';
 import { PictureTile, useSquareTile } from './picture-tile';

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { usePopularOffers } from '../../../hooks/use-search-form';
+import { usePopularOffers } from '../../../hooks/search/use-search-form';
 import { colors, radius, shadows, sizes, spacing } from '../../../styles';
 import { Column, Icon, Row, Tappable, Text } from '../../ui';
 import { TYPE_ICONS } from '../catalog-icons';

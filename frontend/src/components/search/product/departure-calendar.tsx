@@ -1,8 +1,8 @@
 import { monthOf } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
-import { firstOnSale } from '../../../hooks/use-catalog';
+import { firstOnSale } from '../../../hooks/search/use-catalog';
 import { useParams } from '../../../hooks/use-navigation';
-import type { ProductChoice } from '../../../hooks/use-product-choice';
+import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { PriceCalendar } from '../calendar/price-calendar';
 
 interface DepartureCalendarProps {

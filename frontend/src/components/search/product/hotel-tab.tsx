@@ -7,7 +7,7 @@ import {
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDepartureOffer } from '../../../hooks/use-catalog';
+import { useDepartureOffer } from '../../../hooks/search/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { Badge, Card, Column, Fact, Picture, Section, Text } from '../../ui';

@@ -9,7 +9,7 @@ import {
   includedLeg,
   outlineDays,
   type OutlineEvent,
-} from '../../../utils/trip-outline';
+} from '../../../utils/search/trip-outline';
 import {
   Card,
   Column,

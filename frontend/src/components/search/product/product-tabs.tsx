@@ -2,7 +2,7 @@ import type { ProductDto } from '@travel-booking/contract';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ProductChoice } from '../../../hooks/use-product-choice';
+import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { spacing } from '../../../styles';
 import { DestinationArticles } from '../../articles/destination-articles';
 import { Column, TextTabs } from '../../ui';

@@ -10,7 +10,10 @@ import {
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { firstOnSale, useDepartureOffer } from '../../../hooks/use-catalog';
+import {
+  firstOnSale,
+  useDepartureOffer,
+} from '../../../hooks/search/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { Button, Card, Section, Text } from '../../ui';

@@ -9,7 +9,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
-import type { ProductChoice } from '../../../hooks/use-product-choice';
+import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { serverNow } from '../../../services/server-clock';
 import { Badge, Banner, Column, ErrorBanner, Row, Sheet } from '../../ui';
 import { PartySheet } from '../party-sheet';

@@ -11,13 +11,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/use-format';
-import type { Results } from '../../../hooks/use-results';
+import type { Results } from '../../../hooks/search/use-results';
 import {
   countFilters,
   NO_FILTERS,
   refinementParams,
   type Refinements,
-} from '../../../utils/trip-search';
+} from '../../../utils/search/trip-search';
 import {
   AfterFirstFrame,
   Button,

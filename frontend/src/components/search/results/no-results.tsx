@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSearchSuggestions } from '../../../hooks/use-catalog';
+import { useSearchSuggestions } from '../../../hooks/search/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import {
@@ -8,7 +8,7 @@ import {
   datedTripFilter,
   type Refinements,
   type TripSearch,
-} from '../../../utils/trip-search';
+} from '../../../utils/search/trip-search';
 import {
   Button,
   Column,

@@ -1,7 +1,7 @@
 import { ageOn, type StaffBookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import { useFormat } from '../../../hooks/use-format';
 import { CancellationFigures } from '../../booking/cancellation-figures';
 import { PriceBreakdown } from '../../booking/price-breakdown';

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { refreshAfterStaffWrite } from '../../../hooks/use-staff-records';
-import { fetchCancellationQuote } from '../../../services/booking-service';
-import { cancelAsAgent } from '../../../services/staff-bookings-service';
+import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
+import { fetchCancellationQuote } from '../../../services/booking/booking-service';
+import { cancelAsAgent } from '../../../services/staff/staff-bookings-service';
 import { showToast } from '../../../stores/toast.store';
 import { CancellationFigures } from '../../booking/cancellation-figures';
 import {

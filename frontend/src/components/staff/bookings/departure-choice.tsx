@@ -8,12 +8,12 @@ import {
 import { type ReactElement, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import { serverNow } from '../../../services/server-clock';
 import {
   staffDepartures,
   staffProductTitles,
-} from '../../../services/staff-catalog-service';
+} from '../../../services/staff/staff-catalog-service';
 import {
   ChoiceCard,
   Column,

@@ -19,10 +19,10 @@ import {
 import type { ReactElement } from 'react';
 import { useFieldArray, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { useFormat } from '../../../hooks/use-format';
-import { findMember } from '../../../services/staff-bookings-service';
+import { findMember } from '../../../services/staff/staff-bookings-service';
 import {
   Banner,
   BirthDateField,

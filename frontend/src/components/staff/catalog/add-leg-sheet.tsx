@@ -7,11 +7,11 @@ import {
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import { useLocale } from '../../../hooks/use-format';
-import { useStaffRecord } from '../../../hooks/use-staff-records';
-import { staffLegs } from '../../../services/staff-catalog-service';
-import { theWayBack } from '../../../utils/leg-input';
+import { useStaffRecord } from '../../../hooks/staff/use-staff-records';
+import { staffLegs } from '../../../services/staff/staff-catalog-service';
+import { theWayBack } from '../../../utils/staff/leg-input';
 import { FilterChips } from '../list-tools';
 import { RecordSheet } from '../record-picker';
 import { useMakeFirst } from './product-choice';

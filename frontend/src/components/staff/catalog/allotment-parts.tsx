@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AllotmentKind } from '../../../services/staff-catalog-service';
+import type { AllotmentKind } from '../../../services/staff/staff-catalog-service';
 import { Badge } from '../../ui';
 import type { Link } from '../links';
 

@@ -7,12 +7,12 @@ import {
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import {
   rememberRecord,
   useStaffRecord,
-} from '../../../hooks/use-staff-records';
-import { staffLegs } from '../../../services/staff-catalog-service';
+} from '../../../hooks/staff/use-staff-records';
+import { staffLegs } from '../../../services/staff/staff-catalog-service';
 import { Button, Column, Section, Text, useField } from '../../ui';
 import { NumberField } from '../field-layout';
 import { useLabelled } from '../labelled';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import {
   rememberRecord,
   useStaffRecord,
-} from '../../../hooks/use-staff-records';
-import { staffRoomPlans } from '../../../services/staff-catalog-service';
+} from '../../../hooks/staff/use-staff-records';
+import { staffRoomPlans } from '../../../services/staff/staff-catalog-service';
 import { Button, Column, useField } from '../../ui';
 import { RecordSheet } from '../record-picker';
 import { ListError } from '../repeating-rows';

@@ -9,12 +9,12 @@ import {
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLabels } from '../../../hooks/use-catalog-labels';
+import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import {
   staffAccommodations,
   staffAreas,
   staffDestinations,
-} from '../../../services/staff-catalog-service';
+} from '../../../services/staff/staff-catalog-service';
 import { Column, Section, SelectField, SwitchField } from '../../ui';
 import {
   BilingualField,

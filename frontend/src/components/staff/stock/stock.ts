@@ -5,7 +5,7 @@ import type {
 } from '@travel-booking/contract';
 import type { ReactNode } from 'react';
 import type { Control, DefaultValues, FieldValues } from 'react-hook-form';
-import type { StaffResource } from '../../../services/staff-service';
+import type { StaffResource } from '../../../services/staff/staff-service';
 import type { Link } from '../links';
 import type { StockCounts } from './stock-left';
 

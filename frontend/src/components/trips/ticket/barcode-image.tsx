@@ -2,7 +2,7 @@ import { Image, type ImageStyle } from 'expo-image';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../styles';
-import type { BarcodeFit } from '../../../utils/barcode-fit';
+import type { BarcodeFit } from '../../../utils/trips/barcode-fit';
 
 // Browsers smooth a scaled image unless told not to. A phone ignores the property.
 const CRISP = { imageRendering: 'pixelated' } as ImageStyle;

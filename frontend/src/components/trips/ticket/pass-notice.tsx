@@ -1,11 +1,11 @@
 import type { ItineraryItemDto, TicketDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BarcodeState } from '../../../hooks/use-barcode';
+import type { BarcodeState } from '../../../hooks/trips/use-barcode';
 import { useLocale } from '../../../hooks/use-format';
-import { useHandOff } from '../../../hooks/use-hand-off';
-import { useConnected } from '../../../hooks/use-trip-sync';
-import { eitherLanguage } from '../../../utils/leg-names';
+import { useHandOff } from '../../../hooks/trips/use-hand-off';
+import { useConnected } from '../../../hooks/trips/use-trip-sync';
+import { eitherLanguage } from '../../../utils/trips/leg-names';
 import { Banner, Button } from '../../ui';
 
 /** Stands in the barcode's place. A first download that is merely slow is no reason to queue at the counter. */

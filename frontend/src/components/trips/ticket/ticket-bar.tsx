@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
 import { useOnline } from '../../../hooks/use-online';
-import { useConnected } from '../../../hooks/use-trip-sync';
+import { useConnected } from '../../../hooks/trips/use-trip-sync';
 import { shareFile } from '../../../services/device/share-file';
 import { showToast } from '../../../stores/toast.store';
 import { type ColorName, spacing } from '../../../styles';
-import { namesOf } from '../../../utils/leg-names';
-import { timesOf } from '../../../utils/trip-times';
+import { namesOf } from '../../../utils/trips/leg-names';
+import { timesOf } from '../../../utils/trips/trip-times';
 import { Column, IconButton, Row, Text } from '../../ui';
 import { useLastSync, useOfflineMessage } from '../sync-banner';
 

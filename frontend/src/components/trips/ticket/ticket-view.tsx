@@ -15,14 +15,14 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBarcode } from '../../../hooks/use-barcode';
+import { useBarcode } from '../../../hooks/trips/use-barcode';
 import { useLocale } from '../../../hooks/use-format';
-import { useSwipe } from '../../../hooks/use-swipe';
+import { useSwipe } from '../../../hooks/trips/use-swipe';
 import { enterScanMode } from '../../../services/device/scan-mode';
 import { colors, spacing } from '../../../styles';
-import { fitBarcode, type Size } from '../../../utils/barcode-fit';
-import { namesOf } from '../../../utils/leg-names';
-import { ticketOnOtherLeg } from '../../../utils/trip-tickets';
+import { fitBarcode, type Size } from '../../../utils/trips/barcode-fit';
+import { namesOf } from '../../../utils/trips/leg-names';
+import { ticketOnOtherLeg } from '../../../utils/trips/trip-tickets';
 import { Tappable } from '../../ui';
 import { BarcodeImage } from './barcode-image';
 import { Pass } from './pass';

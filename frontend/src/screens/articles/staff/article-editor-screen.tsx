@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticleEditor } from '../../../components/articles/editor/article-editor';
 import { QueryState, Screen, TextSkeleton } from '../../../components/ui';
-import { useDraftSession } from '../../../hooks/use-draft';
+import { useDraftSession } from '../../../hooks/articles/use-article-draft';
 import { useParams } from '../../../hooks/use-navigation';
 
 export function ArticleEditorScreen(): ReactElement {

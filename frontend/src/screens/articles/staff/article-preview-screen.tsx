@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ArticlePage } from '../../../components/articles/article-page';
 import { Text } from '../../../components/ui';
 import { useParams } from '../../../hooks/use-navigation';
-import { staffArticles } from '../../../services/staff-articles-service';
-import { toContentDto } from '../../../stores/draft-session';
-import { draftContent } from '../../../stores/open-drafts';
+import { staffArticles } from '../../../services/articles/staff-articles-service';
+import { toContentDto } from '../../../stores/articles/article-draft-session';
+import { draftContent } from '../../../stores/articles/open-article-drafts';
 
 export function ArticlePreviewScreen(): ReactElement {
   const { t } = useTranslation();

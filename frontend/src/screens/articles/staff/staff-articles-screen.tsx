@@ -16,9 +16,12 @@ import {
 } from '../../../components/staff';
 import { Badge, Banner, ListRow, type Tone } from '../../../components/ui';
 import { useFormat } from '../../../hooks/use-format';
-import { type Draft, localDrafts } from '../../../services/local-drafts';
-import { staffSource } from '../../../services/staff-service';
-import { startDraft } from '../../../stores/open-drafts';
+import {
+  type Draft,
+  localDrafts,
+} from '../../../services/articles/local-article-drafts';
+import { staffSource } from '../../../services/staff/staff-service';
+import { startDraft } from '../../../stores/articles/open-article-drafts';
 
 const ROWS = staffSource<StaffArticleRowDto>('articles');
 const TONES: Record<ArticleState, Tone> = {

@@ -7,7 +7,7 @@ import { useBookingLine } from '../../../components/messages/thread-row';
 import { RecordList } from '../../../components/staff';
 import { Badge, Column, Text } from '../../../components/ui';
 import { useFormat, useLocale } from '../../../hooks/use-format';
-import { inboxThreads } from '../../../services/staff-messages-service';
+import { inboxThreads } from '../../../services/messages/staff-messages-service';
 
 function InboxRow({ thread }: { thread: InboxThreadDto }): ReactElement {
   const { t } = useTranslation();

@@ -7,16 +7,16 @@ import { StyleSheet } from 'react-native';
 import { ConversationFrame } from '../../../components/messages/conversation-frame';
 import { useBookingLine } from '../../../components/messages/thread-row';
 import { Button, Column, Row, Text } from '../../../components/ui';
-import { useConversation } from '../../../hooks/use-conversation';
+import { useConversation } from '../../../hooks/messages/use-conversation';
 import { useFormat, useLocale } from '../../../hooks/use-format';
 import { useParams } from '../../../hooks/use-navigation';
-import { useStaffRecord } from '../../../hooks/use-staff-records';
+import { useStaffRecord } from '../../../hooks/staff/use-staff-records';
 import { errorText } from '../../../services/error-text';
-import { refreshLive } from '../../../services/message-cache';
+import { refreshLive } from '../../../services/messages/message-cache';
 import {
   closeThread,
   inboxThreads,
-} from '../../../services/staff-messages-service';
+} from '../../../services/messages/staff-messages-service';
 import { showToast } from '../../../stores/toast.store';
 import { colors, spacing } from '../../../styles';
 

@@ -23,13 +23,13 @@ import {
 import { useDtoForm } from '../../../hooks/use-dto-form';
 import { useFormat, useLocale } from '../../../hooks/use-format';
 import { useParams } from '../../../hooks/use-navigation';
-import { refreshAfterStaffWrite } from '../../../hooks/use-staff-records';
+import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
 import { RequestError } from '../../../services/request-error';
 import {
   bookedDepartures,
   countAudience,
   sendAnnouncement,
-} from '../../../services/staff-messages-service';
+} from '../../../services/messages/staff-messages-service';
 import { showToast } from '../../../stores/toast.store';
 
 type Target = keyof AudienceQueryDto;

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { RecordList } from '../../../components/staff';
 import { Column, Text } from '../../../components/ui';
 import { useFormat, useLocale } from '../../../hooks/use-format';
-import { announcements } from '../../../services/staff-messages-service';
+import { announcements } from '../../../services/messages/staff-messages-service';
 import { colors, spacing } from '../../../styles';
 
 function SentNotice({

@@ -1,0 +1,148 @@
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  type BookingDto,
+  type HoldSeatsDto,
+  type UpdateBookingDto,
+} from '@travel-booking/contract';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import {
+  checkPayment,
+  fetchHolds,
+  holdSeats,
+  updateBooking,
+} from '../../services/booking/booking-service';
+import { fetchTrip } from '../../services/trips/trips-service';
+import { useSession } from '../../stores/session.store';
+import { syncTrips } from '../../stores/trips/trip-sync';
+
+/** A booking and the moment, by this device's clock, at which its hold ends. */
+export type TimedBooking = BookingDto & { holdEndsAt: number | null };
+
+const HOLDS_KEY = ['holds'];
+const WAITING_POLL_MS = 3000;
+const HELD_POLL_MS = 30_000;
+
+export const bookingKey = (bookingId: string): string[] => [
+  'booking',
+  bookingId,
+];
+
+/** The server sends a length of time, so a phone whose clock is wrong still counts right. */
+function timed(booking: BookingDto): TimedBooking {
+  const { holdSecondsLeft } = booking;
+  return {
+    ...booking,
+    holdEndsAt:
+      holdSecondsLeft === null ? null : Date.now() + holdSecondsLeft * 1000,
+  };
+}
+
+/** An open checkout may have been paid without the server having heard yet. */
+async function fetchSettled(bookingId: string): Promise<TimedBooking> {
+  const booking = timed(await fetchTrip(bookingId));
+  if (booking.payment?.status !== 'pending') return booking;
+  return checkPayment(bookingId).then(timed, () => booking);
+}
+
+function pollInterval(booking: TimedBooking | undefined): number | false {
+  if (!booking) return false;
+  const waiting = [booking.payment, ...booking.refunds].some(
+    (money) => money?.status === 'pending' && money.method === 'gateway',
+  );
+  if (waiting) return WAITING_POLL_MS;
+  return booking.status === 'held' && HELD_POLL_MS;
+}
+
+export function useBooking(bookingId: string): UseQueryResult<TimedBooking> {
+  return useQuery({
+    queryKey: bookingKey(bookingId),
+    queryFn: () => fetchSettled(bookingId),
+    staleTime: WAITING_POLL_MS,
+    refetchInterval: ({ state }) => pollInterval(state.data),
+  });
+}
+
+/** Shows the server's latest word on a booking, which no older reply may then replace. */
+async function showBooking(
+  queryClient: QueryClient,
+  booking: BookingDto,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: bookingKey(booking.id) });
+  queryClient.setQueryData(bookingKey(booking.id), timed(booking));
+  void queryClient.invalidateQueries({ queryKey: HOLDS_KEY });
+}
+
+/** After a sale or a cancellation, seats, trips and notices have all changed. */
+export function refreshEverything(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries();
+  void syncTrips();
+}
+
+/** A request that answers with a booking. After a failure it asks what is true, since only the reply may have been lost. */
+export function useBookingAction<
+  Input = void,
+  Reply extends BookingDto = BookingDto,
+>(
+  bookingId: string,
+  send: (input: Input) => Promise<Reply>,
+): UseMutationResult<Reply, Error, Input> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: send,
+    scope: { id: bookingId },
+    onSuccess: (booking) => showBooking(queryClient, booking),
+    onError: () =>
+      void queryClient.invalidateQueries({ queryKey: bookingKey(bookingId) }),
+  });
+}
+
+export function useUpdateBooking(
+  bookingId: string,
+): UseMutationResult<BookingDto, Error, UpdateBookingDto> {
+  return useBookingAction(bookingId, (changes: UpdateBookingDto) =>
+    updateBooking(bookingId, changes),
+  );
+}
+
+export function useHolds(): UseQueryResult<TimedBooking[]> {
+  const signedIn = useSession((session) => session.status === 'signed-in');
+  return useQuery({
+    queryKey: HOLDS_KEY,
+    queryFn: async () => (await fetchHolds()).map(timed),
+    enabled: signedIn,
+  });
+}
+
+/** Holds the seats once, however often it is retried, and resumes a hold that already has them. */
+export function useNewHold(
+  wanted: HoldSeatsDto,
+  enabled: boolean,
+): UseQueryResult<BookingDto> {
+  const queryClient = useQueryClient();
+  const [attempt] = useState(randomUUID);
+  const isSame = (hold: BookingDto): boolean =>
+    hold.departureId === wanted.departureId &&
+    hold.adults === wanted.adults &&
+    hold.children === wanted.children;
+  return useQuery({
+    queryKey: ['new-hold', attempt],
+    queryFn: async () => {
+      const holds = await fetchHolds();
+      queryClient.setQueryData(HOLDS_KEY, holds.map(timed));
+      const booking = holds.find(isSame) ?? (await holdSeats(wanted, attempt));
+      await showBooking(queryClient, booking);
+      return booking;
+    },
+    enabled,
+    gcTime: 0,
+    refetchOnWindowFocus: false,
+  });
+}
