@@ -24,6 +24,11 @@ type StaffTicketRow = Omit<StaffTicketDto, 'boardingPass'> & {
   payloadHex: string | null;
 };
 
+export interface VoidedPlaces {
+  travellerIds?: string[];
+  itemIds?: string[];
+}
+
 const STAFF_TICKETS = `select ${ticketsJson('booking', {
   updatedBy: 'ticket.updated_by',
   payloadHex: `encode(barcode.payload, 'hex')`,
@@ -119,6 +124,26 @@ export class TicketsService {
     return (
       (await this.db.em.count(Ticket, { travellerId, withdrawnAt: null })) > 0
     );
+  }
+
+  /**
+   * Voids the tickets of these travellers, and everyone's on these items; the rest stay.
+   * Call under the booking's lock, before the travellers or items go. The caller tells the member.
+   */
+  async voidFor(
+    bookingId: string,
+    { travellerIds = [], itemIds = [] }: VoidedPlaces,
+  ): Promise<number> {
+    const voided = await this.db.query<{ barcodeId: string | null }>(
+      `delete from ticket
+       where booking_id = $1 and withdrawn_at is null and (traveller_id = any($2) or itinerary_item_id = any($3))
+       returning barcode_id as "barcodeId"`,
+      [bookingId, travellerIds, itemIds],
+    );
+    await this.barcodes.discard(
+      voided.flatMap(({ barcodeId }) => barcodeId ?? []),
+    );
+    return voided.length;
   }
 
   /** Deletes the tickets and their barcodes, which hold names. Call before the travellers or items go. */
