@@ -12,7 +12,7 @@ import { Scheduler } from '../common/scheduler';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { RateLimits, type RateLimit } from '../database/rate-limits';
-import { MailService } from '../mail/mail.service';
+import { AHEAD_OF_THE_QUEUE, MailService } from '../mail/mail.service';
 import type { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 import {
@@ -123,8 +123,13 @@ export class CredentialsService {
         tries: 0,
         expiresAt,
       });
+      const topic = `code:${email}`;
+      await this.mail.withdraw([topic]);
       await this.mail.queue({
         to: email,
+        topic,
+        sendAt: AHEAD_OF_THE_QUEUE,
+        expiresAt,
         ...SIGN_IN_TEXTS[locale].codeMail(
           this.settings.agency.name,
           code,

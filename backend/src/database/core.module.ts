@@ -4,6 +4,7 @@ import { Scheduler } from '../common/scheduler';
 import { Settings } from '../common/settings';
 import { Broadcast } from './broadcast';
 import { Database } from './database';
+import { DueWork } from './due-work';
 import { RateLimits } from './rate-limits';
 
 export interface Core {
@@ -24,10 +25,19 @@ export class CoreModule {
         { provide: Clock, useValue: clock },
         { provide: Database, useValue: database },
         Scheduler,
+        DueWork,
         Broadcast,
         RateLimits,
       ],
-      exports: [Settings, Clock, Database, Scheduler, Broadcast, RateLimits],
+      exports: [
+        Settings,
+        Clock,
+        Database,
+        Scheduler,
+        DueWork,
+        Broadcast,
+        RateLimits,
+      ],
     };
   }
 }

@@ -13,7 +13,6 @@ export interface TripNews {
   kind: NoticeKind;
   /** `trip` names the product and the booking number. */
   text: Record<Locale, (trip: string) => NoticeText>;
-  isMailed?: boolean;
 }
 
 /** Tells a member that their trip changed, and their open app to sync it. */
@@ -24,10 +23,7 @@ export class TripAnnouncer {
     private readonly realtime: RealtimeService,
   ) {}
 
-  async announce(
-    booking: Booking,
-    { kind, text, isMailed }: TripNews,
-  ): Promise<void> {
+  async announce(booking: Booking, { kind, text }: TripNews): Promise<void> {
     const { id: bookingId, userId, number, product } = booking;
     await this.notices.send({
       userId,
@@ -39,7 +35,6 @@ export class TripAnnouncer {
           `「${localized(product, 'title', 'ja')}」（予約番号 ${number}）`,
         ),
       },
-      mail: isMailed ? { to: booking.contactEmail } : undefined,
     });
     await this.realtime.toUser(userId, 'itinerary.changed', { bookingId });
   }

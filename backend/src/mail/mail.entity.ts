@@ -7,7 +7,7 @@ export interface MailAttachment {
   content: string;
 }
 
-/** A mail that waits to be sent. It is deleted once the SMTP server has taken it. */
+/** A mail that waits to be sent. It is deleted once the SMTP server has taken or refused it, or at `expiresAt`. */
 @Entity()
 export class Mail extends Row {
   @Property({ type: 'text' })
@@ -22,11 +22,17 @@ export class Mail extends Row {
   @Property({ type: 'jsonb' })
   attachments!: MailAttachment[];
 
+  @Property({ type: 'text', nullable: true, index: true })
+  topic!: string | null;
+
   @Property({ type: 'integer' })
   attempts: number & Opt = 0;
 
   @Property({ type: 'timestamptz', index: true })
   nextAttemptAt!: Date;
+
+  @Property({ type: 'timestamptz' })
+  expiresAt!: Date;
 
   @Property({ type: 'timestamptz' })
   createdAt!: Date;

@@ -1,11 +1,16 @@
 import { Injectable } from '@nestjs/common';
+import { DAY_MS } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
 import { Clock } from '../common/clock';
-import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
+import { writeRows } from '../database/write-rows';
+import { MailSender } from './mail-sender';
 import { Mail, type MailAttachment } from './mail.entity';
 
-export const SEND_MAIL_JOB = 'send-mail';
+const LIFETIME_MS = 3 * DAY_MS;
+
+/** As a `sendAt`, for mail that someone is waiting for. */
+export const AHEAD_OF_THE_QUEUE = new Date(0);
 
 export interface OutgoingMail {
   to: string;
@@ -13,6 +18,11 @@ export interface OutgoingMail {
   /** Plain text, so that nothing a person typed can become markup. */
   text: string;
   attachments?: MailAttachment[];
+  sendAt?: Date;
+  /** It is dropped if still unsent by then; three days unless given. */
+  expiresAt?: Date;
+  /** The name by which `withdraw` finds it. */
+  topic?: string;
 }
 
 @Injectable()
@@ -20,32 +30,35 @@ export class MailService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    private readonly scheduler: Scheduler,
+    private readonly sender: MailSender,
   ) {}
 
   /** Joins the open transaction: the mail goes out only if that commits. */
-  async queue({
-    to,
-    subject,
-    text,
-    attachments = [],
-  }: OutgoingMail): Promise<void> {
-    await this.db.query(
-      `insert into mail (id, recipient, subject, text, attachments, attempts, next_attempt_at, created_at)
-       values ($1, $2, $3, $4, $5, 0, $6, $6)`,
-      [
-        randomUUID(),
-        to,
-        subject,
-        text,
-        JSON.stringify(attachments),
-        this.clock.now(),
-      ],
-    );
-    this.db.afterCommit(() => this.scheduler.wake(SEND_MAIL_JOB));
+  async queue(mail: OutgoingMail): Promise<void> {
+    const now = this.clock.now();
+    await writeRows(this.db, Mail, [
+      {
+        id: randomUUID(),
+        recipient: mail.to,
+        subject: mail.subject,
+        text: mail.text,
+        attachments: mail.attachments ?? [],
+        topic: mail.topic ?? null,
+        attempts: 0,
+        nextAttemptAt: mail.sendAt ?? now,
+        expiresAt: mail.expiresAt ?? this.clock.after(LIFETIME_MS),
+        createdAt: now,
+      },
+    ]);
+    this.sender.wake();
   }
 
-  /** Newest first. With no SMTP server, as in the demo, this is all mail. */
+  /** Drops unsent mail that is no longer true or needed. */
+  async withdraw(topics: string[]): Promise<void> {
+    await this.db.em.nativeDelete(Mail, { topic: topics });
+  }
+
+  /** Newest first. With no SMTP server, as in the demo, this is all recent mail. */
   unsent(recipient?: string): Promise<Mail[]> {
     return this.db.em.find(Mail, recipient ? { recipient } : {}, {
       orderBy: { createdAt: 'desc' },

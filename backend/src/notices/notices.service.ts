@@ -16,7 +16,7 @@ import { Clock } from '../common/clock';
 import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
-import { MailService } from '../mail/mail.service';
+import { MailService, type OutgoingMail } from '../mail/mail.service';
 import { RealtimeService } from '../realtime/realtime.service';
 import { Announcement } from './announcement.entity';
 import { Notice } from './notice.entity';
@@ -27,8 +27,13 @@ export interface OutgoingNotice {
   bookingId?: string | null;
   kind: NoticeKind;
   text: Record<Locale, NoticeText>;
-  /** Also mails the title and body; to the account's own address if `to` is null. */
-  mail?: { to: string | null };
+  /** Its kind decides whether it is mailed. The mail goes to the booking's contact address, or else the account's. */
+  mail?: Pick<OutgoingMail, 'attachments' | 'sendAt' | 'topic'> & {
+    /** For a booking whose contact address is not stored yet. */
+    to?: string | null;
+    /** In place of the notice's body. */
+    text?: Record<Locale, string>;
+  };
   /** A member gets one notice for each booking and key, however often it is sent. */
   dedupeKey?: string;
 }
@@ -40,15 +45,21 @@ interface Recipient {
   notifications: NotificationSettingsDto;
 }
 
-const SETTING_OF: Record<NoticeKind, keyof NotificationSettingsDto> = {
-  booking_confirmed: 'bookings',
-  booking_cancelled: 'bookings',
-  payment_refunded: 'bookings',
-  announcement: 'bookings',
-  itinerary_changed: 'itinerary',
-  ticket_issued: 'itinerary',
-  agent_message: 'messages',
-  reminder: 'reminders',
+interface Delivery {
+  setting: keyof NotificationSettingsDto;
+  mailed: 'always' | 'if-wanted' | 'never';
+}
+
+/** Records of money and tickets are mailed whatever the settings. The phone raises reminders by itself. */
+const DELIVERY: Record<NoticeKind, Delivery> = {
+  booking_confirmed: { setting: 'bookings', mailed: 'always' },
+  booking_cancelled: { setting: 'bookings', mailed: 'always' },
+  payment_refunded: { setting: 'bookings', mailed: 'always' },
+  announcement: { setting: 'bookings', mailed: 'if-wanted' },
+  itinerary_changed: { setting: 'itinerary', mailed: 'if-wanted' },
+  ticket_issued: { setting: 'itinerary', mailed: 'always' },
+  agent_message: { setting: 'messages', mailed: 'never' },
+  reminder: { setting: 'reminders', mailed: 'never' },
 };
 
 function toNoticeDto(
@@ -81,7 +92,7 @@ export class NoticesService {
       bookingId = null,
       kind,
       text,
-      mail,
+      mail = {},
       dedupeKey = null,
     } = notice;
     const id = randomUUID();
@@ -93,7 +104,9 @@ export class NoticesService {
            on conflict do nothing
            returning user_id
          )
-         select a.email, a.locale, a.push_token as "pushToken", a.notifications from stored join account a on a.id = user_id`,
+         select coalesce((select contact_email from booking where id = $3), a.email) as email,
+           a.locale, a.push_token as "pushToken", a.notifications
+         from stored join account a on a.id = user_id`,
         [
           id,
           userId,
@@ -110,13 +123,16 @@ export class NoticesService {
       if (!recipient) return;
       const { email, locale, pushToken, notifications } = recipient;
       const { title, body } = text[locale];
-      if (notifications[SETTING_OF[kind]])
+      const { setting, mailed } = DELIVERY[kind];
+      const isWanted = notifications[setting];
+      if (isWanted)
         await this.gateway.push({ noticeId: id, pushToken, title, body });
-      if (mail)
+      if (mailed === 'always' || (mailed === 'if-wanted' && isWanted))
         await this.mail.queue({
+          ...mail,
           to: mail.to ?? email,
           subject: title,
-          text: body,
+          text: mail.text?.[locale] ?? body,
         });
       await this.realtime.toUser(userId, 'notice.new', { id, kind, bookingId });
     });

@@ -2,7 +2,6 @@ import type { TripNews } from '../itineraries/trip-announcer';
 
 export const ISSUED: TripNews = {
   kind: 'ticket_issued',
-  isMailed: true,
   text: {
     en: (trip) => ({
       title: 'Your tickets are ready',
