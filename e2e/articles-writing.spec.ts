@@ -245,7 +245,7 @@ test.describe('with no catalog', () => {
         '<ol><li><p>Shoes</p><ul><li><p>Dry ones</p></li></ul></li><li><p>Map</p></li></ol>' +
         '<p><strong>Go</strong> early, <a href="https://example.com/">here</a> or there.</p>' +
         '<h3>Getting there</h3><p>One.</p><p>Two.</p>' +
-        '<p><a href="https://example.com/bus">Bus</a> · 9:00</p>',
+        '<table><tbody><tr><td><p><a href="https://example.com/bus">Bus</a></p></td><td><p>9:00</p></td></tr></tbody></table>',
     );
   });
 });

@@ -13,7 +13,7 @@ const save = (html: string) =>
   });
 
 const PIECES = [
-  ...'p h1 h2 h5 ul ol li blockquote b em div table td figure figcaption script style iframe svg math textarea select span a'
+  ...'p h1 h2 h5 ul ol li blockquote b em div table td figure figcaption script style iframe svg math textarea select span a tr th s del ruby rt rp'
     .split(' ')
     .flatMap((tag) => [`<${tag}>`, `</${tag}>`]),
   `<span data-destination="${KYOTO}">`,
@@ -21,6 +21,8 @@ const PIECES = [
   `<img alt='a "<b>"' src="/pictures/${PICTURE}/320" onerror="x()">`,
   `<img src="/pictures/${UNKNOWN}/320">`,
   '<img src="https://example.org/a.png">',
+  '<ol start="3" style="color:red">',
+  '<td colspan="2" rowspan="x">',
   '<a href="https://example.org/?a=1&b=2" onclick="x()">',
   '<a href=" java\nscript:x()">',
   ...['<br>', '<!--', '-->', '<![CDATA[', '<', '>', '&', '&lt;', '&amp;lt;'],
@@ -33,6 +35,8 @@ const anyMarkup = fc
 const ALLOWED_TAG = new RegExp(
   [
     '^</?(p|h2|h3|ul|ol|li|blockquote|strong|em|figure|figcaption)>$',
+    '^</?(s|ruby|rt|table|tbody|tr|th|td)>$',
+    '^(<ol start="3">|<td colspan="2">)$',
     '^(</a>|</span>|<br />)$',
     '^<a href="https://example.org/[^"]*">$',
     `^<span data-destination="${KYOTO}">$`,
@@ -50,6 +54,20 @@ describe('cleaning an article body', () => {
 
     expect(body).toBe(
       '<h2>Day one</h2><p>Walk here and <a href="https://example.org/"><strong>there</strong></a>.</p><ul><li>Tea</li></ul>',
+    );
+  });
+
+  it('keeps a list’s start, struck text, readings and tables, and drops an empty bullet', () => {
+    expect(
+      save(
+        '<ol start="3"><li><p><del>12,000円</del> 9,800円</p></li><li><p></p></li></ol>' +
+          '<p><ruby>太秦<rp>(</rp><rt>うずまさ</rt><rp>)</rp></ruby></p>' +
+          '<table border="1"><tr><th colspan="2">バス</th></tr><tr><td>9:00</td><td></td></tr></table>',
+      ),
+    ).toBe(
+      '<ol start="3"><li><p><s>12,000円</s> 9,800円</p></li></ol>' +
+        '<p><ruby>太秦<rt>うずまさ</rt></ruby></p>' +
+        '<table><tr><th colspan="2">バス</th></tr><tr><td>9:00</td><td></td></tr></table>',
     );
   });
 

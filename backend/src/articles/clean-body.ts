@@ -6,13 +6,15 @@ import {
   pictureIdAt,
   replaceChips,
   replacePictures,
+  withoutEmptyBlocks,
 } from '@travel-booking/contract';
 import { createRequire } from 'node:module';
 import type sanitizeHtml from 'sanitize-html';
 
 const load = createRequire(__filename);
 
-const MAX_NESTING = 24;
+/** Far deeper than a list can be indented on any screen. */
+const MAX_NESTING = 120;
 const MAX_PASSES = 6;
 
 function keeping(
@@ -22,20 +24,39 @@ function keeping(
   return (_tagName, given) => ({ tagName, attribs: pick(given) });
 }
 
+function matching(
+  given: sanitizeHtml.Attributes,
+  patterns: Record<string, RegExp>,
+): sanitizeHtml.Attributes {
+  return Object.fromEntries(
+    Object.entries(patterns)
+      .filter(([name, pattern]) => pattern.test(given[name] ?? ''))
+      .map(([name]) => [name, given[name]]),
+  );
+}
+
+const NUMBERING = { start: /^-?\d{1,9}$/, type: /^[ai]$/i };
+const SPAN = /^([2-9]|[1-9]\d{1,2})$/;
+const SPANS = { colspan: SPAN, rowspan: SPAN };
+
 const ALLOW_LIST: sanitizeHtml.IOptions = {
   allowedTags: [
     ...['p', 'h2', 'h3', 'ul', 'ol', 'li', 'blockquote', 'br'],
     ...['strong', 'em', 'a', 'span', 'figure', 'img', 'figcaption'],
+    ...['s', 'ruby', 'rt', 'table', 'tbody', 'tr', 'th', 'td'],
   ],
   allowedAttributes: {
     a: ['href'],
     img: ['src', 'alt'],
     span: ['data-destination'],
+    ol: Object.keys(NUMBERING),
+    th: Object.keys(SPANS),
+    td: Object.keys(SPANS),
   },
   allowedSchemes: ['http', 'https', 'mailto', 'tel'],
   nonTextTags: [
     ...['script', 'style', 'title', 'template', 'noscript', 'iframe'],
-    ...['object', 'svg', 'textarea', 'option', 'xmp'],
+    ...['object', 'svg', 'textarea', 'option', 'xmp', 'rp'],
   ],
   nestingLimit: MAX_NESTING,
   transformTags: {
@@ -45,6 +66,13 @@ const ALLOW_LIST: sanitizeHtml.IOptions = {
     h6: 'h3',
     b: 'strong',
     i: 'em',
+    del: 's',
+    strike: 's',
+    thead: 'tbody',
+    tfoot: 'tbody',
+    ol: keeping('ol', (given) => matching(given, NUMBERING)),
+    th: keeping('th', (given) => matching(given, SPANS)),
+    td: keeping('td', (given) => matching(given, SPANS)),
     a: keeping('a', ({ href = '' }) => ({ href: href.trim() })),
     img: keeping('img', ({ src = '', alt = '' }) => {
       const pictureId = pictureIdAt(src);
@@ -71,7 +99,7 @@ export function cleanBody(html: string): string {
   const sanitize: typeof sanitizeHtml = load('sanitize-html');
   let body = html;
   for (let pass = 0; pass < MAX_PASSES; pass += 1) {
-    const cleaned = sanitize(body, ALLOW_LIST).trim();
+    const cleaned = withoutEmptyBlocks(sanitize(body, ALLOW_LIST)).trim();
     if (cleaned === body) break;
     body = cleaned;
   }

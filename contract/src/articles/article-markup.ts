@@ -68,10 +68,35 @@ export function pictureIdsIn(body: string): string[] {
   return idsMatching(PICTURE, body);
 }
 
-/** The words of a stored body, with a line break after each block. */
+const BLANK = String.raw`(?:\s|&nbsp;|<br ?/?>)*`;
+// An item must begin with a paragraph, so an empty one stays where more follows it.
+const EMPTY_BLOCK = new RegExp(
+  [
+    `<li>(?:<p>${BLANK}</p>)?</li>`,
+    `(?<!<li>)<p>${BLANK}</p>`,
+    `<(h2|h3|ul|ol|blockquote)(?: [^>]*)?>${BLANK}</\\1>`,
+  ].join('|'),
+  'g',
+);
+
+/** Spacing is the typesetter's job, so blank lines and empty bullets are not part of an article. */
+export function withoutEmptyBlocks(body: string): string {
+  const shorter = body.replace(EMPTY_BLOCK, '');
+  return shorter === body ? body : withoutEmptyBlocks(shorter);
+}
+
+const READING = /<rt>(.*?)<\/rt>/gs;
+
+/** The readings that a stored body prints above its words. */
+export function readingsIn(body: string): string[] {
+  return [...body.matchAll(READING)].map((match) => plainTextOf(match[1]));
+}
+
+/** The words of a stored body without their readings, with a line break after each block. */
 export function plainTextOf(body: string): string {
   return body
-    .replace(/<\/(?:p|h2|h3|li|blockquote|figcaption)>|<br ?\/?>/g, '\n')
+    .replace(READING, '')
+    .replace(/<\/(?:p|h2|h3|li|blockquote|figcaption|th|td)>|<br ?\/?>/g, '\n')
     .replace(/<[^>]*>/g, '')
     .replace(/&lt;/g, '<')
     .replace(/&gt;/g, '>')

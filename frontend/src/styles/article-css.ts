@@ -27,8 +27,14 @@ export const ARTICLE_CSS = `
 .article-body blockquote { margin: 1.6em 0; padding: 0.1em 0 0.1em 0.9em; border-left: 3px solid ${colors.accent}; font-size: 1.12em; font-weight: 600; line-height: 1.55; }
 .article-body blockquote > :last-child { margin-bottom: 0; }
 .article-body a { color: ${colors.primary}; text-underline-offset: 0.18em; }
+.article-body s { color: ${colors.secondaryText}; }
+.article-body rt { font-size: 0.55em; letter-spacing: 0; }
+.article-body table { display: block; max-width: 100%; margin: 1.4em 0; overflow-x: auto; border-collapse: collapse; font-size: 0.88em; line-height: 1.5; font-variant-numeric: tabular-nums; }
+.article-body th, .article-body td { min-width: 4.5em; padding: 0.5em 0.75em; border: 1px solid ${colors.border}; text-align: left; vertical-align: top; overflow-wrap: normal; }
+.article-body th { background: ${colors.fill}; }
+.article-body th p, .article-body td p { margin: 0; }
 .article-body figure { margin: 1.6em 0; }
-.article-body img { display: block; width: 100%; height: auto; max-height: 720px; object-fit: cover; border-radius: ${radius.md}px; background: ${colors.fill}; }
+.article-body img { display: block; width: 100%; height: auto; border-radius: ${radius.md}px; background: ${colors.fill}; }
 .article-body > img { margin: 1.6em 0; }
 .article-body figcaption { margin-top: 0.6em; color: ${colors.secondaryText}; font-size: 0.82em; line-height: 1.5; }
 .article-body [data-destination] { position: relative; display: inline-block; box-sizing: border-box; max-width: 100%; margin: 0 0.08em; padding: 0.06em 0.62em 0.08em 0.55em;
@@ -44,5 +50,6 @@ export const ARTICLE_EDITOR_CSS = `${ARTICLE_CSS}
 .article-body.ProseMirror { box-sizing: border-box; min-height: 100%; padding: 16px 16px 96px; outline: none; }
 .article-body .ProseMirror-selectednode { outline: 3px solid ${colors.primary}; outline-offset: 2px; }
 .article-body figure.ProseMirror-selectednode { border-radius: ${radius.md}px; }
+.article-body .selectedCell { background: ${colors.sage}; }
 .article-body .is-editor-empty:first-child::before { content: attr(data-placeholder); float: left; height: 0; color: ${colors.secondaryText}; pointer-events: none; }
 `;

@@ -3,6 +3,7 @@ import type { PictureDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { PICTURE_UPLOAD } from '../../hooks/articles/use-uploading';
 import { pickPhoto } from '../../services/device/photo-library';
 import { errorText } from '../../services/error-text';
 import { uploadPicture } from '../../services/pictures-service';
@@ -38,6 +39,7 @@ export function PictureField({
 }: PictureFieldProps): ReactElement {
   const { t } = useTranslation();
   const upload = useMutation({
+    mutationKey: PICTURE_UPLOAD,
     mutationFn: uploadPicture,
     onSuccess: onChange,
   });

@@ -9,13 +9,14 @@ import type {
 import { colors, radius, sizes, spacing } from '../../../styles';
 import { Icon, type IconName, Tappable } from '../../ui';
 
-export type ToolSheet = 'chip' | 'picture' | 'link';
+export type ToolSheet = 'chip' | 'picture' | 'link' | 'ruby' | 'table';
 
 const FORMAT_ICONS: Record<Format, IconName> = {
   heading: 'format-header-2',
   subheading: 'format-header-3',
   bold: 'format-bold',
   italic: 'format-italic',
+  strike: 'format-strikethrough-variant',
   bulletList: 'format-list-bulleted',
   orderedList: 'format-list-numbered',
   quote: 'format-quote-close',
@@ -63,7 +64,7 @@ export function EditorToolbar({
   onOpen,
 }: EditorToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const { picture, link, formats } = selection;
+  const { picture, link, ruby, isInTable, formats } = selection;
   return (
     <View style={styles.bar}>
       <ScrollView horizontal keyboardShouldPersistTaps="always">
@@ -99,6 +100,20 @@ export function EditorToolbar({
               onPress={() => onCommand({ kind: 'toggle', format })}
             />
           ))}
+          <Tool
+            icon="furigana-horizontal"
+            label={t('articles.editor.ruby')}
+            highlighted={ruby.reading !== ''}
+            onPress={() => onOpen('ruby')}
+          />
+          <Tool
+            icon={isInTable ? 'table-edit' : 'table-plus'}
+            label={t(`articles.editor.${isInTable ? 'edit' : 'insert'}Table`)}
+            highlighted={isInTable}
+            onPress={() =>
+              isInTable ? onOpen('table') : onCommand({ kind: 'insertTable' })
+            }
+          />
           <View style={styles.rule} />
           <Tool
             icon="undo"

@@ -45,6 +45,7 @@ export function LinkSheet({
       <Input
         autoFocus
         label={t('articles.editor.linkAddress')}
+        hint={t('articles.editor.linkHint')}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}

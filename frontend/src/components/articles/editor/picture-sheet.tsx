@@ -1,6 +1,7 @@
 import { ARTICLE_LIMITS } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsUploading } from '../../../hooks/articles/use-uploading';
 import { problemText } from '../../../services/error-text';
 import type {
   BodyPicture,
@@ -26,6 +27,7 @@ export function PictureSheet({
   const [alt, setAlt] = useState(selected?.alt ?? '');
   const [caption, setCaption] = useState(selected?.caption ?? '');
   const [wasSubmitted, setSubmitted] = useState(false);
+  const isUploading = useIsUploading();
   const required = wasSubmitted ? problemText('required') : undefined;
 
   const submit = (): void => {
@@ -39,6 +41,7 @@ export function PictureSheet({
 
   const close = async (): Promise<void> => {
     const isUntouched =
+      !isUploading &&
       pictureId === selected?.pictureId &&
       alt === (selected?.alt ?? '') &&
       caption === (selected?.caption ?? '');
@@ -54,6 +57,7 @@ export function PictureSheet({
         <>
           <Button
             label={t(selected ? 'common.done' : 'articles.editor.insert')}
+            disabled={isUploading}
             onPress={submit}
           />
           {selected && (

@@ -60,3 +60,25 @@ it('gives tentap our page, the latest text on each load, and commands', () => {
     { type: 'article-command', payload: { kind: 'undo' } },
   ]);
 });
+
+it.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'starts a new web view with the latest text after %s',
+  (death) => {
+    jest.useFakeTimers();
+    const view = () =>
+      screen.getByTestId('article-text-area', { includeHiddenElements: true });
+    render(<TextArea ref={createRef()} setup={{ body: '<p>Kept</p>' }} />);
+    act(() => view().props.onLoad());
+    const killed = view();
+
+    act(() => killed.props[death]());
+    mockPosted.length = 0;
+
+    expect(view() === killed).toBe(false);
+    act(() => view().props.onLoad());
+    expect(mockPosted).toContainEqual({
+      type: 'article-setup',
+      payload: expect.objectContaining({ body: '<p>Kept</p>' }),
+    });
+  },
+);

@@ -4,7 +4,7 @@ import {
   RichText,
   useEditorBridge,
 } from '@10play/tentap-editor';
-import { type ReactElement, useImperativeHandle } from 'react';
+import { type ReactElement, useImperativeHandle, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { WebViewMessageEvent } from 'react-native-webview';
 import { editorPage } from '../../../../editor-page/page-html';
@@ -38,6 +38,7 @@ export function TextArea({
   ref,
 }: TextAreaProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const [crashes, setCrashes] = useState(0);
   const editor = useEditorBridge({
     customSource: editorPage,
     bridgeExtensions: BRIDGES,
@@ -67,15 +68,20 @@ export function TextArea({
       },
     });
 
+  // The system may end a web view's process to free memory. Android can't use that view again, and reloading a page that has no address leaves it blank.
+  const restart = (): void => setCrashes((count) => count + 1);
+
   return (
     <RichText
+      key={crashes}
       editor={editor}
       testID="article-text-area"
       onLoad={start}
       onMessage={receive}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-      onContentProcessDidTerminate={() => editor.webviewRef.current?.reload()}
+      onContentProcessDidTerminate={restart}
+      onRenderProcessGone={restart}
       textZoom={100}
     />
   );

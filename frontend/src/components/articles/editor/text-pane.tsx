@@ -23,7 +23,9 @@ import { EditorToolbar, type ToolSheet } from './editor-toolbar';
 import { LinkSheet } from './link-sheet';
 import { PictureSheet } from './picture-sheet';
 import { PlaceSheet } from './place-sheet';
+import { RubySheet } from './ruby-sheet';
 import { SuggestedPlaces } from './suggested-places';
+import { TableSheet } from './table-sheet';
 import type { TextAreaHandle } from './text-area-props';
 import { TitleInput } from './title-input';
 
@@ -113,6 +115,10 @@ export function TextPane({ content, onEdit }: PaneProps): ReactElement {
           onClose={close}
         />
       )}
+      {sheet === 'ruby' && (
+        <RubySheet selected={selection.ruby} onCommand={run} onClose={close} />
+      )}
+      {sheet === 'table' && <TableSheet onCommand={run} onClose={close} />}
       {sheet === 'link' && (
         <LinkSheet selected={selection.link} onCommand={run} onClose={close} />
       )}

@@ -1,7 +1,12 @@
 import { Node } from '@tiptap/core';
 import { bodyPicturePath, pictureIdAt } from '@travel-booking/contract';
 
-import type { BodyChip, BodyPicture, EditorSetup } from './editor-protocol';
+import type {
+  BodyChip,
+  BodyPicture,
+  BodyRuby,
+  EditorSetup,
+} from './editor-protocol';
 
 export const ChipNode = Node.create({
   name: 'chip',
@@ -28,6 +33,36 @@ export const ChipNode = Node.create({
     node.attrs.label,
   ],
   renderText: ({ node }) => node.attrs.label,
+});
+
+function readRuby(ruby: HTMLElement): BodyRuby | false {
+  const textOf = (isWanted: (name: string) => boolean): string =>
+    [...ruby.childNodes]
+      .filter(({ nodeName }) => isWanted(nodeName))
+      .map(({ textContent }) => textContent?.trim())
+      .join('');
+  const word = textOf((name) => !['RT', 'RP', '#comment'].includes(name));
+  const reading = textOf((name) => name === 'RT');
+  return word && reading ? { word, reading } : false;
+}
+
+/** A word with its reading printed above it. */
+export const RubyNode = Node.create({
+  name: 'ruby',
+  group: 'inline',
+  inline: true,
+  atom: true,
+  addAttributes: () => ({
+    word: { rendered: false },
+    reading: { rendered: false },
+  }),
+  parseHTML: () => [{ tag: 'ruby', getAttrs: readRuby }],
+  renderHTML: ({ node }) => [
+    'ruby',
+    node.attrs.word,
+    ['rt', node.attrs.reading],
+  ],
+  renderText: ({ node }) => node.attrs.word,
 });
 
 /** A picture that was not uploaded to us doesn't match, so pasting drops it. */

@@ -1,4 +1,4 @@
-import type { ChainedCommands, Editor, Range } from '@tiptap/core';
+import type { ChainedCommands, Editor, JSONContent, Range } from '@tiptap/core';
 
 import {
   findMentions,
@@ -7,6 +7,7 @@ import {
 import {
   FORMATS,
   type BodyPicture,
+  type BodyRuby,
   type EditorCommand,
   type EditorSelection,
   type Format,
@@ -34,6 +35,10 @@ const FORMAT_RULES: Record<Format, FormatRule> = {
     isOn: (editor) => editor.isActive('italic'),
     toggle: (chain) => chain.toggleItalic(),
   },
+  strike: {
+    isOn: (editor) => editor.isActive('strike'),
+    toggle: (chain) => chain.toggleStrike(),
+  },
   bulletList: {
     isOn: (editor) => editor.isActive('bulletList'),
     toggle: (chain) => chain.toggleBulletList(),
@@ -48,6 +53,15 @@ const FORMAT_RULES: Record<Format, FormatRule> = {
   },
 };
 
+function selectedRuby(editor: Editor): BodyRuby {
+  if (editor.isActive('ruby')) return editor.getAttributes('ruby') as BodyRuby;
+  const { $from, $to, from, to } = editor.state.selection;
+  const word = $from.sameParent($to)
+    ? editor.state.doc.textBetween(from, to)
+    : '';
+  return { word, reading: '' };
+}
+
 export function describeSelection(editor: Editor): EditorSelection {
   return {
     formats: FORMATS.filter((format) => FORMAT_RULES[format].isOn(editor)),
@@ -55,6 +69,8 @@ export function describeSelection(editor: Editor): EditorSelection {
     picture: editor.isActive('picture')
       ? (editor.getAttributes('picture') as BodyPicture)
       : null,
+    ruby: selectedRuby(editor),
+    isInTable: editor.isActive('table'),
     canUndo: editor.can().undo(),
     canRedo: editor.can().redo(),
   };
@@ -82,15 +98,44 @@ function firstMention(
   return found;
 }
 
+/** A selected picture would otherwise be replaced. */
+function insertInline(
+  editor: Editor,
+  chain: ChainedCommands,
+  content: JSONContent,
+): ChainedCommands {
+  return (
+    editor.isActive('picture') ? chain.createParagraphNear() : chain
+  ).insertContent(content);
+}
+
+/** A cell holds only text, so a block goes after the table instead of cutting it in two. */
+function insertBlock(
+  editor: Editor,
+  chain: ChainedCommands,
+  block: JSONContent,
+): ChainedCommands {
+  const content = [block, { type: 'paragraph' }];
+  return editor.isActive('table')
+    ? chain.insertContentAt(editor.state.selection.$to.after(1), content)
+    : chain.insertContent(content);
+}
+
 function withLink(
   editor: Editor,
   chain: ChainedCommands,
   href: string | null,
 ): ChainedCommands {
   if (href === null) return chain.extendMarkRange('link').unsetLink();
-  if (!editor.state.selection.empty || editor.isActive('link'))
-    return chain.extendMarkRange('link').setLink({ href });
-  return chain.insertContent({
+  const hasWords = !editor.state.selection.empty && !editor.isActive('picture');
+  if (hasWords || editor.isActive('link'))
+    return chain
+      .extendMarkRange('link')
+      .setMark('link', { href, followsText: false })
+      .command(({ tr, commands }) =>
+        commands.setTextSelection(tr.selection.to),
+      );
+  return insertInline(editor, chain, {
     type: 'text',
     text: href.replace(/^(mailto|tel):/, ''),
     marks: [{ type: 'link', attrs: { href } }],
@@ -108,13 +153,27 @@ function chainFor(editor: Editor, command: EditorCommand): ChainedCommands {
       return chain.redo();
     case 'link':
       return withLink(editor, chain, command.href);
-    case 'insertChip': {
-      const chip = { type: 'chip', attrs: command.chip };
-      // A selected picture would otherwise be replaced by the chip.
-      return editor.isActive('picture')
-        ? chain.createParagraphNear().insertContent(chip)
-        : chain.insertContent(chip);
+    case 'setRuby': {
+      const { ruby } = command;
+      return insertInline(
+        editor,
+        chain,
+        ruby.reading
+          ? { type: 'ruby', attrs: ruby }
+          : { type: 'text', text: ruby.word },
+      );
     }
+    case 'insertTable':
+      // What is selected would otherwise be replaced.
+      return (
+        editor.isActive('picture')
+          ? chain.createParagraphNear()
+          : chain.setTextSelection(editor.state.selection.to)
+      ).insertTable({ rows: 3, cols: 2, withHeaderRow: true });
+    case 'editTable':
+      return chain[command.edit]();
+    case 'insertChip':
+      return insertInline(editor, chain, { type: 'chip', attrs: command.chip });
     case 'chipFirstMention': {
       const { chip, places } = command;
       const range = firstMention(editor, chip.destinationId, places);
@@ -130,10 +189,10 @@ function chainFor(editor: Editor, command: EditorCommand): ChainedCommands {
     case 'setPicture':
       return editor.isActive('picture')
         ? chain.updateAttributes('picture', command.picture)
-        : chain.insertContent([
-            { type: 'picture', attrs: command.picture },
-            { type: 'paragraph' },
-          ]);
+        : insertBlock(editor, chain, {
+            type: 'picture',
+            attrs: command.picture,
+          });
     case 'removePicture':
       return chain.deleteSelection();
   }

@@ -8,6 +8,7 @@ export const FORMATS = [
   'subheading',
   'bold',
   'italic',
+  'strike',
   'bulletList',
   'orderedList',
   'quote',
@@ -25,6 +26,22 @@ export interface BodyChip {
   label: string;
 }
 
+export interface BodyRuby {
+  word: string;
+  /** Empty for a word that has none. */
+  reading: string;
+}
+
+export const TABLE_EDITS = [
+  'addRowAfter',
+  'addColumnAfter',
+  'toggleHeaderRow',
+  'deleteRow',
+  'deleteColumn',
+  'deleteTable',
+] as const;
+export type TableEdit = (typeof TABLE_EDITS)[number];
+
 export interface EditorSetup {
   body: string;
   /** The language that the text is typeset for. */
@@ -40,6 +57,9 @@ export type EditorCommand =
   | { kind: 'undo' }
   | { kind: 'redo' }
   | { kind: 'link'; href: string | null }
+  | { kind: 'setRuby'; ruby: BodyRuby }
+  | { kind: 'insertTable' }
+  | { kind: 'editTable'; edit: TableEdit }
   | { kind: 'insertChip'; chip: BodyChip }
   | { kind: 'chipFirstMention'; chip: BodyChip; places: NamedPlace[] }
   | { kind: 'setPicture'; picture: BodyPicture }
@@ -49,6 +69,9 @@ export interface EditorSelection {
   formats: Format[];
   link: string | null;
   picture: BodyPicture | null;
+  /** The selected word, with its reading if it has one. */
+  ruby: BodyRuby;
+  isInTable: boolean;
   canUndo: boolean;
   canRedo: boolean;
 }
@@ -57,6 +80,8 @@ export const NOTHING_SELECTED: EditorSelection = {
   formats: [],
   link: null,
   picture: null,
+  ruby: { word: '', reading: '' },
+  isInTable: false,
   canUndo: false,
   canRedo: false,
 };

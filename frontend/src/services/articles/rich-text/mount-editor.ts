@@ -1,14 +1,14 @@
 import { Editor } from '@tiptap/core';
 import { Placeholder } from '@tiptap/extensions';
 import { StarterKit } from '@tiptap/starter-kit';
-import { ARTICLE_LINK } from '@travel-booking/contract';
+import { withoutEmptyBlocks } from '@travel-booking/contract';
 
-import { ChipNode, PictureNode } from './article-nodes';
+import { ChipNode, PictureNode, RubyNode } from './article-nodes';
 import { describeSelection } from './editor-commands';
 import type { EditorListeners, EditorSetup } from './editor-protocol';
+import { LinkMark } from './link-mark';
+import { TABLE_NODES } from './table-nodes';
 import { tidyPaste } from './tidy-paste';
-
-const EMPTY_PARAGRAPH = /<p><\/p>/g;
 
 /** Starts the text area in a DOM element. Its schema is the server's allow-list. */
 export function mountEditor(
@@ -22,20 +22,17 @@ export function mountEditor(
     extensions: [
       StarterKit.configure({
         heading: { levels: [2, 3] },
-        link: {
-          openOnClick: false,
-          defaultProtocol: 'https',
-          isAllowedUri: (address) => ARTICLE_LINK.test(address),
-          HTMLAttributes: { target: null, rel: null },
-        },
+        link: false,
         code: false,
         codeBlock: false,
         horizontalRule: false,
-        strike: false,
         underline: false,
       }),
       Placeholder.configure({ placeholder: setup.placeholder }),
+      LinkMark,
       ChipNode,
+      RubyNode,
+      ...TABLE_NODES,
       PictureNode.configure(setup.pictureSource),
     ],
     editorProps: {
@@ -48,9 +45,8 @@ export function mountEditor(
       },
       transformPastedHTML: tidyPaste,
     },
-    // Spacing is the typesetter's job, so blank lines are not part of the article.
     onUpdate: ({ editor }) =>
-      listeners.onChange(editor.getHTML().replace(EMPTY_PARAGRAPH, '')),
+      listeners.onChange(withoutEmptyBlocks(editor.getHTML())),
     // A text that opens with a picture starts with that picture selected.
     onCreate: ({ editor }) => listeners.onSelect(describeSelection(editor)),
     onTransaction: ({ editor }) =>

@@ -8,7 +8,8 @@ export function tidyPaste(html: string): string {
   for (const heading of body.querySelectorAll('h1')) rename(heading, 'h2');
   for (const heading of body.querySelectorAll('h4, h5, h6'))
     rename(heading, 'h3');
-  for (const row of body.querySelectorAll('tr')) flattenRow(row);
+  for (const table of body.querySelectorAll('table')) tidyTable(table);
+  for (const ruby of body.querySelectorAll('ruby')) splitRuby(ruby);
   for (const paragraph of body.querySelectorAll('p')) {
     if (!paragraph.textContent?.trim() && !paragraph.querySelector('img'))
       paragraph.remove();
@@ -26,30 +27,33 @@ function rename(element: Element, tagName: string): Element {
 /** Newsletters and older pages lay whole articles out in cells. */
 function holdsBlocks(cell: Element): boolean {
   return (
-    cell.querySelector('h2, h3, ul, ol, blockquote, table') !== null ||
-    cell.querySelectorAll('p, div').length > 1
+    cell.querySelector('h2, h3, ul, ol, blockquote, table, figure') !== null
   );
 }
 
-function lineOf(row: Element, cells: Element[]): Element {
-  const line = row.ownerDocument.createElement('p');
-  for (const cell of cells) {
-    const wrapper = cell.querySelector('p, div');
-    wrapper?.replaceWith(' ', ...wrapper.childNodes, ' ');
-    if (line.hasChildNodes()) line.append(' · ');
-    line.append(...cell.childNodes);
-  }
-  return line;
+/** A table of facts stays, under its caption. One that only lays text out is dropped around it. */
+function tidyTable(table: HTMLTableElement): void {
+  if (table.caption) table.before(rename(table.caption, 'p'));
+  const rows = [...table.rows];
+  const cells = rows.flatMap((row) => [...row.cells]);
+  const isOneColumn = rows.every((row) => row.cells.length < 2);
+  if (isOneColumn || cells.some(holdsBlocks))
+    table.replaceWith(...cells.map((cell) => rename(cell, 'div')));
 }
 
-/** Articles have no tables, so a row becomes one line, or the blocks that its cells hold. */
-function flattenRow(row: HTMLTableRowElement): void {
-  const cells = [...row.cells].filter((cell) => cell.textContent?.trim());
-  const parts = cells.some(holdsBlocks)
-    ? cells.map((cell) => rename(cell, 'div'))
-    : [lineOf(row, cells)];
-  row.closest('table')?.before(...parts);
-  row.remove();
+/** One element may hold several words, each followed by its reading. */
+function splitRuby(ruby: Element): void {
+  let word: Node[] = [];
+  for (const part of [...ruby.childNodes]) {
+    if (part.nodeName === 'RP') continue;
+    word.push(part);
+    if (part.nodeName !== 'RT') continue;
+    const pair = ruby.ownerDocument.createElement('ruby');
+    pair.append(...word);
+    ruby.before(pair);
+    word = [];
+  }
+  ruby.replaceWith(...word);
 }
 
 const NUMBERED_MARKER = /^[(（]?[\da-z０-９]+[.)）．]|^[①-⑳]/i;
@@ -61,15 +65,16 @@ function rebuildWordLists(body: HTMLElement): void {
     const level = /level(\d)/.exec(paragraph.getAttribute('style') ?? '')?.[1];
     if (!level) continue;
     const marker = paragraph.querySelector('[style*="mso-list"]');
-    const tagName = NUMBERED_MARKER.test(marker?.textContent?.trim() ?? '')
-      ? 'OL'
-      : 'UL';
+    const markerText = marker?.textContent?.trim() ?? '';
+    const tagName = NUMBERED_MARKER.test(markerText) ? 'OL' : 'UL';
     marker?.remove();
 
     if (paragraph.previousElementSibling !== openLists[0]) openLists = [];
     const depth = Math.min(Number(level) - 1, openLists.length);
     if (openLists[depth]?.tagName !== tagName) {
       const list = body.ownerDocument.createElement(tagName);
+      const start = /\d+/.exec(markerText.normalize('NFKC'))?.[0];
+      if (start) list.setAttribute('start', start);
       if (depth === 0) paragraph.before(list);
       else openLists[depth - 1].lastElementChild?.append(list);
       openLists[depth] = list;
