@@ -6,9 +6,10 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { freePort } from './free-port';
 
-// PostgreSQL refuses to run as root.
+// PostgreSQL and PgBouncer refuse to run as root.
 const NOBODY = 65534;
-const runAs = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
+export const runAs =
+  process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};
 
 export interface ThrowawayPostgres {
   /** The address of its `postgres` database. */

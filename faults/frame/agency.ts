@@ -58,35 +58,54 @@ export class Agency {
   readonly query: Query = (sql, values) => this.db.query(sql, values);
 
   async start(): Promise<void> {
-    const { databaseUrl, nodes, env } = this.options;
+    const { databaseUrl, nodes } = this.options;
     this.mail = await startMailSink();
-    for (let count = 0; count < nodes; count++) {
-      const port = env.PORT ?? String(await freePort());
-      const url = `http://127.0.0.1:${port}`;
-      const identity = {
-        AGENCY_NAME: 'Drill Travel',
-        MAIL_FROM: 'trips@example.com',
-        JWT_SECRET,
-      };
-      const places = {
-        PORT: port,
-        PUBLIC_URL: url,
-        DATABASE_URL: databaseUrl,
-        SMTP_URL: this.mail.url,
-      };
-      this.nodes.push(
-        new ProductProcess(
-          ['serve'],
-          { ...identity, ...places, ...env },
-          url,
-          '"listening"',
-        ),
-      );
-    }
+    for (let count = 0; count < nodes; count++)
+      this.nodes.push(await this.newNode());
     // Started together, so that they also race to migrate.
     await Promise.all(this.nodes.map((node) => node.start()));
     this.db = await openDatabase({ databaseUrl, databasePoolSize: 20 });
     this.make = catalogFixtures({ db: this.db, clock: this.clock });
+  }
+
+  /** Not yet started. Buyers go to it only if it joins `nodes`. */
+  async newNode(ownEnv: Record<string, string> = {}): Promise<ProductProcess> {
+    const { databaseUrl, env } = this.options;
+    const port = env.PORT ?? String(await freePort());
+    const url = `http://127.0.0.1:${port}`;
+    const settings = {
+      AGENCY_NAME: 'Drill Travel',
+      MAIL_FROM: 'trips@example.com',
+      JWT_SECRET,
+      PORT: port,
+      PUBLIC_URL: url,
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: this.mail!.url,
+      ...env,
+      ...ownEnv,
+    };
+    return new ProductProcess(['serve'], settings, url, '"listening"');
+  }
+
+  /** Runs `work` beside one more node, with settings of its own. */
+  async withNode<Result>(
+    ownEnv: Record<string, string>,
+    work: (node: ProductProcess) => Promise<Result>,
+  ): Promise<Result> {
+    const node = await this.newNode(ownEnv);
+    try {
+      await node.start();
+      return await work(node);
+    } finally {
+      await node.kill();
+    }
+  }
+
+  /** The database's address by way of another port on loopback. */
+  databaseUrlVia(port: number): string {
+    const url = new URL(this.options.databaseUrl);
+    url.port = String(port);
+    return url.href;
   }
 
   async stop(): Promise<void> {

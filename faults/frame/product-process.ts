@@ -19,6 +19,10 @@ export class ProductProcess {
     return this.running.printed(text);
   }
 
+  get pid(): number {
+    return this.running!.pid;
+  }
+
   /** `kill -9` */
   async kill(): Promise<void> {
     process.off('exit', this.killOnExit);

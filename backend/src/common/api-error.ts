@@ -31,3 +31,9 @@ export function editConflict(): ApiError {
     'Someone else saved this record after you opened it.',
   );
 }
+
+export function unavailable(
+  message: string = 'The service is briefly unavailable. Try again.',
+): ApiError {
+  return new ApiError(503, 'unavailable', message);
+}

@@ -17,9 +17,10 @@ type Handler = (payload: never) => unknown;
 export class Broadcast
   implements OnApplicationBootstrap, BeforeApplicationShutdown
 {
+  /** Missing while the node reconnects. */
+  listener?: Client;
   private readonly handlers = new Map<string, Handler[]>();
   private readonly gapHandlers: Handler[] = [];
-  private listener?: Client;
   private isStopped: boolean = false;
 
   constructor(private readonly db: Database) {}
@@ -62,6 +63,8 @@ export class Broadcast
     try {
       await connection.query(`listen ${CHANNEL}`);
     } catch (error) {
+      // A standby refuses to listen, and new connections may reach the server that has taken over.
+      this.db.server?.retireAll();
       await this.db.pool.releaseConnection(connection);
       throw error;
     }

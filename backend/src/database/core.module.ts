@@ -5,6 +5,7 @@ import { Settings } from '../common/settings';
 import { Broadcast } from './broadcast';
 import { Database } from './database';
 import { DueWork } from './due-work';
+import { Heartbeat } from './heartbeat';
 import { RateLimits } from './rate-limits';
 
 export interface Core {
@@ -27,6 +28,7 @@ export class CoreModule {
         Scheduler,
         DueWork,
         Broadcast,
+        Heartbeat,
         RateLimits,
       ],
       exports: [
@@ -36,6 +38,7 @@ export class CoreModule {
         Scheduler,
         DueWork,
         Broadcast,
+        Heartbeat,
         RateLimits,
       ],
     };

@@ -7,18 +7,18 @@ import {
 import { OptimisticLockError } from '@mikro-orm/core';
 import type { ErrorDto } from '@travel-booking/contract';
 import type { Response } from 'express';
-import { ApiError, editConflict } from '../common/api-error';
+import { ApiError, editConflict, unavailable } from '../common/api-error';
 import { log } from '../common/log';
 
 const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large' };
 
-/** Connection, resource and shutdown classes of SQLSTATE, and their network causes. */
+/** SQLSTATE for a lost connection, a read-only server, a time limit, exhausted resources and shutdown; then their network causes. */
 const UNAVAILABLE =
-  /^(0800.|53...|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+  /^(08...|25006|25P03|55P03|57014|53...|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 
 /** The driver gives these no code, and the ORM puts the query in front of them. */
 const CONNECTION_LOST =
-  /(Connection terminated( unexpectedly)?|is not queryable)$/;
+  /(Connection terminated( unexpectedly)?|is not queryable|timeout expired)$/;
 
 function asApiError(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error;
@@ -62,13 +62,8 @@ function asApiError(error: unknown): ApiError | null {
     UNAVAILABLE.test(code) ||
     name === 'KnexTimeoutError' ||
     CONNECTION_LOST.test(message)
-  ) {
-    return new ApiError(
-      503,
-      'unavailable',
-      'The service is briefly unavailable. Try again.',
-    );
-  }
+  )
+    return unavailable();
   return null;
 }
 

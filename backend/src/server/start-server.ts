@@ -4,6 +4,7 @@ import { Clock } from '../common/clock';
 import { log } from '../common/log';
 import type { Settings } from '../common/settings';
 import type { Database } from '../database/database';
+import { DatabaseClock } from '../database/database-clock';
 import { openDatabase } from '../database/open-database';
 import { requireFreePort } from './require-free-port';
 
@@ -27,7 +28,10 @@ export interface RunningServer {
 
 export async function startServer(
   settings: Settings,
-  { clock = new Clock(), prepare }: StartOptions = {},
+  {
+    clock = settings.databaseUrl ? new DatabaseClock() : new Clock(),
+    prepare,
+  }: StartOptions = {},
 ): Promise<RunningServer> {
   log.level = settings.logLevel;
   await requireFreePort(settings);
@@ -42,6 +46,7 @@ export async function startServer(
     app = await loadApp().createApp({ settings, clock, database });
     await app.init();
     await prepare?.(app, database);
+    await database.server?.limitTime();
     await loadApp().beginServing(app, settings);
     return { app, settings, close };
   } catch (error) {

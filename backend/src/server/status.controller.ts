@@ -1,16 +1,16 @@
 import { Controller, Get } from '@nestjs/common';
 import { AgencyDto, HealthDto } from '@travel-booking/contract';
 import { Access } from '../common/access';
-import { ApiError } from '../common/api-error';
+import { unavailable } from '../common/api-error';
 import { Settings } from '../common/settings';
 import { Broadcast } from '../database/broadcast';
-import { Database } from '../database/database';
+import { Heartbeat } from '../database/heartbeat';
 
 @Controller()
 @Access('public')
 export class StatusController {
   constructor(
-    private readonly db: Database,
+    private readonly heartbeat: Heartbeat,
     private readonly broadcast: Broadcast,
     private readonly settings: Settings,
   ) {}
@@ -21,12 +21,13 @@ export class StatusController {
     return { status: 'ok' };
   }
 
-  /** Answers 200 while this node can serve, and 503 while its database is away. */
+  /** Answers 200 while this node can serve, and 503 while its database is away or read-only. */
   @Get('ready')
   async ready(): Promise<HealthDto> {
-    await this.db.query('select 1');
+    if (!(await this.heartbeat.canWrite()))
+      throw unavailable('The database is read-only.');
     if (!this.broadcast.isListening)
-      throw new ApiError(503, 'unavailable', 'This node is reconnecting.');
+      throw unavailable('This node is reconnecting.');
     return { status: 'ok' };
   }
 

@@ -19,6 +19,7 @@ export function command(args: string[], env: Record<string, string> = {}) {
     errors,
   }));
   return {
+    pid: child.pid!,
     ended,
     printed: (text: string) =>
       new Promise<void>((resolve, reject) => {
