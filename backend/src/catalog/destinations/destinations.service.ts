@@ -53,6 +53,13 @@ const FIND = `
   order by best.rank, place.name, place.id
   limit $6`;
 
+const LAST_RANK_BY_START = 3;
+
+interface FoundPlace {
+  destination: DestinationDto;
+  rank: number;
+}
+
 const GET = `select ${DESTINATION_JSON} as destination from destination place where place.id = $1`;
 
 const LEAVES_FROM_AREA = '($2::uuid is null or product.departure_area_id = $2)';
@@ -112,16 +119,35 @@ export class DestinationsService {
       textRule({ max: 500 }),
       idRule,
     ]);
-    const rows = await this.db.query<{
-      destination: DestinationDto;
-      rank: number;
-    }>(FIND, [key, query.market, ...(after ?? [null, null, null]), limit + 1]);
+    const rows = await this.db.query<FoundPlace>(FIND, [
+      key,
+      query.market,
+      ...(after ?? [null, null, null]),
+      limit + 1,
+    ]);
     const page = toPage(rows, { limit }, ({ rank, destination }) => [
       rank,
       destination.name,
       destination.id,
     ]);
     return { ...page, items: page.items.map(({ destination }) => destination) };
+  }
+
+  /** The ids that the picker puts first for a text, unless it is only somewhere in the middle of their names. */
+  async meantBy(text: string): Promise<string[]> {
+    const key = searchKey(text);
+    if (!key) return [];
+    const rows = await this.db.query<FoundPlace>(FIND, [
+      key,
+      null,
+      null,
+      null,
+      null,
+      MAX_PAGE_SIZE,
+    ]);
+    return rows
+      .filter(({ rank }) => rank === rows[0].rank && rank <= LAST_RANK_BY_START)
+      .map(({ destination }) => destination.id);
   }
 
   async get(id: string): Promise<DestinationDto> {
