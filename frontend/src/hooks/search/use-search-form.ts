@@ -5,6 +5,7 @@ import {
   marketOfType,
   MARKETS,
   PRODUCT_TYPES,
+  type DatedTripFilterDto,
   type DepartureAreaDto,
   type DestinationDto,
   type DestinationOfferDto,
@@ -12,11 +13,21 @@ import {
   type ProductType,
 } from '@travel-booking/contract';
 import { useLayoutEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { RequestError } from '../../services/request-error';
-import { editDraft, useSearchStore } from '../../stores/search/search.store';
 import {
+  editDraft,
+  type SearchDraft,
+  useSearchStore,
+} from '../../stores/search/search.store';
+import {
+  dateBounds,
+  datesOnSale,
   fittingType,
+  readParty,
   readSearch,
+  type SearchDates,
+  type SearchParty,
   type TripSearch,
 } from '../../utils/search/trip-search';
 import {
@@ -30,6 +41,8 @@ export interface SearchFormParams {
   market?: Market;
   type?: ProductType;
   destinationId?: string;
+  /** A day to search around, for a reader who has picked none. */
+  date?: string;
 }
 
 export interface SearchForm {
@@ -80,7 +93,25 @@ export function chooseMarket(market: Market): void {
   editDraft({ destinationId: undefined, type: typeInMarket(market) });
 }
 
-/** A link says where to go; the area, dates and party stay the reader's own. */
+/** The dates that the reader picked, while any of them is on sale. */
+function ownDates(draft: SearchDraft): SearchDates | undefined {
+  return draft.datesChosen ? datesOnSale(draft, firstOnSale()) : undefined;
+}
+
+/** What the form would ask, for pricing a place before it is opened. Dates count only once the reader has picked them. */
+export function useOfferQuery(): SearchParty &
+  Pick<DatedTripFilterDto, 'departureAreaId' | 'dateFrom' | 'dateTo'> {
+  const departureAreaId = useDepartureArea()?.id;
+  const asked = useSearchStore(
+    useShallow(({ draft }) => {
+      const dates = ownDates(draft);
+      return { ...readParty(draft), ...(dates && dateBounds(dates)) };
+    }),
+  );
+  return { departureAreaId, ...asked };
+}
+
+/** A link says where to go, and perhaps when; the area, party and picked dates stay the reader's own. */
 function followLink(params: SearchFormParams): void {
   const type = PRODUCT_TYPES.find((known) => known === params.type);
   const market = type
@@ -91,6 +122,8 @@ function followLink(params: SearchFormParams): void {
     : undefined;
   if (!market && !destinationId) return;
   if (market) chooseMarket(market);
+  if (params.date && !ownDates(useSearchStore.getState().draft))
+    editDraft({ date: params.date, flex: 'near', datesChosen: false });
   editDraft({
     destinationId,
     nights: undefined,

@@ -15,6 +15,8 @@ export type SearchParams = {
     departureId?: string;
     adults?: number;
     children?: number;
+    /** Arrives with this sheet open. */
+    open?: 'calendar';
   };
 };
 

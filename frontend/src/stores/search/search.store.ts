@@ -9,6 +9,8 @@ const MAX_RECENT = 5;
 export interface SearchDraft extends Partial<TripSearch> {
   /** The type was picked for this destination, so it stands even if nothing of it is on sale. */
   typeChosen?: boolean;
+  /** The reader picked these dates, so no link replaces them. */
+  datesChosen?: boolean;
 }
 
 export interface RecentSearch {

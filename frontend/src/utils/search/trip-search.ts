@@ -40,6 +40,8 @@ export interface SearchDates {
   flex: Flexibility;
 }
 
+export type SearchParty = Party;
+
 /** What the search form asks. */
 export interface TripSearch extends SearchDates, Party {
   type: ProductType;
@@ -96,11 +98,11 @@ export function isSearchableDate(date: string, firstOnSale: string): boolean {
   );
 }
 
-/** Keeps the dates while any of them is on sale; otherwise a weekend far enough off to cancel for free. */
-function readDates(
+/** Keeps the dates while any of them is on sale. */
+export function datesOnSale(
   { date = '', flex }: Partial<SearchDates>,
   firstOnSale: string,
-): SearchDates {
+): SearchDates | undefined {
   const dates: SearchDates = {
     date,
     flex: FLEXIBILITIES.find((known) => known === flex) ?? 'exact',
@@ -112,6 +114,11 @@ function readDates(
     dateBounds(dates).dateTo >= firstOnSale
   )
     return { ...dates, date: firstOnSale };
+  return undefined;
+}
+
+/** A weekend far enough off to cancel for free. */
+function suggestedDates(firstOnSale: string): SearchDates {
   const later = addDays(firstOnSale, 24);
   return { date: addDays(later, SATURDAY - weekdayOf(later)), flex: 'near' };
 }
@@ -147,7 +154,7 @@ export function readSearch(
       ? asked.departureAreaId
       : undefined,
     nights: within(asked.nights, { min: 0, max: MAX_NIGHTS }),
-    ...readDates(asked, firstOnSale),
+    ...(datesOnSale(asked, firstOnSale) ?? suggestedDates(firstOnSale)),
     ...readParty(asked),
   };
 }

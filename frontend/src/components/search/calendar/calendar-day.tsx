@@ -8,6 +8,11 @@ import { type ColorName, colors, radius } from '../../../styles';
 import { Tappable, Text } from '../../ui';
 
 const MILLION = 1_000_000;
+const NOTE_SIZE = 11;
+const BORDER = 1;
+// The widest among system fonts, in bold.
+const DIGIT_EM = 0.66;
+const COMMA_EM = 0.36;
 
 export const CALENDAR_COLUMN = { width: `${100 / 7}%` } as const;
 
@@ -18,6 +23,19 @@ export function weekdayColor(date: string): ColorName {
   return weekday === 6 ? 'primary' : 'text';
 }
 
+/** As large as the reader's text size asks, but never wider than a day. */
+export function noteSizeFor(
+  totals: number[],
+  dayWidth: number,
+  fontScale: number,
+): number {
+  const digits = String(
+    Math.min(Math.max(10_000, ...totals), MILLION - 1),
+  ).length;
+  const fitting = (dayWidth - 2 * BORDER) / (digits * DIGIT_EM + COMMA_EM);
+  return Math.min(NOTE_SIZE * Math.min(fontScale, 1.3), fitting);
+}
+
 interface CalendarDayProps {
   date: string;
   /** Undefined while prices load. */
@@ -26,6 +44,8 @@ interface CalendarDayProps {
   isCheapest: boolean;
   isPast: boolean;
   disabled: boolean;
+  /** From `noteSizeFor`, so that a month's prices are all one size. */
+  noteSize: number;
   onPress: () => void;
 }
 
@@ -36,6 +56,7 @@ export function CalendarDay({
   isCheapest,
   isPast,
   disabled,
+  noteSize,
   onPress,
 }: CalendarDayProps): ReactElement {
   const { t } = useTranslation();
@@ -90,9 +111,8 @@ export function CalendarDay({
         bold={isCheapest}
         color={chosen ? 'text' : noteColor}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
-        style={styles.note}
+        allowFontScaling={false}
+        style={[styles.note, { fontSize: noteSize }]}
       >
         {note}
       </Text>
@@ -108,7 +128,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,
-    borderWidth: 1,
+    borderWidth: BORDER,
     borderColor: colors.background,
   },
   chosen: { backgroundColor: colors.sage, borderColor: colors.text },
@@ -117,9 +137,8 @@ const styles = StyleSheet.create({
   note: {
     alignSelf: 'stretch',
     textAlign: 'center',
-    fontSize: 11,
-    lineHeight: 15,
-    minHeight: 15,
+    lineHeight: 17,
+    minHeight: 17,
     letterSpacing: -0.3,
   },
   holiday: {

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { firstOnSale } from '../../../hooks/search/use-catalog';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
+import { editDraft } from '../../../stores/search/search.store';
 import {
   FLEXIBILITIES,
+  type Flexibility,
   isSearchableDate,
   lastSearchableDate,
   NEAR_DAYS,
@@ -20,7 +22,8 @@ import { PriceCalendar } from './price-calendar';
 interface DatesSheetProps {
   search: TripSearch;
   refinements?: Refinements;
-  onChange: (dates: SearchDates) => void;
+  /** Besides the saved form, which always follows. */
+  onChange?: (dates: SearchDates) => void;
   onClose: () => void;
 }
 
@@ -37,20 +40,28 @@ export function DatesSheet({
   const { date, flex, adults, children } = search;
   const [month, setMonth] = useState(monthOf(date));
   const [refusedDate, setRefusedDate] = useState<string>();
+  // A picked day is that day, unless the reader asked here for the days around it.
+  const [wantsNear, setWantsNear] = useState(false);
   const first = firstOnSale();
 
   const change = (dates: SearchDates): void => {
     setRefusedDate(undefined);
     setMonth(monthOf(dates.date));
-    onChange(dates);
+    onChange?.(dates);
+    editDraft({ ...dates, datesChosen: true });
   };
   const chooseDay = (day: string): void =>
-    change({ date: day, flex: flex === 'month' ? 'exact' : flex });
+    change({ date: day, flex: wantsNear ? 'near' : 'exact' });
   const chooseMonth = (shown: string): void =>
     change({
       date: shown === monthOf(first) ? first : `${shown}-01`,
       flex: 'month',
     });
+  const chooseFlexibility = (chosen: Flexibility): void => {
+    setWantsNear(chosen === 'near');
+    if (chosen === 'month' && month !== monthOf(date)) chooseMonth(month);
+    else change({ date, flex: chosen });
+  };
   const range = {
     from: format.fullDate(first),
     to: format.fullDate(lastSearchableDate(first)),
@@ -76,11 +87,7 @@ export function DatesSheet({
           label: t(`search.dates.${value}`, { days: NEAR_DAYS }),
         }))}
         value={flex}
-        onChange={(value) =>
-          value === 'month' && month !== monthOf(date)
-            ? chooseMonth(month)
-            : change({ date, flex: value })
-        }
+        onChange={chooseFlexibility}
       />
       <AfterFirstFrame>
         <PriceCalendar

@@ -9,7 +9,7 @@ import {
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   firstOnSale,
   usePriceCalendar,
@@ -23,7 +23,12 @@ import {
   type SearchDates,
 } from '../../../utils/search/trip-search';
 import { Column, ErrorBanner, IconButton, Row, Text } from '../../ui';
-import { CALENDAR_COLUMN, CalendarDay, weekdayColor } from './calendar-day';
+import {
+  CALENDAR_COLUMN,
+  CalendarDay,
+  noteSizeFor,
+  weekdayColor,
+} from './calendar-day';
 
 const A_SUNDAY = '2023-01-01';
 const WEEK = Array.from({ length: 7 }, (_, index) => addDays(A_SUNDAY, index));
@@ -58,6 +63,9 @@ export function PriceCalendar({
     days?.flatMap(({ lowestTotalYen }) => lowestTotalYen ?? []) ?? [];
   const cheapest = new Set(totals).size > 1 ? Math.min(...totals) : undefined;
   const bounds = chosen && dateBounds(chosen);
+  const { width, fontScale } = useWindowDimensions();
+  const dayWidth = (width - 2 * (spacing.lg - spacing.md)) / WEEK.length;
+  const noteSize = noteSizeFor(totals, dayWidth, fontScale);
 
   const markOf = (date: string): 'chosen' | 'included' | undefined => {
     if (
@@ -123,6 +131,7 @@ export function PriceCalendar({
               cheapest !== undefined &&
               days?.[index].lowestTotalYen === cheapest
             }
+            noteSize={noteSize}
             isPast={date < first}
             disabled={
               date < first ||

@@ -6,7 +6,6 @@ import {
   chooseDestination,
   chooseMarket,
 } from '../../../hooks/search/use-search-form';
-import { editDraft } from '../../../stores/search/search.store';
 import type { TripSearch } from '../../../utils/search/trip-search';
 import { DatesSheet } from '../calendar/dates-sheet';
 import { SummaryButton } from '../summary-button';
@@ -63,13 +62,7 @@ export function DatesButton({ search }: { search: TripSearch }): ReactElement {
         value={text.dates(search)}
         onPress={() => setOpen(true)}
       />
-      {open && (
-        <DatesSheet
-          search={search}
-          onChange={editDraft}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {open && <DatesSheet search={search} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   dateOfTripDay,
   feePeriods,
@@ -9,6 +10,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
+import { useParams } from '../../../hooks/use-navigation';
 import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { serverNow } from '../../../services/server-clock';
 import { Badge, Banner, Column, ErrorBanner, Row, Sheet } from '../../ui';
@@ -55,7 +57,12 @@ export function TripChoice({
   const { departure, departures, party, obstacle } = choice;
   const product = choice.product.data;
   const partyText = format.party(party.adults, party.children);
-  const close = (): void => setSheet(undefined);
+  const navigation = useNavigation();
+  const { open } = useParams<'Product'>();
+  const close = (): void => {
+    setSheet(undefined);
+    if (open) navigation.setParams({ open: undefined } as never);
+  };
 
   return (
     <Column gap="sm">
@@ -107,7 +114,7 @@ export function TripChoice({
         </Row>
       )}
       <Sheet
-        visible={sheet === 'date'}
+        visible={sheet === 'date' || open === 'calendar'}
         title={t('search.product.chooseDate')}
         onClose={close}
       >
