@@ -44,6 +44,25 @@ export function consoleSteps(page: Page) {
     expect((await reply).ok(), await (await reply).text()).toBe(true);
   }
 
+  /** Presses the button; the server takes the write, and its reply is lost. */
+  async function loseReplyTo(label: string | RegExp) {
+    await page.route(
+      (url) => !url.pathname.startsWith('/app/'),
+      async (route) => {
+        if (route.request().method() === 'GET') return route.fallback();
+        expect((await route.fetch()).ok()).toBe(true);
+        await route.abort();
+      },
+    );
+    const lost = page.waitForEvent(
+      'requestfailed',
+      (request) => request.method() !== 'GET',
+    );
+    await button(label).click();
+    await lost;
+    await page.unrouteAll({ behavior: 'wait' });
+  }
+
   async function backTo(title: string) {
     await button('Back').click();
     await expect(heading(title).first()).toBeVisible();
@@ -62,6 +81,7 @@ export function consoleSteps(page: Page) {
     fill,
     pick,
     save,
+    loseReplyTo,
     backTo,
   };
 }

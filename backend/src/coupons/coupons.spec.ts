@@ -126,3 +126,61 @@ it.each(['member', 'agent'] as const)(
     await (await app.signIn(role)).http.post(PATH).send(coupon()).expect(403);
   },
 );
+
+it('finds a coupon by words from its place and its title', async () => {
+  const place = await catalogFixtures(app).destination({
+    name: 'Uji',
+    nameJa: '京都',
+  });
+  const { id } = await create({
+    destinationId: place.id,
+    titleJa: '湯豆腐ランチ割引',
+  });
+  for (const q of ['京都 ランチ', 'ﾗﾝﾁ　京都', 'tea uji']) {
+    const { body } = await editor.http.get(PATH).query({ q }).expect(200);
+    expect(body.items).toMatchObject([{ id }]);
+  }
+});
+
+describe('a write that is sent again with its Idempotency-Key', () => {
+  const post = (key: string, fields: object) =>
+    editor.http.post(PATH).set('Idempotency-Key', key).send(coupon(fields));
+  const stored = async (q: string) =>
+    (await editor.http.get(PATH).query({ q })).body.items;
+
+  it('is stored once, where the same without a key is stored each time', async () => {
+    const key = randomUUID();
+    const replies = await Promise.all(
+      [1, 2, 3].map(() => post(key, { code: 'KEYED' }).expect(201)),
+    );
+    expect(new Set(replies.map(({ body }) => body.id)).size).toBe(1);
+    expect(await stored('KEYED')).toHaveLength(1);
+
+    await Promise.all([1, 2, 3].map(() => create({ code: 'BARE' })));
+    expect(await stored('BARE')).toHaveLength(3);
+  });
+
+  it('says that the first went through when its content differs, unless the first was refused', async () => {
+    const key = randomUUID();
+    await post(key, { code: 'FIRST', validTo: '2027-01-01' }).expect(400);
+    await post(key, { code: 'FIRST' }).expect(201);
+    const { body } = await post(key, { code: 'SECOND' }).expect(409);
+    expect(body.code).toBe('key_reused');
+    expect(await stored('SECOND')).toEqual([]);
+  });
+
+  it('is no conflict with itself, when it is an edit', async () => {
+    const { id, version } = await create();
+    const put = (key: string) =>
+      editor.http
+        .put(`${PATH}/${id}`)
+        .set('Idempotency-Key', key)
+        .send(coupon({ version, title: 'Matcha' }));
+    await put('edit').expect(200);
+    expect((await put('edit').expect(200)).body).toMatchObject({
+      title: 'Matcha',
+      version: version + 1,
+    });
+    expect((await put('another').expect(409)).body.code).toBe('edit_conflict');
+  });
+});

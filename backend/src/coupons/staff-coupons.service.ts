@@ -8,13 +8,10 @@ import {
   type StaffCouponDto,
   type StaffCouponPageDto,
 } from '@travel-booking/contract';
+import { SqlValues } from '../catalog/sql-values';
 import { StaffRecords } from '../catalog/staff/staff-records';
-import {
-  containsPattern,
-  pageSize,
-  readCursor,
-  toPage,
-} from '../common/paging';
+import { holdsEveryWord, textOf } from '../catalog/word-search';
+import { pageSize, readCursor, toPage } from '../common/paging';
 import { Coupon } from './coupon.entity';
 import { COUPON_COLUMNS } from './coupons.service';
 
@@ -23,6 +20,16 @@ type CouponRow = Omit<StaffCouponDto, 'updatedAt'> & { updatedAt: Date };
 const SELECT_COUPONS = `select ${COUPON_COLUMNS}, d.name as "destinationName", d.name_ja as "destinationNameJa",
     c.version, c.updated_by as "updatedBy", c.updated_at as "updatedAt"
   from coupon c join destination d on d.id = c.destination_id`;
+
+const SEARCHED = textOf(
+  'c.title',
+  'c.title_ja',
+  'c.code',
+  'c.conditions',
+  'c.conditions_ja',
+  'd.name',
+  'd.name_ja',
+);
 
 function toStaffCouponDto(row: CouponRow): StaffCouponDto {
   return { ...row, updatedAt: row.updatedAt.toISOString() };
@@ -43,12 +50,14 @@ export class StaffCouponsService extends StaffRecords<
       dateRule,
       idRule,
     ]) ?? ['infinity', null];
+    const values = new SqlValues();
+    const conditions = [
+      `(c.valid_to, c.id) < (${values.add(validTo, 'date')}, ${values.add(id, 'uuid')})`,
+      ...holdsEveryWord(SEARCHED, query.q ?? '', values),
+    ];
     const rows = await this.db.query<CouponRow>(
-      `${SELECT_COUPONS}
-       where (c.valid_to, c.id) < ($1, $2)
-         and ($3::text is null or concat_ws(' ', c.title, c.title_ja, c.code, d.name, d.name_ja) ilike $3)
-       order by c.valid_to desc, c.id desc limit $4`,
-      [validTo, id, query.q && containsPattern(query.q), pageSize(query) + 1],
+      ...values.statement(`${SELECT_COUPONS} where ${conditions.join(' and ')}
+        order by c.valid_to desc, c.id desc limit ${values.add(pageSize(query) + 1, 'int')}`),
     );
     return toPage(rows.map(toStaffCouponDto), query, (last) => [
       last.validTo,

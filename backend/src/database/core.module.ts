@@ -6,6 +6,7 @@ import { Broadcast } from './broadcast';
 import { Database } from './database';
 import { DueWork } from './due-work';
 import { Heartbeat } from './heartbeat';
+import { Once } from './once';
 import { RateLimits } from './rate-limits';
 
 export interface Core {
@@ -29,6 +30,7 @@ export class CoreModule {
         DueWork,
         Broadcast,
         Heartbeat,
+        Once,
         RateLimits,
       ],
       exports: [
@@ -39,6 +41,7 @@ export class CoreModule {
         DueWork,
         Broadcast,
         Heartbeat,
+        Once,
         RateLimits,
       ],
     };

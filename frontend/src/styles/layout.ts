@@ -15,7 +15,7 @@ export const sizes = {
   touchTarget: 44,
   input: 50,
   readableWidth: 720,
-  wideWidth: 1080,
+  wideWidth: 1440,
 } as const;
 
 export const shadows = {

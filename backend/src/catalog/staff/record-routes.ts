@@ -22,7 +22,9 @@ import {
   type AccessLevel,
   type Actor,
 } from '../../common/access';
+import { Attempt, type KeyedAttempt } from '../../common/attempt';
 import { IdParam } from '../../common/input';
+import { Once } from '../../database/once';
 
 interface RecordService<Search, Listed, Input, Saved> {
   list(query: Search): Promise<Listed>;
@@ -71,13 +73,16 @@ export function recordRoutes<
   Search extends object,
   Listed,
   Input extends object,
-  Saved,
+  Saved extends { id: string },
 >(kind: RecordKind<Search, Listed, Input, Saved>): Type<object> {
   const { writers, readers = writers } = kind;
 
   class RecordRoutes {
     @Inject(kind.service)
     private readonly records!: RecordService<Search, Listed, Input, Saved>;
+
+    @Inject(Once)
+    private readonly once!: Once;
 
     @Get()
     @Access(readers)
@@ -98,20 +103,32 @@ export function recordRoutes<
     @Access(writers)
     @Checks(kind.input)
     @ApiCreatedResponse({ type: kind.record })
-    create(@CurrentActor() actor: Actor, @Body() input: Input): Promise<Saved> {
-      return this.records.create(actor, input);
+    async create(
+      @CurrentActor() actor: Actor,
+      @Attempt() attempt: KeyedAttempt | null,
+      @Body() input: Input,
+    ): Promise<Saved> {
+      const id = await this.once.run(
+        attempt,
+        async () => (await this.records.create(actor, input)).id,
+      );
+      return this.records.get(id);
     }
 
     @Put(':id')
     @Access(writers)
     @Checks(kind.edit)
     @ApiOkResponse({ type: kind.record })
-    update(
+    async update(
       @CurrentActor() actor: Actor,
+      @Attempt() attempt: KeyedAttempt | null,
       @IdParam() id: string,
       @Body() edit: Input & { version: number },
     ): Promise<Saved> {
-      return this.records.update(actor, id, edit);
+      await this.once.run(attempt, async () => {
+        await this.records.update(actor, id, edit);
+      });
+      return this.records.get(id);
     }
 
     @Delete(':id')
@@ -134,7 +151,7 @@ export function datedStockRoutes<
   Search extends object,
   Listed,
   Input extends object,
-  Saved,
+  Saved extends { id: string },
   Range extends object,
 >(
   kind: RecordKind<Search, Listed, Input, Saved> & {
@@ -145,6 +162,9 @@ export function datedStockRoutes<
   class DatedStockRoutes extends recordRoutes(kind) {
     @Inject(kind.service)
     private readonly stock!: RangeService<Range>;
+
+    @Inject(Once)
+    private readonly once!: Once;
 
     @Post('range')
     @Access(kind.writers)
@@ -157,9 +177,10 @@ export function datedStockRoutes<
     @ApiOkResponse({ type: RangeResultDto })
     saveRange(
       @CurrentActor() actor: Actor,
+      @Attempt() attempt: KeyedAttempt | null,
       @Body() range: Range,
     ): Promise<RangeResultDto> {
-      return this.stock.saveRange(actor, range);
+      return this.once.run(attempt, () => this.stock.saveRange(actor, range));
     }
   }
   return DatedStockRoutes;

@@ -3,6 +3,7 @@ import type { StaffRecordDto } from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useIsUploading } from '../../hooks/articles/use-uploading';
 import { useFormat } from '../../hooks/use-format';
 import { useGoBack } from '../../hooks/use-navigation';
 import {
@@ -12,6 +13,7 @@ import {
   useRecordForm,
 } from '../../hooks/staff/use-record-form';
 import { refreshAfterStaffWrite } from '../../hooks/staff/use-staff-records';
+import { hasErrorCode } from '../../services/request-error';
 import { showToast } from '../../stores/toast.store';
 import {
   Banner,
@@ -49,6 +51,8 @@ export interface RecordFormProps<
   links?: (record: Saved) => (Link | false)[];
   /** Can't be deleted. */
   permanent?: boolean;
+  /** Says what else is deleted with it. */
+  deletedWithIt?: (record: Saved) => string | false | Promise<string | false>;
   /** Keeps the screen open after a save, where it would go back. */
   onSaved?: (record: Saved) => void;
   children: (state: RecordFormState<Saved, Input>) => ReactNode;
@@ -56,31 +60,41 @@ export interface RecordFormProps<
 
 function DeleteButton({
   what,
+  alsoDeleted,
   remove,
   onDeleted,
 }: {
   what: string;
+  alsoDeleted: () => string | false | undefined | Promise<string | false>;
   remove: () => Promise<unknown>;
   onDeleted: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const deletion = useMutation({ mutationFn: remove, onSuccess: onDeleted });
-  const ask = async (): Promise<void> => {
-    const sure = await confirm({
-      title: t('staff.form.deleteTitle', { what }),
-      message: t('staff.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (sure) deletion.mutate();
-  };
+  const deletion = useMutation({
+    mutationFn: async () => {
+      const sure = await confirm({
+        title: t('staff.form.deleteTitle', { what }),
+        message: [await alsoDeleted(), t('staff.form.deleteMessage')]
+          .filter(Boolean)
+          .join('\n'),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      });
+      if (!sure) return;
+      // It is already gone after a try whose reply was lost.
+      await remove().catch((failure: unknown) => {
+        if (!hasErrorCode(failure, 'not_found')) throw failure;
+      });
+      onDeleted();
+    },
+  });
   return (
     <>
       <ErrorBanner error={deletion.error} />
       <RemoveButton
         label={t('staff.form.delete', { what })}
         busy={deletion.isPending}
-        onPress={() => void ask()}
+        onPress={() => deletion.mutate()}
       />
     </>
   );
@@ -95,6 +109,7 @@ function OpenRecordForm<
   subtitle,
   links,
   permanent,
+  deletedWithIt,
   onSaved,
   children,
   ...options
@@ -102,8 +117,9 @@ function OpenRecordForm<
   const { t } = useTranslation();
   const format = useFormat();
   const goBack = useGoBack();
+  const isUploading = useIsUploading();
   const state = useRecordForm(options, opened);
-  const { record } = state;
+  const { record, heldBack } = state;
 
   const save = async (
     values: Input,
@@ -124,14 +140,14 @@ function OpenRecordForm<
     goBack();
   };
 
-  const conflict = record && state.conflicted && (
+  const notice = record && heldBack && (
     <Banner
       tone="warning"
-      title={t('staff.form.conflictTitle', {
+      title={t(`staff.form.heldBack.${heldBack}.title`, {
         who: record.updatedBy,
         when: format.dateTime(record.updatedAt),
       })}
-      message={t('staff.form.conflictMessage')}
+      message={t(`staff.form.heldBack.${heldBack}.message`)}
       action={{ label: t('staff.form.useTheirs'), onPress: state.discardEdits }}
     />
   );
@@ -140,9 +156,9 @@ function OpenRecordForm<
     <FormScreen
       title={title}
       subtitle={subtitle?.(record)}
-      dtoForm={state}
+      dtoForm={{ ...state, submitting: state.submitting || isUploading }}
       onSubmit={save}
-      notice={conflict}
+      notice={notice}
       renderEnd={(allowLeaving) =>
         record && (
           <Column gap="xs">
@@ -150,6 +166,7 @@ function OpenRecordForm<
             {!permanent && (
               <DeleteButton
                 what={title.toLowerCase()}
+                alsoDeleted={() => deletedWithIt?.(record)}
                 remove={() => options.resource.remove(record.id)}
                 onDeleted={() => closeDeleted(allowLeaving)}
               />

@@ -84,6 +84,7 @@ export function RecordList<Item>({
     <Screen
       title={title}
       subtitle={subtitle}
+      wide
       scroll={false}
       top={tools}
       actions={

@@ -9,6 +9,7 @@ import { hasErrorCode } from '../../services/request-error';
 import type { StaffResource } from '../../services/staff/staff-service';
 import { mergeEdits } from '../../utils/staff/merge-edits';
 import { type DtoForm, useCheckedForm } from '../use-dto-form';
+import { useSendOnce } from './use-send-once';
 import { refreshAfterStaffWrite, rememberRecord } from './use-staff-records';
 
 export interface RecordFormOptions<
@@ -25,15 +26,18 @@ export interface RecordFormOptions<
   tidy?: (typed: Input) => Input;
 }
 
+/** What was saved first: a colleague's edit, or an earlier try whose reply was lost. */
+export type HeldBack = 'colleague' | 'earlier';
+
 export interface RecordFormState<
   Saved,
   Input extends FieldValues,
 > extends DtoForm<Input> {
   /** What the edits are based on; undefined until a new record is first saved. */
   record: Saved | undefined;
-  /** Someone else saved first. The form now shows their record with these edits laid over it. */
-  conflicted: boolean;
-  /** Gives undefined on a conflict. */
+  /** Why the last save was held back. The form now shows the stored record with these edits laid over it. */
+  heldBack: HeldBack | null;
+  /** Gives undefined when it is held back. */
   save: (values: Input) => Promise<Saved | undefined>;
   discardEdits: () => void;
 }
@@ -64,7 +68,8 @@ export function useRecordForm<
   const valuesOf = (saved: Saved | undefined): Input =>
     formValues(options, saved);
   const [record, setRecord] = useState(opened);
-  const [conflicted, setConflicted] = useState(false);
+  const [heldBack, setHeldBack] = useState<HeldBack | null>(null);
+  const sendOnce = useSendOnce();
   const dtoForm = useCheckedForm<Input>(
     (typed) => checkDto(dto, tidy(typed)),
     valuesOf(opened) as DefaultValues<Input>,
@@ -74,42 +79,62 @@ export function useRecordForm<
   const adopt = (saved: Saved): void => {
     rememberRecord(resource, saved);
     setRecord(saved);
-    setConflicted(false);
+    setHeldBack(null);
     form.reset(valuesOf(saved));
   };
 
-  const layOver = (theirs: Saved, mine: Input): void => {
-    const { values, clashes } = mergeEdits(
-      valuesOf(record),
-      mine,
-      valuesOf(theirs),
-    );
+  const layOver = (
+    base: Input,
+    mine: Input,
+    theirs: Saved,
+    reason: HeldBack,
+  ): void => {
+    const { values, clashes } = mergeEdits(base, mine, valuesOf(theirs));
     adopt(theirs);
     form.reset(values, { keepDefaultValues: true });
     for (const field of clashes)
       form.setError(field as FieldPath<Input>, { message: 'changed_by_other' });
-    setConflicted(true);
+    setHeldBack(reason);
   };
 
   const save = async (values: Input): Promise<Saved | undefined> => {
-    const sent = JSON.parse(JSON.stringify(form.getValues())) as Input;
+    const typed = JSON.parse(JSON.stringify(form.getValues())) as Input;
     try {
-      const saved = await (record
-        ? resource.update(record.id, { ...values, version: record.version })
-        : resource.create(values));
+      const {
+        result: saved,
+        sent,
+        isEarlier,
+      } = await sendOnce(values, (input, headers) =>
+        record
+          ? resource.update(
+              record.id,
+              { ...input, version: record.version },
+              headers,
+            )
+          : resource.create(input, headers),
+      );
+      refreshAfterStaffWrite();
+      if (isEarlier) {
+        layOver(sent, values, saved, 'earlier');
+        return undefined;
+      }
       // What was typed while the save was under way stays, unsaved.
       const { values: latest } = mergeEdits(
-        sent,
+        typed,
         form.getValues(),
         valuesOf(saved),
       );
       adopt(saved);
       form.reset(latest, { keepDefaultValues: true });
-      refreshAfterStaffWrite();
       return saved;
     } catch (failure) {
       if (!record || !hasErrorCode(failure, 'edit_conflict')) throw failure;
-      layOver(await resource.get(record.id), values);
+      layOver(
+        valuesOf(record),
+        values,
+        await resource.get(record.id),
+        'colleague',
+      );
       return undefined;
     }
   };
@@ -117,7 +142,7 @@ export function useRecordForm<
   return {
     ...dtoForm,
     record,
-    conflicted,
+    heldBack,
     save,
     discardEdits: () => record && adopt(record),
   };

@@ -65,12 +65,21 @@ export const staff = {
     deleteTitle: 'Delete this {{what}}?',
     deleteMessage: 'This can’t be undone.',
     deleted: 'Deleted',
-    conflictTitle: 'Not saved yet: {{who}} changed this on {{when}}',
-    conflictMessage:
-      'The form now shows their version with your changes on top. Check it, then save again.',
     useTheirs: 'Drop my changes',
     delete: 'Delete this {{what}}',
     twinOptional: 'Optional',
+    heldBack: {
+      colleague: {
+        title: 'Not saved yet: {{who}} changed this on {{when}}',
+        message:
+          'The form now shows their version with your changes on top. Check it, then save again.',
+      },
+      earlier: {
+        title: 'Your earlier save went through',
+        message:
+          'What you changed since is not saved yet. Save again to put it on the same record.',
+      },
+    },
   },
   field: {
     name: 'Name',
@@ -284,6 +293,10 @@ export const staff = {
     removeChoice: 'Stop offering this',
     noneOnRoute:
       'No others run between these places. Choose All to see the rest.',
+    departuresGoToo_one:
+      'Its {{count}} departure is deleted too, with its prices and seats.',
+    departuresGoToo_other:
+      'Its {{count}} departures are deleted too, with their prices and seats.',
   },
   outline: {
     heading: 'Day by day',
@@ -368,6 +381,13 @@ export const staff = {
       'It is confirmed at once, with the payment marked as already taken.',
     confirm: 'Confirm booking',
     done: 'Booking confirmed',
+    earlier: {
+      title: 'Your first try went through',
+      message:
+        'Booking {{number}} was confirmed for {{name}} at {{total}}. What you changed since is not on it. Open it to correct or cancel it.',
+      open: 'Open that booking',
+      another: 'Stay, to record another',
+    },
   },
   cancel: {
     title: 'Cancel this booking',
@@ -444,6 +464,8 @@ export const staff = {
     in_use:
       'This can’t be deleted, because bookings or other records refer to it.',
     already_exists: 'A record like this has just been saved. Check the list.',
+    first_went_through:
+      'Your earlier try went through, as it was then. What you changed since has not been sent: check the result before trying again.',
   },
   problems: {
     coupon_period: 'Choose a day on or after the first valid day.',

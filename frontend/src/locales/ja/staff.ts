@@ -49,12 +49,21 @@ export const staff: typeof english = {
     deleteTitle: 'この{{what}}を削除しますか？',
     deleteMessage: 'この操作は元に戻せません。',
     deleted: '削除しました',
-    conflictTitle: '未保存：{{when}}に {{who}} が更新しました',
-    conflictMessage:
-      '最新の内容に、入力中の変更を反映して表示しています。確認のうえ、もう一度保存してください。',
     useTheirs: '自分の変更を破棄',
     delete: 'この{{what}}を削除',
     twinOptional: '任意（空欄なら共通の内容を表示）',
+    heldBack: {
+      colleague: {
+        title: '未保存：{{when}}に {{who}} が更新しました',
+        message:
+          '最新の内容に、入力中の変更を反映して表示しています。確認のうえ、もう一度保存してください。',
+      },
+      earlier: {
+        title: '先ほどの保存は完了していました',
+        message:
+          'その後の変更はまだ保存されていません。もう一度保存すると、同じデータに反映します。',
+      },
+    },
   },
   field: {
     name: '名称',
@@ -267,6 +276,9 @@ export const staff: typeof english = {
     removeChoice: '選択肢から外す',
     noneOnRoute:
       'この区間にほかの便はありません。「すべて」から選んでください。',
+    departuresGoToo_one: '出発日{{count}}件も、料金・販売枠ごと削除されます。',
+    departuresGoToo_other:
+      '出発日{{count}}件も、料金・販売枠ごと削除されます。',
   },
   outline: {
     heading: '行程',
@@ -349,6 +361,13 @@ export const staff: typeof english = {
     paymentHint: '支払い済みの予約として、すぐに確定します。',
     confirm: '予約を確定',
     done: '予約を確定しました',
+    earlier: {
+      title: '先ほどの登録は完了していました',
+      message:
+        '予約{{number}}（{{name}}様、{{total}}）が確定しています。その後の変更は反映されていません。予約を開いて、訂正または取消をしてください。',
+      open: '予約を開く',
+      another: '別の予約として続ける',
+    },
   },
   cancel: {
     title: 'この予約を取り消す',
@@ -424,6 +443,8 @@ export const staff: typeof english = {
     in_use: '予約やほかのデータで使われているため、削除できません。',
     already_exists:
       '同じ内容がたった今保存されました。一覧を確認してください。',
+    first_went_through:
+      '先ほどの操作は、その時点の内容で完了していました。その後の変更は反映されていません。結果を確認してから、もう一度お試しください。',
   },
   problems: {
     coupon_period: '開始日以降の日付を選んでください。',

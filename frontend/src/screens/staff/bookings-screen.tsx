@@ -1,36 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  BOOKING_STATUSES,
-  type BookingStatus,
-  localized,
-  type StaffBookingDto,
-} from '@travel-booking/contract';
+import { BOOKING_STATUSES, type BookingStatus } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChips, RecordList, RecordRow } from '../../components/staff';
-import { BookingBadges } from '../../components/staff/bookings/booking-badges';
-import { useFormat, useLocale } from '../../hooks/use-format';
+import { FilterChips, RecordList } from '../../components/staff';
+import { BookingRow } from '../../components/staff/bookings/booking-row';
+import { useFormat } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
 import { useStaffRecord } from '../../hooks/staff/use-staff-records';
 import { staffBookings } from '../../services/staff/staff-bookings-service';
 import { staffDepartures } from '../../services/staff/staff-catalog-service';
-
-function BookingRow({ booking }: { booking: StaffBookingDto }): ReactElement {
-  const navigation = useNavigation();
-  const format = useFormat();
-  const locale = useLocale();
-  const { number, travellers, member, product, departureDate } = booking;
-  return (
-    <RecordRow
-      title={`${number} · ${travellers[0]?.nameLatin ?? member.nameLatin ?? member.email}`}
-      subtitle={`${format.fullDate(departureDate)} · ${localized(product, 'title', locale)}\n${member.email}`}
-      badges={<BookingBadges booking={booking} />}
-      onPress={() =>
-        navigation.navigate('StaffBooking', { bookingId: booking.id })
-      }
-    />
-  );
-}
 
 export function BookingsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import {
   CreateStaffBookingDto,
   partyTotal,
+  type StaffBookingDto,
   unitPrices,
 } from '@travel-booking/contract';
-import { randomUUID } from 'expo-crypto';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DepartureChoice } from '../../components/staff/bookings/departure-choice';
@@ -19,6 +19,7 @@ import {
 } from '../../components/staff/bookings/order-fields';
 import {
   Column,
+  confirm,
   DetailRow,
   FormScreen,
   QueryState,
@@ -27,6 +28,7 @@ import {
 } from '../../components/ui';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import { useFormat } from '../../hooks/use-format';
+import { useSendOnce } from '../../hooks/staff/use-send-once';
 import {
   refreshAfterStaffWrite,
   rememberRecord,
@@ -58,7 +60,7 @@ export function NewBookingScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const [requestKey] = useState(randomUUID);
+  const sendOnce = useSendOnce();
   const dtoForm = useDtoForm(CreateStaffBookingDto, BLANK);
   const { form, control } = dtoForm;
   const [departureId, adults, children, options] = useWatch({
@@ -76,17 +78,30 @@ export function NewBookingScreen(): ReactElement {
       { adults, children },
     );
 
+  const askToOpenEarlier = (booking: StaffBookingDto): Promise<boolean> =>
+    confirm({
+      title: t('staff.newBooking.earlier.title'),
+      message: t('staff.newBooking.earlier.message', {
+        number: booking.number,
+        name: booking.travellers[0]?.nameLatin,
+        total: format.yen(booking.totalYen),
+      }),
+      confirmLabel: t('staff.newBooking.earlier.open'),
+      cancelLabel: t('staff.newBooking.earlier.another'),
+    });
+
   const save = async (
     order: CreateStaffBookingDto,
     allowLeaving: () => void,
   ): Promise<void> => {
     // A refusal may mean that a price or a seat count has moved.
-    const booking = await recordBooking(
+    const { result: booking, isEarlier } = await sendOnce(
       { ...order, totalYen },
-      requestKey,
+      recordBooking,
     ).finally(refreshAfterStaffWrite);
     rememberRecord(staffBookings, booking);
-    showToast(t('staff.newBooking.done'));
+    if (!isEarlier) showToast(t('staff.newBooking.done'));
+    else if (!(await askToOpenEarlier(booking))) return;
     allowLeaving();
     navigation.dispatch(
       StackActions.replace('StaffBooking', { bookingId: booking.id }),

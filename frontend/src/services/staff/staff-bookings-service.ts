@@ -7,6 +7,7 @@ import type {
 } from '@travel-booking/contract';
 import { apiClient } from '../api-client';
 import { hasErrorCode } from '../request-error';
+import type { OnceHeaders } from './send-once';
 import { staffSource } from './staff-service';
 
 export const staffBookings = {
@@ -17,12 +18,10 @@ export const staffBookings = {
 
 export const staffRefunds = staffSource<StaffRefundDto>('refunds');
 
-/** The same `requestKey` gives the same booking, however often it is sent. */
 export async function recordBooking(
   booking: CreateStaffBookingDto,
-  requestKey: string,
+  headers: OnceHeaders,
 ): Promise<StaffBookingDto> {
-  const headers = { 'Idempotency-Key': requestKey };
   return (
     await apiClient.post<StaffBookingDto>('/staff/bookings', booking, {
       headers,

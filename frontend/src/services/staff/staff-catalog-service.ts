@@ -23,6 +23,7 @@ import type {
   StaffRoomPlanDto,
 } from '@travel-booking/contract';
 import { apiClient } from '../api-client';
+import type { OnceHeaders } from './send-once';
 import { staffResource, staffSource, type StaffSource } from './staff-service';
 
 export const staffDestinations = staffResource<
@@ -78,8 +79,11 @@ export type AllotmentKind = keyof typeof staffAllotments;
 export async function saveRange(
   stock: { name: string },
   range: DateRangeDto,
+  headers: OnceHeaders,
 ): Promise<RangeResultDto> {
   return (
-    await apiClient.post<RangeResultDto>(`/staff/${stock.name}/range`, range)
+    await apiClient.post<RangeResultDto>(`/staff/${stock.name}/range`, range, {
+      headers,
+    })
   ).data;
 }

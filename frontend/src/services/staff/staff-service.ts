@@ -1,5 +1,6 @@
 import type { Page, StaffRecordDto } from '@travel-booking/contract';
 import { apiClient } from '../api-client';
+import type { OnceHeaders } from './send-once';
 
 export type ListParams = Record<string, string | number | undefined>;
 
@@ -15,8 +16,12 @@ export interface StaffResource<
   Input,
 > extends StaffSource<Saved> {
   get: (id: string) => Promise<Saved>;
-  create: (input: Input) => Promise<Saved>;
-  update: (id: string, input: Input & { version: number }) => Promise<Saved>;
+  create: (input: Input, headers?: OnceHeaders) => Promise<Saved>;
+  update: (
+    id: string,
+    input: Input & { version: number },
+    headers?: OnceHeaders,
+  ) => Promise<Saved>;
   remove: (id: string) => Promise<unknown>;
 }
 
@@ -37,9 +42,10 @@ export function staffResource<Saved extends StaffRecordDto, Input>(
   return {
     ...staffSource<Saved>(name),
     get: async (id) => (await apiClient.get<Saved>(`${path}/${id}`)).data,
-    create: async (input) => (await apiClient.post<Saved>(path, input)).data,
-    update: async (id, input) =>
-      (await apiClient.put<Saved>(`${path}/${id}`, input)).data,
+    create: async (input, headers) =>
+      (await apiClient.post<Saved>(path, input, { headers })).data,
+    update: async (id, input, headers) =>
+      (await apiClient.put<Saved>(`${path}/${id}`, input, { headers })).data,
     remove: (id) => apiClient.delete(`${path}/${id}`),
   };
 }

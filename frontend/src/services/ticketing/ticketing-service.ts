@@ -31,7 +31,7 @@ export function itineraryOf(
   return {
     ...itineraryRoutes,
     get: () => itineraryRoutes.get(bookingId),
-    update: (_id, input) => itineraryRoutes.update(bookingId, input),
+    update: (_id, ...edit) => itineraryRoutes.update(bookingId, ...edit),
   };
 }
 

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { mergeEdits } from './merge-edits';
 
 const opened = {
@@ -37,7 +38,7 @@ test('a blank for a null, or keys in another order, is not a change of mine', ()
   });
 });
 
-test('edits to different rows of a list are both kept, unless the rows themselves changed', () => {
+test('rows with ids are merged one by one, and a row that both touched is a clash', () => {
   const list = (...titles: string[]) => ({
     items: titles.map((title, index) => ({ id: `row-${index}`, title })),
   });
@@ -53,4 +54,129 @@ test('edits to different rows of a list are both kept, unless the rows themselve
     values: list('Sail'),
     clashes: ['items'],
   });
+});
+
+const step = (time: string, title: string) => ({
+  day: 1,
+  time,
+  kind: 'activity',
+  title,
+  detail: '',
+});
+const [tea, walk, bath, zoo] = [
+  step('10:00', 'Tea'),
+  step('13:00', 'Walk'),
+  step('17:00', 'Bath'),
+  step('15:00', 'Zoo'),
+];
+const fee = (fromDay: number, percent: number) => ({
+  fromDay,
+  percent,
+  peakPercent: null,
+});
+const leg = (legId: string, extraPerAdult = 0) => ({
+  legId,
+  direction: 'outbound',
+  day: 1,
+  extraPerAdult,
+});
+
+test.each<[string, unknown[], unknown[], unknown[], unknown[]]>([
+  [
+    'different steps edited',
+    [tea, walk],
+    [{ ...tea, title: 'Matcha' }, walk],
+    [tea, { ...walk, time: '14:00' }],
+    [
+      { ...tea, title: 'Matcha' },
+      { ...walk, time: '14:00' },
+    ],
+  ],
+  [
+    'different fields of one step edited',
+    [tea],
+    [{ ...tea, title: 'Matcha' }],
+    [{ ...tea, time: '09:00' }],
+    [step('09:00', 'Matcha')],
+  ],
+  ['a step added by each', [tea], [tea, bath], [tea, zoo], [tea, zoo, bath]],
+  [
+    'the same step added by both',
+    [tea],
+    [tea, bath, zoo],
+    [tea, bath],
+    [tea, bath, zoo],
+  ],
+  [
+    'one step removed and the next edited',
+    [tea, walk],
+    [walk],
+    [tea, { ...walk, title: 'Run' }],
+    [{ ...walk, title: 'Run' }],
+  ],
+  [
+    'different fees edited',
+    [fee(7, 20), fee(1, 50)],
+    [fee(7, 30), fee(1, 50)],
+    [fee(7, 20), fee(2, 50)],
+    [fee(7, 30), fee(2, 50)],
+  ],
+  [
+    'a train repriced and one swapped',
+    [leg('a'), leg('b')],
+    [leg('a', 500), leg('b')],
+    [leg('a'), leg('c')],
+    [leg('a', 500), leg('c')],
+  ],
+  ['a picture added by each', ['a'], ['a', 'b'], ['a', 'c'], ['a', 'c', 'b']],
+  [
+    'a new cover and a picture removed',
+    ['a', 'b', 'c'],
+    ['c', 'a', 'b'],
+    ['a', 'c'],
+    ['c', 'a'],
+  ],
+])('both survive: %s', (_name, opened, mine, theirs, rows) => {
+  expect(
+    mergeEdits({ rows: opened }, { rows: mine }, { rows: theirs }),
+  ).toEqual({ values: { rows }, clashes: [] });
+});
+
+test('whatever two people do to different steps, all of it is kept', () => {
+  const action = fc.constantFrom('keep', 'edit', 'remove', 'add');
+  const plans = fc.array(
+    fc.record({ who: fc.constantFrom('me', 'them'), action }),
+    { maxLength: 8 },
+  );
+  fc.assert(
+    fc.property(plans, (plan) => {
+      const after = (...people: string[]) => ({
+        rows: plan.flatMap(({ who, action }, n) => {
+          const row = {
+            ...step(`0${n}:00`, `Step ${n}`),
+            detail: `About ${n}`,
+          };
+          if (!people.includes(who)) return [row];
+          const added = {
+            ...step(`1${n}:00`, `New ${n}`),
+            detail: `More ${n}`,
+          };
+          return {
+            keep: [row],
+            edit: [{ ...row, title: `Edited ${n}` }],
+            remove: [],
+            add: [row, added],
+          }[action];
+        }),
+      });
+      const { values, clashes } = mergeEdits(
+        after(),
+        after('me'),
+        after('them'),
+      );
+      expect(clashes).toEqual([]);
+      expect(new Set(values.rows)).toEqual(new Set(after('me', 'them').rows));
+    }),
+    { seed: 7 },
+  );
 });

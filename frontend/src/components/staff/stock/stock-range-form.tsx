@@ -12,7 +12,9 @@ import { useTranslation } from 'react-i18next';
 import { useDtoForm } from '../../../hooks/use-dto-form';
 import { useFormat } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
+import { useSendOnce } from '../../../hooks/staff/use-send-once';
 import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
+import { RequestError } from '../../../services/request-error';
 import { saveRange } from '../../../services/staff/staff-catalog-service';
 import { showToast } from '../../../stores/toast.store';
 import { DateField, FormScreen, SwitchField } from '../../ui';
@@ -52,6 +54,7 @@ export function StockRangeForm<
     ...BLANK,
   });
   const { control } = dtoForm;
+  const sendOnce = useSendOnce();
   const field = useLabelled(control, 'range');
   const count = countDates(useWatch({ control }) as WeekdayRange);
 
@@ -59,9 +62,12 @@ export function StockRangeForm<
     range: DateRangeDto,
     allowLeaving: () => void,
   ): Promise<void> => {
-    const counts = await saveRange(stock.resource, range);
-    showToast(t('staff.range.saved', { ...counts }));
+    const { result, isEarlier } = await sendOnce(range, (input, headers) =>
+      saveRange(stock.resource, input, headers),
+    );
     refreshAfterStaffWrite();
+    if (isEarlier) throw new RequestError('first_went_through');
+    showToast(t('staff.range.saved', { ...result }));
     allowLeaving();
     goBack();
   };
