@@ -27,7 +27,7 @@ const EXPECTED: [RegExp, Caller[]][] = [
   ],
   [/^GET \/(price-calendar|transport-comparison|search-suggestions)$/, CALLERS],
   [
-    /^(GET \/auth\/authorize|POST \/auth\/(session|sign-in|code|password)|POST \/payments\/webhook)$/,
+    /^(GET \/auth\/authorize|POST \/auth\/(session|authorize|sign-in|code|password)|POST \/payments\/webhook)$/,
     CALLERS,
   ],
   [/^(GET|POST) \/sandbox\/checkout/, CALLERS],

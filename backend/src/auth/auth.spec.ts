@@ -125,6 +125,34 @@ describe('signing up', () => {
     );
   });
 
+  test('a double tap on Save signs in, and nothing else can use the code again', async () => {
+    const email = newEmail();
+    const form = { email, code: await mailedCode(email), password: PASSWORD };
+    const page = visit();
+    const taps = await Promise.all(
+      Array.from({ length: 6 }, () => page.post('password', form).expect(303)),
+    );
+    await page.redeem(taps[5].headers.location).expect(200);
+    await page
+      .post('password', { ...form, password: 'another password' })
+      .expect(400);
+    await visit().post('password', form).expect(400);
+    await signIn(email).expect(200);
+  });
+
+  test('the address is filled in from the app, and follows to “Forgot your password?”', async () => {
+    await visit({ login_hint: 'hana@example.com' })
+      .open()
+      .expect(200, /value="hana@example.com"/);
+    const { headers } = await visit({ view: 'reset' })
+      .post('authorize', { email: 'Taro@example.com', password: 'secret' })
+      .expect(303);
+    expect(headers.location).not.toContain('secret');
+    await app.guest
+      .get(headers.location)
+      .expect(200, /Reset your password[^]*value="taro@example.com"/);
+  });
+
   test('a short password is refused beside its field, and the code still works', async () => {
     const email = newEmail();
     const code = await mailedCode(email);
@@ -244,7 +272,9 @@ describe('a session', () => {
 
     // As a password reset does.
     await register(await openSession());
-    await app.get(SessionsService).end({ userId: member.id });
+    await app
+      .get(SessionsService)
+      .end({ userId: member.id, reason: 'password_changed' });
     expect(await tokenNow()).toBeNull();
 
     // Someone else signs in on the phone.
@@ -258,8 +288,19 @@ describe('a session', () => {
   test('ends on a reset, with the old password', async () => {
     const email = newEmail();
     const { token } = await signUp(email);
+    const warnings = async () =>
+      (await app.mailTo(email)).filter(({ subject }) =>
+        subject.includes('password was changed'),
+      );
+    expect(await warnings()).toHaveLength(0);
     await signUp(email, 'another password');
-    expect(await refusal(token)).toBe('session_revoked');
+    expect((await app.client(token).get('/me').expect(401)).body).toMatchObject(
+      {
+        code: 'session_revoked',
+        fields: { session: 'password_changed' },
+      },
+    );
+    expect(await warnings()).toHaveLength(1);
     await signIn(email).expect(401);
     await signIn(email, 'another password').expect(200);
   });
@@ -348,10 +389,21 @@ describe('throttling', () => {
     await signIn(known).expect(200);
   });
 
+  test('a reset ends the lockout', async () => {
+    const email = newEmail();
+    await signUp(email);
+    for (let guess = 0; guess < 10; guess++) await signIn(email, 'wrong');
+    await signIn(email).expect(429);
+    await signUp(email, 'another password');
+    await signIn(email, 'another password').expect(200);
+  });
+
   test('mails one address five codes an hour', async () => {
     const email = newEmail();
     for (let turn = 0; turn < 5; turn++) await mailedCode(email);
-    await visit().post('code', { email }).expect(429);
+    await visit()
+      .post('code', { email })
+      .expect(429, /can’t send another code[^]*id="code"/);
     expect(await app.mailTo(email)).toHaveLength(1);
     app.clock.advance(HOUR_MS);
     await visit().post('code', { email }).expect(200);
@@ -359,6 +411,24 @@ describe('throttling', () => {
 });
 
 describe('the profile', () => {
+  test('keeps the notification switches that two phones change at once', async () => {
+    const { http } = await app.signIn();
+    await Promise.all(
+      ['messages', 'reminders', 'bookings'].map((kind) =>
+        http
+          .patch('/me')
+          .send({ notifications: { [kind]: false } })
+          .expect(200),
+      ),
+    );
+    expect((await http.get('/me')).body.notifications).toEqual({
+      bookings: false,
+      messages: false,
+      itinerary: true,
+      reminders: false,
+    });
+  });
+
   test('is taken as people type it', async () => {
     const { http } = await app.signIn();
     await http

@@ -4,6 +4,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   type Locale,
+  type SessionEndReason,
 } from '@travel-booking/contract';
 import { createHmac, randomInt } from 'node:crypto';
 import { invalidInput } from '../common/api-error';
@@ -64,6 +65,8 @@ export interface NewPassword {
   code: string;
   password: string;
   locale: Locale;
+  /** Names one visit to the sign-in page. */
+  visit: string;
 }
 
 /** Passwords and mailed codes. Every answer is the same whether or not an account exists. */
@@ -90,15 +93,17 @@ export class CredentialsService {
     password: string,
     network: string,
   ): Promise<User> {
+    const user = await this.users.findByEmail(email);
+    // Guesses count against one password, so a reset ends the lockout.
+    const guessed = `${email} ${user?.passwordHash}`;
     const counters: [RateLimit, string][] = [
-      [FAILURES_BY_PAIR, `${email} ${network}`],
+      [FAILURES_BY_PAIR, `${guessed} ${network}`],
       [FAILURES_BY_NETWORK, network],
-      [FAILURES_BY_EMAIL, email],
+      [FAILURES_BY_EMAIL, guessed],
     ];
     // Counted first and taken back on success, so that guesses sent together all count.
     for (const [limit, subject] of counters)
       await this.limits.consume(limit, subject);
-    const user = await this.users.findByEmail(email);
     const matches = await passwordMatches(user?.passwordHash, password);
     if (!user || !matches) throw signedOut('wrong_credentials');
     for (const [limit, subject] of counters)
@@ -120,6 +125,7 @@ export class CredentialsService {
       await em.upsert(MailedCode, {
         email,
         codeHash: this.hashCode(email, code),
+        usedIn: null,
         tries: 0,
         expiresAt,
       });
@@ -145,10 +151,11 @@ export class CredentialsService {
     code,
     password,
     locale,
+    visit,
   }: NewPassword): Promise<User> {
     const codeHash = this.hashCode(email, code);
     const tried = await this.db.queryOne<{ matches: boolean }>(
-      `update mailed_code set tries = tries + 1
+      `update mailed_code set tries = tries + (code_hash <> $2)::int
        where email = $1 and expires_at > $3 and tries < ${CODE_TRIES} returning code_hash = $2 as matches`,
       [email, codeHash, this.clock.now()],
     );
@@ -156,15 +163,23 @@ export class CredentialsService {
     if (!tried.matches) throw invalidInput({ code: 'wrong' });
     const passwordHash = await hashPassword(password);
     return this.db.transaction(async (em) => {
-      if ((await em.nativeDelete(MailedCode, { email, codeHash })) === 0)
-        throw invalidInput({ code: 'expired' });
+      const unused = { email, codeHash, usedIn: null };
+      if ((await em.nativeUpdate(MailedCode, unused, { usedIn: visit })) === 0)
+        return this.repeatOf({ email, codeHash, usedIn: visit }, password);
       const known = await this.users.findOrCreateByEmail(email);
+      if (known.passwordHash)
+        await this.mail.queue({
+          to: email,
+          ...SIGN_IN_TEXTS[known.locale as Locale].passwordChangedMail(
+            this.settings.agency.name,
+          ),
+        });
       // Changed first, so that a sign-in under way either ends below or is refused.
       const user = await this.users.update(known.id, {
         passwordHash,
         locale: known.passwordHash ? known.locale : locale,
       });
-      await this.signOutEverywhere(user.id);
+      await this.signOutEverywhere(user.id, 'password_changed');
       return user;
     });
   }
@@ -184,9 +199,30 @@ export class CredentialsService {
     });
   }
 
-  async signOutEverywhere(userId: string): Promise<void> {
+  async eraseFor({ id, email }: Pick<User, 'id' | 'email'>): Promise<void> {
+    await this.db.em.nativeDelete(MailedCode, { email });
+    await this.signOutEverywhere(id, 'erased');
+  }
+
+  /** After a double tap the browser shows only the second answer, which must be the first one's. */
+  private async repeatOf(
+    use: Pick<MailedCode, 'email' | 'codeHash' | 'usedIn'>,
+    password: string,
+  ): Promise<User> {
+    const user =
+      (await this.db.em.count(MailedCode, use)) > 0 &&
+      (await this.users.findByEmail(use.email));
+    if (!user || !(await passwordMatches(user.passwordHash, password)))
+      throw invalidInput({ code: 'expired' });
+    return user;
+  }
+
+  private async signOutEverywhere(
+    userId: string,
+    reason: SessionEndReason,
+  ): Promise<void> {
     await this.authorizationCodes.voidAllOf(userId);
-    await this.sessions.end({ userId });
+    await this.sessions.end({ userId, reason });
   }
 
   private hashCode(email: string, code: string): string {

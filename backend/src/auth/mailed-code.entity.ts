@@ -9,6 +9,11 @@ export class MailedCode {
   @Property({ type: 'text' })
   codeHash!: string;
 
+  /** The PKCE challenge of the visit that used it. That visit alone may repeat its request. */
+  @Property({ type: 'text', nullable: true })
+  usedIn!: string | null;
+
+  /** Wrong guesses. */
   @Property({ type: 'integer' })
   tries!: number;
 

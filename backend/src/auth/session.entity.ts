@@ -1,4 +1,5 @@
 import { Entity, Property } from '@mikro-orm/core';
+import type { SessionEndReason } from '@travel-booking/contract';
 import { References, Row } from '../database/row';
 import { User } from '../users/user.entity';
 
@@ -12,4 +13,7 @@ export class Session extends Row {
 
   @Property({ type: 'boolean' })
   revoked!: boolean;
+
+  @Property({ type: 'text', nullable: true })
+  endReason?: SessionEndReason | null;
 }

@@ -56,7 +56,11 @@ export class SessionsController {
   @Access('signed-in')
   @HttpCode(204)
   signOut(@CurrentActor() actor: SessionActor): Promise<void> {
-    return this.sessions.end({ userId: actor.id, sessionId: actor.sessionId });
+    return this.sessions.end({
+      userId: actor.id,
+      sessionId: actor.sessionId,
+      reason: 'signed_out',
+    });
   }
 
   private byCode(body: CreateSessionDto): Promise<Proof> {

@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
-import { DAY_MS, type SignedOutCode } from '@travel-booking/contract';
+import {
+  DAY_MS,
+  type SessionEndReason,
+  type SignedOutCode,
+} from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
 import type { SessionActor } from '../common/access';
 import { ApiError } from '../common/api-error';
@@ -23,6 +27,7 @@ export const ROLE_CHANGED = 'role-changed';
 export interface SessionsEnded {
   userId: string;
   sessionId?: string;
+  reason: SessionEndReason;
 }
 
 export interface TokenClaims {
@@ -39,8 +44,16 @@ const EXPLANATIONS: Record<SignedOutCode, string> = {
   wrong_credentials: 'The sign-in details are wrong.',
 };
 
-export function signedOut(code: SignedOutCode): ApiError {
-  return new ApiError(401, code, EXPLANATIONS[code]);
+export function signedOut(
+  code: SignedOutCode,
+  reason?: SessionEndReason,
+): ApiError {
+  return new ApiError(
+    401,
+    code,
+    EXPLANATIONS[code],
+    reason && { session: reason },
+  );
 }
 
 @Injectable()
@@ -91,26 +104,29 @@ export class SessionsService {
 
   /** Read on every request, so that a sign-out or a role change counts at once. */
   async actorOf(sessionId: string): Promise<SessionActor> {
-    const found = await this.db.queryOne<SessionActor & { revoked: boolean }>(
-      `select a.id, a.role, a.email, a.locale, s.revoked, s.id as "sessionId", s.expires_at as "sessionExpiresAt"
+    const found = await this.db.queryOne<
+      SessionActor & Pick<Session, 'revoked' | 'endReason'>
+    >(
+      `select a.id, a.role, a.email, a.locale, s.revoked, s.end_reason as "endReason",
+         s.id as "sessionId", s.expires_at as "sessionExpiresAt"
        from session s join account a on a.id = s.user_id where s.id = $1`,
       [sessionId],
     );
     if (!found) throw signedOut('token_expired');
-    const { revoked, ...actor } = found;
-    if (revoked) throw signedOut('session_revoked');
+    const { revoked, endReason, ...actor } = found;
+    if (revoked) throw signedOut('session_revoked', endReason ?? 'signed_out');
     if (actor.sessionExpiresAt <= this.clock.now())
       throw signedOut('token_expired');
     return actor;
   }
 
   end(ended: SessionsEnded): Promise<void> {
-    const { userId, sessionId } = ended;
+    const { userId, sessionId, reason } = ended;
     return this.db.transaction(async (em) => {
       await em.nativeUpdate(
         Session,
         sessionId ? { id: sessionId } : { userId },
-        { revoked: true },
+        { revoked: true, endReason: reason },
       );
       const live = await em.find(Session, {
         userId,

@@ -41,6 +41,11 @@ export class AuthorizeQuery {
   @Text({ max: 100 })
   ui_locales?: string;
 
+  /** Fills in the address. */
+  @Optional()
+  @Email()
+  login_hint?: string;
+
   @Optional()
   @OneOf(SIGN_IN_VIEWS)
   view?: SignInView;

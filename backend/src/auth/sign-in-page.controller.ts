@@ -18,6 +18,7 @@ import {
 } from './sign-in-forms';
 import {
   localeOf,
+  queryString,
   returnAddress,
   SignInPage,
   type SignInStep,
@@ -41,8 +42,22 @@ export class SignInPageController {
       this.page.draw(
         query,
         (query.view ?? 'sign-in') === 'sign-in' ? 'password' : 'email',
+        { email: query.login_hint },
       ),
     );
+  }
+
+  /** Moves between signing in, signing up and resetting, with the address that was typed. */
+  @Post('authorize')
+  switchView(
+    @Req() request: Request,
+    @Res() response: Response,
+  ): Promise<void> {
+    return this.answer(request, response, 'password', async (query) => {
+      const { value } = checkDto(EmailForm, { email: request.body?.email });
+      const next = queryString({ ...query, login_hint: value?.email });
+      return { redirect: `/auth/authorize?${next}` };
+    });
   }
 
   @Post('sign-in')
@@ -75,16 +90,19 @@ export class SignInPageController {
       this.credentials.setPassword({
         ...parseDto(NewPasswordForm, request.body),
         locale: localeOf(query.ui_locales),
+        visit: query.code_challenge,
       }),
     );
   }
 
-  /** `act` gives the next page, or the person to send back to the app. A refusal redraws `step`. */
+  /** `act` gives the next page, its address, or the person to send back to the app. A refusal redraws `step`. */
   private async answer(
     request: Request,
     response: Response,
     step: SignInStep,
-    act: (query: AuthorizeQuery) => Promise<string | User>,
+    act: (
+      query: AuthorizeQuery,
+    ) => Promise<string | { redirect: string } | User>,
   ): Promise<void> {
     const { value: query, fields } = checkDto(AuthorizeQuery, {
       ...request.query,
@@ -107,6 +125,8 @@ export class SignInPageController {
         response.status(200).send(outcome);
         return;
       }
+      if ('redirect' in outcome)
+        return response.redirect(303, outcome.redirect);
       const code = await this.credentials.grantOn(outcome, () =>
         this.authorizationCodes.issue(
           outcome.id,
@@ -117,9 +137,12 @@ export class SignInPageController {
       response.redirect(303, returnAddress(query, { code }));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+      // When no more codes can be sent, the last one still works.
+      const shown =
+        step === 'email' && error.statusCode === 429 ? 'code' : step;
       response
         .status(error.statusCode)
-        .send(this.page.draw(query, step, request.body, error));
+        .send(this.page.draw(query, shown, request.body, error));
     }
   }
 }

@@ -28,6 +28,12 @@ export function localeOf(uiLocales: unknown): Locale {
     : 'en';
 }
 
+export function queryString(query: AuthorizeQuery): string {
+  return new URLSearchParams(
+    Object.entries(query).filter(([, value]) => value),
+  ).toString();
+}
+
 /** The app's own address, with the outcome and its `state` added. */
 export function returnAddress(
   query: AuthorizeQuery,
@@ -51,7 +57,8 @@ function describeProblems(
   return {
     form: {
       wrong_credentials: problems.wrongCredentials,
-      too_many_requests: problems.tooMany,
+      too_many_requests:
+        step === 'code' ? problems.tooManyCodes : problems.tooMany,
     }[code],
     email: fields.email && problems.email,
     password:
@@ -90,9 +97,7 @@ export class SignInPage {
           ? 'reset'
           : 'sign-up';
     const queryFor = (target: SignInView): string =>
-      new URLSearchParams(
-        Object.entries({ ...query, view: target }).filter(([, value]) => value),
-      ).toString();
+      queryString({ ...query, view: target, login_hint: undefined });
     const title = step === 'code' ? texts.checkMail : texts.titles[view];
     const content = page({
       texts,

@@ -4,7 +4,7 @@ import {
   type Locale,
 } from '@travel-booking/contract';
 
-interface CodeMail {
+interface MailText {
   subject: string;
   text: string;
 }
@@ -49,8 +49,14 @@ const english = {
     expiredCode: 'This code no longer works. Send a new one.',
     wrongCredentials: 'The e-mail or password is wrong.',
     tooMany: 'Too many tries. Wait a while and try again.',
+    tooManyCodes:
+      'We can’t send another code for now. Use the one in the newest mail, or try again later.',
   },
-  codeMail: (agency: string, code: string, minutes: number): CodeMail => ({
+  passwordChangedMail: (agency: string): MailText => ({
+    subject: `Your ${agency} password was changed`,
+    text: 'The password of your account has just been changed, and your other devices were signed out.\n\nIf it was not you, someone else can read this mailbox. Secure it, choose “Forgot your password?” in the app, and contact us.',
+  }),
+  codeMail: (agency: string, code: string, minutes: number): MailText => ({
     subject: `Your ${agency} code`,
     text: `Your code is ${code}\n\nIt works for ${minutes} minutes. If you did not ask for it, ignore this mail and nothing changes.`,
   }),
@@ -98,7 +104,13 @@ const japanese: SignInTexts = {
     expiredCode: 'このコードは使えなくなりました。再送信してください。',
     wrongCredentials: 'メールアドレスまたはパスワードが違います。',
     tooMany: '試行回数が上限に達しました。時間をおいてお試しください。',
+    tooManyCodes:
+      '現在、これ以上コードを送信できません。最新のメールのコードを入力するか、時間をおいてお試しください。',
   },
+  passwordChangedMail: (agency) => ({
+    subject: `【${agency}】パスワード変更のお知らせ`,
+    text: 'アカウントのパスワードが変更され、ほかの端末はログアウトされました。\n\nお心当たりがない場合は、このメールアドレスが第三者に使われているおそれがあります。メールの安全をご確認のうえ、アプリの「パスワードをお忘れの方」から再設定し、当社までご連絡ください。',
+  }),
   codeMail: (agency, code, minutes) => ({
     subject: `【${agency}】確認コードのお知らせ`,
     text: `確認コード：${code}\n\n有効期限は${minutes}分です。お心当たりがない場合は、このメールを破棄してください。`,

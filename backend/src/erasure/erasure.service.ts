@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   idRule,
+  isErasedAddress,
   type DeletionRequestDto,
   type DeletionRequestPageDto,
   type SearchPageQueryDto,
@@ -74,6 +75,8 @@ export class ErasureService {
       await this.db.query('select from account where id = $1 for update', [
         userId,
       ]);
+      // A retry, or a second agent.
+      if (isErasedAddress((await this.users.get(userId)).email)) return;
       const request = await this.db.queryOne<RequestRow>(
         `${REQUESTS} and a.id = $1`,
         [userId],
@@ -103,7 +106,7 @@ export class ErasureService {
       await this.messages.eraseFor(userId);
       await this.notices.eraseFor(userId);
       await this.bookings.eraseFor(userId);
-      await this.credentials.signOutEverywhere(userId);
+      await this.credentials.eraseFor(request);
       await this.users.anonymise(userId);
     });
   }

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@travel-booking/contract';
 import { bookingFixtures } from '../../test/support/booking-fixtures';
 import { startTestApp, type TestApp } from '../../test/support/test-app';
+import { NoticesService } from '../notices/notices.service';
 
 let app: TestApp;
 beforeAll(async () => {
@@ -91,12 +92,33 @@ test('erasure waits for the trip to end, then leaves sales figures and nothing t
   app.clock.advance(60 * DAY_MS);
   await app.runJobs();
   await erase().expect(204);
+  await erase().expect(204);
+
+  const reply = await agent.http
+    .post(`/bookings/${booking.id}/messages`)
+    .send({ body: 'Goodbye, Mr Zenigata', clientId: '2' });
+  expect([reply.status, reply.body.code]).toEqual([409, 'member_erased']);
+  const notice = await agent.http
+    .post('/staff/notices')
+    .send({
+      bookingNumber: booking.number,
+      title: 'Mr Zenigata',
+      body: 'Hello',
+    });
+  expect(notice.body.fields).toEqual({ bookingNumber: 'member_erased' });
+  const text = { title: 'Mr Zenigata', body: 'Refunded' };
+  await app.get(NoticesService).send({
+    userId: member.id,
+    kind: 'payment_refunded',
+    text: { en: text, ja: text },
+  });
 
   expect(await tablesHolding(personal)).toEqual([]);
   expect(await app.db.query('select id from barcode')).toEqual([]);
-  expect((await member.http.get('/me').expect(401)).body.code).toBe(
-    'session_revoked',
-  );
+  expect((await member.http.get('/me').expect(401)).body).toMatchObject({
+    code: 'session_revoked',
+    fields: { session: 'erased' },
+  });
   expect((await agent.http.get('/staff/deletion-requests')).body.items).toEqual(
     [],
   );

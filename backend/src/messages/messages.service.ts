@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  MessageDto,
-  MessagePageDto,
-  MessageQueryDto,
-  SendMessageDto,
-  ThreadSide,
+import {
+  isErasedAddress,
+  MINUTE_MS,
+  type MessageDto,
+  type MessagePageDto,
+  type MessageQueryDto,
+  type SendMessageDto,
+  type ThreadSide,
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
 import { BookingAccess } from '../bookings/booking-access';
@@ -14,10 +16,14 @@ import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { cursorNumber, pageSize, readCursor, toPage } from '../common/paging';
 import { Database } from '../database/database';
+import { MailService } from '../mail/mail.service';
 import { NoticesService } from '../notices/notices.service';
 import { RealtimeService } from '../realtime/realtime.service';
+import { memberErased } from '../users/users.service';
 import { SENT_ONCE, type Message } from './message.entity';
-import { replyNotice } from './reply-notice';
+import { replyNotice, replyTopic } from './reply-notice';
+
+const MAILED_IF_UNREAD_MS = 5 * MINUTE_MS;
 
 const COLUMNS = `id, booking_id as "bookingId", seq, sender_id as "senderId", side, client_id as "clientId", body,
   sent_at as "sentAt", read_at as "readAt"`;
@@ -44,6 +50,7 @@ export class MessagesService {
     private readonly access: BookingAccess,
     private readonly realtime: RealtimeService,
     private readonly notices: NoticesService,
+    private readonly mail: MailService,
   ) {}
 
   /** Safe to repeat: a resend gets the message that is already stored. */
@@ -51,6 +58,7 @@ export class MessagesService {
     const booking = await this.access.readable(actor, draft.bookingId);
     try {
       return await this.db.transaction(async () => {
+        await this.requireMember(booking.id);
         const message = await this.append(actor, sideOf(actor, booking), draft);
         await this.realtime.toUserAndAgents(
           booking.userId,
@@ -58,7 +66,13 @@ export class MessagesService {
           message,
         );
         if (message.side === 'agency')
-          await this.notices.send(replyNotice(booking, message));
+          await this.notices.send(
+            replyNotice(
+              booking,
+              message,
+              this.clock.after(MAILED_IF_UNREAD_MS),
+            ),
+          );
         return message;
       });
     } catch (error) {
@@ -98,17 +112,23 @@ export class MessagesService {
         'select from thread where booking_id = $1 for update',
         [bookingId],
       );
-      const changed = await this.db.queryOne<{ unread: number; seq: number }>(
+      const changed = await this.db.queryOne<{
+        unread: number;
+        seq: number;
+        ids: string[];
+      }>(
         `with seen as (
            update message set read_at = $4 where booking_id = $1 and side <> $2 and seq <= $3 and read_at is null
-           returning seq
+           returning id, seq
          )
          update thread set ${by}_unread = ${by}_unread - (select count(*) from seen)
          where booking_id = $1 and exists (select from seen)
-         returning ${by}_unread as unread, (select max(seq) from seen) as seq`,
+         returning ${by}_unread as unread, (select max(seq) from seen) as seq, array(select id::text from seen) as ids`,
         [bookingId, by, seq, now],
       );
       if (!changed) return;
+      if (by === 'member')
+        await this.mail.withdraw(changed.ids.map(replyTopic));
       if (by === 'member' && changed.unread === 0)
         await this.notices.markRepliesRead(actor.id, bookingId);
       await this.realtime.toUserAndAgents(booking.userId, 'thread.read', {
@@ -128,6 +148,15 @@ export class MessagesService {
        delete from message where booking_id in (select id from theirs)`,
       [userId],
     );
+  }
+
+  /** The locks make an erasure wait for this message and take it too, or finish first. */
+  private async requireMember(bookingId: string): Promise<void> {
+    const [{ email }] = await this.db.query<{ email: string }>(
+      'select a.email from booking b join account a on a.id = b.user_id where b.id = $1 for key share',
+      [bookingId],
+    );
+    if (isErasedAddress(email)) throw memberErased();
   }
 
   /** The thread's row stays locked until commit, so `seq` has no gaps and follows the order of commit. */

@@ -4,9 +4,13 @@ import type { OutgoingNotice } from '../notices/notices.service';
 
 export const EXCERPT_LENGTH = 120;
 
+export const replyTopic = (messageId: string): string => `reply:${messageId}`;
+
+/** The whole reply is mailed at `mailAt`, unless it has been read by then. */
 export function replyNotice(
   { id, userId, product }: Booking,
   message: MessageDto,
+  mailAt: Date,
 ): OutgoingNotice {
   const characters = [...message.body];
   const body =
@@ -17,6 +21,11 @@ export function replyNotice(
     userId,
     bookingId: id,
     kind: 'agent_message',
+    mail: {
+      sendAt: mailAt,
+      topic: replyTopic(message.id),
+      text: { en: message.body, ja: message.body },
+    },
     text: {
       en: {
         title: `New message about your ${product.destinationName} trip`,

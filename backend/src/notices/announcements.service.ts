@@ -50,6 +50,18 @@ const sentFields: SqlFields<AnnouncementDto> = {
 const SELECT_SENT = `select ${jsonObject(sentFields)} as sent
   from announcement sent left join account on account.id = sent.only_user_id`;
 
+function isSameRequest(
+  sent: AnnouncementDto,
+  { title, body, bookingNumber, departureId, email }: SendAnnouncementDto,
+): boolean {
+  return (
+    sent.title === title &&
+    sent.body === body &&
+    (sent.bookingNumber ?? sent.departure?.id ?? sent.email) ===
+      (bookingNumber ?? departureId ?? email)
+  );
+}
+
 @Injectable()
 export class AnnouncementsService {
   constructor(
@@ -64,7 +76,7 @@ export class AnnouncementsService {
     return this.db.transaction(async (em) => {
       await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [id]);
       const repeated = await this.find(id);
-      if (repeated?.title === title && repeated.body === body) return repeated;
+      if (repeated && isSameRequest(repeated, request)) return repeated;
       if (repeated)
         throw new ApiError(
           409,
@@ -81,8 +93,14 @@ export class AnnouncementsService {
         );
       }
       const text = { en: { title, body }, ja: { title, body } };
-      for (const recipient of recipients)
-        await this.notices.send({ ...recipient, kind: 'announcement', text });
+      for (const { userId, bookingId, contacts } of recipients)
+        await this.notices.send({
+          userId,
+          bookingId,
+          kind: 'announcement',
+          text,
+          mail: { alsoTo: contacts },
+        });
 
       const { bookingNumber = null, departureId = null } = request;
       em.create(Announcement, {

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   dateRule,
   idRule,
+  isErasedAddress,
   type AudienceQueryDto,
   type BookedDepartureDto,
   type BookedDeparturePageDto,
@@ -21,17 +22,22 @@ export interface Recipient {
   userId: string;
   /** The trip that a tap on the notice opens. */
   bookingId: string | null;
+  email: string;
+  /** Of all the member's bookings in the audience. */
+  contacts: string[];
 }
 
 const IS_TRAVELLING = `status in ('confirmed', 'in_travel')`;
 
+const holdersOf = (bookings: string): string =>
+  `select a.id as "userId", a.email, (array_agg(b.id order by b.created_at))[1] as "bookingId",
+     array_agg(coalesce(b.contact_email, a.email)) as contacts
+   from booking b join account a on a.id = b.user_id where ${bookings} group by a.id`;
+
 const RECIPIENTS: Record<keyof AudienceQueryDto, string> = {
-  bookingNumber:
-    'select user_id as "userId", id as "bookingId" from booking where number = $1',
-  email:
-    'select id as "userId", null as "bookingId" from account where email = $1',
-  departureId: `select distinct on (user_id) user_id as "userId", id as "bookingId" from booking
-    where departure_id = $1 and ${IS_TRAVELLING} order by user_id, created_at`,
+  bookingNumber: holdersOf('number = $1'),
+  email: `select id as "userId", email, null as "bookingId", array[email] as contacts from account where email = $1`,
+  departureId: holdersOf(`departure_id = $1 and ${IS_TRAVELLING}`),
 };
 
 const TARGETS = Object.keys(RECIPIENTS) as (keyof AudienceQueryDto)[];
@@ -54,6 +60,8 @@ export class Audiences {
     ]);
     if (recipients.length === 0)
       throw invalidInput({ [target]: 'no_recipient' });
+    if (recipients.some(({ email }) => isErasedAddress(email)))
+      throw invalidInput({ [target]: 'member_erased' });
     return recipients;
   }
 

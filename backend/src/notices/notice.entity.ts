@@ -45,7 +45,7 @@ export class Notice extends Row {
   @Property({ type: 'boolean' })
   pushed!: boolean;
 
-  @Property({ type: 'timestamptz' })
+  @Property({ type: 'timestamptz', index: true })
   sentAt!: Date;
 
   @Property({ type: 'timestamptz', nullable: true })

@@ -5,6 +5,7 @@ import { AnnouncementsService } from './announcements.service';
 import { Audiences } from './audiences';
 import { NoticesController } from './notices.controller';
 import { NoticesService } from './notices.service';
+import { OldNotices } from './old-notices';
 import { LocalPushGateway, PushGateway } from './push-gateway';
 import { Reminders } from './reminders';
 import { StaffNoticesController } from './staff-notices.controller';
@@ -17,6 +18,7 @@ import { StaffNoticesController } from './staff-notices.controller';
     AnnouncementsService,
     Audiences,
     Reminders,
+    OldNotices,
     { provide: PushGateway, useClass: LocalPushGateway },
   ],
   exports: [NoticesService],

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  erasedAddress,
   idRule,
   localized,
   type Locale,
@@ -14,11 +15,13 @@ import { randomUUID } from 'node:crypto';
 import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
+import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
 import { MailService, type OutgoingMail } from '../mail/mail.service';
 import { RealtimeService } from '../realtime/realtime.service';
 import { Announcement } from './announcement.entity';
+import { mailFooter } from './mail-footer';
 import { Notice } from './notice.entity';
 import { PushGateway } from './push-gateway';
 
@@ -31,6 +34,8 @@ export interface OutgoingNotice {
   mail?: Pick<OutgoingMail, 'attachments' | 'sendAt' | 'topic'> & {
     /** For a booking whose contact address is not stored yet. */
     to?: string | null;
+    /** The contact addresses of the member's other bookings that it concerns. */
+    alsoTo?: string[];
     /** In place of the notice's body. */
     text?: Record<Locale, string>;
   };
@@ -40,6 +45,7 @@ export interface OutgoingNotice {
 
 interface Recipient {
   email: string;
+  bookingNumber: string | null;
   locale: Locale;
   pushToken: string | null;
   notifications: NotificationSettingsDto;
@@ -58,7 +64,7 @@ const DELIVERY: Record<NoticeKind, Delivery> = {
   announcement: { setting: 'bookings', mailed: 'if-wanted' },
   itinerary_changed: { setting: 'itinerary', mailed: 'if-wanted' },
   ticket_issued: { setting: 'itinerary', mailed: 'always' },
-  agent_message: { setting: 'messages', mailed: 'never' },
+  agent_message: { setting: 'messages', mailed: 'if-wanted' },
   reminder: { setting: 'reminders', mailed: 'never' },
 };
 
@@ -80,33 +86,28 @@ export class NoticesService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly settings: Settings,
     private readonly mail: MailService,
     private readonly realtime: RealtimeService,
     private readonly gateway: PushGateway,
   ) {}
 
-  /** Writes the notice in the open transaction, and announces it on commit. */
+  /** Writes the notice in the open transaction, and announces it on commit. An erased member gets none. */
   send(notice: OutgoingNotice): Promise<void> {
-    const {
-      userId,
-      bookingId = null,
-      kind,
-      text,
-      mail = {},
-      dedupeKey = null,
-    } = notice;
+    const { userId, bookingId = null, kind, text, dedupeKey = null } = notice;
     const id = randomUUID();
     return this.db.transaction(async () => {
       const recipient = await this.db.queryOne<Recipient>(
         `with stored as (
            insert into notice (id, user_id, booking_id, kind, title, body, title_ja, body_ja, dedupe_key, pushed, sent_at)
-           values ($1, $2, $3, $4, $5, $6, nullif($7, $5::text), nullif($8, $6::text), $9, false, $10)
+           select $1, id, $3, $4, $5, $6, nullif($7, $5::text), nullif($8, $6::text), $9, false, $10
+           from account where id = $2 and email <> $11
            on conflict do nothing
            returning user_id
          )
-         select coalesce((select contact_email from booking where id = $3), a.email) as email,
+         select coalesce(b.contact_email, a.email) as email, b.number as "bookingNumber",
            a.locale, a.push_token as "pushToken", a.notifications
-         from stored join account a on a.id = user_id`,
+         from stored join account a on a.id = stored.user_id left join booking b on b.id = $3`,
         [
           id,
           userId,
@@ -118,22 +119,18 @@ export class NoticesService {
           text.ja.body,
           dedupeKey,
           this.clock.now(),
+          erasedAddress(userId),
         ],
       );
       if (!recipient) return;
-      const { email, locale, pushToken, notifications } = recipient;
+      const { locale, pushToken, notifications } = recipient;
       const { title, body } = text[locale];
       const { setting, mailed } = DELIVERY[kind];
       const isWanted = notifications[setting];
       if (isWanted)
         await this.gateway.push({ noticeId: id, pushToken, title, body });
       if (mailed === 'always' || (mailed === 'if-wanted' && isWanted))
-        await this.mail.queue({
-          ...mail,
-          to: mail.to ?? email,
-          subject: title,
-          text: mail.text?.[locale] ?? body,
-        });
+        await this.queueMail(notice, recipient);
       await this.realtime.toUser(userId, 'notice.new', { id, kind, bookingId });
     });
   }
@@ -178,6 +175,25 @@ export class NoticesService {
   async eraseFor(userId: string): Promise<void> {
     await this.db.em.nativeDelete(Notice, { userId });
     await this.db.em.nativeDelete(Announcement, { onlyUserId: userId });
+  }
+
+  private async queueMail(
+    { kind, text, bookingId = null, mail = {} }: OutgoingNotice,
+    { email, bookingNumber, locale }: Recipient,
+  ): Promise<void> {
+    const { title, body } = text[locale];
+    const footer = mailFooter(
+      this.settings,
+      { kind, bookingId, bookingNumber },
+      locale,
+    );
+    for (const to of new Set([mail.to ?? email, ...(mail.alsoTo ?? [])]))
+      await this.mail.queue({
+        ...mail,
+        to,
+        subject: title,
+        text: `${mail.text?.[locale] ?? body}\n\n${footer}`,
+      });
   }
 
   private markReadWhere(which: {

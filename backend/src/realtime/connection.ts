@@ -2,6 +2,7 @@ import {
   SOCKET_CLOSE,
   SOCKET_LIMITS,
   type ServerEvents,
+  type SessionEndReason,
   type SignedOutCode,
 } from '@travel-booking/contract';
 import { WebSocket } from 'ws';
@@ -81,7 +82,8 @@ export class Connection {
     );
   }
 
-  signOut(code: SignedOutCode): void {
+  signOut(code: SignedOutCode, reason?: SessionEndReason): void {
+    if (reason) this.send('session.ended', { reason });
     this.close(SOCKET_CLOSE.signedOut, code);
   }
 

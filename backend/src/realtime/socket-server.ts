@@ -12,6 +12,7 @@ import {
   type ClientEvents,
   type Frame,
   type ServerEvents,
+  type SessionEndReason,
   type SignedOutCode,
 } from '@travel-booking/contract';
 import type { Server } from 'node:http';
@@ -184,7 +185,11 @@ export class SocketServer
       return connection.close(SOCKET_CLOSE.reconnect, 'unavailable');
     }
     const { statusCode, code, message, fields } = error;
-    if (statusCode === 401) return connection.signOut(code as SignedOutCode);
+    if (statusCode === 401)
+      return connection.signOut(
+        code as SignedOutCode,
+        fields?.session as SessionEndReason | undefined,
+      );
     if (!connection.actor) return connection.signOut('sign_in_required');
     connection.send('error', {
       statusCode,
@@ -195,10 +200,10 @@ export class SocketServer
     });
   }
 
-  private signOut({ userId, sessionId }: SessionsEnded): void {
+  private signOut({ userId, sessionId, reason }: SessionsEnded): void {
     for (const connection of this.signedIn.of(userId)) {
       if (!sessionId || connection.actor?.sessionId === sessionId)
-        connection.signOut('session_revoked');
+        connection.signOut('session_revoked', reason);
     }
   }
 

@@ -60,6 +60,9 @@ describe('a session’s end', () => {
     const other = await signedInSocket(app.url, otherToken);
 
     await member.http.delete('/auth/session');
+    expect(await socket.next('session.ended')).toEqual({
+      reason: 'signed_out',
+    });
     expect(await socket.closed).toEqual(signedOut('session_revoked'));
     await expect(signedInSocket(app.url, member.token)).rejects.toThrow(
       'session_revoked',

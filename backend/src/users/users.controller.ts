@@ -14,16 +14,12 @@ import {
   type Actor,
   type SessionActor,
 } from '../common/access';
-import { Clock } from '../common/clock';
 import { toUserDto, UsersService } from './users.service';
 
 @Controller('me')
 @Access('signed-in')
 export class UsersController {
-  constructor(
-    private readonly users: UsersService,
-    private readonly clock: Clock,
-  ) {}
+  constructor(private readonly users: UsersService) {}
 
   @Get()
   async profile(@CurrentActor() actor: Actor): Promise<UserDto> {
@@ -44,11 +40,7 @@ export class UsersController {
   @Post('deletion-request')
   @HttpCode(200)
   async requestDeletion(@CurrentActor() actor: Actor): Promise<UserDto> {
-    return toUserDto(
-      await this.users.update(actor.id, {
-        deletionRequestedAt: this.clock.now(),
-      }),
-    );
+    return toUserDto(await this.users.requestDeletion(actor.id));
   }
 
   @Delete('deletion-request')

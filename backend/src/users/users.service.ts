@@ -1,5 +1,8 @@
+import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import {
+  erasedAddress,
+  isErasedAddress,
   isLatinName,
   isPastDate,
   joinLatinName,
@@ -8,13 +11,17 @@ import {
   type UserDto,
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
-import { invalidInput, notFound } from '../common/api-error';
+import { ApiError, invalidInput, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
 import { User } from './user.entity';
 
 const NO_PUSH = { pushToken: null, pushSessionId: null };
+
+export function memberErased(): ApiError {
+  return new ApiError(409, 'member_erased', 'This member’s data was erased.');
+}
 
 export function toUserDto(user: User): UserDto {
   return {
@@ -69,6 +76,7 @@ export class UsersService {
   /** A new account has no password: nobody can enter it until the address is proved. */
   findOrCreateByEmail(email: string): Promise<Readonly<User>> {
     return this.db.transaction(async (em) => {
+      if (isErasedAddress(email)) throw memberErased();
       const known = await this.findByEmail(email);
       if (known) return known;
       await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [
@@ -86,7 +94,7 @@ export class UsersService {
 
   updateProfile(
     id: string,
-    { givenNameLatin, ...changes }: UpdateProfileDto,
+    { givenNameLatin, notifications, ...changes }: UpdateProfileDto,
     sessionId: string | null = null,
   ): Promise<User> {
     if (changes.birthDate && !isPastDate(changes.birthDate, this.clock.now())) {
@@ -99,13 +107,29 @@ export class UsersService {
       // The phone's last user may have signed out where the server couldn't be told.
       if (pushToken)
         await em.nativeUpdate(User, { pushToken, id: { $ne: id } }, NO_PUSH);
-      const user = em.assign(await em.findOneOrFail(User, id), changes, {
+      const user = em.assign(await this.lock(id), changes, {
         ignoreUndefined: true,
       });
+      const switched = Object.entries(notifications ?? {}).filter(
+        ([, isOn]) => typeof isOn === 'boolean',
+      );
+      user.notifications = {
+        ...user.notifications,
+        ...Object.fromEntries(switched),
+      };
       if (pushToken !== undefined) user.pushSessionId = sessionId;
       user.familyNameLatin =
         user.nameLatin &&
         splitLatinName(user.nameLatin, user.familyNameLatin).family;
+      return user;
+    });
+  }
+
+  /** Asking again keeps the first request's place in the queue. */
+  requestDeletion(id: string): Promise<User> {
+    return this.db.transaction(async () => {
+      const user = await this.lock(id);
+      user.deletionRequestedAt ??= this.clock.now();
       return user;
     });
   }
@@ -122,7 +146,7 @@ export class UsersService {
   /** Leaves an account that names nobody and that nobody can enter. */
   async anonymise(id: string): Promise<void> {
     await this.db.em.nativeUpdate(User, id, {
-      email: `erased-${id}@erased.invalid`,
+      email: erasedAddress(id),
       authId: randomUUID(),
       role: 'member',
       passwordHash: null,
@@ -146,5 +170,14 @@ export class UsersService {
     return this.db.transaction(async (em) =>
       Object.assign(await em.findOneOrFail(User, id), changes),
     );
+  }
+
+  /** For a member's own changes, so that one that an erasure overtakes stores nothing. */
+  private async lock(id: string): Promise<User> {
+    const user = await this.db.em.findOneOrFail(User, id, {
+      lockMode: LockMode.PESSIMISTIC_WRITE,
+    });
+    if (isErasedAddress(user.email)) throw memberErased();
+    return user;
   }
 }

@@ -12,19 +12,31 @@ import {
 import { LOCALES, type Locale } from '../common/locale';
 import type { Role } from './roles';
 
-/** Which notices raise a push. All of them are listed in the app regardless. */
+/** Which notices raise a push and are mailed. All of them are listed in the app regardless. */
 export class NotificationSettingsDto {
-  @Flag()
   bookings!: boolean;
-
-  @Flag()
   messages!: boolean;
-
-  @Flag()
   itinerary!: boolean;
-
-  @Flag()
   reminders!: boolean;
+}
+
+/** A switch that is left out stays as it is. */
+export class NotificationChangesDto implements Partial<NotificationSettingsDto> {
+  @Optional()
+  @Flag()
+  bookings?: boolean;
+
+  @Optional()
+  @Flag()
+  messages?: boolean;
+
+  @Optional()
+  @Flag()
+  itinerary?: boolean;
+
+  @Optional()
+  @Flag()
+  reminders?: boolean;
 }
 
 export class UserDto {
@@ -81,6 +93,6 @@ export class UpdateProfileDto {
   pushToken?: string | null;
 
   @Optional()
-  @Nested(() => NotificationSettingsDto)
-  notifications?: NotificationSettingsDto;
+  @Nested(() => NotificationChangesDto)
+  notifications?: NotificationChangesDto;
 }

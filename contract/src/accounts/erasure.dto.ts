@@ -15,3 +15,12 @@ export class DeletionRequestPageDto implements Page<DeletionRequestDto> {
   items!: DeletionRequestDto[];
   nextCursor!: string | null;
 }
+
+const ERASED_DOMAIN = '@erased.invalid';
+
+/** Stands in for an erased member's address. Nothing can be mailed to it. */
+export const erasedAddress = (userId: string): string =>
+  `erased-${userId}${ERASED_DOMAIN}`;
+
+export const isErasedAddress = (email: string): boolean =>
+  email.endsWith(ERASED_DOMAIN);

@@ -7,3 +7,6 @@ export type SignedOutCode =
   | 'token_expired'
   | 'session_revoked'
   | 'wrong_credentials';
+
+/** Why a session was revoked: `fields.session` of the 401. */
+export type SessionEndReason = 'signed_out' | 'password_changed' | 'erased';

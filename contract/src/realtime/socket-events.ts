@@ -1,3 +1,4 @@
+import type { SessionEndReason } from '../accounts/roles';
 import type { ErrorDto } from '../common/common.dto';
 import { Text } from '../common/fields';
 import type { MessageDto, SendMessageDto, ThreadSide } from '../messages';
@@ -38,6 +39,8 @@ export interface ClientEvents {
 export interface ServerEvents {
   /** From here on no event is missed while the socket stays open. */
   'session.ready': { userId: string };
+  /** Just before a revoked session's socket is closed. */
+  'session.ended': { reason: SessionEndReason };
   heartbeat: Record<string, never>;
   'message.new': MessageDto;
   /** To the sending socket alone: the stored message, with its `clientId` and `id`. */

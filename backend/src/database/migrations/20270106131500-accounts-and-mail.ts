@@ -13,5 +13,8 @@ export class AccountsAndMail extends Migration {
     );
     this.addSql(`alter table "mail" alter column "expires_at" set not null`);
     this.addSql(`create index "mail_topic_index" on "mail" ("topic")`);
+    this.addSql(`alter table "session" add column "end_reason" text null`);
+    this.addSql(`alter table "mailed_code" add column "used_in" text null`);
+    this.addSql(`create index "notice_sent_at_index" on "notice" ("sent_at")`);
   }
 }

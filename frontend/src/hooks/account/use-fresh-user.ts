@@ -5,7 +5,7 @@ import { fetchMe } from '../../services/session-service';
 import { setUser, useSession } from '../../stores/session.store';
 
 /** Keeps the saved profile and role in step with the server. */
-export function useFreshUser(): void {
+export function useFreshUser({ staleTime = 5 * MINUTE_MS } = {}): void {
   const userId = useSession((session) =>
     session.token ? session.user?.id : undefined,
   );
@@ -13,7 +13,7 @@ export function useFreshUser(): void {
     queryKey: ['me', userId],
     queryFn: fetchMe,
     enabled: Boolean(userId),
-    staleTime: 5 * MINUTE_MS,
+    staleTime,
   });
   useEffect(() => {
     if (data && data.id === useSession.getState().user?.id) setUser(data);

@@ -1,6 +1,7 @@
 export const account = {
   welcome: 'Welcome',
   roles: { member: 'Member', agent: 'Agent', editor: 'Editor' },
+  erased: 'Erased member',
   console: 'Staff console',
   notices: 'Notices',
   unread: '{{unread}} unread',
@@ -20,7 +21,7 @@ export const account = {
   },
   notifications: {
     title: 'Notification settings',
-    lead: 'Choose what this app alerts you to. Everything still appears under Notices.',
+    lead: 'Choose what we alert and e-mail you about. Everything still appears under Notices, and confirmations, refunds and tickets are always e-mailed.',
     bookings: 'Bookings and payments',
     bookingsHint: 'Confirmations, cancellations, refunds and travel updates',
     messages: 'Messages',
@@ -59,14 +60,17 @@ export const account = {
     confirmMessage: 'Personal details are erased for good. Sales figures stay.',
     erase: 'Erase',
     erased: 'The member’s data is erased',
+    withdrawn: 'The member has withdrawn the request. Nothing was erased.',
   },
   crash: {
     title: 'Something went wrong',
     message: 'Your bookings and saved tickets are safe.',
   },
   errors: {
+    member_erased:
+      'This member’s data was erased, so they can’t be written to.',
     trip_ahead: 'This member still has a trip ahead, so the data must stay.',
     refund_owed: 'This member is still owed a refund, so the data must stay.',
   },
-  problems: {},
+  problems: { member_erased: 'This member’s data was erased.' },
 };

@@ -59,7 +59,8 @@ export const messages = {
     waiting: 'Unanswered since {{time}}',
     close: 'No reply needed',
     openBooking: 'Open booking',
-    startHint: 'The member is notified of what you write here.',
+    startHint:
+      'The member is notified of what you write here, and gets it by e-mail if it stays unread for five minutes.',
   },
   composer: {
     title: 'Send a notice',
@@ -85,13 +86,16 @@ export const messages = {
     recipients_one: '{{count}} member',
     recipients_other: '{{count}} members',
     confirm: 'Send to {{recipients}}?',
-    confirmHint: 'A notice can’t be taken back.',
+    confirmHint:
+      'It appears in the app and is e-mailed, unless the member has switched that off. It can’t be taken back.',
     send: 'Send',
     sent: 'Sent to {{recipients}}',
     sentTo: 'To: {{audience}}',
     sentBy: 'Sent by {{who}}, {{when}}',
   },
   errors: {
+    earlier_notice_sent:
+      'Your earlier try was sent, without these changes. Check Sent notices, and send again only if they need this one too.',
     audience_changed:
       'The number of members has just changed. Review it and send again.',
     thread_moved: 'Another message has just arrived. Read it first.',

@@ -3,6 +3,7 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   welcome: 'ようこそ',
   roles: { member: '会員', agent: '予約担当', editor: '編集担当' },
+  erased: '削除済みの会員',
   console: 'スタッフコンソール',
   notices: 'お知らせ',
   unread: '未読{{unread}}件',
@@ -22,7 +23,7 @@ export const account: typeof english = {
   },
   notifications: {
     title: '通知設定',
-    lead: '通知する内容を選べます。オフにしても「お知らせ」には表示されます。',
+    lead: '通知やメールで受け取る内容を選べます。オフにしても「お知らせ」には表示され、予約の確定・取消・返金・チケットのメールは必ず届きます。',
     bookings: '予約・お支払い',
     bookingsHint: '予約の確定、取消、返金、ご旅行のご案内',
     messages: 'メッセージ',
@@ -61,14 +62,16 @@ export const account: typeof english = {
     confirmMessage: '個人情報は完全に削除されます。売上の記録は残ります。',
     erase: '削除する',
     erased: '会員のデータを削除しました',
+    withdrawn: '会員が申請を取り下げたため、削除していません。',
   },
   crash: {
     title: '問題が発生しました',
     message: 'ご予約とチケットに影響はありません。',
   },
   errors: {
+    member_erased: 'この会員のデータは削除済みのため、連絡できません。',
     trip_ahead: 'これからの旅行があるため、まだ削除できません。',
     refund_owed: '返金が完了していないため、まだ削除できません。',
   },
-  problems: {},
+  problems: { member_erased: 'この会員のデータは削除済みです。' },
 };

@@ -66,7 +66,8 @@ export const messages: typeof english = {
     waiting: '未返信（{{time}}から）',
     close: '返信不要にする',
     openBooking: '予約を開く',
-    startHint: '送信すると会員に通知されます。',
+    startHint:
+      '送信すると会員に通知され、5分間未読の場合はメールでも届きます。',
   },
   composer: {
     title: 'お知らせを送る',
@@ -92,13 +93,16 @@ export const messages: typeof english = {
     recipients_one: '会員{{count}}名',
     recipients_other: '会員{{count}}名',
     confirm: '{{recipients}}に送信しますか？',
-    confirmHint: '送信後は取り消せません。',
+    confirmHint:
+      'アプリとメールで届きます（通知をオフにしている会員はアプリのみ）。送信後は取り消せません。',
     send: '送信',
     sent: '{{recipients}}に送信しました',
     sentTo: '送信先：{{audience}}',
     sentBy: '送信者：{{who}}（{{when}}）',
   },
   errors: {
+    earlier_notice_sent:
+      '変更前の内容がすでに送信されています。「送信済みのお知らせ」を確認し、必要な場合のみ再度送信してください。',
     audience_changed:
       '対象の人数が変わりました。確認して、もう一度送信してください。',
     thread_moved: '新しいメッセージが届きました。先にご確認ください。',

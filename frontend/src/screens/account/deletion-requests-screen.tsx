@@ -8,6 +8,7 @@ import { useFormat } from '../../hooks/use-format';
 import { refreshAfterStaffWrite } from '../../hooks/staff/use-staff-records';
 import { eraseMember } from '../../services/account/account-service';
 import { errorText } from '../../services/error-text';
+import { hasErrorCode } from '../../services/request-error';
 import { staffSource } from '../../services/staff/staff-service';
 import { showToast } from '../../stores/toast.store';
 
@@ -23,7 +24,12 @@ function RequestRow({
   const erase = useMutation({
     mutationFn: eraseMember,
     onSuccess: () => showToast(t('account.requests.erased')),
-    onError: (error) => showToast(errorText(error)),
+    onError: (error) =>
+      showToast(
+        hasErrorCode(error, 'not_found')
+          ? t('account.requests.withdrawn')
+          : errorText(error),
+      ),
     onSettled: refreshAfterStaffWrite,
   });
   const obstacle =

@@ -10,6 +10,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useAccountChange } from '../../hooks/account/use-account';
+import { useFreshUser } from '../../hooks/account/use-fresh-user';
 import { useFormat } from '../../hooks/use-format';
 import {
   requestDeletion,
@@ -23,9 +24,11 @@ export function DeletionScreen(): ReactElement {
   const requestedAt = useSession(
     (session) => session.user?.deletionRequestedAt,
   );
-  const change = useAccountChange(
-    requestedAt ? withdrawDeletionRequest : requestDeletion,
-  );
+  useFreshUser({ staleTime: 0 });
+  const asking = useAccountChange(requestDeletion);
+  const withdrawing = useAccountChange(withdrawDeletionRequest);
+  // A failure no longer shows once the account says that the change went through.
+  const change = requestedAt ? withdrawing : asking;
 
   const request = async (): Promise<void> => {
     const agreed = await confirm({
@@ -34,7 +37,7 @@ export function DeletionScreen(): ReactElement {
       confirmLabel: t('account.deletion.send'),
       destructive: true,
     });
-    if (agreed) change.mutate();
+    if (agreed) asking.mutate();
   };
 
   return (

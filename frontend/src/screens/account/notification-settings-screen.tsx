@@ -9,7 +9,11 @@ import {
   SwitchRow,
   Text,
 } from '../../components/ui';
-import { useAccountChange } from '../../hooks/account/use-account';
+import {
+  useAccountChange,
+  useSwitchesUnderWay,
+} from '../../hooks/account/use-account';
+import { useFreshUser } from '../../hooks/account/use-fresh-user';
 import { updateMe } from '../../services/session-service';
 import { useSession } from '../../stores/session.store';
 
@@ -23,8 +27,10 @@ const KINDS: (keyof NotificationSettingsDto)[] = [
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const saved = useSession((session) => session.user?.notifications);
+  useFreshUser({ staleTime: 0 });
+  const underWay = useSwitchesUnderWay();
   const change = useAccountChange(updateMe);
-  const shown = change.isPending ? change.variables.notifications : saved;
+  const shown = saved && { ...saved, ...underWay };
   return (
     <Screen title={t('account.notifications.title')}>
       <Text color="secondaryText">{t('account.notifications.lead')}</Text>
@@ -39,7 +45,7 @@ export function NotificationSettingsScreen(): ReactElement {
               hint={t(`account.notifications.${kind}Hint`)}
               value={shown[kind]}
               onChange={(on) =>
-                change.mutate({ notifications: { ...shown, [kind]: on } })
+                change.mutate({ notifications: { [kind]: on } })
               }
             />
           ))}

@@ -48,14 +48,34 @@ function checkProfile(input: UpdateProfileDto): Checked<UpdateProfileDto> {
     : checked;
 }
 
+const SAVED_TOGETHER: (keyof UpdateProfileDto)[][] = [
+  ['familyNameLatin', 'givenNameLatin'],
+  ['nameLocal'],
+  ['birthDate'],
+  ['phone'],
+];
+
+/** Leaves out what was not edited here, since another phone may have changed it. */
+function editedOnly(
+  values: UpdateProfileDto,
+  isEdited: (field: keyof UpdateProfileDto) => boolean,
+): UpdateProfileDto {
+  const edited = SAVED_TOGETHER.filter((fields) => fields.some(isEdited));
+  return Object.fromEntries(
+    edited.flat().map((field) => [field, values[field]]),
+  );
+}
+
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useSession((session) => session.user);
   const dtoForm = useCheckedForm(checkProfile, formValues(user));
   const { form, control } = dtoForm;
 
-  const save = async (changes: UpdateProfileDto): Promise<void> => {
-    const saved = await updateMe(changes);
+  const save = async (values: UpdateProfileDto): Promise<void> => {
+    const saved = await updateMe(
+      editedOnly(values, (field) => form.getFieldState(field).isDirty),
+    );
     rememberAccount(saved);
     form.reset(formValues(saved));
     showToast(t('common.saved'));

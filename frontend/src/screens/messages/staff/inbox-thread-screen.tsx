@@ -1,12 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { type InboxThreadDto, localized } from '@travel-booking/contract';
+import {
+  type InboxThreadDto,
+  isErasedAddress,
+  localized,
+} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConversationFrame } from '../../../components/messages/conversation-frame';
 import { useBookingLine } from '../../../components/messages/thread-row';
-import { Button, Column, Row, Text } from '../../../components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Row,
+  Screen,
+  Text,
+} from '../../../components/ui';
 import { useConversation } from '../../../hooks/messages/use-conversation';
 import { useFormat, useLocale } from '../../../hooks/use-format';
 import { useParams } from '../../../hooks/use-navigation';
@@ -82,6 +93,15 @@ export function InboxThreadScreen(): ReactElement {
   const conversation = useConversation(bookingId, 'agency');
   const memberName =
     thread?.memberName ?? thread?.memberEmail ?? t('messages.title');
+  if (thread && isErasedAddress(thread.memberEmail))
+    return (
+      <Screen title={t('account.erased')}>
+        <EmptyState
+          icon="shield-account-outline"
+          title={t('account.errors.member_erased')}
+        />
+      </Screen>
+    );
   return (
     <ConversationFrame
       bookingId={bookingId}

@@ -24,7 +24,7 @@ import { useDtoForm } from '../../../hooks/use-dto-form';
 import { useFormat, useLocale } from '../../../hooks/use-format';
 import { useParams } from '../../../hooks/use-navigation';
 import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
-import { RequestError } from '../../../services/request-error';
+import { hasErrorCode, RequestError } from '../../../services/request-error';
 import {
   bookedDepartures,
   countAudience,
@@ -95,8 +95,8 @@ export function NoticeComposerScreen(): ReactElement {
   const dtoForm = useDtoForm(AnnouncementDraftDto, { ...BLANK, bookingNumber });
   const { control, form } = dtoForm;
   const [target, setTarget] = useState<Target>('bookingNumber');
-  // The same draft keeps its id until it is sent, so that trying again after a time-out can't send twice.
-  const [idsByDraft] = useState(() => new Map<string, string>());
+  // Kept until the server has answered for it, so that a try after a lost reply can't send twice.
+  const [id, setId] = useState(randomUUID);
 
   const changeTarget = (next: Target): void => {
     if (next === target) return;
@@ -115,10 +115,13 @@ export function NoticeComposerScreen(): ReactElement {
       confirmLabel: t('messages.composer.send'),
     });
     if (!isSure) return;
-    const id = idsByDraft.get(JSON.stringify(draft)) ?? randomUUID();
-    idsByDraft.set(JSON.stringify(draft), id);
-    await sendAnnouncement({ ...draft, id, count });
-    idsByDraft.clear();
+    await sendAnnouncement({ ...draft, id, count }).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'already_exists')) throw error;
+      setId(randomUUID());
+      refreshAfterStaffWrite();
+      throw new RequestError('earlier_notice_sent');
+    });
+    setId(randomUUID());
     form.reset(BLANK);
     refreshAfterStaffWrite();
     showToast(t('messages.composer.sent', { recipients }));

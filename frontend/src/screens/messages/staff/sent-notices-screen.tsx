@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RecordList } from '../../../components/staff';
 import { Column, Text } from '../../../components/ui';
+import { useMemberAddress } from '../../../hooks/account/use-member-address';
 import { useFormat, useLocale } from '../../../hooks/use-format';
 import { announcements } from '../../../services/messages/staff-messages-service';
 import { colors, spacing } from '../../../styles';
@@ -22,11 +23,12 @@ function SentNotice({
   const { t } = useTranslation();
   const format = useFormat();
   const locale = useLocale();
+  const addressOf = useMemberAddress();
   const audience = [
     bookingNumber && t('staff.booking.title', { number: bookingNumber }),
     departure && format.date(departure.date),
     departure && localized(departure, 'title', locale),
-    email ?? t('messages.composer.recipients', { count }),
+    email ? addressOf(email) : t('messages.composer.recipients', { count }),
   ]
     .filter(Boolean)
     .join(' · ');
