@@ -1,7 +1,7 @@
 /** Lowest first. A folder may import only from the layers before its own. */
 const BACKEND = [
   ['common'],
-  ['database'],
+  ['database', 'uploads'],
   ['mail', 'users', 'sandbox'],
   ['auth'],
   ['media'],

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
+import { UploadsModule } from '../uploads/uploads.module';
 import { PictureFiles } from './picture-files';
 import { PictureSweeper } from './picture-sweeper';
 import { PicturesController } from './pictures.controller';
@@ -7,7 +8,7 @@ import { PicturesService } from './pictures.service';
 import { StaffPicturesController } from './staff-pictures.controller';
 
 @Module({
-  imports: [AuthModule],
+  imports: [AuthModule, UploadsModule],
   controllers: [PicturesController, StaffPicturesController],
   providers: [PicturesService, PictureFiles, PictureSweeper],
   exports: [PicturesService],

@@ -2,10 +2,12 @@ import { MAX_PICTURE_WIDTH } from '@travel-booking/contract';
 import type { Sharp } from 'sharp';
 import { ApiError } from '../common/api-error';
 import { nativeWorkQueue } from '../common/native-work';
+import type { Decoder } from '../uploads/decoder';
 
 const inTurn = nativeWorkQueue();
 
 const MAX_MEGAPIXELS = 110;
+const MAX_CONVERSION_MS = 60_000;
 const PLACEHOLDER_SIDE = 20;
 
 const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
@@ -45,13 +47,28 @@ async function open(bytes: Buffer): Promise<Sharp> {
   });
 }
 
-/** Turns an upload upright, caps its size and drops all metadata, the GPS position included. */
-export async function preparePicture(upload: Buffer): Promise<PreparedPicture> {
+export function preparePicture(
+  decoder: Decoder,
+  upload: Buffer,
+): Promise<PreparedPicture> {
   checkFormat(upload);
-  return inTurn(() => convert(upload));
+  return decoder.run(
+    { module: 'media/picture-processing', name: convertPicture.name },
+    upload,
+    {
+      timeoutMs: MAX_CONVERSION_MS,
+      refusal: () =>
+        refusal(
+          413,
+          'picture_too_heavy',
+          'The picture unpacks to more than can be converted. Save it at 24 megapixels or fewer.',
+        ),
+    },
+  );
 }
 
-async function convert(upload: Buffer): Promise<PreparedPicture> {
+/** Turns an upload upright, caps its size and drops all metadata, the GPS position included. */
+export async function convertPicture(upload: Buffer): Promise<PreparedPicture> {
   const { data: jpeg, info } = await (
     await open(upload)
   )

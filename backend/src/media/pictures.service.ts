@@ -3,6 +3,7 @@ import type { PictureDto } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { Decoder } from '../uploads/decoder';
 import { preparePicture } from './picture-processing';
 import { picturesJson } from './picture-sql';
 
@@ -11,11 +12,15 @@ export class PicturesService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly decoder: Decoder,
   ) {}
 
   /** Takes a JPEG, PNG or WebP. Decoding is slow, so call it outside a transaction. */
   async store(upload: Buffer, actorId: string): Promise<PictureDto> {
-    const { jpeg, width, height, placeholder } = await preparePicture(upload);
+    const { jpeg, width, height, placeholder } = await preparePicture(
+      this.decoder,
+      upload,
+    );
     const id = randomUUID();
     // The ORM would spell the bytes out in the statement's text, on the thread that serves requests.
     await this.db.query(

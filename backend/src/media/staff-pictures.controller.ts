@@ -1,14 +1,9 @@
-import {
-  Controller,
-  Post,
-  UploadedFile,
-  UseInterceptors,
-} from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
+import { Controller, Post, UploadedFile } from '@nestjs/common';
 import { ApiBody, ApiConsumes, ApiTags } from '@nestjs/swagger';
 import { MAX_PICTURE_BYTES, PictureDto } from '@travel-booking/contract';
 import { Access, CurrentActor, type Actor } from '../common/access';
 import { invalidInput } from '../common/api-error';
+import { Upload } from '../uploads/upload.decorator';
 import { PicturesService } from './pictures.service';
 
 @ApiTags('staff')
@@ -27,11 +22,7 @@ export class StaffPicturesController {
       properties: { file: { type: 'string', format: 'binary' } },
     },
   })
-  @UseInterceptors(
-    FileInterceptor('file', {
-      limits: { fileSize: MAX_PICTURE_BYTES, files: 1, fields: 5 },
-    }),
-  )
+  @Upload(MAX_PICTURE_BYTES)
   async upload(
     @UploadedFile() file: { buffer: Buffer } | undefined,
     @CurrentActor() actor: Actor,

@@ -87,6 +87,9 @@ export const common = {
     invalid_input: 'Some details need correcting. Check the marked fields.',
     access_refused: 'Access refused. This account can’t do that.',
     not_found: 'We couldn’t find that. It may have been removed.',
+    picture_too_heavy:
+      'That picture unpacks to more than we can convert. Save it at 24 megapixels or fewer.',
+    uploads_busy: 'Many files are being read. Try again in a moment.',
     sign_in_required: 'Sign in to continue.',
     token_expired: 'Your session has ended. Please sign in again.',
     session_revoked: 'You have been signed out. Please sign in again.',

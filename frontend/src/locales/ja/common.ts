@@ -87,6 +87,10 @@ export const common: typeof english = {
     invalid_input: '入力内容に誤りがあります。赤字の項目をご確認ください。',
     access_refused: 'このアカウントでは操作できません。',
     not_found: '見つかりませんでした。削除された可能性があります。',
+    picture_too_heavy:
+      '写真が大きすぎて変換できません。2,400万画素以下で保存し直してください。',
+    uploads_busy:
+      'ファイルの読み込みが混み合っています。少し待ってからお試しください。',
     sign_in_required: 'ログインが必要です。',
     token_expired:
       'ログインの有効期限が切れました。もう一度ログインしてください。',
