@@ -1,5 +1,7 @@
 import type {
+  AccommodationDetailDto,
   AccommodationDto,
+  ProductRoomPlanDto,
   AccommodationSummaryDto,
   DepartureDto,
   DestinationDto,
@@ -39,7 +41,8 @@ export function columns<Field extends string>(
 }
 
 export function seatsLeftSql(departure: string): string {
-  return `(${departure}.seats_total - ${departure}.seats_held - ${departure}.seats_sold)`;
+  return `(case when ${departure}.stopped then 0
+    else ${departure}.seats_total - ${departure}.seats_held - ${departure}.seats_sold end)`;
 }
 
 /** The ids of a destination and of every place inside it. A join in place of the inner array would read every destination. */
@@ -77,7 +80,7 @@ export function departureFields(alias: string): SqlFields<DepartureDto> {
       'pricePerAdult',
       'pricePerChild',
     ),
-    ...columns(alias, 'seatsTotal', 'seatsHeld', 'seatsSold'),
+    ...columns(alias, 'seatsTotal', 'seatsHeld', 'seatsSold', 'stopped'),
     seatsLeft: seatsLeftSql(alias),
   };
 }
@@ -102,6 +105,16 @@ export function accommodationFields(
       'checkOutTime',
       'pictureId',
     ),
+  };
+}
+
+export function accommodationDetailFields(
+  alias: string,
+): SqlFields<AccommodationDetailDto> {
+  return {
+    ...accommodationFields(alias),
+    ...columns(alias, 'description', 'descriptionJa', 'access', 'accessJa'),
+    ...columns(alias, 'paidOnSpot', 'paidOnSpotJa', 'pictureIds'),
   };
 }
 
@@ -174,6 +187,19 @@ export function offeredRoomPlanFields(
   return {
     ...roomPlanFields(plan),
     ...columns(link, 'isDefault', 'extraPerAdult', 'extraPerChild'),
+  };
+}
+
+/** A plan with no pictures shows those of the plan whose room it shares. */
+export function productRoomPlanFields(
+  plan: string,
+  link: string,
+): SqlFields<ProductRoomPlanDto> {
+  return {
+    ...offeredRoomPlanFields(plan, link),
+    ...columns(link, 'amountsByGuests'),
+    pictureIds: `coalesce(nullif(${plan}.picture_ids, '{}'),
+      (select same.picture_ids from room_plan same where same.id = ${plan}.same_room_as_id), '{}')`,
   };
 }
 

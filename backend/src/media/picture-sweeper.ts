@@ -12,6 +12,8 @@ export const UNUSED_PICTURE_DAYS = 90;
 const PICTURE_USES = `
   select picture_id, true from destination
   union all select picture_id, true from accommodation
+  union all select unnest(picture_ids), true from accommodation
+  union all select unnest(picture_ids), true from room_plan
   union all select unnest(picture_ids), published from product
   union all select unnest(picture_ids), false from article`;
 

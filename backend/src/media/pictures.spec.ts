@@ -428,11 +428,13 @@ describe('the sweeper', () => {
     // A new one belongs in the sweeper's PICTURE_USES, and its writer calls keepPictures.
     expect(columns.map(({ name }) => name)).toEqual([
       'accommodation.picture_id',
+      'accommodation.picture_ids',
       'article.hero_picture_id',
       'article.picture_ids',
       'destination.picture_id',
       'picture_copy.picture_id',
       'product.picture_ids',
+      'room_plan.picture_ids',
     ]);
   });
 });

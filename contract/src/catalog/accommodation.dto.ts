@@ -18,6 +18,20 @@ export class AccommodationDto extends AccommodationSummaryDto {
   pictureId!: string | null;
 }
 
+/** An inn or hotel as a product's page shows it. */
+export class AccommodationDetailDto extends AccommodationDto {
+  description!: string;
+  descriptionJa!: string | null;
+  /** How to reach it: "3 min on foot from Kyoto station". */
+  access!: string;
+  accessJa!: string | null;
+  /** What the inn itself charges, such as bath tax. It is no part of any price. */
+  paidOnSpot!: string;
+  paidOnSpotJa!: string | null;
+  /** The gallery, which follows `pictureId`. */
+  pictureIds!: string[];
+}
+
 export class RoomPlanDto {
   id!: string;
   name!: string;
@@ -36,8 +50,21 @@ export class OfferedRoomPlanDto extends RoomPlanDto {
   extraPerChild!: number;
 }
 
+/** What each guest pays more, or less, for the whole stay when this many share a room. */
+export class GuestsAmount {
+  /** Adults and children; infants are not counted. */
+  guests!: number;
+  perAdult!: number;
+  perChild!: number;
+}
+
+export class ProductRoomPlanDto extends OfferedRoomPlanDto {
+  amountsByGuests!: GuestsAmount[];
+  pictureIds!: string[];
+}
+
 /** An offered room plan on one departure. */
-export class RoomChoiceDto extends OfferedRoomPlanDto {
+export class RoomChoiceDto extends ProductRoomPlanDto {
   /** Rooms free on every night of the stay; null when only the departure's seats limit it. */
   roomsLeft!: number | null;
 }

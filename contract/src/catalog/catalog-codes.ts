@@ -41,6 +41,26 @@ export type LegMode = (typeof LEG_MODES)[number];
 export const LEG_DIRECTIONS = ['outbound', 'return'] as const;
 export type LegDirection = (typeof LEG_DIRECTIONS)[number];
 
+/** Whether one may get on or off at a stop between a train's two ends. */
+export const STOP_USES = ['board', 'alight'] as const;
+export type StopUse = (typeof STOP_USES)[number];
+
+/** A service on one date. `stopped` runs but is not on sale; `not_running` is outside its timetable. */
+export const RUN_STATUSES = [
+  'running',
+  'stopped',
+  'cancelled',
+  'not_running',
+] as const;
+export type RunStatus = (typeof RUN_STATUSES)[number];
+
+/** In the app, by post, at one of the agency's stores, or at the station or airport. */
+export const TICKET_DELIVERIES = ['app', 'post', 'store', 'station'] as const;
+export type TicketDelivery = (typeof TICKET_DELIVERIES)[number];
+
+export const ESCORTS = ['none', 'local_guide', 'escorted'] as const;
+export type Escort = (typeof ESCORTS)[number];
+
 export const MEAL_PLANS = [
   'room_only',
   'breakfast',
@@ -97,6 +117,14 @@ export type SearchSort = (typeof SEARCH_SORTS)[number];
 export const PARTY_LIMITS = {
   adults: { min: 1, max: 9 },
   children: { min: 0, max: 8 },
+  infants: { min: 0, max: 9 },
+  rooms: { min: 1, max: 17 },
 } as const;
 
 export const MAX_NIGHTS = 30;
+
+/** The most people that one room can sleep. */
+export const MAX_SLEEPS = 20;
+
+/** How long after check-out a product may let the return be. */
+export const MAX_RETURN_DAYS_LATER = 7;

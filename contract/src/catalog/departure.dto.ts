@@ -10,7 +10,9 @@ export class DepartureDto {
   seatsTotal!: number;
   seatsHeld!: number;
   seatsSold!: number;
+  /** 0 while sales are stopped. */
   seatsLeft!: number;
+  stopped!: boolean;
 }
 
 export class DepartureListDto {
@@ -29,4 +31,12 @@ export class DepartureOfferDto {
   roomPlans!: RoomChoiceDto[];
   /** The date of each night of the stay. */
   nightDates!: string[];
+  /** An infant is younger than this on the departure date. */
+  infantAgeLimit!: number;
+  /** 0 when the product takes no infants. */
+  infantsPerAdult!: number;
+  /** How many days later than usual the return may be. */
+  returnWithinDays!: number;
+  /** How many days later than usual these `returnLegs` are. */
+  returnDaysLater!: number;
 }

@@ -1,7 +1,10 @@
 export * from '../rules/availability';
 export * from '../rules/months';
 export * from '../rules/price';
+export * from '../rules/rooms';
+export * from '../rules/stops';
 export * from '../rules/timetable';
+export * from '../rules/trip-quote';
 export * from './accommodation.dto';
 export * from './catalog-codes';
 export * from './catalog-query.dto';
@@ -10,3 +13,4 @@ export * from './destination.dto';
 export * from './leg.dto';
 export * from './product.dto';
 export * from './search.dto';
+export * from './trip-options.dto';

@@ -1,4 +1,9 @@
-import type { LegDirection, LegMode } from './catalog-codes';
+import type {
+  LegDirection,
+  LegMode,
+  RunStatus,
+  StopUse,
+} from './catalog-codes';
 
 /** As much of a train or flight as a result card shows. */
 export class LegSummaryDto {
@@ -55,10 +60,22 @@ export class OfferedLegDto extends LegDto {
   extraPerChild!: number;
 }
 
-/** An offered leg on one departure. */
+/** A station between a train's two ends. */
+export class LegStop {
+  name!: string;
+  nameJa!: string | null;
+  /** Local clock time, HH:mm: when it leaves a stop to `board` at, or reaches one to `alight` at. */
+  time!: string;
+  use!: StopUse;
+}
+
+/** An offered leg on one departure, with the times of that day's run. */
 export class LegChoiceDto extends OfferedLegDto {
+  /** In the order of the journey. */
+  stops!: LegStop[];
+  status!: RunStatus;
   /** The local date on which it leaves. */
   date!: string;
-  /** Null when only the departure's own seats limit it. */
+  /** 0 unless it is `running`; null when only the departure's own seats limit it. */
   seatsLeft!: number | null;
 }

@@ -1,5 +1,14 @@
-import { AccommodationDto, OfferedRoomPlanDto } from './accommodation.dto';
-import type { Market, OutlineKind, ProductType } from './catalog-codes';
+import {
+  AccommodationDetailDto,
+  ProductRoomPlanDto,
+} from './accommodation.dto';
+import type {
+  Escort,
+  Market,
+  OutlineKind,
+  ProductType,
+  TicketDelivery,
+} from './catalog-codes';
 import { DepartureAreaDto, DestinationDto } from './destination.dto';
 import { OfferedLegDto } from './leg.dto';
 
@@ -45,16 +54,33 @@ export class ProductDto extends ProductBasicsDto {
   descriptionJa!: string | null;
   destination!: DestinationDto;
   departureArea!: DepartureAreaDto | null;
-  accommodation!: AccommodationDto | null;
+  accommodation!: AccommodationDetailDto | null;
   outline!: OutlineItem[];
   legs!: OfferedLegDto[];
-  roomPlans!: OfferedRoomPlanDto[];
+  roomPlans!: ProductRoomPlanDto[];
   cancellationTerms!: string;
   cancellationTermsJa!: string | null;
   cancellationSchedule!: CancellationTier[];
   /** Who pays which price, in words: rules for infants differ by carrier. */
   ageBands!: string;
   ageBandsJa!: string | null;
+  /** An infant is younger than this on the departure date. */
+  infantAgeLimit!: number;
+  /** 0 when the product takes no infants. */
+  infantsPerAdult!: number;
+  /** How many days later than usual the return may be, with no hotel. */
+  returnWithinDays!: number;
+  ticketDelivery!: TicketDelivery;
+  /** Tickets come at least this many days before departure; null when no day is promised. */
+  ticketDaysBefore!: number | null;
+  /** What the price includes besides the legs, room and meals. */
+  priceIncludes!: string;
+  priceIncludesJa!: string | null;
+  priceExcludes!: string;
+  priceExcludesJa!: string | null;
+  /** The fewest people, over all bookings, with whom a departure goes ahead. */
+  minimumParty!: number;
+  escort!: Escort;
   companionEligible!: boolean;
   published!: boolean;
 }

@@ -5,6 +5,7 @@ export interface SeatCounts {
   seatsTotal: number;
   seatsHeld: number;
   seatsSold: number;
+  stopped?: boolean;
 }
 
 /** A child takes a seat like an adult. */
@@ -16,8 +17,9 @@ export function seatsLeft({
   seatsTotal,
   seatsHeld,
   seatsSold,
+  stopped,
 }: SeatCounts): number {
-  return seatsTotal - seatsHeld - seatsSold;
+  return stopped ? 0 : seatsTotal - seatsHeld - seatsSold;
 }
 
 export function hasRoomFor(seats: SeatCounts, party: Party): boolean {

@@ -129,6 +129,18 @@ function* partProblems(product: ProductInputDto): Generator<Found> {
     yield ['nights', 'too_small:1'];
 }
 
+function* guestProblems(product: ProductInputDto): Generator<Found> {
+  if (product.infantsPerAdult > 0 && product.infantAgeLimit === 0)
+    yield ['infantAgeLimit', 'too_small:1'];
+  for (const [plan, { amountsByGuests }] of product.roomPlans.entries())
+    for (const [index, { guests }] of amountsByGuests.entries())
+      if (amountsByGuests.findIndex((other) => other.guests === guests) < index)
+        yield [
+          `roomPlans.${plan}.amountsByGuests.${index}.guests`,
+          'listed_twice',
+        ];
+}
+
 /** A draft may be incomplete; what is on sale may not. */
 function* publishingProblems(product: ProductInputDto): Generator<Found> {
   const { requiredLegs, stay } = PRODUCT_SHAPES[product.type];
@@ -165,6 +177,7 @@ export function productProblems(product: ProductInputDto): FieldProblems {
       product.roomPlans,
       () => 'stay',
     ),
+    ...guestProblems(product),
     ...dayProblems(product),
     ...scheduleProblems(product),
     ...(product.published ? publishingProblems(product) : []),

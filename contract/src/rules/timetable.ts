@@ -44,3 +44,19 @@ export function lastTripDay(
     returnLeg ? returnLeg.day + returnLeg.arrivalDayOffset : 0,
   );
 }
+
+/** Minutes since midnight. */
+export function minuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Possible on a day trip, where both ways are chosen from one day's timetable. */
+export function returnsBeforeArriving(
+  outbound: Timetable & { date: string },
+  back: Timetable & { date: string },
+): boolean {
+  return (
+    legInstants(back, back.date).start <=
+    legInstants(outbound, outbound.date).end
+  );
+}

@@ -10,15 +10,27 @@ import {
   TimeOfDay,
   WholeNumber,
   choiceRule,
+  idRule,
 } from '../common/fields';
 import {
   FACILITIES,
+  MAX_SLEEPS,
   MEAL_PLANS,
   type Facility,
   type MealPlan,
 } from '../catalog/catalog-codes';
 import { SearchPageQueryDto } from '../common/common.dto';
-import { NOTE, TITLE, Twin, Version } from './staff-fields';
+import {
+  GALLERY,
+  LONG_TEXT,
+  NOTE,
+  ShortCode,
+  TITLE,
+  Twin,
+  Version,
+} from './staff-fields';
+
+const ACCESS = { min: 0, max: 200 };
 
 export class AccommodationInputDto {
   @Text(TITLE)
@@ -32,6 +44,26 @@ export class AccommodationInputDto {
 
   @Twin({ max: 300 })
   addressJa: string | null = null;
+
+  @Text(LONG_TEXT)
+  description: string = '';
+
+  @Twin(LONG_TEXT)
+  descriptionJa: string | null = null;
+
+  /** How to reach it: "3 min on foot from Kyoto station". */
+  @Text(ACCESS)
+  access: string = '';
+
+  @Twin(ACCESS)
+  accessJa: string | null = null;
+
+  /** What the inn itself charges, such as bath tax. */
+  @Text(NOTE)
+  paidOnSpot: string = '';
+
+  @Twin(NOTE)
+  paidOnSpotJa: string | null = null;
 
   @Phone()
   phone!: string;
@@ -48,6 +80,10 @@ export class AccommodationInputDto {
   @Nullable()
   @Id()
   pictureId: string | null = null;
+
+  /** The gallery, which follows `pictureId`. */
+  @ListOf(idRule, GALLERY)
+  pictureIds: string[] = [];
 }
 
 export class AccommodationEditDto extends AccommodationInputDto {
@@ -67,6 +103,9 @@ export class StaffAccommodationPageDto {
 }
 
 export class RoomPlanInputDto {
+  @ShortCode()
+  code: string | null = null;
+
   @Id()
   accommodationId!: string;
 
@@ -85,10 +124,18 @@ export class RoomPlanInputDto {
   @OneOf(MEAL_PLANS)
   meals!: MealPlan;
 
-  @WholeNumber({ min: 1, max: 20 })
+  @WholeNumber({ min: 1, max: MAX_SLEEPS })
   sleeps!: number;
 
-  /** Those who switch to it need rooms in its allotment. */
+  @ListOf(idRule, GALLERY)
+  pictureIds: string[] = [];
+
+  /** Another plan of the inn that sells the same rooms, whose allotment this one then shares. */
+  @Nullable()
+  @Id()
+  sameRoomAsId: string | null = null;
+
+  /** Everyone who takes it needs rooms in its allotment. It follows `sameRoomAsId` where that is set. */
   @Flag()
   hasAllotment: boolean = false;
 }
@@ -99,6 +146,7 @@ export class RoomPlanEditDto extends RoomPlanInputDto {
 }
 
 export class StaffRoomPlanDto extends RoomPlanEditDto {
+  declare code: string;
   id!: string;
   updatedBy!: string;
   updatedAt!: string;

@@ -1,5 +1,7 @@
 import {
+  CalendarDate,
   Code,
+  ListOf,
   Flag,
   Nullable,
   OneOf,
@@ -10,17 +12,45 @@ import {
   WholeNumber,
   HttpsUrl,
 } from '../common/fields';
-import { LEG_MODES, type LegMode } from '../catalog/catalog-codes';
+import {
+  LEG_MODES,
+  STOP_USES,
+  type LegMode,
+  type StopUse,
+} from '../catalog/catalog-codes';
 import { SearchPageQueryDto } from '../common/common.dto';
 import { AGENCY_ZONE } from '../rules/calendar';
-import { Twin, Version } from './staff-fields';
+import {
+  EVERY_WEEKDAY,
+  ShortCode,
+  Twin,
+  Version,
+  Weekdays,
+} from './staff-fields';
 
 const NAME = { max: 80 };
 const LABEL = { max: 60 };
 const AIRPORT = /^[A-Z]{3}$/;
 
-/** A daily train or flight in one class. Times are local; a flight needs its airline and airport codes. */
+export class LegStopInputDto {
+  @Text(NAME)
+  name!: string;
+
+  @Twin(NAME)
+  nameJa: string | null = null;
+
+  @TimeOfDay()
+  time!: string;
+
+  @OneOf(STOP_USES)
+  use!: StopUse;
+}
+
+/** A train or flight in one class. Times are local; a flight needs its airline and airport codes. */
 export class LegInputDto {
+  @ShortCode()
+  code: string | null = null;
+
   @OneOf(LEG_MODES)
   mode!: LegMode;
 
@@ -94,7 +124,24 @@ export class LegInputDto {
   @HttpsUrl()
   checkInUrl: string | null = null;
 
-  /** Those who switch to it need seats in its allotment. */
+  /** A train's stations between its two ends, in the order of the journey. */
+  @ListOf(() => LegStopInputDto, { max: 30 })
+  stops: LegStopInputDto[] = [];
+
+  /** The first date on which it runs; blank for no limit. */
+  @Nullable()
+  @CalendarDate()
+  firstDate: string | null = null;
+
+  @Nullable()
+  @CalendarDate()
+  lastDate: string | null = null;
+
+  /** The days on which it leaves; 0 is Sunday. */
+  @Weekdays()
+  weekdays: number[] = [...EVERY_WEEKDAY];
+
+  /** Everyone who takes it needs seats in its allotment. */
   @Flag()
   hasAllotment: boolean = false;
 }
@@ -105,6 +152,7 @@ export class LegEditDto extends LegInputDto {
 }
 
 export class StaffLegDto extends LegEditDto {
+  declare code: string;
   id!: string;
   updatedBy!: string;
   updatedAt!: string;

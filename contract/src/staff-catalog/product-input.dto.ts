@@ -12,7 +12,13 @@ import {
   idRule,
 } from '../common/fields';
 import {
+  ESCORTS,
   LEG_DIRECTIONS,
+  MAX_RETURN_DAYS_LATER,
+  MAX_SLEEPS,
+  TICKET_DELIVERIES,
+  type Escort,
+  type TicketDelivery,
   MAX_NIGHTS,
   OUTLINE_KINDS,
   PRODUCT_TYPES,
@@ -23,12 +29,20 @@ import {
 } from '../catalog/catalog-codes';
 import { NamedPlaceDto } from '../catalog/destination.dto';
 import { SearchPageQueryDto } from '../common/common.dto';
-import { NOTE, TITLE, Twin, Version } from './staff-fields';
+import {
+  GALLERY,
+  LONG_TEXT,
+  NOTE,
+  ShortCode,
+  TITLE,
+  Twin,
+  Version,
+} from './staff-fields';
 
 const TRIP_DAY = { min: 1, max: MAX_NIGHTS + 5 };
 const PERCENT = { min: 0, max: 100 };
-const LONG_TEXT = { min: 0, max: 4000 };
 const EXTRA = { max: 2_000_000 };
+const MORE_OR_LESS = { min: -EXTRA.max, max: EXTRA.max };
 
 export class OutlineItemInputDto {
   @WholeNumber(TRIP_DAY)
@@ -94,12 +108,30 @@ export class LegChoiceInputDto extends ChoiceInputDto {
   day!: number;
 }
 
+/** What each guest pays more, or less, for the whole stay when this many share a room. */
+export class GuestsAmountInputDto {
+  @WholeNumber({ min: 1, max: MAX_SLEEPS })
+  guests!: number;
+
+  @Yen(MORE_OR_LESS)
+  perAdult: number = 0;
+
+  @Yen(MORE_OR_LESS)
+  perChild: number = 0;
+}
+
 export class RoomChoiceInputDto extends ChoiceInputDto {
   @Id()
   roomPlanId!: string;
+
+  @ListOf(() => GuestsAmountInputDto, { max: MAX_SLEEPS })
+  amountsByGuests: GuestsAmountInputDto[] = [];
 }
 
 export class ProductInputDto {
+  @ShortCode()
+  code: string | null = null;
+
   /** The market follows from it. */
   @OneOf(PRODUCT_TYPES)
   type!: ProductType;
@@ -135,13 +167,13 @@ export class ProductInputDto {
   checkInDay: number = 1;
 
   /** The first is the cover. */
-  @ListOf(idRule, { max: 12 })
+  @ListOf(idRule, GALLERY)
   pictureIds: string[] = [];
 
   @ListOf(() => OutlineItemInputDto, { max: 100 })
   outline: OutlineItemInputDto[] = [];
 
-  @ListOf(() => LegChoiceInputDto, { max: 60 })
+  @ListOf(() => LegChoiceInputDto, { max: 300 })
   legs: LegChoiceInputDto[] = [];
 
   @ListOf(() => RoomChoiceInputDto, { max: 20 })
@@ -163,6 +195,47 @@ export class ProductInputDto {
   @Twin(NOTE)
   ageBandsJa: string | null = null;
 
+  /** An infant is younger than this on the departure date. */
+  @WholeNumber({ min: 0, max: 6 })
+  infantAgeLimit: number = 0;
+
+  /** 0 takes no infants. */
+  @WholeNumber({ min: 0, max: 4 })
+  infantsPerAdult: number = 0;
+
+  /** How many days later than usual the return may be, with no hotel. */
+  @WholeNumber({ min: 0, max: MAX_RETURN_DAYS_LATER })
+  returnWithinDays: number = 0;
+
+  @OneOf(TICKET_DELIVERIES)
+  ticketDelivery: TicketDelivery = 'app';
+
+  /** Tickets come at least this many days before departure; blank promises no day. */
+  @Nullable()
+  @WholeNumber({ min: 0, max: 60 })
+  ticketDaysBefore: number | null = null;
+
+  /** What the price includes besides the legs, room and meals. */
+  @Text(NOTE)
+  priceIncludes: string = '';
+
+  @Twin(NOTE)
+  priceIncludesJa: string | null = null;
+
+  @Text(NOTE)
+  priceExcludes: string = '';
+
+  @Twin(NOTE)
+  priceExcludesJa: string | null = null;
+
+  /** The fewest people, over all bookings, with whom a departure goes ahead. */
+  @WholeNumber({ min: 1, max: 200 })
+  minimumParty: number = 1;
+
+  /** An escorted tour is always `escorted`. */
+  @OneOf(ESCORTS)
+  escort: Escort = 'none';
+
   @Flag()
   companionEligible: boolean = false;
 
@@ -173,13 +246,21 @@ export class ProductInputDto {
 export class ProductEditDto extends ProductInputDto {
   @Version()
   version!: number;
+
+  /** Ignored. It is accepted so that a product which was read can be sent back. */
+  @Optional()
+  @WholeNumber({ min: 0, max: 2 ** 31 - 1 })
+  departureCount?: number;
 }
 
 export class StaffProductDto extends ProductEditDto {
+  declare code: string;
   id!: string;
   updatedBy!: string;
   updatedAt!: string;
   market!: Market;
+  /** How many departures would be deleted with it. */
+  declare departureCount: number;
 }
 
 export class StaffProductQueryDto extends SearchPageQueryDto {
@@ -190,6 +271,7 @@ export class StaffProductQueryDto extends SearchPageQueryDto {
 
 export class StaffProductRowDto {
   id!: string;
+  code!: string;
   type!: ProductType;
   title!: string;
   titleJa!: string | null;

@@ -2,14 +2,12 @@ import {
   CalendarDate,
   Flag,
   Id,
-  ListOf,
   Optional,
   WholeNumber,
   Yen,
-  wholeNumberRule,
 } from '../common/fields';
 import { PageQueryDto } from '../common/common.dto';
-import { Version } from './staff-fields';
+import { EVERY_WEEKDAY, Version, Weekdays } from './staff-fields';
 
 const STOCK = { min: 0, max: 100_000 };
 
@@ -21,8 +19,8 @@ export class DateRangeDto {
   dateTo!: string;
 
   /** 0 is Sunday. */
-  @ListOf(wholeNumberRule({ min: 0, max: 6 }), { min: 1, max: 7 })
-  weekdays: number[] = [0, 1, 2, 3, 4, 5, 6];
+  @Weekdays()
+  weekdays: number[] = [...EVERY_WEEKDAY];
 
   /** Dates that are already set up stay as they are unless this is true. */
   @Flag()
@@ -62,6 +60,11 @@ export class DepartureInputDto {
 export class DepartureEditDto extends DepartureInputDto {
   @Version()
   version!: number;
+
+  /** Off sale. Left out, it stays as it is. */
+  @Optional()
+  @Flag()
+  stopped?: boolean;
 }
 
 export class StaffDepartureDto extends DepartureEditDto {
@@ -71,6 +74,7 @@ export class StaffDepartureDto extends DepartureEditDto {
   seatsHeld!: number;
   seatsSold!: number;
   seatsLeft!: number;
+  declare stopped: boolean;
 }
 
 export class StaffDeparturePageDto {
@@ -78,18 +82,22 @@ export class StaffDeparturePageDto {
   nextCursor!: string | null;
 }
 
+/** What is left out stays as it is, and only dates that are already set up are then changed. Stops always stay. */
 export class DepartureRangeDto extends DateRangeDto {
   @Id()
   productId!: string;
 
+  @Optional()
   @Yen({ min: 1 })
-  pricePerAdult!: number;
+  pricePerAdult?: number;
 
+  @Optional()
   @Yen()
-  pricePerChild!: number;
+  pricePerChild?: number;
 
+  @Optional()
   @WholeNumber(STOCK)
-  seatsTotal!: number;
+  seatsTotal?: number;
 }
 
 export class StaffDepartureQueryDto extends DatePageQueryDto {
@@ -139,4 +147,45 @@ export class AllotmentRangeDto extends DateRangeDto {
 export class AllotmentQueryDto extends DatePageQueryDto {
   @Id()
   ownerId!: string;
+}
+
+/** One of the three: a product's departures, an inn's nights, or a train's or flight's runs. */
+export class StopSaleTargetDto {
+  @Optional()
+  @Id()
+  productId?: string;
+
+  @Optional()
+  @Id()
+  accommodationId?: string;
+
+  @Optional()
+  @Id()
+  legId?: string;
+}
+
+export class StopSaleDto extends StopSaleTargetDto {
+  @CalendarDate()
+  dateFrom!: string;
+
+  @CalendarDate()
+  dateTo!: string;
+
+  /** 0 is Sunday. */
+  @Weekdays()
+  weekdays: number[] = [...EVERY_WEEKDAY];
+
+  /** False resumes sales. */
+  @Flag()
+  stopped!: boolean;
+}
+
+export class StopSaleResultDto {
+  /** How many dates were not already as asked. */
+  changed!: number;
+}
+
+export class StoppedDatesDto {
+  /** From today on, in order. */
+  dates!: string[];
 }

@@ -2,6 +2,7 @@ import { Controller, Get, Query } from '@nestjs/common';
 import {
   DepartureListDto,
   DepartureOfferDto,
+  DepartureOfferQueryDto,
   DepartureQueryDto,
 } from '@travel-booking/contract';
 import { Access } from '../../common/access';
@@ -21,7 +22,10 @@ export class DeparturesController {
 
   /** The trains, flights and rooms that can be chosen, with what is left of each. */
   @Get(':id')
-  offer(@IdParam() id: string): Promise<DepartureOfferDto> {
-    return this.departures.offer(id, { publishedOnly: true });
+  offer(
+    @IdParam() id: string,
+    @Query() query: DepartureOfferQueryDto,
+  ): Promise<DepartureOfferDto> {
+    return this.departures.offer(id, { ...query, publishedOnly: true });
   }
 }

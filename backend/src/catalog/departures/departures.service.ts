@@ -6,68 +6,20 @@ import {
   type DepartureListDto,
   type DepartureOfferDto,
   type DepartureQueryDto,
-  type LegChoiceDto,
-  type LegDirection,
-  type RoomChoiceDto,
 } from '@travel-booking/contract';
 import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { readCursor, toPage } from '../../common/paging';
 import { Database } from '../../database/database';
-import {
-  departureFields,
-  jsonArray,
-  jsonObject,
-  LEG_ORDER,
-  offeredLegFields,
-  offeredRoomPlanFields,
-  ROOM_PLAN_ORDER,
-  type SqlFields,
-} from '../catalog-sql';
+import { departureFields, jsonObject } from '../catalog-sql';
 import { saleWindow } from '../sale-window';
 import { SqlValues } from '../sql-values';
+import { offerJsonSql } from './offer-sql';
 
 /** A year of one product's departures fits the first page. */
 const DEPARTURES_PER_PAGE = 400;
 
-const LEG_DATE = '(departure.date + link.day - 1)';
-const FIRST_NIGHT = '(departure.date + product.check_in_day - 1)';
-
-const legChoiceFields: SqlFields<LegChoiceDto> = {
-  ...offeredLegFields('leg', 'link'),
-  date: LEG_DATE,
-  seatsLeft: `case when leg.has_allotment and not link.is_default then coalesce((
-    select total - held - sold from leg_allotment where leg_id = leg.id and date = ${LEG_DATE}), 0) end`,
-};
-
-const roomChoiceFields: SqlFields<RoomChoiceDto> = {
-  ...offeredRoomPlanFields('plan', 'link'),
-  roomsLeft: `case when plan.has_allotment and not link.is_default then (
-    select case when count(*) = product.nights then min(total - held - sold) else 0 end
-    from room_allotment
-    where room_plan_id = plan.id and date >= ${FIRST_NIGHT} and date < ${FIRST_NIGHT} + product.nights) end`,
-};
-
-function legChoices(direction: LegDirection): string {
-  return `(select ${jsonArray(jsonObject(legChoiceFields), LEG_ORDER)}
-    from product_leg link join leg on leg.id = link.leg_id
-    where link.product_id = product.id and link.direction = '${direction}')`;
-}
-
-const offerFields: SqlFields<DepartureOfferDto> = {
-  departure: jsonObject(departureFields('departure')),
-  outboundLegs: legChoices('outbound'),
-  returnLegs: legChoices('return'),
-  roomPlans: `(select ${jsonArray(jsonObject(roomChoiceFields), ROOM_PLAN_ORDER)}
-    from product_room_plan link join room_plan plan on plan.id = link.room_plan_id
-    where link.product_id = product.id)`,
-  nightDates: `array(select ${FIRST_NIGHT} + night from generate_series(0, product.nights - 1) night)`,
-};
-
-/** The `DepartureOfferDto` of rows aliased `departure` and `product`, for other modules too. */
-export const OFFER_JSON = jsonObject(offerFields);
-
-const OFFER = `select ${OFFER_JSON} as offer
+const OFFER = `select ${offerJsonSql({ returnDaysLater: '$3::int' })} as offer
   from departure join product on product.id = departure.product_id
   where departure.id = $1 and (product.published or not $2)`;
 
@@ -110,11 +62,15 @@ export class DeparturesService {
   /** A hold outlives its product's publication, so unpublished ones are found unless excluded. */
   async offer(
     id: string,
-    { publishedOnly = false }: { publishedOnly?: boolean } = {},
+    {
+      publishedOnly = false,
+      returnDaysLater,
+    }: { publishedOnly?: boolean; returnDaysLater?: number } = {},
   ): Promise<DepartureOfferDto> {
     const row = await this.db.queryOne<{ offer: DepartureOfferDto }>(OFFER, [
       id,
       publishedOnly,
+      returnDaysLater,
     ]);
     if (!row) throw notFound('departure');
     return row.offer;

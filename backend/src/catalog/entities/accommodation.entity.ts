@@ -18,6 +18,24 @@ export class Accommodation extends StaffRecord {
   @Property({ type: 'text', nullable: true })
   addressJa: string | null = null;
 
+  @Property({ type: 'text', default: '' })
+  description: string & Opt = '';
+
+  @Property({ type: 'text', nullable: true })
+  descriptionJa: string | null = null;
+
+  @Property({ type: 'text', default: '' })
+  access: string & Opt = '';
+
+  @Property({ type: 'text', nullable: true })
+  accessJa: string | null = null;
+
+  @Property({ type: 'text', default: '' })
+  paidOnSpot: string & Opt = '';
+
+  @Property({ type: 'text', nullable: true })
+  paidOnSpotJa: string | null = null;
+
   @Property({ type: 'text' })
   phone!: string;
 
@@ -32,4 +50,7 @@ export class Accommodation extends StaffRecord {
 
   @References(() => Picture, { nullable: true })
   pictureId: string | null = null;
+
+  @Property({ type: 'array', columnType: 'uuid[]', default: '{}' })
+  pictureIds: string[] & Opt = [];
 }

@@ -50,4 +50,7 @@ export class Departure extends StaffRecord {
 
   @Property({ type: 'integer', default: 0 })
   seatsSold: number & Opt = 0;
+
+  @Property({ type: 'boolean' })
+  stopped: boolean & Opt = false;
 }

@@ -7,3 +7,5 @@ export * from './leg.entity';
 export * from './product-choice.entity';
 export * from './product.entity';
 export * from './room-plan.entity';
+export * from './run.entity';
+export * from './stopped-night.entity';

@@ -1,8 +1,19 @@
-import { Check, Entity, Index, Property, type Opt } from '@mikro-orm/core';
-import type { LegMode } from '@travel-booking/contract';
+import {
+  ArrayType,
+  Check,
+  Entity,
+  Index,
+  Property,
+  type Opt,
+} from '@mikro-orm/core';
+import {
+  EVERY_WEEKDAY,
+  type LegMode,
+  type LegStop,
+} from '@travel-booking/contract';
 import { StaffRecord } from '../../database/row';
 
-/** A daily train or flight in one class, which any product may offer. Times are local. */
+/** A train or flight in one class, which any product may offer. Times are local. */
 @Entity()
 @Check({
   name: 'leg_arrival_day',
@@ -13,6 +24,9 @@ import { StaffRecord } from '../../database/row';
   expression: `create index leg_by_route on leg ((from_name || ' ' || to_name || ' ' || departure_time), id)`,
 })
 export class Leg extends StaffRecord {
+  @Property({ type: 'text', unique: true, defaultRaw: 'next_leg_code()' })
+  code!: string & Opt;
+
   @Property({ type: 'text' })
   mode!: LegMode;
 
@@ -79,7 +93,24 @@ export class Leg extends StaffRecord {
   @Property({ type: 'text', nullable: true })
   checkInUrl: string | null = null;
 
-  /** Those who switch to it need seats in its allotment; a date with no row has none. */
+  @Property({ type: 'jsonb', default: '[]' })
+  stops: LegStop[] & Opt = [];
+
+  @Property({ type: 'date', nullable: true })
+  firstDate: string | null = null;
+
+  @Property({ type: 'date', nullable: true })
+  lastDate: string | null = null;
+
+  /** 0 is Sunday. */
+  @Property({
+    type: new ArrayType(Number),
+    columnType: 'int[]',
+    default: '{0,1,2,3,4,5,6}',
+  })
+  weekdays: number[] & Opt = [...EVERY_WEEKDAY];
+
+  /** A date with no total then has no seats. */
   @Property({ type: 'boolean' })
   hasAllotment: boolean & Opt = false;
 }

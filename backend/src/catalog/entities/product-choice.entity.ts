@@ -6,7 +6,7 @@ import {
   Unique,
   type Opt,
 } from '@mikro-orm/core';
-import type { LegDirection } from '@travel-booking/contract';
+import type { GuestsAmount, LegDirection } from '@travel-booking/contract';
 import { References, Row } from '../../database/row';
 import { Leg } from './leg.entity';
 import { Product } from './product.entity';
@@ -15,7 +15,7 @@ import { RoomPlan } from './room-plan.entity';
 const DEFAULT_IS_FREE =
   'extra_per_adult >= 0 and extra_per_child >= 0 and (not is_default or extra_per_adult + extra_per_child = 0)';
 
-/** A default costs nothing extra and is covered by the departure's seats. */
+/** The default is the included choice, and costs nothing extra. */
 @Entity({ abstract: true })
 export abstract class ProductChoice extends Row {
   @References(() => Product, { deleteRule: 'cascade' })
@@ -66,4 +66,7 @@ export class ProductLeg extends ProductChoice {
 export class ProductRoomPlan extends ProductChoice {
   @References(() => RoomPlan, { index: true })
   roomPlanId!: string;
+
+  @Property({ type: 'jsonb', default: '[]' })
+  amountsByGuests: GuestsAmount[] & Opt = [];
 }

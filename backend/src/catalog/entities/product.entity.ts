@@ -1,6 +1,8 @@
 import { Check, Entity, Index, Property, type Opt } from '@mikro-orm/core';
 import type {
   CancellationTier,
+  Escort,
+  TicketDelivery,
   Market,
   OutlineItem,
   ProductType,
@@ -42,6 +44,9 @@ const TITLES = textOf('title', 'title_ja');
   expression: `create index product_title_characters on product using gin (${charactersOf(TITLES)})`,
 })
 export class Product extends StaffRecord {
+  @Property({ type: 'text', unique: true, defaultRaw: 'next_product_code()' })
+  code!: string & Opt;
+
   @Property({ type: 'text' })
   market!: Market;
 
@@ -91,6 +96,41 @@ export class Product extends StaffRecord {
 
   @Property({ type: 'text', nullable: true })
   ageBandsJa: string | null = null;
+
+  /** An infant is younger than this on the departure date. */
+  @Property({ type: 'integer' })
+  infantAgeLimit: number & Opt = 0;
+
+  @Property({ type: 'integer' })
+  infantsPerAdult: number & Opt = 0;
+
+  /** How many days later than usual the return may be. */
+  @Property({ type: 'integer' })
+  returnWithinDays: number & Opt = 0;
+
+  @Property({ type: 'text' })
+  ticketDelivery: TicketDelivery & Opt = 'app';
+
+  @Property({ type: 'integer', nullable: true })
+  ticketDaysBefore: number | null = null;
+
+  @Property({ type: 'text', default: '' })
+  priceIncludes: string & Opt = '';
+
+  @Property({ type: 'text', nullable: true })
+  priceIncludesJa: string | null = null;
+
+  @Property({ type: 'text', default: '' })
+  priceExcludes: string & Opt = '';
+
+  @Property({ type: 'text', nullable: true })
+  priceExcludesJa: string | null = null;
+
+  @Property({ type: 'integer' })
+  minimumParty: number & Opt = 1;
+
+  @Property({ type: 'text' })
+  escort: Escort & Opt = 'none';
 
   @Property({ type: 'jsonb' })
   outline: OutlineItem[] & Opt = [];

@@ -5,8 +5,12 @@ import { Accommodation } from './accommodation.entity';
 
 /** A kind of room with its meals, which any product at that accommodation may offer. */
 @Entity()
+@Check({ name: 'room_plan_not_its_own', expression: 'same_room_as_id <> id' })
 @Check({ name: 'room_plan_sleeps', expression: 'sleeps >= 1' })
 export class RoomPlan extends StaffRecord {
+  @Property({ type: 'text', unique: true, defaultRaw: 'next_room_plan_code()' })
+  code!: string & Opt;
+
   @References(() => Accommodation, { index: true })
   accommodationId!: string;
 
@@ -28,7 +32,14 @@ export class RoomPlan extends StaffRecord {
   @Property({ type: 'integer' })
   sleeps!: number;
 
-  /** Those who switch to it need rooms in its allotment; a night with no row has none. */
+  @Property({ type: 'array', columnType: 'uuid[]', default: '{}' })
+  pictureIds: string[] & Opt = [];
+
+  /** The plan whose allotment this one shares. That plan names none itself. */
+  @References(() => RoomPlan, { nullable: true, index: true })
+  sameRoomAsId: string | null = null;
+
+  /** A night with no total then has no rooms. The same on all plans that share an allotment. */
   @Property({ type: 'boolean' })
   hasAllotment: boolean & Opt = false;
 }

@@ -3,14 +3,14 @@ import type { ProductDto } from '@travel-booking/contract';
 import { notFound } from '../../common/api-error';
 import { Database } from '../../database/database';
 import {
-  accommodationFields,
+  accommodationDetailFields,
   columns,
   destinationFields,
   jsonArray,
   jsonObject,
   LEG_ORDER,
   offeredLegFields,
-  offeredRoomPlanFields,
+  productRoomPlanFields,
   placeFields,
   productBasicsFields,
   ROOM_PLAN_ORDER,
@@ -33,15 +33,24 @@ const productFields: SqlFields<ProductDto> = {
     'companionEligible',
     'published',
   ),
+  ...columns(
+    'product',
+    'infantAgeLimit',
+    'infantsPerAdult',
+    'returnWithinDays',
+  ),
+  ...columns('product', 'ticketDelivery', 'ticketDaysBefore'),
+  ...columns('product', 'priceIncludes', 'priceIncludesJa', 'minimumParty'),
+  ...columns('product', 'priceExcludes', 'priceExcludesJa', 'escort'),
   destination: `(select ${jsonObject(destinationFields('place'))}
     from destination place where place.id = product.destination_id)`,
   departureArea: `(select ${jsonObject(placeFields('area'))}
     from departure_area area where area.id = product.departure_area_id)`,
-  accommodation: `(select ${jsonObject(accommodationFields('hotel'))}
+  accommodation: `(select ${jsonObject(accommodationDetailFields('hotel'))}
     from accommodation hotel where hotel.id = product.accommodation_id)`,
   legs: `(select ${jsonArray(jsonObject(offeredLegFields('leg', 'link')), LEG_ORDER)}
     from product_leg link join leg on leg.id = link.leg_id where link.product_id = product.id)`,
-  roomPlans: `(select ${jsonArray(jsonObject(offeredRoomPlanFields('plan', 'link')), ROOM_PLAN_ORDER)}
+  roomPlans: `(select ${jsonArray(jsonObject(productRoomPlanFields('plan', 'link')), ROOM_PLAN_ORDER)}
     from product_room_plan link join room_plan plan on plan.id = link.room_plan_id
     where link.product_id = product.id)`,
 };

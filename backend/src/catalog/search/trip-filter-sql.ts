@@ -162,7 +162,7 @@ export function bestDeparturesSql(
 ): string {
   return `product cross join lateral (
       select departure.id, departure.product_id, departure.date, departure.price_per_adult, departure.price_per_child,
-        departure.seats_total, departure.seats_held, departure.seats_sold, ${sql.total} as total_yen
+        departure.seats_total, departure.seats_held, departure.seats_sold, departure.stopped, ${sql.total} as total_yen
       from departure where ${sql.departure} and ${sql.hasRoom}
       ${bestFirst} limit 1
     ) departure

@@ -12,6 +12,7 @@ import {
 import type { Actor } from '../../common/access';
 import { pageSize, readCursor, toPage } from '../../common/paging';
 import type { StaffRecord } from '../../database/row';
+import { jsonObject } from '../catalog-sql';
 import { refuseProblems, StaffRecords } from './staff-records';
 
 /** A column and the input field that fills it. */
@@ -29,6 +30,13 @@ export interface StockTable<Input> {
 
 type Dated = { date: string };
 
+interface StoredDay extends Dated {
+  taken: number;
+  /** False for a row that only counts what holds took. */
+  isSetUp: boolean;
+  amounts: Record<string, number>;
+}
+
 /** Stock that has one row a day for its owner: a product's departures, or an allotment. */
 export abstract class DatedStock<
   Saved extends StaffRecord & Dated,
@@ -37,60 +45,94 @@ export abstract class DatedStock<
 > extends StaffRecords<Saved, Input, Dto> {
   protected abstract readonly table: StockTable<Input>;
 
+  /** With some amounts left out, it changes only the others, on the dates that are set up. */
   saveRange(
     actor: Actor,
-    range: DateRangeDto & Omit<Input, 'date'>,
+    range: DateRangeDto & Partial<Omit<Input, 'date'>>,
   ): Promise<RangeResultDto> {
-    const { name, ownerTable, owner, total, taken } = this.table;
+    const { ownerTable, owner, total, prices } = this.table;
     return this.db.transaction(async () => {
       refuseProblems(rangeProblems(range, todayInJapan(this.clock.now())));
-      const dates = datesInRange(range);
-      const days = dates.map(
-        (date) => ({ ...range, date }) as unknown as Input,
-      );
-      const ownerId = days[0][owner[1]] as string;
+      const sale = await this.forOwner(range as unknown as Input);
+      const ownerId = sale[owner[1]] as string;
       refuseProblems(
         await this.unknownReference(owner[1], ownerTable, ownerId),
       );
-      const existing = await this.db.query<{ taken: number }>(
-        `select ${taken} as taken from ${name} where ${owner[0]} = $1 and date = any($2::date[]) order by date for update`,
-        [ownerId, dates],
-      );
-      if (range.overwrite)
+      const asked = datesInRange(range);
+      const stored = await this.lockDays(ownerId, asked);
+      const existing = stored.filter(({ isSetUp }) => isSetUp);
+      const amounts = [total, ...prices];
+      const leftOut = amounts.filter(([, field]) => sale[field] === undefined);
+      const isPartial = leftOut.length > 0;
+      if (
+        isPartial &&
+        (existing.length === 0 || leftOut.length === amounts.length)
+      )
         refuseProblems(
-          this.floorProblem(
-            days[0][total[1]],
-            Math.max(0, ...existing.map((row) => row.taken)),
-          ),
+          Object.fromEntries(leftOut.map(([, field]) => [field, 'required'])),
         );
-      await this.insertDays(actor, days, range.overwrite);
-      const updated = range.overwrite ? existing.length : 0;
+
+      const overwrite = range.overwrite || isPartial;
+      const written = stored.filter(({ isSetUp }) => overwrite || !isSetUp);
+      refuseProblems(
+        this.floorProblem(
+          sale[total[1]],
+          Math.max(0, ...written.map(({ taken }) => taken)),
+        ),
+      );
+      const days = isPartial
+        ? existing.map(({ date, amounts }) => ({
+            ...sale,
+            ...Object.fromEntries(
+              leftOut.map(([, field]) => [field, amounts[field]]),
+            ),
+            date,
+          }))
+        : asked.map((date) => ({ ...sale, date }));
+      await this.insertDays(actor, days, overwrite);
+      const updated = overwrite ? existing.length : 0;
       return {
-        created: dates.length - existing.length,
+        created: days.length - existing.length,
         updated,
         kept: existing.length - updated,
       };
     });
   }
 
-  /** Writes any number of days in one statement. Those that exist are kept, unless `overwrite`. */
+  /** Holds may have made a day's row before staff set it up. */
+  override createAll(actor: Actor, inputs: Input[]): Promise<string[]> {
+    return this.db.transaction(async () => {
+      const ids: string[] = [];
+      for (const input of inputs) {
+        const day = await this.forOwner(input);
+        refuseProblems(await this.problemsOf(day));
+        const [id] = await this.insertDays(actor, [day]);
+        if (!id) refuseProblems({ date: 'date_taken' });
+        ids.push(id);
+      }
+      return ids;
+    });
+  }
+
+  /** Writes any number of days in one statement, and gives the ids of those written. Days that are set up are kept, unless `overwrite`. */
   async insertDays(
     actor: Actor,
     days: Input[],
     overwrite: boolean = false,
-  ): Promise<void> {
+  ): Promise<string[]> {
     const { name, owner, total, prices } = this.table;
     const amounts = [total, ...prices];
     const columns = amounts.map(([column]) => column);
     const replace = [...columns, 'updated_by', 'updated_at'].map(
       (column) => `${column} = excluded.${column}`,
     );
-    await this.db.query(
+    const rows = await this.db.query<{ id: string }>(
       `insert into ${name} (id, updated_by, updated_at, ${owner[0]}, date, ${columns.join(', ')})
        select gen_random_uuid(), $1, $2, *
        from unnest($3::uuid[], $4::date[], ${columns.map((_, index) => `$${index + 5}::int[]`).join(', ')})
        on conflict (${owner[0]}, date)
-       do ${overwrite ? `update set version = ${name}.version + 1, ${replace.join(', ')}` : 'nothing'}`,
+       do update set version = ${name}.version + 1, ${replace.join(', ')}
+       ${overwrite ? '' : `where ${name}.${total[0]} is null`} returning id`,
       [
         actor.email,
         this.clock.now(),
@@ -99,6 +141,12 @@ export abstract class DatedStock<
         ...amounts.map(([, field]) => days.map((day) => day[field])),
       ],
     );
+    return rows.map(({ id }) => id);
+  }
+
+  /** The input with the owner whose rows it means. */
+  protected async forOwner(input: Input): Promise<Input> {
+    return input;
   }
 
   protected async listDays(
@@ -129,7 +177,7 @@ export abstract class DatedStock<
     before?: Saved,
   ): Promise<FieldProblems> {
     const { name, ownerTable, owner, total, taken } = this.table;
-    const ownerId = input[owner[1]] as string;
+    const ownerId = (await this.forOwner(input))[owner[1]] as string;
     if (before) {
       const [row] = await this.db.query<{ ownerId: string; taken: number }>(
         `select ${owner[0]} as "ownerId", ${taken} as taken from ${name} where id = $1`,
@@ -142,15 +190,25 @@ export abstract class DatedStock<
     }
     if (input.date < todayInJapan(this.clock.now()))
       return { date: 'already_past' };
-    if (
-      await this.exists(
-        `${name} where ${owner[0]} = $1 and date = $2`,
-        ownerId,
-        input.date,
-      )
-    )
-      return { date: 'date_taken' };
-    return this.unknownReference(owner[1], ownerTable, ownerId);
+    const [day] = await this.lockDays(ownerId, [input.date]);
+    if (day?.isSetUp) return { date: 'date_taken' };
+    return {
+      ...this.floorProblem(input[total[1]], day?.taken ?? 0),
+      ...(await this.unknownReference(owner[1], ownerTable, ownerId)),
+    };
+  }
+
+  private lockDays(ownerId: string, dates: string[]): Promise<StoredDay[]> {
+    const { name, owner, total, prices, taken } = this.table;
+    const amounts = [total, ...prices].map(([column, field]) => [
+      field,
+      column,
+    ]);
+    return this.db.query(
+      `select date, ${taken} as taken, ${total[0]} is not null as "isSetUp", ${jsonObject(Object.fromEntries(amounts))} as amounts
+       from ${name} where ${owner[0]} = $1 and date = any($2::date[]) order by date for no key update`,
+      [ownerId, dates],
+    );
   }
 
   private floorProblem(wanted: unknown, taken: number): FieldProblems {

@@ -7,6 +7,7 @@ import type {
 import type { PictureUse } from '../../media/keep-pictures';
 import { Accommodation } from '../entities';
 import { textOf } from '../word-search';
+import { galleryProblems } from './gallery';
 import { asStored, NamedRecords } from './named-records';
 import type { Listing } from './staff-lists';
 
@@ -28,18 +29,26 @@ export class StaffAccommodationsService extends NamedRecords<
     };
   }
 
-  protected override problemsOf({
+  protected override async problemsOf({
     pictureId,
+    pictureIds,
   }: AccommodationInputDto): Promise<FieldProblems> {
-    return this.unknownReference('pictureId', 'picture', pictureId);
+    return {
+      ...(await this.unknownReference('pictureId', 'picture', pictureId)),
+      ...(await galleryProblems(this.db, pictureIds)),
+    };
   }
 
   protected override picturesOf(input: AccommodationInputDto): PictureUse {
-    return { ids: [input.pictureId], isPublic: true };
+    return { ids: [input.pictureId, ...input.pictureIds], isPublic: true };
   }
 
   protected override columnsOf(input: AccommodationInputDto): object {
-    return { ...input, facilities: [...new Set(input.facilities)] };
+    return {
+      ...input,
+      facilities: [...new Set(input.facilities)],
+      pictureIds: [...new Set(input.pictureIds)],
+    };
   }
 
   protected override isBooked({ id }: Accommodation): Promise<boolean> {

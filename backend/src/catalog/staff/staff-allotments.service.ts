@@ -5,7 +5,12 @@ import type {
   Page,
   StaffAllotmentDto,
 } from '@travel-booking/contract';
-import { LegAllotment, RoomAllotment, type Allotment } from '../entities';
+import {
+  LegAllotment,
+  RoomAllotment,
+  RoomPlan,
+  type Allotment,
+} from '../entities';
 import { DatedStock, type StockTable } from './dated-stock';
 
 type OwnerField = 'legId' | 'roomPlanId';
@@ -33,8 +38,25 @@ export abstract class StaffAllotmentsService extends DatedStock<
   protected abstract readonly ownerField: OwnerField;
   protected readonly what = 'allotment';
 
-  list(query: AllotmentQueryDto): Promise<Page<StaffAllotmentDto>> {
-    return this.listDays({ [this.ownerField]: query.ownerId }, query);
+  async list(query: AllotmentQueryDto): Promise<Page<StaffAllotmentDto>> {
+    return this.listDays(
+      {
+        [this.ownerField]: await this.keeperOf(query.ownerId),
+        total: { $ne: null },
+      },
+      query,
+    );
+  }
+
+  /** The leg or plan on which the allotment of `ownerId` is kept. */
+  protected async keeperOf(ownerId: string): Promise<string> {
+    return ownerId;
+  }
+
+  protected override async forOwner(
+    input: AllotmentInputDto,
+  ): Promise<AllotmentInputDto> {
+    return { ...input, ownerId: await this.keeperOf(input.ownerId) };
   }
 
   protected present(allotments: AnyAllotment[]): StaffAllotmentDto[] {
@@ -44,18 +66,15 @@ export abstract class StaffAllotmentsService extends DatedStock<
         ...allotment.staffFields(),
         ownerId: allotment[this.ownerField]!,
         date,
-        total,
+        total: total ?? 0,
         held,
         sold,
       };
     });
   }
 
-  protected override columnsOf({
-    ownerId,
-    ...fields
-  }: AllotmentInputDto): object {
-    return { ...fields, [this.ownerField]: ownerId };
+  protected override columnsOf({ total }: AllotmentInputDto): object {
+    return { total };
   }
 
   protected override async isBooked({
@@ -78,4 +97,9 @@ export class StaffRoomAllotmentsService extends StaffAllotmentsService {
   protected readonly entity = RoomAllotment;
   protected readonly ownerField = 'roomPlanId';
   protected readonly table = allotmentTable('room_allotment', 'room_plan');
+
+  protected override async keeperOf(ownerId: string): Promise<string> {
+    const plan = await this.db.em.findOne(RoomPlan, ownerId);
+    return plan?.sameRoomAsId ?? ownerId;
+  }
 }

@@ -11,8 +11,11 @@ import { StaffDestinationsService } from './staff-destinations.service';
 import { StaffLegsService } from './staff-legs.service';
 import { StaffProductsService } from './staff-products.service';
 import { StaffRoomPlansService } from './staff-room-plans.service';
+import { StopSalesController } from './stop-sales.controller';
+import { StopSalesService } from './stop-sales.service';
 
 const SERVICES = [
+  StopSalesService,
   StaffDestinationsService,
   StaffDepartureAreasService,
   StaffAccommodationsService,
@@ -25,7 +28,7 @@ const SERVICES = [
 ];
 
 @Module({
-  controllers: STAFF_CATALOG_CONTROLLERS,
+  controllers: [...STAFF_CATALOG_CONTROLLERS, StopSalesController],
   providers: SERVICES,
   exports: SERVICES,
 })

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   seatsLeft,
+  type DepartureEditDto,
   type DepartureInputDto,
   type Page,
   type StaffDepartureDto,
@@ -39,6 +40,13 @@ export class StaffDeparturesService extends DatedStock<
       ...departure.staffFields(),
       seatsLeft: seatsLeft(departure),
     }));
+  }
+
+  protected override columnsOf({
+    stopped,
+    ...fields
+  }: Omit<DepartureEditDto, 'version'>): object {
+    return stopped === undefined ? fields : { ...fields, stopped };
   }
 
   protected override isBooked({ id }: Departure): Promise<boolean> {

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   legMinutes,
+  stopProblems,
   todayInJapan,
   type FieldProblems,
   type LegInputDto,
@@ -10,6 +11,7 @@ import {
 import { Leg } from '../entities';
 import { textOf } from '../word-search';
 import { asStored, NamedRecords } from './named-records';
+import { codeProblems, withoutBlankCode } from './short-codes';
 import type { Listing } from './staff-lists';
 
 const FLIGHT_CODES = ['carrierCode', 'fromAirport', 'toAirport'] as const;
@@ -23,6 +25,7 @@ const SEARCHED = textOf(
     'to_name',
   ].flatMap((column) => [column, `${column}_ja`]),
   `replace(service_number, ' ', '')`,
+  'code',
   'from_airport',
   'to_airport',
 );
@@ -55,7 +58,17 @@ export class StaffLegsService extends NamedRecords<
     input: LegInputDto,
     before?: Leg,
   ): Promise<FieldProblems> {
-    const problems: FieldProblems = {};
+    const problems: FieldProblems = {
+      ...(await codeProblems(this.db, Leg, input, before)),
+      ...stopProblems(input),
+    };
+    if (
+      input.stops.length > 0 &&
+      (input.mode !== 'rail' || input.fromZone !== input.toZone)
+    )
+      problems.stops = 'not_for_type';
+    if (input.firstDate && input.lastDate && input.lastDate < input.firstDate)
+      problems.lastDate = 'before_first_date';
     for (const code of FLIGHT_CODES)
       if (input.mode === 'flight' && !input[code]) problems[code] = 'required';
     if (legMinutes(input, todayInJapan(this.clock.now())) <= 0)
@@ -67,6 +80,14 @@ export class StaffLegsService extends NamedRecords<
     )
       problems.mode = 'fixed_by_products';
     return problems;
+  }
+
+  protected override columnsOf(input: LegInputDto): object {
+    return {
+      ...withoutBlankCode(input),
+      stops: input.stops.map((stop) => ({ ...stop })),
+      weekdays: [...new Set(input.weekdays)].sort(),
+    };
   }
 
   protected override isBooked({ id }: Leg): Promise<boolean> {

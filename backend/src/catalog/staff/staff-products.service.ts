@@ -5,10 +5,13 @@ import {
   marketOfCountry,
   marketOfType,
   PRODUCT_SHAPES,
+  plainWidth,
   productProblems,
+  SHORT_CODE,
   type FieldProblems,
   type LegMode,
   type Page,
+  type ProductEditDto,
   type ProductInputDto,
   type StaffProductDto,
   type StaffProductQueryDto,
@@ -26,6 +29,8 @@ import {
 import type { SqlValues } from '../sql-values';
 import { Product, ProductLeg, ProductRoomPlan } from '../entities';
 import { textOf } from '../word-search';
+import { galleryProblems } from './gallery';
+import { codeProblems, withoutBlankCode } from './short-codes';
 import { listRows, type Listing } from './staff-lists';
 import { StaffRecords } from './staff-records';
 
@@ -34,34 +39,31 @@ const CHOICE = columns('link', 'isDefault', 'extraPerAdult', 'extraPerChild');
 const PARTS = `select 
   (select ${jsonArray(jsonObject({ ...columns('link', 'legId', 'direction', 'day'), ...CHOICE }), LEG_ORDER)}
    from product_leg link join leg on leg.id = link.leg_id where link.product_id = $1) as legs,
-  (select ${jsonArray(jsonObject({ ...columns('link', 'roomPlanId'), ...CHOICE }), ROOM_PLAN_ORDER)}
-   from product_room_plan link join room_plan plan on plan.id = link.room_plan_id where link.product_id = $1) as "roomPlans"`;
+  (select ${jsonArray(jsonObject({ ...columns('link', 'roomPlanId', 'amountsByGuests'), ...CHOICE }), ROOM_PLAN_ORDER)}
+   from product_room_plan link join room_plan plan on plan.id = link.room_plan_id where link.product_id = $1) as "roomPlans",
+  (select count(*) from departure where product_id = $1) as "departureCount"`;
 
-type Parts = Pick<StaffProductDto, 'legs' | 'roomPlans'>;
+type Parts = Pick<StaffProductDto, 'legs' | 'roomPlans' | 'departureCount'>;
 
 const REFERENCES = `select
   (select country from destination where id = $1) as country,
-  (select count(*) from picture where id = any($2::uuid[])) as "pictureCount",
-  (select json_object_agg(id, mode) from leg where id = any($3::uuid[])) as "legModes",
-  array(select id from room_plan where accommodation_id = $4) as "planIds"`;
+  (select json_object_agg(id, mode) from leg where id = any($2::uuid[])) as "legModes",
+  array(select id from room_plan where accommodation_id = $3) as "planIds"`;
 
 interface References {
   country: string | null;
-  pictureCount: number;
   legModes: Record<string, LegMode> | null;
   planIds: string[];
 }
 
 function referenceProblems(
   input: ProductInputDto,
-  { country, pictureCount, legModes, planIds }: References,
+  { country, legModes, planIds }: References,
 ): FieldProblems {
   const problems: FieldProblems = {};
   if (!country) problems.destinationId = 'gone';
   else if (marketOfCountry(country) !== marketOfType(input.type))
     problems.destinationId = 'other_market';
-  if (pictureCount < new Set(input.pictureIds).size)
-    problems.pictureIds = 'gone';
   input.legs.forEach(({ legId }, index) => {
     const mode = legModes?.[legId];
     if (mode !== PRODUCT_SHAPES[input.type].legMode)
@@ -83,21 +85,32 @@ export class StaffProductsService extends StaffRecords<
   protected readonly entity = Product;
   protected readonly what = 'product';
 
-  list(query: StaffProductQueryDto): Promise<Page<StaffProductRowDto>> {
+  async list(query: StaffProductQueryDto): Promise<Page<StaffProductRowDto>> {
+    const code = plainWidth(query.q ?? '').toUpperCase();
+    const isCode =
+      SHORT_CODE.test(code) && (await this.db.em.count(Product, { code })) > 0;
     const listing: Listing = {
       table: 'product',
       sortKey: 'title',
       searched: textOf('title', 'title_ja'),
-      filters: { published: [query.published, 'boolean'] },
+      filters: {
+        published: [query.published, 'boolean'],
+        code: [isCode ? code : undefined, 'text'],
+      },
     };
     const select = (
       values: SqlValues,
-    ): string => `id, type, title, title_ja as "titleJa", nights, published,
+    ): string => `id, code, type, title, title_ja as "titleJa", nights, published,
         picture_ids[1] as "pictureId",
         (select ${jsonObject(placeFields('place'))} from destination place where place.id = listed.destination_id) as destination,
         (select max(date) from departure
          where product_id = listed.id and date >= ${values.add(firstDateOnSale(this.clock.now()), 'date')}) as "lastDepartureDate"`;
-    return listRows(this.db, listing, select, query);
+    return listRows(
+      this.db,
+      listing,
+      select,
+      isCode ? { ...query, q: '' } : query,
+    );
   }
 
   protected present(products: Product[]): Promise<StaffProductDto[]> {
@@ -111,10 +124,10 @@ export class StaffProductsService extends StaffRecords<
 
   protected override async problemsOf(
     input: ProductInputDto,
+    before?: Product,
   ): Promise<FieldProblems> {
     const [references] = await this.db.query<References>(REFERENCES, [
       input.destinationId,
-      input.pictureIds,
       input.legs.map(({ legId }) => legId),
       input.accommodationId,
     ]);
@@ -130,6 +143,8 @@ export class StaffProductsService extends StaffRecords<
         'accommodation',
         input.accommodationId,
       )),
+      ...(await galleryProblems(this.db, input.pictureIds)),
+      ...(await codeProblems(this.db, Product, input, before)),
       ...productProblems(input),
     };
   }
@@ -141,10 +156,12 @@ export class StaffProductsService extends StaffRecords<
   protected override columnsOf({
     legs,
     roomPlans,
+    departureCount,
     ...fields
-  }: ProductInputDto): object {
+  }: Omit<ProductEditDto, 'version'>): object {
     return {
-      ...fields,
+      ...withoutBlankCode(fields),
+      escort: fields.type === 'escorted_tour' ? 'escorted' : fields.escort,
       market: marketOfType(fields.type),
       pictureIds: [...new Set(fields.pictureIds)],
       outline: fields.outline
@@ -163,7 +180,13 @@ export class StaffProductsService extends StaffRecords<
   ): void {
     for (const leg of legs) em.create(ProductLeg, { ...leg, productId });
     for (const plan of roomPlans)
-      em.create(ProductRoomPlan, { ...plan, productId });
+      em.create(ProductRoomPlan, {
+        ...plan,
+        productId,
+        amountsByGuests: plan.amountsByGuests
+          .map((amount) => ({ ...amount }))
+          .sort((a, b) => a.guests - b.guests),
+      });
   }
 
   protected override async removeParts(

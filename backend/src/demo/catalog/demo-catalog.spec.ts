@@ -71,6 +71,7 @@ test('holds only what an agent could have typed', async () => {
       updatedBy,
       updatedAt,
       market,
+      departureCount,
       ...input
     } = (await agent.http.get(`/staff/products/${id}`)).body;
     expect(checkDto(ProductInputDto, input).fields).toBeUndefined();

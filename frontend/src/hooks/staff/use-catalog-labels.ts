@@ -1,5 +1,5 @@
 import {
-  type LegInputDto,
+  type LegDto,
   localized,
   type StaffAccommodationDto,
   type StaffDepartureDto,
@@ -22,7 +22,7 @@ export interface CatalogLabels {
   roomPlan: (
     plan: Pick<StaffRoomPlanDto, 'name' | 'nameJa' | 'meals' | 'sleeps'>,
   ) => Label;
-  leg: (leg: Omit<LegInputDto, 'hasAllotment'>) => Label;
+  leg: (leg: Omit<LegDto, 'id'>) => Label;
   product: (product: ProductTitle) => Label;
   departure: (departure: StaffDepartureDto) => Label;
 }

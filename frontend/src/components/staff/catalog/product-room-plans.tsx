@@ -85,7 +85,12 @@ export function ProductRoomPlans({ form }: ProductPartProps): ReactElement {
             rememberRecord(staffRoomPlans, plan);
             setAddedId(plan.id);
             append(
-              { ...FREE, roomPlanId: plan.id, isDefault: fields.length === 0 },
+              {
+                ...FREE,
+                roomPlanId: plan.id,
+                amountsByGuests: [],
+                isDefault: fields.length === 0,
+              },
               { shouldFocus: false },
             );
           }}

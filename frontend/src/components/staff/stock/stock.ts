@@ -15,7 +15,7 @@ export type StockDay = StaffRecordDto & { date: string };
 export interface Stock<Day extends StockDay, Amounts extends FieldValues> {
   resource: StaffResource<Day, Amounts & { date: string }>;
   dayDto: DtoClass<Amounts & { date: string }>;
-  rangeDto: DtoClass<Amounts & DateRangeDto>;
+  rangeDto: DtoClass<Partial<Amounts> & DateRangeDto>;
   /** The field that names whose days these are, with its id. */
   ownerField: Record<string, string>;
   /** Undefined until it has loaded. */
