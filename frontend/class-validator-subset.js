@@ -5,7 +5,6 @@ import { Validator } from 'class-validator/cjs/validation/Validator';
 export { ValidateIf } from 'class-validator/cjs/decorator/common/ValidateIf';
 export { ValidateNested } from 'class-validator/cjs/decorator/common/ValidateNested';
 export { isEmail } from 'class-validator/cjs/decorator/string/IsEmail';
-export { getMetadataStorage } from 'class-validator/cjs/metadata/MetadataStorage';
 export { registerDecorator } from 'class-validator/cjs/register-decorator';
 
 export const validateSync = (object, options) =>

@@ -25,7 +25,16 @@ const project = (platform) => ({
   },
 });
 
+// The whole app's start, and the tests of code that differs between the two.
+const ALSO_ON_ANDROID = [
+  '**/src/app.test.tsx',
+  '**/src/{services/device,components/ui,screens/trips,screens/booking}/**/*.test.ts?(x)',
+];
+
 module.exports = {
-  projects: [project('ios'), project('android')],
+  projects: [
+    project('ios'),
+    { ...project('android'), testMatch: ALSO_ON_ANDROID },
+  ],
   testTimeout: 30_000,
 };

@@ -1,6 +1,7 @@
 import type { Role, SessionDto } from '@travel-booking/contract';
 import { cpSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { TestClock } from '../../backend/test/support/test-clock';
@@ -36,6 +37,14 @@ export async function startDemoServer({
   const url: string = server.settings.publicUrl;
   const get = (file: string, name: string) =>
     server.app.get(built(file)[name], { strict: false });
+
+  const writes: string[] = [];
+  server.app
+    .getHttpServer()
+    .on('request', ({ method, url: path }: IncomingMessage) => {
+      if (method !== 'GET' && !path!.startsWith('/auth/'))
+        writes.push(`${method} ${path}`);
+    });
 
   /** Calls the API and returns the reply's body; a refusal throws. */
   function client(token?: string) {
@@ -76,6 +85,8 @@ export async function startDemoServer({
     url,
     dataDir,
     clock,
+    /** The requests that may have changed something, apart from signing in. */
+    writes,
     get,
     guest: client(),
     /** An API client signed in as a demo account. */

@@ -5,7 +5,9 @@ import { startDemoServer, type DemoServer } from './demo-server';
 interface Fixtures {
   /** `test.use({ emptyAgency: true })` starts from only the accounts. */
   emptyAgency: boolean;
-  /** This test's own server. */
+  /** `test.use({ readOnly: true })` shares a server with other such tests, and fails on a write. */
+  readOnly: boolean;
+  /** This test's own server, unless it is `readOnly`. */
   server: DemoServer;
   /** Opens a window with storage of its own, as a second person's device. */
   newWindow: () => Promise<Page>;
@@ -23,15 +25,41 @@ function collectFaults(page: Page, faults: string[]) {
   return page;
 }
 
-export const test = base.extend<Fixtures & { pageFaults: string[] }>({
+const startSeeded = () =>
+  startDemoServer({ copyOf: process.env.SEEDED_DATA_DIR });
+
+async function discard(server: DemoServer) {
+  await server.stop();
+  await server.removeData();
+}
+
+export const test = base.extend<
+  Fixtures & { pageFaults: string[] },
+  { sharedServer: () => Promise<DemoServer> }
+>({
+  sharedServer: [
+    async ({ browserName: _browserName }, use) => {
+      let server: DemoServer | undefined;
+      await use(async () => (server ??= await startSeeded()));
+      if (server) await discard(server);
+    },
+    { scope: 'worker' },
+  ],
+  readOnly: [false, { option: true }],
   emptyAgency: [false, { option: true }],
-  server: async ({ emptyAgency }, use) => {
-    const server = await startDemoServer(
-      emptyAgency ? { empty: true } : { copyOf: process.env.SEEDED_DATA_DIR },
-    );
+  server: async ({ emptyAgency, readOnly, sharedServer }, use) => {
+    if (readOnly) {
+      const server = await sharedServer();
+      await use(server);
+      server.clock.reset();
+      expect(server.writes.splice(0), 'writes to a shared server').toEqual([]);
+      return;
+    }
+    const server = await (emptyAgency
+      ? startDemoServer({ empty: true })
+      : startSeeded());
     await use(server);
-    await server.stop();
-    await server.removeData();
+    await discard(server);
   },
   baseURL: ({ server }, use) => use(server.url),
   pageFaults: async ({ server: _server }, use) => {

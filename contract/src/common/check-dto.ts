@@ -1,9 +1,5 @@
 import { plainToInstance } from 'class-transformer';
-import {
-  getMetadataStorage,
-  validateSync,
-  type ValidationError,
-} from 'class-validator';
+import { validateSync, type ValidationError } from 'class-validator';
 import type { DtoClass } from './fields';
 import type { FieldProblems } from './problems';
 
@@ -11,15 +7,6 @@ export const MAX_NESTING = 12;
 const MAX_FIELDS = 100;
 const MAX_ENTRIES = 1000;
 const MAX_PROBLEMS = 50;
-
-// For each object that it checks, class-validator walks every known class to find the inherited rules.
-const storage = getMetadataStorage();
-const findRules = storage.getTargetValidationMetadatas.bind(storage);
-const rulesOfClass = new Map<unknown, ReturnType<typeof findRules>>();
-storage.getTargetValidationMetadatas = (dto, ...options) => {
-  if (!rulesOfClass.has(dto)) rulesOfClass.set(dto, findRules(dto, ...options));
-  return rulesOfClass.get(dto)!;
-};
 
 export type Checked<Dto> =
   | { value: Dto; fields?: undefined }
