@@ -148,7 +148,8 @@ test('An agent edits an itinerary, its contacts and an airport’s status', asyn
       startZone: 'Pacific/Honolulu',
     }),
   );
-  expect(itinerary.at(-1).delayStatus.delayMinutes).toBe(90);
+  // Today's delay says nothing of a flight that is weeks away.
+  expect(itinerary.at(-1).delayStatus).toBeNull();
   expect(contacts.at(-1).label).toBe('Cruise desk');
   const { items: notices } = await member.get('/notices');
   expect(

@@ -17,8 +17,16 @@ import {
   toPage,
 } from '../common/paging';
 import { Database } from '../database/database';
+import { RealtimeService } from '../realtime/realtime.service';
 import { AirportDelay } from './airport-delay.entity';
 import { findAirport } from './airports';
+import { IS_TOUCHED_BY_DELAY } from './itinerary-sql';
+
+const TOUCHED_TRIPS = `select distinct booking.id as "bookingId", booking.user_id as "userId"
+  from airport_delay delay
+  join itinerary_item item on ${IS_TOUCHED_BY_DELAY}
+  join booking on booking.id = item.booking_id and booking.status <> 'cancelled'
+  where delay.id = $1`;
 
 function toDto(delay: AirportDelay): AirportDelayDto {
   const { airportIata, status, delayMinutes } = delay;
@@ -30,6 +38,7 @@ export class AirportDelaysService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly realtime: RealtimeService,
   ) {}
 
   async list(query: SearchPageQueryDto): Promise<AirportDelayListDto> {
@@ -63,13 +72,27 @@ export class AirportDelaysService {
       delay.status = status;
       delay.delayMinutes = status === 'delayed' ? (delayMinutes ?? null) : null;
       delay.stamp(actor, this.clock.now());
+      await this.tellOpenTrips(delay.id);
       return delay;
     });
     return toDto(saved);
   }
 
-  async remove(id: string): Promise<void> {
-    if (!(await this.db.em.nativeDelete(AirportDelay, id)))
-      throw notFound('airport status');
+  remove(id: string): Promise<void> {
+    return this.db.transaction(async (em) => {
+      await this.tellOpenTrips(id);
+      if (!(await em.nativeDelete(AirportDelay, id)))
+        throw notFound('airport status');
+    });
+  }
+
+  /** The events leave on commit. */
+  private async tellOpenTrips(delayId: string): Promise<void> {
+    const trips = await this.db.query<{ bookingId: string; userId: string }>(
+      TOUCHED_TRIPS,
+      [delayId],
+    );
+    for (const { userId, bookingId } of trips)
+      await this.realtime.toUser(userId, 'itinerary.changed', { bookingId });
   }
 }

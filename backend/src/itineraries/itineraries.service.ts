@@ -147,7 +147,11 @@ export class ItinerariesService {
     const unclaimedIds = new Set<string>(existing.map(({ id }) => id));
     const fields: FieldProblems = {};
     const drafts = edit.items.map((input, index) => {
-      const { draft, problems } = readItem(input, booking);
+      const { draft, problems } = readItem(
+        input,
+        booking,
+        existing.find(({ id }) => id === input.id),
+      );
       // An item that someone else removed meanwhile comes back as a new one.
       if (draft.id && !unclaimedIds.delete(draft.id)) delete draft.id;
       if (
@@ -178,7 +182,7 @@ export class ItinerariesService {
     if (lost.length === 0) return;
     const stranded = await this.db.queryOne<{ title: string }>(
       `select title from itinerary_item item where id = any ($1)
-       and exists (select from ticket where itinerary_item_id = item.id and withdrawn_at is null)
+       and exists (select from ticket where itinerary_item_id = item.id and withdrawn_at is null and not added_by_member)
        order by position`,
       [lost.map(({ id }) => id)],
     );

@@ -11,6 +11,7 @@ import { DateTime } from 'luxon';
 import { catalogFixtures } from '../../test/support/catalog-fixtures';
 import type { TestApp, TestPerson } from '../../test/support/test-app';
 import {
+  ticketFixtures,
   withTicketDesk,
   type TicketFixtures,
 } from '../../test/support/ticket-fixtures';
@@ -172,11 +173,7 @@ describe('editing', () => {
 
   it('keeps ticket times over a daylight-saving change, taking zones from the airports', async () => {
     const { trip } = await desk.bookedTrip(hawaii);
-    const flight = {
-      kind: 'flight',
-      title: 'Flight',
-      startZone: 'Pacific/Honolulu',
-    } as const;
+    const flight = { kind: 'flight', title: 'Flight' } as const;
     const { body } = await (
       await open(trip.id)
     )
@@ -215,6 +212,28 @@ describe('editing', () => {
         day: 4,
       },
     ]);
+  });
+
+  it('asks for the zone of a doubtful airport, and takes a typed one over any but a leftover', async () => {
+    const { trip } = await desk.bookedTrip(hawaii);
+    const saveFlight = async (change: Partial<ItineraryItemInputDto>) => {
+      const { items, save } = await open(trip.id);
+      return (
+        await save({
+          items: [{ ...items[0], endDate: null, endTime: null, ...change }],
+        })
+      ).body;
+    };
+    expect(
+      (await saveFlight({ airportIata: 'SAI', startZone: null })).fields,
+    ).toEqual({ 'items.0.airportIata': 'unknown_airport' });
+    for (const [change, startZone] of [
+      [{ airportIata: 'SAI', startZone: 'Asia/Phnom_Penh' }, 'Asia/Phnom_Penh'],
+      [{ airportIata: 'JFK' }, 'America/New_York'],
+      [{ startZone: 'America/Chicago' }, 'America/Chicago'],
+      [{ title: 'Renamed' }, 'America/Chicago'],
+    ] as const)
+      expect((await saveFlight(change)).items).toMatchObject([{ startZone }]);
   });
 
   it('moves the end of the trip with its last item', async () => {
@@ -305,15 +324,25 @@ describe('airport delays', () => {
       .put('/staff/airport-delays')
       .send({ status: 'delayed', ...delay });
 
-  it('shows on flights that leave the airport, for six hours from each report', async () => {
-    const { trip } = await desk.bookedTrip(hawaii);
+  it('shows on flights that leave the airport within a day, for six hours from each report', async () => {
+    const { trip, member, legs } = await desk.bookedTrip(hawaii);
     const shown = async () =>
       (await desk.readTrip(trip.id)).itinerary.filter(
         (item) => item.delayStatus,
       );
+    await report({ airportIata: 'HNL' }).expect(200);
     expect(await shown()).toEqual([]);
 
+    app.clock.advance(
+      Date.parse(legs[1].start) - 23 * HOUR_MS - app.clock.now().getTime(),
+    );
+    agent = await app.signIn('agent');
+    desk = ticketFixtures(app, agent);
+    const toUser = jest.spyOn(app.get(RealtimeService), 'toUser');
     await report({ airportIata: 'hnl', delayMinutes: 40 }).expect(200);
+    expect(toUser).toHaveBeenCalledWith(member.id, 'itinerary.changed', {
+      bookingId: trip.id,
+    });
     app.clock.advance(5.9 * HOUR_MS);
     expect(await shown()).toMatchObject([
       {

@@ -1,10 +1,14 @@
-import { Entity, Property, type Opt } from '@mikro-orm/core';
+import { Entity, Index, Property, type Opt } from '@mikro-orm/core';
 import type { OutlineKind } from '@travel-booking/contract';
 import { Booking } from '../bookings/booking.entity';
 import { Accommodation } from '../catalog/entities';
 import { References, Row } from '../database/row';
 
 @Entity()
+@Index({
+  name: 'itinerary_item_departures',
+  expression: `create index itinerary_item_departures on itinerary_item (starts_at, id) where kind in ('flight', 'rail')`,
+})
 export class ItineraryItem extends Row {
   @References(() => Booking, { index: true, deleteRule: 'cascade' })
   bookingId!: string;

@@ -12,6 +12,10 @@ import {
   type SqlFields,
 } from '../catalog/catalog-sql';
 
+/** A `delay` says something of an `item` that leaves its airport within a day, or may be running late. */
+export const IS_TOUCHED_BY_DELAY = `item.kind = 'flight' and delay.airport_iata = item.airport_iata
+  and item.starts_at between delay.updated_at - interval '12 hours' and delay.updated_at + interval '24 hours'`;
+
 /** A booking's items as JSON. A delay status saved before `freshSince` is left out. */
 export function itemsJson(bookingId: string, freshSince: string): string {
   const delay: SqlFields<DelayStatusDto> = {
@@ -50,7 +54,7 @@ export function itemsJson(bookingId: string, freshSince: string): string {
     start: isoInstant('item.starts_at'),
     end: isoInstant('item.ends_at'),
     delayStatus: `(select ${jsonObject(delay)} from airport_delay delay
-      where item.kind = 'flight' and delay.airport_iata = item.airport_iata and delay.updated_at >= ${freshSince})`,
+      where ${IS_TOUCHED_BY_DELAY} and delay.updated_at >= ${freshSince})`,
   };
   return `(select ${jsonArray(jsonObject(item), 'item.position')}
     from itinerary_item item where item.booking_id = ${bookingId})`;

@@ -16,6 +16,7 @@ const MAX_DAYS_FROM_DEPARTURE = 120;
 export function readItem(
   typed: ItineraryItemInputDto,
   booking: Pick<Booking, 'departureDate' | 'timeZone'>,
+  stored?: ItemDraft,
 ): { draft: ItemDraft; problems: FieldProblems } {
   // What is left over from an earlier kind must not set a zone or add a hotel.
   const input = {
@@ -36,14 +37,24 @@ export function readItem(
 
   const zoneAt = (
     field: 'airportIata' | 'arrivalIata',
-    typedZone?: string | null,
+    typedZone: string | null | undefined,
+    storedZone: string | null | undefined,
   ): string | undefined => {
-    const zone = findAirport(input[field])?.zone ?? typedZone ?? undefined;
+    // A typed zone wins, but the one that an earlier airport left in the form was not typed.
+    const isLeftOver =
+      typedZone === storedZone && input[field] !== stored?.[field];
+    const ofAirport = findAirport(input[field])?.zone;
+    const zone =
+      (isLeftOver ? (ofAirport ?? typedZone) : (typedZone ?? ofAirport)) ??
+      undefined;
     if (input[field] && !zone) problems[field] = 'unknown_airport';
     return zone;
   };
-  const startZone = zoneAt('airportIata', typedStartZone) ?? booking.timeZone;
-  const endZone = zoneAt('arrivalIata', typedEndZone) ?? booking.timeZone;
+  const startZone =
+    zoneAt('airportIata', typedStartZone, stored?.startZone) ??
+    booking.timeZone;
+  const endZone =
+    zoneAt('arrivalIata', typedEndZone, stored?.endZone) ?? booking.timeZone;
   const start = instantInZone(startDate, startTime, startZone);
   const end = endTime
     ? instantInZone(endDate ?? startDate, endTime, endZone)

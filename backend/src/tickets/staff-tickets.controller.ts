@@ -7,14 +7,19 @@ import {
   WithdrawTicketDto,
 } from '@travel-booking/contract';
 import { Access, CurrentActor, type Actor } from '../common/access';
+import { Attempt, type KeyedAttempt } from '../common/attempt';
 import { IdParam } from '../common/input';
+import { Once } from '../database/once';
 import { TicketsService } from './tickets.service';
 
 @ApiTags('staff')
 @Access('agent')
 @Controller('staff/tickets')
 export class StaffTicketsController {
-  constructor(private readonly tickets: TicketsService) {}
+  constructor(
+    private readonly tickets: TicketsService,
+    private readonly once: Once,
+  ) {}
 
   @Get()
   list(
@@ -25,11 +30,17 @@ export class StaffTicketsController {
 
   /** Issues or reissues tickets; 409 `pass_mismatch` until the agent confirms a pass that differs. */
   @Post()
-  issue(
+  async issue(
     @Body() request: IssueTicketsDto,
     @CurrentActor() actor: Actor,
+    @Attempt() attempt: KeyedAttempt | null,
   ): Promise<StaffTicketListDto> {
-    return this.tickets.issue(request, actor);
+    // What `Once` remembers must hold no names.
+    await this.once.run(
+      attempt,
+      async () => void (await this.tickets.issue(request, actor)),
+    );
+    return this.tickets.list(request.bookingId);
   }
 
   @Post(':id/withdraw')
@@ -38,7 +49,10 @@ export class StaffTicketsController {
     @IdParam() id: string,
     @Body() { version }: WithdrawTicketDto,
     @CurrentActor() actor: Actor,
+    @Attempt() attempt: KeyedAttempt | null,
   ): Promise<void> {
-    return this.tickets.withdraw(id, version, actor);
+    return this.once.run(attempt, () =>
+      this.tickets.withdraw(id, version, actor),
+    );
   }
 }

@@ -1,3 +1,10 @@
+import {
+  dateInZone,
+  FORMATS,
+  localized,
+  type Locale,
+} from '@travel-booking/contract';
+import type { ItineraryItem } from '../itineraries/itinerary-item.entity';
 import type { TripNews } from '../itineraries/trip-announcer';
 
 export const ISSUED: TripNews = {
@@ -28,16 +35,37 @@ export const REISSUED: TripNews = {
   },
 };
 
-export const WITHDRAWN: TripNews = {
-  ...ISSUED,
-  text: {
-    en: (trip) => ({
-      title: 'A ticket has been withdrawn',
-      body: `A ticket for ${trip} is no longer valid. Open the app while you are online to save the change.`,
-    }),
-    ja: (trip) => ({
-      title: 'チケットを取り消しました',
-      body: `${trip}のチケットを1枚取り消しました。電波の届く場所でアプリを開き、最新の内容を保存してください。`,
-    }),
-  },
-};
+export function withheldNews(names: string[]): TripNews {
+  const who = [...new Set(names)];
+  return {
+    ...ISSUED,
+    text: {
+      en: (trip) => ({
+        title: 'A ticket has changed',
+        body: `We have changed the ticket of ${who.join(', ')} for ${trip}. Its barcode no longer matches it, so it is hidden until we have checked it. Open the app while you are online to save the change.`,
+      }),
+      ja: (trip) => ({
+        title: 'チケットの内容が変わりました',
+        body: `${trip}の${who.join('様、')}様のチケットを変更しました。バーコードは内容と一致しないため、確認が済むまで表示されません。電波の届く場所でアプリを開き、最新の内容を保存してください。`,
+      }),
+    },
+  };
+}
+
+export function withdrawnNews(name: string, item: ItineraryItem): TripNews {
+  const leg = (locale: Locale): string =>
+    `${FORMATS[locale].date(dateInZone(item.start, item.startZone))} ${localized(item, 'title', locale)}`;
+  return {
+    ...ISSUED,
+    text: {
+      en: (trip) => ({
+        title: 'A ticket has been withdrawn',
+        body: `${name} now has no ticket for ${leg('en')}, on ${trip}. Open the app while you are online to save the change.`,
+      }),
+      ja: (trip) => ({
+        title: 'チケットを取り消しました',
+        body: `${trip}の${name}様のチケット（${leg('ja')}）を取り消しました。現在、この区間のチケットはありません。電波の届く場所でアプリを開き、最新の内容を保存してください。`,
+      }),
+    },
+  };
+}

@@ -1,15 +1,15 @@
-import { Entity, Property, Unique } from '@mikro-orm/core';
+import { Entity, Property, Unique, type Opt } from '@mikro-orm/core';
 import { Booking } from '../bookings/booking.entity';
 import { Traveller } from '../bookings/traveller.entity';
 import { References, StaffRecord } from '../database/row';
 import { ItineraryItem } from '../itineraries/itinerary-item.entity';
 import { Barcode } from './barcodes/barcode.entity';
 
-/** One per traveller and leg. A reissue overwrites it; a withdrawn one stays, to show who withdrew it. */
+/** For each traveller and leg, one of the agency's and one of the member's own. A reissue overwrites it; a withdrawn one stays, to show who withdrew it. */
 @Entity()
 @Unique({
   name: 'ticket_per_traveller_and_leg',
-  properties: ['itineraryItemId', 'travellerId'],
+  properties: ['itineraryItemId', 'travellerId', 'addedByMember'],
 })
 export class Ticket extends StaffRecord {
   @References(() => Booking, { index: true, deleteRule: 'cascade' })
@@ -20,6 +20,9 @@ export class Ticket extends StaffRecord {
 
   @References(() => Traveller, { index: true, deleteRule: 'cascade' })
   travellerId!: string;
+
+  @Property({ type: 'boolean' })
+  addedByMember: boolean & Opt = false;
 
   @Property({ type: 'text', nullable: true })
   ticketNumber: string | null = null;
@@ -37,6 +40,24 @@ export class Ticket extends StaffRecord {
   seat: string | null = null;
 
   @Property({ type: 'text', nullable: true })
+  cabin: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  sequenceNumber: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  gate: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  boardingTime: string | null = null;
+
+  @Property({ type: 'text', nullable: true })
+  boardingGroup: string | null = null;
+
+  @Property({ type: 'integer', nullable: true })
+  deadlineMinutes: number | null = null;
+
+  @Property({ type: 'text', nullable: true })
   collection: string | null = null;
 
   @Property({ type: 'text', nullable: true })
@@ -47,6 +68,10 @@ export class Ticket extends StaffRecord {
 
   @References(() => Barcode, { nullable: true, index: true })
   barcodeId: string | null = null;
+
+  /** See `barcode-fit-sql.ts`. */
+  @Property({ type: 'array' })
+  barcodeFits: string[] & Opt = [];
 
   @Property({ type: 'timestamptz' })
   issuedAt!: Date;

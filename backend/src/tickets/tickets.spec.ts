@@ -275,6 +275,18 @@ describe('reissuing and withdrawing', () => {
       .expect(409);
   });
 
+  it('answers a repeat of an issue whose reply was lost, and tells the member once', async () => {
+    const { trip, member } = await desk.bookedTrip();
+    const send = () =>
+      desk
+        .issue(trip, { ticketNumber: '1' })
+        .set('Idempotency-Key', trip.id)
+        .expect(201);
+    await send();
+    expect((await send()).body.items).toMatchObject([{ version: 1 }]);
+    expect(await desk.noticesTo(member, 'ticket_issued')).toHaveLength(1);
+  });
+
   it('removes a withdrawn ticket and its barcode, and frees its place', async () => {
     const { trip, member, barcode, ticket } = await ticketedTrip();
     const hasTicket = () =>

@@ -30,12 +30,17 @@ import {
   contactsJson,
   itemsJson,
 } from '../itineraries/itinerary-sql';
-import { ticketsJson } from '../tickets/ticket-sql';
+import {
+  hasTicketEndingAfter,
+  TICKET_KEPT_MS,
+  ticketsJson,
+  withdrawnTicketsJson,
+} from '../tickets/ticket-sql';
 import { IS_LISTED, isInGroupAt, isLiveAt } from './trip-filters';
 
 type TripContent = Pick<
   TripDto,
-  'itinerary' | 'accommodations' | 'tickets' | 'contacts'
+  'itinerary' | 'accommodations' | 'tickets' | 'withdrawnTickets' | 'contacts'
 >;
 
 // The ids are in a sub-select so that PostgreSQL plans this once, not for each request.
@@ -43,10 +48,17 @@ const CONTENT = `
   select ${itemsJson('booking.id', '$2')} as itinerary,
          ${accommodationsJson('booking.id')} as accommodations,
          ${ticketsJson('booking')} as tickets,
+         ${withdrawnTicketsJson('booking')} as "withdrawnTickets",
          ${contactsJson('booking.id')} as contacts
   from unnest((select $1::uuid[])) with ordinality as asked (id, position)
   join booking using (id)
   order by asked.position`;
+
+const KEPT_ON_PHONE = `where user_id = $1 and ${isLiveAt('$3')}
+  and (ends_at > $2 or ${hasTicketEndingAfter('booking', '$3')}) order by starts_at, id`;
+
+const CANCELLED = `select id from booking where user_id = $1 and status = 'cancelled'
+  and exists (select from itinerary where booking_id = booking.id) order by id`;
 
 /** The read model of trips. Each method makes the same number of queries for one trip as for many. */
 @Injectable()
@@ -95,13 +107,18 @@ export class TripsService {
   }
 
   async sync(userId: string): Promise<TripSyncDto> {
-    const bookings = await readRows(
-      this.db,
-      Booking,
-      `where user_id = $1 and ${isLiveAt('$2')} order by starts_at, id`,
-      [userId, this.clock.now()],
-    );
-    return { userId, trips: await this.whole(bookings) };
+    const bookings = await readRows(this.db, Booking, KEPT_ON_PHONE, [
+      userId,
+      this.clock.now(),
+      this.clock.after(-TICKET_KEPT_MS),
+    ]);
+    // Read second, so that a trip cancelled in between is never in neither list.
+    const cancelled = await this.db.query<{ id: string }>(CANCELLED, [userId]);
+    return {
+      userId,
+      trips: await this.whole(bookings),
+      cancelledIds: cancelled.map(({ id }) => id),
+    };
   }
 
   private async whole(bookings: Booking[]): Promise<TripDto[]> {

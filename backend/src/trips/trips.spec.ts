@@ -220,7 +220,11 @@ describe('the sync', () => {
         .get('/trips')
         .set({ 'If-None-Match': tag, 'Cache-Control': 'no-cache' });
     const first = await sync('').expect(200);
-    expect(first.body).toEqual({ userId: member.id, trips: [trip] });
+    expect(first.body).toEqual({
+      userId: member.id,
+      trips: [trip],
+      cancelledIds: [],
+    });
 
     app.clock.advance(5 * MINUTE_MS);
     await sync(first.headers.etag).expect(304);

@@ -1,4 +1,5 @@
 import type { BarcodeFormat } from '@travel-booking/contract';
+import AdmZip from 'adm-zip';
 import { toBuffer } from 'bwip-js';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
@@ -100,4 +101,43 @@ export function screenshotOf(pictures: Buffer[], background = 'white') {
     )
     .png()
     .toBuffer();
+}
+
+export function zipOf(files: Record<string, Buffer | string>) {
+  const zip = new AdmZip();
+  for (const [name, content] of Object.entries(files))
+    zip.addFile(name, Buffer.from(content));
+  return zip.toBuffer();
+}
+
+/** A Wallet pass's JSON, with an Aztec code unless `barcode` says otherwise. */
+export function walletJson(
+  message: string,
+  barcode: object = {},
+  rest: object = {},
+) {
+  return JSON.stringify({
+    formatVersion: 1,
+    barcodes: [
+      {
+        format: 'PKBarcodeFormatAztec',
+        message,
+        messageEncoding: 'iso-8859-1',
+        ...barcode,
+      },
+    ],
+    boardingPass: {
+      headerFields: [{ key: 'f1', label: '搭乗口', value: '５８Ａ' }],
+      auxiliaryFields: [
+        { key: 'boarding-time', value: '6:45 PM' },
+        { key: 'zone', value: 4 },
+        { key: 'gateCloses', value: '19:00' },
+      ],
+    },
+    ...rest,
+  });
+}
+
+export function walletPass(...parts: Parameters<typeof walletJson>) {
+  return zipOf({ 'pass.json': walletJson(...parts) });
 }

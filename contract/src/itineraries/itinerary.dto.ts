@@ -34,7 +34,7 @@ export class ItineraryItemDto {
   /** The airline's online check-in. A ticket's own link comes first. */
   checkInUrl!: string | null;
   accommodationId!: string | null;
-  /** Only on a flight from a US airport whose status is at most six hours old. */
+  /** Only on a flight that leaves within a day, from a US airport whose status is at most six hours old. */
   delayStatus!: DelayStatusDto | null;
 }
 

@@ -20,7 +20,7 @@ export const AIRLINE_CODE = /^[A-Z\d]{2}[A-Z]?$/;
 export const MAX_ITINERARY_ITEMS = 200;
 export const MAX_LOCAL_CONTACTS = 20;
 
-/** Times are local, as on a timetable. A known airport sets its zone; elsewhere a zone left out is the destination's. */
+/** Times are local, as on a timetable. A zone left out is the airport's, or else the destination's. */
 export class ItineraryItemInputDto {
   /** Left out for a new item. */
   @Optional()

@@ -1,10 +1,6 @@
 import fc from 'fast-check';
-import {
-  isPassFor,
-  passDate,
-  passMismatches,
-  placePass,
-} from './boarding-pass';
+import { passDate, passMismatches, placePass } from './boarding-pass';
+import { isPassFor, namedOnPass } from './pass-names';
 
 const leg = {
   from: 'HND',
@@ -13,6 +9,8 @@ const leg = {
   flight: '0051',
   dayOfYear: 45,
   seat: null,
+  cabin: null,
+  sequenceNumber: null,
   reservationNumber: null,
   ticketNumber: null,
 };
@@ -48,6 +46,31 @@ describe('names on passes', () => {
     expect(isPassFor(passName, name)).toBe(expected),
   );
 
+  it.each([
+    ['MUELLER/JUERGEN', ['MÜLLER JÜRGEN', 'MÜLLER ANNA'], ['MÜLLER JÜRGEN']],
+    ['MULLER/JURGENMR', ['MÜLLER JÜRGEN'], ['MÜLLER JÜRGEN']],
+    ['MUELLER/JUERGEN', ['MULLER JURGEN'], []],
+    ['SMITH/JOHN', ['SMITH JOHN PAUL'], ['SMITH JOHN PAUL']],
+    ['SMITH/JOHN', ['SMITH JOHN PAUL', 'SMITH JOHN'], ['SMITH JOHN']],
+    [
+      'SMITH/JOHNMR',
+      ['SMITH JOHN PAUL', 'SMITH JOHN LEE'],
+      ['SMITH JOHN PAUL', 'SMITH JOHN LEE'],
+    ],
+    ['SMITH/PAUL', ['SMITH JOHN PAUL'], []],
+    ['SMITH', ['SMITH JOHN'], []],
+    ['SUHARTO/FNU', ['SUHARTO'], ['SUHARTO']],
+    ['SUHARTO/SUHARTOMR', ['SUHARTO', 'SUHARTO DEWI'], ['SUHARTO']],
+    ['OHNO/YUI', ['ŌNO YUI'], []],
+  ])('%s among %j', (passName, names, expected) =>
+    expect(
+      namedOnPass(
+        passName,
+        names.map((nameLatin) => ({ nameLatin })),
+      ).map(({ nameLatin }) => nameLatin),
+    ).toEqual(expected),
+  );
+
   it('matches any name with any title, cut at 20', () => {
     const word = fc.stringMatching(/^[A-Z]{1,17}$/);
     fc.assert(
@@ -76,10 +99,10 @@ describe('flights on passes', () => {
     [null, ['flight']],
   ])('judges NH 0051 against %s', (serviceNumber, mismatches) => {
     expect(
-      passMismatches({ name: 'SATO/HANA', legs: [leg] }, hana, {
-        ...flight,
-        serviceNumber,
-      }),
+      passMismatches(
+        { name: 'SATO/HANA', legs: [leg] },
+        { traveller: hana, party: [hana], item: { ...flight, serviceNumber } },
+      ),
     ).toEqual(mismatches);
   });
 

@@ -4,14 +4,10 @@ import type {
   BoardingPassLegDto,
 } from '../tickets/barcode.dto';
 import { addDays, daysBetween } from './calendar';
-import { ticketName } from './names';
+import { isPassOf, namedOnPass, type PassTraveller } from './pass-names';
 
-export type PassMismatch = 'name' | 'flight' | 'date';
-
-export interface PassTraveller {
-  id: string;
-  nameLatin: string;
-}
+export const PASS_MISMATCHES = ['name', 'flight', 'date'] as const;
+export type PassMismatch = (typeof PASS_MISMATCHES)[number];
 
 export interface PassFlight {
   id: string;
@@ -30,44 +26,11 @@ export interface PassPlacement {
   itineraryItemId: string | null;
 }
 
-const TITLES = [
-  '',
-  'MR',
-  'MS',
-  'MRS',
-  'MISS',
-  'MSTR',
-  'DR',
-  'PROF',
-  'CHD',
-  'INF',
-];
-/** The field holds 20; a cut that falls after a space shows as 19. */
-const CUT_NAME_LENGTH = 19;
-/** A family name is cut here to leave room for a slash and an initial. */
-const CUT_FAMILY_LENGTH = 18;
-
-function lettersOf(name: string): string {
-  return ticketName(name).replace(/[^A-Z]/g, '');
-}
-
-/** `SATO/HANAMS` is `SATO HANA`. Spellings are never evened out: `ONO` is not `OHNO`. */
-export function isPassFor(passName: string, nameLatin: string): boolean {
-  const [family, given = ''] = passName.split('/').map(lettersOf);
-  const name = lettersOf(nameLatin);
-  if (!family) return false;
-  const mayBeCut = passName.length >= CUT_NAME_LENGTH;
-  if (passName.indexOf('/') === CUT_FAMILY_LENGTH && name.startsWith(family)) {
-    return ticketName(nameLatin)
-      .split(' ')
-      .slice(1)
-      .some((word) => word.startsWith(given));
-  }
-  return TITLES.some((title) =>
-    mayBeCut
-      ? (name + title).startsWith(family + given)
-      : name + title === family + given,
-  );
+/** A traveller of a party on one of its legs. */
+export interface PassPlace {
+  traveller: PassTraveller;
+  party: PassTraveller[];
+  item: PassFlight;
 }
 
 /** `NH`, `0186` → `NH 186`. */
@@ -78,9 +41,19 @@ export function passFlightNumber({
   return `${carrier} ${flight.replace(/^0+(?=\d)/, '')}`;
 }
 
+/** `NH 186 HND→HNL` */
+export function passFlightText(leg: BoardingPassLegDto): string {
+  return `${passFlightNumber(leg)} ${leg.from}→${leg.to}`;
+}
+
 /** `023A` → `23A`. */
+export function plainSeat(seat: string): string {
+  return seat.replace(/^0+(?=\d)/, '');
+}
+
+/** Null where the pass has a word in the seat's place, such as `INF` for an infant or `GATE`. */
 export function passSeat({ seat }: BoardingPassLegDto): string | null {
-  return seat?.replace(/^0+(?=\d)/, '') ?? null;
+  return seat && /[1-9]/.test(seat) ? plainSeat(seat) : null;
 }
 
 /** The date of a pass, in whichever year puts it nearest to the flight's. */
@@ -143,18 +116,24 @@ export function passLegFor(
   return best(pass.legs, (leg) => likeness(leg, item));
 }
 
-export function passMismatches(
-  pass: BoardingPassDto,
-  traveller: PassTraveller,
+/** How one leg of a pass differs from a flight. */
+export function legMismatches(
+  leg: BoardingPassLegDto,
   item: PassFlight,
 ): PassMismatch[] {
-  const leg = passLegFor(pass, item);
   const mismatches: PassMismatch[] = [];
-  if (!isPassFor(pass.name, traveller.nameLatin)) mismatches.push('name');
   if (!isSameService(leg, item) || !isSameRoute(leg, item))
     mismatches.push('flight');
   if (!isSameDay(leg, item)) mismatches.push('date');
   return mismatches;
+}
+
+export function passMismatches(
+  pass: BoardingPassDto,
+  { traveller, party, item }: PassPlace,
+): PassMismatch[] {
+  const ofLeg = legMismatches(passLegFor(pass, item), item);
+  return isPassOf(pass.name, traveller, party) ? ofLeg : ['name', ...ofLeg];
 }
 
 /** Where each leg of a pass belongs. Null leaves a doubtful choice to the agent. */
@@ -163,9 +142,7 @@ export function placePass(
   travellers: PassTraveller[],
   itinerary: PassFlight[],
 ): PassPlacement[] {
-  const named = travellers.filter(({ nameLatin }) =>
-    isPassFor(pass.name, nameLatin),
-  );
+  const named = namedOnPass(pass.name, travellers);
   return pass.legs.map((leg) => {
     const flights = itinerary.filter(
       (item) =>

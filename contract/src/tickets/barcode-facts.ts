@@ -12,13 +12,18 @@ export const BARCODE_LIMITS = {
   pixels: 50_000_000,
   pages: 20,
   codes: 80,
-  pastedCharacters: 1000,
+  pastedCharacters: 10_000,
+  /** What a Wallet file may unpack to. */
+  unpackedBytes: 30 * 1024 * 1024,
 } as const;
 
 /** Error codes of `POST /staff/barcodes`. */
 export type BarcodeRefusal =
   | 'no_barcode_found'
   | 'file_unsupported'
+  | 'wallet_without_barcode'
+  | 'wallet_voided'
+  | 'wallet_too_large'
   | 'pdf_locked'
   | 'too_many_pixels'
   | 'too_many_pages'

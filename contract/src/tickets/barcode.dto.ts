@@ -14,6 +14,10 @@ export class BoardingPassLegDto {
   /** 1–366; a pass names no year. */
   dayOfYear!: number;
   seat!: string | null;
+  /** The compartment's letter, such as `Y`. */
+  cabin!: string | null;
+  /** The check-in sequence number. */
+  sequenceNumber!: string | null;
   reservationNumber!: string | null;
   ticketNumber!: string | null;
 }
@@ -51,7 +55,7 @@ export class ReadBarcodeListDto {
 
 /** What `POST /staff/barcodes` takes in place of a `file`. */
 export class PastedBarcodeDto {
-  /** The code's content, kept exactly as UTF-8. */
+  /** The code's content, kept exactly as UTF-8. Boarding passes on lines of their own make a code each. */
   @Nullable()
   @Text({ max: BARCODE_LIMITS.pastedCharacters, exact: true })
   text?: string | null;

@@ -7,6 +7,7 @@ import {
   Nullable,
   Optional,
   Text,
+  TimeOfDay,
   WholeNumber,
 } from '../common/fields';
 import { AIRLINE_CODE } from '../itineraries/save-itinerary.dto';
@@ -48,6 +49,24 @@ export class TicketInputDto {
   @Code(/^.{1,10}$/, 'too_long:10')
   seat?: string | null;
 
+  /** Left out, these three come from a Wallet pass. */
+  @Nullable()
+  @Text({ max: 20 })
+  gate?: string | null;
+
+  @Nullable()
+  @TimeOfDay()
+  boardingTime?: string | null;
+
+  @Nullable()
+  @Text({ max: 20 })
+  boardingGroup?: string | null;
+
+  /** The carrier's deadline for check-in or security, in minutes before departure. */
+  @Nullable()
+  @WholeNumber({ min: 1, max: 360 })
+  deadlineMinutes?: number | null;
+
   @Nullable()
   @Text({ max: 500 })
   collection?: string | null;
@@ -65,7 +84,7 @@ export class TicketInputDto {
   @Id()
   barcodeId?: string | null;
 
-  /** Issues a boarding pass whose name, flight or date differs from the booking's. */
+  /** The agent vouches for a barcode that differs from its ticket, or for a seat or ticket number that two travellers share. */
   @Optional()
   @Flag()
   mismatchConfirmed?: boolean;

@@ -9,7 +9,7 @@ import {
   LocalContactDto,
 } from '../itineraries/itinerary.dto';
 import { TRIP_GROUPS, type TripGroup } from '../rules/status';
-import { TicketDto } from '../tickets/ticket.dto';
+import { TicketDto, WithdrawnTicketDto } from '../tickets/ticket.dto';
 
 /** All that Trip detail and Ticket view show, so that a saved copy needs no network. */
 export class TripDto extends BookingDto {
@@ -18,6 +18,7 @@ export class TripDto extends BookingDto {
   accommodations!: AccommodationDto[];
   /** In order of leg, then traveller. */
   tickets!: TicketDto[];
+  withdrawnTickets!: WithdrawnTicketDto[];
   /** Valid today at the destination. */
   coupons!: CouponDto[];
   /** Not valid yet, but will be before the trip ends: the phone judges them offline. */
@@ -42,6 +43,8 @@ export class TripListDto implements Page<BookingDto> {
 
 export class TripSyncDto {
   userId!: string;
-  /** Every upcoming and in-travel trip, soonest first. One that is absent is over or cancelled. */
+  /** Every upcoming and in-travel trip, soonest first, and any whose ticketed leg was due to end in the last 12 hours. */
   trips!: TripDto[];
+  /** The trips that were cancelled after they were confirmed. Any other that is absent is over. */
+  cancelledIds!: string[];
 }

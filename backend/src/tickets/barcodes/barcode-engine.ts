@@ -2,6 +2,7 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { BARCODE_LIMITS, type BarcodeRefusal } from '@travel-booking/contract';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { ApiError } from '../../common/api-error';
 import type {
@@ -15,8 +16,14 @@ const WORKER_FILE = join(
   __dirname,
   '../../../dist/tickets/barcodes/engine/barcode.worker.js',
 );
-const MAX_WAITING_JOBS = 16;
-const JOB_TIMEOUT_MS = 60_000;
+const THREADS = Math.ceil(availableParallelism() / 4);
+
+export type Sender = 'desk' | 'member';
+
+const LIMITS: Record<Sender, { waiting: number; timeoutMs: number }> = {
+  desk: { waiting: 16, timeoutMs: 60_000 },
+  member: { waiting: 4, timeoutMs: 20_000 },
+};
 /** An idle thread is stopped, which gives back the memory of its WebAssembly. */
 const IDLE_TIMEOUT_MS = 30_000;
 
@@ -27,7 +34,16 @@ const REFUSALS: Record<BarcodeRefusal, [status: number, message: string]> = {
   ],
   file_unsupported: [
     415,
-    'The file is damaged, or is not a PDF, PNG, JPEG, WebP, GIF, TIFF or AVIF.',
+    'The file is damaged, or is not a Wallet pass, PDF, PNG, JPEG, WebP, GIF, TIFF or AVIF.',
+  ],
+  wallet_without_barcode: [
+    422,
+    'The Wallet pass has no barcode of a kind that can be shown. Check-in may not be complete.',
+  ],
+  wallet_voided: [422, 'The airline has marked this Wallet pass as void.'],
+  wallet_too_large: [
+    413,
+    'The Wallet file unpacks to more than a pass can hold.',
   ],
   pdf_locked: [422, 'The PDF needs a password.'],
   too_many_pixels: [
@@ -60,19 +76,34 @@ export class BarcodeEngine implements OnApplicationShutdown {
     filename: WORKER_FILE,
     name: 'runBarcodeJob',
     minThreads: 0,
-    maxThreads: Math.ceil(availableParallelism() / 4),
+    maxThreads: THREADS,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
 
-  async run(job: BarcodeJob): Promise<ReadBarcode[]> {
-    if (this.pool.queueSize >= MAX_WAITING_JOBS) {
+  private readonly threads = pLimit(THREADS);
+  /** Members' files join the desk's line one at a time, so the desk never waits behind two. */
+  private readonly members = pLimit(1);
+
+  async run(job: BarcodeJob, sender: Sender = 'desk'): Promise<ReadBarcode[]> {
+    const line = sender === 'desk' ? this.threads : this.members;
+    if (line.pendingCount >= LIMITS[sender].waiting) {
       throw new ApiError(
         429,
         'barcodes_busy',
         'Many files are being read. Try again in a moment.',
       );
     }
-    const signal = AbortSignal.timeout(JOB_TIMEOUT_MS);
+    const read = (): Promise<ReadBarcode[]> =>
+      this.threads(() => this.runNow(job, LIMITS[sender].timeoutMs));
+    return sender === 'desk' ? read() : this.members(read);
+  }
+
+  /** The time limit starts here, when a thread is free. */
+  private async runNow(
+    job: BarcodeJob,
+    timeoutMs: number,
+  ): Promise<ReadBarcode[]> {
+    const signal = AbortSignal.timeout(timeoutMs);
     const outcome = await this.pool
       .run(job, { signal })
       .catch((error: unknown) => {

@@ -1,6 +1,7 @@
 import { Entity, Index, Property, type Opt } from '@mikro-orm/core';
 import type { BarcodeFormat } from '@travel-booking/contract';
 import { Row } from '../../database/row';
+import type { PrintedFacts } from './engine/barcode-job';
 
 /** Never changed once stored. */
 @Entity()
@@ -30,6 +31,9 @@ export class Barcode extends Row {
 
   @Property({ type: 'integer', nullable: true })
   moduleSize: number | null = null;
+
+  @Property({ type: 'json', nullable: true })
+  printed: PrintedFacts | null = null;
 
   @Property({ type: 'boolean' })
   isSample: boolean & Opt = false;

@@ -294,10 +294,10 @@ describe('refusing', () => {
   it('a job behind 16 that wait, and finishes those', async () => {
     const engine = app.get(BarcodeEngine);
     const job = {
-      kind: 'payload',
-      format: 'QR',
-      payload: Buffer.from('A'),
-    } as const;
+      kind: 'payloads' as const,
+      format: 'QR' as const,
+      payloads: [Buffer.from('A')],
+    };
 
     const outcomes = await Promise.allSettled(
       Array.from({ length: 60 }, () => engine.run(job)),

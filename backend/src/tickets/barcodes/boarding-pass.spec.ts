@@ -15,6 +15,8 @@ describe('reading an IATA boarding pass', () => {
       flight: fc.stringMatching(/^\d{4}[A-Z]?$/),
       dayOfYear: fc.integer({ min: 1, max: 366 }),
       seat: fc.option(fc.stringMatching(/^\d{3}[A-K]$/)),
+      cabin: fc.constantFrom('Y', 'J', null),
+      sequenceNumber: fc.option(fc.stringMatching(/^[1-9]\d{3}$/)),
       reservationNumber: fc.stringMatching(/^[A-Z0-9]{5,7}$/),
       ticketNumber: fc.option(fc.stringMatching(/^\d{12}[1-9]$/)),
     });
@@ -38,6 +40,8 @@ describe('reading an IATA boarding pass', () => {
               flightNumber: each.flight,
               flightDate: new Date(Date.UTC(2028, 0, each.dayOfYear)),
               seatNumber: each.seat ?? undefined,
+              compartmentCode: each.cabin ?? undefined,
+              checkInSequenceNumber: each.sequenceNumber ?? undefined,
               operatingCarrierPNR: each.reservationNumber,
               airlineNumericCode: each.ticketNumber?.slice(0, 3),
               serialNumber: each.ticketNumber?.slice(3),

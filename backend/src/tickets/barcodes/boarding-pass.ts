@@ -7,7 +7,7 @@ import type {
 // day into a date of a guessed year, so the fixed-width fields are read here.
 const HEADER = /^M(?<legCount>[1-4])(?<name>[^\r\n]{20})[^\r\n]/;
 const LEG =
-  /^(?<reservation>.{7})(?<from>[A-Z]{3})(?<to>[A-Z]{3})(?<carrier>[A-Z0-9]{2}[A-Z0-9 ])(?<flight>[ \d]{4}[A-Z\d ])(?<day>[ \d]{3}).(?<seat>.{4}).{6}(?<extraSize>..)/;
+  /^(?<reservation>.{7})(?<from>[A-Z]{3})(?<to>[A-Z]{3})(?<carrier>[A-Z0-9]{2}[A-Z0-9 ])(?<flight>[ \d]{4}[A-Z\d ])(?<day>[ \d]{3})(?<cabin>.)(?<seat>.{4})(?<sequence>.{5}).(?<extraSize>..)/;
 const LEG_LENGTH = 37;
 
 /** Reads an IATA boarding pass; null for any other payload. */
@@ -33,12 +33,23 @@ export function parseBoardingPass(payload: Uint8Array): BoardingPassDto | null {
       flight: fields.flight.trim(),
       dayOfYear,
       seat: fields.seat.trim() || null,
+      cabin: /[A-Z]/.test(fields.cabin) ? fields.cabin : null,
+      sequenceNumber: /[1-9]\d*[A-Z]?/.exec(fields.sequence)?.[0] ?? null,
       reservationNumber: fields.reservation.trim() || null,
       ticketNumber: ticketNumberIn(rest.slice(LEG_LENGTH, end)),
     });
     rest = rest.slice(end);
   }
   return { name, legs };
+}
+
+/** Pasted text as payloads: each line that is a boarding pass if there are several, and else all of it, untouched. */
+export function payloadsIn(text: string): Buffer[] {
+  const passes = text
+    .split(/[\r\n]+/)
+    .map((line) => Buffer.from(line.trimStart()))
+    .filter(parseBoardingPass);
+  return passes.length > 1 ? passes : [Buffer.from(text)];
 }
 
 function ticketNumberIn(conditional: string): string | null {

@@ -16,6 +16,7 @@ import {
 import { Access } from '../../common/access';
 import { invalidInput } from '../../common/api-error';
 import { BarcodesService } from './barcodes.service';
+import { payloadsIn } from './boarding-pass';
 
 @ApiTags('staff')
 @Access('agent')
@@ -23,7 +24,7 @@ import { BarcodesService } from './barcodes.service';
 export class StaffBarcodesController {
   constructor(private readonly barcodes: BarcodesService) {}
 
-  /** Reads the codes in a picture or PDF (`file`), or draws pasted `text`. Boarding passes come first. */
+  /** Reads the codes in a Wallet file, PDF or picture (`file`), or draws pasted `text`. Boarding passes come first. */
   @Post()
   @ApiConsumes('multipart/form-data', 'application/json')
   @ApiBody({
@@ -52,9 +53,9 @@ export class StaffBarcodesController {
     if (text)
       return {
         items: await this.barcodes.store({
-          kind: 'payload',
+          kind: 'payloads',
           format,
-          payload: Buffer.from(text),
+          payloads: payloadsIn(text),
         }),
       };
     throw invalidInput({ file: 'required' });

@@ -53,6 +53,8 @@ const out = {
   flight: '0051',
   dayOfYear: 45,
   seat: '023A',
+  cabin: 'Y',
+  sequenceNumber: '12',
   reservationNumber: 'QK7M2P',
   ticketNumber: null,
 };

@@ -20,6 +20,7 @@ export interface Slot {
   key: string;
   item: ItineraryItemDto;
   traveller: TravellerDto;
+  party: TravellerDto[];
   ticket: StaffTicketDto | undefined;
 }
 
@@ -61,6 +62,7 @@ export function slotsOf(
       key: `${item.id}/${traveller.id}`,
       item,
       traveller,
+      party: travellers,
       ticket: tickets.find(
         (each) =>
           each.itineraryItemId === item.id && each.travellerId === traveller.id,
@@ -201,9 +203,9 @@ export function withoutIssued(drafts: Drafts, sent: Drafts['bySlot']): Drafts {
 
 export function mismatchesOf(
   pass: BoardingPassDto | null | undefined,
-  { traveller, item }: Slot,
+  slot: Slot,
 ): PassMismatch[] {
-  return pass ? passMismatches(pass, traveller, item) : [];
+  return pass ? passMismatches(pass, slot) : [];
 }
 
 export function needsConfirming(

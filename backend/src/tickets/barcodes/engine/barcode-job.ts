@@ -2,7 +2,16 @@ import type { BarcodeFormat, BarcodeRefusal } from '@travel-booking/contract';
 
 export type BarcodeJob =
   | { kind: 'file'; bytes: Uint8Array }
-  | { kind: 'payload'; format: BarcodeFormat; payload: Uint8Array };
+  | { kind: 'payloads'; format: BarcodeFormat; payloads: Uint8Array[] };
+
+/** What a Wallet pass shows beside its code. */
+export interface PrintedFacts {
+  gate?: string;
+  /** In ISO 8601: a time of day at the airport, or an instant. */
+  boardingTime?: string;
+  boardingGroup?: string;
+  seat?: string;
+}
 
 export interface BarcodePicture {
   /** Black on white, quiet zone included. */
@@ -16,6 +25,7 @@ export interface BarcodePicture {
 export interface ReadBarcode extends BarcodePicture {
   format: BarcodeFormat;
   payload: Uint8Array;
+  printed?: PrintedFacts;
 }
 
 export type BarcodeOutcome =

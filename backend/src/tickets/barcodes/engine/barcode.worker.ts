@@ -2,11 +2,13 @@ import { BARCODE_LIMITS } from '@travel-booking/contract';
 import {
   type BarcodeJob,
   type BarcodeOutcome,
+  type BarcodePicture,
   type ReadBarcode,
   Refused,
 } from './barcode-job';
 import { draw, reproduce } from './draw';
 import { isPdf, openPdfPages, openPicture } from './open-pages';
+import { isArchive, openWallet } from './open-wallet';
 import type { Sighting } from './scan';
 import {
   isBoardingPass,
@@ -17,16 +19,39 @@ import {
 
 export async function runBarcodeJob(job: BarcodeJob): Promise<BarcodeOutcome> {
   try {
-    if (job.kind === 'file') return { barcodes: await readFile(job.bytes) };
-    const picture = await draw(job.format, job.payload);
-    if (!picture) return { refusal: 'payload_too_long' };
-    return {
-      barcodes: [{ ...picture, format: job.format, payload: job.payload }],
-    };
+    return { barcodes: await barcodesOf(job) };
   } catch (error) {
     if (error instanceof Refused) return { refusal: error.refusal };
     throw error;
   }
+}
+
+function barcodesOf(job: BarcodeJob): Promise<ReadBarcode[]> {
+  if (job.kind === 'payloads')
+    return drawAll(
+      job.payloads.map((payload) => ({ format: job.format, payload })),
+    );
+  return isArchive(job.bytes)
+    ? drawAll(openWallet(job.bytes))
+    : readFile(job.bytes);
+}
+
+/** Each distinct code once. */
+async function drawAll(
+  codes: Omit<ReadBarcode, keyof BarcodePicture>[],
+): Promise<ReadBarcode[]> {
+  if (codes.length > BARCODE_LIMITS.codes) throw new Refused('too_many_codes');
+  const drawn: ReadBarcode[] = [];
+  for (const code of codes) {
+    if (
+      drawn.some(({ payload }) => Buffer.compare(payload, code.payload) === 0)
+    )
+      continue;
+    const picture = await draw(code.format, code.payload);
+    if (!picture) throw new Refused('payload_too_long');
+    drawn.push({ ...code, ...picture });
+  }
+  return drawn;
 }
 
 /** Each distinct code in the file once, boarding passes first. */

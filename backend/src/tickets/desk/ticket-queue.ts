@@ -1,0 +1,87 @@
+import { Injectable } from '@nestjs/common';
+import {
+  idRule,
+  MAX_QUEUE_COUNT,
+  type PageQueryDto,
+  type TicketQueueCountDto,
+  type TicketQueueDto,
+  type TicketQueueEntryDto,
+  type WaitingTravellerDto,
+} from '@travel-booking/contract';
+import {
+  jsonArray,
+  jsonObject,
+  type SqlFields,
+} from '../../catalog/catalog-sql';
+import { Clock } from '../../common/clock';
+import {
+  cursorInstant,
+  pageSize,
+  readCursor,
+  toPage,
+} from '../../common/paging';
+import { Database } from '../../database/database';
+import { IS_WITHHELD, WITHHELD_FOR } from '../barcode-fit-sql';
+import { DESK_LEG, PAID_LEGS } from './desk-sql';
+
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+
+const OF_PLACE = `from ticket
+  where ticket.itinerary_item_id = item.id and ticket.traveller_id = traveller.id and ticket.withdrawn_at is null`;
+
+/** A traveller's own pass counts: they need nothing more from the desk. */
+const WAITING = `traveller where traveller.booking_id = item.booking_id
+  and not exists (select ${OF_PLACE} and not ${IS_WITHHELD})`;
+
+const TRAVELLER: SqlFields<WaitingTravellerDto> = {
+  nameLatin: 'traveller.name_latin',
+  barcodeWithheld: `coalesce((select ${WITHHELD_FOR} ${OF_PLACE} and not ticket.added_by_member), '{}')`,
+};
+
+const ENTRY: SqlFields<TicketQueueEntryDto> = {
+  ...DESK_LEG,
+  waiting: `(select ${jsonArray(jsonObject(TRAVELLER), 'traveller.position')} from ${WAITING})`,
+};
+
+// `offset 0` keeps each a probe for one leg, so that the work ends with the page.
+const PAGE = `select ${jsonObject(ENTRY)} as entry from ${PAID_LEGS}
+  where item.starts_at > $1 and (item.starts_at, item.id) > ($2, $3) and exists (select from ${WAITING} offset 0)
+  order by item.starts_at, item.id limit $4`;
+
+const COUNT = `select count(*) as count from (
+  select from ${PAID_LEGS} cross join lateral (select from ${WAITING} offset 0) waiting
+  where item.starts_at > $1 order by item.starts_at limit ${MAX_QUEUE_COUNT}) needed`;
+
+/** Who has no ticket for a leg that is still to leave, or has one whose barcode is withheld. Worked out, never stored. */
+@Injectable()
+export class TicketQueue {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async list(query: PageQueryDto): Promise<TicketQueueDto> {
+    const now = this.clock.now();
+    const after = readCursor<[string, string]>(query, [
+      cursorInstant,
+      idRule,
+    ]) ?? [now, FIRST_ID];
+    const rows = await this.db.query<{ entry: TicketQueueEntryDto }>(PAGE, [
+      now,
+      ...after,
+      pageSize(query) + 1,
+    ]);
+    return toPage(
+      rows.map(({ entry }) => entry),
+      query,
+      (last) => [new Date(last.start), last.itineraryItemId],
+    );
+  }
+
+  async count(): Promise<TicketQueueCountDto> {
+    const [counted] = await this.db.query<TicketQueueCountDto>(COUNT, [
+      this.clock.now(),
+    ]);
+    return counted;
+  }
+}
