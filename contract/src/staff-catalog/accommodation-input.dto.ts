@@ -146,7 +146,7 @@ export class RoomPlanEditDto extends RoomPlanInputDto {
 }
 
 export class StaffRoomPlanDto extends RoomPlanEditDto {
-  declare code: string;
+  override code: string = '';
   id!: string;
   updatedBy!: string;
   updatedAt!: string;

@@ -152,7 +152,7 @@ export class LegEditDto extends LegInputDto {
 }
 
 export class StaffLegDto extends LegEditDto {
-  declare code: string;
+  override code: string = '';
   id!: string;
   updatedBy!: string;
   updatedAt!: string;

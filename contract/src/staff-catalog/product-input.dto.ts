@@ -254,13 +254,13 @@ export class ProductEditDto extends ProductInputDto {
 }
 
 export class StaffProductDto extends ProductEditDto {
-  declare code: string;
+  override code: string = '';
   id!: string;
   updatedBy!: string;
   updatedAt!: string;
   market!: Market;
   /** How many departures would be deleted with it. */
-  declare departureCount: number;
+  override departureCount: number = 0;
 }
 
 export class StaffProductQueryDto extends SearchPageQueryDto {

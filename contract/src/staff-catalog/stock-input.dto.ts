@@ -74,7 +74,7 @@ export class StaffDepartureDto extends DepartureEditDto {
   seatsHeld!: number;
   seatsSold!: number;
   seatsLeft!: number;
-  declare stopped: boolean;
+  override stopped: boolean = false;
 }
 
 export class StaffDeparturePageDto {
