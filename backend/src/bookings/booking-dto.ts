@@ -14,12 +14,14 @@ import type { Traveller } from './traveller.entity';
 export interface BookingParts {
   travellers: Omit<TravellerDto, 'givenName'>[];
   payment: PaymentDto | null;
+  checkingPayment: boolean;
   refunds: RefundDto[];
 }
 
 const NOTHING_YET: BookingParts = {
   travellers: [],
   payment: null,
+  checkingPayment: false,
   refunds: [],
 };
 
@@ -49,7 +51,7 @@ function toCancellationDto(booking: Booking): CancellationDto {
 export function toBookingDto(
   booking: Booking,
   now: Date,
-  { travellers, payment, refunds }: BookingParts = NOTHING_YET,
+  { travellers, payment, checkingPayment, refunds }: BookingParts = NOTHING_YET,
 ): BookingDto {
   const { holdExpiresAt, contactEmail, contactPhone } = booking;
   const status = tripStatusAt(booking, now);
@@ -93,6 +95,7 @@ export function toBookingDto(
         ? { email: contactEmail, phone: contactPhone }
         : null,
     payment,
+    checkingPayment,
     refunds,
     cancellation: status === 'cancelled' ? toCancellationDto(booking) : null,
     createdBy: booking.createdBy,

@@ -17,6 +17,7 @@ const paymentFields: SqlFields<PaymentDto> = {
     'failure',
     'gatewayRef',
   ),
+  refundedYen: `(select coalesce(sum(amount_yen), 0) from refund where payment_id = payment.id and status = 'succeeded')`,
   paidAt: isoInstant('payment.paid_at'),
 };
 

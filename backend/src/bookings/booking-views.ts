@@ -22,6 +22,7 @@ const TRAVELLER_JSON = jsonObject(
 const PARTS = `select
     (select ${jsonArray(TRAVELLER_JSON, 'traveller.position')} from traveller where booking_id = asked.id) as travellers,
     (select ${PAYMENT_JSON} from payment where booking_id = asked.id order by accepted desc, created_at desc limit 1) as payment,
+    exists (select from payment where booking_id = asked.id and next_check_at is not null and gateway_ref is not null) as "checkingPayment",
     (select ${jsonArray(jsonObject(refundFields), 'refund.created_at')} from refund where booking_id = asked.id) as refunds
   from unnest((select $1::uuid[])) with ordinality as asked (id, turn)
   order by turn`;

@@ -71,16 +71,20 @@ describe('cancelling ¥100,001 of domestic travel', () => {
     },
   );
 
-  it.each([
-    ['before the train leaves', '09:00', 50_000],
-    ['after it has left', '09:31', 100_001],
-  ])('on the day, %s, is for an agent alone', async (_when, time, feeYen) => {
+  it('on the day costs half until the train leaves', async () => {
     const booking = await oddlyPricedTrip();
-    moveTo(booking, 0, time);
+    moveTo(booking, 0, '09:29');
+    const { body } = await cancel(booking, { feeYen: 50_000 }).expect(200);
+    expect(body.cancellation).toMatchObject({ reason: 'member' });
+  });
+
+  it('is for an agent alone once the train has left', async () => {
+    const booking = await oddlyPricedTrip();
+    moveTo(booking, 0, '09:31');
     expect((await cancel(booking).expect(409)).body.code).toBe('trip_started');
     const { body } = await agentCancel(booking).expect(200);
     expect(body).toMatchObject({
-      cancellation: { reason: 'agent', feeYen },
+      cancellation: { reason: 'agent', feeYen: 100_001 },
       updatedBy: agent.email,
     });
   });

@@ -1,14 +1,19 @@
-import {
-  CHECKOUT_ERRORS,
-  type CheckoutErrorCode,
-  type FieldProblems,
-} from '@travel-booking/contract';
+import { CHECKOUT_ERRORS, type FieldProblems } from '@travel-booking/contract';
 import { ApiError } from '../common/api-error';
 
 export function checkoutError(
-  code: CheckoutErrorCode,
+  code: keyof typeof CHECKOUT_ERRORS,
   fields?: FieldProblems,
 ): ApiError {
   const [status, message] = CHECKOUT_ERRORS[code];
   return new ApiError(status, code, message, fields);
+}
+
+/** Refuses an amount that the person did not see. */
+export function requireSeenTotal(
+  seenYen: number | undefined,
+  totalYen: number,
+): void {
+  if (seenYen !== undefined && seenYen !== totalYen)
+    throw checkoutError('total_changed', { totalYen: `now:${totalYen}` });
 }

@@ -47,6 +47,29 @@ export async function startShop() {
       await app.runJobs();
     },
 
+    /** Copies every table, and gives the function that puts the copies back. The gateway keeps its own record. */
+    async backUp() {
+      const tables = await app.db.query<{ name: string }>(
+        `select tablename as name from pg_tables where schemaname = 'public'`,
+      );
+      await app.db.query('drop schema if exists backup cascade');
+      await app.db.query('create schema backup');
+      for (const { name } of tables)
+        await app.db.query(
+          `create table backup."${name}" as table public."${name}"`,
+        );
+      return () =>
+        app.db.transaction(async () => {
+          await app.db.query('set local session_replication_role = replica');
+          for (const { name } of tables) {
+            await app.db.query(`delete from public."${name}"`);
+            await app.db.query(
+              `insert into public."${name}" table backup."${name}"`,
+            );
+          }
+        });
+    },
+
     audit: () =>
       auditSales(
         (sql, values) => app.db.query(sql, values),

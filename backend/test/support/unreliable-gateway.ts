@@ -16,7 +16,15 @@ import { sandboxRouter } from '../../src/sandbox/sandbox-router';
 import { postWebhook, signWebhook } from '../../src/sandbox/webhook-sender';
 
 /** `lose-reply` does the work and then cuts the connection. A number is a delay in milliseconds. */
-export type CallFault = 'none' | 'down' | 'lose-reply' | 'nonsense' | number;
+export type CallFault =
+  | 'none'
+  | 'down'
+  | 'lose-reply'
+  | 'nonsense'
+  | 'not-found'
+  | 'plain-ok'
+  | 'other-amount'
+  | number;
 
 /** The real sandbox behind a switchboard of faults, on a port of its own. */
 export async function startUnreliableGateway() {
@@ -71,6 +79,10 @@ export async function startUnreliableGateway() {
     const fault = gateway.onCall(request);
     if (fault === 'down') return void response.sendStatus(503);
     if (fault === 'nonsense') return void response.send('<h1>Maintenance</h1>');
+    if (fault === 'not-found')
+      return void response.status(404).send('<h1>Not Found</h1>');
+    if (fault === 'plain-ok') response.json = () => response.send('OK');
+    if (fault === 'other-amount') request.body.amountYen += 1000;
     if (fault === 'lose-reply') response.json = () => response.destroy();
     if (typeof fault === 'number') await sleep(fault);
     next();

@@ -30,6 +30,9 @@ export const SEAT_PREFERENCES = [
 ] as const;
 export type SeatPreference = (typeof SEAT_PREFERENCES)[number];
 
+export const TRAVELLER_KINDS = ['adult', 'child', 'infant'] as const;
+export type TravellerKind = (typeof TRAVELLER_KINDS)[number];
+
 export const PAYMENT_STATUSES = [
   'pending',
   'paid',

@@ -106,6 +106,8 @@ export class BookingDto {
   contact!: ContactDto | null;
   /** The payment that confirmed the booking, or else the latest attempt. */
   payment!: PaymentDto | null;
+  /** A checkout was handed out and its outcome is not known yet, even if the hold has ended. */
+  checkingPayment!: boolean;
   refunds!: RefundDto[];
   cancellation!: CancellationDto | null;
   createdBy!: string;

@@ -2,6 +2,8 @@ export * from '../rules/ages';
 export * from '../rules/fees';
 export * from '../rules/format';
 export * from '../rules/status';
+export * from '../rules/travellers';
+export * from '../rules/trip-start';
 export * from './booking-codes';
 export * from './booking.dto';
 export * from './payment.dto';

@@ -10,6 +10,8 @@ export class PaymentDto {
   id!: string;
   bookingId!: string;
   amountYen!: number;
+  /** How much of it has been returned so far; `refunded` may mean a part. */
+  refundedYen!: number;
   status!: PaymentStatus;
   method!: PaymentMethod;
   /** Why the status is `failed`. */

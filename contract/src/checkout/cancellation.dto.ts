@@ -17,6 +17,11 @@ export class CancelBookingDto {
   @Optional()
   @Yen({ max: MAX_TOTAL_YEN })
   feeYen?: number;
+
+  /** The quote's `paidYen`, which tells a hold from a paid trip; refused if it differs by now. */
+  @Optional()
+  @Yen({ max: MAX_TOTAL_YEN })
+  paidYen?: number;
 }
 
 /** POST /staff/bookings/:id/cancel → StaffBookingDto. */
@@ -24,4 +29,9 @@ export class StaffCancelBookingDto extends CancelBookingDto {
   @Optional()
   @Flag()
   waiveFee?: boolean;
+
+  /** Waives this much of the fee. `feeYen` stays the whole fee that was shown. */
+  @Optional()
+  @Yen({ max: MAX_TOTAL_YEN })
+  waiveYen?: number;
 }

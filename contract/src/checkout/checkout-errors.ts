@@ -25,6 +25,14 @@ export const CHECKOUT_ERRORS = {
     409,
     'The cancellation fee has changed. Review it before cancelling.',
   ],
+  booking_changed: [
+    409,
+    'The booking has changed since it was shown. Review it and try again.',
+  ],
+  already_cancelled: [
+    409,
+    'The booking was already cancelled, with another fee or refund.',
+  ],
   trip_started: [409, 'The trip has begun. Message the agency to cancel it.'],
   trip_over: [409, 'The trip is over.'],
   not_confirmed: [409, 'This booking is not confirmed.'],
@@ -33,13 +41,18 @@ export const CHECKOUT_ERRORS = {
     'A ticket is already issued in this name. Message the agency to change it.',
   ],
   refund_is_automatic: [409, 'This refund goes through the payment service.'],
+  refund_already_made: [409, 'Another agent has already made this refund.'],
   gateway_unavailable: [
     503,
     'The payment service did not answer. It is safe to try again.',
   ],
 } as const;
 
-export type CheckoutErrorCode = keyof typeof CHECKOUT_ERRORS;
+/** The codes that the app has words of its own for. */
+export type CheckoutErrorCode = Exclude<
+  keyof typeof CHECKOUT_ERRORS,
+  'booking_changed' | 'already_cancelled' | 'refund_already_made'
+>;
 
 /** Problems that these routes put in `fields`, beside the common ones. */
 export type CheckoutProblem = 'child_too_old' | 'party_size' | 'sold_out';

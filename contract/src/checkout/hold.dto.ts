@@ -1,6 +1,7 @@
 import { BookingDto } from '../bookings/booking.dto';
 import { PARTY_LIMITS } from '../catalog/catalog-codes';
-import { Id, WholeNumber } from '../common/fields';
+import { Id, Optional, WholeNumber, Yen } from '../common/fields';
+import { MAX_TOTAL_YEN } from './pay.dto';
 
 /**
  * POST /bookings → 201 BookingDto. The same `Idempotency-Key` header gives the same booking.
@@ -15,6 +16,11 @@ export class HoldSeatsDto {
 
   @WholeNumber(PARTY_LIMITS.children)
   children: number = 0;
+
+  /** The total that was shown. If it differs, nothing is held, and `fields.totalYen` is `now:<yen>`. */
+  @Optional()
+  @Yen({ max: MAX_TOTAL_YEN })
+  totalYen?: number;
 }
 
 /** GET /holds: the member's live holds, the newest first. */

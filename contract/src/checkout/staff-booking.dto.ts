@@ -9,7 +9,7 @@ import {
 import { BookingDto } from '../bookings/booking.dto';
 import { PaymentDto, RefundDto } from '../bookings/payment.dto';
 import { SearchPageQueryDto } from '../common/common.dto';
-import { Email, Id, Nested, OneOf, Optional, Yen } from '../common/fields';
+import { Email, Id, Nested, OneOf, Optional } from '../common/fields';
 import {
   ContactInputDto,
   OptionsInputDto,
@@ -17,7 +17,6 @@ import {
   Travellers,
 } from './details.dto';
 import { HoldSeatsDto } from './hold.dto';
-import { MAX_TOTAL_YEN } from './pay.dto';
 
 /** POST /staff/bookings → 201 StaffBookingDto, confirmed. Takes an `Idempotency-Key` too. */
 export class CreateStaffBookingDto extends HoldSeatsDto {
@@ -38,11 +37,6 @@ export class CreateStaffBookingDto extends HoldSeatsDto {
   @Optional()
   @Nested(() => OptionsInputDto)
   options?: OptionsInputDto;
-
-  /** The total that the agent saw; the request is refused if it differs. */
-  @Optional()
-  @Yen({ max: MAX_TOTAL_YEN })
-  totalYen?: number;
 }
 
 /** GET /staff/members?email= → BookingMemberDto, or 404. */

@@ -1,28 +1,18 @@
 import {
-  dateOfTripDay,
   FEE_AFTER_START_PERCENT,
   feeAmount,
   feePercentOn,
-  legInstants,
+  hasSetOff,
   todayInJapan,
   type CancellationQuoteDto,
+  type StaffCancelBookingDto,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
-
-/** A trip starts when its outbound leg leaves. One with no leg counts as started from its second day. */
-function hasSetOff(
-  { outboundLeg, departureDate }: Booking,
-  now: Date,
-): boolean {
-  return (
-    outboundLeg !== null &&
-    legInstants(outboundLeg, dateOfTripDay(departureDate, outboundLeg.day))
-      .start <= now
-  );
-}
+import { invalidInput } from '../../common/api-error';
 
 function feePercentOf(booking: Booking, now: Date): number {
-  if (hasSetOff(booking, now)) return FEE_AFTER_START_PERCENT;
+  if (hasSetOff(booking.outboundLeg, booking.departureDate, now))
+    return FEE_AFTER_START_PERCENT;
   return feePercentOn(
     booking.terms.schedule,
     booking.departureDate,
@@ -34,11 +24,9 @@ function feePercentOf(booking: Booking, now: Date): number {
 export function quoteCancellation(
   booking: Booking,
   now: Date,
-  waiveFee: boolean = false,
 ): CancellationQuoteDto {
   const paidYen = booking.confirmedAt ? booking.totalYen : 0;
-  const feePercent =
-    waiveFee || !booking.confirmedAt ? 0 : feePercentOf(booking, now);
+  const feePercent = booking.confirmedAt ? feePercentOf(booking, now) : 0;
   const feeYen = feeAmount(paidYen, feePercent);
   return {
     paidYen,
@@ -47,4 +35,15 @@ export function quoteCancellation(
     refundYen: paidYen - feeYen,
     refundedByAgent: booking.channel !== 'app',
   };
+}
+
+/** The quote less what an agent waives of its fee. */
+export function afterWaiver(
+  quote: CancellationQuoteDto,
+  { waiveFee, waiveYen = 0 }: StaffCancelBookingDto,
+): CancellationQuoteDto {
+  if (waiveYen > quote.feeYen)
+    throw invalidInput({ waiveYen: `too_large:${quote.feeYen}` });
+  const feeYen = waiveFee ? 0 : quote.feeYen - waiveYen;
+  return { ...quote, feeYen, refundYen: quote.paidYen - feeYen };
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  hasSetOff,
   tripStatusAt,
   type CancelBookingDto,
   type CancellationQuoteDto,
@@ -20,13 +21,33 @@ import { BookingNotices } from '../notices/booking-notices';
 import { OpenCheckouts } from '../payments/open-checkouts';
 import { PaymentWatcher } from '../payments/payment-watcher';
 import { RefundsService } from '../refunds/refunds.service';
-import { quoteCancellation } from './cancellation-quote';
+import { afterWaiver, quoteCancellation } from './cancellation-quote';
 
 function requireCancellable(booking: Booking, actor: Actor, now: Date): void {
   const status = tripStatusAt(booking, now);
   if (status === 'completed') throw checkoutError('trip_over');
-  if (status === 'in_travel' && actor.role !== 'agent')
+  if (
+    status !== 'held' &&
+    actor.role !== 'agent' &&
+    hasSetOff(booking.outboundLeg, booking.departureDate, now)
+  )
     throw checkoutError('trip_started');
+}
+
+/** A repeated request succeeds only if the booking ended as it asks. */
+function requireEndedAsAsked(
+  { confirmedAt, totalYen, cancellationFeeYen }: Booking,
+  { paidYen, feeYen, waiveFee, waiveYen = 0 }: StaffCancelBookingDto,
+): void {
+  const expectedFeeYen = waiveFee
+    ? 0
+    : (feeYen ?? cancellationFeeYen + waiveYen) - waiveYen;
+  const wasPaidYen = confirmedAt ? totalYen : 0;
+  if (
+    expectedFeeYen !== cancellationFeeYen ||
+    (paidYen ?? wasPaidYen) !== wasPaidYen
+  )
+    throw checkoutError('already_cancelled');
 }
 
 @Injectable()
@@ -84,14 +105,20 @@ export class CancellationService {
   private async end(
     booking: Booking,
     actor: Actor,
-    { feeYen, waiveFee }: StaffCancelBookingDto,
+    request: StaffCancelBookingDto,
   ): Promise<Refund | null> {
     const now = this.clock.now();
-    if (tripStatusAt(booking, now) === 'cancelled') return null;
+    if (tripStatusAt(booking, now) === 'cancelled') {
+      requireEndedAsAsked(booking, request);
+      return null;
+    }
     requireCancellable(booking, actor, now);
-    const quote = quoteCancellation(booking, now, waiveFee);
-    if (!waiveFee && feeYen !== undefined && feeYen !== quote.feeYen)
+    const byTerms = quoteCancellation(booking, now);
+    const { paidYen = byTerms.paidYen, feeYen = byTerms.feeYen } = request;
+    if (paidYen !== byTerms.paidYen) throw checkoutError('booking_changed');
+    if (!request.waiveFee && feeYen !== byTerms.feeYen)
       throw checkoutError('fee_changed');
+    const quote = afterWaiver(byTerms, request);
     const reason = actor.role === 'agent' ? 'agent' : 'member';
     if (reason === 'agent')
       Object.assign(booking, { updatedBy: actor.email, updatedAt: now });

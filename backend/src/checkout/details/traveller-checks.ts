@@ -1,10 +1,9 @@
 import {
-  isPastDate,
-  overageChildren,
   partySize,
   splitLatinName,
   ticketName,
-  type FieldProblems,
+  travellerProblems,
+  type Person,
   type TravellerNameDto,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
@@ -12,7 +11,7 @@ import type { Traveller } from '../../bookings/traveller.entity';
 import { invalidInput } from '../../common/api-error';
 
 export function checkTravellers(
-  travellers: { birthDate: string }[],
+  travellers: Person[],
   booking: Booking,
   now: Date,
 ): void {
@@ -22,13 +21,7 @@ export function checkTravellers(
       travellers: `${travellers.length < seats ? 'too_few' : 'too_many'}:${seats}`,
     });
   }
-  const overage = overageChildren(travellers, booking, booking.departureDate);
-  const problems: FieldProblems = {};
-  travellers.forEach(({ birthDate }, position) => {
-    const path = `travellers.${position}.birthDate`;
-    if (!isPastDate(birthDate, now)) problems[path] = 'not_past';
-    else if (overage.includes(position)) problems[path] = 'child_too_old';
-  });
+  const problems = travellerProblems(travellers, booking, now);
   if (Object.keys(problems).length > 0) throw invalidInput(problems);
 }
 

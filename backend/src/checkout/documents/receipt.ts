@@ -3,6 +3,7 @@ import {
   localized,
   todayInJapan,
   type BookingDto,
+  type RefundStatus,
 } from '@travel-booking/contract';
 import { join } from 'node:path';
 import { template } from '../../common/pages/render-page';
@@ -57,7 +58,7 @@ function priceLines({
     }));
 }
 
-/** A cancelled trip's receipt is for the fee that the agency kept, which bears no consumption tax. */
+/** For what the agency has received and not yet returned. A fee bears no consumption tax. */
 export function receiptPage({
   booking,
   addressee,
@@ -66,6 +67,11 @@ export function receiptPage({
   now,
 }: ReceiptFacts): string {
   const { product, cancellation, totalYen } = booking;
+  const sumOf = (status: RefundStatus): number =>
+    booking.refunds
+      .filter((one) => one.reason === 'cancellation' && one.status === status)
+      .reduce((sum, { amountYen }) => sum + amountYen, 0);
+  const [refundedYen, owedYen] = [sumOf('succeeded'), sumOf('pending')];
   const title = localized(product, 'title', 'ja');
   return page({
     agency,
@@ -79,8 +85,10 @@ export function receiptPage({
     method: METHODS[booking.channel],
     isPaidElsewhere: booking.channel !== 'app',
     lines: priceLines(booking),
-    amount: yen(cancellation?.feeYen ?? totalYen),
-    refund: cancellation && yen(-cancellation.refundYen),
+    amount: yen(totalYen - refundedYen),
+    isFee: cancellation !== null && owedYen === 0,
+    refund: refundedYen > 0 && yen(-refundedYen),
+    owed: owedYen > 0 && yen(owedYen),
     tax: !cancellation &&
       product.market === 'domestic' && {
         percent: CONSUMPTION_TAX_PERCENT,

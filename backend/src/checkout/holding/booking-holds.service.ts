@@ -72,7 +72,13 @@ export class BookingHoldsService {
     await this.holds.releaseOverdue();
     let placed = old;
     do {
-      placed = (await this.place(member, old, `again:${placed.id}`)).booking;
+      placed = (
+        await this.place(
+          member,
+          { ...old, totalYen: undefined },
+          `again:${placed.id}`,
+        )
+      ).booking;
     } while (placed.status === 'cancelled');
     const booking = await this.carryOver(old, placed.id);
     const lostChoices = CHOICE_FIELDS.filter(
@@ -83,7 +89,7 @@ export class BookingHoldsService {
 
   private place(
     member: Actor,
-    { departureId, adults, children }: HoldSeatsDto,
+    { departureId, adults, children, totalYen }: HoldSeatsDto,
     requestKey: string | null,
   ): Promise<PlacedHold> {
     return this.placer.place(
@@ -91,6 +97,7 @@ export class BookingHoldsService {
         departureId,
         adults,
         children,
+        totalYen,
         userId: member.id,
         createdBy: member.id,
         channel: 'app',

@@ -18,6 +18,8 @@ export interface HoldRequest extends Party {
   createdBy: string;
   channel: BookingChannel;
   requestKey: string | null;
+  /** The total that was shown. */
+  totalYen?: number;
 }
 
 /** A held booking with the default choices. */

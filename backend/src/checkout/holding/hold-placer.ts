@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { isOnSale, MINUTE_MS, partySize } from '@travel-booking/contract';
+import {
+  isOnSale,
+  MINUTE_MS,
+  partySize,
+  todayInJapan,
+} from '@travel-booking/contract';
 import type { DatabaseError } from 'pg';
 import { BookingRows } from '../../bookings/booking-rows';
 import type { Booking } from '../../bookings/booking.entity';
@@ -8,7 +13,8 @@ import { HoldsService } from '../../catalog/holds/holds.service';
 import { ApiError, notFound } from '../../common/api-error';
 import { Settings } from '../../common/settings';
 import { Database } from '../../database/database';
-import { checkoutError } from '../checkout-error';
+import { checkoutError, requireSeenTotal } from '../checkout-error';
+import { REQUEST_KEY_HEADER } from '../request-key';
 import { draftBooking, type HoldRequest } from './draft-booking';
 import {
   READ_PROSPECT,
@@ -70,6 +76,7 @@ export class HoldPlacer {
         now.getTime() + this.settings.holdSeconds * 1000,
       );
       const booking = draftBooking(request, offer, now, expiresAt);
+      requireSeenTotal(request.totalYen, booking.totalYen);
       if (await this.write(booking, expiresAt, prospect.freeSlot))
         return { booking, isNew: true };
     }
@@ -86,7 +93,10 @@ export class HoldPlacer {
       booking.userId === request.userId &&
       booking.departureId === request.departureId &&
       partySize(booking) === partySize(request);
-    if (!isSame) throw checkoutError('key_reused');
+    if (!isSame)
+      throw checkoutError('key_reused', {
+        [REQUEST_KEY_HEADER]: `used_for:${id}`,
+      });
     return booking;
   }
 
@@ -122,7 +132,10 @@ function admit(
   now: Date,
 ): OfferCopy {
   if (!offer) throw notFound('departure');
-  if (!isOnSale(offer.date, now)) throw checkoutError('sales_closed');
+  const isWalkIn =
+    request.channel !== 'app' && offer.date === todayInJapan(now);
+  if (!isWalkIn && !isOnSale(offer.date, now))
+    throw checkoutError('sales_closed');
   if (seatsLeft < partySize(request)) throw checkoutError('sold_out');
   if (request.channel !== 'app') return offer;
   if (freeSlot === null) throw checkoutError('too_many_holds');

@@ -6,7 +6,7 @@ import {
   type OpenGatewayPaymentDto,
 } from '@travel-booking/contract';
 import { log } from '../../common/log';
-import { sendRequest } from '../../common/send-request';
+import { sendRequest, type Reply } from '../../common/send-request';
 import { Settings } from '../../common/settings';
 import { checkoutError } from '../checkout-error';
 
@@ -25,6 +25,14 @@ export function readGatewayPayment(message: unknown): GatewayPaymentDto | null {
   );
 }
 
+function readReply(text: string): GatewayPaymentDto | null {
+  try {
+    return readGatewayPayment(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
 /** Speaks docs/payment-gateway.md. Every call may be repeated, and none may run inside a transaction. */
 @Injectable()
 export class GatewayClient {
@@ -36,11 +44,11 @@ export class GatewayClient {
   ): Promise<GatewayPaymentDto> {
     const opened = await this.askAbout(id, 'PUT', '', payment);
     if (!opened || (opened.status === 'pending' && !opened.checkoutUrl))
-      throw unavailable(id, 'no checkout');
+      throw gatewayFailure(id, 'no checkout');
     return opened;
   }
 
-  /** Null when the gateway never heard of it. */
+  /** Null on a 404, which a proxy in front of the gateway may give too. */
   find(id: string): Promise<GatewayPaymentDto | null> {
     return this.askAbout(id, 'GET', '');
   }
@@ -62,7 +70,7 @@ export class GatewayClient {
       refund,
     );
     if (status !== 200)
-      throw unavailable(paymentId, `refund answered ${status}`);
+      throw gatewayFailure(paymentId, `refund answered ${status}`);
   }
 
   private async askAbout(
@@ -71,10 +79,10 @@ export class GatewayClient {
     path: string,
     body?: object,
   ): Promise<GatewayPaymentDto | null> {
-    const { status, reply } = await this.call(id, method, path, body);
+    const { status, text } = await this.call(id, method, path, body);
     if (status === 404) return null;
-    const payment = status === 200 ? readGatewayPayment(reply) : null;
-    if (payment?.id !== id) throw unavailable(id, `answered ${status}`);
+    const payment = status === 200 ? readReply(text) : null;
+    if (payment?.id !== id) throw gatewayFailure(id, `answered ${status}`);
     return payment;
   }
 
@@ -83,33 +91,26 @@ export class GatewayClient {
     method: string,
     path: string,
     body?: object,
-  ): Promise<{ status: number; reply: unknown }> {
+  ): Promise<Reply> {
     const { url, apiKey } = this.settings.gateway;
     try {
-      const { status, text } = await sendRequest(
-        `${url}/payments/${id}${path}`,
-        {
-          method,
-          headers: {
-            Authorization: `Bearer ${apiKey}`,
-            'Content-Type': 'application/json',
-          },
-          body: body && JSON.stringify(body),
-          timeoutMs: TIMEOUT_MS,
+      return await sendRequest(`${url}/payments/${id}${path}`, {
+        method,
+        headers: {
+          Authorization: `Bearer ${apiKey}`,
+          'Content-Type': 'application/json',
         },
-      );
-      return {
-        status,
-        reply: status === 200 && text ? JSON.parse(text) : null,
-      };
+        body: body && JSON.stringify(body),
+        timeoutMs: TIMEOUT_MS,
+      });
     } catch (error) {
       const { code, name } = error as NodeJS.ErrnoException;
-      throw unavailable(id, code ?? name);
+      throw gatewayFailure(id, code ?? name);
     }
   }
 }
 
-function unavailable(paymentId: string, cause: string): Error {
+export function gatewayFailure(paymentId: string, cause: string): Error {
   log.warn({ paymentId, cause }, 'the payment service failed');
   return checkoutError('gateway_unavailable');
 }

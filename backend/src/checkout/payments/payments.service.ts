@@ -19,8 +19,9 @@ import { Clock } from '../../common/clock';
 import { Settings } from '../../common/settings';
 import { Database } from '../../database/database';
 import { BookingLock, requireLiveHold } from '../booking-lock';
-import { checkoutError } from '../checkout-error';
-import { GatewayClient } from './gateway-client';
+import { checkoutError, requireSeenTotal } from '../checkout-error';
+import { GatewayClient, gatewayFailure } from './gateway-client';
+import { OpenCheckouts } from './open-checkouts';
 import { CHECK_EVERY_MS, PaymentWatcher } from './payment-watcher';
 import { Settlement } from './settlement';
 
@@ -40,6 +41,7 @@ export class PaymentsService {
     private readonly access: BookingAccess,
     private readonly views: BookingViews,
     private readonly gateway: GatewayClient,
+    private readonly checkouts: OpenCheckouts,
     private readonly settlement: Settlement,
     private readonly watcher: PaymentWatcher,
   ) {}
@@ -85,6 +87,10 @@ export class PaymentsService {
     });
     await this.settlement.record(reported);
     if (reported.status !== 'pending') return null;
+    if (reported.amountYen !== payment.amountYen) {
+      await this.checkouts.close([id], 'voided');
+      throw gatewayFailure(payment.id, 'another amount');
+    }
     return {
       payment: { ...payment, gatewayRef: reported.ref },
       checkoutUrl: reported.checkoutUrl!,
@@ -101,8 +107,7 @@ export class PaymentsService {
     const isPaid =
       booking.status !== 'cancelled' && booking.confirmedAt !== null;
     if (!isPaid) requireLiveHold(booking, now);
-    if (totalYen !== booking.totalYen)
-      throw checkoutError('total_changed', { totalYen: 'invalid' });
+    requireSeenTotal(totalYen, booking.totalYen);
     if (isPaid) return (await this.views.of(booking)).payment!;
     const attempt = await this.db.queryOne<{ payment: PaymentDto }>(
       OPEN_ATTEMPT,

@@ -65,7 +65,10 @@ export class RefundTasks {
     if ((await this.get(id)).method === 'gateway')
       throw checkoutError('refund_is_automatic');
     await this.refunds.complete(id, agent.email);
-    return this.get(id);
+    const refund = await this.get(id);
+    if (refund.completedBy !== agent.email)
+      throw checkoutError('refund_already_made');
+    return refund;
   }
 
   async retry(id: string): Promise<StaffRefundDto> {

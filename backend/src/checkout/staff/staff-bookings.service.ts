@@ -10,7 +10,7 @@ import { Database } from '../../database/database';
 import { writeRows } from '../../database/write-rows';
 import { UsersService } from '../../users/users.service';
 import { BookingLock } from '../booking-lock';
-import { checkoutError } from '../checkout-error';
+import { requireSeenTotal } from '../checkout-error';
 import { Confirmation } from '../confirmation';
 import { BookingEditor } from '../details/booking-editor';
 import { HoldPlacer } from '../holding/hold-placer';
@@ -74,8 +74,7 @@ export class StaffBookingsService {
       return this.lock.asSystem(placed.booking.id, async (sale) => {
         const { booking } = sale;
         await this.editor.apply(sale, { travellers, contact, options });
-        if (totalYen !== undefined && totalYen !== booking.totalYen)
-          throw checkoutError('total_changed', { totalYen: 'invalid' });
+        requireSeenTotal(totalYen, booking.totalYen);
         Object.assign(booking, { updatedBy: agent.email, updatedAt: soldAt });
         await writeRows(this.db, Payment, [
           {
