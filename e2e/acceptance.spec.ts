@@ -376,7 +376,7 @@ test('Acceptance check 9: a destination chip opens the Search form prefilled', a
     )
   ).items;
   await page.goto('/app/articles');
-  await expect(page.getByText('金沢は、雨の日がいい').last()).toBeVisible();
+  await expect(page.getByText('Kanazawa is better wet').last()).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('link', { name: /Kyoto before breakfast/ }).click();
 

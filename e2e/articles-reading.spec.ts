@@ -89,8 +89,11 @@ test('a searched article stays readable offline, pictures included and prices le
   let letPicturesThrough = () => {};
   const held = new Promise<void>((resolve) => (letPicturesThrough = resolve));
   await page.goto('/app/articles');
+  await page.getByRole('button', { name: 'In Japanese' }).click();
   await page.getByRole('textbox', { name: 'Search articles' }).fill('温泉');
-  await expect(page.getByRole('link', { name: /Kyoto before/ })).toBeHidden();
+  await expect(
+    page.getByRole('link', { name: /朝ごはん前の京都/ }),
+  ).toBeHidden();
   // Routing also turns the browser's own cache off, so what shows offline is the saved copy.
   await context.route('**/pictures/**', (route) =>
     held.then(() => route.continue()),
@@ -137,11 +140,32 @@ test('a shared link leads to the article, until it is unpublished', async ({
 
   await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
   await expectAccessible(page);
-  await page.getByRole('link', { name: 'Read the article' }).click();
+  await expect(page.getByRole('article')).toContainText('See the desk.');
+  await page.getByRole('link', { name: 'See trips and prices' }).click();
   await expect(articleText(page)).toHaveText('See the desk.');
+  await page.goto('/app/articles');
+  const listed = page
+    .getByRole('link', { name: /Shared/ })
+    .filter({ visible: true });
+  await expect(listed).toBeVisible();
+  await page.getByRole('tab', { name: 'Account' }).click();
 
   const editor = await server.as('editor@example.com');
   await editor.post(`/staff/articles/${id}/unpublish`, { version });
-  await page.reload();
+  await publish(server, { title: 'Fresh', body: '<p>New.</p>' });
+  const asked = page.waitForResponse('**/articles/published?*');
+  await page.getByRole('tab', { name: 'Articles' }).click();
+  await page.getByRole('link', { name: /Fresh/ }).click();
+  await asked;
+  await expect(articleText(page)).toHaveText('New.');
+  await back(page);
+  await expect(listed).toBeHidden();
+  await context.setOffline(true);
+  await expect(page.getByText('Saved on this device')).toBeVisible();
+  await expect(page.getByRole('link', { name: /Fresh/ })).toBeVisible();
+  await expect(listed).toBeHidden();
+
+  await context.setOffline(false);
+  await page.goto(`/app/articles/${id}`);
   await expect(page.getByText('We couldn’t find that')).toBeVisible();
 });

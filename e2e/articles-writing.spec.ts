@@ -86,9 +86,7 @@ test('an editor publishes an article with a picture and a chip, and a guest goes
     .click({ position: { x: 2, y: 5 } });
   await page.keyboard.type('x');
   await page.keyboard.press('Backspace');
-  await expect
-    .poll(async () => (await editor.get(path)).version)
-    .toBeGreaterThan(first.version);
+  await expectStatus(page, 'Saving…');
   await expectStatus(page, 'Saved');
   expect((await editor.get(path)).body).toBe(first.body);
 
@@ -114,6 +112,9 @@ test('an editor publishes an article with a picture and a chip, and a guest goes
   await submitPassword(guest, 'member2@example.com');
   const number = await bookingSteps(guest).complete([HANA, KEN]);
 
+  await expect
+    .poll(async () => (await editor.get(`${path}/results`)).total)
+    .toEqual({ reads: 1, chipTaps: 1, bookings: 1 });
   const member = await server.as('member2@example.com');
   expect((await member.get('/bookings?status=upcoming')).items).toContainEqual(
     expect.objectContaining({ number, status: 'confirmed' }),
@@ -134,8 +135,7 @@ test.describe('with no catalog', () => {
     await page.keyboard.type('One.');
     await expectStatus(page, 'Kept on this device');
 
-    await page.route('**/staff/articles', async (route) => {
-      if (route.request().method() !== 'POST') return route.continue();
+    await page.route('**/working-copy', async (route) => {
       await route.fetch();
       await route.abort();
     });
@@ -162,31 +162,70 @@ test.describe('with no catalog', () => {
     );
   });
 
-  test('a colleague’s save is not overwritten, and changes to a scheduled article wait to be applied', async ({
+  test('two editors lose nothing and publish nothing by accident', async ({
     page,
     server,
   }) => {
     const colleague = await server.addAccount('mika@example.com', 'editor');
-    const { id, version } = await colleague.post('/staff/articles', {
-      title: 'Shared desk',
-      body: '<p>Start.</p>',
-    });
+    const start = { title: 'Shared desk', body: '<p>Start.</p>' };
+    const { id, version } = await colleague.post('/staff/articles', start);
     const path = `/staff/articles/${id}`;
+    const live = () => server.guest.get(`/articles/${id}`);
+    const tab = (name: string) => page.getByRole('tab', { name }).click();
     await openAs(page, await server.as(EDITOR), `staff/articles/${id}`);
     await textArea(page).click();
-    await colleague.put(path, {
-      version,
-      title: 'Shared desk',
+    await page.context().setOffline(true);
+    await page.keyboard.type(' TODO half sent');
+    const theirs = {
+      ...start,
+      summary: 'Mika’s summary',
       body: '<p>Mika’s.</p>',
+    };
+    await colleague.put(path, { ...theirs, version });
+    await colleague.post(`${path}/publish`, { version: version + 1 });
+    await page.context().setOffline(false);
+
+    await expect(
+      page.getByText('mika@example.com also changed: Article text.'),
+    ).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: 'Published' }),
+    ).toBeVisible();
+    await button(page, 'Compare and choose').click();
+    await page.getByRole('radio', { name: 'Keep mine' }).click();
+    await expectAccessible(page);
+    await button(page, 'Save to the working copy').click();
+    await expectStatus(page, 'Saved, not published yet');
+    expect(await live()).toMatchObject(theirs);
+    expect((await colleague.get(path)).workingCopy).toMatchObject({
+      summary: theirs.summary,
+      body: '<p>Start. TODO half sent</p>',
     });
 
-    await page.keyboard.type(' Mine.');
-    await expect(page.getByText(/mika@example.com saved it/)).toBeVisible();
-    await button(page, 'See their version').click();
-    await button(page, 'Keep both (mine as a new draft)').click();
+    await tab('History');
+    await page.getByRole('button', { name: /mika.*Published/ }).click();
+    await button(page, 'Restore this version').click();
     await expect(textArea(page)).toHaveText('Mika’s.');
-    const [copy] = (await colleague.get('/staff/articles?q=mine')).items;
-    expect(copy.id).not.toBe(id);
+    await expectStatus(page, 'Saved');
+
+    await field(page, 'Title').fill('Finished');
+    await button(page, 'Publish changes').dblclick();
+    await expect.poll(live).toMatchObject({ ...theirs, title: 'Finished' });
+    await expectStatus(page, 'Saved');
+
+    await field(page, 'Title').fill('Orphaned');
+    await expectStatus(page, 'Saved, not published yet');
+    await colleague.delete(
+      `${path}?version=${(await colleague.get(path)).version}`,
+    );
+    await button(page, 'Publish changes').click();
+    await button(page, 'Keep it as a new draft').click();
+    await expectStatus(page, 'Saved');
+    expect(await colleague.get(path)).toMatchObject({
+      ...theirs,
+      title: 'Orphaned',
+      state: 'draft',
+    });
 
     await button(page, 'Publish').click();
     await page.getByLabel('Date', { exact: true }).fill('2099-03-01');
@@ -195,20 +234,62 @@ test.describe('with no catalog', () => {
       page.getByRole('heading', { name: 'Scheduled' }),
     ).toBeVisible();
     await field(page, 'Title').fill('Half an edit');
-    await page.reload();
-    await expectStatus(page, 'Changes not live yet');
-    expect(await colleague.get(path)).toMatchObject({
-      title: 'Shared desk',
-      publishedAt: '2099-03-01T00:00:00.000Z',
-    });
-    await button(page, 'Apply changes').click();
-    await expectStatus(page, 'Saved');
     await button(page, 'Manage').click();
-    await button(page, 'Unpublish').click();
-    await expect(page.getByRole('heading', { name: 'Draft' })).toBeVisible();
-    expect(await colleague.get(path)).toMatchObject({
-      title: 'Half an edit',
-      state: 'draft',
+    await page.getByLabel('Date', { exact: true }).fill('2099-03-02');
+    await button(page, 'Change the time').click();
+    await expect
+      .poll(() => colleague.get(path))
+      .toMatchObject({
+        title: 'Orphaned',
+        publishedAt: '2099-03-02T00:00:00.000Z',
+        workingCopy: { title: 'Half an edit' },
+      });
+  });
+
+  test('an edit that the first release left on the device reaches the working copy, and not readers', async ({
+    page,
+    server,
+  }) => {
+    const editor = await server.as(EDITOR);
+    const { id, version, state, publishedAt, saveId } = await editor.post(
+      '/staff/articles',
+      {
+        title: 'Live',
+        body: '<p>Live.</p>',
+        publishedAt: server.clock.now().toISOString(),
+      },
+    );
+    const content = {
+      title: 'Live',
+      summary: '',
+      body: '<p>Unsent.</p>',
+      hero: null,
+      heroAlt: '',
+      destinationIds: [],
+    };
+    await openAs(page, editor, 'account');
+    await page.evaluate(
+      ([key, draft]) => localStorage.setItem(key, draft),
+      [
+        `article-draft:${id}`,
+        JSON.stringify({
+          id,
+          version,
+          state,
+          publishedAt,
+          content,
+          ownSaveIds: [saveId],
+        }),
+      ],
+    );
+
+    await page.goto(`/app/staff/articles/${id}`);
+
+    await expect(textArea(page)).toHaveText('Unsent.');
+    await expectStatus(page, 'Saved, not published yet');
+    expect(await editor.get(`/staff/articles/${id}`)).toMatchObject({
+      body: '<p>Live.</p>',
+      workingCopy: content,
     });
   });
 

@@ -25,6 +25,7 @@ const EXPECTED: [RegExp, Caller[]][] = [
     /^GET \/(products|departures|departure-areas|destinations|destination-offers|articles|pictures)\b/,
     CALLERS,
   ],
+  [/^POST \/articles\/:id\/count$/, CALLERS],
   [/^GET \/(price-calendar|transport-comparison|search-suggestions)$/, CALLERS],
   [
     /^(GET \/auth\/authorize|POST \/auth\/(session|authorize|sign-in|code|password)|POST \/payments\/webhook)$/,

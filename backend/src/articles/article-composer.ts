@@ -8,23 +8,24 @@ import {
   pictureIdsIn,
   plainTextOf,
   replaceChips,
-  type ArticleContentDto,
   type NamedPlaceDto,
 } from '@travel-booking/contract';
 import { invalidInput } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
-import type { StaffRecord } from '../database/row';
 import { keepPictures } from '../media/keep-pictures';
 import { PicturesService } from '../media/pictures.service';
+import type { Content } from './article-content';
 import { findPlaces, namesById, wordsOf } from './article-words';
 import type { Article } from './article.entity';
 import { cleanBody, resolveReferences } from './clean-body';
 
-export type ComposedArticle = Omit<
-  Article,
-  keyof StaffRecord | 'publishedAt' | 'saveId'
->;
+export type ComposedArticle = Content &
+  ReturnType<typeof wordsOf> &
+  Pick<
+    Article,
+    'linkedDestinationIds' | 'pictureIds' | 'locale' | 'readingMinutes'
+  >;
 
 /** Parsing time grows with the square of the nesting, so this is checked before parsing. */
 const MAX_TAGS = 40_000;
@@ -42,10 +43,23 @@ export class ArticleComposer {
     private readonly pictures: PicturesService,
   ) {}
 
-  /** Inside a transaction, its places can't be renamed nor its pictures deleted until that ends. */
-  async compose(content: ArticleContentDto): Promise<ComposedArticle> {
-    const { title, summary, heroAlt } = content;
-    const heroPictureId = content.heroPictureId ?? null;
+  /** As `compose`, but refuses a cover, place or trip that doesn't exist. */
+  async composeExactly(content: Content): Promise<ComposedArticle> {
+    const composed = await this.compose(content);
+    for (const field of ['destinationIds', 'productIds'] as const)
+      if (composed[field].length < new Set(content[field]).size)
+        throw invalidInput({ [field]: 'choice' });
+    if (composed.heroPictureId !== content.heroPictureId)
+      throw invalidInput({ heroPictureId: 'choice' });
+    return composed;
+  }
+
+  /**
+   * Leaves out what has been deleted since the content was written. Inside a
+   * transaction, its places can't be renamed nor its pictures deleted until that ends.
+   */
+  async compose(content: Content): Promise<ComposedArticle> {
+    const { title, summary, heroAlt, heroPictureId } = content;
     const destinationIds = [...new Set(content.destinationIds)];
 
     refuseBodyIf(content.body.split('<').length > MAX_TAGS, 'body_too_large');
@@ -68,10 +82,6 @@ export class ArticleComposer {
     const pictureIds = await this.keepStoredPictures(
       heroPictureId ? [heroPictureId, ...bodyPictureIds] : bodyPictureIds,
     );
-    if (destinationIds.some((id) => !linkedDestinationIds.includes(id)))
-      throw invalidInput({ destinationIds: 'choice' });
-    if (heroPictureId && !pictureIds.has(heroPictureId))
-      throw invalidInput({ heroPictureId: 'choice' });
 
     // Chips are left out, so that their names can't tip the language that they are written in.
     const { locale, readingMinutes } = factsOf(
@@ -88,9 +98,13 @@ export class ArticleComposer {
       title,
       summary,
       body,
-      heroPictureId,
+      heroPictureId:
+        heroPictureId && pictureIds.has(heroPictureId) ? heroPictureId : null,
       heroAlt,
-      destinationIds,
+      destinationIds: destinationIds.filter((id) =>
+        linkedDestinationIds.includes(id),
+      ),
+      productIds: await this.storedProducts(content.productIds),
       linkedDestinationIds,
       pictureIds: [...pictureIds],
       locale,
@@ -105,6 +119,15 @@ export class ArticleComposer {
       [ids],
     );
     return findPlaces(this.db, ids);
+  }
+
+  private async storedProducts(ids: string[]): Promise<string[]> {
+    if (ids.length === 0) return [];
+    const stored = await this.db.query<{ id: string }>(
+      'select id from product where id = any($1) order by array_position($1, id)',
+      [ids],
+    );
+    return stored.map(({ id }) => id);
   }
 
   private async keepStoredPictures(ids: string[]): Promise<Set<string>> {

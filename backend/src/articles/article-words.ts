@@ -2,6 +2,7 @@ import {
   localized,
   openingOf,
   plainTextOf,
+  readingsIn,
   type Locale,
   type NamedPlaceDto,
 } from '@travel-booking/contract';
@@ -40,13 +41,14 @@ export function wordsOf(
     locale,
   }: Pick<Article, 'title' | 'summary' | 'body' | 'locale'>,
   places: NamedPlaceDto[],
-): Pick<Article, 'teaser' | 'searchTerms'> {
+): Pick<Article, 'teaser' | 'searchTerms' | 'headlineTerms'> {
   const text = plainTextOf(body);
   const placeNames = places.flatMap(({ name, nameJa }) => [name, nameJa]);
   return {
     teaser: summary || openingOf(text, locale),
     searchTerms: toSearchVector(
-      [title, summary, ...placeNames, text].join('\n'),
+      [title, summary, ...placeNames, text, ...readingsIn(body)].join('\n'),
     ),
+    headlineTerms: toSearchVector(title),
   };
 }

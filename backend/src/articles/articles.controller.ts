@@ -1,23 +1,31 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import { Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import {
   ArticleDto,
+  ArticleIdsDto,
+  ArticleIdsQueryDto,
+  ArticleLanguageQueryDto,
   ArticlePageDto,
   ArticlePlaceListDto,
   ArticleQueryDto,
+  CountArticleQueryDto,
   ReadArticleQueryDto,
 } from '@travel-booking/contract';
 import { Access } from '../common/access';
 import { IdParam } from '../common/input';
+import { ArticleCounts } from './article-counts';
 import { ArticlesService } from './articles.service';
 
 @ApiTags('articles')
 @Access('public')
 @Controller('articles')
 export class ArticlesController {
-  constructor(private readonly articles: ArticlesService) {}
+  constructor(
+    private readonly articles: ArticlesService,
+    private readonly counts: ArticleCounts,
+  ) {}
 
-  /** Published articles, newest first. `q` searches English and Japanese text. */
+  /** Published articles, the lead story and then the newest first. `q` puts those about its words before those that mention them. */
   @Get()
   list(@Query() query: ArticleQueryDto): Promise<ArticlePageDto> {
     return this.articles.list(query);
@@ -25,16 +33,33 @@ export class ArticlesController {
 
   /** The destinations that published articles are about. */
   @Get('destinations')
-  async places(): Promise<ArticlePlaceListDto> {
-    return { items: await this.articles.places(), nextCursor: null };
+  async places(
+    @Query() { language }: ArticleLanguageQueryDto,
+  ): Promise<ArticlePlaceListDto> {
+    return { items: await this.articles.places(language), nextCursor: null };
+  }
+
+  /** Those of the given articles that are still published. */
+  @Get('published')
+  async published(
+    @Query() { ids }: ArticleIdsQueryDto,
+  ): Promise<ArticleIdsDto> {
+    return { ids: await this.articles.visibleAmong(ids) };
+  }
+
+  /** Adds one to today's reads, chip taps or bookings. */
+  @Post(':id/count')
+  @HttpCode(204)
+  count(@IdParam() id: string, @Query() query: CountArticleQueryDto): void {
+    this.counts.add(id, query.of);
   }
 
   /** A published article, with the live price of each chip. */
   @Get(':id')
   read(
     @IdParam() id: string,
-    @Query() { departureAreaId }: ReadArticleQueryDto,
+    @Query() query: ReadArticleQueryDto,
   ): Promise<ArticleDto> {
-    return this.articles.read(id, departureAreaId);
+    return this.articles.read(id, query);
   }
 }

@@ -3,22 +3,32 @@ import { CatalogModule } from '../catalog/catalog.module';
 import { StaffCatalogModule } from '../catalog/staff/staff-catalog.module';
 import { MediaModule } from '../media/media.module';
 import { ArticleComposer } from './article-composer';
+import { ArticleCounts } from './article-counts';
+import { ArticleIndexer } from './article-indexer';
+import { ArticleSearch } from './article-search';
 import { ArticlesController } from './articles.controller';
 import { ArticlesService } from './articles.service';
-import { PlaceFollower } from './place-follower';
 import { ShareController } from './share.controller';
-import { StaffArticlesController } from './staff-articles.controller';
-import { StaffArticlesService } from './staff-articles.service';
+import { ArticleHistory } from './staff/article-history';
+import { ArticlePlacement } from './staff/article-placement';
+import { StaffArticleViews } from './staff/staff-article-views';
+import { StaffArticlesController } from './staff/staff-articles.controller';
+import { StaffArticlesService } from './staff/staff-articles.service';
 
 @Module({
   imports: [CatalogModule, StaffCatalogModule, MediaModule],
   controllers: [ArticlesController, ShareController, StaffArticlesController],
   providers: [
     ArticleComposer,
+    ArticleCounts,
+    ArticleHistory,
+    ArticleIndexer,
+    ArticlePlacement,
+    ArticleSearch,
     ArticlesService,
-    PlaceFollower,
+    StaffArticleViews,
     StaffArticlesService,
   ],
-  exports: [StaffArticlesService],
+  exports: [ArticlePlacement, StaffArticlesService],
 })
 export class ArticlesModule {}

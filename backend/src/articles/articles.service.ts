@@ -6,20 +6,36 @@ import {
   type ArticleDto,
   type ArticlePageDto,
   type ArticleQueryDto,
+  type Locale,
   type NamedPlaceDto,
+  type ReadArticleQueryDto,
+  type TranslationDto,
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
 import { placesWithinSql } from '../catalog/catalog-sql';
 import { DestinationsService } from '../catalog/destinations/destinations.service';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
-import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
+import {
+  cursorInstant,
+  cursorNumber,
+  pageSize,
+  readCursor,
+  toPage,
+} from '../common/paging';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { PicturesService } from '../media/pictures.service';
 import type { ComposedArticle } from './article-composer';
-import { CARD_COLUMNS, Parameters } from './article-sql';
-import { toSearchQuery } from './search-terms';
+import { ArticleSearch, type Condition } from './article-search';
+import {
+  CARD_COLUMNS,
+  IS_VISIBLE,
+  isAboutSql,
+  NEWEST_FIRST,
+  Parameters,
+  translationJson,
+} from './article-sql';
 
 type CardRow = Omit<
   ArticleCardDto,
@@ -29,13 +45,30 @@ type CardRow = Omit<
 interface Text {
   body: string;
   linkedDestinationIds: string[];
+  productIds: string[];
+  translation: TranslationDto | null;
 }
 
-const RELATED_COUNT = 3;
-const NEWEST_FIRST = 'order by a.published_at desc, a.id desc';
+export type ArticleText = ArticleCardDto & Text;
 
-/** The one test of whether readers may see an article. Every statement here takes `now` as $1. */
-const IS_VISIBLE = 'a.published_at <= $1';
+type Pricing = Omit<ReadArticleQueryDto, 'language'>;
+
+const RELATED_COUNT = 3;
+
+const LEAD_FIRST: Condition[] = [() => 'a.is_lead', () => 'true'];
+
+function filtersOf(
+  { language, destinationId }: ArticleQueryDto,
+  parameters: Parameters,
+): string[] {
+  const conditions = [IS_VISIBLE];
+  if (language) conditions.push(`a.locale = ${parameters.add(language)}`);
+  if (destinationId)
+    conditions.push(
+      isAboutSql(placesWithinSql(`${parameters.add(destinationId)}::uuid`)),
+    );
+  return conditions;
+}
 
 /** What readers see. Nothing here returns a draft or a scheduled article. */
 @Injectable()
@@ -46,68 +79,101 @@ export class ArticlesService {
     private readonly settings: Settings,
     private readonly destinations: DestinationsService,
     private readonly pictures: PicturesService,
+    private readonly search: ArticleSearch,
   ) {}
 
+  /** Rank by rank, and newest first within each, which lets every statement use an index. */
   async list(query: ArticleQueryDto): Promise<ArticlePageDto> {
-    const parameters = new Parameters();
-    parameters.add(this.clock.now());
-    const conditions = [IS_VISIBLE];
-    const after = readCursor(query, [cursorInstant, idRule]);
-    if (after)
-      conditions.push(
-        `(a.published_at, a.id) < (${parameters.add(after[0])}, ${parameters.add(after[1])})`,
+    const ranks = query.q ? await this.search.ranks(query.q) : LEAD_FIRST;
+    const [firstRank, ...after] = readCursor<[number, string, string]>(query, [
+      cursorNumber,
+      cursorInstant,
+      idRule,
+    ]) ?? [0];
+    const found: { rank: number; card: ArticleCardDto }[] = [];
+    for (const [rank, isInRank] of ranks.entries()) {
+      const wanted = pageSize(query) + 1 - found.length;
+      if (rank < firstRank || wanted === 0) continue;
+      const parameters = new Parameters();
+      parameters.add(this.clock.now());
+      const conditions = [
+        ...filtersOf(query, parameters),
+        isInRank(parameters),
+        ...ranks
+          .slice(0, rank)
+          .map((isBetter) => `(${isBetter(parameters)}) is not true`),
+      ];
+      if (rank === firstRank && after.length > 0)
+        conditions.push(
+          `(a.published_at, a.id) < (${parameters.add(after[0])}, ${parameters.add(after[1])})`,
+        );
+      const rows = await this.db.query<CardRow>(
+        `select ${CARD_COLUMNS} from article a where ${conditions.join(' and ')}
+         ${NEWEST_FIRST} limit ${parameters.add(wanted)}`,
+        parameters.values,
       );
-    if (query.destinationId)
-      conditions.push(
-        `a.linked_destination_ids && ${placesWithinSql(`${parameters.add(query.destinationId)}::uuid`)}`,
-      );
-    if (query.q)
-      conditions.push(
-        `a.search_terms @@ ${parameters.add(toSearchQuery(query.q))}::tsquery`,
-      );
-    const rows = await this.db.query<CardRow>(
-      `select ${CARD_COLUMNS} from article a where ${conditions.join(' and ')}
-       ${NEWEST_FIRST} limit ${parameters.add(pageSize(query) + 1)}`,
-      parameters.values,
-    );
-    return toPage(
-      rows.map((row) => this.toCard(row)),
-      query,
-      (card) => [card.publishedAt, card.id],
-    );
+      found.push(...rows.map((row) => ({ rank, card: this.toCard(row) })));
+    }
+    const page = toPage(found, query, ({ rank, card }) => [
+      rank,
+      card.publishedAt,
+      card.id,
+    ]);
+    return { ...page, items: page.items.map(({ card }) => card) };
   }
 
   /** The destinations that have something to read, for the list's filter. */
-  async places(): Promise<NamedPlaceDto[]> {
+  async places(language?: Locale): Promise<NamedPlaceDto[]> {
+    const parameters = new Parameters();
+    parameters.add(this.clock.now());
+    const conditions = [
+      ...filtersOf({ language }, parameters),
+      isAboutSql('array[d.id]'),
+    ];
     return this.db.query<NamedPlaceDto>(
       `select d.id, d.name, d.name_ja as "nameJa" from destination d
-       where exists (select from article a where ${IS_VISIBLE} and a.linked_destination_ids @> array[d.id])
+       where exists (select from article a where ${conditions.join(' and ')})
        order by d.country <> 'JP', d.name`,
-      [this.clock.now()],
+      parameters.values,
     );
   }
 
-  async card(id: string): Promise<ArticleCardDto | null> {
-    const row = await this.db.queryOne<CardRow>(
-      `select ${CARD_COLUMNS} from article a where ${IS_VISIBLE} and a.id = $2`,
-      [this.clock.now(), id],
+  async visibleAmong(ids: string[]): Promise<string[]> {
+    const rows = await this.db.query<{ id: string }>(
+      `select id from article a where ${IS_VISIBLE} and a.id = any($2)`,
+      [this.clock.now(), ids],
     );
-    return row ? this.toCard(row) : null;
+    return rows.map(({ id }) => id);
   }
 
-  async read(id: string, departureAreaId?: string): Promise<ArticleDto> {
-    const row = await this.db.queryOne<CardRow & Text>(
-      `select ${CARD_COLUMNS}, a.body, a.linked_destination_ids as "linkedDestinationIds"
-       from article a where ${IS_VISIBLE} and a.id = $2`,
-      [this.clock.now(), id],
-    );
-    if (!row) throw notFound('article');
-    return this.toArticle(row, departureAreaId);
+  /** The article, or its translation if `choose` prefers that one's language. */
+  async find(
+    id: string,
+    choose: (languages: Locale[]) => string | false | undefined,
+  ): Promise<ArticleText | undefined> {
+    const asWritten = await this.text(id);
+    const translation = asWritten?.translation;
+    return translation &&
+      choose([asWritten.locale, translation.locale]) === translation.locale
+      ? this.text(translation.id)
+      : asWritten;
+  }
+
+  async read(
+    id: string,
+    { language, ...pricing }: ReadArticleQueryDto,
+  ): Promise<ArticleDto> {
+    const found = await this.find(id, () => language);
+    if (!found) throw notFound('article');
+    return this.toArticle(found, pricing);
   }
 
   /** What readers would get if this were published now. Nothing is stored. */
-  async preview(article: ComposedArticle): Promise<ArticleDto> {
-    const { body, linkedDestinationIds } = article;
+  async preview(
+    article: ComposedArticle,
+    pricing: Pricing,
+  ): Promise<ArticleDto> {
+    const { body, linkedDestinationIds, productIds } = article;
     const [row] = await this.db.query<CardRow>(
       `select ${CARD_COLUMNS} from json_populate_record(null::article, $1) a`,
       [
@@ -125,45 +191,68 @@ export class ArticlesService {
         },
       ],
     );
-    return this.toArticle({ ...row, body, linkedDestinationIds });
+    return this.toArticle(
+      {
+        ...this.toCard(row),
+        body,
+        linkedDestinationIds,
+        productIds,
+        translation: null,
+      },
+      pricing,
+    );
   }
 
   shareUrl(id: string): string {
     return `${this.settings.publicUrl}/articles/${id}/share`;
   }
 
+  private async text(id: string): Promise<ArticleText | undefined> {
+    const row = await this.db.queryOne<CardRow & Text>(
+      `select ${CARD_COLUMNS}, a.body, a.linked_destination_ids as "linkedDestinationIds", a.product_ids as "productIds",
+         ${translationJson('t.published_at <= $1 and t.locale <> a.locale')} as translation
+       from article a where ${IS_VISIBLE} and a.id = $2`,
+      [this.clock.now(), id],
+    );
+    return row && { ...row, ...this.toCard(row) };
+  }
+
   private async toArticle(
-    { body, linkedDestinationIds, ...card }: CardRow & Text,
-    departureAreaId?: string,
+    { linkedDestinationIds, ...article }: ArticleText,
+    pricing: Pricing,
   ): Promise<ArticleDto> {
     const [pictures, chips, related] = await Promise.all([
-      this.pictures.findMany(pictureIdsIn(body)),
-      this.destinations.offers(linkedDestinationIds, departureAreaId),
-      this.related(card, linkedDestinationIds),
+      this.pictures.findMany(pictureIdsIn(article.body)),
+      this.destinations.offers(linkedDestinationIds, pricing.departureAreaId),
+      this.related(
+        article,
+        article.destinationIds.length > 0
+          ? article.destinationIds
+          : linkedDestinationIds,
+      ),
     ]);
     return {
-      ...this.toCard(card),
-      body,
+      ...article,
       pictures,
       chips,
       related,
-      shareUrl: this.shareUrl(card.id),
+      shareUrl: this.shareUrl(article.id),
     };
   }
 
-  /** The newest on the same places, topped up with the newest in the same language. */
+  /** In the same language: the newest about the same places, topped up with the newest. */
   private async related(
-    { id, locale }: CardRow,
+    { id, locale }: ArticleCardDto,
     destinationIds: string[],
   ): Promise<ArticleCardDto[]> {
     const newest = (rank: number, condition: string): string =>
       `(select a.id, ${rank} as rank from article a
-        where ${IS_VISIBLE} and a.id <> $2 and ${condition} ${NEWEST_FIRST} limit ${RELATED_COUNT})`;
+        where ${IS_VISIBLE} and a.id <> $2 and a.locale = $4 and ${condition} ${NEWEST_FIRST} limit ${RELATED_COUNT})`;
     const rows = await this.db.query<CardRow>(
       `select ${CARD_COLUMNS} from (
          select id, min(rank) as rank from (
-           ${newest(1, 'a.linked_destination_ids && $3::uuid[]')}
-           union all ${newest(2, 'a.locale = $4')}
+           ${newest(1, isAboutSql('$3::uuid[]'))}
+           union all ${newest(2, 'true')}
          ) found group by id
        ) best join article a using (id)
        order by best.rank, a.published_at desc limit ${RELATED_COUNT}`,

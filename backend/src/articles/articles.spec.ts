@@ -232,7 +232,7 @@ describe('reading', () => {
     expect(text).toContain(
       `<meta property="og:image" content="${article.heroImageUrl}">`,
     );
-    expect(text).toContain(`href="/app/articles/${id}"`);
+    expect(text).toContain(`href="/app/articles/${id}?language=en"`);
     expect(text).toContain(`href="tabiji://articles/${id}"`);
   });
 });

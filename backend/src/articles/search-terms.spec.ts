@@ -30,6 +30,8 @@ describe('search terms', () => {
     ['ラーメン', 'らーめん', true],
     ['ガイド', 'ｶﾞｲﾄﾞ', true],
     ['JR奈良線', 'jr', true],
+    ['東京都の宿', '東京都', true],
+    ['東京都の宿', '京都', false],
     ['パン', 'ハン', false],
     ['温かい泉', '温泉', false],
   ])('in %s, %s is found: %s', (text, typed, found) => {

@@ -32,7 +32,9 @@ function fold(text: string): string {
 }
 
 function runsOf(text: string): Run[] {
-  return [...fold(text).matchAll(RUNS)].map((match) => ({
+  // Tokyo's full name would otherwise hold Kyoto's (京都).
+  const parted = fold(text).replaceAll('東京都', '東京 都');
+  return [...parted.matchAll(RUNS)].map((match) => ({
     characters: [...match[0]],
     isJapanese: match.groups?.japanese !== undefined,
   }));

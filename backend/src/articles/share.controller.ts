@@ -1,10 +1,14 @@
-import { Controller, Get, Req, Res } from '@nestjs/common';
-import { ApiProduces, ApiTags } from '@nestjs/swagger';
+import { Controller, Get, Query, Req, Res } from '@nestjs/common';
+import { ApiProduces, ApiQuery, ApiTags } from '@nestjs/swagger';
 import {
   APP_SCHEME,
+  escapeHtml,
+  FORMATS,
+  localized,
   LOCALES,
   picturePath,
-  type ArticleCardDto,
+  replaceChips,
+  todayInJapan,
   type Locale,
 } from '@travel-booking/contract';
 import type { Request, Response } from 'express';
@@ -13,19 +17,22 @@ import { Access } from '../common/access';
 import { IdParam } from '../common/input';
 import { renderPage, template } from '../common/pages/render-page';
 import { Settings } from '../common/settings';
-import { ArticlesService } from './articles.service';
+import { ArticleCounts } from './article-counts';
+import { ArticlesService, type ArticleText } from './articles.service';
 
 const HERO_WIDTH = 960;
 
 const WORDS: Record<Locale, Record<string, string>> = {
   en: {
-    read: 'Read the article',
+    read: 'See trips and prices',
     openApp: 'Open in the app',
+    inThisLanguage: 'Read in English',
     gone: 'This article is not available',
     browse: 'Browse other articles',
   },
   ja: {
-    read: '記事を読む',
+    read: 'この記事の旅と料金を見る',
+    inThisLanguage: '日本語で読む',
     openApp: 'アプリで開く',
     gone: 'この記事は公開されていません',
     browse: 'ほかの記事を見る',
@@ -41,19 +48,32 @@ const drawContent = template(join(__dirname, 'share.hbs'));
 export class ShareController {
   constructor(
     private readonly articles: ArticlesService,
+    private readonly counts: ArticleCounts,
     private readonly settings: Settings,
   ) {}
 
-  /** The page behind a shared link: link previews read it, and it leads to the app or the web build. */
+  /** The page behind a shared link: the whole article with no script, in the browser's language if it has been translated. */
   @Get(':id/share')
+  // Not a DTO, which would refuse the parameters that other apps add to a shared link.
+  @ApiQuery({ name: 'language', enum: [...LOCALES], required: false })
   @ApiProduces('text/html')
   async share(
     @IdParam() id: string,
+    @Query('language') language: unknown,
     @Req() request: Request,
     @Res() reply: Response,
   ): Promise<void> {
-    const article = await this.articles.card(id);
+    const article = await this.articles.find(
+      id,
+      (languages) =>
+        languages.find((known) => known === language) ??
+        request.acceptsLanguages(...languages),
+    );
+    reply.vary('Accept-Language');
     if (article) {
+      // Link previews and crawlers don't send this, and browsers do.
+      if (request.get('Sec-Fetch-Dest') === 'document')
+        this.counts.add(article.id, 'reads');
       reply.send(this.pageOf(article));
       return;
     }
@@ -63,10 +83,20 @@ export class ShareController {
     reply.status(404).send(renderPage({ title: words.gone, locale, content }));
   }
 
-  private pageOf(article: ArticleCardDto): string {
-    const { id, title, locale, hero } = article;
+  private pageOf(article: ArticleText): string {
+    const { id, title, locale, hero, places, translation } = article;
+    const chip = (destinationId: string, labelHtml: string): string =>
+      `<a class="chip" href="/app/search?destinationId=${destinationId}" ping="/articles/${id}/count?of=chipTaps">${labelHtml}</a>`;
     const data = {
       article,
+      date: FORMATS[locale].fullDate(
+        todayInJapan(new Date(article.publishedAt)),
+      ),
+      chips: places.map((place) =>
+        chip(place.id, escapeHtml(localized(place, 'name', locale))),
+      ),
+      body: replaceChips(article.body, chip),
+      translated: translation && WORDS[translation.locale].inThisLanguage,
       site: this.settings.agency.name,
       words: WORDS[locale],
       shareUrl: this.articles.shareUrl(id),

@@ -15,7 +15,8 @@ const PICTURE_USES = `
   union all select unnest(picture_ids), true from accommodation
   union all select unnest(picture_ids), true from room_plan
   union all select unnest(picture_ids), published from product
-  union all select unnest(picture_ids), false from article`;
+  union all select unnest(picture_ids), false from article
+  union all select unnest(picture_ids), false from article_revision`;
 
 const ARTICLE_PICTURES = `array(select hero_picture_id as id where hero_picture_id is not null
   union select (regexp_matches(body, '<img src="/pictures/([^/]+)/', 'g'))[1]::uuid order by id)`;

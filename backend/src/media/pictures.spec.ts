@@ -431,6 +431,7 @@ describe('the sweeper', () => {
       'accommodation.picture_ids',
       'article.hero_picture_id',
       'article.picture_ids',
+      'article_revision.picture_ids',
       'destination.picture_id',
       'picture_copy.picture_id',
       'product.picture_ids',

@@ -1,14 +1,47 @@
 import { DestinationOfferDto, NamedPlaceDto } from '../catalog/destination.dto';
-import { SearchPageQueryDto, type Page } from '../common/common.dto';
-import { Id, Optional } from '../common/fields';
-import type { Locale } from '../common/locale';
+import {
+  MAX_PAGE_SIZE,
+  SearchPageQueryDto,
+  type Page,
+} from '../common/common.dto';
+import { Id, idRule, ListOf, OneOf, Optional } from '../common/fields';
+import { LOCALES, type Locale } from '../common/locale';
 import { PictureDto } from '../media/picture.dto';
 
 export class ArticleQueryDto extends SearchPageQueryDto {
-  /** Articles on this destination or a place inside it. */
+  /** Articles about this destination or a place inside it. */
   @Optional()
   @Id()
   destinationId?: string;
+
+  /** Every language, when left out. */
+  @Optional()
+  @OneOf(LOCALES)
+  language?: Locale;
+}
+
+export class ArticleLanguageQueryDto {
+  @Optional()
+  @OneOf(LOCALES)
+  language?: Locale;
+}
+
+export class ArticleIdsQueryDto {
+  @ListOf(idRule, { max: MAX_PAGE_SIZE })
+  ids: string[] = [];
+}
+
+export class ArticleIdsDto {
+  ids!: string[];
+}
+
+/** What is counted for an article, day by day. */
+export const ARTICLE_COUNTS = ['reads', 'chipTaps', 'bookings'] as const;
+export type ArticleCount = (typeof ARTICLE_COUNTS)[number];
+
+export class CountArticleQueryDto {
+  @OneOf(ARTICLE_COUNTS)
+  of!: ArticleCount;
 }
 
 export class ReadArticleQueryDto {
@@ -16,6 +49,11 @@ export class ReadArticleQueryDto {
   @Optional()
   @Id()
   departureAreaId?: string;
+
+  /** Answers with the article's translation, if that is in this language. */
+  @Optional()
+  @OneOf(LOCALES)
+  language?: Locale;
 }
 
 export class ArticleCardDto {
@@ -48,6 +86,12 @@ export class ArticlePlaceListDto implements Page<NamedPlaceDto> {
   nextCursor!: string | null;
 }
 
+export class TranslationDto {
+  id!: string;
+  title!: string;
+  locale!: Locale;
+}
+
 export class ArticleDto extends ArticleCardDto {
   /** Cleaned HTML; docs/articles.md lists what it may hold. */
   body!: string;
@@ -55,6 +99,10 @@ export class ArticleDto extends ArticleCardDto {
   pictures!: PictureDto[];
   /** Every destination under the title or in the text, with what is on sale there now. */
   chips!: DestinationOfferDto[];
+  /** The trips that the editor chose to show under it, in order. */
+  productIds!: string[];
+  /** The same story in the other language, if that is published. */
+  translation!: TranslationDto | null;
   related!: ArticleCardDto[];
   shareUrl!: string;
 }

@@ -5,6 +5,7 @@ import {
 } from '../common/common.dto';
 import { Field, type FieldRule } from '../common/field';
 import {
+  Flag,
   Id,
   idRule,
   Instant,
@@ -16,7 +17,9 @@ import {
   Text,
   WholeNumber,
 } from '../common/fields';
+import type { Locale } from '../common/locale';
 import { PictureDto } from '../media/picture.dto';
+import { TranslationDto } from './article.dto';
 
 export const ARTICLE_LIMITS = {
   bodyBytes: 500 * 1024,
@@ -24,6 +27,7 @@ export const ARTICLE_LIMITS = {
   summary: 240,
   pictureText: 200,
   destinations: 8,
+  trips: 6,
   chips: 40,
   pictures: 50,
 } as const;
@@ -40,7 +44,7 @@ export const articleBodyRule: FieldRule = stringRule(
       : null,
 );
 
-const VERSIONS = { min: 1, max: 2 ** 31 - 1 };
+export const ARTICLE_VERSIONS = { min: 1, max: 2 ** 31 - 1 };
 
 /** Everything that an editor writes. A draft may leave any of it empty. */
 export class ArticleContentDto {
@@ -62,6 +66,11 @@ export class ArticleContentDto {
 
   @ListOf(idRule, { max: ARTICLE_LIMITS.destinations })
   destinationIds: string[] = [];
+
+  /** The trips under the article. With none, readers get the cheapest to its places. Left out of an edit, they stay. */
+  @Optional()
+  @ListOf(idRule, { max: ARTICLE_LIMITS.trips })
+  productIds?: string[];
 }
 
 export class SaveArticleDto extends ArticleContentDto {
@@ -84,12 +93,12 @@ export class CreateArticleDto extends SaveArticleDto {
 }
 
 export class UpdateArticleDto extends SaveArticleDto {
-  @WholeNumber(VERSIONS)
+  @WholeNumber(ARTICLE_VERSIONS)
   version!: number;
 }
 
 export class ArticleVersionDto {
-  @WholeNumber(VERSIONS)
+  @WholeNumber(ARTICLE_VERSIONS)
   version!: number;
 }
 
@@ -98,6 +107,28 @@ export class PublishArticleDto extends ArticleVersionDto {
   @Optional()
   @Instant()
   publishedAt?: string;
+
+  /** Publishes the working copy's changes too. Otherwise they go on waiting. */
+  @Optional()
+  @Flag()
+  withChanges?: boolean;
+}
+
+export class RescheduleArticleDto {
+  @Instant()
+  publishedAt!: string;
+}
+
+export class PinArticleDto {
+  @Flag()
+  isLead!: boolean;
+}
+
+export class LinkTranslationDto {
+  /** The same story in the other language; null parts them. */
+  @Nullable()
+  @Id()
+  translationId?: string | null;
 }
 
 export class StaffArticleQueryDto extends SearchPageQueryDto {
@@ -106,11 +137,46 @@ export class StaffArticleQueryDto extends SearchPageQueryDto {
   state?: ArticleState;
 }
 
+export class ArticleCountsDto {
+  reads!: number;
+  chipTaps!: number;
+  bookings!: number;
+}
+
+export class ArticleDayDto extends ArticleCountsDto {
+  /** In Japan. */
+  date!: string;
+}
+
+export class ArticleResultsDto {
+  total!: ArticleCountsDto;
+  /** The last 30 days, ending today. */
+  days!: ArticleDayDto[];
+}
+
+/** An article's content, as the editor shows it. */
+export class ArticleCopyDto {
+  title!: string;
+  summary!: string;
+  body!: string;
+  hero!: PictureDto | null;
+  heroAlt!: string;
+  destinationIds!: string[];
+  productIds!: string[];
+}
+
 export class StaffArticleRowDto extends StaffRecordDto {
   title!: string;
   hero!: PictureDto | null;
   state!: ArticleState;
   publishedAt!: string | null;
+  locale!: Locale;
+  /** It is pinned above the other articles in its language. */
+  isLead!: boolean;
+  /** The working copy differs from what is published or scheduled. */
+  hasChanges!: boolean;
+  /** Over the last 30 days. */
+  counts!: ArticleCountsDto;
 }
 
 export class StaffArticlePageDto implements Page<StaffArticleRowDto> {
@@ -118,11 +184,15 @@ export class StaffArticlePageDto implements Page<StaffArticleRowDto> {
   nextCursor!: string | null;
 }
 
+/** Its own content is what is published or scheduled; a draft's is its working copy. */
 export class StaffArticleDto extends StaffArticleRowDto {
   summary!: string;
   body!: string;
   heroAlt!: string;
   destinationIds!: string[];
+  productIds!: string[];
+  workingCopy!: ArticleCopyDto;
+  translation!: TranslationDto | null;
   /** The `saveId` of the last change to the content. */
   saveId!: string;
 }

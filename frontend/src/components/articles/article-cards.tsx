@@ -47,7 +47,10 @@ function Opener({
   // Pushed, so that Back from a related article returns to the one before.
   const open = (): void =>
     navigation.dispatch(
-      StackActions.push('Article', { articleId: article.id }),
+      StackActions.push('Article', {
+        articleId: article.id,
+        language: article.locale,
+      }),
     );
   return (
     <Tappable role="link" onPress={open} style={style}>

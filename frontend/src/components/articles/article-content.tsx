@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import {
   ARTICLE_LINK,
   type ArticleDto,
@@ -10,10 +10,11 @@ import { StyleSheet } from 'react-native';
 import type { LoadedPictures } from '../../hooks/articles/use-article';
 import { useLocale } from '../../hooks/use-format';
 import { chipWords, readerHtml } from '../../services/articles/article-html';
+import { noteChipTap } from '../../services/articles/article-referral';
 import { openLink } from '../../services/device/outside-apps';
 import { showToast } from '../../stores/toast.store';
 import { spacing } from '../../styles';
-import { Chip, Column, Row, Section } from '../ui';
+import { Button, Chip, Column, Row, Section } from '../ui';
 import { ArticleRows } from './article-cards';
 import { ArticleText } from './article-text';
 import { ArticleTrips } from './article-trips';
@@ -41,6 +42,7 @@ export function ArticleContent({
   const findTrips = (destinationId: string): void => {
     const offer = offerOf(destinationId);
     if (!offer) return;
+    noteChipTap(article.id);
     navigation.navigate('SearchForm', {
       destinationId,
       market: offer.destination.market,
@@ -54,6 +56,7 @@ export function ArticleContent({
       openLink(href).catch(() => showToast(t('articles.cannotOpenLink')));
   };
 
+  const { translation } = article;
   const underTitle = article.destinationIds.flatMap((id) => offerOf(id) ?? []);
   return (
     <Column gap="lg" style={styles.content}>
@@ -73,6 +76,24 @@ export function ArticleContent({
           })}
         </Row>
       )}
+      {translation && (
+        <Row>
+          <Button
+            compact
+            variant="link"
+            icon="translate"
+            label={t('articles.readInThis', { lng: translation.locale })}
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.replace('Article', {
+                  articleId: translation.id,
+                  language: translation.locale,
+                }),
+              )
+            }
+          />
+        </Row>
+      )}
       <ArticleText
         html={html}
         locale={article.locale}
@@ -83,7 +104,7 @@ export function ArticleContent({
       />
       {isLaidOut && (
         <Column gap="xxl">
-          <ArticleTrips offers={article.chips} />
+          <ArticleTrips article={article} />
           {article.related.length > 0 && (
             <Section title={t('articles.related')}>
               <ArticleRows articles={article.related} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
 import {
-  type DestinationOfferDto,
+  type ArticleDto,
   lastTripDay,
   type Party,
   type SearchResultDto,
@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useFormat } from '../../hooks/use-format';
 import { useDepartureArea } from '../../hooks/search/use-search-form';
+import { noteChipTap } from '../../services/articles/article-referral';
 import { searchProducts } from '../../services/search/catalog-service';
 import { useSearchStore } from '../../stores/search/search.store';
 import { spacing } from '../../styles';
@@ -26,7 +27,9 @@ const CARD_WIDTH = 232;
 function TripCard({
   trip,
   party,
+  articleId,
 }: {
+  articleId: string;
   trip: SearchResultDto;
   party: Party;
 }): ReactElement {
@@ -41,13 +44,14 @@ function TripCard({
       variant="outline"
       testID="article-trip"
       style={styles.card}
-      onPress={() =>
+      onPress={() => {
+        noteChipTap(articleId);
         navigation.navigate('Product', {
           productId,
           departureId: departure.id,
           ...party,
-        })
-      }
+        });
+      }}
     >
       <Picture
         picture={trip.pictureIds[0]}
@@ -73,35 +77,39 @@ function TripCard({
   );
 }
 
-/** The cheapest trips to an article's first places that have room for the reader's party. */
+/** The editor's choice, or else the cheapest to the article's first places: those with room for the reader's party. */
 export function ArticleTrips({
-  offers,
+  article,
 }: {
-  offers: DestinationOfferDto[];
+  article: ArticleDto;
 }): ReactElement | null {
   const { t } = useTranslation();
   const departureAreaId = useDepartureArea()?.id;
   const draft = useSearchStore((state) => state.draft);
   const { adults, children } = readParty(draft);
+  const chosen = article.productIds.map((productId) => ({ productId }));
+  const cheapest = article.chips
+    .filter(({ lowestPricePerAdult }) => lowestPricePerAdult !== null)
+    .slice(0, PLACES)
+    .map(({ destination }) => ({
+      destinationId: destination.id,
+      departureAreaId,
+    }));
   const searches = useQueries({
-    queries: offers
-      .filter(({ lowestPricePerAdult }) => lowestPricePerAdult !== null)
-      .slice(0, PLACES)
-      .map(({ destination }) => {
-        const query = {
-          destinationId: destination.id,
-          departureAreaId,
-          adults,
-          children,
-          sort: 'price' as const,
-          limit: TRIPS_A_PLACE,
-        };
-        return {
-          queryKey: ['articles', 'trips', query],
-          queryFn: () => searchProducts(query),
-          gcTime: 0,
-        };
-      }),
+    queries: (chosen.length > 0 ? chosen : cheapest).map((filter) => {
+      const query = {
+        ...filter,
+        adults,
+        children,
+        sort: 'price' as const,
+        limit: TRIPS_A_PLACE,
+      };
+      return {
+        queryKey: ['articles', 'trips', query],
+        queryFn: () => searchProducts(query),
+        gcTime: 0,
+      };
+    }),
   });
   // A region and a town inside it can bring the same trip.
   const trips = new Map(
@@ -114,7 +122,12 @@ export function ArticleTrips({
     <Section title={t('articles.trips')}>
       <SidewaysRow>
         {[...trips.values()].map((trip) => (
-          <TripCard key={trip.id} trip={trip} party={{ adults, children }} />
+          <TripCard
+            key={trip.id}
+            articleId={article.id}
+            trip={trip}
+            party={{ adults, children }}
+          />
         ))}
       </SidewaysRow>
     </Section>

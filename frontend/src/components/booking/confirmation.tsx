@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/use-format';
 import { useOpenTab } from '../../hooks/use-navigation';
 import { useNow } from '../../hooks/use-now';
 import { useTrip } from '../../hooks/trips/use-trip';
+import { noteBooking } from '../../services/articles/article-referral';
 import { copyText } from '../../services/device/clipboard';
 import { dropDraft } from '../../stores/booking/booking-drafts.store';
 import { showToast } from '../../stores/toast.store';
@@ -47,6 +48,7 @@ export function Confirmation({
     dropDraft(booking.id);
     refreshEverything(queryClient);
   }, [booking.id, queryClient]);
+  useEffect(() => void noteBooking(booking.createdAt), [booking.createdAt]);
 
   // The search that led here is over, so Back from the trip goes to Trips.
   const openTrip = (): void =>

@@ -1,5 +1,10 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  focusManager,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { warnBeforeClosing } from '../../services/device/close-warning';
 import { hasErrorCode } from '../../services/request-error';
@@ -13,7 +18,7 @@ import { useOnline } from '../use-online';
 import { refreshAfterStaffWrite } from '../staff/use-staff-records';
 
 const PAUSE_MS = 1200;
-const RETRY_MS = 10_000;
+const CATCH_UP_MS = 10_000;
 
 export function useDraftSession(id: string): UseQueryResult<DraftSession> {
   return useQuery({
@@ -26,14 +31,14 @@ export function useDraftSession(id: string): UseQueryResult<DraftSession> {
   });
 }
 
-/** The session's state, saved after each pause in the typing, and again until it gets through. */
+/** The session's state, saved after each pause in the typing, and kept up with colleagues' saves. */
 export function useAutosaved(session: DraftSession): DraftState {
   const state = useStore(session.store);
-  const { isDirty, conflict, draft } = state;
+  const { isDeleted, draft } = state;
   const online = useOnline();
   const isSignedIn = useSession(({ token }) => token !== null);
-  const isDue =
-    isDirty && draft.state === 'draft' && !conflict && online && isSignedIn;
+  const canSave = online && isSignedIn && !isDeleted;
+  const isDue = canSave && draft.unsent.length > 0;
 
   useEffect(() => {
     if (!isDue) return;
@@ -41,23 +46,41 @@ export function useAutosaved(session: DraftSession): DraftState {
     return () => clearTimeout(pause);
   }, [session, isDue, draft.content]);
 
-  useEffect(() => {
-    if (!isDue) return;
-    const retry = setInterval(() => {
-      const { isSaving, error } = session.state;
-      if (!isSaving && !hasErrorCode(error, 'invalid_input'))
-        void session.autosave();
-    }, RETRY_MS);
-    return () => clearInterval(retry);
-  }, [session, isDue]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!canSave) return;
+      let isWaiting = false;
+      const timer = setInterval(async () => {
+        const {
+          draft: { version, unsent },
+          error,
+        } = session.state;
+        const isBlank = version === 0 && unsent.length === 0;
+        if (
+          isWaiting ||
+          isBlank ||
+          !focusManager.isFocused() ||
+          hasErrorCode(error, 'invalid_input')
+        )
+          return;
+        isWaiting = true;
+        await session.autosave();
+        isWaiting = false;
+      }, CATCH_UP_MS);
+      return () => clearInterval(timer);
+    }, [session, canSave]),
+  );
 
   useEffect(() => {
+    const isUnsent = (): boolean => session.state.draft.unsent.length > 0;
     const stopWarning = warnBeforeClosing(
-      () => session.state.isDirty && !session.state.isOnDevice,
+      () => isUnsent() && !session.state.isOnDevice,
     );
     return () => {
       stopWarning();
-      void session.autosave().then(refreshAfterStaffWrite);
+      void (isUnsent() ? session.autosave() : Promise.resolve()).then(
+        refreshAfterStaffWrite,
+      );
     };
   }, [session]);
 

@@ -9,14 +9,19 @@ import type {
   ArticleCardDto,
   ArticleDto,
   ArticlePageDto,
+  Locale,
+  ReadArticleQueryDto,
 } from '@travel-booking/contract';
 import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { fetchArticle } from '../../services/articles/articles-service';
+import {
+  countArticle,
+  fetchArticle,
+} from '../../services/articles/articles-service';
 import { downloadPicture } from '../../services/pictures-service';
 import { hasErrorCode } from '../../services/request-error';
 import {
-  forgetArticle,
+  forgetArticles,
   saveArticle,
   savedArticle,
   savedPicture,
@@ -24,8 +29,8 @@ import {
 } from '../../services/articles/saved-articles';
 import { sizes } from '../../styles';
 import { ARTICLE_LISTS } from './use-articles';
-import { useDepartureAreas, useRefetchOnReturn } from '../search/use-catalog';
-import { useDepartureArea } from '../search/use-search-form';
+import { usePricing } from './use-pricing';
+import { useRefetchOnReturn } from '../search/use-catalog';
 
 /** The saved copy has no prices, so showing it at once would make the text jump when they come. */
 const PATIENCE_MS = 1500;
@@ -42,34 +47,39 @@ export interface OpenArticle extends Pick<
 
 async function fetchAndSave(
   id: string,
-  departureAreaId?: string,
+  query: ReadArticleQueryDto,
 ): Promise<ArticleDto> {
   try {
-    const article = await fetchArticle(id, departureAreaId);
+    const article = await fetchArticle(id, query);
     void saveArticle(article);
     return article;
   } catch (error) {
-    if (hasErrorCode(error, 'not_found')) void forgetArticle(id);
+    if (hasErrorCode(error, 'not_found')) void forgetArticles([id]);
     throw error;
   }
 }
 
-export function useArticle(id: string): OpenArticle {
-  // Chips are priced from where the search form will say that the reader leaves.
-  const isAreaPending = useDepartureAreas().isLoading;
-  const departureAreaId = useDepartureArea()?.id;
+/** In `language`, if the article is written in it or has been translated. */
+export function useArticle(id: string, language: Locale): OpenArticle {
+  const pricing = usePricing();
+  const isAreaPending = pricing === undefined;
   const live = useQuery({
-    queryKey: ['articles', 'one', id, departureAreaId],
-    queryFn: () => fetchAndSave(id, departureAreaId),
+    queryKey: ['articles', 'one', id, language, pricing],
+    queryFn: () => fetchAndSave(id, { ...pricing, language }),
     enabled: !isAreaPending,
-    // A change of departure area reprices the chips without closing the text.
-    placeholderData: (earlier) => (earlier?.id === id ? earlier : undefined),
+    // A change to the Search form reprices the chips without closing the text.
+    placeholderData: (earlier, asked) =>
+      asked?.queryKey[2] === id ? earlier : undefined,
     gcTime: 0,
   });
   useRefetchOnReturn(live);
+  const readId = live.data?.id;
+  useEffect(() => {
+    if (readId) countArticle(readId, 'reads');
+  }, [readId]);
   const saved = useQuery({
-    queryKey: ['articles', 'saved', id],
-    queryFn: () => savedArticle(id),
+    queryKey: ['articles', 'saved', id, language],
+    queryFn: () => savedArticle(id, language),
     networkMode: 'always',
     gcTime: 0,
   });

@@ -1,12 +1,14 @@
 import { ArticleScreen } from '../../screens/articles/article-screen';
 import { ArticlesScreen } from '../../screens/articles/articles-screen';
+import { forgetReferral } from '../../services/articles/article-referral';
 import { localDrafts } from '../../services/articles/local-article-drafts';
 import { wipeSavedArticles } from '../../services/articles/saved-articles';
 import type { Area, Tab } from '../area';
 import { staffScreen } from '../staff-screen';
 
 export type ArticlesParams = {
-  Article: { articleId: string };
+  /** With no `language`, as in a link, it opens in the reader's. */
+  Article: { articleId: string; language?: string };
   StaffArticles: undefined;
   StaffArticle: { articleId: string };
   StaffArticlePreview: { articleId: string };
@@ -37,5 +39,6 @@ export const articlesArea: Area<ArticlesParams> = {
       screen: staffScreen('ArticlePreviewScreen'),
     },
   },
-  wipe: () => Promise.all([wipeSavedArticles(), localDrafts.clear()]),
+  wipe: () =>
+    Promise.all([wipeSavedArticles(), localDrafts.clear(), forgetReferral()]),
 };

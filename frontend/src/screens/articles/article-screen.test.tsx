@@ -54,6 +54,8 @@ const ARTICLE = {
     },
   ],
   related: [],
+  productIds: [],
+  translation: null,
 };
 
 async function openArticle() {
@@ -74,6 +76,7 @@ async function openArticle() {
 beforeEach(async () => {
   await wipeSavedArticles();
   mockInjected.length = 0;
+  jest.spyOn(apiClient, 'post').mockResolvedValue({});
   jest.spyOn(apiClient, 'get').mockImplementation(async (path) => ({
     data: path === '/articles/walks' ? ARTICLE : { items: [] },
   }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { localized } from '@travel-booking/contract';
+import { type Locale, localized } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,12 +10,14 @@ import {
 } from '../../components/articles/article-cards';
 import { SidewaysRow } from '../../components/search/sideways-row';
 import {
+  Button,
   ChipGroup,
   Column,
   EmptyState,
   ErrorBanner,
   Input,
   PagedList,
+  Row,
   Screen,
   Section,
 } from '../../components/ui';
@@ -32,6 +34,7 @@ import { spacing } from '../../styles';
 const EVERY_PLACE = '';
 /** A full-width picture, then three rows, gives the list a magazine's rhythm. */
 const POST_EVERY = 4;
+const OTHER: Record<Locale, Locale> = { en: 'ja', ja: 'en' };
 
 export function ArticlesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -40,8 +43,14 @@ export function ArticlesScreen(): ReactElement {
   const [text, setText] = useState('');
   const [placeId, setPlaceId] = useState(EVERY_PLACE);
   const q = useDebounced(text.trim()) || undefined;
-  const articles = useArticles({ q, destinationId: placeId || undefined });
-  const places = useArticlePlaces();
+  const [isOtherLanguage, setOtherLanguage] = useState(false);
+  const language = isOtherLanguage ? OTHER[locale] : locale;
+  const articles = useArticles({
+    q,
+    language,
+    destinationId: placeId || undefined,
+  });
+  const places = useArticlePlaces(language);
   const online = useOnline();
   const isUnreachable = !online || articles.isLoadingError;
   const saved = useSavedArticleCards(isUnreachable);
@@ -96,6 +105,19 @@ export function ArticlesScreen(): ReactElement {
     </Column>
   );
 
+  const switchLanguage = (
+    <Button
+      compact
+      variant="link"
+      icon="translate"
+      label={t(`articles.inLanguage.${OTHER[language]}`)}
+      onPress={() => {
+        setOtherLanguage(!isOtherLanguage);
+        setPlaceId(EVERY_PLACE);
+      }}
+    />
+  );
+
   const empty =
     q || placeId ? (
       <EmptyState
@@ -123,10 +145,15 @@ export function ArticlesScreen(): ReactElement {
     );
 
   return (
-    <Screen title={t('articles.title')} scroll={false} top={filters}>
+    <Screen
+      title={t('articles.title')}
+      scroll={false}
+      top={filters}
+      actions={<Row style={styles.actions}>{switchLanguage}</Row>}
+    >
       <PagedList
         // A new search starts at the top.
-        key={`${placeId} ${q}`}
+        key={`${language} ${placeId} ${q}`}
         query={articles}
         keyOf={(article) => article.id}
         empty={empty}
@@ -143,5 +170,6 @@ export function ArticlesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  actions: { paddingRight: spacing.lg },
   filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

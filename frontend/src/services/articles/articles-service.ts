@@ -1,11 +1,15 @@
 import type {
+  ArticleCount,
   ArticleDto,
+  ArticleIdsDto,
   ArticlePageDto,
   ArticlePlaceListDto,
   ArticleQueryDto,
   DestinationListDto,
   DestinationQueryDto,
+  Locale,
   NamedPlaceDto,
+  ReadArticleQueryDto,
 } from '@travel-booking/contract';
 import { apiClient } from '../api-client';
 
@@ -15,17 +19,36 @@ export async function fetchArticles(
   return (await apiClient.get<ArticlePageDto>('/articles', { params })).data;
 }
 
-export async function fetchArticlePlaces(): Promise<NamedPlaceDto[]> {
-  return (await apiClient.get<ArticlePlaceListDto>('/articles/destinations'))
-    .data.items;
+export async function fetchArticlePlaces(
+  language: Locale,
+): Promise<NamedPlaceDto[]> {
+  return (
+    await apiClient.get<ArticlePlaceListDto>('/articles/destinations', {
+      params: { language },
+    })
+  ).data.items;
 }
 
 export async function fetchArticle(
   id: string,
-  departureAreaId?: string,
+  params: ReadArticleQueryDto,
 ): Promise<ArticleDto> {
-  const params = { departureAreaId };
   return (await apiClient.get<ArticleDto>(`/articles/${id}`, { params })).data;
+}
+
+export async function fetchStillPublished(ids: string[]): Promise<string[]> {
+  return (
+    await apiClient.get<ArticleIdsDto>('/articles/published', {
+      params: { ids },
+    })
+  ).data.ids;
+}
+
+/** Nobody waits for it, and one that fails is not counted. */
+export function countArticle(id: string, of: ArticleCount): void {
+  apiClient
+    .post(`/articles/${id}/count`, undefined, { params: { of } })
+    .catch(() => {});
 }
 
 export async function fetchDestinationPage(

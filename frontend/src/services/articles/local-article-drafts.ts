@@ -1,21 +1,42 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { StaffArticleDto } from '@travel-booking/contract';
-
-export type DraftContent = Pick<
-  StaffArticleDto,
-  'title' | 'summary' | 'body' | 'hero' | 'heroAlt' | 'destinationIds'
->;
+import {
+  ARTICLE_FIELDS,
+  type ArticleCopyDto,
+  type ArticleField,
+  type StaffArticleDto,
+} from '@travel-booking/contract';
 
 /** An article as this device has it. It is stored only while the server lacks some of it. */
-export interface Draft extends Pick<
-  StaffArticleDto,
-  'id' | 'state' | 'publishedAt'
-> {
-  content: DraftContent;
-  /** The server's version that the content grew from; 0 before the first save. */
+export interface Draft extends Pick<StaffArticleDto, 'id' | 'state'> {
+  content: ArticleCopyDto;
+  /** The fields that the server's working copy lacks. */
+  unsent: ArticleField[];
+  /** The server's version that they grew from; 0 before the first save. */
   version: number;
-  /** The save that made that version, and every one sent since whose reply never came. */
+  writerId: string;
+  /** How many requests the writer has made. */
+  turn: number;
+}
+
+/** The first release stored the whole content as unsent, with the ids of its saves. */
+interface FirstReleaseDraft extends Pick<Draft, 'id' | 'state' | 'version'> {
+  content: Omit<ArticleCopyDto, 'productIds'>;
   ownSaveIds: string[];
+}
+
+function parseDraft(json: string): Draft {
+  const stored: Draft | FirstReleaseDraft = JSON.parse(json);
+  if ('unsent' in stored) return stored;
+  const { id, state, version, content, ownSaveIds } = stored;
+  return {
+    id,
+    state,
+    version,
+    content: { ...content, productIds: [] },
+    unsent: ARTICLE_FIELDS.filter((field) => field !== 'productIds'),
+    writerId: ownSaveIds.at(-1) ?? id,
+    turn: 1,
+  };
 }
 
 const PREFIX = 'article-draft:';
@@ -28,11 +49,12 @@ async function draftKeys(): Promise<string[]> {
 
 export const localDrafts = {
   async read(id: string): Promise<Draft | null> {
-    return JSON.parse((await AsyncStorage.getItem(PREFIX + id)) ?? 'null');
+    const json = await AsyncStorage.getItem(PREFIX + id);
+    return json ? parseDraft(json) : null;
   },
   async list(): Promise<Draft[]> {
     const stored = await AsyncStorage.multiGet(await draftKeys());
-    return stored.flatMap(([, json]) => (json ? [JSON.parse(json)] : []));
+    return stored.flatMap(([, json]) => (json ? [parseDraft(json)] : []));
   },
   write: (draft: Draft): Promise<void> =>
     AsyncStorage.setItem(PREFIX + draft.id, JSON.stringify(draft)),

@@ -1,6 +1,6 @@
 import { articleFiles, files } from '../../../test/memory-article-files';
 import {
-  forgetArticle,
+  forgetArticles,
   MAX_SAVED_ARTICLES,
   MAX_SAVED_CHARACTERS,
   saveArticle,
@@ -59,7 +59,7 @@ describe('saved articles', () => {
     }
 
     await saveArticle(article('edited', []));
-    await forgetArticle('withdrawn');
+    await forgetArticles(['withdrawn']);
 
     expect(await savedPicture('edited', 'photo')).toBeUndefined();
     expect([...files.keys()].sort()).toEqual(['edited', 'index-1']);

@@ -1,4 +1,8 @@
-import type { ArticleCardDto, ArticleDto } from '@travel-booking/contract';
+import type {
+  ArticleCardDto,
+  ArticleDto,
+  Locale,
+} from '@travel-booking/contract';
 import { articleFiles } from '../device/article-files';
 
 export const MAX_SAVED_ARTICLES = 30;
@@ -8,7 +12,8 @@ export const MAX_SAVED_CHARACTERS = 16 * 1024 * 1024;
 const INDEX = 'index-1';
 
 interface Entry {
-  card: ArticleCardDto;
+  /** The first release saved no `translation`. */
+  card: ArticleCardDto & Partial<Pick<ArticleDto, 'translation'>>;
   /** The length of each file that belongs to the article, by name. */
   files: Record<string, number>;
 }
@@ -117,12 +122,12 @@ export function savePicture(
   });
 }
 
-export function forgetArticle(id: string): Promise<void> {
+export function forgetArticles(ids: string[]): Promise<void> {
   return inTurn(async () => {
     const index = await readIndex();
     await commit(
       index,
-      index.filter(({ card }) => card.id !== id),
+      index.filter(({ card }) => !ids.includes(card.id)),
     );
   });
 }
@@ -131,8 +136,21 @@ export async function wipeSavedArticles(): Promise<void> {
   await inTurn(articleFiles.clear);
 }
 
-export async function savedArticle(id: string): Promise<ArticleDto | null> {
-  return (await inTurn(() => readJson<ArticleDto>(id))) ?? null;
+/** The article or its translation, whichever is saved; of both, the one in `language`. */
+export async function savedArticle(
+  id: string,
+  language?: Locale,
+): Promise<ArticleDto | null> {
+  const saved = await inTurn(async () => {
+    const cards = (await readIndex())
+      .map(({ card }) => card)
+      .filter((card) => card.id === id || card.translation?.id === id);
+    const best = cards.find(({ locale }) => locale === language) ?? cards[0];
+    return readJson<ArticleDto>(best?.id ?? id);
+  });
+  return saved
+    ? { ...saved, productIds: [], translation: saved.translation ?? null }
+    : null;
 }
 
 export function savedPicture(

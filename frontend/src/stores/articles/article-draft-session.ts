@@ -1,69 +1,79 @@
-import type {
-  ArticleContentDto,
-  StaffArticleDto,
+import {
+  ARTICLE_FIELDS,
+  type ArticleCopyDto,
+  type ArticleField,
+  type ClashDto,
+  type StaffArticleDto,
 } from '@travel-booking/contract';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 import {
   type Draft,
-  type DraftContent,
   localDrafts,
 } from '../../services/articles/local-article-drafts';
+import {
+  staffArticles,
+  toContentDto,
+} from '../../services/articles/staff-articles-service';
 import { hasErrorCode } from '../../services/request-error';
-import { staffArticles } from '../../services/articles/staff-articles-service';
 
 export interface DraftState {
   draft: Draft;
-  /** The server lacks some of the content. */
-  isDirty: boolean;
-  isSaving: boolean;
+  /** The server's last word; null until it has been reached. */
+  saved: StaffArticleDto | null;
   /** False once the device has refused to store the changes. */
   isOnDevice: boolean;
   /** Why the last save failed. */
   error: unknown;
-  /** Someone else's save, which stops ours until the editor has chosen. */
-  conflict: StaffArticleDto | null;
-  /** Counts the times that the content was replaced, so that the text area starts afresh. */
+  /** Fields that someone else changed too. They stay unsent until the editor has chosen. */
+  clashes: ClashDto[];
+  isDeleted: boolean;
+  /** Counts the times that a colleague's changes came in. */
+  arrivals: number;
+  /** Counts the times that the text was replaced, so that the text area starts afresh. */
   generation: number;
 }
 
-/** Enough to recognise a lost reply, without growing through a long spell on bad Wi-Fi. */
-const REMEMBERED_SAVES = 200;
-
-export function toContentDto({
-  hero,
-  ...content
-}: DraftContent): ArticleContentDto {
-  return { ...content, heroPictureId: hero?.id ?? null };
+/** The editor and the server spell some markup differently. */
+function comparable(content: ArticleCopyDto, field: ArticleField): string {
+  if (field === 'hero') return content.hero?.id ?? '';
+  return String(content[field])
+    .replaceAll(' />', '>')
+    .replaceAll('&nbsp;', '\u00a0')
+    .trim();
 }
 
-function standingOf(saved: StaffArticleDto): Omit<Draft, 'content'> {
-  const { id, version, state, publishedAt, saveId } = saved;
-  return { id, version, state, publishedAt, ownSaveIds: [saveId] };
+export function differingFields(
+  a: ArticleCopyDto,
+  b: ArticleCopyDto,
+): ArticleField[] {
+  return ARTICLE_FIELDS.filter(
+    (field) => comparable(a, field) !== comparable(b, field),
+  );
 }
 
-export function draftOf(saved: StaffArticleDto): Draft {
-  const { title, summary, body, hero, heroAlt, destinationIds } = saved;
-  return {
-    ...standingOf(saved),
-    content: { title, summary, body, hero, heroAlt, destinationIds },
-  };
+function pick(
+  content: ArticleCopyDto,
+  fields: ArticleField[],
+): Partial<ArticleCopyDto> {
+  return Object.fromEntries(fields.map((field) => [field, content[field]]));
 }
 
-/** One open article. Each change goes to the device at once, and to the server when it can. */
+/** One open article. Each change goes to the device at once, and to the server's working copy when it can. */
 export class DraftSession {
   readonly store: StoreApi<DraftState>;
   private lastRequest: Promise<unknown> = Promise.resolve();
   private isEnded = false;
 
-  constructor(draft: Draft, isDirty: boolean) {
+  constructor(draft: Draft, saved: StaffArticleDto | null = null) {
     this.store = createStore<DraftState>(() => ({
       draft,
-      isDirty,
-      isSaving: false,
+      saved,
       isOnDevice: true,
       error: null,
-      conflict: null,
+      clashes: [],
+      isDeleted: false,
+      arrivals: 0,
       generation: 0,
     }));
   }
@@ -72,68 +82,86 @@ export class DraftSession {
     return this.store.getState();
   }
 
-  edit(changes: Partial<DraftContent>): void {
-    const content = { ...this.state.draft.content, ...changes };
-    void this.change({ content }, { isDirty: true });
+  edit(changes: Partial<ArticleCopyDto>): void {
+    const { content, unsent } = this.state.draft;
+    void this.change({
+      content: { ...content, ...changes },
+      unsent: ARTICLE_FIELDS.filter(
+        (field) => field in changes || unsent.includes(field),
+      ),
+    });
   }
 
-  /** Readers must never see half an edit, so only a draft saves itself. */
+  /** Sends what is unsent and takes in what others have saved. A failure is left in `state.error`. */
   async autosave(): Promise<void> {
-    const isDraft = (): boolean => this.state.draft.state === 'draft';
-    // The failure is in `state.error`, and the next try is on its way.
-    await this.inTurn(() => this.send(isDraft)).catch(() => {});
+    await this.inTurn(() => this.sync()).catch(() => {});
   }
 
-  applyChanges(): Promise<void> {
-    return this.inTurn(() => this.send());
-  }
-
-  publish(publishedAt?: string): Promise<void> {
+  /** Makes a request about the article as it now is on the server, with everything typed so far sent. */
+  act(
+    request: (saved: StaffArticleDto) => Promise<StaffArticleDto | void>,
+  ): Promise<void> {
     return this.inTurn(async () => {
-      await this.send();
-      await this.write(({ id, version }) =>
-        staffArticles.publish(id, { version, publishedAt }),
+      const reply = await request(await this.sync());
+      if (reply) await this.takeIn(reply);
+    });
+  }
+
+  /** Puts other content in the working copy. What it replaces stays in the history. */
+  async restore(
+    content: (saved: StaffArticleDto) => ArticleCopyDto,
+  ): Promise<void> {
+    await this.act(async (saved) => {
+      const restored = content(saved);
+      // A new writer begins a new revision.
+      await this.change(
+        {
+          content: restored,
+          unsent: differingFields(saved.workingCopy, restored),
+          version: saved.version,
+          writerId: randomUUID(),
+        },
+        { clashes: [], generation: this.state.generation + 1 },
       );
     });
+    await this.autosave();
   }
 
-  unpublish(): Promise<void> {
-    return this.inTurn(() =>
-      this.write(({ id, version }) => staffArticles.unpublish(id, version)),
+  /** Settles the clashes with the version that the editor was shown, and no later one. */
+  async settle(
+    theirs: StaffArticleDto,
+    givenUp: ArticleField[],
+  ): Promise<void> {
+    await this.act(async (saved) => {
+      const { draft, generation } = this.state;
+      await this.change(
+        {
+          content: { ...draft.content, ...pick(saved.workingCopy, givenUp) },
+          unsent: draft.unsent.filter((field) => !givenUp.includes(field)),
+          version: theirs.version,
+        },
+        {
+          clashes: [],
+          generation: generation + Number(givenUp.includes('body')),
+        },
+      );
+    });
+    await this.autosave();
+  }
+
+  /** Makes a new draft of an article that someone deleted. */
+  async revive(): Promise<void> {
+    await this.change(
+      { version: 0, state: 'draft', unsent: [...ARTICLE_FIELDS] },
+      { isDeleted: false, saved: null, error: null, clashes: [] },
     );
+    await this.autosave();
   }
 
-  remove(): Promise<void> {
-    return this.inTurn(async () => {
-      const { id, version } = this.state.draft;
-      if (version > 0) await staffArticles.remove(id, version);
-      await this.change({}, { isDirty: false });
-      this.end();
-    });
-  }
-
-  /** Drops this device's changes for what the server has now. */
-  takeServerVersion(): Promise<void> {
-    return this.inTurn(async () => {
-      const saved = await staffArticles.get(this.state.draft.id);
-      await this.change(draftOf(saved), {
-        isDirty: false,
-        error: null,
-        conflict: null,
-        generation: this.state.generation + 1,
-      });
-    });
-  }
-
-  /** Overwrites the version that the editor was shown, and no later one. */
-  async overwrite(theirs: StaffArticleDto): Promise<void> {
-    await this.change(standingOf(theirs), { conflict: null, isDirty: true });
-    await this.applyChanges();
-  }
-
-  async keepBoth(): Promise<void> {
-    await staffArticles.create(toContentDto(this.state.draft.content));
-    await this.takeServerVersion();
+  /** Drops what this device holds. */
+  async discard(): Promise<void> {
+    await this.change({ unsent: [] });
+    this.end();
   }
 
   /** After this, nothing more is stored or sent. */
@@ -141,79 +169,82 @@ export class DraftSession {
     this.isEnded = true;
   }
 
-  private inTurn(request: () => Promise<void>): Promise<void> {
-    const result = this.lastRequest.then(request);
+  private inTurn(request: () => Promise<unknown>): Promise<void> {
+    const result = this.lastRequest.then(async () => {
+      if (!this.isEnded) await request();
+    });
     this.lastRequest = result.catch(() => {});
     return result;
   }
 
-  private async send(mayGo: () => boolean = () => true): Promise<void> {
-    if (!this.state.isDirty || this.isEnded || !mayGo()) return;
-    const { content, ownSaveIds } = this.state.draft;
-    const saveId = randomUUID();
-    const dto = { ...toContentDto(content), saveId };
-    const [base, ...unanswered] = ownSaveIds;
+  private async sync(): Promise<StaffArticleDto> {
+    const sent = this.state.draft;
+    try {
+      if (sent.unsent.length === 0 && sent.version > 0) {
+        await this.takeIn(await staffArticles.get(sent.id));
+      } else {
+        const turn = sent.turn + 1;
+        await this.change({ turn });
+        const { article, clashes } = await staffArticles.save(sent.id, {
+          version: sent.version,
+          writerId: sent.writerId,
+          turn,
+          fields: sent.unsent,
+          content: toContentDto({
+            ...sent.content,
+            body: sent.unsent.includes('body') ? sent.content.body : '',
+          }),
+        });
+        await this.takeIn(article, sent, clashes);
+      }
+      return this.state.saved!;
+    } catch (error) {
+      this.store.setState({
+        error,
+        isDeleted: this.state.isDeleted || hasErrorCode(error, 'not_found'),
+      });
+      throw error;
+    }
+  }
+
+  private async takeIn(
+    article: StaffArticleDto,
+    sent?: Draft,
+    clashes: ClashDto[] = this.state.clashes,
+  ): Promise<void> {
+    const { draft, saved, arrivals, generation } = this.state;
+    const isAccepted = (field: ArticleField): boolean =>
+      Boolean(sent?.unsent.includes(field)) &&
+      !clashes.some((clash) => clash.field === field);
+    const unsent = draft.unsent.filter(
+      (field) =>
+        !isAccepted(field) || draft.content[field] !== sent?.content[field],
+    );
+    // Against the server's last copy, since it spells this device's own text its own way.
+    const arrived = differingFields(
+      saved?.workingCopy ?? draft.content,
+      article.workingCopy,
+    ).filter((field) => !draft.unsent.includes(field));
     await this.change(
       {
-        ownSaveIds: [
-          base ?? saveId,
-          ...unanswered.slice(0, REMEMBERED_SAVES),
-          saveId,
-        ],
+        content:
+          arrived.length > 0
+            ? { ...draft.content, ...pick(article.workingCopy, arrived) }
+            : draft.content,
+        unsent,
+        state: article.state,
+        // A change that the server hasn't accepted must still be checked against what it grew from.
+        version: unsent.every(isAccepted) ? article.version : draft.version,
       },
-      { isSaving: true },
+      {
+        saved: article,
+        clashes,
+        error: null,
+        isDeleted: false,
+        arrivals: arrivals + Number(arrived.length > 0),
+        generation: generation + Number(arrived.includes('body')),
+      },
     );
-    try {
-      const isSaved = await this.attempt(({ id, version }) =>
-        version === 0
-          ? staffArticles.create({ ...dto, id })
-          : staffArticles.update(id, { ...dto, version }),
-      );
-      if (!isSaved) return await this.send(mayGo);
-      const isDirty = this.state.draft.content !== content;
-      await this.change({}, { isDirty, error: null });
-    } catch (error) {
-      this.store.setState({ error });
-      throw error;
-    } finally {
-      this.store.setState({ isSaving: false });
-    }
-  }
-
-  private async write(
-    request: (draft: Draft) => Promise<StaffArticleDto>,
-  ): Promise<void> {
-    if (await this.attempt(request)) return;
-    await this.send();
-    await this.attempt(request);
-  }
-
-  /** False when the version was out of date for a harmless reason, and has been put right. */
-  private async attempt(
-    request: (draft: Draft) => Promise<StaffArticleDto>,
-  ): Promise<boolean> {
-    const { draft } = this.state;
-    try {
-      await this.change(standingOf(await request(draft)));
-      return true;
-    } catch (error) {
-      if (hasErrorCode(error, 'not_found') && draft.version > 0) {
-        // Someone deleted it meanwhile. What was written here lives on as a draft.
-        await this.change(
-          { version: 0, state: 'draft', publishedAt: null },
-          { isDirty: true },
-        );
-        return false;
-      }
-      if (!hasErrorCode(error, 'edit_conflict')) throw error;
-      const theirs = await staffArticles.get(draft.id);
-      if (!draft.ownSaveIds.includes(theirs.saveId)) {
-        this.store.setState({ conflict: theirs });
-        throw error;
-      }
-      await this.change(standingOf(theirs));
-      return false;
-    }
   }
 
   private async change(
@@ -223,9 +254,10 @@ export class DraftSession {
     if (this.isEnded) return;
     const draft = { ...this.state.draft, ...changes };
     this.store.setState({ ...flags, draft });
-    const stored = this.state.isDirty
-      ? localDrafts.write(draft)
-      : localDrafts.remove(draft.id);
+    const stored =
+      draft.unsent.length > 0
+        ? localDrafts.write(draft)
+        : localDrafts.remove(draft.id);
     this.store.setState({
       isOnDevice: await stored.then(
         () => true,

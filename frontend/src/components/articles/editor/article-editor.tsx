@@ -1,32 +1,70 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ArticleCopyDto } from '@travel-booking/contract';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAutosaved } from '../../../hooks/articles/use-article-draft';
 import { useOnline } from '../../../hooks/use-online';
-import type { DraftContent } from '../../../services/articles/local-article-drafts';
 import { hasErrorCode } from '../../../services/request-error';
 import type {
   DraftSession,
   DraftState,
 } from '../../../stores/articles/article-draft-session';
+import { showToast } from '../../../stores/toast.store';
 import { spacing } from '../../../styles';
 import { Button, Column, IconButton, Row, Screen, TextTabs } from '../../ui';
+import { ClashNotice } from './clash-notice';
 import { DetailsPane } from './details-pane';
+import { HistoryPane } from './history-pane';
 import { PublishSheet } from './publish-sheet';
-import { ConflictNotice, PendingChanges, SaveFailure } from './save-notices';
+import { ResultsPane } from './results-pane';
+import { DeletedNotice, PendingChanges, SaveFailure } from './save-notices';
 import { TextPane } from './text-pane';
+import { TranslationField } from './translation-field';
 
-const PANES = ['text', 'details'] as const;
+const PANES = ['text', 'details', 'history', 'results'] as const;
 
-type Status = 'blank' | 'saved' | 'saving' | 'onDevice' | 'notLive' | 'unsaved';
+type Status =
+  'blank' | 'saved' | 'saving' | 'onDevice' | 'notLive' | 'unsaved' | 'deleted';
 
 function statusOf(state: DraftState, online: boolean): Status {
-  const { draft, isDirty, isOnDevice, error, conflict } = state;
-  if (!isDirty) return draft.version === 0 ? 'blank' : 'saved';
-  if (draft.state !== 'draft') return 'notLive';
-  if (online && !error && !conflict) return 'saving';
+  const { draft, saved, isOnDevice, isDeleted, error, clashes } = state;
+  if (isDeleted) return 'deleted';
+  if (draft.unsent.length === 0) {
+    if (draft.version === 0) return 'blank';
+    return saved?.hasChanges ? 'notLive' : 'saved';
+  }
+  if (online && !error && clashes.length === 0) return 'saving';
   return isOnDevice ? 'onDevice' : 'unsaved';
+}
+
+function Notices({
+  session,
+  state,
+}: {
+  session: DraftSession;
+  state: DraftState;
+}): ReactElement | null {
+  const { draft, saved, clashes, isDeleted, error } = state;
+  // These have a notice of their own: the offline banner and sign-in.
+  const isExplained =
+    !useOnline() || hasErrorCode(error, 'offline', 'token_expired');
+  const failure = isExplained || draft.unsent.length === 0 ? null : error;
+  if (!isDeleted && !failure && clashes.length === 0) return null;
+  return (
+    <Column style={styles.notices}>
+      {isDeleted ? (
+        <DeletedNotice session={session} />
+      ) : (
+        <>
+          {saved && clashes.length > 0 && (
+            <ClashNotice session={session} theirs={saved} />
+          )}
+          <SaveFailure error={failure} />
+        </>
+      )}
+    </Column>
+  );
 }
 
 export function ArticleEditor({
@@ -38,23 +76,24 @@ export function ArticleEditor({
   const navigation = useNavigation();
   const online = useOnline();
   const state = useAutosaved(session);
-  const { draft, conflict, isDirty, generation } = state;
+  const { draft, saved, clashes, isDeleted, arrivals, generation } = state;
   const [pane, setPane] = useState<(typeof PANES)[number]>('text');
   const [isPublishing, setPublishing] = useState(false);
   const isDraft = draft.state === 'draft';
+  const isStuck = isDeleted || clashes.length > 0;
+  const hasChanges = !isDraft && (draft.unsent.length > 0 || saved?.hasChanges);
   const paneProps = {
     content: draft.content,
-    onEdit: (changes: Partial<DraftContent>) => session.edit(changes),
+    onEdit: (changes: Partial<ArticleCopyDto>) => session.edit(changes),
   };
-  const publishing = {
-    disabled: conflict !== null,
-    onPress: () => setPublishing(true),
-  };
-  // These have a notice of their own: the offline banner, sign-in, the conflict.
-  const isExplained =
-    !online ||
-    hasErrorCode(state.error, 'offline', 'token_expired', 'edit_conflict');
-  const failure = isExplained ? null : state.error;
+  const publishing = { disabled: isStuck, onPress: () => setPublishing(true) };
+
+  const announceArrival = useEffectEvent(() =>
+    showToast(t('articles.editor.merged')),
+  );
+  useEffect(() => {
+    if (arrivals > 0) announceArrival();
+  }, [arrivals]);
 
   return (
     <Screen
@@ -99,24 +138,35 @@ export function ArticleEditor({
         />
       }
       footer={
-        isDirty && !isDraft && !conflict && <PendingChanges session={session} />
+        hasChanges &&
+        !isStuck && <PendingChanges session={session} arrivals={arrivals} />
       }
     >
-      {conflict || failure ? (
-        <Column style={styles.notices}>
-          {conflict && <ConflictNotice session={session} theirs={conflict} />}
-          <SaveFailure error={failure} />
-        </Column>
-      ) : null}
+      <Notices session={session} state={state} />
       {/* Hidden rather than closed, so that the cursor and the undo history stay. */}
       <View style={pane === 'text' ? styles.pane : styles.hidden}>
-        <TextPane key={generation} {...paneProps} />
+        <TextPane generation={generation} {...paneProps} />
       </View>
-      {pane === 'details' && <DetailsPane {...paneProps} />}
+      {pane === 'details' && (
+        <DetailsPane {...paneProps}>
+          <TranslationField
+            session={session}
+            translation={saved?.translation}
+          />
+        </DetailsPane>
+      )}
+      {pane === 'history' && (
+        <HistoryPane
+          session={session}
+          version={draft.version}
+          onRestored={() => setPane('text')}
+        />
+      )}
+      {pane === 'results' && <ResultsPane articleId={draft.id} />}
       {isPublishing && (
         <PublishSheet
           session={session}
-          draft={draft}
+          state={state}
           onClose={() => setPublishing(false)}
         />
       )}

@@ -1,5 +1,5 @@
 import { ARTICLE_LIMITS, localized } from '@travel-booking/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAllPlaces } from '../../../hooks/articles/use-all-places';
@@ -9,6 +9,7 @@ import { Chip, FieldFrame, Input, Row } from '../../ui';
 import { PictureField } from '../picture-field';
 import { PlaceSheet } from './place-sheet';
 import type { PaneProps } from './text-pane';
+import { TripsField } from './trips-field';
 
 function PlacesField({ content, onEdit }: PaneProps): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +18,10 @@ function PlacesField({ content, onEdit }: PaneProps): ReactElement {
   const [isPicking, setPicking] = useState(false);
   const { destinationIds } = content;
   return (
-    <FieldFrame label={t('articles.editor.places')}>
+    <FieldFrame
+      label={t('articles.fields.destinationIds')}
+      hint={t('articles.editor.placesHint')}
+    >
       <Row wrap style={styles.chips}>
         {destinationIds.map((id) => {
           const place = places.find((candidate) => candidate.id === id);
@@ -58,7 +62,11 @@ function PlacesField({ content, onEdit }: PaneProps): ReactElement {
   );
 }
 
-export function DetailsPane({ content, onEdit }: PaneProps): ReactElement {
+export function DetailsPane({
+  content,
+  onEdit,
+  children,
+}: PaneProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -66,14 +74,14 @@ export function DetailsPane({ content, onEdit }: PaneProps): ReactElement {
       contentContainerStyle={styles.fields}
     >
       <PictureField
-        label={t('articles.editor.cover')}
+        label={t('articles.fields.hero')}
         hint={content.hero ? undefined : t('articles.editor.coverHint')}
         value={content.hero}
         onChange={(hero) => onEdit({ hero })}
       />
       {content.hero && (
         <Input
-          label={t('articles.editor.coverAlt')}
+          label={t('articles.fields.heroAlt')}
           hint={t('articles.editor.altHint')}
           value={content.heroAlt}
           onChangeText={(heroAlt) => onEdit({ heroAlt })}
@@ -83,12 +91,14 @@ export function DetailsPane({ content, onEdit }: PaneProps): ReactElement {
       <PlacesField content={content} onEdit={onEdit} />
       <Input
         multiline
-        label={t('articles.editor.summary')}
+        label={t('articles.fields.summary')}
         hint={t('articles.editor.summaryHint')}
         value={content.summary}
         onChangeText={(summary) => onEdit({ summary })}
         maxLength={ARTICLE_LIMITS.summary}
       />
+      <TripsField content={content} onEdit={onEdit} />
+      {children}
     </ScrollView>
   );
 }

@@ -13,9 +13,14 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
 import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
-import type { Draft } from '../../../services/articles/local-article-drafts';
+import { useIsUploading } from '../../../hooks/articles/use-uploading';
+import { staffArticles } from '../../../services/articles/staff-articles-service';
 import { serverNow } from '../../../services/server-clock';
-import type { DraftSession } from '../../../stores/articles/article-draft-session';
+import type {
+  DraftSession,
+  DraftState,
+} from '../../../stores/articles/article-draft-session';
+import { publishingOf } from '../../../stores/articles/article-publishing';
 import { showToast } from '../../../stores/toast.store';
 import {
   Banner,
@@ -26,6 +31,7 @@ import {
   Divider,
   Row,
   Sheet,
+  SwitchRow,
   Text,
 } from '../../ui';
 import { SaveFailure } from './save-notices';
@@ -94,18 +100,31 @@ function ScheduleForm({
 
 interface PublishSheetProps {
   session: DraftSession;
-  draft: Draft;
+  state: DraftState;
   onClose: () => void;
 }
 
 export function PublishSheet({
   session,
-  draft: { state, publishedAt, content },
+  state: {
+    draft: { state, content },
+    saved,
+    arrivals,
+  },
   onClose,
 }: PublishSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const goBack = useGoBack();
+  const isUploading = useIsUploading();
+  // What comes in behind the open sheet has not been seen.
+  const [publishing] = useState(() => publishingOf(session, arrivals));
+  const publishedAt = saved?.publishedAt ?? null;
+  const pin = useMutation({
+    mutationFn: (isLead: boolean) =>
+      session.act(({ id }) => staffArticles.pin(id, isLead)),
+    onSuccess: refreshAfterStaffWrite,
+  });
   const change = useMutation({
     mutationFn: (request: () => Promise<void>) => request(),
     onSuccess: () => {
@@ -125,27 +144,37 @@ export function PublishSheet({
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isSure) change.mutate(() => session.remove().then(goBack));
+    if (isSure) change.mutate(() => publishing.remove().then(goBack));
   };
 
-  const missing = !content.title.trim()
-    ? t('articles.publishing.needsTitle')
-    : !plainTextOf(content.body) && t('articles.publishing.needsBody');
+  const missing =
+    (isUploading && t('articles.publishing.needsPicture')) ||
+    (!content.title.trim() && t('articles.publishing.needsTitle')) ||
+    (!plainTextOf(content.body) && t('articles.publishing.needsBody'));
   const isBlocked = Boolean(missing) || change.isPending;
   const when = publishedAt && format.dateTime(publishedAt, AGENCY_ZONE);
 
   return (
     <Sheet visible title={t('articles.publishing.title')} onClose={onClose}>
       <Column gap="lg">
-        <SaveFailure error={change.error} />
+        <SaveFailure error={change.error ?? pin.error} />
         {state === 'scheduled' && (
           <Banner message={t('articles.desk.goesLive', { when })} />
         )}
         {state === 'published' ? (
-          <Banner
-            tone="success"
-            message={t('articles.publishing.liveSince', { when })}
-          />
+          <>
+            <Banner
+              tone="success"
+              message={t('articles.publishing.liveSince', { when })}
+            />
+            <SwitchRow
+              label={t('articles.publishing.pin')}
+              hint={t('articles.publishing.pinHint')}
+              value={saved?.isLead ?? false}
+              disabled={pin.isPending}
+              onChange={(isLead) => pin.mutate(isLead)}
+            />
+          </>
         ) : (
           <>
             {missing ? <Banner tone="warning" message={missing} /> : null}
@@ -153,12 +182,16 @@ export function PublishSheet({
               label={t('articles.publishing.now')}
               disabled={Boolean(missing)}
               busy={change.isPending}
-              onPress={() => move(() => session.publish())}
+              onPress={() => move(publishing.publishNow)}
             />
             <ScheduleForm
               scheduledAt={publishedAt}
               disabled={isBlocked}
-              onSchedule={(instant) => move(() => session.publish(instant))}
+              onSchedule={(instant) =>
+                move(() =>
+                  publishing[publishedAt ? 'reschedule' : 'schedule'](instant),
+                )
+              }
             />
             <Divider />
           </>
@@ -168,7 +201,7 @@ export function PublishSheet({
             variant="outline"
             label={t('articles.publishing.unpublish')}
             disabled={change.isPending}
-            onPress={() => move(() => session.unpublish())}
+            onPress={() => move(publishing.unpublish)}
           />
         )}
         <Button

@@ -1,23 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import { plainTextOf, type StaffArticleDto } from '@travel-booking/contract';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/use-format';
+import { useIsUploading } from '../../../hooks/articles/use-uploading';
 import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
+import { useGoBack } from '../../../hooks/use-navigation';
 import { problemText } from '../../../services/error-text';
 import { hasErrorCode } from '../../../services/request-error';
 import type { DraftSession } from '../../../stores/articles/article-draft-session';
+import { publishingOf } from '../../../stores/articles/article-publishing';
 import { showToast } from '../../../stores/toast.store';
-import {
-  Banner,
-  Button,
-  Column,
-  confirm,
-  ErrorBanner,
-  Row,
-  Sheet,
-  Text,
-} from '../../ui';
+import { Banner, Button, confirm, ErrorBanner, Row } from '../../ui';
 
 /** The editor has no marked fields, so a refusal says what is wrong in its own words. */
 export function SaveFailure({ error }: { error: unknown }): ReactElement {
@@ -38,113 +30,113 @@ export function SaveFailure({ error }: { error: unknown }): ReactElement {
   );
 }
 
-interface ConflictNoticeProps {
-  session: DraftSession;
-  theirs: StaffArticleDto;
-}
-
-export function ConflictNotice({
-  session,
-  theirs,
-}: ConflictNoticeProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [isReviewing, setReviewing] = useState(false);
-  const choice = useMutation({
-    mutationFn: (resolve: () => Promise<void>) => resolve(),
-  });
-  const choices = [
-    ['keepBoth', 'primary', () => session.keepBoth()],
-    ['keepMine', 'outline', () => session.overwrite(theirs)],
-    ['keepTheirs', 'dangerLink', () => session.takeServerVersion()],
-  ] as const;
-  return (
-    <>
-      <Banner
-        tone="warning"
-        title={t('articles.conflict.title')}
-        message={t('articles.conflict.message', {
-          who: theirs.updatedBy,
-          when: format.dateTime(theirs.updatedAt),
-        })}
-        action={{
-          label: t('articles.conflict.review'),
-          onPress: () => setReviewing(true),
-        }}
-      />
-      <Sheet
-        tall
-        visible={isReviewing}
-        title={t('articles.conflict.theirs')}
-        onClose={() => setReviewing(false)}
-        footer={
-          <>
-            <SaveFailure error={choice.error} />
-            {choices.map(([name, variant, resolve]) => (
-              <Button
-                key={name}
-                variant={variant}
-                label={t(`articles.conflict.${name}`)}
-                disabled={choice.isPending}
-                onPress={() => choice.mutate(resolve)}
-              />
-            ))}
-          </>
-        }
-      >
-        <Column>
-          <Text variant="heading">
-            {theirs.title || t('articles.desk.untitled')}
-          </Text>
-          <Text selectable>
-            {plainTextOf(theirs.body).replace(/\n+/g, '\n\n')}
-          </Text>
-        </Column>
-      </Sheet>
-    </>
-  );
-}
-
-/** Changes to a live or scheduled article wait here until the editor applies them. */
-export function PendingChanges({
+export function DeletedNotice({
   session,
 }: {
   session: DraftSession;
 }): ReactElement {
   const { t } = useTranslation();
-  const apply = useMutation({
-    mutationFn: () => session.applyChanges(),
-    onSuccess: () => {
-      refreshAfterStaffWrite();
-      showToast(t('articles.publishing.updated'));
-    },
+  const goBack = useGoBack();
+  const discard = async (): Promise<void> => {
+    const isSure = await confirm({
+      title: t('articles.publishing.discardQuestion'),
+      message: t('articles.publishing.cannotUndo'),
+      confirmLabel: t('articles.publishing.discard'),
+      destructive: true,
+    });
+    if (isSure) await session.discard().then(goBack);
+  };
+  return (
+    <Banner
+      tone="warning"
+      title={t('articles.deleted.title')}
+      message={t('articles.deleted.message')}
+    >
+      <Row wrap gap="lg">
+        <Button
+          compact
+          variant="link"
+          label={t('articles.deleted.keep')}
+          onPress={() => void session.revive()}
+        />
+        <Button
+          compact
+          variant="dangerLink"
+          label={t('articles.publishing.discard')}
+          onPress={() => void discard()}
+        />
+      </Row>
+    </Banner>
+  );
+}
+
+/** Changes to a published or scheduled article wait in its working copy until an editor publishes them. */
+export function PendingChanges({
+  session,
+  arrivals,
+}: {
+  session: DraftSession;
+  arrivals: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isUploading = useIsUploading();
+  const step = useMutation({
+    mutationFn: (take: () => Promise<void>) => take(),
   });
-  const discard = useMutation({
-    mutationFn: async () => {
-      const isSure = await confirm({
-        title: t('articles.publishing.discardQuestion'),
-        message: t('articles.publishing.cannotUndo'),
-        confirmLabel: t('articles.publishing.discard'),
-        destructive: true,
-      });
-      if (isSure) await session.takeServerVersion();
-    },
-  });
+  const publish = async (): Promise<void> => {
+    await publishingOf(session, arrivals).publishChanges();
+    refreshAfterStaffWrite();
+    showToast(t('articles.publishing.updated'));
+  };
+  const discard = async (): Promise<void> => {
+    const isSure = await confirm({
+      title: t('articles.publishing.discardQuestion'),
+      message: t('articles.publishing.staysInHistory'),
+      confirmLabel: t('articles.publishing.discard'),
+      destructive: true,
+    });
+    if (isSure)
+      await session.restore(
+        ({
+          title,
+          summary,
+          body,
+          hero,
+          heroAlt,
+          destinationIds,
+          productIds,
+        }) => ({
+          title,
+          summary,
+          body,
+          hero,
+          heroAlt,
+          destinationIds,
+          productIds,
+        }),
+      );
+  };
   return (
     <>
-      <ErrorBanner error={discard.error} />
+      <SaveFailure error={step.error} />
       <Row justify="space-between" wrap>
         <Button
           compact
           variant="dangerLink"
           label={t('articles.publishing.discard')}
-          onPress={() => discard.mutate()}
+          disabled={step.isPending}
+          onPress={() => step.mutate(discard)}
         />
         <Button
           compact
-          label={t('articles.publishing.update')}
-          busy={apply.isPending}
-          onPress={() => apply.mutate()}
+          label={t(
+            isUploading
+              ? 'articles.picture.uploading'
+              : 'articles.publishing.update',
+          )}
+          disabled={isUploading}
+          busy={step.isPending}
+          onPress={() => step.mutate(publish)}
         />
       </Row>
     </>

@@ -1,5 +1,5 @@
 import {
-  ARTICLE_LIMITS,
+  type ArticleCopyDto,
   type DestinationDto,
   factsOf,
   type Locale,
@@ -12,7 +12,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../../hooks/use-format';
 import { serverUrl } from '../../../services/device/server-address';
 import { picturePassQuery } from '../../../services/picture-url';
-import type { DraftContent } from '../../../services/articles/local-article-drafts';
 import {
   type BodyChip,
   type EditorCommand,
@@ -34,15 +33,20 @@ const TextArea = lazy(async () => ({
 }));
 
 export interface PaneProps {
-  content: DraftContent;
-  onEdit: (changes: Partial<DraftContent>) => void;
+  content: ArticleCopyDto;
+  onEdit: (changes: Partial<ArticleCopyDto>) => void;
 }
 
-function languageOf({ title, body }: DraftContent): Locale {
+function languageOf({ title, body }: ArticleCopyDto): Locale {
   return factsOf(`${title}\n${plainTextOf(body)}`).locale;
 }
 
-export function TextPane({ content, onEdit }: PaneProps): ReactElement {
+/** A new `generation` replaces the text in the text area. */
+export function TextPane({
+  content,
+  onEdit,
+  generation,
+}: PaneProps & { generation: number }): ReactElement {
   const { t } = useTranslation();
   const textArea = useRef<TextAreaHandle>(null);
   const [selection, setSelection] = useState(NOTHING_SELECTED);
@@ -58,14 +62,10 @@ export function TextPane({ content, onEdit }: PaneProps): ReactElement {
     textArea.current?.run(command);
   };
 
-  /** A place that gets a chip in the text also goes under the title, while there is room. */
+  /** The first place to get a chip goes under the title. Later ones may be only mentioned in passing. */
   const adopt = (place: DestinationDto): BodyChip => {
-    const { destinationIds } = content;
-    if (
-      !destinationIds.includes(place.id) &&
-      destinationIds.length < ARTICLE_LIMITS.destinations
-    )
-      onEdit({ destinationIds: [...destinationIds, place.id] });
+    if (content.destinationIds.length === 0)
+      onEdit({ destinationIds: [place.id] });
     return {
       destinationId: place.id,
       label: localized(place, 'name', languageOf(content)),
@@ -82,11 +82,12 @@ export function TextPane({ content, onEdit }: PaneProps): ReactElement {
       <View style={styles.text}>
         <Suspense fallback={<LoadingState />}>
           <TextArea
+            key={generation}
             ref={textArea}
             setup={{
               body: content.body,
               locale,
-              label: t('articles.editor.body'),
+              label: t('articles.fields.body'),
               placeholder: t('articles.editor.bodyPlaceholder'),
               pictureSource: { origin: serverUrl, query: picturePassQuery() },
             }}

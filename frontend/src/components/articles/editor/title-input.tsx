@@ -17,7 +17,7 @@ interface TitleInputProps {
 /** Wraps a long title. A browser's text area doesn't grow, so an unseen copy gives it its height. */
 export function TitleInput({ value, onChange }: TitleInputProps): ReactElement {
   const { t } = useTranslation();
-  const label = t('articles.editor.headline');
+  const label = t('articles.fields.title');
   return (
     <View style={styles.frame}>
       <Text

@@ -14,14 +14,21 @@ import {
   RecordRow,
   Thumbnail,
 } from '../../../components/staff';
-import { Badge, Banner, ListRow, type Tone } from '../../../components/ui';
-import { useFormat } from '../../../hooks/use-format';
 import {
-  type Draft,
-  localDrafts,
-} from '../../../services/articles/local-article-drafts';
+  Badge,
+  Banner,
+  ListRow,
+  Row,
+  Text,
+  type Tone,
+} from '../../../components/ui';
+import { useFormat } from '../../../hooks/use-format';
+import type { Draft } from '../../../services/articles/local-article-drafts';
 import { staffSource } from '../../../services/staff/staff-service';
-import { startDraft } from '../../../stores/articles/open-article-drafts';
+import {
+  sendUnsentDrafts,
+  startDraft,
+} from '../../../stores/articles/open-article-drafts';
 
 const ROWS = staffSource<StaffArticleRowDto>('articles');
 const TONES: Record<ArticleState, Tone> = {
@@ -82,7 +89,23 @@ function ArticleRecord({
       }
       leading={<Thumbnail picture={article.hero} />}
       badges={
-        <Badge tone={TONES[state]} label={t(`articles.desk.states.${state}`)} />
+        <Row wrap gap="xs">
+          <Badge
+            tone={TONES[state]}
+            label={t(`articles.desk.states.${state}`)}
+          />
+          {article.isLead && (
+            <Badge tone="info" label={t('articles.desk.lead')} />
+          )}
+          {article.hasChanges && (
+            <Badge tone="warning" label={t('articles.desk.hasChanges')} />
+          )}
+          {article.counts.reads > 0 && (
+            <Text variant="caption" color="secondaryText">
+              {t('articles.results.line', { ...article.counts })}
+            </Text>
+          )}
+        </Row>
       }
       onPress={() => open(article.id)}
     />
@@ -95,7 +118,7 @@ export function StaffArticlesScreen(): ReactElement {
   const [state, setState] = useState<ArticleState>();
   const { data: unsent } = useQuery({
     queryKey: ['staff', 'articles', 'unsent'],
-    queryFn: localDrafts.list,
+    queryFn: sendUnsentDrafts,
     networkMode: 'always',
     staleTime: 0,
   });
@@ -107,7 +130,10 @@ export function StaffArticlesScreen(): ReactElement {
       source={ROWS}
       params={{ state }}
       searchLabel={t('articles.searchLabel')}
-      add={{ label: t('articles.desk.new'), onPress: () => open(startDraft()) }}
+      add={{
+        label: t('articles.desk.new'),
+        onPress: () => open(startDraft().state.draft.id),
+      }}
       filters={
         <FilterChips
           value={state}

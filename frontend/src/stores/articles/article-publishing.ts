@@ -1,0 +1,83 @@
+import type { StaffArticleDto } from '@travel-booking/contract';
+import { staffArticles } from '../../services/articles/staff-articles-service';
+import { hasErrorCode, RequestError } from '../../services/request-error';
+import type { DraftSession } from './article-draft-session';
+
+export interface Publishing {
+  publishNow: () => Promise<void>;
+  /** Of a published or scheduled article, whose time stays. */
+  publishChanges: () => Promise<void>;
+  schedule: (publishedAt: string) => Promise<void>;
+  reschedule: (publishedAt: string) => Promise<void>;
+  unpublish: () => Promise<void>;
+  remove: () => Promise<void>;
+}
+
+function refuseIf(isRefused: boolean): void {
+  if (isRefused) throw new RequestError('changed_meanwhile');
+}
+
+/**
+ * What changes an article for its readers. Each step is refused if a colleague's changes
+ * have come in since `seenArrivals`, and is done already if its reply was lost.
+ */
+export function publishingOf(
+  session: DraftSession,
+  seenArrivals: number,
+): Publishing {
+  const asSeen = (
+    request: (saved: StaffArticleDto) => Promise<StaffArticleDto | void>,
+  ): Promise<void> =>
+    session.act((saved) => {
+      const { arrivals, clashes } = session.state;
+      refuseIf(arrivals !== seenArrivals || clashes.length > 0);
+      return request(saved);
+    });
+  const publish = (
+    { id, version }: StaffArticleDto,
+    publishedAt?: string,
+  ): Promise<StaffArticleDto> =>
+    staffArticles.publish(id, { version, publishedAt, withChanges: true });
+
+  return {
+    publishNow: () =>
+      asSeen(async (saved) =>
+        saved.state === 'published' && !saved.hasChanges
+          ? saved
+          : publish(saved),
+      ),
+    publishChanges: () =>
+      asSeen(async (saved) => {
+        refuseIf(saved.state === 'draft');
+        return saved.hasChanges ? publish(saved, saved.publishedAt!) : saved;
+      }),
+    schedule: (publishedAt) =>
+      asSeen(async (saved) => {
+        if (saved.publishedAt === publishedAt && !saved.hasChanges)
+          return saved;
+        refuseIf(saved.state !== 'draft');
+        return publish(saved, publishedAt);
+      }),
+    reschedule: (publishedAt) =>
+      session.act(({ id }) => staffArticles.reschedule(id, publishedAt)),
+    unpublish: () =>
+      session.act(async (saved) =>
+        saved.state === 'draft'
+          ? saved
+          : staffArticles.unpublish(saved.id, saved.version),
+      ),
+    remove: async () => {
+      const { version, turn } = session.state.draft;
+      try {
+        if (version > 0 || turn > 0)
+          await asSeen(
+            async (saved) =>
+              void (await staffArticles.remove(saved.id, saved.version)),
+          );
+      } catch (error) {
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      }
+      await session.discard();
+    },
+  };
+}
