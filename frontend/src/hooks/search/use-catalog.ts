@@ -179,6 +179,11 @@ export function useDepartures(
 
 export function useDepartureOffer(
   id: string | undefined,
+  returnDaysLater = 0,
 ): UseQueryResult<DepartureOfferDto> {
-  return useLiveQuery('departure-choices', catalog.fetchDepartureOffer, id);
+  return useLiveQuery(
+    'departure-choices',
+    (asked) => catalog.fetchDepartureOffer(asked.id, asked.returnDaysLater),
+    id ? { id, returnDaysLater } : undefined,
+  );
 }

@@ -79,6 +79,6 @@ export function fetchDepartures(productId: string): Promise<DepartureDto[]> {
   return getItems('/departures', { productId });
 }
 
-export function fetchDepartureOffer(id: string): Promise<DepartureOfferDto> {
-  return get(`/departures/${id}`);
+export function fetchDepartureOffer(id: string, returnDaysLater = 0): Promise<DepartureOfferDto> {
+  return get(`/departures/${id}`, { returnDaysLater: returnDaysLater || undefined });
 }

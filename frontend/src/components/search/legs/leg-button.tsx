@@ -1,0 +1,32 @@
+import { legMinutes, type LegDirection, type LegDto } from '@travel-booking/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalogText } from '../../../hooks/use-catalog-text';
+import { useFormat } from '../../../hooks/use-format';
+import { KIND_ICONS } from '../catalog-icons';
+import { ChoiceButton } from '../choice-button';
+import { arrivalClock } from '../leg-times';
+
+interface LegButtonProps {
+  /** Between the stations where the party gets on and off. */
+  leg: LegDto;
+  direction: LegDirection;
+  date: string;
+  onPress?: () => void;
+}
+
+export function LegButton({ leg, direction, date, onPress }: LegButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { read } = useCatalogText();
+  const detail = [read(leg, 'serviceNumber'), read(leg, 'travelClass'), format.duration(legMinutes(leg, date))];
+  return (
+    <ChoiceButton
+      icon={KIND_ICONS[leg.mode]}
+      label={`${t(`search.product.${direction}`)} · ${format.date(date)}`}
+      value={`${leg.departureTime} ${read(leg, 'fromName')} → ${arrivalClock(leg)} ${read(leg, 'toName')}`}
+      detail={detail.join(' · ')}
+      onPress={onPress}
+    />
+  );
+}
