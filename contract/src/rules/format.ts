@@ -20,6 +20,11 @@ const MONTHS = [
   'November',
   'December',
 ];
+const PARTY_WORDS = [
+  ['adult', 'adults', '大人'],
+  ['child', 'children', '子ども'],
+  ['infant', 'infants', '幼児'],
+];
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 // A date or a month parses as UTC midnight, so like a `wallClock` it is read by its UTC fields.
@@ -45,7 +50,7 @@ export interface Format {
   /** `2 nights`, `2泊3日` */
   nights: (count: number) => string;
   /** `2 adults, 1 child`, `大人2名・子ども1名` */
-  party: (adults: number, children: number) => string;
+  party: (adults: number, children: number, infants?: number) => string;
   /** `19:50` in `zone`, or in the device's own. */
   time: (instant: string | number, zone?: string) => string;
   /** `Fri 12 Feb 19:50` in `zone`, or in the device's own. */
@@ -97,14 +102,16 @@ function createFormat(locale: Locale): Format {
         ? `${count}泊${count + 1}日`
         : `${count} ${count === 1 ? 'night' : 'nights'}`;
     },
-    party: (adults, children) => {
-      if (ja)
-        return `大人${adults}名${children ? `・子ども${children}名` : ''}`;
-      const young = children
-        ? `, ${children} ${children === 1 ? 'child' : 'children'}`
-        : '';
-      return `${adults} ${adults === 1 ? 'adult' : 'adults'}${young}`;
-    },
+    party: (adults, children, infants = 0) =>
+      [adults, children, infants]
+        .flatMap((count, kind) => {
+          const [one, many, inJapanese] = PARTY_WORDS[kind];
+          if (count === 0) return [];
+          return ja
+            ? `${inJapanese}${count}名`
+            : `${count} ${count === 1 ? one : many}`;
+        })
+        .join(ja ? '・' : ', '),
     time: (instant, zone) => clock(wallClock(instant, zone)),
     dateTime: (instant, zone) => {
       const moment = wallClock(instant, zone);

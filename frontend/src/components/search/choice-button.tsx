@@ -15,7 +15,14 @@ interface ChoiceButtonProps {
 }
 
 /** A chosen train, flight or room, which opens the others. */
-export function ChoiceButton({ icon, label, value, detail, children, onPress }: ChoiceButtonProps): ReactElement {
+export function ChoiceButton({
+  icon,
+  label,
+  value,
+  detail,
+  children,
+  onPress,
+}: ChoiceButtonProps): ReactElement {
   const { t } = useTranslation();
   const content = (
     <>

@@ -91,23 +91,33 @@ export function useLegPicker(question: LegQuestion): LegPicking {
     to: asked.to ?? current?.toName,
   });
   const otherWay =
-    offer.data && chosenLeg(offer.data, direction === 'outbound' ? 'return' : 'outbound', options);
+    offer.data &&
+    chosenLeg(
+      offer.data,
+      direction === 'outbound' ? 'return' : 'outbound',
+      options,
+    );
   const baseline = question.baseline ?? current;
 
   const obstacleTo = (leg: LegChoiceDto): LegObstacle | undefined => {
     if (leg.status === 'cancelled') return 'cancelled';
-    if (hasSeats && leg.id === current?.id && daysLater === ownDays) return undefined;
+    if (hasSeats && leg.id === current?.id && daysLater === ownDays)
+      return undefined;
     if (leg.status === 'stopped') return 'stopped';
     if (!legHasRoom(leg, party)) return 'full';
     if (!otherWay) return undefined;
-    const [out, back] = direction === 'outbound' ? [leg, otherWay] : [otherWay, leg];
+    const [out, back] =
+      direction === 'outbound' ? [leg, otherWay] : [otherWay, leg];
     // Only a short trip can overlap, and zoned times are slow to work out.
-    return back.day - out.day <= 1 && returnsBeforeArriving(out, back) ? 'overlaps' : undefined;
+    return back.day - out.day <= 1 && returnsBeforeArriving(out, back)
+      ? 'overlaps'
+      : undefined;
   };
   const factsOf = (leg: LegChoiceDto): LegRowFacts => ({
     leg,
     isChosen: leg.id === current?.id,
-    differenceYen: extraTotal(leg, party) - (baseline ? extraTotal(baseline, party) : 0),
+    differenceYen:
+      extraTotal(leg, party) - (baseline ? extraTotal(baseline, party) : 0),
     obstacle: obstacleTo(leg),
     options: withLeg(
       { ...options, returnDaysLater: daysLater || undefined },
@@ -117,29 +127,42 @@ export function useLegPicker(question: LegQuestion): LegPicking {
   });
 
   const day = timetable?.legs ?? [];
-  const classes = [...new Map(day.map((leg) => [leg.travelClass, leg])).values()].sort(
-    (a, b) => a.extraPerAdult - b.extraPerAdult,
-  );
+  const classes = [
+    ...new Map(day.map((leg) => [leg.travelClass, leg])).values(),
+  ].sort((a, b) => a.extraPerAdult - b.extraPerAdult);
   const travelClass = (
-    classes.find((leg) => leg.travelClass === (asked.travelClass ?? current?.travelClass)) ?? classes[0]
+    classes.find(
+      (leg) => leg.travelClass === (asked.travelClass ?? current?.travelClass),
+    ) ?? classes[0]
   )?.travelClass;
   const inClass = day.filter((leg) => leg.travelClass === travelClass);
   const partOf = (leg: LegChoiceDto): DayPart => dayPartOf(leg.departureTime);
   const parts =
-    inClass.length > LONG_DAY ? DAY_PARTS.filter((part) => inClass.some((leg) => partOf(leg) === part)) : [];
+    inClass.length > LONG_DAY
+      ? DAY_PARTS.filter((part) => inClass.some((leg) => partOf(leg) === part))
+      : [];
   const same = day.find(({ id }) => id === current?.id);
   const near = same ?? current;
-  const part = parts.find((each) => each === (asked.part ?? (near && partOf(near)))) ?? parts[0];
+  const part =
+    parts.find((each) => each === (asked.part ?? (near && partOf(near)))) ??
+    parts[0];
   const isMoved =
-    same && (same.fromName !== current?.fromName || same.toName !== current.toName || daysLater !== ownDays);
-  const usualReturn = own?.returnLegs[0] && addDays((current ?? own.returnLegs[0]).date, -ownDays);
+    same &&
+    (same.fromName !== current?.fromName ||
+      same.toName !== current.toName ||
+      daysLater !== ownDays);
+  const usualReturn =
+    own?.returnLegs[0] &&
+    addDays((current ?? own.returnLegs[0]).date, -ownDays);
 
   return {
     offer,
     current,
     returnDates:
       direction === 'return' && usualReturn && own.returnWithinDays > 0
-        ? Array.from({ length: own.returnWithinDays + 1 }, (_, days) => addDays(usualReturn, days))
+        ? Array.from({ length: own.returnWithinDays + 1 }, (_, days) =>
+            addDays(usualReturn, days),
+          )
         : [],
     daysLater,
     timetable,

@@ -79,6 +79,11 @@ export function fetchDepartures(productId: string): Promise<DepartureDto[]> {
   return getItems('/departures', { productId });
 }
 
-export function fetchDepartureOffer(id: string, returnDaysLater = 0): Promise<DepartureOfferDto> {
-  return get(`/departures/${id}`, { returnDaysLater: returnDaysLater || undefined });
+export function fetchDepartureOffer(
+  id: string,
+  returnDaysLater = 0,
+): Promise<DepartureOfferDto> {
+  return get(`/departures/${id}`, {
+    returnDaysLater: returnDaysLater || undefined,
+  });
 }

@@ -29,10 +29,15 @@ export interface Timetable {
 }
 
 export function dayPartOf(time: string): DayPart {
-  return DAY_PARTS.findLast((part) => time >= DAY_PART_HOURS[part].from) ?? 'early';
+  return (
+    DAY_PARTS.findLast((part) => time >= DAY_PART_HOURS[part].from) ?? 'early'
+  );
 }
 
-export function legsOf(offer: DepartureOfferDto, direction: LegDirection): LegChoiceDto[] {
+export function legsOf(
+  offer: DepartureOfferDto,
+  direction: LegDirection,
+): LegChoiceDto[] {
   return offer[`${direction}Legs`];
 }
 
@@ -43,8 +48,13 @@ export function chosenLeg(
   options: TripOptionsDto,
 ): LegChoiceDto | undefined {
   const id = options[`${direction}LegId`];
-  const leg = legsOf(offer, direction).find((each) => (id ? each.id === id : each.isDefault));
-  return leg && boardedLeg(leg, options[`${direction}From`], options[`${direction}To`]);
+  const leg = legsOf(offer, direction).find((each) =>
+    id ? each.id === id : each.isDefault,
+  );
+  return (
+    leg &&
+    boardedLeg(leg, options[`${direction}From`], options[`${direction}To`])
+  );
 }
 
 const calls = (stations: LegStop[], wanted: string | undefined): boolean =>
@@ -57,7 +67,10 @@ function stationsOf(lines: LegStop[][]): LegStop[] {
 }
 
 /** A day's services between two stations. A station that none of them calls at gives way to the end of the line. */
-export function timetableOf(offered: LegChoiceDto[], wanted: Ride): Timetable | undefined {
+export function timetableOf(
+  offered: LegChoiceDto[],
+  wanted: Ride,
+): Timetable | undefined {
   const running = offered.filter(({ status }) => status !== 'not_running');
   if (running.length === 0) return undefined;
   const ons = stationsOf(running.map(boardingStations));
@@ -68,7 +81,11 @@ export function timetableOf(offered: LegChoiceDto[], wanted: Ride): Timetable | 
   const legs = boardable
     .filter((leg) => calls(alightingStations(leg), to))
     .map((leg) => boardedLeg(leg, from, to))
-    .sort((a, b) => Number(a.departureTime > b.departureTime) - Number(a.departureTime < b.departureTime));
+    .sort(
+      (a, b) =>
+        Number(a.departureTime > b.departureTime) -
+        Number(a.departureTime < b.departureTime),
+    );
   return { ons, offs, from, to, legs };
 }
 

@@ -1,4 +1,8 @@
-import { legMinutes, type LegDirection, type LegDto } from '@travel-booking/contract';
+import {
+  legMinutes,
+  type LegDirection,
+  type LegDto,
+} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
@@ -15,11 +19,20 @@ interface LegButtonProps {
   onPress?: () => void;
 }
 
-export function LegButton({ leg, direction, date, onPress }: LegButtonProps): ReactElement {
+export function LegButton({
+  leg,
+  direction,
+  date,
+  onPress,
+}: LegButtonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = useCatalogText();
-  const detail = [read(leg, 'serviceNumber'), read(leg, 'travelClass'), format.duration(legMinutes(leg, date))];
+  const detail = [
+    read(leg, 'serviceNumber'),
+    read(leg, 'travelClass'),
+    format.duration(legMinutes(leg, date)),
+  ];
   return (
     <ChoiceButton
       icon={KIND_ICONS[leg.mode]}

@@ -2,7 +2,11 @@ import type { LegStop, TripOptionsDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type LegPicking, type LegQuestion, useLegPicker } from '../../../hooks/search/use-leg-picker';
+import {
+  type LegPicking,
+  type LegQuestion,
+  useLegPicker,
+} from '../../../hooks/search/use-leg-picker';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { spacing } from '../../../styles';
@@ -29,7 +33,9 @@ interface NarrowingRowProps<Value> {
 }
 
 /** Nothing, where there is nothing to choose between. */
-function NarrowingRow<Value>(props: NarrowingRowProps<Value>): ReactElement | null {
+function NarrowingRow<Value>(
+  props: NarrowingRowProps<Value>,
+): ReactElement | null {
   if (props.options.length < 2) return null;
   return (
     <Row style={styles.narrowing}>
@@ -54,7 +60,10 @@ function Narrowings({ picking }: { picking: LegPicking }): ReactElement {
     <>
       <NarrowingRow
         label={t('search.legs.day')}
-        options={picking.returnDates.map((date, value) => ({ value, label: format.date(date) }))}
+        options={picking.returnDates.map((date, value) => ({
+          value,
+          label: format.date(date),
+        }))}
         value={picking.daysLater}
         onChange={(daysLater) => narrow({ daysLater })}
       />
@@ -77,7 +86,10 @@ function Narrowings({ picking }: { picking: LegPicking }): ReactElement {
       />
       <NarrowingRow
         label={t('search.legs.travelClass')}
-        options={picking.classes.map((leg) => ({ value: leg.travelClass, label: read(leg, 'travelClass') }))}
+        options={picking.classes.map((leg) => ({
+          value: leg.travelClass,
+          label: read(leg, 'travelClass'),
+        }))}
         value={picking.travelClass}
         onChange={(travelClass) => narrow({ travelClass })}
       />
@@ -92,7 +104,11 @@ interface LegPickerProps extends LegQuestion {
 }
 
 /** One way's trains or flights, by time of day. A tap on one chooses it. Mount it to open it. */
-export function LegPicker({ onChoose, onClose, ...question }: LegPickerProps): ReactElement {
+export function LegPicker({
+  onChoose,
+  onClose,
+  ...question
+}: LegPickerProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = useCatalogText();
@@ -100,7 +116,10 @@ export function LegPicker({ onChoose, onClose, ...question }: LegPickerProps): R
   const { rows, parts, part, moved } = picking;
   const first = rows[0]?.leg;
   const date = (first ?? picking.current)?.date;
-  const title = [t(`search.product.${question.direction}`), date && format.date(date)];
+  const title = [
+    t(`search.product.${question.direction}`),
+    date && format.date(date),
+  ];
 
   return (
     <Sheet
@@ -125,7 +144,10 @@ export function LegPicker({ onChoose, onClose, ...question }: LegPickerProps): R
         {part && (
           <View style={styles.bleed}>
             <TextTabs
-              tabs={parts.map((value) => ({ value, label: t(`search.legs.parts.${value}`) }))}
+              tabs={parts.map((value) => ({
+                value,
+                label: t(`search.legs.parts.${value}`),
+              }))}
               value={part}
               onChange={(chosen) => picking.narrow({ part: chosen })}
             />
@@ -146,9 +168,17 @@ export function LegPicker({ onChoose, onClose, ...question }: LegPickerProps): R
                   </Text>
                 </Row>
                 <AfterFirstFrame>
-                  <View role="radiogroup" aria-label={t('search.legs.timetable')} style={styles.bleed}>
+                  <View
+                    role="radiogroup"
+                    aria-label={t('search.legs.timetable')}
+                    style={styles.bleed}
+                  >
                     {rows.map((row) => (
-                      <LegRow key={row.leg.id} {...row} onPress={() => onChoose(row.options)} />
+                      <LegRow
+                        key={row.leg.id}
+                        {...row}
+                        onPress={() => onChoose(row.options)}
+                      />
                     ))}
                   </View>
                 </AfterFirstFrame>

@@ -35,7 +35,11 @@ export function LegRow({
         color={isChosen ? 'success' : 'secondaryText'}
       />
       <Column grow gap="none">
-        <Text bold={!obstacle} tabular color={obstacle ? 'secondaryText' : 'text'}>
+        <Text
+          bold={!obstacle}
+          tabular
+          color={obstacle ? 'secondaryText' : 'text'}
+        >
           {`${leg.departureTime} → ${arrivalClock(leg)}`}
         </Text>
         <Text variant="small" color="secondaryText">

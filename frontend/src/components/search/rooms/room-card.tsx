@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { colors, radius, spacing } from '../../../styles';
-import { Badge, Column, Fact, Icon, Picture, Row, Tappable, Text } from '../../ui';
+import {
+  Badge,
+  Column,
+  Fact,
+  Icon,
+  Picture,
+  Row,
+  Tappable,
+  Text,
+} from '../../ui';
 import { PriceDifference } from '../price-difference';
 
 const FEW_ROOMS = 3;
@@ -23,7 +32,14 @@ interface RoomCardProps {
 }
 
 /** A room with its meals, as one of a `radiogroup`. */
-export function RoomCard({ plan, roomCount, differenceYen, selected, unavailable, onPress }: RoomCardProps): ReactElement {
+export function RoomCard({
+  plan,
+  roomCount,
+  differenceYen,
+  selected,
+  unavailable,
+  onPress,
+}: RoomCardProps): ReactElement {
   const { t } = useTranslation();
   const { read } = useCatalogText();
   const pictures = plan.pictureIds.slice(0, MAX_PICTURES);
@@ -37,16 +53,30 @@ export function RoomCard({ plan, roomCount, differenceYen, selected, unavailable
       style={[styles.card, selected && styles.selected]}
     >
       {pictures.length > 0 && (
-        <Row align="stretch" style={[styles.pictures, unavailable ? styles.faded : null]}>
+        <Row
+          align="stretch"
+          style={[styles.pictures, unavailable ? styles.faded : null]}
+        >
           {pictures.map((id) => (
-            <Picture key={id} picture={id} width={pictures.length > 1 ? PICTURE_WIDTH : undefined} style={styles.picture} />
+            <Picture
+              key={id}
+              picture={id}
+              width={pictures.length > 1 ? PICTURE_WIDTH : undefined}
+              style={styles.picture}
+            />
           ))}
         </Row>
       )}
       <Column gap="xs" style={styles.body}>
         <Row align="flex-start">
           <Icon
-            name={selected ? 'check-circle' : unavailable ? 'minus' : 'circle-outline'}
+            name={
+              selected
+                ? 'check-circle'
+                : unavailable
+                  ? 'minus'
+                  : 'circle-outline'
+            }
             color={selected ? 'success' : 'secondaryText'}
             beside="body"
           />
@@ -57,14 +87,28 @@ export function RoomCard({ plan, roomCount, differenceYen, selected, unavailable
             {read(plan, 'description')}
           </Text>
         ) : null}
-        <Fact icon="silverware-fork-knife" text={t(`search.meals.${plan.meals}`)} />
-        <Fact icon="bed-outline" text={t('search.product.rooms', { count: roomCount, sleeps: plan.sleeps })} />
+        <Fact
+          icon="silverware-fork-knife"
+          text={t(`search.meals.${plan.meals}`)}
+        />
+        <Fact
+          icon="bed-outline"
+          text={t('search.product.rooms', {
+            count: roomCount,
+            sleeps: plan.sleeps,
+          })}
+        />
         <Row wrap justify="flex-end">
           {unavailable ? <Badge label={unavailable} /> : null}
           {!unavailable && roomsLeft > 0 && roomsLeft <= FEW_ROOMS && (
-            <Badge tone="accent" label={t('search.roomsLeft', { count: roomsLeft })} />
+            <Badge
+              tone="accent"
+              label={t('search.roomsLeft', { count: roomsLeft })}
+            />
           )}
-          {!unavailable && !selected && differenceYen !== undefined && <PriceDifference yen={differenceYen} />}
+          {!unavailable && !selected && differenceYen !== undefined && (
+            <PriceDifference yen={differenceYen} />
+          )}
         </Row>
       </Column>
     </Tappable>
@@ -72,7 +116,12 @@ export function RoomCard({ plan, roomCount, differenceYen, selected, unavailable
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radius.md },
+  card: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.md,
+  },
   selected: { borderColor: colors.success, backgroundColor: colors.sageFill },
   pictures: { aspectRatio: 2.6, columnGap: 2 },
   picture: { flex: 1 },
