@@ -1,41 +1,128 @@
-import { plainWidth, ticketName } from '@travel-booking/contract';
-import type { SqlValues } from '../catalog/sql-values';
+import { isLatinName, plainWidth, ticketName } from '@travel-booking/contract';
+import { SqlValues } from '../catalog/sql-values';
+import { charactersOf, holdsEveryWord, textOf } from '../catalog/word-search';
 import { containsPattern } from '../common/paging';
+import type { Database } from '../database/database';
+import { ACCOUNT_WORDS } from '../users/user.entity';
+import { BOOKING_WORDS } from './booking.entity';
+import { TRAVELLER_WORDS } from './traveller.entity';
 
-const MAX_NAME_WORDS = 4;
+const MAX_WORDS = 6;
+const TRIGRAM = 3;
 
-/** Sorts after every character of an address. */
-const LAST_CHARACTER = '\x7f';
+/** With this many matches, reading the newest bookings fills a page sooner than sorting the matches. */
+export const MANY_MATCHES = 1000;
 
-/**
- * Whether an account's address contains the text. An address has one `@`, so what is typed before it
- * must end the mailbox name. That is one index range, where trigrams would read everyone at the domain.
- */
-function addressContains(text: string, values: SqlValues): string {
-  const at = text.indexOf('@');
-  if (at < 1) return `email like ${values.add(containsPattern(text), 'text')}`;
-  const ending = [...text.slice(0, at)].reverse().join('');
-  return `reverse(split_part(email, '@', 1)) collate "C"
-      between ${values.add(ending, 'text')} and ${values.add(ending + LAST_CHARACTER, 'text')}
-    and strpos(email, ${values.add(text, 'text')}) > 0`;
+/** A part of a booking that may hold every word of a search. */
+interface Source {
+  /** A query that finds the ids of such bookings through an index. */
+  ids: (values: SqlValues) => string;
+  /** Whether the row `booking` is one of them. */
+  test: (values: SqlValues) => string;
 }
 
-/** A query for the bookings whose number starts with the text, or whose member or a traveller contains it. */
-export function matchingBookingIds(typed: string, values: SqlValues): string {
-  const text = plainWidth(typed);
-  const pattern = values.add(containsPattern(text.toLowerCase()), 'text');
-  const number = values.add(text.replace(/[ -]/g, '').toUpperCase(), 'text');
-  // Each word by itself, so that given and family name may come in either order.
-  const nameWords = ticketName(text).split(' ').slice(0, MAX_NAME_WORDS);
-  const isInName = nameWords.map(
-    (word) =>
-      `ticket_name like ${values.add(containsPattern(word || text), 'text')}`,
+const isAscii = (word: string): boolean => /^[ -~]*$/.test(word);
+
+/** Spelled as `ACCOUNT_WORDS` and `BOOKING_WORDS` are: small letters, with no accents or hyphens. */
+function wordsOf(typed: string): string[] {
+  return plainWidth(typed)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’()‐-―−-]/g, '')
+    .normalize('NFC')
+    .split(' ')
+    .filter(Boolean)
+    .slice(0, MAX_WORDS);
+}
+
+/** No index finds one or two letters inside a word, so when they are all there is, they must start one. */
+function patternsOf(words: string[]): string[] {
+  const areShort = words.every((word) => isAscii(word) && word.length < TRIGRAM);
+  return words.map((word) => containsPattern(areShort ? ` ${word}` : word));
+}
+
+/** `all` keeps this off the indexes. */
+function holdsAll(text: string, words: string[], values: SqlValues): string {
+  return `${text} like all(${values.add(patternsOf(words), 'text[]')})`;
+}
+
+/** The same, with conditions that the text's indexes answer. */
+function findsAll(text: string, words: string[], values: SqlValues): string {
+  const characters = words.join('').replace(/[ -~]/g, '');
+  // Everyone at a domain shares its trigrams, so only the mailbox narrows an address.
+  const clues = patternsOf(words.map((word) => word.replace(/(?<=...@).*/, ''))).filter(
+    (pattern) => pattern.startsWith('% ') || /[a-z\d]{3}/i.test(pattern),
   );
-  return `
-    select id from booking where number between ${number} and ${number} || 'ZZZZZZZZ' and starts_with(number, nullif(${number}, ''))
+  return [
+    holdsAll(text, words, values),
+    ...(characters
+      ? [`${charactersOf(text)} @> ${charactersOf(values.add(characters, 'text'))}`]
+      : clues.map((clue) => `${text} like ${values.add(clue, 'text')}`)),
+  ].join(' and ');
+}
+
+function ownFields(words: string[]): Source {
+  return {
+    ids: (values) => `select id from booking where ${findsAll(BOOKING_WORDS, words, values)}`,
+    test: (values) => holdsAll(BOOKING_WORDS, words, values),
+  };
+}
+
+function member(words: string[]): Source {
+  return {
+    ids: (values) => `select unnest(array(select id from booking where user_id = account.id))
+      from account where ${findsAll(ACCOUNT_WORDS, words, values)}`,
+    test: (values) => `(select ${holdsAll(ACCOUNT_WORDS, words, values)} from account where id = booking.user_id)`,
+  };
+}
+
+function traveller(name: string): Source {
+  const words = ticketName(name).split(' ').slice(0, MAX_WORDS);
+  return {
+    ids: (values) => `select booking_id from traveller where ${findsAll(TRAVELLER_WORDS, words, values)}`,
+    test: (values) => `(select bool_or(${holdsAll(TRAVELLER_WORDS, words, values)}) from traveller where booking_id = booking.id)`,
+  };
+}
+
+function productOrInn(typed: string): Source {
+  const holds = (values: SqlValues, ...columns: string[]): string =>
+    holdsEveryWord(textOf(...columns), typed, values).join(' and ');
+  const products = (values: SqlValues): string => `select id from product where ${holds(values, 'title', 'title_ja')}
     union all
-    select booking.id from account join booking on booking.user_id = account.id
-    where (${addressContains(text.toLowerCase(), values)}) or name_local ilike ${pattern}
-    union all
-    select booking_id from traveller where ${isInName.join(' and ')}`;
+    select id from product where accommodation_id = any(array(select id from accommodation where ${holds(values, 'name', 'name_ja')}))`;
+  return {
+    ids: (values) => `select unnest(array(select id from booking where product_id = found.id limit ${MANY_MATCHES}))
+      from (${products(values)}) found`,
+    test: (values) => `booking.product_id in (${products(values)})`,
+  };
+}
+
+function sourcesFor(typed: string): Source[] {
+  const words = wordsOf(typed);
+  if (words.length === 0) return [];
+  const mayBeTitle = !typed.includes('@') && words.some((word) => /[a-z]{3}/.test(word) || !isAscii(word));
+  return [
+    words.every(isAscii) && ownFields(words),
+    member(words),
+    isLatinName(typed) && traveller(typed),
+    mayBeTitle && productOrInn(typed),
+  ].filter((source) => source !== false);
+}
+
+/**
+ * An SQL condition on the row `booking`: that its number and contact, its member, one of its
+ * travellers, or its product or inn holds every word typed. Its cost doesn't grow with the matches.
+ */
+export async function bookingMatches(db: Database, typed: string, values: SqlValues): Promise<string> {
+  const sources = sourcesFor(typed);
+  if (sources.length === 0) return 'false';
+  const asked = new SqlValues();
+  // `materialized` hides the limit, for which the planner would trade the indexes for a scan.
+  const found = await db.query<{ id: string }>(
+    ...asked.statement(`with found (id) as materialized (${sources.map(({ ids }) => ids(asked)).join(' union all ')})
+      select id from found limit ${MANY_MATCHES}`),
+  );
+  return found.length < MANY_MATCHES
+    ? `booking.id = any(${values.add(found.map(({ id }) => id), 'uuid[]')})`
+    : `(${sources.map(({ test }) => test(values)).join(' or ')})`;
 }

@@ -14,6 +14,10 @@ import { Departure, Product } from '../catalog/entities';
 import { References, Row } from '../database/row';
 import { User } from '../users/user.entity';
 
+/** SQL for what agents find a booking by, spelled as `ACCOUNT_WORDS` is. */
+export const BOOKING_WORDS = `translate(' ' || lower(number) || ' ' || coalesce(contact_email, '')
+  || ' ' || replace(coalesce(contact_phone, ''), ' ', ''), '''()-', '')`;
+
 /** Keeps its own copy of the product, prices, choices and terms, so no catalog edit changes it. */
 @Entity()
 @Check({
@@ -24,6 +28,10 @@ import { User } from '../users/user.entity';
 @Check({ name: 'booking_party', expression: 'adults >= 1 and children >= 0' })
 @Index({ name: 'booking_by_member', properties: ['userId', 'createdAt'] })
 @Index({ name: 'booking_newest', properties: ['createdAt', 'id'] })
+@Index({
+ name: 'booking_search',
+ expression: `create index booking_search on booking using gin (${BOOKING_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
+})
 @Index({
   name: 'booking_request_key',
   expression:

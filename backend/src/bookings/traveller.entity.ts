@@ -2,12 +2,15 @@ import { Entity, Index, Property, Unique } from '@mikro-orm/core';
 import { References, Row } from '../database/row';
 import { Booking } from './booking.entity';
 
+/** SQL for the name, with a space before each word. */
+export const TRAVELLER_WORDS = `(' ' || ticket_name)`;
+
 @Entity()
 @Unique({ name: 'traveller_position', properties: ['bookingId', 'position'] })
 @Index({
   name: 'traveller_name_search',
   expression:
-    'create index traveller_name_search on traveller using gin (ticket_name gin_trgm_ops)',
+    `create index traveller_name_search on traveller using gin (${TRAVELLER_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
 })
 export class Traveller extends Row {
   @References(() => Booking, { deleteRule: 'cascade' })

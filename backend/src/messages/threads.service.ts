@@ -11,7 +11,7 @@ import {
   type ThreadSide,
 } from '@travel-booking/contract';
 import { BookingAccess } from '../bookings/booking-access';
-import { matchingBookingIds } from '../bookings/booking-search';
+import { bookingMatches } from '../bookings/booking-search';
 import { SqlValues, type Statement } from '../catalog/sql-values';
 import type { Actor } from '../common/access';
 import { ApiError } from '../common/api-error';
@@ -63,19 +63,19 @@ const INBOX_PARTS = {
 type InboxPart = keyof typeof INBOX_PARTS;
 type InboxCursor = [part: InboxPart, at: string, bookingId: string];
 
-function inboxStatement(
+async function inboxStatement(
+  db: Database,
   part: InboxPart,
   cursor: InboxCursor | null,
   search: string | undefined,
   limit: number,
-): Statement {
+): Promise<Statement> {
   const { after, order, start } = INBOX_PARTS[part];
   const [, at, id] = cursor?.[0] === part ? cursor : [part, start, null];
   const values = new SqlValues();
-  // As an array the matches lead. With `in`, PostgreSQL may walk every thread in order instead.
   return values.statement(`${SELECT_INBOX}
     where ${after} (${values.add(at, 'timestamptz')}, ${values.add(id, 'uuid')})
-      ${search ? `and t.booking_id = any (array(${matchingBookingIds(search, values)}))` : ''}
+      ${search ? `and t.booking_id in (select id from booking where ${await bookingMatches(db, search, values)})` : ''}
     order by ${order} limit ${values.add(limit, 'integer')}`);
 }
 
@@ -141,8 +141,8 @@ export class ThreadsService {
       cursorInstant,
       idRule,
     ]);
-    const read = (part: InboxPart, limit: number): Promise<InboxRow[]> =>
-      this.db.query<InboxRow>(...inboxStatement(part, cursor, query.q, limit));
+    const read = async (part: InboxPart, limit: number): Promise<InboxRow[]> =>
+      this.db.query<InboxRow>(...(await inboxStatement(this.db, part, cursor, query.q, limit)));
     const wanted = pageSize(query) + 1;
     const waiting =
       cursor?.[0] === 'answered' ? [] : await read('waiting', wanted);

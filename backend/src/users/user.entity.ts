@@ -7,6 +7,12 @@ import type {
 import { randomUUID } from 'node:crypto';
 import { Row } from '../database/row';
 
+/** SQL for what agents find a member by, in small letters with no accents or hyphens. 佐藤 花 loses its space. */
+export const ACCOUNT_WORDS = `translate(lower(' ' || email
+  || ' ' || regexp_replace(normalize(coalesce(name_latin, ''), nfd), '[\\u0300-\\u036f]', '', 'g')
+  || ' ' || replace(normalize(coalesce(name_local, ''), nfkc), ' ', '')
+  || ' ' || replace(coalesce(phone, ''), ' ', '')), '''()-', '')`;
+
 /** The table is `account`, since `user` is a reserved word. */
 @Entity({ tableName: 'account' })
 @Check({ name: 'account_email_lower', expression: 'email = lower(email)' })
@@ -18,11 +24,11 @@ import { Row } from '../database/row';
 @Index({
   name: 'account_search',
   expression:
-    'create index account_search on account using gin (email gin_trgm_ops, name_local gin_trgm_ops)',
+    `create index account_search on account using gin (${ACCOUNT_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
 })
 @Index({
-  name: 'account_mailbox_ending',
-  expression: `create index account_mailbox_ending on account ((reverse(split_part(email, '@', 1)) collate "C"))`,
+  name: 'account_characters',
+  expression: `create index account_characters on account using gin (string_to_array(lower(${ACCOUNT_WORDS}), null)) with (gin_pending_list_limit = 128)`,
 })
 @Index({
   name: 'account_push_token',

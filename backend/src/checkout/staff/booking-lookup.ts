@@ -8,7 +8,7 @@ import {
 } from '@travel-booking/contract';
 import { BookingRows } from '../../bookings/booking-rows';
 import { PAYMENT_JSON } from '../../bookings/booking-sql';
-import { matchingBookingIds } from '../../bookings/booking-search';
+import { bookingMatches } from '../../bookings/booking-search';
 import { BookingViews } from '../../bookings/booking-views';
 import type { Booking } from '../../bookings/booking.entity';
 import {
@@ -61,7 +61,7 @@ export class BookingLookup {
     const values = new SqlValues();
     const conditions = [
       query.q
-        ? `id in (${matchingBookingIds(query.q, values)})`
+        ? await bookingMatches(this.db, query.q, values)
         : `cancel_reason is distinct from 'released'`,
       query.status && `status = ${values.add(query.status, 'text')}`,
       query.departureId &&

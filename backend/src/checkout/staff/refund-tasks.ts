@@ -5,7 +5,7 @@ import {
   type StaffRefundPageDto,
   type StaffRefundQueryDto,
 } from '@travel-booking/contract';
-import { matchingBookingIds } from '../../bookings/booking-search';
+import { bookingMatches } from '../../bookings/booking-search';
 import { isoInstant, refundFields } from '../../bookings/booking-sql';
 import { columns, jsonObject, type SqlFields } from '../../catalog/catalog-sql';
 import { SqlValues } from '../../catalog/sql-values';
@@ -46,7 +46,7 @@ export class RefundTasks {
     const conditions = [
       `refund.status = ${values.add(query.status ?? 'pending', 'text')}`,
       query.q &&
-        `refund.booking_id in (${matchingBookingIds(query.q, values)})`,
+        (await bookingMatches(this.db, query.q, values)),
       after &&
         `(refund.created_at, refund.id) > (${values.add(after[0], 'timestamptz')}, ${values.add(after[1], 'uuid')})`,
     ];
