@@ -30,7 +30,7 @@ test('an agent cancels a store booking, waives the fee and records the refund', 
   ).toBeVisible();
 
   await page.goto('/app/staff/refunds');
-  await fill({ 'Number, e-mail or name': booking.number });
+  await fill({ 'Number, name, e-mail, phone or trip': booking.number });
   await expect(button('Mark as refunded')).toHaveCount(1);
   await group(`Booking ${booking.number}`)
     .getByRole('button', { name: 'Mark as refunded' })

@@ -1,6 +1,10 @@
 import { bookingFixtures } from '../../test/support/booking-fixtures';
 import { catalogFixtures } from '../../test/support/catalog-fixtures';
-import { startTestApp, type TestApp, type TestPerson } from '../../test/support/test-app';
+import {
+  startTestApp,
+  type TestApp,
+  type TestPerson,
+} from '../../test/support/test-app';
 import { Database } from '../database/database';
 import { MANY_MATCHES } from './booking-search';
 
@@ -10,7 +14,8 @@ let wanted: any;
 
 const search = async (query: object) =>
   (await agent.http.get('/staff/bookings').query(query).expect(200)).body;
-const numbersFor = async (q: string) => (await search({ q })).items.map(({ number }: any) => number);
+const numbersFor = async (q: string) =>
+  (await search({ q })).items.map(({ number }: any) => number);
 
 beforeAll(async () => {
   app = await startTestApp();
@@ -18,10 +23,16 @@ beforeAll(async () => {
   const member = await app.signIn('member');
   await member.http
     .patch('/me')
-    .send({ nameLatin: 'Satō Anne-Marie', nameLocal: '佐藤　花', phone: '080 5555 0101' })
+    .send({
+      nameLatin: 'Satō Anne-Marie',
+      nameLocal: '佐藤　花',
+      phone: '080 5555 0101',
+    })
     .expect(200);
   const { storeBooking } = bookingFixtures(app);
-  const { departure } = await catalogFixtures(app).trip({ product: { title: 'Snow lanterns', titleJa: '雪灯籠の旅' } });
+  const { departure } = await catalogFixtures(app).trip({
+    product: { title: 'Snow lanterns', titleJa: '雪灯籠の旅' },
+  });
   wanted = await storeBooking(agent, member.email, {
     departureId: departure.id,
     travellers: [{ nameLatin: "O'NEIL LI", birthDate: '1990-04-01' }],
@@ -34,21 +45,41 @@ beforeAll(async () => {
 afterAll(() => app.close());
 
 it.each([
-  '佐藤花', '佐藤 花', '花', 'sato', 'ＳＡＴＯ', 'anne-marie satō', '0101', '08055550101',
-  'Front-Desk@inn.example', 'desk@inn', '090-2468-1357', '09024681357', '1357',
-  'oneil', 'li o’neil', 'snow lanterns', '灯籠',
+  '佐藤花',
+  '佐藤 花',
+  '花',
+  'sato',
+  'ＳＡＴＯ',
+  'anne-marie satō',
+  '0101',
+  '08055550101',
+  'Front-Desk@inn.example',
+  'desk@inn',
+  '090-2468-1357',
+  '09024681357',
+  '1357',
+  'oneil',
+  'li o’neil',
+  'snow lanterns',
+  '灯籠',
 ])('finds the booking by %s', async (q) => {
   expect(await numbersFor(q)).toEqual([wanted.number]);
 });
 
 it('finds it by either end of its number', async () => {
-  for (const q of [wanted.number.slice(0, 5), wanted.number.slice(-5).toLowerCase()])
+  for (const q of [
+    wanted.number.slice(0, 5),
+    wanted.number.slice(-5).toLowerCase(),
+  ])
     expect(await numbersFor(q)).toEqual([wanted.number]);
 });
 
-it.each(['%', '_', '---', '花子', 'alice oneil', 'desk@example.org'])('finds nothing by %s', async (q) => {
-  expect(await numbersFor(q)).toEqual([]);
-});
+it.each(['%', '_', '---', '花子', 'alice oneil', 'desk@example.org'])(
+  'finds nothing by %s',
+  async (q) => {
+    expect(await numbersFor(q)).toEqual([]);
+  },
+);
 
 it('pages through a name too common to sort, newest first and each once', async () => {
   const db = app.get(Database);
@@ -62,6 +93,8 @@ it('pages through a name too common to sort, newest first and each once', async 
   for (const q of ['佐藤花', 'desk@inn', '灯籠']) {
     const first = await search({ q, limit: 2 });
     const second = await search({ q, limit: 2, cursor: first.nextCursor });
-    expect([...first.items, ...second.items].map(({ number }) => number)).toEqual([wanted.number, 'Z0000001', 'Z0000002', 'Z0000003']);
+    expect(
+      [...first.items, ...second.items].map(({ number }) => number),
+    ).toEqual([wanted.number, 'Z0000001', 'Z0000002', 'Z0000003']);
   }
 });

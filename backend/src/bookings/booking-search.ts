@@ -37,7 +37,9 @@ function wordsOf(typed: string): string[] {
 
 /** No index finds one or two letters inside a word, so when they are all there is, they must start one. */
 function patternsOf(words: string[]): string[] {
-  const areShort = words.every((word) => isAscii(word) && word.length < TRIGRAM);
+  const areShort = words.every(
+    (word) => isAscii(word) && word.length < TRIGRAM,
+  );
   return words.map((word) => containsPattern(areShort ? ` ${word}` : word));
 }
 
@@ -50,48 +52,62 @@ function holdsAll(text: string, words: string[], values: SqlValues): string {
 function findsAll(text: string, words: string[], values: SqlValues): string {
   const characters = words.join('').replace(/[ -~]/g, '');
   // Everyone at a domain shares its trigrams, so only the mailbox narrows an address.
-  const clues = patternsOf(words.map((word) => word.replace(/(?<=...@).*/, ''))).filter(
+  const clues = patternsOf(
+    words.map((word) => word.replace(/(?<=...@).*/, '')),
+  ).filter(
     (pattern) => pattern.startsWith('% ') || /[a-z\d]{3}/i.test(pattern),
   );
   return [
     holdsAll(text, words, values),
     ...(characters
-      ? [`${charactersOf(text)} @> ${charactersOf(values.add(characters, 'text'))}`]
+      ? [
+          `${charactersOf(text)} @> ${charactersOf(values.add(characters, 'text'))}`,
+        ]
       : clues.map((clue) => `${text} like ${values.add(clue, 'text')}`)),
   ].join(' and ');
 }
 
 function ownFields(words: string[]): Source {
   return {
-    ids: (values) => `select id from booking where ${findsAll(BOOKING_WORDS, words, values)}`,
+    ids: (values) =>
+      `select id from booking where ${findsAll(BOOKING_WORDS, words, values)}`,
     test: (values) => holdsAll(BOOKING_WORDS, words, values),
   };
 }
 
 function member(words: string[]): Source {
   return {
-    ids: (values) => `select unnest(array(select id from booking where user_id = account.id))
+    ids: (
+      values,
+    ) => `select unnest(array(select id from booking where user_id = account.id))
       from account where ${findsAll(ACCOUNT_WORDS, words, values)}`,
-    test: (values) => `(select ${holdsAll(ACCOUNT_WORDS, words, values)} from account where id = booking.user_id)`,
+    test: (values) =>
+      `(select ${holdsAll(ACCOUNT_WORDS, words, values)} from account where id = booking.user_id)`,
   };
 }
 
 function traveller(name: string): Source {
   const words = ticketName(name).split(' ').slice(0, MAX_WORDS);
   return {
-    ids: (values) => `select booking_id from traveller where ${findsAll(TRAVELLER_WORDS, words, values)}`,
-    test: (values) => `(select bool_or(${holdsAll(TRAVELLER_WORDS, words, values)}) from traveller where booking_id = booking.id)`,
+    ids: (values) =>
+      `select booking_id from traveller where ${findsAll(TRAVELLER_WORDS, words, values)}`,
+    test: (values) =>
+      `(select bool_or(${holdsAll(TRAVELLER_WORDS, words, values)}) from traveller where booking_id = booking.id)`,
   };
 }
 
 function productOrInn(typed: string): Source {
   const holds = (values: SqlValues, ...columns: string[]): string =>
     holdsEveryWord(textOf(...columns), typed, values).join(' and ');
-  const products = (values: SqlValues): string => `select id from product where ${holds(values, 'title', 'title_ja')}
+  const products = (
+    values: SqlValues,
+  ): string => `select id from product where ${holds(values, 'title', 'title_ja')}
     union all
     select id from product where accommodation_id = any(array(select id from accommodation where ${holds(values, 'name', 'name_ja')}))`;
   return {
-    ids: (values) => `select unnest(array(select id from booking where product_id = found.id limit ${MANY_MATCHES}))
+    ids: (
+      values,
+    ) => `select unnest(array(select id from booking where product_id = found.id limit ${MANY_MATCHES}))
       from (${products(values)}) found`,
     test: (values) => `booking.product_id in (${products(values)})`,
   };
@@ -100,7 +116,9 @@ function productOrInn(typed: string): Source {
 function sourcesFor(typed: string): Source[] {
   const words = wordsOf(typed);
   if (words.length === 0) return [];
-  const mayBeTitle = !typed.includes('@') && words.some((word) => /[a-z]{3}/.test(word) || !isAscii(word));
+  const mayBeTitle =
+    !typed.includes('@') &&
+    words.some((word) => /[a-z]{3}/.test(word) || !isAscii(word));
   return [
     words.every(isAscii) && ownFields(words),
     member(words),
@@ -113,7 +131,11 @@ function sourcesFor(typed: string): Source[] {
  * An SQL condition on the row `booking`: that its number and contact, its member, one of its
  * travellers, or its product or inn holds every word typed. Its cost doesn't grow with the matches.
  */
-export async function bookingMatches(db: Database, typed: string, values: SqlValues): Promise<string> {
+export async function bookingMatches(
+  db: Database,
+  typed: string,
+  values: SqlValues,
+): Promise<string> {
   const sources = sourcesFor(typed);
   if (sources.length === 0) return 'false';
   const asked = new SqlValues();
@@ -123,6 +145,9 @@ export async function bookingMatches(db: Database, typed: string, values: SqlVal
       select id from found limit ${MANY_MATCHES}`),
   );
   return found.length < MANY_MATCHES
-    ? `booking.id = any(${values.add(found.map(({ id }) => id), 'uuid[]')})`
+    ? `booking.id = any(${values.add(
+        found.map(({ id }) => id),
+        'uuid[]',
+      )})`
     : `(${sources.map(({ test }) => test(values)).join(' or ')})`;
 }

@@ -29,8 +29,8 @@ export const BOOKING_WORDS = `translate(' ' || lower(number) || ' ' || coalesce(
 @Index({ name: 'booking_by_member', properties: ['userId', 'createdAt'] })
 @Index({ name: 'booking_newest', properties: ['createdAt', 'id'] })
 @Index({
- name: 'booking_search',
- expression: `create index booking_search on booking using gin (${BOOKING_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
+  name: 'booking_search',
+  expression: `create index booking_search on booking using gin (${BOOKING_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
 })
 @Index({
   name: 'booking_request_key',

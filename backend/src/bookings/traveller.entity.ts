@@ -9,8 +9,7 @@ export const TRAVELLER_WORDS = `(' ' || ticket_name)`;
 @Unique({ name: 'traveller_position', properties: ['bookingId', 'position'] })
 @Index({
   name: 'traveller_name_search',
-  expression:
-    `create index traveller_name_search on traveller using gin (${TRAVELLER_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
+  expression: `create index traveller_name_search on traveller using gin (${TRAVELLER_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
 })
 export class Traveller extends Row {
   @References(() => Booking, { deleteRule: 'cascade' })

@@ -142,7 +142,9 @@ export class ThreadsService {
       idRule,
     ]);
     const read = async (part: InboxPart, limit: number): Promise<InboxRow[]> =>
-      this.db.query<InboxRow>(...(await inboxStatement(this.db, part, cursor, query.q, limit)));
+      this.db.query<InboxRow>(
+        ...(await inboxStatement(this.db, part, cursor, query.q, limit)),
+      );
     const wanted = pageSize(query) + 1;
     const waiting =
       cursor?.[0] === 'answered' ? [] : await read('waiting', wanted);

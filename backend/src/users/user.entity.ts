@@ -23,8 +23,7 @@ export const ACCOUNT_WORDS = `translate(lower(' ' || email
 })
 @Index({
   name: 'account_search',
-  expression:
-    `create index account_search on account using gin (${ACCOUNT_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
+  expression: `create index account_search on account using gin (${ACCOUNT_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
 })
 @Index({
   name: 'account_characters',

@@ -6,12 +6,17 @@ import {
   StopSaleTargetDto,
 } from '@travel-booking/contract';
 import { Access, CurrentActor, type Actor } from '../../common/access';
+import { Attempt, type KeyedAttempt } from '../../common/attempt';
+import { Once } from '../../database/once';
 import { StopSalesService } from './stop-sales.service';
 
 @Controller('staff/stop-sales')
 @Access('agent')
 export class StopSalesController {
-  constructor(private readonly stopSales: StopSalesService) {}
+  constructor(
+    private readonly stopSales: StopSalesService,
+    private readonly once: Once,
+  ) {}
 
   /** The dates on which a product, an inn or a train is off sale. */
   @Get()
@@ -24,8 +29,9 @@ export class StopSalesController {
   @HttpCode(200)
   set(
     @CurrentActor() actor: Actor,
+    @Attempt() attempt: KeyedAttempt | null,
     @Body() sale: StopSaleDto,
   ): Promise<StopSaleResultDto> {
-    return this.stopSales.set(actor, sale);
+    return this.once.run(attempt, () => this.stopSales.set(actor, sale));
   }
 }

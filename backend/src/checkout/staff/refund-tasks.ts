@@ -45,8 +45,7 @@ export class RefundTasks {
     const values = new SqlValues();
     const conditions = [
       `refund.status = ${values.add(query.status ?? 'pending', 'text')}`,
-      query.q &&
-        (await bookingMatches(this.db, query.q, values)),
+      query.q && (await bookingMatches(this.db, query.q, values)),
       after &&
         `(refund.created_at, refund.id) > (${values.add(after[0], 'timestamptz')}, ${values.add(after[1], 'uuid')})`,
     ];

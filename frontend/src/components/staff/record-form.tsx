@@ -45,14 +45,14 @@ export interface RecordFormProps<
   /** A new record starts as a copy of this one, but for the `changes`. */
   copyOf?: {
     id: string | undefined;
-    changes?: (original: Input) => Partial<Input>;
+    changes?: (original: Input, id: string) => Partial<Input>;
   };
   /** The screens that belong to the record, once it is saved. */
   links?: (record: Saved) => (Link | false)[];
   /** Can't be deleted. */
   permanent?: boolean;
   /** Says what else is deleted with it. */
-  deletedWithIt?: (record: Saved) => string | false | Promise<string | false>;
+  deletedWithIt?: (record: Saved) => string | false;
   /** Keeps the screen open after a save, where it would go back. */
   onSaved?: (record: Saved) => void;
   children: (state: RecordFormState<Saved, Input>) => ReactNode;
@@ -65,7 +65,7 @@ function DeleteButton({
   onDeleted,
 }: {
   what: string;
-  alsoDeleted: () => string | false | undefined | Promise<string | false>;
+  alsoDeleted: () => Promise<string | false | undefined>;
   remove: () => Promise<unknown>;
   onDeleted: () => void;
 }): ReactElement {
@@ -166,7 +166,10 @@ function OpenRecordForm<
             {!permanent && (
               <DeleteButton
                 what={title.toLowerCase()}
-                alsoDeleted={() => deletedWithIt?.(record)}
+                alsoDeleted={async () =>
+                  deletedWithIt &&
+                  deletedWithIt(await options.resource.get(record.id))
+                }
                 remove={() => options.resource.remove(record.id)}
                 onDeleted={() => closeDeleted(allowLeaving)}
               />
@@ -207,7 +210,10 @@ export function RecordForm<
     return <OpenRecordForm key={id} {...props} opened={opened.data} />;
   const original = opened.data && formValues(props, opened.data);
   const blank = original
-    ? ({ ...original, ...copyOf?.changes?.(original) } as DefaultValues<Input>)
+    ? ({
+        ...original,
+        ...copyOf?.changes?.(original, loadedId!),
+      } as DefaultValues<Input>)
     : props.blank;
   return <OpenRecordForm key={id} {...props} blank={blank} />;
 }

@@ -34,12 +34,12 @@ interface RecordChoices<Item> {
   describe: (item: Item) => RecordLabel;
   /** Says where to make one when there is nothing to choose. */
   emptyHint?: string;
+  /** Ids that are not offered. */
+  taken?: string[];
 }
 
 interface RecordSheetProps<Item> extends RecordChoices<Item> {
   title: string;
-  /** Ids that are already chosen, and so not offered. */
-  taken?: string[];
   filters?: ReactNode;
   onPick: (item: Item) => void;
   onClear?: () => void;

@@ -34,12 +34,14 @@ export function ListError<Values extends FieldValues>({
 interface RowCardProps {
   title: string;
   onRemove?: () => void;
+  onMoveUp?: () => void;
   children: ReactNode;
 }
 
 export function RowCard({
   title,
   onRemove,
+  onMoveUp,
   children,
 }: RowCardProps): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +53,14 @@ export function RowCard({
             <Text bold>{title}</Text>
           </Column>
           {onRemove && (
-            <Row style={{ margin: -10 }}>
+            <Row gap="none" style={{ margin: -10 }}>
+              {onMoveUp && (
+                <IconButton
+                  icon="arrow-up"
+                  label={t('staff.form.moveRowUp', { title })}
+                  onPress={onMoveUp}
+                />
+              )}
               <IconButton
                 icon="close"
                 label={t('staff.form.removeRow', { title })}
@@ -75,6 +84,8 @@ interface RepeatingRowsProps<
   /** Given the row's number, from 1. */
   rowTitle: (position: number) => string;
   addLabel: string;
+  /** For rows whose order matters. */
+  movable?: boolean;
   newRow: () => Partial<FieldArray<Values, Name>>;
   children: (index: number) => ReactNode;
 }
@@ -88,10 +99,11 @@ export function RepeatingRows<
   name,
   rowTitle,
   addLabel,
+  movable,
   newRow,
   children,
 }: RepeatingRowsProps<Values, Name>): ReactElement {
-  const { fields, append, remove } = useFieldArray({ control, name });
+  const { fields, append, remove, swap } = useFieldArray({ control, name });
   return (
     <Column>
       {fields.map((field, index) => (
@@ -99,6 +111,9 @@ export function RepeatingRows<
           key={field.id}
           title={rowTitle(index + 1)}
           onRemove={() => remove(index)}
+          onMoveUp={
+            movable && index > 0 ? () => swap(index, index - 1) : undefined
+          }
         >
           {children(index)}
         </RowCard>

@@ -27,6 +27,14 @@ export interface CatalogLabels {
   departure: (departure: StaffDepartureDto) => Label;
 }
 
+/** Adds a record's short code, where staff look it up. */
+export function withCode(
+  { title, subtitle }: Label,
+  { code }: { code: string },
+): Label {
+  return { title, subtitle: `${code} · ${subtitle}` };
+}
+
 /** How each kind of record reads in the console's lists and pickers. */
 export function useCatalogLabels(): CatalogLabels {
   const { t } = useTranslation();

@@ -80,6 +80,7 @@ export const staff = {
           'What you changed since is not saved yet. Save again to put it on the same record.',
       },
     },
+    moveRowUp: 'Move {{title}} up',
   },
   field: {
     name: 'Name',
@@ -89,9 +90,11 @@ export const staff = {
     pictureId: 'Picture',
     hasAllotment: 'Limited by an allotment',
     hasAllotmentHint:
-      'Travellers who switch to this draw on a block that you set by date. A date with no block is sold out.',
+      'Everyone who takes this, in any product, draws on a block that you set by date. A date with no block is sold out.',
     day: 'Day of the trip',
     destinationId: 'Destination',
+    code: 'Short code',
+    codeHint: 'Left blank, one is given.',
   },
   area: {
     heading: 'Departure area',
@@ -134,6 +137,13 @@ export const staff = {
     checkOutTime: 'Check-out',
     facilities: 'Facilities',
     list: 'Hotels and inns',
+    access: 'Access',
+    accessHint: 'Such as “3 min on foot from Kyoto station”',
+    paidOnSpot: 'Paid on the spot',
+    paidOnSpotHint:
+      'Bath tax, lodging tax or an infant’s fee. It is shown beside the price, and is not part of it.',
+    pictureId: 'Cover',
+    gallery: 'Gallery',
   },
   roomPlan: {
     heading: 'Room plan',
@@ -146,7 +156,11 @@ export const staff = {
     sleeps: 'People per room',
     sleepsHint: 'A larger party takes more rooms.',
     sleepsCount: 'sleeps {{people}}',
-    search: 'Search by name',
+    search: 'Search by name or code',
+    sameRoomAsId: 'Same rooms as',
+    sameRoomAsIdHint:
+      'For the same kind of room with other meals. Both plans then draw on one allotment.',
+    otherMeals: 'Same room, other meals',
   },
   leg: {
     heading: 'Train or flight',
@@ -187,6 +201,17 @@ export const staff = {
     list: 'Trains and flights',
     wayBack: 'Add the way back',
     takes: 'The journey takes {{time}}.',
+    runs: 'When it runs',
+    runsHint:
+      'For a new timetable, end this one the day before, and start a duplicate on the day.',
+    firstDate: 'Runs from',
+    firstDateHint: 'Blank for no limit',
+    lastDate: 'Runs until',
+    lastDateHint: 'Blank for no limit',
+    weekdays: 'Runs on',
+    runsFrom: 'From {{date}}',
+    runsUntil: 'Until {{date}}',
+    someDays: 'Not every day',
   },
   allotment: {
     title: {
@@ -199,7 +224,9 @@ export const staff = {
     },
     badge: 'Allotment',
     none: 'Nothing set for these dates',
-    noneHint: 'Until you set up dates, nobody can switch to this.',
+    noneHint: 'Until you set up dates, this is sold out.',
+    shared: 'Shared allotment',
+    goesToo: 'Its allotment is deleted too, for every date.',
   },
   stock: {
     left: '{{left}} of {{total}} left',
@@ -234,7 +261,7 @@ export const staff = {
   product: {
     heading: 'Product',
     add: 'New product',
-    search: 'Search by title',
+    search: 'Search by title or code',
     none: 'No products here yet',
     noneHint:
       'First add a destination, a departure area, a hotel and its trains or flights; a product puts them together.',
@@ -265,7 +292,7 @@ export const staff = {
       flight: 'Flights',
     },
     choicesHint:
-      'One each way is in the price. Travellers may switch to the others.',
+      'One each way is in the price. Travellers may switch to the others, and a return may leave from another station or airport.',
     outbound: 'Outbound',
     return: 'Return',
     addLeg: {
@@ -297,6 +324,11 @@ export const staff = {
       'Its {{count}} departure is deleted too, with its prices and seats.',
     departuresGoToo_other:
       'Its {{count}} departures are deleted too, with their prices and seats.',
+    moveFirst: 'Move to the front',
+    showAllLegs: 'Show all {{total}}',
+    returnWithinDays: 'Days by which the return may be put off',
+    returnWithinDaysHint:
+      'Up to 7, with no hotel for those nights. 0 for none.',
   },
   outline: {
     heading: 'Day by day',
@@ -318,7 +350,7 @@ export const staff = {
     },
   },
   terms: {
-    heading: 'Cancellation and terms',
+    heading: 'Cancellation',
     ownHint: 'This type has no standard fees, so it needs its own.',
     standardHint: {
       domestic: 'With no fees here, the standard domestic schedule applies.',
@@ -332,11 +364,39 @@ export const staff = {
     peakPercent: 'In peak season (%)',
     peakPercentHint: 'Blank if the same',
     cancellationTerms: 'Conditions',
-    ageBands: 'Children and infants',
+    ageBands: 'Note on children and infants',
+    young: 'Children and infants',
+    youngHint:
+      'An infant takes no seat or bed and pays you nothing. Check the carrier’s limits.',
+    infantsPerAdult: 'Infants for each adult',
+    infantsPerAdultHint: '0 takes no infants',
+    infantAgeLimit: 'Infants are under (age)',
+    infantAgeLimitHint: 'On the departure date',
+    ticketDelivery: 'How tickets come',
+    deliveries: {
+      app: 'In the app',
+      post: 'By post',
+      store: 'At a store',
+      station: 'At the station or airport',
+    },
+    ticketDaysBefore: 'Days before departure, at the latest',
+    ticketDaysBeforeHint: 'Blank promises no day.',
+    statement: 'Statement of terms',
+    statementHint:
+      'Transport, the room and meals are stated from each booking.',
+    priceIncludes: 'The price also includes',
+    priceExcludes: 'The price leaves out',
+    minimumParty: 'Fewest people for a departure to go ahead',
+    escort: 'Escort',
+    escorts: {
+      none: 'None',
+      local_guide: 'A local guide',
+      escorted: 'An escort throughout',
+    },
   },
   booking: {
     title: 'Booking {{number}}',
-    search: 'Number, e-mail or name',
+    search: 'Number, name, e-mail, phone or trip',
     none: 'No bookings here',
     noneHint:
       'Bookings made in the app appear here, with those that you record.',
@@ -358,6 +418,7 @@ export const staff = {
       elsewhere: 'Taken in a store or on the website',
     },
     refund: 'Refund owed',
+    paidAndReturned: 'Paid, {{amount}} returned',
   },
   newBooking: {
     title: 'Record a booking',
@@ -441,6 +502,8 @@ export const staff = {
     yes: 'Yes, it has',
     nextAttempt: 'next try {{when}}',
     stillStuck: 'The payment service still hasn’t made it. We’ll keep trying.',
+    alreadyMade: 'Booking {{number}}: {{amount}} had already been refunded',
+    alreadyMadeBy: '{{who}} recorded it on {{when}}. Don’t hand it back again.',
   },
   coupon: {
     list: 'Coupons',
@@ -459,6 +522,7 @@ export const staff = {
     validTo: 'Valid to',
     period: '{{from}} – {{to}}',
     validToHint: 'Both days count, by the destination’s calendar.',
+    codeHint: 'What the traveller shows or types.',
   },
   errors: {
     in_use:
@@ -466,6 +530,12 @@ export const staff = {
     already_exists: 'A record like this has just been saved. Check the list.',
     first_went_through:
       'Your earlier try went through, as it was then. What you changed since has not been sent: check the result before trying again.',
+    already_cancelled:
+      'This booking is already cancelled. These are the figures that stand.',
+    booking_changed:
+      'Nothing was done: the booking has changed since you opened this. Check it as it is now.',
+    fee_changed:
+      'Nothing was done: the fee has changed since you opened this. Check it as it is now.',
   },
   problems: {
     coupon_period: 'Choose a day on or after the first valid day.',
@@ -498,5 +568,75 @@ export const staff = {
     range_too_long: 'Set up at most {{limit}} days at a time.',
     no_dates: 'None of these days falls between the two dates.',
     changed_by_other: 'They changed this too. Saving again keeps your value.',
+    short_code:
+      'Start with a letter, and use up to 16 letters, digits and hyphens.',
+    boards_after_alighting:
+      'Stops for getting on come before those for getting off.',
+    stop_out_of_order:
+      'Enter a time after the stop before, and before the arrival.',
+    code_taken: 'Another record has this code.',
+    shared_by_others:
+      'Other plans share this one’s rooms, so it can’t share another’s.',
+    fixed_by_bookings:
+      'Bookings draw on the shared allotment, so this can’t change.',
+    wrong_way:
+      'This runs the wrong way. An outbound one goes to the destination, and a return comes back from it.',
+  },
+  trainStop: {
+    heading: 'Stops on the way',
+    hint: 'Only those where your travellers may get on or off, in the order of the journey.',
+    row: 'Stop {{position}}',
+    add: 'Add a stop',
+    name: 'Station',
+    time: 'Time',
+    use: 'Travellers may',
+    uses: { board: 'Get on', alight: 'Get off' },
+  },
+  guests: {
+    heading: 'Amounts by guests in a room',
+    hint: 'For each guest, for the whole stay: more for one alone, or with a minus sign less for four. A number that isn’t listed adds nothing.',
+    row: 'Amount {{position}}',
+    add: 'Add an amount',
+    guests: 'Guests in the room',
+    perAdult: 'Each adult (¥)',
+    perChild: 'Each child (¥)',
+  },
+  reprice: {
+    title: 'Change prices',
+    hint: 'A blank price stays as it is. Seats, stopped dates and existing bookings are not touched, and no dates are added.',
+    done_one: '{{count}} departure repriced',
+    done_other: '{{count}} departures repriced',
+  },
+  stop: {
+    title: 'Stop or resume sales',
+    action: 'On these dates',
+    badge: 'Sales stopped',
+    now: 'Stopped now',
+    none: 'No dates are stopped.',
+    hint: {
+      product:
+        'The dates are departure dates. Seats, prices and existing bookings stay as they are.',
+      accommodation:
+        'The dates are nights at the inn, in every product. Allotments and existing bookings stay as they are.',
+      leg: 'The dates are those on which it leaves, in every product. Allotments and existing bookings stay as they are.',
+    },
+    stop: {
+      label: 'Stop sales',
+      save_one: 'Stop {{count}} date',
+      save_other: 'Stop {{count}} dates',
+      done_one: '{{count}} date taken off sale',
+      done_other: '{{count}} dates taken off sale',
+    },
+    resume: {
+      label: 'Resume sales',
+      save_one: 'Resume {{count}} date',
+      save_other: 'Resume {{count}} dates',
+      done_one: '{{count}} stop lifted',
+      done_other: '{{count}} stops lifted',
+    },
+  },
+  waiver: {
+    amount: 'Amount to waive (¥)',
+    upTo: 'Enter an amount up to {{amount}}.',
   },
 };

@@ -64,6 +64,7 @@ export const staff: typeof english = {
           'その後の変更はまだ保存されていません。もう一度保存すると、同じデータに反映します。',
       },
     },
+    moveRowUp: '{{title}}を上へ',
   },
   field: {
     name: '名称',
@@ -73,9 +74,11 @@ export const staff: typeof english = {
     pictureId: '写真',
     hasAllotment: '在庫を管理する',
     hasAllotmentHint:
-      'この便・プランへの変更を、日付ごとの在庫の範囲で受け付けます。在庫を設定していない日は売り切れになります。',
+      'どの商品での予約も、日付ごとの在庫から引き当てます。在庫を設定していない日は売り切れになります。',
     day: '何日目',
     destinationId: '目的地',
+    code: '管理コード',
+    codeHint: '空欄なら自動で付けます。',
   },
   area: {
     heading: '出発地',
@@ -118,6 +121,13 @@ export const staff: typeof english = {
     checkOutTime: 'チェックアウト',
     facilities: '設備・サービス',
     list: 'ホテル・旅館',
+    access: 'アクセス',
+    accessHint: '例：京都駅から徒歩3分',
+    paidOnSpot: '現地でのお支払い',
+    paidOnSpotHint:
+      '入湯税・宿泊税・幼児の施設使用料など。旅行代金には含めず、料金の横に表示します。',
+    pictureId: 'メイン写真',
+    gallery: 'ギャラリー',
   },
   roomPlan: {
     heading: '宿泊プラン',
@@ -129,7 +139,11 @@ export const staff: typeof english = {
     sleeps: '1室の定員',
     sleepsHint: '定員を超える人数には複数の客室を割り当てます。',
     sleepsCount: '定員{{people}}名',
-    search: '名前で検索',
+    search: '名前・コードで検索',
+    sameRoomAsId: '同じ客室のプラン',
+    sameRoomAsIdHint:
+      '食事だけが異なる場合に選びます。客室の在庫を共有します。',
+    otherMeals: '食事違いのプランを作成',
   },
   leg: {
     heading: '列車・航空便',
@@ -169,6 +183,17 @@ export const staff: typeof english = {
     list: '列車・航空便',
     wayBack: '逆方向の便を作成',
     takes: '所要時間は{{time}}です。',
+    runs: '運転日',
+    runsHint:
+      'ダイヤ改正では、この便を前日で終了し、複製した便を改正日から開始します。',
+    firstDate: '運転開始日',
+    firstDateHint: '空欄なら期限なし',
+    lastDate: '運転終了日',
+    lastDateHint: '空欄なら期限なし',
+    weekdays: '運転する曜日',
+    runsFrom: '{{date}}から',
+    runsUntil: '{{date}}まで',
+    someDays: '曜日限定',
   },
   allotment: {
     title: {
@@ -181,7 +206,9 @@ export const staff: typeof english = {
     },
     badge: '在庫管理あり',
     none: 'この期間の在庫がありません',
-    noneHint: '在庫を設定するまで、お客様は選択できません。',
+    noneHint: '在庫を設定するまでは売り切れになります。',
+    shared: '在庫を共有',
+    goesToo: 'すべての日付の在庫も削除されます。',
   },
   stock: {
     left: '残り{{left}}／{{total}}',
@@ -216,7 +243,7 @@ export const staff: typeof english = {
   product: {
     heading: '商品',
     add: '商品を追加',
-    search: '商品名で検索',
+    search: '商品名・コードで検索',
     none: '商品がありません',
     noneHint:
       '目的地・出発地・宿・列車や航空便を登録してから、組み合わせて商品にします。',
@@ -247,7 +274,7 @@ export const staff: typeof english = {
       flight: '航空便',
     },
     choicesHint:
-      '往路・復路それぞれ1便を基本料金に含めます。お客様はほかの便にも変更できます。',
+      '往路・復路それぞれ1便を基本料金に含めます。お客様はほかの便にも変更できます。復路には別の駅・空港からの便も追加できます。',
     outbound: '往路',
     return: '復路',
     addLeg: {
@@ -279,6 +306,11 @@ export const staff: typeof english = {
     departuresGoToo_one: '出発日{{count}}件も、料金・販売枠ごと削除されます。',
     departuresGoToo_other:
       '出発日{{count}}件も、料金・販売枠ごと削除されます。',
+    moveFirst: '先頭にする',
+    showAllLegs: '{{total}}便すべてを表示',
+    returnWithinDays: '帰着を延長できる日数',
+    returnWithinDaysHint:
+      '最大7日。延長した日の宿泊は含みません。延長不可は0。',
   },
   outline: {
     heading: '行程',
@@ -300,7 +332,7 @@ export const staff: typeof english = {
     },
   },
   terms: {
-    heading: '取消料と条件',
+    heading: '取消料',
     ownHint: 'このタイプには標準の取消料がないため、設定が必要です。',
     standardHint: {
       domestic: '設定しない場合は、国内旅行の標準の取消料を適用します。',
@@ -314,11 +346,38 @@ export const staff: typeof english = {
     peakPercent: 'ピーク時（%）',
     peakPercentHint: '同じ場合は空欄',
     cancellationTerms: '条件の説明',
-    ageBands: '子ども・幼児の扱い',
+    ageBands: '子ども・幼児についての説明',
+    young: '子ども・幼児',
+    youngHint:
+      '幼児は座席・寝具なしで無料です。鉄道・航空会社の条件をご確認ください。',
+    infantsPerAdult: '大人1名あたりの幼児数',
+    infantsPerAdultHint: '0は幼児の受付なし',
+    infantAgeLimit: '幼児の年齢（歳未満）',
+    infantAgeLimitHint: '出発日の年齢',
+    ticketDelivery: 'お渡し方法',
+    deliveries: {
+      app: 'アプリ',
+      post: '郵送',
+      store: '店舗',
+      station: '駅・空港',
+    },
+    ticketDaysBefore: 'お渡し期限（出発の何日前）',
+    ticketDaysBeforeHint: '空欄なら期限を案内しません。',
+    statement: '取引条件説明書面',
+    statementHint: '交通・宿泊・食事は予約内容から自動で記載されます。',
+    priceIncludes: 'そのほか旅行代金に含まれるもの',
+    priceExcludes: '旅行代金に含まれないもの',
+    minimumParty: '最少催行人員',
+    escort: '添乗員',
+    escorts: {
+      none: '同行しない',
+      local_guide: '現地係員が案内',
+      escorted: '同行する',
+    },
   },
   booking: {
     title: '予約 {{number}}',
-    search: '予約番号・メール・氏名',
+    search: '予約番号・氏名・メール・電話・商品名',
     none: '予約がありません',
     noneHint: 'アプリでの予約と、ここで登録した予約が表示されます。',
     member: '会員',
@@ -339,6 +398,7 @@ export const staff: typeof english = {
       elsewhere: '店舗・ウェブサイトで受領',
     },
     refund: '返金の手続き',
+    paidAndReturned: '支払い済み（うち{{amount}}を返金）',
   },
   newBooking: {
     title: '予約を登録',
@@ -421,6 +481,9 @@ export const staff: typeof english = {
     yes: '返金しました',
     nextAttempt: '次回 {{when}}',
     stillStuck: '返金できませんでした。自動で再試行を続けます。',
+    alreadyMade: '予約{{number}}の{{amount}}はすでに返金済みです',
+    alreadyMadeBy:
+      '{{when}}に {{who}} が記録しました。二重に返金しないでください。',
   },
   coupon: {
     list: 'クーポン',
@@ -438,6 +501,7 @@ export const staff: typeof english = {
     validTo: '終了日',
     period: '{{from}}〜{{to}}',
     validToHint: '開始日と終了日を含みます（現地の日付）。',
+    codeHint: 'お客様が提示・入力するコードです。',
   },
   errors: {
     in_use: '予約やほかのデータで使われているため、削除できません。',
@@ -445,6 +509,12 @@ export const staff: typeof english = {
       '同じ内容がたった今保存されました。一覧を確認してください。',
     first_went_through:
       '先ほどの操作は、その時点の内容で完了していました。その後の変更は反映されていません。結果を確認してから、もう一度お試しください。',
+    already_cancelled:
+      'この予約はすでに取り消されています。確定した金額は次のとおりです。',
+    booking_changed:
+      '予約の内容が変わったため、実行していません。最新の内容をご確認ください。',
+    fee_changed:
+      '取消料が変わったため、実行していません。最新の金額をご確認ください。',
   },
   problems: {
     coupon_period: '開始日以降の日付を選んでください。',
@@ -477,5 +547,70 @@ export const staff: typeof english = {
     no_dates: '期間内に該当する曜日がありません。',
     changed_by_other:
       'ほかの担当者も変更した項目です。保存すると、この内容で上書きします。',
+    short_code: '英字で始まる16文字以内の英数字・ハイフンで入力してください。',
+    boards_after_alighting: '乗車駅は降車駅より前に並べてください。',
+    stop_out_of_order: '前の駅より後、到着より前の時刻を入力してください。',
+    code_taken: 'このコードはすでに使われています。',
+    shared_by_others:
+      'ほかのプランがこの客室の在庫を共有しているため、変更できません。',
+    fixed_by_bookings: '共有の在庫を使った予約があるため、変更できません。',
+    wrong_way:
+      '方向が逆です。往路には目的地へ向かう便、復路には目的地から戻る便を選んでください。',
+  },
+  trainStop: {
+    heading: '途中の停車駅',
+    hint: 'お客様が乗り降りできる駅を、停車する順に入力します。',
+    row: '停車駅{{position}}',
+    add: '停車駅を追加',
+    name: '駅名',
+    time: '時刻',
+    use: '扱い',
+    uses: { board: '乗車駅', alight: '降車駅' },
+  },
+  guests: {
+    heading: '1室の人数による差額',
+    hint: '1名あたり・全泊分の差額です。割引はマイナスで入力します。設定のない人数は差額なしになります。',
+    row: '差額{{position}}',
+    add: '差額を追加',
+    guests: '1室の人数',
+    perAdult: '大人1名（円）',
+    perChild: '子ども1名（円）',
+  },
+  reprice: {
+    title: '料金を変更',
+    hint: '空欄の料金は変更しません。販売枠・売止め・既存の予約はそのままで、出発日も追加しません。',
+    done_one: '{{count}}日分の料金を変更しました',
+    done_other: '{{count}}日分の料金を変更しました',
+  },
+  stop: {
+    title: '売止め・販売再開',
+    action: '操作',
+    badge: '売止め',
+    now: '売止め中の日',
+    none: '売止め中の日はありません。',
+    hint: {
+      product: '出発日で指定します。販売枠・料金・既存の予約はそのままです。',
+      accommodation:
+        '宿泊日で指定し、すべての商品に適用します。在庫と既存の予約はそのままです。',
+      leg: '乗車日・搭乗日で指定し、すべての商品に適用します。在庫と既存の予約はそのままです。',
+    },
+    stop: {
+      label: '売止めにする',
+      save_one: '{{count}}日分を売止め',
+      save_other: '{{count}}日分を売止め',
+      done_one: '{{count}}日分を売止めにしました',
+      done_other: '{{count}}日分を売止めにしました',
+    },
+    resume: {
+      label: '販売を再開する',
+      save_one: '{{count}}日分を再開',
+      save_other: '{{count}}日分を再開',
+      done_one: '{{count}}日分の売止めを解除しました',
+      done_other: '{{count}}日分の売止めを解除しました',
+    },
+  },
+  waiver: {
+    amount: '免除する金額（円）',
+    upTo: '{{amount}}以下の金額を入力してください。',
   },
 };

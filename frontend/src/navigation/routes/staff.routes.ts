@@ -17,6 +17,10 @@ export type StaffParams = {
   StaffDepartures: { productId: string };
   StaffDeparture: { productId: string; id: string };
   StaffDepartureRange: { productId: string };
+  StaffReprice: { productId: string };
+  StaffProductStop: { productId: string };
+  StaffAccommodationStop: { accommodationId: string };
+  StaffLegStop: { legId: string };
   StaffLegs: undefined;
   StaffLeg: CatalogFormParams;
   StaffAccommodations: undefined;
@@ -67,6 +71,16 @@ export const staffArea: Area<StaffParams> = {
       'staff/products/:productId/dates',
       'DepartureRangeScreen',
     ),
+    StaffReprice: route('staff/products/:productId/prices', 'RepriceScreen'),
+    StaffProductStop: route(
+      'staff/products/:productId/stop-sales',
+      'StopSaleScreen',
+    ),
+    StaffAccommodationStop: route(
+      'staff/accommodations/:accommodationId/stop-sales',
+      'StopSaleScreen',
+    ),
+    StaffLegStop: route('staff/legs/:legId/stop-sales', 'StopSaleScreen'),
     StaffLegs: route('staff/legs', 'LegsScreen'),
     StaffLeg: route('staff/legs/:id', 'LegScreen'),
     StaffAccommodations: route('staff/accommodations', 'AccommodationsScreen'),

@@ -13,10 +13,11 @@ import {
 import {
   CatalogForm,
   CatalogList,
+  GalleryField,
   PictureIdField,
   TicksField,
 } from '../../components/staff/catalog';
-import { TextField } from '../../components/ui';
+import { Section, TextField } from '../../components/ui';
 import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
 import { staffAccommodations } from '../../services/staff/staff-catalog-service';
 
@@ -51,6 +52,8 @@ function Fields({ form }: FieldsProps<AccommodationInputDto>): ReactElement {
     <>
       <BilingualField {...field('name')} />
       <BilingualField {...field('address')} long />
+      <BilingualField {...field('access')} long />
+      <BilingualField {...field('description')} multiline />
       <TextField {...field('phone')} inputMode="tel" />
       <FieldRow narrow>
         <TimeField {...field('checkInTime')} />
@@ -63,7 +66,15 @@ function Fields({ form }: FieldsProps<AccommodationInputDto>): ReactElement {
           label: t(`search.facility.${value}`),
         }))}
       />
+      <BilingualField {...field('paidOnSpot')} multiline />
       <PictureIdField {...field('pictureId')} />
+      <Section title={t('staff.accommodation.gallery')}>
+        <GalleryField
+          control={form.control}
+          name="pictureIds"
+          hasCover={false}
+        />
+      </Section>
     </>
   );
 }
@@ -82,6 +93,12 @@ export function AccommodationScreen(): ReactElement {
           label: t('staff.roomPlan.list'),
           icon: 'bed-king-outline',
           onPress: () => navigate('StaffRoomPlans', { accommodationId }),
+        },
+        {
+          label: t('staff.stop.title'),
+          icon: 'pause-circle-outline',
+          onPress: () =>
+            navigate('StaffAccommodationStop', { accommodationId }),
         },
       ]}
     >

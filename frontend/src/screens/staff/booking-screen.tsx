@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { StaffBookingDto } from '@travel-booking/contract';
+import {
+  isErasedAddress,
+  type StaffBookingDto,
+} from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingSummary } from '../../components/booking/booking-summary';
@@ -24,7 +27,7 @@ import { useStaffRecord } from '../../hooks/staff/use-staff-records';
 import { staffBookings } from '../../services/staff/staff-bookings-service';
 
 function BookingLinks({
-  booking: { id: bookingId, number, status, refunds },
+  booking: { id: bookingId, number, status, refunds, member },
 }: {
   booking: StaffBookingDto;
 }): ReactElement {
@@ -54,7 +57,7 @@ function BookingLinks({
           icon: 'message-text-outline',
           onPress: () => navigate('StaffThread', { bookingId }),
         },
-        {
+        !isErasedAddress(member.email) && {
           label: t('staff.menu.StaffNotice.title'),
           icon: 'bullhorn-outline',
           onPress: () => navigate('StaffNotice', { bookingNumber: number }),
@@ -98,10 +101,7 @@ function BookingDetail({
         )}
       </Column>
       {cancelling && (
-        <CancelSheet
-          bookingId={booking.id}
-          onClose={() => setCancelling(false)}
-        />
+        <CancelSheet booking={booking} onClose={() => setCancelling(false)} />
       )}
     </>
   );

@@ -9,16 +9,21 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow, NumberField, useLabelled } from '../../components/staff';
 import {
+  BLANK_RANGE,
+  RangeForm,
   seatCounts,
   type Stock,
   StockDayForm,
   StockList,
   StockRangeForm,
 } from '../../components/staff/stock';
+import { Text } from '../../components/ui';
 import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
+import { useDtoForm } from '../../hooks/use-dto-form';
 import { useParams } from '../../hooks/use-navigation';
 import { useStaffRecord } from '../../hooks/staff/use-staff-records';
 import {
+  saveRange,
   staffDepartures,
   staffProductTitles,
 } from '../../services/staff/staff-catalog-service';
@@ -70,6 +75,18 @@ function useDepartures(): Stock<StaffDepartureDto, Sale> {
     ),
     countsOf: seatCounts,
     subtitleOf: (departure) => labels.departure(departure).subtitle,
+    rangeLinks: [
+      {
+        label: t('staff.reprice.title'),
+        icon: 'currency-jpy',
+        onPress: () => navigate('StaffReprice', { productId }),
+      },
+      {
+        label: t('staff.stop.title'),
+        icon: 'pause-circle-outline',
+        onPress: () => navigate('StaffProductStop', { productId }),
+      },
+    ],
     linksOf: ({ id: departureId }) => [
       {
         label: t('staff.departure.bookings'),
@@ -92,4 +109,36 @@ export function DepartureScreen(): ReactElement {
 
 export function DepartureRangeScreen(): ReactElement {
   return <StockRangeForm stock={useDepartures()} />;
+}
+
+export function RepriceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { ownerField, ownerName } = useDepartures();
+  const dtoForm = useDtoForm(DepartureRangeDto, {
+    ...ownerField,
+    ...BLANK_RANGE,
+    overwrite: true,
+  });
+  const field = useLabelled(dtoForm.control, 'departure');
+  return (
+    <RangeForm
+      title={t('staff.reprice.title')}
+      subtitle={ownerName}
+      dtoForm={dtoForm}
+      send={async (range, headers) =>
+        t('staff.reprice.done', {
+          count: (await saveRange(staffDepartures, range, headers)).updated,
+        })
+      }
+      submitLabel={() => t('staff.reprice.title')}
+    >
+      <FieldRow narrow>
+        <NumberField {...field('pricePerAdult')} />
+        <NumberField {...field('pricePerChild')} />
+      </FieldRow>
+      <Text variant="small" color="secondaryText">
+        {t('staff.reprice.hint')}
+      </Text>
+    </RangeForm>
+  );
 }

@@ -16,4 +16,5 @@ export * from './product-screens';
 export * from './refunds-screen';
 export * from './room-plan-screens';
 export * from './staff-menu-screen';
+export * from './stop-sale-screen';
 export * from '../ticketing';

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { LEG_MODES, LegInputDto, type LegMode } from '@travel-booking/contract';
+import {
+  LEG_MODES,
+  LegInputDto,
+  type LegMode,
+  EVERY_WEEKDAY,
+} from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KIND_ICONS } from '../../components/search/catalog-icons';
@@ -11,14 +16,43 @@ import {
   useAllotmentLink,
 } from '../../components/staff/catalog';
 import { LegFields } from '../../components/staff/catalog/leg-fields';
-import { Icon } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
+import { Badge, Icon, Row } from '../../components/ui';
+import {
+  useCatalogLabels,
+  withCode,
+} from '../../hooks/staff/use-catalog-labels';
+import { useFormat } from '../../hooks/use-format';
 import { staffLegs } from '../../services/staff/staff-catalog-service';
 import {
   BLANK_LEG,
   theWayBack,
   withoutUnusedFields,
 } from '../../utils/staff/leg-input';
+
+/** Tells apart the same service before and after a timetable revision. */
+function LegBadges({ leg }: { leg: LegInputDto }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { firstDate, lastDate, weekdays, hasAllotment } = leg;
+  return (
+    <Row wrap gap="xs">
+      {firstDate && (
+        <Badge
+          label={t('staff.leg.runsFrom', { date: format.fullDate(firstDate) })}
+        />
+      )}
+      {lastDate && (
+        <Badge
+          label={t('staff.leg.runsUntil', { date: format.fullDate(lastDate) })}
+        />
+      )}
+      {weekdays.length < EVERY_WEEKDAY.length && (
+        <Badge label={t('staff.leg.someDays')} />
+      )}
+      {hasAllotment && <AllotmentBadge />}
+    </Row>
+  );
+}
 
 export function LegsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -42,9 +76,9 @@ export function LegsScreen(): ReactElement {
       }
       onShowAll={mode && (() => setMode(undefined))}
       rowOf={(leg) => ({
-        ...labels.leg(leg),
+        ...withCode(labels.leg(leg), leg),
         leading: <Icon name={KIND_ICONS[leg.mode]} color="secondaryText" />,
-        badges: leg.hasAllotment && <AllotmentBadge />,
+        trailing: <LegBadges leg={leg} />,
       })}
       onOpen={(id) => navigate('StaffLeg', { id })}
     />
@@ -54,6 +88,7 @@ export function LegsScreen(): ReactElement {
 export function LegScreen(): ReactElement {
   const { t } = useTranslation();
   const labels = useCatalogLabels();
+  const { navigate } = useNavigation();
   const allotmentLink = useAllotmentLink('leg');
   return (
     <CatalogForm
@@ -63,9 +98,21 @@ export function LegScreen(): ReactElement {
       dto={LegInputDto}
       blank={BLANK_LEG}
       tidy={withoutUnusedFields}
-      links={(leg) => [allotmentLink(leg)]}
+      links={(leg) => [
+        allotmentLink(leg),
+        {
+          label: t('staff.stop.title'),
+          icon: 'pause-circle-outline',
+          onPress: () => navigate('StaffLegStop', { legId: leg.id }),
+        },
+      ]}
+      deletedWithIt={(leg) => leg.hasAllotment && t('staff.allotment.goesToo')}
       copies={{
-        same: { label: t('staff.form.copy'), icon: 'content-copy' },
+        same: {
+          label: t('staff.form.copy'),
+          icon: 'content-copy',
+          changes: () => ({ code: null }),
+        },
         back: {
           label: t('staff.leg.wayBack'),
           icon: 'swap-horizontal',

@@ -67,9 +67,9 @@ export function ProductsScreen(): ReactElement {
         const { title, subtitle } = labels.product(product);
         return {
           title,
-          subtitle: `${localized(product.destination, 'name', locale)} · ${subtitle}`,
+          subtitle: `${product.code} · ${localized(product.destination, 'name', locale)} · ${subtitle}`,
           leading: <Thumbnail picture={product.pictureId} />,
-          badges: <SaleBadge product={product} />,
+          trailing: <SaleBadge product={product} />,
         };
       }}
       onOpen={(id) => navigate('StaffProduct', { id })}
@@ -100,11 +100,14 @@ export function ProductScreen(): ReactElement {
           onPress: () => navigate('Product', { productId }),
         },
       ]}
+      deletedWithIt={({ departureCount: count }) =>
+        count > 0 && t('staff.product.departuresGoToo', { count })
+      }
       copies={{
         same: {
           label: t('staff.form.copy'),
           icon: 'content-copy',
-          changes: () => ({ published: false }),
+          changes: () => ({ published: false, code: null }),
         },
       }}
     >

@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { RecordList } from '../../components/staff';
 import {
   Badge,
+  Banner,
   Button,
   Card,
   ChipGroup,
@@ -22,7 +23,12 @@ import {
 } from '../../components/ui';
 import { useFormat } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
-import { refreshAfterStaffWrite } from '../../hooks/staff/use-staff-records';
+import { useMemberAddress } from '../../hooks/staff/use-member-address';
+import {
+  refreshAfterStaffWrite,
+  useStaffList,
+} from '../../hooks/staff/use-staff-records';
+import { hasErrorCode } from '../../services/request-error';
 import {
   settleRefund,
   staffRefunds,
@@ -30,12 +36,23 @@ import {
 import { showToast } from '../../stores/toast.store';
 import { spacing } from '../../styles';
 
-function SettleButton({ refund }: { refund: StaffRefundDto }): ReactElement {
+interface RefundProps {
+  refund: StaffRefundDto;
+  /** A colleague had made it while this list still showed it as owed. */
+  onAlreadyMade: (refund: StaffRefundDto) => void;
+}
+
+function SettleButton({ refund, onAlreadyMade }: RefundProps): ReactElement {
   const { t } = useTranslation();
   const amount = useFormat().yen(refund.amountYen);
   const { method } = refund;
   const settle = useMutation({
     mutationFn: () => settleRefund(refund),
+    onError: (failure) => {
+      if (!hasErrorCode(failure, 'refund_already_made')) return;
+      onAlreadyMade(refund);
+      refreshAfterStaffWrite();
+    },
     onSuccess: ({ status }) => {
       showToast(
         status === 'pending'
@@ -69,7 +86,7 @@ function SettleButton({ refund }: { refund: StaffRefundDto }): ReactElement {
   );
 }
 
-function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
+function RefundCard({ refund, onAlreadyMade }: RefundProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -81,6 +98,7 @@ function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
     completedAt,
     completedBy,
   } = refund;
+  const address = useMemberAddress(refund.memberEmail);
   const booking = t('staff.booking.title', { number: refund.bookingNumber });
   const progress = completedAt
     ? [
@@ -107,7 +125,7 @@ function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
             label={t(`staff.refund.method.${method}`)}
           />
         </Row>
-        <Text>{`${refund.memberEmail} · ${t(`staff.refund.reason.${refund.reason}`)}`}</Text>
+        <Text>{`${address} · ${t(`staff.refund.reason.${refund.reason}`)}`}</Text>
         <Text variant="small" color="secondaryText">
           {progress.filter(Boolean).join(' · ')}
         </Text>
@@ -118,16 +136,50 @@ function RefundCard({ refund }: { refund: StaffRefundDto }): ReactElement {
             label={booking}
             onPress={() => navigation.navigate('StaffBooking', { bookingId })}
           />
-          {!completedAt && <SettleButton key={refund.id} refund={refund} />}
+          {!completedAt && (
+            <SettleButton
+              key={refund.id}
+              refund={refund}
+              onAlreadyMade={onAlreadyMade}
+            />
+          )}
         </Row>
       </Column>
     </Card>
   );
 }
 
+/** Stays after the refund has left the list, since the money may have been handed back twice. */
+function AlreadyMade({ refund }: { refund: StaffRefundDto }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const made = useStaffList(staffRefunds, {
+    status: 'succeeded',
+    q: refund.bookingNumber,
+  }).data?.pages[0].items.find(({ id }) => id === refund.id);
+  return (
+    <Banner
+      tone="danger"
+      title={t('staff.refund.alreadyMade', {
+        number: refund.bookingNumber,
+        amount: format.yen(refund.amountYen),
+      })}
+      message={
+        made?.completedAt
+          ? t('staff.refund.alreadyMadeBy', {
+              who: made.completedBy,
+              when: format.dateTime(made.completedAt),
+            })
+          : undefined
+      }
+    />
+  );
+}
+
 export function RefundsScreen(): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<RefundStatus>('pending');
+  const [alreadyMade, setAlreadyMade] = useState<StaffRefundDto>();
   return (
     <RecordList
       title={t('staff.menu.StaffRefunds.title')}
@@ -146,12 +198,15 @@ export function RefundsScreen(): ReactElement {
           }))}
         />
       }
+      header={alreadyMade && <AlreadyMade refund={alreadyMade} />}
       empty={{
         icon: 'cash-refund',
         title: t(`staff.refund.none.${status}`),
         message: t(`staff.refund.noneHint.${status}`),
       }}
-      renderItem={(refund) => <RefundCard refund={refund} />}
+      renderItem={(refund) => (
+        <RefundCard refund={refund} onAlreadyMade={setAlreadyMade} />
+      )}
     />
   );
 }

@@ -1,21 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { MEAL_PLANS, RoomPlanInputDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   BilingualField,
+  CODE_INPUT,
+  FieldRow,
   type FieldsProps,
   NumberField,
+  RecordField,
   useLabelled,
 } from '../../components/staff';
 import {
   AllotmentBadge,
   CatalogForm,
   CatalogList,
+  GalleryField,
   useAllotmentLink,
 } from '../../components/staff/catalog';
-import { ChipsField, SwitchField } from '../../components/ui';
-import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
+import {
+  ChipsField,
+  Section,
+  SwitchField,
+  TextField,
+} from '../../components/ui';
+import {
+  useCatalogLabels,
+  withCode,
+} from '../../hooks/staff/use-catalog-labels';
 import { useParams } from '../../hooks/use-navigation';
 import { useStaffRecord } from '../../hooks/staff/use-staff-records';
 import {
@@ -48,8 +61,10 @@ export function RoomPlansScreen(): ReactElement {
       source={staffRoomPlans}
       params={{ accommodationId }}
       rowOf={(plan) => ({
-        ...labels.roomPlan(plan),
-        badges: plan.hasAllotment && <AllotmentBadge />,
+        ...withCode(labels.roomPlan(plan), plan),
+        badges: plan.hasAllotment && (
+          <AllotmentBadge isShared={plan.sameRoomAsId !== null} />
+        ),
       })}
       onOpen={(id) => navigate('StaffRoomPlan', { accommodationId, id })}
     />
@@ -59,6 +74,8 @@ export function RoomPlansScreen(): ReactElement {
 function Fields({ form }: FieldsProps<RoomPlanInputDto>): ReactElement {
   const { t } = useTranslation();
   const field = useLabelled(form.control, 'roomPlan');
+  const { id, accommodationId } = useParams<'StaffRoomPlan'>();
+  const sharesRooms = useWatch({ control: form.control, name: 'sameRoomAsId' });
   return (
     <>
       <BilingualField {...field('name')} />
@@ -70,13 +87,28 @@ function Fields({ form }: FieldsProps<RoomPlanInputDto>): ReactElement {
           label: t(`search.meals.${value}`),
         }))}
       />
-      <NumberField {...field('sleeps')} />
-      <SwitchField {...field('hasAllotment')} />
+      <FieldRow>
+        <NumberField {...field('sleeps')} />
+        <TextField {...field('code')} {...CODE_INPUT} />
+      </FieldRow>
+      <RecordField
+        {...field('sameRoomAsId')}
+        clearable
+        source={staffRoomPlans}
+        params={{ accommodationId }}
+        taken={[id]}
+        describe={useCatalogLabels().roomPlan}
+      />
+      {!sharesRooms && <SwitchField {...field('hasAllotment')} />}
+      <Section title={t('staff.product.pictures')}>
+        <GalleryField control={form.control} name="pictureIds" />
+      </Section>
     </>
   );
 }
 
 export function RoomPlanScreen(): ReactElement {
+  const { t } = useTranslation();
   const { accommodationId, name } = useHouse();
   const allotmentLink = useAllotmentLink('room');
   return (
@@ -87,6 +119,19 @@ export function RoomPlanScreen(): ReactElement {
       dto={RoomPlanInputDto}
       blank={{ ...BLANK, accommodationId }}
       links={(plan) => [allotmentLink(plan)]}
+      deletedWithIt={(plan) =>
+        plan.hasAllotment && !plan.sameRoomAsId && t('staff.allotment.goesToo')
+      }
+      copies={{
+        same: {
+          label: t('staff.roomPlan.otherMeals'),
+          icon: 'silverware-fork-knife',
+          changes: (plan, id) => ({
+            code: null,
+            sameRoomAsId: plan.sameRoomAsId ?? id,
+          }),
+        },
+      }}
     >
       {({ form }) => <Fields form={form} />}
     </CatalogForm>

@@ -21,6 +21,10 @@ import type {
   StaffProductDto,
   StaffProductRowDto,
   StaffRoomPlanDto,
+  StoppedDatesDto,
+  StopSaleDto,
+  StopSaleResultDto,
+  StopSaleTargetDto,
 } from '@travel-booking/contract';
 import { apiClient } from '../api-client';
 import type { OnceHeaders } from './send-once';
@@ -86,4 +90,23 @@ export async function saveRange(
       headers,
     })
   ).data;
+}
+
+export async function fetchStoppedDates(
+  params: StopSaleTargetDto,
+): Promise<string[]> {
+  return (await apiClient.get<StoppedDatesDto>('/staff/stop-sales', { params }))
+    .data.dates;
+}
+
+/** Gives how many dates it changed. */
+export async function stopSales(
+  range: StopSaleDto,
+  headers: OnceHeaders,
+): Promise<number> {
+  return (
+    await apiClient.post<StopSaleResultDto>('/staff/stop-sales', range, {
+      headers,
+    })
+  ).data.changed;
 }

@@ -18,9 +18,9 @@ export const BLANK_LEG: LegInputDto = {
   arrivalTime: '',
 };
 
-/** A train's form hides a flight's codes, so what was typed in them is neither checked nor saved. */
+/** A train's form hides a flight's codes, and a flight's its stops, so what was typed in them is neither checked nor saved. */
 export function withoutUnusedFields(leg: LegInputDto): LegInputDto {
-  if (leg.mode === 'flight') return leg;
+  if (leg.mode === 'flight') return { ...leg, stops: [] };
   return {
     ...leg,
     carrierCode: null,
@@ -42,6 +42,14 @@ export function theWayBack(leg: LegInputDto): Partial<LegInputDto> {
   ]);
   return {
     ...Object.fromEntries(ends),
+    code: null,
+    stops: [...leg.stops]
+      .reverse()
+      .map((stop) => ({
+        ...stop,
+        time: '',
+        use: stop.use === 'board' ? 'alight' : 'board',
+      })),
     serviceNumber: '',
     serviceNumberJa: null,
     departureTime: '',

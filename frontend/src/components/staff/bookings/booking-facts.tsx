@@ -1,7 +1,12 @@
-import { ageOn, type StaffBookingDto } from '@travel-booking/contract';
+import {
+  ageOn,
+  isErasedAddress,
+  type StaffBookingDto,
+} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
+import { useMemberAddress } from '../../../hooks/staff/use-member-address';
 import { useFormat } from '../../../hooks/use-format';
 import { CancellationFigures } from '../../booking/cancellation-figures';
 import { PriceBreakdown } from '../../booking/price-breakdown';
@@ -30,6 +35,7 @@ export function BookingPeople({
 }: FactsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const address = useMemberAddress(member.email);
   const names = [member.nameLocal, member.nameLatin, member.phone]
     .filter(Boolean)
     .join(' · ');
@@ -37,8 +43,12 @@ export function BookingPeople({
     <>
       <Section title={t('staff.booking.member')}>
         <Entry
-          title={member.email}
-          subtitle={member.signedUp ? names : t('staff.booking.notSignedUp')}
+          title={address}
+          subtitle={
+            member.signedUp || isErasedAddress(member.email)
+              ? names
+              : t('staff.booking.notSignedUp')
+          }
         />
         {contact && (
           <Entry
@@ -96,19 +106,29 @@ export function BookingMoney({ booking }: FactsProps): ReactElement {
   return (
     <Section title={t('staff.booking.money')}>
       <PriceBreakdown booking={booking} />
-      {payments.map(({ id, status, method, amountYen, paidAt, gatewayRef }) => (
-        <Entry
-          key={id}
-          title={`${format.yen(amountYen)} · ${t(`staff.booking.payment.${status}`)}`}
-          subtitle={[
-            t(`staff.booking.method.${method}`),
-            paidAt && format.dateTime(paidAt),
-            gatewayRef,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
-        />
-      ))}
+      {payments.map(
+        ({
+          id,
+          status,
+          method,
+          amountYen,
+          refundedYen,
+          paidAt,
+          gatewayRef,
+        }) => (
+          <Entry
+            key={id}
+            title={`${format.yen(amountYen)} · ${refundedYen > 0 ? t('staff.booking.paidAndReturned', { amount: format.yen(refundedYen) }) : t(`staff.booking.payment.${status}`)}`}
+            subtitle={[
+              t(`staff.booking.method.${method}`),
+              paidAt && format.dateTime(paidAt),
+              gatewayRef,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          />
+        ),
+      )}
       {cancellation && !cancellation.neverPaid && (
         <CancellationFigures {...cancellation} />
       )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { localized, type StaffBookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMemberAddress } from '../../../hooks/staff/use-member-address';
 import { useFormat, useLocale } from '../../../hooks/use-format';
 import { colors, spacing } from '../../../styles';
 import { Tappable, Text } from '../../ui';
@@ -40,7 +41,7 @@ export function BookingRow({
   const locale = useLocale();
   const { width, fontScale } = useWindowDimensions();
   const { id: bookingId, number, travellers, member, product } = booking;
-  const address = member.email;
+  const address = useMemberAddress(member.email);
   const who = `${number} · ${travellers[0]?.nameLatin ?? member.nameLatin ?? address}`;
   const title = localized(product, 'title', locale);
   const inn = null;

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import {
   type CreateStaffBookingDto,
-  firstDateOnSale,
   isCalendarDate,
   type StaffDepartureDto,
+  todayInJapan,
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -65,7 +65,7 @@ function DepartureList({
   onChange,
 }: DepartureListProps): ReactElement {
   const { t } = useTranslation();
-  const firstDate = firstDateOnSale(new Date(serverNow()));
+  const firstDate = todayInJapan(new Date(serverNow()));
   const [typed, setTyped] = useState(firstDate);
   const params = {
     productId,

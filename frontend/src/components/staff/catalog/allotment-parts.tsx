@@ -5,9 +5,17 @@ import type { AllotmentKind } from '../../../services/staff/staff-catalog-servic
 import { Badge } from '../../ui';
 import type { Link } from '../links';
 
-export function AllotmentBadge(): ReactElement {
+export function AllotmentBadge({
+  isShared,
+}: {
+  isShared?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
-  return <Badge label={t('staff.allotment.badge')} />;
+  return (
+    <Badge
+      label={t(isShared ? 'staff.allotment.shared' : 'staff.allotment.badge')}
+    />
+  );
 }
 
 /** Leads from a train, a flight or a room plan to its allotment, if it has one. */

@@ -1,13 +1,16 @@
+import { addDays } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../hooks/use-format';
 import { PictureField } from '../../articles/picture-field';
 import {
   type Bound,
   Button,
   Chip,
   Column,
+  DateField,
   FieldError,
   FieldFrame,
   Input,
@@ -49,6 +52,48 @@ export function TicksField<Values extends FieldValues, Value>({
         })}
       </Row>
     </FieldFrame>
+  );
+}
+
+const A_SUNDAY = '2023-01-01';
+const WEEK = [1, 2, 3, 4, 5, 6, 0];
+
+export function WeekdaysField<Values extends FieldValues>(
+  props: Labelled<Values>,
+): ReactElement {
+  const format = useFormat();
+  return (
+    <TicksField
+      {...props}
+      options={WEEK.map((value) => ({
+        value,
+        label: format.weekday(addDays(A_SUNDAY, value)),
+      }))}
+    />
+  );
+}
+
+/** A phone's date picker has no way back to blank. */
+export function OptionalDateField<Values extends FieldValues>(
+  props: Labelled<Values>,
+): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChange } = useField(props);
+  return (
+    <Column gap="none">
+      <DateField {...props} />
+      {value ? (
+        <Row>
+          <Button
+            compact
+            variant="link"
+            label={t('common.clear')}
+            accessibilityLabel={`${props.label}: ${t('common.clear')}`}
+            onPress={() => onChange(null)}
+          />
+        </Row>
+      ) : null}
+    </Column>
   );
 }
 
@@ -100,18 +145,22 @@ export function PictureIdField<Values extends FieldValues>({
   );
 }
 
-/** Pictures in order, the first being the cover. */
+/** Pictures in order. The first is the cover, unless the record has another field for that. */
 export function GalleryField<Values extends FieldValues>({
   control,
   name,
-}: Bound<Values>): ReactElement {
+  hasCover = true,
+}: Bound<Values> & { hasCover?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { value, onChange, error } = useField({ control, name });
   const ids: string[] = value;
   const labelOf = (index: number): string =>
-    index === 0
+    index === 0 && hasCover
       ? t('staff.product.cover')
       : t('staff.product.picture', { position: index + 1 });
+  const toFront = t(
+    hasCover ? 'staff.product.makeCover' : 'staff.product.moveFirst',
+  );
   const put = (index: number, id: string | undefined): void =>
     onChange([
       ...new Set([
@@ -135,8 +184,8 @@ export function GalleryField<Values extends FieldValues>({
                 <Button
                   compact
                   variant="link"
-                  label={t('staff.product.makeCover')}
-                  accessibilityLabel={`${labelOf(index)}: ${t('staff.product.makeCover')}`}
+                  label={toFront}
+                  accessibilityLabel={`${labelOf(index)}: ${toFront}`}
                   onPress={() => onChange([...new Set([id, ...ids])])}
                 />
               </Row>

@@ -66,7 +66,7 @@ export type CatalogFormParams = { id: string; copyOf?: string; copy?: string };
 
 /** A way to start a new record from a saved one. */
 interface Copy<Input> extends Omit<Link, 'onPress'> {
-  changes?: (original: Input) => Partial<Input>;
+  changes?: (original: Input, id: string) => Partial<Input>;
 }
 
 interface CatalogFormProps<

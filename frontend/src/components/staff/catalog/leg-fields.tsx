@@ -3,6 +3,7 @@ import {
   LEG_MODES,
   type LegInputDto,
   plainWidth,
+  STOP_USES,
   todayInJapan,
 } from '@travel-booking/contract';
 import { type ReactElement, useEffect } from 'react';
@@ -22,6 +23,8 @@ import {
   PLAIN_INPUT,
   useLabelled,
 } from '../labelled';
+import { RepeatingRows } from '../repeating-rows';
+import { OptionalDateField, WeekdaysField } from './catalog-fields';
 
 const ARRIVAL_DAYS = [
   ['before', -1],
@@ -83,6 +86,49 @@ function LegEnd({ form, end }: EndProps): ReactElement {
   );
 }
 
+function Stops({
+  form: { control, getValues },
+}: FieldsProps<LegInputDto>): ReactElement {
+  const { t } = useTranslation();
+  const field = useLabelled(control, 'trainStop');
+  return (
+    <Section
+      title={t('staff.trainStop.heading')}
+      hint={t('staff.trainStop.hint')}
+    >
+      <RepeatingRows
+        movable
+        control={control}
+        name="stops"
+        rowTitle={(position) => t('staff.trainStop.row', { position })}
+        addLabel={t('staff.trainStop.add')}
+        newRow={() => ({
+          name: '',
+          nameJa: null,
+          time: '',
+          use: getValues('stops').at(-1)?.use ?? 'board',
+        })}
+      >
+        {(index) => (
+          <>
+            <BilingualField {...field(`stops.${index}.name`)} />
+            <FieldRow>
+              <TimeField {...field(`stops.${index}.time`)} />
+              <ChipsField
+                {...field(`stops.${index}.use`)}
+                options={STOP_USES.map((value) => ({
+                  value,
+                  label: t(`staff.trainStop.uses.${value}`),
+                }))}
+              />
+            </FieldRow>
+          </>
+        )}
+      </RepeatingRows>
+    </Section>
+  );
+}
+
 /** A wrong zone or arrival date shows here as a length that can't be right. */
 function JourneyTime({ form }: FieldsProps<LegInputDto>): ReactElement | null {
   const { t } = useTranslation();
@@ -120,6 +166,7 @@ export function LegFields({ form }: FieldsProps<LegInputDto>): ReactElement {
           hint={t(`staff.leg.serviceExample.${mode}`)}
         />
         <BilingualField {...field('travelClass')} />
+        <TextField {...field('code')} {...CODE_INPUT} />
         {mode === 'flight' && (
           <FieldRow>
             <TextField {...field('carrierCode')} {...CODE_INPUT} />
@@ -132,6 +179,7 @@ export function LegFields({ form }: FieldsProps<LegInputDto>): ReactElement {
         )}
       </Section>
       <LegEnd form={form} end="from" />
+      {mode === 'rail' && <Stops form={form} />}
       <LegEnd form={form} end="to" />
       <ChipsField
         {...field('arrivalDayOffset')}
@@ -141,7 +189,14 @@ export function LegFields({ form }: FieldsProps<LegInputDto>): ReactElement {
         }))}
       />
       <JourneyTime form={form} />
-      <SwitchField {...field('hasAllotment')} />
+      <Section title={t('staff.leg.runs')} hint={t('staff.leg.runsHint')}>
+        <FieldRow>
+          <OptionalDateField {...field('firstDate')} />
+          <OptionalDateField {...field('lastDate')} />
+        </FieldRow>
+        <WeekdaysField {...field('weekdays')} />
+        <SwitchField {...field('hasAllotment')} />
+      </Section>
     </>
   );
 }

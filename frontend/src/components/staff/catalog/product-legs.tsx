@@ -5,7 +5,7 @@ import {
   readNumber,
 } from '@travel-booking/contract';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import {
@@ -25,6 +25,9 @@ import {
   ProductChoice,
   type ProductPartProps,
 } from './product-choice';
+
+/** Each row asks for its train, and a product may offer sixty each way. */
+const ROWS_AT_FIRST = 8;
 
 function LegRow({
   index,
@@ -80,6 +83,10 @@ export function ProductLegs({
   });
   const [adding, setAdding] = useState<LegDirection | null>(null);
   const [addedId, setAddedId] = useState<string>();
+  const [showsAll, setShowsAll] = useState(false);
+  const { errors } = useFormState({ control: form.control, name: 'legs' });
+  if (errors.legs && !showsAll) setShowsAll(true);
+  const field = useLabelled(form.control, 'product');
   const returnDay = useReturnDay(form);
   const indexesOf = (direction: LegDirection): number[] =>
     fields.flatMap((leg, index) => (leg.direction === direction ? index : []));
@@ -89,16 +96,31 @@ export function ProductLegs({
       <Text bold role="heading" aria-level={3}>
         {t(`staff.product.${direction}`)}
       </Text>
-      {indexesOf(direction).map((index, _position, indexes) => (
-        <LegRow
-          key={fields[index].id}
-          form={form}
-          index={index}
-          rivals={indexes.map((other) => `legs.${other}` as const)}
-          isJustAdded={fields[index].legId === addedId}
-          onRemove={() => remove(index)}
+      {indexesOf(direction).map(
+        (index, position, indexes) =>
+          (showsAll ||
+            position < ROWS_AT_FIRST ||
+            fields[index].isDefault ||
+            fields[index].legId === addedId) && (
+            <LegRow
+              key={fields[index].id}
+              form={form}
+              index={index}
+              rivals={indexes.map((other) => `legs.${other}` as const)}
+              isJustAdded={fields[index].legId === addedId}
+              onRemove={() => remove(index)}
+            />
+          ),
+      )}
+      {!showsAll && indexesOf(direction).length > ROWS_AT_FIRST && (
+        <Button
+          variant="link"
+          label={t('staff.product.showAllLegs', {
+            total: indexesOf(direction).length,
+          })}
+          onPress={() => setShowsAll(true)}
         />
-      ))}
+      )}
       <Button
         variant="outline"
         icon="plus"
@@ -116,6 +138,7 @@ export function ProductLegs({
       {legsOneWay('outbound')}
       {legsOneWay('return')}
       <ListError control={form.control} name="legs" />
+      <NumberField {...field('returnWithinDays')} />
       {adding && (
         <AddLegSheet
           mode={mode}

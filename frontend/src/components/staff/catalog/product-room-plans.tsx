@@ -7,9 +7,11 @@ import {
   useStaffRecord,
 } from '../../../hooks/staff/use-staff-records';
 import { staffRoomPlans } from '../../../services/staff/staff-catalog-service';
-import { Button, Column, useField } from '../../ui';
+import { Button, Column, FieldFrame, TextField, useField } from '../../ui';
+import { FieldRow, NumberField } from '../field-layout';
+import { useLabelled } from '../labelled';
 import { RecordSheet } from '../record-picker';
-import { ListError } from '../repeating-rows';
+import { ListError, RepeatingRows } from '../repeating-rows';
 import {
   type ChoiceRowProps,
   FREE,
@@ -17,6 +19,41 @@ import {
   type ProductPartProps,
   useMakeFirst,
 } from './product-choice';
+
+function AmountsByGuests({
+  form: { control, getValues },
+  index,
+}: ProductPartProps & { index: number }): ReactElement {
+  const { t } = useTranslation();
+  const field = useLabelled(control, 'guests');
+  const name = `roomPlans.${index}.amountsByGuests` as const;
+  const firstUnlisted = (): number => {
+    const listed = getValues(name).map(({ guests }) => Number(guests));
+    let guests = 1;
+    while (listed.includes(guests)) guests++;
+    return guests;
+  };
+  // A phone's number pad has no minus sign, so the amounts take the full keyboard.
+  return (
+    <FieldFrame label={t('staff.guests.heading')} hint={t('staff.guests.hint')}>
+      <RepeatingRows
+        control={control}
+        name={name}
+        rowTitle={(position) => t('staff.guests.row', { position })}
+        addLabel={t('staff.guests.add')}
+        newRow={() => ({ guests: firstUnlisted(), perAdult: 0, perChild: 0 })}
+      >
+        {(row) => (
+          <FieldRow narrow>
+            <NumberField {...field(`${name}.${row}.guests`)} />
+            <TextField {...field(`${name}.${row}.perAdult`)} />
+            <TextField {...field(`${name}.${row}.perChild`)} />
+          </FieldRow>
+        )}
+      </RepeatingRows>
+    </FieldFrame>
+  );
+}
 
 function RoomPlanRow({
   index,
@@ -34,7 +71,9 @@ function RoomPlanRow({
       path={`roomPlans.${index}`}
       label={plan && labels.roomPlan(plan)}
       recordError={error}
-    />
+    >
+      <AmountsByGuests form={row.form} index={index} />
+    </ProductChoice>
   );
 }
 

@@ -1,7 +1,5 @@
 import {
-  marketOfType,
   MARKETS,
-  needsOwnFeeSchedule,
   OUTLINE_KINDS,
   PRODUCT_TYPES_BY_MARKET,
   usesDepartureArea,
@@ -15,14 +13,14 @@ import {
   staffAreas,
   staffDestinations,
 } from '../../../services/staff/staff-catalog-service';
-import { Column, Section, SelectField, SwitchField } from '../../ui';
+import { Column, Section, SelectField, SwitchField, TextField } from '../../ui';
 import {
   BilingualField,
   FieldRow,
   NumberField,
   TimeField,
 } from '../field-layout';
-import { useLabelled } from '../labelled';
+import { CODE_INPUT, useLabelled } from '../labelled';
 import { RecordField } from '../record-picker';
 import { RepeatingRows } from '../repeating-rows';
 import { GalleryField } from './catalog-fields';
@@ -49,7 +47,10 @@ export function ProductBasics({
   return (
     <>
       <Column>
-        <SelectField {...field('type')} options={types} />
+        <FieldRow>
+          <SelectField {...field('type')} options={types} />
+          <TextField {...field('code')} {...CODE_INPUT} />
+        </FieldRow>
         <BilingualField {...field('title')} long />
         <BilingualField {...field('description')} multiline />
         <FieldRow>
@@ -142,44 +143,6 @@ export function ProductOutline({
           </>
         )}
       </RepeatingRows>
-    </Section>
-  );
-}
-
-export function ProductTerms({
-  form: { control },
-}: ProductPartProps): ReactElement {
-  const { t } = useTranslation();
-  const field = useLabelled(control, 'terms');
-  const type = useWatch({ control, name: 'type' });
-  return (
-    <Section
-      title={t('staff.terms.heading')}
-      hint={
-        needsOwnFeeSchedule(type)
-          ? t('staff.terms.ownHint')
-          : t(`staff.terms.standardHint.${marketOfType(type)}`)
-      }
-    >
-      <RepeatingRows
-        control={control}
-        name="cancellationSchedule"
-        rowTitle={(position) => t('staff.terms.fee', { position })}
-        addLabel={t('staff.terms.add')}
-        newRow={() => ({ peakPercent: null })}
-      >
-        {(row) => (
-          <FieldRow narrow>
-            <NumberField {...field(`cancellationSchedule.${row}.fromDay`)} />
-            <NumberField {...field(`cancellationSchedule.${row}.percent`)} />
-            <NumberField
-              {...field(`cancellationSchedule.${row}.peakPercent`)}
-            />
-          </FieldRow>
-        )}
-      </RepeatingRows>
-      <BilingualField {...field('cancellationTerms')} multiline />
-      <BilingualField {...field('ageBands')} multiline />
     </Section>
   );
 }

@@ -12,8 +12,8 @@ import {
   ProductOutline,
   ProductPictures,
   ProductStay,
-  ProductTerms,
 } from './product-sections';
+import { ProductTerms } from './product-terms';
 
 const TABS = [
   'basics',
@@ -30,6 +30,7 @@ const TAB_OF_FIELD: Record<string, Tab | undefined> = {
   accommodationId: 'stay',
   roomPlans: 'stay',
   legs: 'legs',
+  returnWithinDays: 'legs',
   outline: 'outline',
   pictureIds: 'pictures',
   cancellationSchedule: 'terms',
@@ -37,6 +38,16 @@ const TAB_OF_FIELD: Record<string, Tab | undefined> = {
   cancellationTermsJa: 'terms',
   ageBands: 'terms',
   ageBandsJa: 'terms',
+  infantsPerAdult: 'terms',
+  infantAgeLimit: 'terms',
+  ticketDelivery: 'terms',
+  ticketDaysBefore: 'terms',
+  priceIncludes: 'terms',
+  priceIncludesJa: 'terms',
+  priceExcludes: 'terms',
+  priceExcludesJa: 'terms',
+  minimumParty: 'terms',
+  escort: 'terms',
 } satisfies Partial<Record<keyof ProductInputDto, Tab>>;
 
 /** The tab in view. A save that fails opens the first tab with a problem, unless this one has one. */
@@ -56,9 +67,9 @@ export function ProductTabs({ form }: ProductPartProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const { errors, submitCount } = useFormState({ control });
-  const [type, accommodationId, roomPlans, legs] = useWatch({
+  const [type, accommodationId, roomPlans, legs, returnWithinDays] = useWatch({
     control,
-    name: ['type', 'accommodationId', 'roomPlans', 'legs'],
+    name: ['type', 'accommodationId', 'roomPlans', 'legs', 'returnWithinDays'],
   });
   const flawed = TABS.filter((tab) =>
     Object.keys(errors).some(
@@ -72,7 +83,7 @@ export function ProductTabs({ form }: ProductPartProps): ReactElement {
   // A part that the type doesn't use stays while it holds something, so a change of type loses nothing.
   const unused: Partial<Record<Tab, boolean>> = {
     stay: stay === 'none' && !accommodationId && roomPlans.length === 0,
-    legs: !legMode && legs.length === 0,
+    legs: !legMode && legs.length === 0 && Number(returnWithinDays) === 0,
   };
   const parts: Record<Tab, { label: string; content: ReactElement }> = {
     basics: {

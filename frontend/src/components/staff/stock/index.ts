@@ -1,3 +1,4 @@
+export * from './range-form';
 export type { Stock } from './stock';
 export * from './stock-day-form';
 export * from './stock-left';

@@ -9,24 +9,34 @@ export interface StockCounts {
   total: number;
   held: number;
   sold: number;
+  stopped?: boolean;
 }
 
 export function seatCounts(departure: StaffDepartureDto): StockCounts {
   const { seatsTotal: total, seatsHeld: held, seatsSold: sold } = departure;
-  return { total, held, sold };
+  return { total, held, sold, stopped: departure.stopped };
 }
 
-export function StockLeft({ total, held, sold }: StockCounts): ReactElement {
+export function StockLeft({
+  total,
+  held,
+  sold,
+  stopped,
+}: StockCounts): ReactElement {
   const { t } = useTranslation();
   const left = total - held - sold;
   return (
     <>
       <Badge
-        tone={left === 0 ? 'danger' : left < FEW ? 'warning' : 'neutral'}
+        tone={
+          stopped || left <= 0 ? 'danger' : left < FEW ? 'warning' : 'neutral'
+        }
         label={
-          total === 0
-            ? t('staff.stock.closed')
-            : t('staff.stock.left', { left, total })
+          stopped
+            ? t('staff.stop.badge')
+            : total === 0
+              ? t('staff.stock.closed')
+              : t('staff.stock.left', { left, total })
         }
       />
       {held + sold > 0 && (

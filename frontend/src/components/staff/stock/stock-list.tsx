@@ -4,7 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/use-format';
 import { serverNow } from '../../../services/server-clock';
-import { Column, DateInput } from '../../ui';
+import { Column, DateInput, Row } from '../../ui';
 import { Links } from '../links';
 import { NEW_RECORD } from '../record-form';
 import { RecordList } from '../record-list';
@@ -46,13 +46,16 @@ export function StockList<Day extends StockDay, Amounts extends FieldValues>({
                 icon: 'plus',
                 onPress: () => openDay(NEW_RECORD),
               },
+              ...(stock.rangeLinks ?? []),
             ]}
           />
-          <DateInput
-            label={t('staff.range.showFrom')}
-            value={dateFrom}
-            onChange={setDateFrom}
-          />
+          <Row>
+            <DateInput
+              label={t('staff.range.showFrom')}
+              value={dateFrom}
+              onChange={setDateFrom}
+            />
+          </Row>
         </Column>
       }
       empty={{

@@ -25,6 +25,8 @@ export interface Stock<Day extends StockDay, Amounts extends FieldValues> {
   renderAmounts: (control: Control<Amounts>, takenHint?: string) => ReactNode;
   countsOf: (day: Day) => StockCounts;
   subtitleOf?: (day: Day) => string | undefined;
+  /** What else can be done to many days. */
+  rangeLinks?: Link[];
   linksOf?: (day: Day) => Link[];
   /** Given `NEW_RECORD` for a new one. */
   openDay: (id: string) => void;
