@@ -484,6 +484,8 @@ export const staff = {
       late: 'Paid too late',
       duplicate: 'Paid twice',
       old_total: 'Paid an old total',
+      change: 'Change to the trip',
+      waiver: 'Fee waived',
     },
     owedSince: 'Owed since {{when}}',
     completedAt: 'Refunded {{when}}',

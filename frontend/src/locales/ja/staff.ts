@@ -463,6 +463,8 @@ export const staff: typeof english = {
       late: '期限後の入金',
       duplicate: '二重の入金',
       old_total: '変更前の金額での入金',
+      change: '予約内容の変更',
+      waiver: '取消料の免除',
     },
     owedSince: '{{when}}に発生',
     completedAt: '{{when}}に返金',
