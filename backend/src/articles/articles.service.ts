@@ -223,7 +223,7 @@ export class ArticlesService {
   ): Promise<ArticleDto> {
     const [pictures, chips, related] = await Promise.all([
       this.pictures.findMany(pictureIdsIn(article.body)),
-      this.destinations.offers(linkedDestinationIds, pricing.departureAreaId),
+      this.destinations.offers(linkedDestinationIds, pricing),
       this.related(
         article,
         article.destinationIds.length > 0

@@ -6,11 +6,12 @@ import { DestinationsService } from './destinations/destinations.service';
 import { ProductsController } from './products/products.controller';
 import { ProductsService } from './products/products.service';
 import { PriceCalendarService } from './search/price-calendar.service';
-import { ProductCards } from './search/product-cards';
+import { EmptySearches } from './search/empty-searches';
 import { SearchController } from './search/search.controller';
 import { SearchService } from './search/search.service';
 import { SuggestionsService } from './search/suggestions.service';
-import { WideSearches } from './search/wide-searches';
+import { PublicReads } from './public-reads';
+import { DestinationOffers } from './search/destination-offers';
 
 @Module({
   controllers: [
@@ -21,14 +22,20 @@ import { WideSearches } from './search/wide-searches';
   ],
   providers: [
     SearchService,
-    ProductCards,
+    EmptySearches,
+    DestinationOffers,
     PriceCalendarService,
     SuggestionsService,
-    WideSearches,
+    PublicReads,
     DestinationsService,
     ProductsService,
     DeparturesService,
   ],
-  exports: [DestinationsService, ProductsService, DeparturesService],
+  exports: [
+    PublicReads,
+    DestinationsService,
+    ProductsService,
+    DeparturesService,
+  ],
 })
 export class CatalogModule {}

@@ -12,6 +12,11 @@ export class SqlValues {
     return `(select $${this.values.push(value)}::${type})::${type}`;
   }
 
+  /** For a value that no plan depends on, and that the text uses often: each sub-select costs time to set up. */
+  addPlain(value: unknown, type: string): string {
+    return `$${this.values.push(value)}::${type}`;
+  }
+
   statement(text: string): Statement {
     return [text, this.values];
   }

@@ -340,6 +340,7 @@ export function catalogFixtures(app: Pick<TestApp, 'db' | 'clock'>) {
     app.db.em.findOneOrFail(Departure, id);
 
   return {
+    save,
     inDays,
     destination,
     departureArea,

@@ -7,6 +7,16 @@ export class AccommodationSummaryDto {
   facilities!: Facility[];
 }
 
+/** An inn or hotel as a result shows it. */
+export class AccommodationCardDto extends AccommodationSummaryDto {
+  access!: string;
+  accessJa!: string | null;
+  /** What the inn itself charges, which is no part of the price. */
+  paidOnSpot!: string;
+  paidOnSpotJa!: string | null;
+  pictureId!: string | null;
+}
+
 export class AccommodationDto extends AccommodationSummaryDto {
   address!: string;
   addressJa!: string | null;
@@ -67,4 +77,9 @@ export class ProductRoomPlanDto extends OfferedRoomPlanDto {
 export class RoomChoiceDto extends ProductRoomPlanDto {
   /** Rooms free on every night of the stay; null when only the departure's seats limit it. */
   roomsLeft!: number | null;
+}
+
+export class RoomPlanNameDto {
+  name!: string;
+  nameJa!: string | null;
 }

@@ -20,6 +20,7 @@ import {
   FACILITIES,
   MARKETS,
   MAX_NIGHTS,
+  MAX_RETURN_DAYS_LATER,
   MEAL_PLANS,
   PARTY_LIMITS,
   PRODUCT_TYPES,
@@ -32,8 +33,45 @@ import {
   type SearchSort,
 } from './catalog-codes';
 
-/** What a trip must be like, whatever its date. A party left out is one adult. */
-export class TripFilterDto {
+/** Who travels, and from where. A party left out is one adult. */
+export class TravellerFilterDto {
+  /** Products with no departure area match every area. */
+  @Optional()
+  @Id()
+  departureAreaId?: string;
+
+  @Optional()
+  @WholeNumber(PARTY_LIMITS.adults)
+  adults?: number;
+
+  @Optional()
+  @WholeNumber(PARTY_LIMITS.children)
+  children?: number;
+
+  @Optional()
+  @WholeNumber(PARTY_LIMITS.infants)
+  infants?: number;
+
+  /** Shares the party evenly among this many rooms. Left out, the fewest that each plan needs. */
+  @Optional()
+  @WholeNumber(PARTY_LIMITS.rooms)
+  rooms?: number;
+}
+
+export class DatedTravellerFilterDto extends TravellerFilterDto {
+  /** The earliest departure date. */
+  @Optional()
+  @CalendarDate()
+  dateFrom?: string;
+
+  /** The latest departure date. */
+  @Optional()
+  @CalendarDate()
+  dateTo?: string;
+}
+
+/** What a trip must be like, whatever its date. */
+export class TripFilterDto extends TravellerFilterDto {
   @Optional()
   @OneOf(MARKETS)
   market?: Market;
@@ -47,22 +85,14 @@ export class TripFilterDto {
   @Id()
   destinationId?: string;
 
-  /** Products with no departure area match every area. */
-  @Optional()
-  @Id()
-  departureAreaId?: string;
-
   @Optional()
   @Id()
   productId?: string;
 
+  /** Words that the inn's name has, in either language. */
   @Optional()
-  @WholeNumber(PARTY_LIMITS.adults)
-  adults?: number;
-
-  @Optional()
-  @WholeNumber(PARTY_LIMITS.children)
-  children?: number;
+  @Text({ max: 100 })
+  inn?: string;
 
   @Optional()
   @WholeNumber({ min: 0, max: MAX_NIGHTS })
@@ -73,7 +103,7 @@ export class TripFilterDto {
   @Yen({ min: 1 })
   maxTotalYen?: number;
 
-  /** The included room plan has one of these. */
+  /** The room plan has one of these. */
   @Optional()
   @ListOf(choiceRule(MEAL_PLANS), { max: MEAL_PLANS.length })
   meals?: MealPlan[];
@@ -83,10 +113,20 @@ export class TripFilterDto {
   @ListOf(choiceRule(FACILITIES), { max: FACILITIES.length })
   facilities?: Facility[];
 
-  /** The included outbound train or flight leaves in one of these. */
+  /** The outbound train or flight leaves in one of these. */
   @Optional()
   @ListOf(choiceRule(DAY_PARTS), { max: DAY_PARTS.length })
   timeOfDay?: DayPart[];
+
+  /** The train or flight back leaves in one of these. */
+  @Optional()
+  @ListOf(choiceRule(DAY_PARTS), { max: DAY_PARTS.length })
+  returnTimeOfDay?: DayPart[];
+
+  /** The return is this many days later than usual, with no hotel. */
+  @Optional()
+  @WholeNumber({ min: 0, max: MAX_RETURN_DAYS_LATER })
+  returnDaysLater?: number;
 }
 
 export class DatedTripFilterDto extends TripFilterDto {
@@ -154,7 +194,7 @@ export class DestinationQueryDto extends PageQueryDto {
   market?: Market;
 }
 
-export class DestinationOfferQueryDto {
+export class DestinationOfferQueryDto extends DatedTravellerFilterDto {
   /** Left out, the reply holds the destinations with the most products. */
   @Optional()
   @ListOf(idRule, { max: 20 })
@@ -163,8 +203,4 @@ export class DestinationOfferQueryDto {
   @Optional()
   @OneOf(MARKETS)
   market?: Market;
-
-  @Optional()
-  @Id()
-  departureAreaId?: string;
 }

@@ -23,10 +23,21 @@ export class DestinationListDto {
   nextCursor!: string | null;
 }
 
+export class CheapestTripDto {
+  productId!: string;
+  type!: ProductType;
+  nights!: number;
+  date!: string;
+  /** For the whole party. */
+  totalYen!: number;
+}
+
 /** What is on sale at a destination and at the places inside it. */
 export class DestinationOfferDto {
   destination!: DestinationDto;
-  /** The lowest adult price with a seat left, or null when nothing is on sale. */
+  /** The cheapest trip that the party can book; null when there is none. */
+  cheapest!: CheapestTripDto | null;
+  /** That trip's `pricePerAdult`, as its search result shows it. */
   lowestPricePerAdult!: number | null;
   /** The types on sale, cheapest first. */
   types!: ProductType[];

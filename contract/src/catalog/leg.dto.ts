@@ -27,7 +27,7 @@ export class LegSummaryDto {
   arrivalDayOffset!: number;
 }
 
-/** The leg that a result's price includes. */
+/** A leg of a result's `options`, with the times of that day's run. */
 export class IncludedLegDto extends LegSummaryDto {
   /** The day of the trip on which it leaves, from 1. */
   day!: number;

@@ -7,17 +7,21 @@ import {
 } from '@travel-booking/contract';
 import { Access } from '../../common/access';
 import { IdParam } from '../../common/input';
+import { PublicReads } from '../public-reads';
 import { DeparturesService } from './departures.service';
 
 @Controller('departures')
 @Access('public')
 export class DeparturesController {
-  constructor(private readonly departures: DeparturesService) {}
+  constructor(
+    private readonly departures: DeparturesService,
+    private readonly reads: PublicReads,
+  ) {}
 
   /** Departures still on sale, sold out or not, in date order within each product. */
   @Get()
   list(@Query() query: DepartureQueryDto): Promise<DepartureListDto> {
-    return this.departures.list(query);
+    return this.reads.search(query, () => this.departures.list(query));
   }
 
   /** The trains, flights and rooms that can be chosen, with what is left of each. */

@@ -9,17 +9,23 @@ import {
 } from '@travel-booking/contract';
 import { Access } from '../../common/access';
 import { IdParam } from '../../common/input';
+import { PublicReads } from '../public-reads';
+import { DestinationOffers } from '../search/destination-offers';
 import { DestinationsService } from './destinations.service';
 
 @Controller()
 @Access('public')
 export class DestinationsController {
-  constructor(private readonly destinations: DestinationsService) {}
+  constructor(
+    private readonly destinations: DestinationsService,
+    private readonly destinationOffers: DestinationOffers,
+    private readonly reads: PublicReads,
+  ) {}
 
   /** Type-ahead: the best matches first, then the places inside them. */
   @Get('destinations')
   find(@Query() query: DestinationQueryDto): Promise<DestinationListDto> {
-    return this.destinations.find(query);
+    return this.reads.inTurn(() => this.destinations.find(query));
   }
 
   @Get('destinations/:id')
@@ -27,14 +33,14 @@ export class DestinationsController {
     return this.destinations.get(id);
   }
 
-  /** The lowest bookable price and the types on sale at each destination. */
+  /** The party's cheapest bookable trip and the types on sale at each destination. */
   @Get('destination-offers')
   async offers(
     @Query() query: DestinationOfferQueryDto,
   ): Promise<DestinationOfferListDto> {
     const items = await (query.ids
-      ? this.destinations.offers(query.ids, query.departureAreaId)
-      : this.destinations.popularOffers(query));
+      ? this.destinationOffers.at(query.ids, query)
+      : this.destinationOffers.popular(query));
     return { items, nextCursor: null };
   }
 

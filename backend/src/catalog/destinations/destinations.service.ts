@@ -1,29 +1,21 @@
 import { Injectable } from '@nestjs/common';
 import {
-  firstDateOnSale,
   idRule,
   MAX_PAGE_SIZE,
   textRule,
+  type DatedTravellerFilterDto,
+  type DestinationOfferDto,
   type DepartureAreaDto,
   type DestinationDto,
   type DestinationListDto,
-  type DestinationOfferDto,
-  type DestinationOfferQueryDto,
   type DestinationQueryDto,
 } from '@travel-booking/contract';
 import { notFound } from '../../common/api-error';
-import { Clock } from '../../common/clock';
 import { cursorNumber, readCursor, toPage } from '../../common/paging';
 import { Database } from '../../database/database';
-import {
-  destinationFields,
-  jsonObject,
-  placesWithinSql,
-  seatsLeftSql,
-} from '../catalog-sql';
+import { destinationFields, jsonObject } from '../catalog-sql';
+import { DestinationOffers } from '../search/destination-offers';
 import { searchKey } from './search-keys';
-
-const POPULAR_COUNT = 10;
 
 const DESTINATION_JSON = jsonObject(destinationFields('place'));
 const MARKET = destinationFields('place').market;
@@ -62,52 +54,11 @@ interface FoundPlace {
 
 const GET = `select ${DESTINATION_JSON} as destination from destination place where place.id = $1`;
 
-const LEAVES_FROM_AREA = '($2::uuid is null or product.departure_area_id = $2)';
-const SUITS_AREA = `(${LEAVES_FROM_AREA} or product.departure_area_id is null)`;
-
-/** `chosen` yields each destination's `id` and `position`; $1 is the first date on sale. */
-function offersStatement(chosen: string, fromArea: string): string {
-  return `
-    select ${DESTINATION_JSON} as destination, offer.lowest as "lowestPricePerAdult", offer.types
-    from (${chosen}) chosen
-    join destination place on place.id = chosen.id
-    cross join lateral (
-      select min(lowest) as lowest, coalesce(array_agg(type order by lowest, type), '{}') as types
-      from (
-        select product.type, min(cheapest.price_per_adult) as lowest
-        from product
-        cross join lateral (
-          select price_per_adult from departure
-          where departure.product_id = product.id and departure.date >= $1 and ${seatsLeftSql('departure')} > 0
-          order by price_per_adult limit 1
-        ) cheapest
-        where product.published and product.destination_id = any (${placesWithinSql('place.id')}) and ${fromArea}
-        group by product.type
-      ) by_type
-    ) offer
-    order by chosen.position, place.name`;
-}
-
-const OFFERS = offersStatement(
-  'select * from unnest($3::uuid[]) with ordinality asked (id, position)',
-  SUITS_AREA,
-);
-
-// A room alone would undercut every trip, and is no trip from the area.
-const POPULAR_OFFERS = offersStatement(
-  `
-  select place.id, -count(*) as position
-  from product join destination place on place.id = product.destination_id
-  where product.published and ($3::text is null or product.market = $3) and ${LEAVES_FROM_AREA}
-  group by place.id order by position, place.name limit ${POPULAR_COUNT}`,
-  LEAVES_FROM_AREA,
-);
-
 @Injectable()
 export class DestinationsService {
   constructor(
     private readonly db: Database,
-    private readonly clock: Clock,
+    private readonly destinationOffers: DestinationOffers,
   ) {}
 
   async find(query: DestinationQueryDto): Promise<DestinationListDto> {
@@ -161,25 +112,9 @@ export class DestinationsService {
   /** In the order of `ids`; an unknown id is left out. */
   offers(
     ids: readonly string[],
-    departureAreaId?: string,
+    filter?: DatedTravellerFilterDto,
   ): Promise<DestinationOfferDto[]> {
-    return this.db.query(OFFERS, [
-      firstDateOnSale(this.clock.now()),
-      departureAreaId,
-      ids,
-    ]);
-  }
-
-  async popularOffers({
-    market,
-    departureAreaId,
-  }: DestinationOfferQueryDto): Promise<DestinationOfferDto[]> {
-    const offers = await this.db.query<DestinationOfferDto>(POPULAR_OFFERS, [
-      firstDateOnSale(this.clock.now()),
-      departureAreaId,
-      market,
-    ]);
-    return offers.filter(({ types }) => types.length > 0);
+    return this.destinationOffers.at(ids, filter);
   }
 
   departureAreas(): Promise<DepartureAreaDto[]> {

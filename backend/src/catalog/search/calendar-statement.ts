@@ -1,11 +1,12 @@
 import type { TripFilterDto } from '@travel-booking/contract';
 import type { DateWindow } from '../sale-window';
 import { SqlValues, type Statement } from '../sql-values';
+import { lowestPerDateSql } from './best-trips-sql';
 import { tripFilterSql } from './trip-filter-sql';
 
 export interface CalendarRow {
   date: string;
-  /** Null when no departure of that day has room for the party. */
+  /** Null when the party can hold nothing on that day. */
   lowestTotalYen: number | null;
 }
 
@@ -16,13 +17,7 @@ export function calendarStatement(
 ): Statement {
   const values = new SqlValues();
   const sql = tripFilterSql(filter, dates, values);
-  // `offset 0` keeps one index range per product, where a plain join may scan every departure.
-  return values.statement(`
-    select day.date, min(day.total_yen) as "lowestTotalYen"
-    from product cross join lateral (
-      select departure.date, case when ${sql.hasRoom} then ${sql.total} end as total_yen
-      from departure where ${sql.departure} offset 0
-    ) day
-    where ${sql.product}
-    group by day.date`);
+  return values.statement(
+    `select date, total_yen as "lowestTotalYen" from (${lowestPerDateSql(sql)}) lowest`,
+  );
 }

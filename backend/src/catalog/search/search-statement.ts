@@ -2,34 +2,22 @@ import {
   dateRule,
   idRule,
   type ProductSearchQueryDto,
-  type SearchResultDto,
 } from '@travel-booking/contract';
 import { cursorNumber, pageSize, readCursor } from '../../common/paging';
-import { departureFields, jsonObject, type SqlFields } from '../catalog-sql';
 import { saleWindow } from '../sale-window';
 import { SqlValues, type Statement } from '../sql-values';
-import {
-  bestDeparturesSql,
-  EARLIEST_FIRST,
-  tripFilterSql,
-} from './trip-filter-sql';
-
-export type Offer = Pick<SearchResultDto, 'departure' | 'totalYen'>;
+import { bestPerProductSql, tripPerProductSql } from './best-trips-sql';
+import { resultSql } from './result-sql';
+import { tripFilterSql } from './trip-filter-sql';
 
 export interface SearchRow {
   productId: string;
-  /** An `Offer` as JSON text. */
-  offer: string;
-  edition: string;
+  date: string;
+  totalYen: number;
+  /** A `SearchResultDto` as JSON text. */
+  result: string;
   matches: number;
 }
-
-const offerFields: SqlFields<Offer> = {
-  departure: jsonObject(departureFields('page')),
-  totalYen: 'page.total_yen',
-};
-
-const OFFER_JSON = jsonObject(offerFields);
 
 /** Ranks on the few columns that decide the order, and only then prints one page. */
 export function searchStatement(
@@ -37,7 +25,8 @@ export function searchStatement(
   now: Date,
 ): Statement {
   const values = new SqlValues();
-  const sql = tripFilterSql(query, saleWindow(query, now), values);
+  const dates = saleWindow(query, now);
+  const sql = tripFilterSql(query, dates, values);
   const byPrice = query.sort !== 'departure';
   const order = byPrice ? 'total_yen, date' : 'date, total_yen';
   const after = readCursor<[number, string, string]>(query, [
@@ -54,16 +43,17 @@ export function searchStatement(
     ];
     afterCursor = `(${order}, product_id) > (${byPrice ? `${total}, ${date}` : `${date}, ${total}`}, ${id})`;
   }
+  const best =
+    dates.from === dates.to
+      ? tripPerProductSql(sql)
+      : bestPerProductSql(sql, query.sort ?? 'price');
   return values.statement(`
-    select page.product_id as "productId", ${OFFER_JSON}::text as offer,
-      (select id from catalog_edition) as edition, page.matches
+    select product_id as "productId", date, total_yen as "totalYen", matches, ${resultSql(sql)}::text as result
     from (
-      select * from (
-        select departure.*, count(*) over () as matches from ${bestDeparturesSql(sql, byPrice ? sql.cheapestFirst : EARLIEST_FIRST)}
-      ) matched
+      select * from (select *, count(*) over () as matches from (${best}) best) matched
       where ${afterCursor}
       order by ${order}, product_id
       limit ${values.add(pageSize(query) + 1, 'integer')}
-    ) page
+    ) trip
     order by ${order}, product_id`);
 }

@@ -11,10 +11,10 @@ import {
 } from '@travel-booking/contract';
 import type { Response } from 'express';
 import { Access } from '../../common/access';
+import { PublicReads } from '../public-reads';
 import { PriceCalendarService } from './price-calendar.service';
 import { SearchService } from './search.service';
 import { SuggestionsService } from './suggestions.service';
-import { WideSearches } from './wide-searches';
 
 @Controller()
 @Access('public')
@@ -23,17 +23,17 @@ export class SearchController {
     private readonly search: SearchService,
     private readonly calendar: PriceCalendarService,
     private readonly suggestions: SuggestionsService,
-    private readonly wide: WideSearches,
+    private readonly reads: PublicReads,
   ) {}
 
-  /** Each product once, at its cheapest or earliest departure that has room for the party. */
+  /** Each product once, at its cheapest or earliest trip that the party can hold. */
   @Get('products')
   @ApiOkResponse({ type: SearchResultPageDto })
   async products(
     @Query() query: ProductSearchQueryDto,
     @Res() response: Response,
   ): Promise<void> {
-    const json = await this.wide.inTurn(query, () =>
+    const json = await this.reads.search(query, () =>
       this.search.searchAsJson(query),
     );
     response
@@ -47,7 +47,7 @@ export class SearchController {
   priceCalendar(
     @Query() query: PriceCalendarQueryDto,
   ): Promise<PriceCalendarDto> {
-    return this.wide.inTurn(query, () => this.calendar.month(query));
+    return this.reads.search(query, () => this.calendar.month(query));
   }
 
   /** The cheapest stay+rail beside the cheapest stay+flight; `market` and `type` are ignored. */
@@ -55,12 +55,14 @@ export class SearchController {
   transportComparison(
     @Query() filter: DatedTripFilterDto,
   ): Promise<TransportComparisonDto> {
-    return this.wide.inTurn(filter, () => this.search.compareTransport(filter));
+    return this.reads.search(filter, () =>
+      this.search.compareTransport(filter),
+    );
   }
 
-  /** Nearby dates and places in the same region, for a search that finds nothing. */
+  /** Why a search finds nothing, with nearby dates and places in the same region. */
   @Get('search-suggestions')
   suggest(@Query() filter: DatedTripFilterDto): Promise<SearchSuggestionsDto> {
-    return this.wide.inTurn(filter, () => this.suggestions.suggest(filter));
+    return this.reads.search(filter, () => this.suggestions.suggest(filter));
   }
 }

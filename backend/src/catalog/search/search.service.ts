@@ -10,20 +10,12 @@ import {
 import { Clock } from '../../common/clock';
 import { toPage } from '../../common/paging';
 import { Database } from '../../database/database';
-import { jsonObject, legSummaryFields } from '../catalog-sql';
 import { saleWindow } from '../sale-window';
 import { SqlValues } from '../sql-values';
-import { ProductCards } from './product-cards';
-import {
-  searchStatement,
-  type Offer,
-  type SearchRow,
-} from './search-statement';
-import {
-  bestDeparturesSql,
-  defaultLegSql,
-  tripFilterSql,
-} from './trip-filter-sql';
+import { bestPerTypeSql } from './best-trips-sql';
+import { tripLegSql } from './result-sql';
+import { searchStatement, type SearchRow } from './search-statement';
+import { tripFilterSql } from './trip-filter-sql';
 
 interface CheapestOfType {
   type: ProductType;
@@ -33,18 +25,12 @@ interface CheapestOfType {
 }
 
 const COMPARED_TYPES: ProductType[] = ['stay_rail', 'stay_flight'];
-const OUTBOUND_LEG = defaultLegSql(
-  jsonObject(legSummaryFields('leg')),
-  'cheapest.product_id',
-  'outbound',
-);
 
 @Injectable()
 export class SearchService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    private readonly cards: ProductCards,
   ) {}
 
   /** A `SearchResultPageDto` as JSON: parsing the rows only to print them would halve the rate. */
@@ -52,21 +38,14 @@ export class SearchService {
     const rows = await this.db.query<SearchRow>(
       ...searchStatement(query, this.clock.now()),
     );
-    const { items, nextCursor } = toPage(
-      rows,
-      query,
-      ({ offer, productId }) => {
-        const { totalYen, departure } = JSON.parse(offer) as Offer;
-        return [totalYen, departure.date, productId];
-      },
-    );
-    return Buffer.concat([
-      Buffer.from(
-        `{"total":${rows[0]?.matches ?? 0},"nextCursor":${JSON.stringify(nextCursor)},"items":[`,
-      ),
-      ...(await this.withCards(items)),
-      Buffer.from(']}'),
+    const { items, nextCursor } = toPage(rows, query, (row) => [
+      row.totalYen,
+      row.date,
+      row.productId,
     ]);
+    return Buffer.from(
+      `{"total":${rows[0]?.matches ?? 0},"nextCursor":${JSON.stringify(nextCursor)},"items":[${items.map(({ result }) => result).join()}]}`,
+    );
   }
 
   async compareTransport(
@@ -81,12 +60,8 @@ export class SearchService {
     );
     const rows = await this.db.query<CheapestOfType>(
       ...values.statement(`
-        select type, total_yen as "lowestTotalYen", date, ${OUTBOUND_LEG} as leg
-        from (
-          select distinct on (product.type) product.type, departure.product_id, departure.date, departure.total_yen
-          from ${bestDeparturesSql(sql, sql.cheapestFirst)}
-          order by product.type, departure.total_yen, departure.date, departure.product_id
-        ) cheapest
+        select type, total_yen as "lowestTotalYen", date, ${tripLegSql('outbound')} as leg
+        from (${bestPerTypeSql(sql, 'price')}) trip
         order by type desc`),
     );
     return {
@@ -96,21 +71,5 @@ export class SearchService {
         journeyMinutes: leg && legMinutes(leg, date),
       })),
     };
-  }
-
-  /** The pieces of a JSON list of `SearchResultDto`s, without its brackets. */
-  private async withCards(rows: SearchRow[]): Promise<Uint8Array[]> {
-    if (rows.length === 0) return [];
-    const cards = await this.cards.including(
-      rows.map(({ productId }) => productId),
-      rows[0].edition,
-    );
-    return rows
-      .filter(({ productId }) => cards.has(productId))
-      .flatMap(({ productId, offer }, index) => [
-        // Two JSON objects become one by dropping the braces where they meet.
-        Buffer.from(`${index > 0 ? ',' : ''}${offer.slice(0, -1)},`),
-        cards.get(productId)!.subarray(1),
-      ]);
   }
 }

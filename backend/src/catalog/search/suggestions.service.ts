@@ -12,12 +12,10 @@ import { Database } from '../../database/database';
 import { destinationFields, jsonObject } from '../catalog-sql';
 import { saleWindow, type DateWindow } from '../sale-window';
 import { SqlValues } from '../sql-values';
+import { bestPerTypeSql } from './best-trips-sql';
 import { calendarStatement, type CalendarRow } from './calendar-statement';
-import {
-  bestDeparturesSql,
-  EARLIEST_FIRST,
-  tripFilterSql,
-} from './trip-filter-sql';
+import { EmptySearches } from './empty-searches';
+import { travellersOf, tripFilterSql } from './trip-filter-sql';
 
 const NEARBY_DAYS = 30;
 const MAX_DATES = 6;
@@ -35,15 +33,17 @@ export class SuggestionsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly empty: EmptySearches,
   ) {}
 
   async suggest(filter: DatedTripFilterDto): Promise<SearchSuggestionsDto> {
     const asked = saleWindow(filter, this.clock.now());
-    const [dates, places] = await Promise.all([
-      this.nearbyDates(filter, asked),
-      this.nearbyPlaces(filter, asked),
-    ]);
-    return { dates, places };
+    // One after another, so that a request uses the one connection that its turn stands for.
+    return {
+      ...(await this.empty.explain(filter, asked)),
+      dates: await this.nearbyDates(filter, asked),
+      places: await this.nearbyPlaces(filter, asked),
+    };
   }
 
   /** The closest dates outside those asked for, with every other filter kept. */
@@ -82,37 +82,31 @@ export class SuggestionsService {
     filter: DatedTripFilterDto,
     asked: DateWindow,
   ): Promise<NearbyPlaceDto[]> {
-    const { destinationId, departureAreaId, adults, children, type } = filter;
+    const { destinationId, type } = filter;
     if (!destinationId) return [];
     const values = new SqlValues();
     const onward = saleWindow({ dateFrom: asked.from }, this.clock.now());
-    const sql = tripFilterSql(
-      { departureAreaId, adults, children },
-      onward,
-      values,
-    );
+    const sql = tripFilterSql(travellersOf(filter), onward, values);
     const [origin, askedType, lastAsked] = [
       values.add(destinationId, 'uuid'),
       values.add(type, 'text'),
       values.add(asked.to, 'date'),
     ];
-    const neighbours = `array(
-      select neighbour.id from destination origin, destination neighbour
-      where origin.id = ${origin} and (neighbour.parent_id = origin.parent_id
-        or (neighbour.country = origin.country and neighbour.region_key = origin.region_key)))`;
+    const earliest = bestPerTypeSql(
+      sql,
+      'departure',
+      `product.destination_id = place.id and (place.id <> origin.id or product.type <> ${askedType})`,
+    );
     const preference = `greatest(date, ${lastAsked}), type <> ${askedType}, total_yen, date`;
     return this.db.query(
       ...values.statement(`
         select ${DESTINATION_JSON} as destination, type, date, total_yen as "totalYen"
-        from (
-          select distinct on (product.destination_id) product.destination_id, product.type, date, total_yen
-          from ${bestDeparturesSql(sql, EARLIEST_FIRST)}
-            and product.destination_id = any (${neighbours})
-            and (product.destination_id <> ${origin} or product.type <> ${askedType})
-          order by product.destination_id, ${preference}
-        ) best
-        join destination place on place.id = best.destination_id
-        order by place.id <> ${origin}, ${preference}
+        from destination origin
+        join destination place on place.parent_id = origin.parent_id
+          or (place.country = origin.country and place.region_key = origin.region_key)
+        cross join lateral (select * from (${earliest}) trip order by ${preference} limit 1) best
+        where origin.id = ${origin}
+        order by place.id <> origin.id, ${preference}
         limit ${MAX_PLACES}`),
     );
   }

@@ -1,31 +1,48 @@
 import {
   DAY_PART_HOURS,
+  DAY_PARTS,
   marketOfType,
-  partySize,
+  plainWidth,
   PRODUCT_TYPES,
-  type Party,
+  type LegDirection,
   type ProductType,
+  type TravellerFilterDto,
   type TripFilterDto,
 } from '@travel-booking/contract';
-import { placesWithinSql, seatsLeftSql } from '../catalog-sql';
-import { type DateWindow, OPEN_ENDED } from '../sale-window';
+import { containsPattern } from '../../common/paging';
+import { placesWithinSql } from '../catalog-sql';
+import type { DateWindow } from '../sale-window';
 import type { SqlValues } from '../sql-values';
+import { textOf } from '../word-search';
 
-/** A search's conditions, for rows aliased `product` and `departure`. */
+/** A search's values and conditions, as SQL. */
 export interface TripFilterSql {
+  adults: string;
+  children: string;
+  /** Null for the fewest. */
+  rooms: string;
+  returnDaysLater: string;
+  budget: string;
+  /** For a row aliased `product`. Its choices may still not suit. */
   product: string;
-  /** The departure is this product's, inside the dates and within budget. It may be full. */
+  /** For a row aliased `departure`: it is `product`'s, and inside the dates. It may be full. */
   departure: string;
-  hasRoom: string;
-  total: string;
-  /** Ends a query on one product's departures, so that the party's lowest total comes first. */
-  cheapestFirst: string;
+  /** For a row aliased `plan`. */
+  plan: string;
+  /** The condition on a clock time at which a leg leaves. Only a leg that is there has one. */
+  leavesAt: (direction: LegDirection, time: string) => string;
 }
 
-export const EARLIEST_FIRST = 'order by date';
+const NO_BUDGET = 2 ** 31 - 1;
 
-function partyOf({ adults = 1, children = 0 }: TripFilterDto): Party {
-  return { adults, children };
+export function travellersOf({
+  departureAreaId,
+  adults,
+  children,
+  infants,
+  rooms,
+}: TravellerFilterDto): TravellerFilterDto {
+  return { departureAreaId, adults, children, infants, rooms };
 }
 
 function typesOf({ market, type }: TripFilterDto): ProductType[] {
@@ -36,50 +53,69 @@ function typesOf({ market, type }: TripFilterDto): ProductType[] {
   );
 }
 
+function dayPartSql(time: string): string {
+  const cases = DAY_PARTS.map(
+    (part) =>
+      `when ${time} < '${DAY_PART_HOURS[part].until}' collate "C" then '${part}'`,
+  );
+  return `case ${cases.join(' ')} end`;
+}
+
+type Refinements = Pick<TripFilterSql, 'product' | 'plan' | 'leavesAt'>;
+
 /**
  * These share one text whichever of them are set. That keeps the statements
  * few enough to stay prepared, and none of them could use an index anyway.
  */
-function refinements(
-  filter: TripFilterDto,
-  values: SqlValues,
-): string | undefined {
-  const { nights, meals = [], facilities = [], timeOfDay = [] } = filter;
+function refinements(filter: TripFilterDto, values: SqlValues): Refinements {
+  const {
+    nights,
+    meals = [],
+    facilities = [],
+    timeOfDay = [],
+    returnTimeOfDay = [],
+  } = filter;
   if (
     nights === undefined &&
-    meals.length + facilities.length + timeOfDay.length === 0
+    [meals, facilities, timeOfDay, returnTimeOfDay].flat().length === 0
   )
-    return undefined;
-  const hours = timeOfDay.map((part) => DAY_PART_HOURS[part]);
-  const [nightsValue, mealsValue, facilitiesValue, fromValue, untilValue] = [
-    values.add(nights, 'integer'),
+    return { product: 'true', plan: 'true', leavesAt: () => 'true' };
+  const [wantedMeals, wantedFacilities] = [
     values.add(meals, 'text[]'),
     values.add(facilities, 'text[]'),
-    values.add(
-      hours.map(({ from }) => from),
-      'text[]',
-    ),
-    values.add(
-      hours.map(({ until }) => until),
-      'text[]',
-    ),
   ];
-  return `product.nights = coalesce(${nightsValue}, product.nights)
-    and (${mealsValue} = '{}' or (
-      select plan.meals = any (${mealsValue})
-      from product_room_plan link join room_plan plan on plan.id = link.room_plan_id
-      where link.product_id = product.id and link.is_default))
-    and (${facilitiesValue} = '{}' or (
-      select hotel.facilities @> ${facilitiesValue} from accommodation hotel where hotel.id = product.accommodation_id))
-    and (${fromValue} = '{}' or (
-      select exists (
-        select from unnest(${fromValue}, ${untilValue}) band (opens, closes)
-        where leg.departure_time >= band.opens and leg.departure_time < band.closes)
-      from product_leg link join leg on leg.id = link.leg_id
-      where link.product_id = product.id and link.direction = 'outbound' and link.is_default))`;
+  const parts = {
+    outbound: values.add(timeOfDay, 'text[]'),
+    return: values.add(returnTimeOfDay, 'text[]'),
+  };
+  const leavesAt: Refinements['leavesAt'] = (direction, time) =>
+    `(${parts[direction]} = '{}' or ${dayPartSql(time)} = any (${parts[direction]}))`;
+  const hasLeg = (
+    direction: LegDirection,
+  ): string => `(${parts[direction]} = '{}' or (
+    select true from product_leg link where link.product_id = product.id and link.direction = '${direction}' and (
+      select ${leavesAt(direction, 'leg.departure_time')}
+        or (select true from run where run.leg_id = leg.id and ${leavesAt(direction, 'run.departure_time')} limit 1)
+      from leg where leg.id = link.leg_id)
+    limit 1))`;
+  return {
+    product: `product.nights = coalesce(${values.add(nights, 'integer')}, product.nights)
+      and (${wantedFacilities} = '{}' or (
+        select hotel.facilities @> ${wantedFacilities} from accommodation hotel where hotel.id = product.accommodation_id))
+      and ${hasLeg('outbound')} and ${hasLeg('return')}`,
+    plan: `(${wantedMeals} = '{}' or plan.meals = any (${wantedMeals}))`,
+    leavesAt,
+  };
 }
 
-function productConditions(
+function innCondition(inn: string, values: SqlValues): string {
+  const words = plainWidth(inn).split(' ').map(containsPattern);
+  return `product.accommodation_id = any (array(
+    select id from accommodation where ${textOf('name', 'name_ja')} ilike all (${values.add(words, 'text[]')})))`;
+}
+
+/** What is sold where, whoever travels and whenever. For a row aliased `product`. */
+export function routeSql(
   filter: TripFilterDto,
   values: SqlValues,
   types: ProductType[] = typesOf(filter),
@@ -93,29 +129,8 @@ function productConditions(
       `product.destination_id = any (${placesWithinSql(values.add(destinationId, 'uuid'))})`,
     departureAreaId &&
       `(product.departure_area_id = ${values.add(departureAreaId, 'uuid')} or product.departure_area_id is null)`,
-    refinements(filter, values),
   ];
   return conditions.filter(Boolean).join(' and ');
-}
-
-/**
- * With no last date a product has hundreds of departures, so they are read by adult price.
- * For adults alone the first is the cheapest. With children, its total rules out every
- * departure that would cost more even at the product's lowest child price.
- */
-function cheapestOfAllDates(
-  bookable: string,
-  total: string,
-  adults: string,
-  children?: string,
-): string {
-  if (!children) return 'order by price_per_adult, date';
-  const lowestChildPrice =
-    '(select min(price_per_child) from departure where product_id = product.id)';
-  return `and departure.price_per_adult <= (
-      select (${total} - ${children} * ${lowestChildPrice}) / ${adults}
-      from departure where ${bookable} order by price_per_adult limit 1)
-    order by total_yen, date`;
 }
 
 export function tripFilterSql(
@@ -124,57 +139,25 @@ export function tripFilterSql(
   values: SqlValues,
   types?: ProductType[],
 ): TripFilterSql {
-  const party = partyOf(filter);
-  const adults = values.add(party.adults, 'integer');
-  const children = values.add(party.children, 'integer');
-  const total = `(departure.price_per_adult * ${adults} + departure.price_per_child * ${children})`;
-  const conditions = [
-    'departure.product_id = product.id',
-    `departure.date >= ${values.add(dates.from, 'date')}`,
-    dates.to !== OPEN_ENDED &&
-      `departure.date <= ${values.add(dates.to, 'date')}`,
-    filter.maxTotalYen &&
-      `${total} <= ${values.add(filter.maxTotalYen, 'integer')}`,
+  const { adults = 1, children = 0, infants = 0, returnDaysLater = 0 } = filter;
+  const refined = refinements(filter, values);
+  const daysLater = values.add(returnDaysLater, 'integer');
+  const product = [
+    routeSql(filter, values, types),
+    `product.infants_per_adult >= ${values.add(Math.ceil(infants / adults), 'integer')}`,
+    `product.return_within_days >= ${daysLater}`,
+    filter.inn && innCondition(filter.inn, values),
+    refined.product,
   ];
-  const departure = conditions.filter(Boolean).join(' and ');
-  const hasRoom = `${seatsLeftSql('departure')} >= ${values.add(partySize(party), 'integer')}`;
   return {
-    product: productConditions(filter, values, types),
-    departure,
-    hasRoom,
-    total,
-    cheapestFirst:
-      dates.to === OPEN_ENDED
-        ? cheapestOfAllDates(
-            `${departure} and ${hasRoom}`,
-            total,
-            adults,
-            party.children > 0 ? children : undefined,
-          )
-        : 'order by total_yen, date',
+    ...refined,
+    adults: values.addPlain(adults, 'integer'),
+    children: values.addPlain(children, 'integer'),
+    rooms: values.addPlain(filter.rooms, 'integer'),
+    returnDaysLater: values.addPlain(returnDaysLater, 'integer'),
+    budget: values.add(filter.maxTotalYen ?? NO_BUDGET, 'integer'),
+    product: product.filter(Boolean).join(' and '),
+    departure: `departure.product_id = product.id
+      and departure.date between ${values.add(dates.from, 'date')} and ${values.add(dates.to, 'date')}`,
   };
-}
-
-/** Each matching product with its best departure that has room, aliased `departure`, and its `total_yen`. */
-export function bestDeparturesSql(
-  sql: TripFilterSql,
-  bestFirst: string,
-): string {
-  return `product cross join lateral (
-      select departure.id, departure.product_id, departure.date, departure.price_per_adult, departure.price_per_child,
-        departure.seats_total, departure.seats_held, departure.seats_sold, departure.stopped, ${sql.total} as total_yen
-      from departure where ${sql.departure} and ${sql.hasRoom}
-      ${bestFirst} limit 1
-    ) departure
-    where ${sql.product}`;
-}
-
-/** The leg that a product's price includes, as JSON. */
-export function defaultLegSql(
-  json: string,
-  productId: string,
-  direction: string,
-): string {
-  return `(select ${json} from product_leg link join leg on leg.id = link.leg_id
-    where link.product_id = ${productId} and link.direction = '${direction}' and link.is_default)`;
 }
