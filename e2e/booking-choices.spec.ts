@@ -138,8 +138,9 @@ for (const locale of ['en', 'ja'] as const) {
       const feeAt = (percent: number) =>
         page.getByText(words.cancel.feeAt.replace('{{percent}}', `${percent}`));
       const cancel = async () => {
-        await button(words.cancel.action).click();
-        await button(words.cancel.yes).click();
+        await button(words.cancel.action).dblclick();
+        await button(words.cancel.yes).dblclick();
+        await expect(page.getByRole('dialog')).toBeHidden();
       };
       await page.goto(`/app/trips/${id}/cancel`);
       await expect(feeAt(20)).toBeVisible();
@@ -204,7 +205,9 @@ test('a room that sells out after a hold has expired, or while it is on screen, 
   await page.reload();
   await steps.button('Hold again').click();
   await steps.expectStep('options');
-  await expect(page.getByRole('alert')).toContainText('Your room has sold out');
+  await expect(page.getByRole('alert')).toContainText(
+    'Your room is no longer available',
+  );
   await expect(page.getByRole('alert')).toContainText(
     `is now ${yen(trip.totalYen)}`,
   );

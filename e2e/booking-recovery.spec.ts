@@ -1,4 +1,4 @@
-import { addDays, MINUTE_MS } from '@travel-booking/contract';
+import { addDays, FORMATS, MINUTE_MS } from '@travel-booking/contract';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
@@ -11,11 +11,16 @@ async function startBooking(
   page: Page,
   server: DemoServer,
   party = { adults: 1, children: 0 },
+  risenBy = 0,
 ) {
   const member = await server.addAccount('traveller@example.com');
   const trip = await findTrip(server, party);
   const steps = bookingSteps(page);
-  await openAs(page, member, trip.bookPath);
+  await openAs(
+    page,
+    member,
+    `${trip.bookPath}&totalYen=${trip.totalYen - risenBy}`,
+  );
   await steps.expectStep('names');
   const seatsHeld = async () =>
     (await seatsOf(server, trip.departure.id)).seatsHeld;
@@ -27,11 +32,20 @@ async function startBooking(
 
 const bookingIdOf = (page: Page) => page.url().split('/').at(-1)!;
 
-test('what was typed survives going back, a reload, a fresh start and an expired hold', async ({
+test('a risen price is announced, and what was typed survives going back, a reload, a fresh start and an expired hold', async ({
   page,
   server,
 }) => {
-  const { steps, seatsHeld } = await startBooking(page, server);
+  const { steps, seatsHeld, trip } = await startBooking(
+    page,
+    server,
+    undefined,
+    3000,
+  );
+  const { yen } = FORMATS.en;
+  await expect(page.getByRole('alert')).toContainText(
+    `The total was ${yen(trip.totalYen - 3000)} and is now ${yen(trip.totalYen)}`,
+  );
   await steps.enterNames([HANA]);
   await steps.field('Phone').fill('090-12');
   await steps.button('Back').click();

@@ -3,7 +3,7 @@ import { bookingSteps, HANA } from './support/booking-steps';
 import { expect, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
 
-test('from Home, a returning member books for one in at most 12 taps with no typing', async ({
+test('from Home, a returning member books for one in at most 10 taps with no typing', async ({
   page,
   server,
 }) => {
@@ -13,28 +13,37 @@ test('from Home, a returning member books for one in at most 12 taps with no typ
     birthDate: '1990-04-23',
     phone: '090-1234-5678',
   });
-  const { button, expectStep, bookingNumber } = bookingSteps(page);
+  const { button, bookingNumber } = bookingSteps(page);
   let taps = 0;
-  const tap = async (target: Locator) => {
-    await target.click();
-    taps++;
-  };
+  await page.exposeFunction('countTap', () => taps++);
+  await page.addInitScript(
+    "addEventListener('pointerdown', () => countTap(), true)",
+  );
 
   await openAs(page, { ...member, user });
-  await tap(page.getByRole('button', { name: /^Kyoto/ }).first());
-  await tap(button('Adults: one fewer'));
-  await tap(button('Search'));
-  await tap(page.getByTestId('result-card').first());
-  await tap(button('Book'));
-  await tap(button('Continue'));
-  await expectStep('contact');
-  await tap(button('Continue'));
-  await tap(button('Review'));
-  await tap(button('Pay now'));
-  await tap(page.locator('button[value=paid]'));
+  await page
+    .getByRole('button', { name: /^Kyoto/ })
+    .first()
+    .click();
+  await button('Adults: one fewer').click();
+  await button('Search').click();
+  await page.getByTestId('result-card').first().click();
+  await button('Book').click();
+  // Whatever steps there are get walked, so that a new one adds to the count.
+  const action = page.getByTestId('step-action');
+  const paid = page.locator('button[value=paid]');
+  await expect(action).toBeVisible();
+  while (await action.isVisible()) {
+    const pressed = (await action.elementHandle())!;
+    await pressed.click();
+    await expect.poll(() => pressed.isVisible().catch(() => false)).toBe(false);
+    await expect(action.or(paid)).toBeVisible();
+  }
+  await paid.click();
   await bookingNumber();
 
-  expect(taps).toBeLessThanOrEqual(12);
+  expect(taps).toBeGreaterThan(5);
+  expect(taps).toBeLessThanOrEqual(10);
   expect((await member.get('/bookings')).items).toMatchObject([
     { status: 'confirmed', travellers: [{ nameLatin: 'SATO HANA' }] },
   ]);

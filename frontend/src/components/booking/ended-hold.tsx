@@ -2,15 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { BookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBookingAction } from '../../hooks/booking/use-booking';
+import { useHoldAgain } from '../../hooks/booking/use-hold-again';
 import { useOnline } from '../../hooks/use-online';
-import { holdAgain } from '../../services/booking/booking-service';
 import { errorText } from '../../services/error-text';
-import {
-  draftOf,
-  dropDraft,
-  saveDraft,
-} from '../../stores/booking/booking-drafts.store';
 import { Banner, Button, Card, EmptyState, Screen } from '../ui';
 import { BookingSummary } from './booking-summary';
 import { RefundLines } from './refund-lines';
@@ -20,23 +14,7 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const again = useBookingAction(booking.id, () => holdAgain(booking.id));
-
-  const resume = (): void =>
-    again.mutate(undefined, {
-      onSuccess: ({ id, lostChoices }) => {
-        const draft = draftOf(booking.id);
-        const mustChooseAgain =
-          lostChoices.length > 0 && draft.step === 'payment';
-        saveDraft(id, {
-          ...draft,
-          ...(mustChooseAgain && { step: 'options' }),
-          heldAgain: { lostChoices, totalYen: booking.totalYen },
-        });
-        dropDraft(booking.id);
-        navigation.dispatch(StackActions.replace('Booking', { bookingId: id }));
-      },
-    });
+  const again = useHoldAgain(booking);
   const { productId, adults, children, cancellation } = booking;
   const hasExpired = !cancellation || cancellation.reason === 'expired';
 
@@ -46,14 +24,14 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
       offlineMessage={t('booking.offline')}
       footer={
         <>
-          {again.error && (
+          {again.error ? (
             <Banner tone="danger" message={errorText(again.error, 'booking')} />
-          )}
+          ) : null}
           <Button
             label={t('booking.ended.holdAgain')}
-            busy={again.isPending}
+            busy={again.busy}
             disabled={!online}
-            onPress={resume}
+            onPress={again.resume}
           />
           <Button
             variant="link"

@@ -22,15 +22,14 @@ const STEPS = {
   payment: PaymentStep,
 };
 
-/** Where to resume on a device that has no draft. */
-function firstOpenStep({
-  travellers,
-  contact,
-  payment,
-}: BookingDto): BookingStep {
-  if (travellers.length === 0) return 'names';
+/** The draft's step, but never one past what the server still lacks. */
+function stepOf(
+  { travellers, contact, payment }: BookingDto,
+  drafted: BookingStep | undefined,
+): BookingStep {
+  if (travellers.length === 0 || drafted === 'names') return 'names';
   if (!contact) return 'contact';
-  return payment ? 'payment' : 'options';
+  return drafted ?? (payment ? 'payment' : 'options');
 }
 
 export function HeldBooking({
@@ -39,17 +38,18 @@ export function HeldBooking({
   booking: TimedBooking;
 }): ReactElement {
   const { t } = useTranslation();
-  const step =
-    useBookingDrafts((state) => state.drafts[booking.id]?.step) ??
-    firstOpenStep(booking);
+  const step = stepOf(
+    booking,
+    useBookingDrafts((state) => state.drafts[booking.id]?.step),
+  );
   const goTo = (next: BookingStep): void =>
-    saveDraft(booking.id, { step: next, heldAgain: undefined });
+    saveDraft(booking.id, { step: next, news: undefined });
   const previous: BookingStep | undefined =
     BOOKING_STEPS[BOOKING_STEPS.indexOf(step) - 1];
   const close = useLeaveHold({
     bookingId: booking.id,
     stepBack: previous && (() => goTo(previous)),
-    ask: () => askToRelease(t),
+    ask: () => askToRelease(t, booking),
   });
   const Step = STEPS[step];
   return <Step booking={booking} goTo={goTo} onClose={close} />;

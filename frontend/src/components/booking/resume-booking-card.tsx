@@ -24,7 +24,7 @@ function HoldCard({
   const navigation = useNavigation();
   const release = useReleaseHold(hold.id);
   async function askAndRelease(): Promise<void> {
-    if (await askToRelease(t)) release.mutate();
+    if (await askToRelease(t, hold)) release.mutate();
   }
   if (useHasPassed(hold.holdEndsAt)) return null;
   return (

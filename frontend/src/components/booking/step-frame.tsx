@@ -10,7 +10,7 @@ import {
 } from '../../stores/booking/booking-drafts.store';
 import { colors, radius, spacing } from '../../styles';
 import { type Action, Banner, Button, IconButton, Row, Screen } from '../ui';
-import { HeldAgainNotice } from './held-again-notice';
+import { BookingNews } from './booking-news';
 import { HoldCountdown } from './hold-countdown';
 import { TotalButton } from './total-button';
 
@@ -75,12 +75,17 @@ export function StepFrame({
           ) : null}
           <Row gap="lg" wrap style={styles.actions}>
             <TotalButton booking={booking} />
-            <Button {...action} disabled={!online} style={styles.action} />
+            <Button
+              {...action}
+              testID="step-action"
+              disabled={!online}
+              style={styles.action}
+            />
           </Row>
         </>
       }
     >
-      <HeldAgainNotice booking={booking} />
+      <BookingNews bookingId={booking.id} />
       {children}
     </Screen>
   );

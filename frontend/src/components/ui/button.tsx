@@ -57,6 +57,7 @@ export function Button({
   return (
     <Tappable
       {...props}
+      once
       aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled || busy}

@@ -69,6 +69,7 @@ export function ListRow({
   }
   return (
     <Tappable
+      once
       testID={testID}
       aria-label={accessibilityLabel}
       disabled={disabled}

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, spacing } from '../../styles';
+import { isSecondTap } from './double-tap';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -54,7 +55,9 @@ export function Sheet({
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => {
+            if (!isSecondTap(event)) onClose();
+          }}
         />
         <View
           style={[

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,12 +6,15 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { isSecondTap } from './double-tap';
 
 export interface TappableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress'
 > {
   onPress: () => void;
+  /** A double tap presses it once. Otherwise quick taps all count, as on a stepper. */
+  once?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -21,8 +24,10 @@ export function Tappable({
   style,
   role = 'button',
   onPress,
+  once,
   ...props
 }: TappableProps): ReactElement {
+  const self = useRef(null);
   // A browser presses buttons on Space, but not radios, tabs, switches or check boxes.
   const keyboard = role !== 'button' &&
     role !== 'link' && {
@@ -39,7 +44,9 @@ export function Tappable({
       {...props}
       {...keyboard}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!isSecondTap(event, once ? undefined : self)) onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
   );

@@ -77,7 +77,7 @@ test('a time-out offers a retry', () => {
   expect(timedOut.refetch).toHaveBeenCalled();
 });
 
-/** Returns the instant that the system's picker opened on. */
+/** Returns what the system's picker was opened with. */
 function pickDate(buttonName, picked) {
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
   const picker =
@@ -87,7 +87,7 @@ function pickDate(buttonName, picked) {
   act(() => picker.onValueChange({}, picked));
   if (Platform.OS === 'ios')
     fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-  return picker.value;
+  return picker;
 }
 
 test('the system date picker gives back the day that was picked, late at night too', () => {
@@ -105,7 +105,8 @@ test('a birth date is typed or picked, and the picker opens at noon on what was 
   );
   renderScreen(<Form />);
   fireEvent.changeText(screen.getByLabelText('Born'), '19500723');
-  const start = pickDate('Open the calendar', new Date(1950, 6, 24, 12));
-  expect(start).toEqual(new Date(1950, 6, 23, 12));
+  const picker = pickDate('Open the calendar', new Date(1950, 6, 24, 12));
+  expect(picker.value).toEqual(new Date(1950, 6, 23, 12));
+  expect(picker.minimumDate.getFullYear()).toBe(1900);
   expect(screen.getByDisplayValue('1950-07-24')).toBeTruthy();
 });

@@ -20,6 +20,7 @@ import {
   updateBooking,
 } from '../../services/booking/booking-service';
 import { fetchTrip } from '../../services/trips/trips-service';
+import { saveDraft } from '../../stores/booking/booking-drafts.store';
 import { useSession } from '../../stores/session.store';
 import { syncTrips } from '../../stores/trips/trip-sync';
 
@@ -124,6 +125,7 @@ export function useHolds(): UseQueryResult<TimedBooking[]> {
 /** Holds the seats once, however often it is retried, and resumes a hold that already has them. */
 export function useNewHold(
   wanted: HoldSeatsDto,
+  seenYen: number | undefined,
   enabled: boolean,
 ): UseQueryResult<BookingDto> {
   const queryClient = useQueryClient();
@@ -137,7 +139,12 @@ export function useNewHold(
     queryFn: async () => {
       const holds = await fetchHolds();
       queryClient.setQueryData(HOLDS_KEY, holds.map(timed));
-      const booking = holds.find(isSame) ?? (await holdSeats(wanted, attempt));
+      const resumed = holds.find(isSame);
+      const booking = resumed ?? (await holdSeats(wanted, attempt));
+      if (seenYen && !resumed)
+        saveDraft(booking.id, {
+          news: { lostChoices: [], seenYen, heldYen: booking.totalYen },
+        });
       await showBooking(queryClient, booking);
       return booking;
     },

@@ -1,8 +1,3 @@
-import type {
-  CheckoutErrorCode,
-  CheckoutProblem,
-} from '@travel-booking/contract';
-
 export const booking = {
   title: 'Booking',
   offline: 'You’re offline. Booking needs a connection.',
@@ -26,6 +21,8 @@ export const booking = {
     button: 'Leave booking',
     title: 'Leave this booking?',
     message: 'We’ll stop holding your places, and someone else may take them.',
+    paymentOpen:
+      'We’ll stop holding your places. If you have just paid and we haven’t heard yet, leaving refunds that payment and books nothing.',
     release: 'Leave and release',
     stay: 'Keep booking',
   },
@@ -126,13 +123,18 @@ export const booking = {
     message:
       'The booking wasn’t completed. We’ve kept everything you entered, so you can carry on where you were.',
     holdAgain: 'Hold again',
-    changed: 'Held again, with changes',
+    alreadyBooked: 'You have already booked this trip again. Here it is.',
+  },
+  news: {
+    changed: 'Held, with changes',
+    dearer: 'The price has gone up',
+    cheaper: 'The price has come down',
     lost: {
       outboundLegId:
-        'Your outbound choice has sold out, so you have the included one.',
+        'Your outbound choice is no longer available, so we’re holding another.',
       returnLegId:
-        'Your return choice has sold out, so you have the included one.',
-      roomPlanId: 'Your room has sold out, so you have the included one.',
+        'Your return choice is no longer available, so we’re holding another.',
+      roomPlanId: 'Your room is no longer available, so we’re holding another.',
     },
     newTotal: 'The total was {{earlier}} and is now {{total}}.',
   },
@@ -186,6 +188,8 @@ export const booking = {
       'Refunds go back to the way you paid, and can take a few days to show.',
     elsewhere:
       'You paid in a store or on the website, so our staff handle the refund.',
+    change: 'This is the difference after a change to the trip.',
+    waiver: 'We have waived this much of the fee.',
     late: 'This payment arrived after the booking had ended.',
     duplicate:
       'The booking was already paid, so we don’t keep this second payment.',
@@ -217,11 +221,33 @@ export const booking = {
     refund_is_automatic: 'This refund goes through the payment service.',
     gateway_unavailable:
       'The payment service didn’t answer. Please try again; you won’t be charged twice.',
-  } satisfies Record<Exclude<CheckoutErrorCode, 'too_many_requests'>, string>,
+    booking_changed:
+      'This booking has just changed. Check it as it is now, then try again.',
+    already_cancelled:
+      'This booking had already been cancelled, on the terms now shown.',
+    refund_already_made: 'A colleague has already marked this refund as made.',
+    requests_closed:
+      'Requests closed at the end of the day before departure. Message us instead.',
+    change_lapsed:
+      'This offer has ended, and the trip is as it was. Get a new price to go on.',
+    due_changed: 'The amount has changed. Check it, then try again.',
+    nothing_changed: 'That is what the trip already has.',
+    leg_ticketed:
+      'Tickets are already issued for that train or flight. Message us to change it.',
+    leg_departed: 'That train or flight has already left.',
+    too_many_changes:
+      'Too many changes were asked for. Wait a little, or message us.',
+  },
   problems: {
     child_too_old:
       'This traveller is 12 or older on the departure date, so the child price doesn’t apply.',
     party_size: 'Enter one traveller for each place.',
     sold_out: 'This has sold out.',
-  } satisfies Record<CheckoutProblem, string>,
+    adult_too_young:
+      'This traveller is under 12 on the departure date, so can’t be booked as an adult.',
+    infant_too_old:
+      'An infant must be under {{limit}} on the departure date. Book a child’s place instead.',
+    same_person: 'Another traveller has this name and date of birth.',
+    room_mismatch: 'The people in each room don’t match the rooms booked.',
+  },
 };

@@ -10,6 +10,8 @@ export type BookingParams = {
     departureId: string;
     adults: number;
     children: number;
+    /** The total that the person saw. A hold at another says so. */
+    totalYen?: number;
   };
   Booking: { bookingId: string };
   CancelTrip: { bookingId: string };
@@ -21,7 +23,7 @@ export const bookingArea: Area<BookingParams> = {
       path: 'products/:productId/book',
       access: 'signed-in',
       screen: BookScreen,
-      parse: { adults: Number, children: Number },
+      parse: { adults: Number, children: Number, totalYen: Number },
     },
     Booking: {
       path: 'booking/:bookingId',

@@ -17,8 +17,14 @@ export function BookScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const { productId, departureId, adults, children = 0 } = useParams<'Book'>();
-  const hold = useNewHold({ departureId, adults, children }, focused);
+  const {
+    productId,
+    departureId,
+    adults,
+    children = 0,
+    totalYen,
+  } = useParams<'Book'>();
+  const hold = useNewHold({ departureId, adults, children }, totalYen, focused);
   const bookingId = hold.data?.id;
   useEffect(() => {
     if (bookingId && focused)

@@ -62,6 +62,19 @@ const SUITE = room('Suite');
 const NOZOMI = train('Nozomi 21', { isDefault: true });
 const HIKARI = train('Hikari 7', { seatsLeft: 2 });
 
+const ENTERED = {
+  travellers: [
+    {
+      id: 'hana',
+      nameLatin: 'SATO HANA',
+      familyName: 'SATO',
+      givenName: 'HANA',
+      birthDate: '1990-04-23',
+    },
+  ],
+  contact: { email: HANA.email, phone: '09012345678' },
+};
+
 let booking;
 const change = (changes) => (booking = { ...booking, ...changes });
 const press = async (name: string | RegExp, role = 'button') =>
@@ -100,7 +113,9 @@ beforeEach(() => {
   });
   jest.mocked(fetchTrip).mockImplementation(async () => booking);
   jest.mocked(bookings.checkPayment).mockImplementation(async () => booking);
-  jest.mocked(bookings.updateBooking).mockImplementation(async () => booking);
+  jest
+    .mocked(bookings.updateBooking)
+    .mockImplementation(async (_, { options, ...details }) => change(details));
   jest.mocked(bookings.fetchPastTravellers).mockResolvedValue([]);
   jest.mocked(fetchProduct).mockResolvedValue({} as never);
   jest.mocked(fetchDepartureOffer).mockResolvedValue({
@@ -154,6 +169,7 @@ it('on a slow connection, shows both choices and the refusal of the first', asyn
     );
   const chosen = (name: RegExp) =>
     screen.findByRole('radio', { name, checked: true });
+  change(ENTERED);
   saveDraft('kyoto', { step: 'options' });
   open();
   await press(/Hikari 7/, 'radio');
@@ -184,4 +200,11 @@ it('never calls a hold expired while the server has yet to say how its payment e
   });
   await act(() => queryClient.invalidateQueries());
   expect(await screen.findByText('Your hold has expired')).toBeTruthy();
+});
+
+it('asks for the names when a hold has none, wherever its draft had got to', async () => {
+  saveDraft('kyoto', { step: 'payment', travellers: ENTERED.travellers });
+  open();
+  expect(await screen.findByDisplayValue('HANA')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Pay now' })).toBeNull();
 });

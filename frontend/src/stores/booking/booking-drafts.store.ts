@@ -22,8 +22,8 @@ export interface BookingDraft {
   travellers?: TravellerEntry[];
   contact?: ContactInputDto;
   wishes?: OptionsInputDto;
-  /** The ended hold that this one replaces: what it lost, and its total. */
-  heldAgain?: { lostChoices: ChoiceField[]; totalYen: number };
+  /** How the hold differed, when it was taken, from the product page or ended hold that led to it. */
+  news?: { lostChoices: ChoiceField[]; seenYen: number; heldYen: number };
 }
 
 interface DraftsState {

@@ -10,6 +10,9 @@ import { serverNow } from '../../../services/server-clock';
 import { IconButton } from '../icon-button';
 import { useDatePicker } from './date-picker';
 
+/** Given only a latest day, Android's picker moves any day before 1970 up to that year. */
+const EARLIEST = '1900-01-01';
+
 interface BirthDateButtonProps {
   label: string;
   typed: string;
@@ -26,8 +29,9 @@ export function BirthDateButton({
   const max = addDays(todayInJapan(new Date(serverNow())), -1);
   const picker = useDatePicker({
     label,
-    value: isCalendarDate(date) && date < max ? date : max,
+    value: isCalendarDate(date) && date >= EARLIEST && date < max ? date : max,
     onChange,
+    min: EARLIEST,
     max,
     yearFirst: true,
   });
