@@ -42,7 +42,7 @@ export async function startDemoServer({
   server.app
     .getHttpServer()
     .on('request', ({ method, url: path }: IncomingMessage) => {
-      if (method !== 'GET' && !path!.startsWith('/auth/'))
+      if (method !== 'GET' && !/^\/(auth|articles)\//.test(path!))
         writes.push(`${method} ${path}`);
     });
 
@@ -85,7 +85,7 @@ export async function startDemoServer({
     url,
     dataDir,
     clock,
-    /** The requests that may have changed something, apart from signing in. */
+    /** The requests that may have changed something, apart from signing in and counting an article's readers. */
     writes,
     get,
     guest: client(),
