@@ -86,7 +86,7 @@ test('an agent carries out a deletion request, which signs the member out', asyn
   await desk.getByRole('button', { name: 'Erase', exact: true }).click();
   await expect(desk.getByText('No deletion requests')).toBeVisible();
 
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(page.getByText('Your account was erased')).toBeVisible();
   await expect(server.as('member@example.com')).rejects.toThrow(
     'wrong_credentials',
   );

@@ -62,6 +62,7 @@ test('pending messages go with their member’s sign-out, and are never sent as 
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Account' }).click();
   await button(page, 'Sign out').click();
+  await expect(page.getByText('1 message has not been sent')).toBeVisible();
   await button(page, 'Sign out').last().click();
   await expect(button(page, 'Sign in')).toBeVisible();
 
@@ -161,4 +162,56 @@ test('an editor’s new coupon reaches the trips to its destination', async ({
   expect((await member.get(`/bookings/${trip.id}`)).coupons).toContainEqual(
     expect.objectContaining({ code: 'LOCKER' }),
   );
+});
+
+test('an expired session shows on every screen, and a reset elsewhere keeps the pending message', async ({
+  page,
+  server,
+}) => {
+  const { member, trip, stored } = await memberWithTrip(server);
+  await openAs(page, member, `trips/${trip.id}`);
+  await expect(page.getByText('Saved for offline')).toBeVisible();
+  await server
+    .get('database/database', 'Database')
+    .query('update session set expires_at = $2 where user_id = $1', [
+      member.user.id,
+      new Date(0),
+    ]);
+  await page.reload();
+  await expect(page.getByText('Please sign in again')).toBeVisible();
+  for (const path of ['home', 'messages', 'notices', `messages/${trip.id}`]) {
+    await page.goto(`/app/${path}`);
+    await expect(button(page, /^Not updated since .*\d/)).toBeVisible();
+  }
+  await write(page, 'Is my train running?');
+  await expectAccessible(page);
+
+  const { email } = member.user;
+  const credentials = server.get(
+    'auth/credentials.service',
+    'CredentialsService',
+  );
+  await credentials.mailCode(email, 'en', '');
+  const [{ text }] = await server.mailTo(email);
+  const code = /\d{6}/.exec(text)![0];
+  const password = 'a new password';
+  await credentials.setPassword({
+    email,
+    code,
+    password,
+    locale: 'en',
+    visit: '',
+  });
+  await page.reload();
+  await expect(page.getByText('your password was changed')).toBeVisible();
+  await button(page, 'Sign in').click();
+  await expect(page.locator('#email')).toHaveValue(email);
+  await page.getByRole('link', { name: 'Forgot your password?' }).click();
+  await page.waitForURL(/view=reset/);
+  await expect(page.locator('#email')).toHaveValue(email);
+  await page.getByRole('link', { name: 'Back to sign-in' }).click();
+  await page.waitForURL(/view=sign-in/);
+  await submitPassword(page, email, password);
+  await expect(bubble(page, 'Is my train running?')).toContainText('Sent');
+  expect(await stored()).toEqual(['Is my train running?']);
 });

@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -12,32 +12,29 @@ import { ConfirmHost, LoadingState, ToastHost } from './components/ui';
 import { useLocale } from './hooks/use-format';
 import { RootNavigator } from './navigation/root-navigator';
 import { AREAS } from './navigation/routes';
-import { watchConnectivity } from './services/device/connectivity';
+import { followConnectivity } from './services/connection';
 import { startCrashReports } from './services/device/crash-reports';
 import { setPageLanguage } from './services/device/page';
 import { takeGrantFromLaunch } from './services/device/sign-in-page';
-import { errorText } from './services/error-text';
 import { persistOptions, queryClient } from './services/query-client';
 import { openSavedTrips } from './stores/trips/saved-trips.store';
-import { registerWipe } from './stores/session.store';
+import { registerUnsentWork, registerWipe } from './stores/session.store';
 import { redeemGrant } from './stores/sign-in';
-import { showToast } from './stores/toast.store';
 
 startCrashReports();
-onlineManager.setEventListener(watchConnectivity);
+followConnectivity();
 AppState.addEventListener('change', (state) =>
   focusManager.setFocused(state === 'active'),
 );
-for (const { wipe } of AREAS) if (wipe) registerWipe(wipe);
+for (const { wipe, unsent } of AREAS) {
+  if (wipe) registerWipe(wipe);
+  if (unsent) registerUnsentWork(unsent);
+}
 // Storage is read while the first screen is drawn, so that the next ticket is there at once.
 void openSavedTrips();
 
 const launchGrant = takeGrantFromLaunch();
-const launchSignIn =
-  launchGrant &&
-  redeemGrant(launchGrant).catch((error: unknown) =>
-    showToast(errorText(error)),
-  );
+const launchSignIn = launchGrant && redeemGrant(launchGrant);
 
 function Content(): ReactElement {
   const locale = useLocale();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { checkConnection } from '../services/api-client';
 import { useOnline } from './use-online';
 
 /** The spinner shows for a pull only, not for refetches in the background. */
@@ -14,6 +15,7 @@ export function usePullToRefresh(refresh?: () => Promise<unknown>): {
     refreshing: pulled && online,
     onRefresh: () => {
       setPulled(true);
+      void checkConnection();
       refresh?.().then(stop, stop);
     },
   };

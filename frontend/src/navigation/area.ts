@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Wipe } from '../stores/session.store';
+import type { UnsentWork, Wipe } from '../stores/session.store';
 
 /** Who may open a screen. The server enforces the same, whatever the app shows. */
 export type Access = 'public' | 'signed-in' | 'agent' | 'editor' | 'staff';
@@ -29,4 +29,5 @@ export interface Area<Params> {
   useBackground?: () => void;
   /** Removes what the area saved for the account: on sign-out, revocation or a change of account, not on expiry. */
   wipe?: Wipe;
+  unsent?: UnsentWork;
 }

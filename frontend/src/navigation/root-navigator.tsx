@@ -5,8 +5,10 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect, useState } from 'react';
-import { AfterFirstFrame } from '../components/ui';
+import { ExpiredBanner } from '../components/sign-in/expired-banner';
+import { AfterFirstFrame, SessionBannerContext } from '../components/ui';
 import { useFreshUser } from '../hooks/account/use-fresh-user';
+import { useSessionUpkeep } from '../hooks/account/use-session-upkeep';
 import { noteScreens, restoreScreens } from '../services/device/outside-page';
 import { useSession } from '../stores/session.store';
 import { colors } from '../styles';
@@ -48,6 +50,8 @@ const SCREENS = Object.entries(ROUTES).map(
   ),
 );
 
+const SESSION_BANNER = <ExpiredBanner />;
+
 function Background({ useWork }: { useWork: () => void }): null {
   useWork();
   return null;
@@ -55,6 +59,7 @@ function Background({ useWork }: { useWork: () => void }): null {
 
 const BACKGROUND = [
   useFreshUser,
+  useSessionUpkeep,
   ...AREAS.map((area) => area.useBackground),
 ].map(
   (useWork, index) => useWork && <Background key={index} useWork={useWork} />,
@@ -67,14 +72,15 @@ export function RootNavigator(): ReactElement {
 
   useEffect(
     () =>
-      useSession.subscribe(({ status }, before) => {
-        if (
-          status !== 'expired' ||
-          before.status !== 'signed-in' ||
-          !navigation.isReady()
-        )
-          return;
-        if (!ROUTES[navigation.getCurrentRoute()?.name ?? '']?.uninterrupted)
+      useSession.subscribe(({ status, note }, before) => {
+        if (!navigation.isReady()) return;
+        const route = ROUTES[navigation.getCurrentRoute()?.name ?? ''];
+        const hasExpired =
+          status === 'expired' && before.status === 'signed-in';
+        // A screen that needs an account shows the note by itself.
+        const isNoteHidden =
+          note && !before.note && (route?.access ?? 'public') === 'public';
+        if (isNoteHidden || (hasExpired && !route?.uninterrupted))
           navigation.navigate('SignIn');
       }),
     [navigation],
@@ -93,10 +99,15 @@ export function RootNavigator(): ReactElement {
         setReady(true);
       }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={pageLayout}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {SCREENS}
-      </Stack.Navigator>
+      <SessionBannerContext value={SESSION_BANNER}>
+        <Stack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={pageLayout}
+        >
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {SCREENS}
+        </Stack.Navigator>
+      </SessionBannerContext>
       {ready && <AfterFirstFrame>{BACKGROUND}</AfterFirstFrame>}
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import axios, {
   CanceledError,
   isAxiosError,
 } from 'axios';
+import { noteReply, noteSilence } from './connection';
 import { serverUrl } from './device/server-address';
 import { currentLocale } from './i18n';
 import { RequestError } from './request-error';
@@ -14,7 +15,7 @@ const TIMEOUT_MS = 15_000;
 
 interface SessionHooks {
   getToken: () => string | null;
-  onUnauthorized: (code: string) => void;
+  onUnauthorized: (code: string, reason?: string) => void;
 }
 
 let session: SessionHooks = { getToken: () => null, onUnauthorized: () => {} };
@@ -58,25 +59,28 @@ function errorBody({
 }
 
 function toRequestError({ response, code }: AxiosError): RequestError {
-  if (!response)
+  if (!response) {
+    noteSilence();
+    if (!onlineManager.isOnline()) return new RequestError('offline');
     return new RequestError(
       code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'network',
     );
+  }
   const body = errorBody(response);
   // Without a code the reply came from something in between, so its status means nothing.
   if (typeof body?.code !== 'string') return new RequestError('network');
+  noteReply();
   if (
     response.status === 401 &&
     response.config.headers.Authorization &&
     !belongsToEndedSession(response)
   ) {
-    session.onUnauthorized(body.code);
+    session.onUnauthorized(body.code, body.fields?.session);
   }
   return new RequestError(body.code, response.status, body.fields);
 }
 
 apiClient.interceptors.request.use((config) => {
-  if (!onlineManager.isOnline()) throw new RequestError('offline');
   config.headers.Authorization ??= bearer();
   config.headers['Accept-Language'] = currentLocale();
   return config;
@@ -95,11 +99,14 @@ apiClient.interceptors.response.use(
       String(type).includes('text/html')
     )
       throw new RequestError('network');
+    // One that may have come from a cache says nothing of the network or the time.
+    if (!/max-age=[1-9]/.test(String(caching))) {
+      noteReply();
+      if (date) noteServerDate(String(date));
+    }
     // A reply that outlives its session must not be stored under the next one.
     if (belongsToEndedSession(response))
       throw new RequestError('session_changed');
-    if (date && !/max-age=[1-9]/.test(String(caching)))
-      noteServerDate(String(date));
     return response;
   },
   (error: unknown) => {
@@ -108,3 +115,8 @@ apiClient.interceptors.response.use(
       : error;
   },
 );
+
+/** While the device says it is offline, asks the server whether that is still so. */
+export async function checkConnection(): Promise<void> {
+  if (!onlineManager.isOnline()) await apiClient.get('/health').catch(() => {});
+}

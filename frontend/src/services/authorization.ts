@@ -10,15 +10,44 @@ export interface Grant {
   redirectUri: string;
 }
 
-export const SIGN_IN_ENDPOINTS = {
+/** What must outlive the visit to the sign-in page, for its code to be redeemed. */
+export interface PendingSignIn extends Omit<Grant, 'code'> {
+  state: string;
+}
+
+const SIGN_IN_ENDPOINTS = {
   authorizationEndpoint: `${serverUrl}/auth/authorize`,
 };
 
 /** An authorization-code request with a fresh PKCE verifier and state. */
-export function createAuthRequest(): AuthRequest {
-  return new AuthRequest({
+export async function prepareSignIn(
+  email?: string,
+): Promise<{ url: string; pending: PendingSignIn }> {
+  const request = new AuthRequest({
     clientId: APP_CLIENT_ID,
     redirectUri: appLink('signed-in'),
-    extraParams: { ui_locales: currentLocale() },
+    extraParams: {
+      ui_locales: currentLocale(),
+      ...(email && { login_hint: email }),
+    },
   });
+  const url = await request.makeAuthUrlAsync(SIGN_IN_ENDPOINTS);
+  const { state, codeVerifier = '', redirectUri } = request;
+  return { url, pending: { state, codeVerifier, redirectUri } };
+}
+
+/** The grant in the address that the page returned to, if it answers one of these requests. */
+export function grantIn(
+  address: string,
+  requests: PendingSignIn[],
+): Grant | null {
+  const query = new URLSearchParams(address.split('#')[0].split('?')[1]);
+  const code = query.get('code');
+  const request = requests.find(({ state }) => state === query.get('state'));
+  if (!code || !request) return null;
+  return {
+    code,
+    codeVerifier: request.codeVerifier,
+    redirectUri: request.redirectUri,
+  };
 }

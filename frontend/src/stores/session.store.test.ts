@@ -1,20 +1,27 @@
+import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
-import { apiClient } from '../services/api-client';
+import { apiClient, checkConnection } from '../services/api-client';
+import { followConnectivity } from '../services/connection';
 import { secrets } from '../services/device/secrets';
 import { pictureUrl } from '../services/picture-url';
 import { queryClient } from '../services/query-client';
 import { serverNow } from '../services/server-clock';
+import { endSignedOutSessions } from '../services/session-service';
 import {
   forgetAccount,
+  registerUnsentWork,
   registerWipe,
   signOut,
   startSession,
   useSession,
 } from './session.store';
+import { checkLapsedSession } from './sign-in';
 
 const wipe = jest.fn();
 registerWipe(wipe);
+const wipeUnsent = jest.fn();
+registerUnsentWork({ warning: () => null, wipe: wipeUnsent });
 
 const signInAs = (id) =>
   startSession({ token: `token-${id}`, user: { id, role: 'member' } });
@@ -28,6 +35,20 @@ function serverAnswers(status, data, headers = {}) {
   };
 }
 
+function nothingAnswers() {
+  apiClient.defaults.adapter = async (config) => {
+    throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+  };
+}
+
+const serverRevokes = (session) =>
+  serverAnswers(401, { code: 'session_revoked', fields: { session } });
+
+async function request() {
+  await apiClient.get('/bookings').catch(() => {});
+  await new Promise((resolve) => setTimeout(resolve));
+}
+
 beforeEach(async () => {
   onlineManager.setOnline(true);
   await forgetAccount();
@@ -35,6 +56,7 @@ beforeEach(async () => {
   queryClient.setQueryDefaults(['trips'], { gcTime: Infinity });
   queryClient.setQueryData(['trips'], ['kyoto']);
   wipe.mockClear();
+  wipeUnsent.mockClear();
 });
 
 test('an expired token keeps the account and all that is saved, through the next sign-in', async () => {
@@ -63,6 +85,7 @@ test.each([
   await end();
   await new Promise((resolve) => setTimeout(resolve));
   expect(wipe).toHaveBeenCalledTimes(1);
+  expect(wipeUnsent).toHaveBeenCalledTimes(1);
   expect(queryClient.getQueryData(['trips'])).toBeUndefined();
   expect(secrets.read('session-token')).not.toBe('token-a');
   expect(useSession.getState().user?.id).not.toBe('a');
@@ -91,12 +114,81 @@ test('a reply that arrives after another member has signed in is dropped', async
   });
 });
 
-test('offline, a request fails at once', async () => {
-  serverAnswers(200, {});
-  onlineManager.setOnline(false);
+test.each([
+  ['a', 0],
+  ['b', 1],
+])(
+  'a reset elsewhere says so and keeps unsent work; signing in as %s wipes it %i times',
+  async (next, times) => {
+    serverRevokes('password_changed');
+    await request();
+    await checkLapsedSession();
+    expect(useSession.getState()).toMatchObject({
+      status: 'guest',
+      note: { reason: 'password_changed' },
+    });
+    expect([wipe.mock.calls.length, wipeUnsent.mock.calls.length]).toEqual([
+      1, 0,
+    ]);
+    await signInAs(next);
+    expect(wipeUnsent).toHaveBeenCalledTimes(times);
+    expect(useSession.getState().note).toBeNull();
+  },
+);
+
+test.each([
+  ['expired', () => serverAnswers(401, { code: 'token_expired' })],
+  ['was reset', () => serverRevokes('password_changed')],
+])(
+  'a device whose session %s still learns of an erasure',
+  async (_, refuse) => {
+    refuse();
+    await request();
+    await checkLapsedSession();
+    expect(wipeUnsent).not.toHaveBeenCalled();
+    serverRevokes('erased');
+    await checkLapsedSession();
+    expect(wipeUnsent).toHaveBeenCalledTimes(1);
+    expect(useSession.getState()).toEqual({
+      status: 'guest',
+      token: null,
+      user: null,
+      note: { reason: 'erased' },
+    });
+  },
+);
+
+test('signing out offline ends the server’s session later, once', async () => {
+  nothingAnswers();
+  await signOut();
+  const sent = [];
+  apiClient.defaults.adapter = async (config) => {
+    sent.push(`${config.method} ${config.headers.Authorization}`);
+    return { status: 204, headers: {}, config };
+  };
+  await endSignedOutSessions();
+  await endSignedOutSessions();
+  expect(sent).toEqual(['delete Bearer token-a']);
+});
+
+test('the device’s “offline” stands only until the server answers', async () => {
+  followConnectivity();
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected: false });
+  nothingAnswers();
   await expect(apiClient.post('/bookings')).rejects.toMatchObject({
     code: 'offline',
   });
+
+  serverAnswers(200, '<html>Wi-Fi</html>', { 'content-type': 'text/html' });
+  await checkConnection();
+  expect(onlineManager.isOnline()).toBe(false);
+  serverAnswers(200, { status: 'ok' });
+  await checkConnection();
+  expect(onlineManager.isOnline()).toBe(true);
+
+  nothingAnswers();
+  await request();
+  expect(onlineManager.isOnline()).toBe(false);
 });
 
 test('the clock follows the server, but not a reply from a cache', async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
@@ -42,7 +41,6 @@ export function ConversationFrame({
   ...screen
 }: ConversationFrameProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const list = useRef<FlatList<ShownMessage>>(null);
   const isExpired = useSession(({ status }) => status === 'expired');
 
@@ -57,28 +55,25 @@ export function ConversationFrame({
   }
 
   const isUnknownOffline = query.fetchStatus === 'paused' && !query.data;
+  const hasPending = messages.some(({ state }) => state === 'pending');
   const footer = (
     <>
       {isUnknownOffline && messages.length > 0 && (
         <Banner tone="neutral" message={t('messages.thread.historyLater')} />
       )}
-      {isExpired ? (
-        <Banner
-          tone="warning"
-          message={t('messages.thread.signInToSend')}
-          action={{
-            label: t('common.signIn.action'),
-            onPress: () => navigation.navigate('SignIn'),
-          }}
-        />
-      ) : (
-        messages.length > 0 && (
-          <ErrorBanner
-            error={query.error}
-            onRetry={() => void query.refetch()}
-          />
-        )
-      )}
+      {isExpired
+        ? hasPending && (
+            <Banner
+              tone="neutral"
+              message={t('messages.thread.signInToSend')}
+            />
+          )
+        : messages.length > 0 && (
+            <ErrorBanner
+              error={query.error}
+              onRetry={() => void query.refetch()}
+            />
+          )}
       <MessageComposer
         key={bookingId}
         bookingId={bookingId}

@@ -7,6 +7,7 @@ import { useSession } from '../../stores/session.store';
 import { signIn } from '../../stores/sign-in';
 import { spacing } from '../../styles';
 import { Button, Column, ErrorBanner, Fact, Text } from '../ui';
+import { SignOutNote } from './sign-out-note';
 
 interface SignInPromptProps {
   title?: string;
@@ -41,6 +42,7 @@ export function SignInPrompt({
   const { t } = useTranslation();
   const online = useOnline();
   const isGuest = useSession(({ status }) => status !== 'expired');
+  const note = useSession((session) => session.note);
   const attempt = useMutation({ mutationFn: signIn });
   return (
     <Column gap="xl" justify="center" style={styles.prompt}>
@@ -61,13 +63,12 @@ export function SignInPrompt({
             : t('common.signIn.expiredHint')}
         </Text>
       </Column>
-      {isGuest && <Benefits />}
+      {note ? <SignOutNote note={note} /> : isGuest && <Benefits />}
       <Column>
         <ErrorBanner error={attempt.error} />
         <Button
           label={t('common.signIn.action')}
           busy={attempt.isPending}
-          disabled={!online}
           onPress={attempt.mutate}
         />
         {children}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
@@ -27,26 +26,18 @@ export function useOfflineMessage(): string {
 /** Says why saved trips may be out of date although the device has a network. */
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const online = useOnline();
   const expired = useSession((session) => session.status === 'expired');
   const failed = useSavedTrips((state) => Boolean(state.syncError));
   const syncing = useSavedTrips((state) => state.syncing);
   const lastSync = useLastSync();
-  if (!online || !(expired || failed)) return null;
+  if (!online || expired || !failed) return null;
   return (
     <Banner
       icon="cloud-off-outline"
-      title={t(expired ? 'trips.sync.expired' : 'trips.sync.failed')}
+      title={t('trips.sync.failed')}
       message={lastSync}
-      action={
-        expired
-          ? {
-              label: t('common.signIn.action'),
-              onPress: () => navigation.navigate('SignIn'),
-            }
-          : { label: t('common.retry'), busy: syncing, onPress: syncTrips }
-      }
+      action={{ label: t('common.retry'), busy: syncing, onPress: syncTrips }}
     />
   );
 }

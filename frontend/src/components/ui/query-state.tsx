@@ -3,6 +3,7 @@ import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../hooks/use-navigation';
+import { checkConnection } from '../../services/api-client';
 import { errorText } from '../../services/error-text';
 import { RequestError } from '../../services/request-error';
 import { EmptyState } from './empty-state';
@@ -94,6 +95,10 @@ export function QueryState<Data>({
         icon="cloud-off-outline"
         title={t('common.needsConnection')}
         message={t('common.needsConnectionHint')}
+        action={{
+          label: t('common.retry'),
+          onPress: () => void checkConnection(),
+        }}
       />
     );
   }

@@ -1,5 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -15,6 +20,9 @@ import { AfterFirstFrame } from './after-first-frame';
 import { OfflineBanner } from './banner';
 import { Header, type HeaderProps } from './header';
 import { PinningContext, usePinnedBar } from './pinned-bar';
+
+/** What the frame has every screen show about the session. */
+export const SessionBannerContext = createContext<ReactNode>(null);
 
 export interface ScreenProps extends Omit<HeaderProps, 'variant'> {
   children: ReactNode;
@@ -34,6 +42,8 @@ export interface ScreenProps extends Omit<HeaderProps, 'variant'> {
   wide?: boolean;
   /** Replaces the offline banner's text; `null` hides the banner. */
   offlineMessage?: string | null;
+  /** The screen tells of an expired session itself, so it needs no banner. */
+  invitesSignIn?: boolean;
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -48,11 +58,13 @@ export function Screen({
   padded = scroll && header !== 'none',
   wide,
   offlineMessage,
+  invitesSignIn,
   onRefresh,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const sessionBanner = useContext(SessionBannerContext);
   const refresh = usePullToRefresh(onRefresh);
   const { pinning, scrollProps, bar } = usePinnedBar();
   usePageTitle(headerProps.title);
@@ -66,8 +78,11 @@ export function Screen({
   const variant = header ?? (inTab ? 'large' : 'bar');
   const column = [styles.readable, wide && styles.wide];
   const content = [column, styles.content, padded && styles.padded];
-  const offline = offlineMessage !== null && (
-    <OfflineBanner message={offlineMessage} />
+  const banners = (
+    <>
+      {offlineMessage !== null && <OfflineBanner message={offlineMessage} />}
+      {!invitesSignIn && sessionBanner}
+    </>
   );
   return (
     <View style={[styles.screen, { paddingBottom: inTab ? 0 : insets.bottom }]}>
@@ -84,7 +99,7 @@ export function Screen({
                 <Header {...headerProps} variant={variant} />
               </View>
             </View>
-            {offline}
+            {banners}
           </>
         )}
         {bar}
@@ -103,7 +118,7 @@ export function Screen({
         ) : (
           <View style={[content, styles.fill]}>{body}</View>
         )}
-        {variant === 'none' && offline}
+        {variant === 'none' && banners}
         {footer ? (
           <View style={styles.footer}>
             <View style={[column, styles.footerContent]}>{footer}</View>

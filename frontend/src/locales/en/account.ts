@@ -9,7 +9,23 @@ export const account = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this device?',
   signOutMessage:
-    'Saved trips, tickets and unsent messages are removed from it. Your bookings stay as they are.',
+    'Saved trips, tickets and drafts are removed from it. Your bookings stay as they are.',
+  expired: {
+    since: 'Not updated since {{time}}',
+    notUpdated: 'Not being updated',
+    signIn: 'Sign in again to get changes and messages.',
+  },
+  ended: {
+    passwordChanged: 'Signed out: your password was changed',
+    passwordChangedHint:
+      'Sign in as {{email}} to get your trips and tickets back. Anything you hadn’t sent is kept for then, unless someone else signs in here first.',
+    forget: 'Forget this account',
+    forgetTitle: 'Forget this account on this device?',
+    forgetMessage: 'Anything you hadn’t sent is deleted.',
+    erased: 'Your account was erased',
+    erasedHint:
+      'We have carried out your request, and removed what this device had saved.',
+  },
   profile: {
     title: 'Profile',
     invitation: 'Fill it in once and book faster',

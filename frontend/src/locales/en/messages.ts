@@ -7,6 +7,9 @@ export const messages = {
   cancelled: 'Cancelled',
   unread: 'Unread',
   unreadCount: '{{unread}} unread',
+  unsent_one: '1 message has not been sent. Signing out deletes it.',
+  unsent_other:
+    '{{count}} messages have not been sent. Signing out deletes them.',
   preview: '{{label}}: {{text}}',
   states: { pending: 'Pending', failed: 'Failed', sent: 'Sent', read: 'Read' },
   list: {

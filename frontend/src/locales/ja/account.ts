@@ -11,7 +11,23 @@ export const account: typeof english = {
   signOut: 'ログアウト',
   signOutTitle: 'この端末からログアウトしますか？',
   signOutMessage:
-    '保存した旅程・チケット・未送信のメッセージは端末から削除されます。ご予約には影響しません。',
+    '保存した旅程・チケット・下書きは端末から削除されます。ご予約には影響しません。',
+  expired: {
+    since: '{{time}}から更新されていません',
+    notUpdated: '更新が止まっています',
+    signIn: '変更やメッセージの受信には、再ログインが必要です。',
+  },
+  ended: {
+    passwordChanged: 'パスワードが変更されたため、ログアウトしました',
+    passwordChangedHint:
+      '{{email}} でログインすると、旅程とチケットが元に戻ります。未送信の内容は、別の方がログインするまで端末に残ります。',
+    forget: '端末から削除',
+    forgetTitle: 'このアカウントを端末から削除しますか？',
+    forgetMessage: '未送信の内容も削除されます。',
+    erased: 'アカウントを削除しました',
+    erasedHint:
+      'ご申請にもとづきデータを削除し、この端末に保存されていた内容も消去しました。',
+  },
   profile: {
     title: 'プロフィール',
     invitation: '登録しておくと予約がスムーズです',

@@ -9,6 +9,9 @@ export const messages: typeof english = {
   cancelled: '取消済み',
   unread: '未読',
   unreadCount: '未読{{unread}}件',
+  unsent_one: '未送信のメッセージが1件あります。ログアウトすると削除されます。',
+  unsent_other:
+    '未送信のメッセージが{{count}}件あります。ログアウトすると削除されます。',
   preview: '{{label}}：{{text}}',
   states: {
     pending: '送信待ち',

@@ -4,7 +4,10 @@ import { MessagesScreen } from '../../screens/messages/messages-screen';
 import { NoticesScreen } from '../../screens/messages/notices-screen';
 import { ThreadScreen } from '../../screens/messages/thread-screen';
 import { pushGateway } from '../../services/messages/push-gateway';
-import { wipeOutbox } from '../../stores/messages/outbox.store';
+import {
+  unsentMessagesWarning,
+  wipeOutbox,
+} from '../../stores/messages/outbox.store';
 import type { Area, Tab } from '../area';
 import { staffScreen } from '../staff-screen';
 
@@ -52,5 +55,6 @@ export const messagesArea: Area<MessagesParams> = {
     },
   },
   useBackground: useLiveUpdates,
-  wipe: () => Promise.all([wipeOutbox(), pushGateway.wipe()]),
+  wipe: () => pushGateway.wipe(),
+  unsent: { warning: unsentMessagesWarning, wipe: wipeOutbox },
 };

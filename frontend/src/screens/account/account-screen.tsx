@@ -19,7 +19,11 @@ import {
 import { useLocale } from '../../hooks/use-format';
 import { useUnreadNotices } from '../../hooks/messages/use-notices';
 import { setLocale } from '../../services/i18n';
-import { signOut, useSession } from '../../stores/session.store';
+import {
+  signOut,
+  unsentWarnings,
+  useSession,
+} from '../../stores/session.store';
 
 // Each in its own language, for whoever can't read the current one.
 const LANGUAGES: Option<Locale>[] = [
@@ -95,7 +99,9 @@ function SignOutButton(): ReactElement {
   const ask = async (): Promise<void> => {
     const question = {
       title: t('account.signOutTitle'),
-      message: t('account.signOutMessage'),
+      message: [t('account.signOutMessage'), ...(await unsentWarnings())].join(
+        '\n\n',
+      ),
       confirmLabel: t('account.signOut'),
       destructive: true,
     };
@@ -116,7 +122,7 @@ export function AccountScreen(): ReactElement {
   const { user, status } = useSession();
   const locale = useLocale();
   return (
-    <Screen title={t('common.tabs.Account')}>
+    <Screen title={t('common.tabs.Account')} invitesSignIn>
       {user && <Identity user={user} />}
       {user && status === 'signed-in' ? <Menu user={user} /> : <SignInPrompt />}
       <Section title={t('account.language')}>

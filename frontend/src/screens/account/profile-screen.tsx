@@ -74,7 +74,11 @@ export function ProfileScreen(): ReactElement {
 
   const save = async (values: UpdateProfileDto): Promise<void> => {
     const saved = await updateMe(
-      editedOnly(values, (field) => form.getFieldState(field).isDirty),
+      editedOnly(
+        values,
+        (field) =>
+          form.getValues(field) !== form.formState.defaultValues?.[field],
+      ),
     );
     rememberAccount(saved);
     form.reset(formValues(saved));

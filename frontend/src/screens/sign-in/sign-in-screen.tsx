@@ -17,7 +17,7 @@ export function SignInScreen(): ReactElement {
   }, [focused, status, goBack]);
 
   return (
-    <Screen title={t('common.signIn.title')}>
+    <Screen title={t('common.signIn.title')} invitesSignIn>
       <SignInPrompt title={t('common.signIn.welcome')}>
         {status === 'expired' && <SavedTicketsButton />}
       </SignInPrompt>

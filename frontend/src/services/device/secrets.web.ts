@@ -4,6 +4,9 @@ export const secrets = {
   remove: async (key: string): Promise<void> => localStorage.removeItem(key),
 };
 
+/** A browser clears a site's storage all at once. */
+export function onReinstall(_forget: () => void): void {}
+
 export function reloadOnChangeElsewhere(
   key: string,
   matters: () => boolean,

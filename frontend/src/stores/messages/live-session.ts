@@ -39,6 +39,8 @@ export function startLiveSession({
         onTripsChanged();
         void pushGateway.check();
         return void refreshLive('messages', 'threads', 'inbox', 'notices');
+      case 'session.ended':
+        return handleUnauthorized('session_revoked', data.reason);
       case 'message.new':
         addMessages(data.bookingId, [data]);
         return void refreshLive('threads', 'inbox');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { i18n } from '../../services/i18n';
 import {
   clearOutboxStorage,
   loadEntries,
@@ -83,6 +84,11 @@ export function dropMessage(clientId: string): Promise<void> {
     if (userId) await removeEntry(userId, clientId).catch(() => {});
     return { userId, entries: without(entries, clientId) };
   });
+}
+
+export function unsentMessagesWarning(): string | null {
+  const count = useOutbox.getState().entries.length;
+  return count > 0 ? i18n.t('messages.unsent', { count }) : null;
 }
 
 export function wipeOutbox(): Promise<void> {

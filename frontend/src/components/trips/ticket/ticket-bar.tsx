@@ -11,6 +11,7 @@ import { showToast } from '../../../stores/toast.store';
 import { type ColorName, spacing } from '../../../styles';
 import { namesOf } from '../../../utils/trips/leg-names';
 import { timesOf } from '../../../utils/trips/trip-times';
+import { ExpiredBanner } from '../../sign-in/expired-banner';
 import { Column, IconButton, Row, Text } from '../../ui';
 import { useLastSync, useOfflineMessage } from '../sync-banner';
 
@@ -92,6 +93,7 @@ export function TicketBar({
           />
         )}
       </Row>
+      <ExpiredBanner />
       {!connected && (
         <Text
           role="status"
