@@ -231,6 +231,7 @@ test('names are taken as typed, and a child who turns 12 is offered the adult pr
   await expect(page.getByText('On the ticket: SATO/KEN')).toBeVisible();
   await expect(steps.field('Given name').nth(1)).toBeFocused();
   await steps.field('Family name').nth(1).fill('O’Neil');
+  await expect(page.getByText("O'NEIL KEN travels as an adult")).toBeVisible();
   await steps.button('Book as an adult').click();
   await expect(page.getByRole('heading', { name: 'Adult 2' })).toBeVisible();
   await steps.button('Continue').click();

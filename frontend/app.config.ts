@@ -60,11 +60,15 @@ const config: ExpoConfig = {
       'android.permission.WRITE_SETTINGS',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECORD_AUDIO',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
     ],
   },
   locales: {
     ja: {
       ios: {
+        NSCalendarsUsageDescription:
+          '旅程をカレンダーに追加するために使用します。',
         NSPhotoLibraryUsageDescription:
           'スタッフが商品・記事・チケットに載せる写真を選ぶために使用します。',
       },
@@ -113,6 +117,14 @@ const config: ExpoConfig = {
       'expo-notifications',
       // Android draws only an icon's outline, so the app's own would be a blank disc.
       { icon: './assets/notification-icon.png', color: '#1F6FA5' },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Adds your trains, flights and stays to your calendar.',
+        remindersPermission: false,
+      },
     ],
     'expo-web-browser',
     '@react-native-community/datetimepicker',

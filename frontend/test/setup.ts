@@ -37,6 +37,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: async () => ({ granted: true }),
+}));
 // React Navigation's stack still reads InteractionManager, which warns in every test file.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
   const warnOnce = jest.requireActual(

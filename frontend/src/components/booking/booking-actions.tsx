@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   isLiveStatus,
   isOnSale,
+  memberMayCancel,
   type TripDto,
   tripStatusAt,
 } from '@travel-booking/contract';
@@ -54,7 +55,7 @@ export function BookingActions({
               onPress={() => setCorrecting(true)}
             />
           )}
-          {status === 'confirmed' && (
+          {memberMayCancel(booking, now) && (
             <ListRow
               destructive
               icon="calendar-remove-outline"

@@ -32,10 +32,14 @@ export function CancelledBooking({
       }
     >
       <Text variant="title" role="heading" aria-level={2}>
-        {t('booking.cancel.done')}
+        {t(
+          booking.cancellation?.reason === 'agent'
+            ? 'booking.cancel.doneByAgency'
+            : 'booking.cancel.done',
+        )}
       </Text>
       <BookingSummary booking={booking} />
-      {booking.cancellation && (
+      {booking.cancellation?.neverPaid === false && (
         <CancellationFigures {...booking.cancellation} />
       )}
       <RefundLines refunds={booking.refunds} />

@@ -15,8 +15,10 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const again = useHoldAgain(booking);
-  const { productId, adults, children, cancellation } = booking;
-  const hasExpired = !cancellation || cancellation.reason === 'expired';
+  const { productId, adults, children, cancellation, payment } = booking;
+  const wasCharged = booking.refunds.length > 0;
+  const ending =
+    !cancellation || cancellation.reason === 'expired' ? 'expired' : 'released';
 
   return (
     <Screen
@@ -38,7 +40,12 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
             label={t('booking.otherDates')}
             onPress={() =>
               navigation.dispatch(
-                StackActions.popTo('Product', { productId, adults, children }),
+                StackActions.popTo('Product', {
+                  productId,
+                  adults,
+                  children,
+                  open: 'calendar',
+                }),
               )
             }
           />
@@ -48,10 +55,15 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
       <RefundLines refunds={booking.refunds} />
       <EmptyState
         icon="timer-sand-complete"
-        title={t(
-          hasExpired ? 'booking.ended.expired' : 'booking.ended.released',
-        )}
-        message={t('booking.ended.message')}
+        title={t(`booking.ended.${wasCharged ? 'unconfirmed' : ending}`)}
+        message={[
+          t('booking.ended.notBooked'),
+          payment &&
+            t(`booking.ended.${wasCharged ? 'returned' : 'notCharged'}`),
+          t('booking.ended.kept'),
+        ]
+          .filter(Boolean)
+          .join(t('booking.sentenceGap'))}
       >
         <Card variant="outline" style={{ alignSelf: 'stretch' }}>
           <BookingSummary booking={booking} />

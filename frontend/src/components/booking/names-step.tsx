@@ -16,10 +16,10 @@ import {
   BLANK_TRAVELLER,
   entryFromProfile,
   entryOf,
-  movedToAdults,
+  moved,
   type TravellerEntry,
   travellerInput,
-  travellerProblems,
+  entryProblems,
 } from '../../utils/booking/traveller-entry';
 import { AfterFirstFrame, Column, Text } from '../ui';
 import { BookingSummary } from './booking-summary';
@@ -48,11 +48,7 @@ export function NamesStep(props: StepProps): ReactElement {
   const { form, submit, submitting } = useCheckedForm<NamesForm>(
     (value) => ({
       value,
-      fields: travellerProblems(
-        value.travellers,
-        booking,
-        new Date(serverNow()),
-      ),
+      fields: entryProblems(value.travellers, booking, new Date(serverNow())),
     }),
     { travellers: startingEntries(booking) },
   );
@@ -64,16 +60,18 @@ export function NamesStep(props: StepProps): ReactElement {
   });
 
   // The order changes first, so that it is right even if the reply is lost.
-  const bookAsAdult = (index: number): void => {
+  const rebook = (index: number, kind: 'adult' | 'child'): void => {
+    const adults = booking.adults + (kind === 'adult' ? 1 : -1);
     form.setValue(
       'travellers',
-      movedToAdults(form.getValues('travellers'), index, booking.adults),
+      moved(
+        form.getValues('travellers'),
+        index,
+        Math.min(adults, booking.adults),
+      ),
     );
     form.clearErrors();
-    update.mutate({
-      adults: booking.adults + 1,
-      children: booking.children - 1,
-    });
+    update.mutate({ adults, children: partySize(booking) - adults });
   };
   useEffect(() => form.clearErrors(), [form, booking.adults]);
 
@@ -97,7 +95,7 @@ export function NamesStep(props: StepProps): ReactElement {
               index={index}
               booking={booking}
               pastTravellers={past.data ?? []}
-              onBookAsAdult={() => bookAsAdult(index)}
+              onRebook={(kind) => rebook(index, kind)}
             />
           ))}
         </Column>

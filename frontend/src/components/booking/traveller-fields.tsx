@@ -17,8 +17,9 @@ import {
   nameInput,
   type TravellerEntry,
 } from '../../utils/booking/traveller-entry';
-import { Banner, BirthDateField, Card, Chip, Column, Row, Text } from '../ui';
+import { BirthDateField, Card, Chip, Column, Row, Text } from '../ui';
 import { NameFields } from './name-fields';
+import { TravellerRefusal } from './traveller-refusal';
 
 export interface NamesForm {
   travellers: TravellerEntry[];
@@ -29,7 +30,7 @@ interface TravellerFieldsProps {
   index: number;
   booking: TimedBooking;
   pastTravellers: PastTravellerDto[];
-  onBookAsAdult: () => void;
+  onRebook: (kind: 'adult' | 'child') => void;
 }
 
 const MAX_SUGGESTIONS = 6;
@@ -39,13 +40,13 @@ export function TravellerFields({
   index,
   booking,
   pastTravellers,
-  onBookAsAdult,
+  onRebook,
 }: TravellerFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { control } = form;
   const entries = useWatch({ control, name: 'travellers' });
-  const { errors } = useFormState({ control });
+  const refused = useFormState({ control }).errors.travellers?.[index];
 
   const isChild = index >= booking.adults;
   const title = isChild
@@ -134,20 +135,12 @@ export function TravellerFields({
               : t('booking.names.birthDateHint')
           }
         />
-        {errors.travellers?.[index]?.birthDate?.message === 'child_too_old' && (
-          <Banner
-            message={t('booking.names.adultPrice', {
-              price: format.yen(booking.pricePerAdult),
-              difference: format.yenDifference(
-                booking.pricePerAdult - booking.pricePerChild,
-              ),
-            })}
-            action={{
-              label: t('booking.names.bookAsAdult'),
-              onPress: onBookAsAdult,
-            }}
-          />
-        )}
+        <TravellerRefusal
+          name={entered[index] || title}
+          problem={refused?.birthDate?.message ?? refused?.familyName?.message}
+          booking={booking}
+          onRebook={onRebook}
+        />
       </Column>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { lastTripDay, tripStatusAt } from '@travel-booking/contract';
+import { lastTripDay, memberMayCancel } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../hooks/use-catalog-text';
@@ -29,9 +29,7 @@ export function TripDetails({ trip, now }: TripPanelProps): ReactElement {
         <PriceBreakdown booking={trip} />
       </Section>
       <BookingActions booking={trip} />
-      {tripStatusAt(trip, now) === 'confirmed' && (
-        <BookedTerms booking={trip} />
-      )}
+      {memberMayCancel(trip, now) && <BookedTerms booking={trip} />}
     </>
   );
 }

@@ -46,19 +46,24 @@ function timed(booking: BookingDto): TimedBooking {
   };
 }
 
+/** A checkout may be open at the gateway, whether or not the hold still stands. */
+export function awaitsPayment(booking: BookingDto): boolean {
+  return booking.checkingPayment || booking.payment?.status === 'pending';
+}
+
 /** An open checkout may have been paid without the server having heard yet. */
 async function fetchSettled(bookingId: string): Promise<TimedBooking> {
   const booking = timed(await fetchTrip(bookingId));
-  if (booking.payment?.status !== 'pending') return booking;
+  if (!awaitsPayment(booking)) return booking;
   return checkPayment(bookingId).then(timed, () => booking);
 }
 
 function pollInterval(booking: TimedBooking | undefined): number | false {
   if (!booking) return false;
-  const waiting = [booking.payment, ...booking.refunds].some(
-    (money) => money?.status === 'pending' && money.method === 'gateway',
+  const waiting = booking.refunds.some(
+    ({ status, method }) => status === 'pending' && method === 'gateway',
   );
-  if (waiting) return WAITING_POLL_MS;
+  if (waiting || awaitsPayment(booking)) return WAITING_POLL_MS;
   return booking.status === 'held' && HELD_POLL_MS;
 }
 

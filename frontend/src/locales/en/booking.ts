@@ -4,6 +4,7 @@ export const booking = {
   holding: 'Holding your places…',
   unavailable: 'This date isn’t available',
   otherDates: 'See other dates',
+  sentenceGap: ' ',
   stepOf: 'Step {{step}} of {{steps}}',
   steps: {
     names: 'Travellers',
@@ -46,9 +47,24 @@ export const booking = {
     birthDateExample: 'YYYYMMDD',
     birthDateHint: 'Eight digits, year first: 19900423',
     born: '{{date}} · age {{age}} on departure',
-    adultPrice:
-      'The adult price is {{price}} ({{difference}}). Your places stay held.',
-    bookAsAdult: 'Book as an adult',
+    refused: {
+      child_too_old: '{{name}} travels as an adult',
+      adult_too_young: '{{name}} travels as a child',
+      infant_too_old: '{{name}} needs a seat of their own',
+      infant_too_oldHint:
+        'Check the date of birth. If it is right, leave this booking and search with one more child.',
+      same_person: '{{name}} is entered twice',
+      same_personHint: 'Each place is for a different person.',
+    },
+    needsAdult:
+      'A booking needs one adult. Check the date of birth, or enter an adult here.',
+    price: {
+      adult:
+        'The adult price is {{price}} ({{difference}}). Your places stay held.',
+      child:
+        'The child price is {{price}} ({{difference}}). Your places stay held.',
+    },
+    bookAs: { adult: 'Book as an adult', child: 'Book as a child' },
   },
   contact: {
     question: 'How can we reach you?',
@@ -115,13 +131,16 @@ export const booking = {
       'If you have just paid, this page will update by itself. Otherwise pay now; you won’t be charged twice.',
     checking: 'Checking your payment',
     checkingHint:
-      'If you paid in time, your trip is booked. This page updates as soon as it reaches us, so please don’t book again yet.',
+      'Your hold ended before we heard how the payment went. If you were charged and the trip can’t be confirmed, you get it all back. This page updates by itself, so please don’t book again yet.',
   },
   ended: {
     expired: 'Your hold has expired',
     released: 'This hold was released',
-    message:
-      'The booking wasn’t completed. We’ve kept everything you entered, so you can carry on where you were.',
+    unconfirmed: 'Your payment couldn’t confirm this booking',
+    notBooked: 'The booking wasn’t completed.',
+    notCharged: 'Nothing was charged.',
+    returned: 'What you paid is returned in full.',
+    kept: 'We’ve kept everything you entered, so you can carry on where you were.',
     holdAgain: 'Hold again',
     alreadyBooked: 'You have already booked this trip again. Here it is.',
   },
@@ -149,6 +168,11 @@ export const booking = {
     viewTrip: 'View trip',
   },
   actions: { calendar: 'Add to calendar', bookAgain: 'Book this again' },
+  calendar: {
+    intro:
+      'Tap what you want in your calendar. Your phone shows each event before saving it.',
+    refused: 'Allow access to your calendar in Settings, then try again.',
+  },
   receipt: {
     title: 'Receipt',
     addressee: 'Made out to (optional)',
@@ -179,6 +203,7 @@ export const booking = {
     messageAgency: 'Message agency',
     doneTitle: 'Cancelled',
     done: 'Your trip is cancelled',
+    doneByAgency: 'Our staff have cancelled this trip',
     toTrips: 'Go to Trips',
   },
   refund: {

@@ -6,6 +6,7 @@ export const booking: typeof english = {
   holding: '仮押さえしています…',
   unavailable: 'この日程はご予約いただけません',
   otherDates: 'ほかの日程を見る',
+  sentenceGap: '',
   stepOf: 'ステップ {{step}} / {{steps}}',
   steps: {
     names: 'ご旅行者',
@@ -48,9 +49,24 @@ export const booking: typeof english = {
     birthDateExample: '例：19900423',
     birthDateHint: '西暦の年月日を8桁でご入力ください。',
     born: '{{date}}・出発日時点で{{age}}歳',
-    adultPrice:
-      '大人料金は{{price}}（{{difference}}）です。仮押さえはそのまま続きます。',
-    bookAsAdult: '大人料金に変更する',
+    refused: {
+      child_too_old: '{{name}}様は大人料金です',
+      adult_too_young: '{{name}}様は子ども料金です',
+      infant_too_old: '{{name}}様にはお席が必要です',
+      infant_too_oldHint:
+        '生年月日をご確認ください。正しい場合はこの予約をやめ、子どもの人数を増やして検索し直してください。',
+      same_person: '{{name}}様が重複しています',
+      same_personHint: 'お一人ずつ別の方をご入力ください。',
+    },
+    needsAdult:
+      'ご予約には大人が1名以上必要です。生年月日をご確認いただくか、大人の方をご入力ください。',
+    price: {
+      adult:
+        '大人料金は{{price}}（{{difference}}）です。仮押さえはそのまま続きます。',
+      child:
+        '子ども料金は{{price}}（{{difference}}）です。仮押さえはそのまま続きます。',
+    },
+    bookAs: { adult: '大人料金に変更する', child: '子ども料金に変更する' },
   },
   contact: {
     question: 'ご連絡先をご入力ください',
@@ -117,13 +133,16 @@ export const booking: typeof english = {
       'お支払い直後の場合は自動で更新されます。まだの場合はお支払いへお進みください。二重に請求されることはありません。',
     checking: 'お支払いを確認しています',
     checkingHint:
-      '期限内にお支払い済みであれば、ご予約は確定しています。確認でき次第この画面を更新しますので、予約し直さずにお待ちください。',
+      'お支払いの結果が届く前に仮押さえが終了しました。ご請求があり予約を確定できない場合は、全額を返金します。この画面は自動で更新されますので、予約し直さずにお待ちください。',
   },
   ended: {
     expired: '仮押さえの期限が切れました',
     released: '仮押さえは解除されています',
-    message:
-      'ご予約は完了していません。ご入力内容は残っていますので、続きから進められます。',
+    unconfirmed: 'ご予約を確定できませんでした',
+    notBooked: 'ご予約は完了していません。',
+    notCharged: 'ご請求は発生していません。',
+    returned: 'お支払いは全額返金します。',
+    kept: 'ご入力内容は残っていますので、続きから進められます。',
     holdAgain: 'もう一度仮押さえする',
     alreadyBooked: 'この内容はすでにご予約済みです。',
   },
@@ -151,6 +170,11 @@ export const booking: typeof english = {
     viewTrip: '旅程を見る',
   },
   actions: { calendar: 'カレンダーに追加', bookAgain: '同じ内容で予約する' },
+  calendar: {
+    intro: '追加する予定を選んでください。保存の前に内容を確認できます。',
+    refused:
+      '「設定」でカレンダーへのアクセスを許可してから、もう一度お試しください。',
+  },
   receipt: {
     title: '領収書',
     addressee: '宛名（任意）',
@@ -181,6 +205,7 @@ export const booking: typeof english = {
     messageAgency: 'メッセージで相談する',
     doneTitle: '取消完了',
     done: 'ご予約を取り消しました',
+    doneByAgency: 'スタッフがご予約を取り消しました',
     toTrips: '旅行一覧へ',
   },
   refund: {

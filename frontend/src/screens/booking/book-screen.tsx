@@ -33,7 +33,12 @@ export function BookScreen(): ReactElement {
 
   const otherDates = (): void =>
     navigation.dispatch(
-      StackActions.popTo('Product', { productId, adults, children }),
+      StackActions.popTo('Product', {
+        productId,
+        adults,
+        children,
+        open: 'calendar',
+      }),
     );
   return (
     <Screen title={t('booking.title')} offlineMessage={t('booking.offline')}>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@travel-booking/contract';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { renderScreen } from '../../../test/render';
@@ -12,6 +12,7 @@ import {
 import { RequestError } from '../../services/request-error';
 import { fetchTrip } from '../../services/trips/trips-service';
 import {
+  draftOf,
   saveDraft,
   wipeBookingDrafts,
 } from '../../stores/booking/booking-drafts.store';
@@ -85,6 +86,7 @@ const open = () =>
   renderScreen(<BookingScreen />, {
     params: { bookingId: 'kyoto' } as never,
     user: HANA as never,
+    otherRoutes: ['Booking'] as never,
   });
 
 beforeEach(() => {
@@ -184,22 +186,58 @@ it('on a slow connection, shows both choices and the refusal of the first', asyn
   expect(screen.getByText(/That choice has just sold out/)).toBeTruthy();
 });
 
-it('never calls a hold expired while the server has yet to say how its payment ended', async () => {
-  change({
-    holdSecondsLeft: 0,
-    payment: { status: 'pending', method: 'gateway', gatewayRef: 'ref' },
-  });
-  const { queryClient } = open();
-  expect(await screen.findByText('Checking your payment')).toBeTruthy();
+it.each([
+  [[], /Nothing was charged/],
+  [
+    [{ id: 'r', amountYen: 48_600, status: 'succeeded', reason: 'late' }],
+    /¥48,600 refunded/,
+  ],
+])(
+  'checks an unanswered payment after the hold has ended, then gives the outcome',
+  async (refunds, outcome) => {
+    change({
+      status: 'cancelled',
+      holdSecondsLeft: null,
+      checkingPayment: true,
+      payment: { status: 'failed', failure: 'expired' },
+      cancellation: { reason: 'expired', neverPaid: true },
+    });
+    const { queryClient } = open();
+    expect(await screen.findByText('Checking your payment')).toBeTruthy();
+    expect(screen.queryByText('Hold again')).toBeNull();
 
+    jest
+      .mocked(bookings.checkPayment)
+      .mockImplementation(async () =>
+        change({ checkingPayment: false, refunds }),
+      );
+    await act(() => queryClient.invalidateQueries());
+    expect(await screen.findByText(outcome)).toBeTruthy();
+  },
+);
+
+it('“Book this again” leads to the hold that it made before, as the member left it', async () => {
   change({
     status: 'cancelled',
     holdSecondsLeft: null,
-    payment: { status: 'failed', failure: 'expired' },
     cancellation: { reason: 'expired', neverPaid: true },
   });
-  await act(() => queryClient.invalidateQueries());
-  expect(await screen.findByText('Your hold has expired')).toBeTruthy();
+  saveDraft('again', { step: 'payment' });
+  jest
+    .mocked(bookings.holdAgain)
+    .mockResolvedValue({
+      ...booking,
+      id: 'again',
+      status: 'held',
+      totalYen: 60_000,
+      lostChoices: [],
+    });
+  const { navigation } = open();
+  await press('Hold again');
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute().params).toEqual({ bookingId: 'again' }),
+  );
+  expect(draftOf('again')).toEqual({ step: 'payment' });
 });
 
 it('asks for the names when a hold has none, wherever its draft had got to', async () => {

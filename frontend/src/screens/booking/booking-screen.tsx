@@ -10,7 +10,7 @@ import {
   RowSkeletons,
   Screen,
 } from '../../components/ui';
-import { useBooking } from '../../hooks/booking/use-booking';
+import { awaitsPayment, useBooking } from '../../hooks/booking/use-booking';
 import { useDraftsLoaded } from '../../hooks/booking/use-booking-draft';
 import { useHasPassed } from '../../hooks/booking/use-countdown';
 import { useParams } from '../../hooks/use-navigation';
@@ -33,8 +33,8 @@ export function BookingScreen(): ReactElement {
       </Screen>
     );
   }
-  // The member may have paid in time, which only the server can tell.
-  if (timeIsUp && booking.payment?.status === 'pending') {
+  const holdHasEnded = timeIsUp || booking.cancellation?.neverPaid;
+  if (holdHasEnded && awaitsPayment(booking)) {
     return (
       <Screen title={t('booking.title')} offlineMessage={t('booking.offline')}>
         <EmptyState
@@ -45,8 +45,7 @@ export function BookingScreen(): ReactElement {
       </Screen>
     );
   }
-  if (timeIsUp || booking.cancellation?.neverPaid)
-    return <EndedHold booking={booking} />;
+  if (holdHasEnded) return <EndedHold booking={booking} />;
   if (booking.status === 'held')
     return <HeldBooking key={booking.id} booking={booking} />;
   if (booking.status === 'cancelled')

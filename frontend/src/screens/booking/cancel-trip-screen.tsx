@@ -45,25 +45,22 @@ function CancelForm({ booking }: { booking: BookingDto }): ReactElement {
     staleTime: 0,
     gcTime: 0,
   });
-  const cancel = useBookingAction(bookingId, (feeYen: number) =>
-    cancelBooking(bookingId, feeYen),
+  const cancel = useBookingAction(bookingId, (seen: CancellationQuoteDto) =>
+    cancelBooking(bookingId, seen),
   );
 
-  async function askAndCancel({
-    feeYen,
-    refundYen,
-  }: CancellationQuoteDto): Promise<void> {
+  async function askAndCancel(seen: CancellationQuoteDto): Promise<void> {
     const sure = await confirm({
       title: t('booking.cancel.question', { count: partySize(booking) }),
       message: t('booking.cancel.questionHint', {
-        fee: format.yen(feeYen),
-        refund: format.yen(refundYen),
+        fee: format.yen(seen.feeYen),
+        refund: format.yen(seen.refundYen),
       }),
       confirmLabel: t('booking.cancel.yes'),
       cancelLabel: t('booking.cancel.keep'),
       destructive: true,
     });
-    if (sure) cancel.mutate(feeYen, { onError: () => void quote.refetch() });
+    if (sure) cancel.mutate(seen, { onError: () => void quote.refetch() });
   }
 
   const tooLate = hasErrorCode(quote.error, 'trip_started', 'trip_over');

@@ -81,8 +81,8 @@ export const checkPayment = (bookingId: string): Promise<BookingDto> =>
 
 export const cancelBooking = (
   bookingId: string,
-  feeYen: number,
-): Promise<BookingDto> => act(bookingId, 'cancel', { feeYen });
+  { feeYen, paidYen }: CancellationQuoteDto,
+): Promise<BookingDto> => act(bookingId, 'cancel', { feeYen, paidYen });
 
 export async function fetchCancellationQuote(
   bookingId: string,

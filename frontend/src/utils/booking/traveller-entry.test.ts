@@ -1,8 +1,4 @@
-import {
-  movedToAdults,
-  travellerInput,
-  travellerProblems,
-} from './traveller-entry';
+import { moved, travellerInput, entryProblems } from './traveller-entry';
 
 const NOW = new Date('2027-02-28T15:30:00Z');
 const BOOKING = { adults: 1, children: 0, departureDate: '2027-04-01' };
@@ -13,7 +9,7 @@ test.each([
   [{ familyName: 'van der Berg', givenName: 'José' }, 'VAN DER BERG JOSÉ'],
   [{ familyName: 'Sukarno', givenName: '' }, 'SUKARNO'],
 ])('%o is accepted as %s', (name, nameLatin) => {
-  expect(travellerProblems([{ ...HANA, ...name }], BOOKING, NOW)).toEqual({});
+  expect(entryProblems([{ ...HANA, ...name }], BOOKING, NOW)).toEqual({});
   expect(travellerInput({ ...HANA, ...name }).nameLatin).toBe(nameLatin);
 });
 
@@ -34,14 +30,14 @@ test.each([
     `travellers.0.${field}`,
     problem,
   ]);
-  expect(travellerProblems([{ ...HANA, ...typed }], BOOKING, NOW)).toEqual(
+  expect(entryProblems([{ ...HANA, ...typed }], BOOKING, NOW)).toEqual(
     Object.fromEntries(expected),
   );
 });
 
 test('a child must be under 12 on the departure date', () => {
   const withChildBorn = (birthDate) =>
-    travellerProblems(
+    entryProblems(
       [HANA, { ...HANA, birthDate }],
       { ...BOOKING, children: 1 },
       NOW,
@@ -53,9 +49,18 @@ test('a child must be under 12 on the departure date', () => {
 });
 
 test('a child moved to the adult price joins the end of the adults', () => {
-  expect(movedToAdults(['mother', 'toddler', 'teen'], 2, 1)).toEqual([
+  expect(moved(['mother', 'toddler', 'teen'], 2, 1)).toEqual([
     'mother',
     'teen',
     'toddler',
   ]);
+});
+
+test('two “adults” with one name, born last month, are each refused', () => {
+  const baby = { ...HANA, birthDate: '20270120' };
+  expect(entryProblems([baby, baby], { ...BOOKING, adults: 2 }, NOW)).toEqual({
+    'travellers.0.birthDate': 'adult_too_young',
+    'travellers.1.birthDate': 'adult_too_young',
+    'travellers.1.familyName': 'same_person',
+  });
 });

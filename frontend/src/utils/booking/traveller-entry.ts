@@ -1,16 +1,15 @@
 import {
+  type BookedParty,
   checkDto,
   cleanLatinName,
   type FieldProblems,
   isLatinName,
-  isPastDate,
   joinLatinName,
-  overageChildren,
-  type Party,
   readDate,
   splitLatinName,
   TravellerInputDto,
   TravellerNameDto,
+  travellerProblems,
   type UserDto,
 } from '@travel-booking/contract';
 
@@ -75,46 +74,39 @@ export function travellerInput(entry: TravellerEntry): TravellerInputDto {
 }
 
 /** Problems by path, such as `travellers.1.birthDate`, by the rules that the server applies. */
-export function travellerProblems(
+export function entryProblems(
   entries: TravellerEntry[],
-  booking: Party & { departureDate: string },
+  booking: BookedParty,
   now: Date,
 ): FieldProblems {
-  const birthDates = entries.map(({ birthDate }) => readDate(birthDate));
-  const dateProblems = entries.map((entry, index) => {
-    const { fields } = checkDto(TravellerInputDto, travellerInput(entry));
-    return (
-      fields?.birthDate ??
-      (isPastDate(birthDates[index], now) ? undefined : 'not_past')
-    );
-  });
-  const tooOld = overageChildren(
-    birthDates.map((birthDate, index) => ({
-      birthDate: dateProblems[index] ? '1900-01-01' : birthDate,
-    })),
-    booking,
-    booking.departureDate,
-  );
-
+  const people = entries.map((entry) => ({
+    ...nameInput(entry),
+    birthDate: readDate(entry.birthDate),
+  }));
+  const refused = travellerProblems(people, booking, now);
   return Object.fromEntries(
     entries.flatMap((entry, index) => {
-      const birthDate =
-        dateProblems[index] ??
-        (tooOld.includes(index) ? 'child_too_old' : undefined);
-      return Object.entries({
+      const path = `travellers.${index}`;
+      const misread = checkDto(TravellerInputDto, travellerInput(entry)).fields
+        ?.birthDate;
+      const problems = {
+        familyName: misread ? undefined : refused[`${path}.nameLatin`],
         ...nameProblems(entry),
-        ...(birthDate && { birthDate }),
-      }).map(([field, problem]) => [`travellers.${index}.${field}`, problem]);
+        birthDate: misread ?? refused[`${path}.birthDate`],
+      };
+      return Object.entries(problems).flatMap(([field, problem]) =>
+        problem ? [[`${path}.${field}`, problem]] : [],
+      );
     }),
   );
 }
 
-/** The list after the traveller at `index` has become the last of the adults. */
-export function movedToAdults(
-  entries: TravellerEntry[],
-  index: number,
-  adults: number,
-): TravellerEntry[] {
-  const others = entries.filter((_, position) => position !== index);
-  return [...others.slice(0, adults), entries[index], ...others.slice(adults)];
+/** The list with one entry taken out and put back at `to`. */
+export function moved<Entry>(
+  entries: Entry[],
+  from: number,
+  to: number,
+): Entry[] {
+  const others = entries.filter((_, position) => position !== from);
+  return [...others.slice(0, to), entries[from], ...others.slice(to)];
 }
