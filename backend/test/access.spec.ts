@@ -44,6 +44,7 @@ const EXPECTED: [RegExp, Caller[]][] = [
     /^(GET \/barcodes\/|GET \/bookings\/:id|POST \/bookings\/:id\/(messages|cancel)|PATCH \/bookings\/:id\/travellers)/,
     ['agent', 'owner'],
   ],
+  [/^\w+ \/bookings\/:id\/(requests|changes)/, ['agent', 'owner']],
   [/^\w+ \/bookings\/:id/, ['owner']],
   [/^\w+ \/(me|notices)\b/, SIGNED_IN],
   [
@@ -55,6 +56,7 @@ const EXPECTED: [RegExp, Caller[]][] = [
 /** Valid, so that a request reaches the check of whose booking it is. */
 const BODIES: Record<string, object> = {
   'POST /bookings/:id/pay': { totalYen: 1 },
+  'POST /bookings/:id/changes/:changeId/confirm': { dueYen: 0 },
   'POST /bookings/:id/cancel': { feeYen: 1 },
   'PATCH /bookings/:id/travellers/:travellerId': { nameLatin: 'SATO HANA' },
   'POST /bookings/:id/messages': { body: 'Hello', clientId: 'one' },

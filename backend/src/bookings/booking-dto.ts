@@ -1,7 +1,9 @@
 import {
   splitLatinName,
   tripStatusAt,
+  type BookedOptionsDto,
   type BookingDto,
+  type LegDirection,
   type CancellationDto,
   type PaymentDto,
   type RefundDto,
@@ -16,6 +18,7 @@ export interface BookingParts {
   payment: PaymentDto | null;
   checkingPayment: boolean;
   refunds: RefundDto[];
+  cancelledLegs: LegDirection[];
 }
 
 const NOTHING_YET: BookingParts = {
@@ -23,6 +26,7 @@ const NOTHING_YET: BookingParts = {
   payment: null,
   checkingPayment: false,
   refunds: [],
+  cancelledLegs: [],
 };
 
 export function withGivenName<
@@ -48,10 +52,32 @@ function toCancellationDto(booking: Booking): CancellationDto {
   };
 }
 
+export function feesOf(booking: Booking): number {
+  return booking.changeFeesYen + booking.cancellationFeeYen;
+}
+
+export function toOptionsDto(booking: Booking): BookedOptionsDto {
+  return {
+    outboundLeg: booking.outboundLeg,
+    returnLeg: booking.returnLeg,
+    roomPlan: booking.roomPlan,
+    returnDaysLater: booking.returnDaysLater,
+    seatPreference: booking.seatPreference,
+    request: booking.request,
+    arrivalTime: booking.arrivalTime,
+  };
+}
+
 export function toBookingDto(
   booking: Booking,
   now: Date,
-  { travellers, payment, checkingPayment, refunds }: BookingParts = NOTHING_YET,
+  {
+    travellers,
+    payment,
+    checkingPayment,
+    refunds,
+    cancelledLegs,
+  }: BookingParts = NOTHING_YET,
 ): BookingDto {
   const { holdExpiresAt, contactEmail, contactPhone } = booking;
   const status = tripStatusAt(booking, now);
@@ -66,11 +92,14 @@ export function toBookingDto(
     status,
     adults: booking.adults,
     children: booking.children,
+    infants: booking.infants,
+    rooms: booking.rooms,
     basePricePerAdult: booking.basePricePerAdult,
     basePricePerChild: booking.basePricePerChild,
-    pricePerAdult: booking.pricePerAdult,
-    pricePerChild: booking.pricePerChild,
+    pricePerAdult: booking.rooms[0].pricePerAdult,
+    pricePerChild: booking.rooms[0].pricePerChild,
     totalYen: booking.totalYen,
+    feesYen: feesOf(booking),
     holdExpiresAt: holdExpiresAt?.toISOString() ?? null,
     holdSecondsLeft:
       status === 'held' && holdExpiresAt
@@ -81,13 +110,8 @@ export function toBookingDto(
     endsAt: booking.endsAt.toISOString(),
     timeZone: booking.timeZone,
     product: booking.product,
-    options: {
-      outboundLeg: booking.outboundLeg,
-      returnLeg: booking.returnLeg,
-      roomPlan: booking.roomPlan,
-      seatPreference: booking.seatPreference,
-      request: booking.request,
-    },
+    options: toOptionsDto(booking),
+    cancelledLegs,
     terms: booking.terms,
     travellers: travellers.map(withGivenName),
     contact:
@@ -98,6 +122,7 @@ export function toBookingDto(
     checkingPayment,
     refunds,
     cancellation: status === 'cancelled' ? toCancellationDto(booking) : null,
+    history: booking.history,
     createdBy: booking.createdBy,
     createdAt: booking.createdAt.toISOString(),
   };

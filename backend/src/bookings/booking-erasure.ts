@@ -6,11 +6,21 @@ import { Database } from '../database/database';
 export class BookingErasure {
   constructor(private readonly db: Database) {}
 
+  /** Call before locking the account. A late payment locks its booking and then refers to the account. */
+  async lockAll(userId: string): Promise<void> {
+    await this.db.query(
+      'select from booking where user_id = $1 order by id for no key update',
+      [userId],
+    );
+  }
+
   /** Tickets refer to travellers, so erase those first. */
   async eraseFor(userId: string): Promise<void> {
     await this.db.query(
       `with erased as (
-         update booking set contact_email = null, contact_phone = null, request = '' where user_id = $1 returning id
+         update booking set contact_email = null, contact_phone = null, request = '', request_fingerprint = null,
+           history = (select coalesce(jsonb_agg(entry || '{"lines": {"en": [], "ja": []}}'), '[]') from jsonb_array_elements(history) entry)
+         where user_id = $1 returning id
        )
        delete from traveller where booking_id in (select id from erased)`,
       [userId],

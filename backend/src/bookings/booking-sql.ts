@@ -36,3 +36,11 @@ export const refundFields: SqlFields<RefundDto> = {
   createdAt: isoInstant('refund.created_at'),
   completedAt: isoInstant('refund.completed_at'),
 };
+
+/** The directions of a booking's legs whose run is cancelled. */
+export function cancelledLegsSql(bookingId: string): string {
+  return `array(
+    select leg ->> 'direction' from booking riding, unnest(array[riding.outbound_leg, riding.return_leg]) leg
+    where riding.id = ${bookingId}
+      and (select cancelled from run where leg_id = (leg ->> 'id')::uuid and date = (leg ->> 'date')::date))`;
+}

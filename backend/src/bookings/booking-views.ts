@@ -4,7 +4,7 @@ import { columns, jsonArray, jsonObject } from '../catalog/catalog-sql';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { toBookingDto, type BookingParts } from './booking-dto';
-import { PAYMENT_JSON, refundFields } from './booking-sql';
+import { cancelledLegsSql, PAYMENT_JSON, refundFields } from './booking-sql';
 import type { Booking } from './booking.entity';
 
 const TRAVELLER_JSON = jsonObject(
@@ -15,15 +15,18 @@ const TRAVELLER_JSON = jsonObject(
     'nameLatin',
     'familyName',
     'birthDate',
+    'kind',
+    'room',
   ),
 );
 
 // The ids are in a sub-select so that PostgreSQL plans this once, not for each request.
 const PARTS = `select
     (select ${jsonArray(TRAVELLER_JSON, 'traveller.position')} from traveller where booking_id = asked.id) as travellers,
-    (select ${PAYMENT_JSON} from payment where booking_id = asked.id order by accepted desc, created_at desc limit 1) as payment,
+    (select ${PAYMENT_JSON} from payment where booking_id = asked.id order by accepted and change_id is null desc, created_at desc limit 1) as payment,
     exists (select from payment where booking_id = asked.id and next_check_at is not null and gateway_ref is not null) as "checkingPayment",
-    (select ${jsonArray(jsonObject(refundFields), 'refund.created_at')} from refund where booking_id = asked.id) as refunds
+    (select ${jsonArray(jsonObject(refundFields), 'refund.created_at, refund.id')} from refund where booking_id = asked.id) as refunds,
+    ${cancelledLegsSql('asked.id')} as "cancelledLegs"
   from unnest((select $1::uuid[])) with ordinality as asked (id, turn)
   order by turn`;
 

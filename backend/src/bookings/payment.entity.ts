@@ -15,11 +15,6 @@ import { Booking } from './booking.entity';
     "create unique index payment_one_open on payment (booking_id) where status = 'pending'",
 })
 @Index({
-  name: 'payment_one_accepted',
-  expression:
-    'create unique index payment_one_accepted on payment (booking_id) where accepted',
-})
-@Index({
   name: 'payment_due',
   expression:
     'create index payment_due on payment (next_check_at) where next_check_at is not null',
@@ -43,7 +38,11 @@ export class Payment extends Row {
   @Property({ type: 'text', nullable: true })
   gatewayRef: string | null = null;
 
-  /** This is the payment that confirmed the booking. */
+  /** The quoted change that it is for; null for the booking itself. */
+  @Property({ type: 'uuid', nullable: true })
+  changeId: string | null = null;
+
+  /** It bought what it was for. Any other money is refunded whole. */
   @Property({ type: 'boolean' })
   accepted: boolean & Opt = false;
 

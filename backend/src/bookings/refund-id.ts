@@ -1,16 +1,19 @@
-import type { RefundReason } from '@travel-booking/contract';
 import { createHash } from 'node:crypto';
+import type { Refund } from './refund.entity';
 
-/**
- * The same refund gets the same id, so the gateway makes it once even if a restored database owes it again.
- * A payment is refunded once for a cancellation or as stray money, whatever the fee is by then.
- */
-export function refundId(paymentId: string, reason: RefundReason): string {
-  const hex = createHash('sha256')
-    .update(`${paymentId} ${reason === 'cancellation' ? reason : 'stray'}`)
-    .digest('hex');
-  return hex.replace(
-    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
-    '$1-$2-4$3-8$4-$5',
-  );
+type Owed = Pick<Refund, 'paymentId' | 'reason' | 'amountYen'>;
+
+/** A payment has one refund for a cancellation, or as stray money, whatever the fee is by then. */
+function causeOf({ reason, amountYen }: Owed, earlierRefunds: number): string {
+  if (reason === 'change' || reason === 'waiver')
+    return `${reason} ${earlierRefunds} ${amountYen}`;
+  return reason === 'cancellation' ? reason : 'stray';
+}
+
+/** The same refund gets the same id, so the gateway makes it once even if a restored database owes it again. */
+export function refundId(owed: Owed, earlierRefunds: number): string {
+  return createHash('sha256')
+    .update(`${owed.paymentId} ${causeOf(owed, earlierRefunds)}`)
+    .digest('hex')
+    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 }

@@ -8,7 +8,9 @@ import { References, Row } from '../database/row';
 import { Booking } from './booking.entity';
 import { Payment } from './payment.entity';
 
-/** Money owed back. A payment is refunded at most once. */
+export type RefundCause = RefundReason | 'change' | 'waiver';
+
+/** Money owed back from one payment. */
 @Entity()
 @Check({ name: 'refund_amount', expression: 'amount_yen > 0' })
 @Index({ name: 'refund_by_status', properties: ['status', 'createdAt', 'id'] })
@@ -21,14 +23,14 @@ export class Refund extends Row {
   @References(() => Booking, { index: true })
   bookingId!: string;
 
-  @References(() => Payment, { unique: true })
+  @References(() => Payment, { index: true })
   paymentId!: string;
 
   @Property({ type: 'integer' })
   amountYen!: number;
 
   @Property({ type: 'text' })
-  reason!: RefundReason;
+  reason!: RefundCause;
 
   @Property({ type: 'text' })
   method!: PaymentMethod;

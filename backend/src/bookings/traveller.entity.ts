@@ -1,18 +1,21 @@
-import { Entity, Index, Property, Unique } from '@mikro-orm/core';
+import { Entity, Index, Property } from '@mikro-orm/core';
+import type { TravellerKind } from '@travel-booking/contract';
 import { References, Row } from '../database/row';
 import { Booking } from './booking.entity';
 
 /** SQL for the name, with a space before each word. */
 export const TRAVELLER_WORDS = `(' ' || ticket_name)`;
 
+/** The parts of a person's price. */
+export type PricePart = 'departure' | 'outboundLeg' | 'returnLeg' | 'roomPlan';
+
 @Entity()
-@Unique({ name: 'traveller_position', properties: ['bookingId', 'position'] })
 @Index({
   name: 'traveller_name_search',
   expression: `create index traveller_name_search on traveller using gin (${TRAVELLER_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
 })
 export class Traveller extends Row {
-  @References(() => Booking, { deleteRule: 'cascade' })
+  @References(() => Booking, { index: true, deleteRule: 'cascade' })
   bookingId!: string;
 
   @Property({ type: 'integer' })
@@ -31,4 +34,15 @@ export class Traveller extends Row {
 
   @Property({ type: 'date' })
   birthDate!: string;
+
+  @Property({ type: 'text' })
+  kind!: TravellerKind;
+
+  /** A position in the booking's `rooms`. */
+  @Property({ type: 'integer' })
+  room!: number;
+
+  /** For someone added later: by how much that day's prices differed from those that the booking keeps. */
+  @Property({ type: 'jsonb' })
+  priceDifferences!: Partial<Record<PricePart, number>>;
 }

@@ -1,5 +1,5 @@
 import { CHECKOUT_ERRORS, type FieldProblems } from '@travel-booking/contract';
-import { ApiError } from '../common/api-error';
+import { ApiError, invalidInput } from '../common/api-error';
 
 export function checkoutError(
   code: keyof typeof CHECKOUT_ERRORS,
@@ -16,4 +16,8 @@ export function requireSeenTotal(
 ): void {
   if (seenYen !== undefined && seenYen !== totalYen)
     throw checkoutError('total_changed', { totalYen: `now:${totalYen}` });
+}
+
+export function refuseProblems(problems: FieldProblems): void {
+  if (Object.keys(problems).length > 0) throw invalidInput(problems);
 }

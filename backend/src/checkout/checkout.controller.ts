@@ -1,5 +1,4 @@
 import { Body, Controller, Get, HttpCode, Patch, Post } from '@nestjs/common';
-import { ApiHeader } from '@nestjs/swagger';
 import {
   BookingDto,
   CancelBookingDto,
@@ -10,17 +9,19 @@ import {
   HoldSeatsDto,
   PastTravellerListDto,
   PayDto,
+  RequestsInputDto,
   TravellerNameDto,
   UpdateBookingDto,
 } from '@travel-booking/contract';
 import { BookingViews } from '../bookings/booking-views';
 import { Access, CurrentActor, type Actor } from '../common/access';
+import { Attempt, type KeyedAttempt } from '../common/attempt';
 import { IdParam } from '../common/input';
 import { CancellationService } from './cancellation/cancellation.service';
+import { CorrectionsService } from './changes/corrections.service';
 import { DetailsService } from './details/details.service';
 import { BookingHoldsService } from './holding/booking-holds.service';
 import { PaymentsService } from './payments/payments.service';
-import { REQUEST_KEY_HEADER, RequestKey } from './request-key';
 
 @Controller()
 @Access('signed-in')
@@ -28,6 +29,7 @@ export class CheckoutController {
   constructor(
     private readonly holds: BookingHoldsService,
     private readonly details: DetailsService,
+    private readonly corrections: CorrectionsService,
     private readonly payments: PaymentsService,
     private readonly cancellation: CancellationService,
     private readonly views: BookingViews,
@@ -35,13 +37,12 @@ export class CheckoutController {
 
   /** Holds seats for 15 minutes. */
   @Post('bookings')
-  @ApiHeader({ name: REQUEST_KEY_HEADER, required: false })
   hold(
     @CurrentActor() member: Actor,
     @Body() seats: HoldSeatsDto,
-    @RequestKey() requestKey: string | null,
+    @Attempt() attempt: KeyedAttempt | null,
   ): Promise<BookingDto> {
-    return this.holds.hold(member, seats, requestKey);
+    return this.holds.hold(member, seats, attempt);
   }
 
   /** The member's live holds, the newest first. */
@@ -113,13 +114,25 @@ export class CheckoutController {
 
   /** Corrects a name on a confirmed booking, until a ticket is issued. */
   @Patch('bookings/:id/travellers/:travellerId')
-  correctName(
+  async correctName(
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
     @IdParam('travellerId') travellerId: string,
     @Body() name: TravellerNameDto,
   ): Promise<BookingDto> {
-    return this.details.correctName(actor, id, travellerId, name);
+    return this.views.of(
+      await this.corrections.correctName(actor, id, travellerId, name),
+    );
+  }
+
+  /** Changes the seat wish, the request to the inn or the arrival time of a paid trip. */
+  @Patch('bookings/:id/requests')
+  editRequests(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body() requests: RequestsInputDto,
+  ): Promise<BookingDto> {
+    return this.details.editRequests(actor, id, requests);
   }
 
   /** What cancelling would cost now. */

@@ -6,8 +6,8 @@ import { ItinerariesModule } from '../itineraries/itineraries.module';
 import { NoticesModule } from '../notices/notices.module';
 import { TicketsModule } from '../tickets/tickets.module';
 import { UsersModule } from '../users/users.module';
-import { BookingLock } from './booking-lock';
 import { CancellationService } from './cancellation/cancellation.service';
+import { CorrectionsService } from './changes/corrections.service';
 import { CheckoutController } from './checkout.controller';
 import { Confirmation } from './confirmation';
 import { BookingEditor } from './details/booking-editor';
@@ -17,13 +17,13 @@ import { DocumentsService } from './documents/documents.service';
 import { BookingHoldsService } from './holding/booking-holds.service';
 import { HoldPlacer } from './holding/hold-placer';
 import { BookingNotices } from './notices/booking-notices';
+import { Checkouts } from './payments/checkouts';
 import { GatewayClient } from './payments/gateway-client';
-import { OpenCheckouts } from './payments/open-checkouts';
 import { PaymentWatcher } from './payments/payment-watcher';
 import { PaymentsService } from './payments/payments.service';
+import { RefundSender } from './payments/refund-sender';
 import { Settlement } from './payments/settlement';
 import { WebhookController } from './payments/webhook.controller';
-import { RefundsService } from './refunds/refunds.service';
 import { BookingLookup } from './staff/booking-lookup';
 import { RefundTasks } from './staff/refund-tasks';
 import { StaffBookingsController } from './staff/staff-bookings.controller';
@@ -48,19 +48,19 @@ import { StaffBookingsService } from './staff/staff-bookings.service';
   providers: [
     BookingEditor,
     BookingHoldsService,
-    BookingLock,
     BookingLookup,
     BookingNotices,
     CancellationService,
+    Checkouts,
     Confirmation,
+    CorrectionsService,
     DetailsService,
     DocumentsService,
     GatewayClient,
     HoldPlacer,
-    OpenCheckouts,
     PaymentsService,
     PaymentWatcher,
-    RefundsService,
+    RefundSender,
     RefundTasks,
     Settlement,
     StaffBookingsService,

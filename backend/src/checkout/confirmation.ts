@@ -1,24 +1,25 @@
 import { Injectable } from '@nestjs/common';
-import type { Booking } from '../bookings/booking.entity';
+import { BookingRows } from '../bookings/booking-rows';
+import type { LockedBooking } from '../bookings/locked-booking';
 import { ItinerariesService } from '../itineraries/itineraries.service';
-
 import { BookingNotices } from './notices/booking-notices';
 
 /** Turns a paid hold into a trip, under the lock in which its payment is recorded. */
 @Injectable()
 export class Confirmation {
   constructor(
+    private readonly rows: BookingRows,
     private readonly itineraries: ItinerariesService,
     private readonly notices: BookingNotices,
   ) {}
 
-  async confirm(booking: Booking, now: Date): Promise<void> {
-    Object.assign(booking, {
-      status: 'confirmed',
-      confirmedAt: now,
-      holdExpiresAt: null,
-    });
-    await this.itineraries.writeFromBooking(booking);
-    await this.notices.confirmed(booking);
+  async confirm(locked: LockedBooking, now: Date): Promise<void> {
+    const { booking } = locked;
+    const span = await this.itineraries.writeFromBooking(booking);
+    await this.notices.confirmed(
+      booking,
+      await this.rows.travellersOf(booking.id),
+    );
+    await locked.confirm(now, span);
   }
 }

@@ -3,7 +3,7 @@ import { submitCheckout } from '../../test/support/booking-fixtures';
 import { atOnce, startShop, type Shop } from '../../test/support/shop';
 import type { TestPerson } from '../../test/support/test-app';
 import { Departure, Product, ProductRoomPlan } from '../catalog/entities';
-import { ABANDON_LIMIT } from './holding/hold-placer';
+import { ABANDON_LIMIT } from './holding/hold-prospect';
 
 let shop: Shop;
 let member: TestPerson;

@@ -71,6 +71,7 @@ export class ErasureService {
   /** Removes all that names the member. Bookings and payments stay as sales figures. */
   erase(userId: string): Promise<void> {
     return this.db.transaction(async (em) => {
+      await this.bookings.lockAll(userId);
       // A new booking refers to this row, so none can slip in after the check.
       await this.db.query('select from account where id = $1 for update', [
         userId,

@@ -4,10 +4,13 @@ import type { LocalContact } from './local-contact.entity';
 
 export type ItemDraft = Omit<
   ItineraryItem,
-  'id' | 'bookingId' | 'position' | 'day' | 'detail'
+  'id' | 'bookingId' | 'position' | 'day' | 'detail' | 'legId' | 'runDate'
 > & {
   id?: string;
   detail: string;
+  /** Left out, a stored item keeps its run. */
+  legId?: string | null;
+  runDate?: string | null;
 };
 export type ContactDraft = Omit<LocalContact, 'id' | 'bookingId' | 'position'>;
 

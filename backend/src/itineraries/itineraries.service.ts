@@ -6,10 +6,11 @@ import {
   type FieldProblems,
   type SaveItineraryDto,
   type StaffItineraryDto,
+  type TripSpan,
 } from '@travel-booking/contract';
 import { isoInstant } from '../bookings/booking-sql';
 import type { Booking } from '../bookings/booking.entity';
-import { TripStatusService } from '../bookings/trip-status.service';
+import { BookingLock } from '../bookings/booking-lock';
 import { accommodationFields, jsonObject } from '../catalog/catalog-sql';
 import type { Actor } from '../common/access';
 import {
@@ -21,6 +22,7 @@ import {
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import type { ItemDraft } from './drafts';
+import { followPlans } from './follow-plans';
 import { ItineraryItem } from './itinerary-item.entity';
 import { ItineraryRows } from './itinerary-rows';
 import { contactsJson, itemsJson } from './itinerary-sql';
@@ -64,12 +66,12 @@ export class ItinerariesService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly rows: ItineraryRows,
-    private readonly tripStatus: TripStatusService,
+    private readonly lock: BookingLock,
     private readonly announcer: TripAnnouncer,
   ) {}
 
-  /** Writes a booking's first itinerary, in the transaction that locked and confirms it, and that saves its span. */
-  async writeFromBooking(booking: Booking): Promise<void> {
+  /** Writes a booking's first itinerary, in the transaction that confirms it, and gives the trip's span. */
+  async writeFromBooking(booking: Booking): Promise<TripSpan> {
     const { id: bookingId, product } = booking;
     const [{ lodging, country }] = await this.db.query<Surroundings>(
       SURROUNDINGS,
@@ -84,7 +86,25 @@ export class ItinerariesService {
         [],
         planContacts(country ?? '', lodging),
       );
-    this.tripStatus.setSpan(booking, tripSpanOf(items, booking.timeZone));
+    return tripSpanOf(items, booking.timeZone);
+  }
+
+  /** Rewrites only the items that a change affects, and gives the trip's span. The caller holds the lock and tells the member. */
+  async followChange(before: Booking, after: Booking): Promise<TripSpan> {
+    const { id: bookingId, product } = before;
+    const [{ lodging }] = await this.db.query<Surroundings>(SURROUNDINGS, [
+      product.accommodationId,
+      product.destinationId,
+    ]);
+    const { items } = await this.rows.read(bookingId);
+    const drafts = followPlans(
+      items,
+      planItinerary(before, lodging),
+      planItinerary(after, lodging),
+    );
+    if (await this.rows.writeItems(bookingId, items, drafts))
+      await this.rows.stamp(bookingId, { email: '' }, this.clock.now());
+    return tripSpanOf(drafts, before.timeZone);
   }
 
   async read(bookingId: string): Promise<StaffItineraryDto> {
@@ -103,7 +123,8 @@ export class ItinerariesService {
     actor: Actor,
   ): Promise<StaffItineraryDto> {
     return this.db.transaction(async () => {
-      const booking = await this.tripStatus.lockPaid(bookingId);
+      const locked = await this.lock.lockPaid(bookingId);
+      const { booking } = locked;
       const { version, items, contacts } = await this.rows.read(bookingId);
       if (edit.version !== version) throw editConflict();
       const drafts = await this.checkedItems(booking, items, edit);
@@ -119,10 +140,7 @@ export class ItinerariesService {
       ];
       if (changes.includes(true)) {
         await this.rows.stamp(bookingId, actor, this.clock.now());
-        await this.tripStatus.saveSpan(
-          booking,
-          tripSpanOf(drafts, booking.timeZone),
-        );
+        await locked.setSpan(tripSpanOf(drafts, booking.timeZone));
         await this.announcer.announce(booking, CHANGED);
       }
       return this.read(bookingId);

@@ -9,6 +9,11 @@ import { References, Row } from '../database/row';
   name: 'itinerary_item_departures',
   expression: `create index itinerary_item_departures on itinerary_item (starts_at, id) where kind in ('flight', 'rail')`,
 })
+@Index({
+  name: 'itinerary_item_run',
+  expression:
+    'create index itinerary_item_run on itinerary_item (leg_id, run_date) where leg_id is not null',
+})
 export class ItineraryItem extends Row {
   @References(() => Booking, { index: true, deleteRule: 'cascade' })
   bookingId!: string;
@@ -78,6 +83,13 @@ export class ItineraryItem extends Row {
 
   @Property({ type: 'text', nullable: true })
   checkInUrl: string | null = null;
+
+  /** With `runDate`, the run of the booked leg that it stands for. Null on every other item. */
+  @Property({ type: 'uuid', nullable: true })
+  legId: string | null = null;
+
+  @Property({ type: 'date', nullable: true })
+  runDate: string | null = null;
 
   @References(() => Accommodation, { nullable: true, index: true })
   accommodationId: string | null = null;

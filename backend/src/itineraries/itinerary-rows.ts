@@ -57,7 +57,11 @@ export class ItineraryRows {
     };
   }
 
-  async stamp(bookingId: string, actor: Actor, now: Date): Promise<void> {
+  async stamp(
+    bookingId: string,
+    actor: Pick<Actor, 'email'>,
+    now: Date,
+  ): Promise<void> {
     await this.db.query(
       `update itinerary set version = version + 1, updated_by = $2, updated_at = $3 ${OF_BOOKING}`,
       [bookingId, actor.email, now],
@@ -86,6 +90,9 @@ export class ItineraryRows {
       this.db,
       ItineraryItem,
       changed.map((draft) => ({
+        legId: null,
+        runDate: null,
+        ...existing.find(({ id }) => id === draft.id),
         ...draft,
         id: draft.id ?? randomUUID(),
         bookingId,

@@ -5,6 +5,7 @@ import {
   localized,
   MINUTE_MS,
   type AccommodationDto,
+  type BookedLegDto,
   type Locale,
   type MealPlan,
   type OfferedLegDto,
@@ -91,7 +92,7 @@ function instantsOf(
   return legInstants(leg, dateOfTripDay(booking.departureDate, leg.day));
 }
 
-function legItem(booking: PlannedBooking, leg: OfferedLegDto): ItemDraft {
+function legItem(booking: PlannedBooking, leg: BookedLegDto): ItemDraft {
   const route = (locale: Locale): string =>
     `${localized(leg, 'fromName', locale)} → ${localized(leg, 'toName', locale)}`;
   return {
@@ -115,6 +116,8 @@ function legItem(booking: PlannedBooking, leg: OfferedLegDto): ItemDraft {
     serviceNumber: leg.serviceNumber,
     serviceNumberJa: leg.serviceNumberJa,
     checkInUrl: leg.checkInUrl,
+    legId: leg.id,
+    runDate: leg.date,
   };
 }
 

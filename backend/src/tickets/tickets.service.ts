@@ -4,7 +4,7 @@ import type {
   StaffTicketListDto,
 } from '@travel-booking/contract';
 import { Traveller } from '../bookings/traveller.entity';
-import { TripStatusService } from '../bookings/trip-status.service';
+import { BookingLock } from '../bookings/booking-lock';
 import type { Actor } from '../common/access';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
@@ -29,7 +29,7 @@ export class TicketsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    private readonly tripStatus: TripStatusService,
+    private readonly lock: BookingLock,
     private readonly barcodes: BarcodesService,
     private readonly rows: TicketRows,
     private readonly announcer: TripAnnouncer,
@@ -47,7 +47,7 @@ export class TicketsService {
     actor: Actor,
   ): Promise<StaffTicketListDto> {
     return this.db.transaction(async (em) => {
-      const booking = await this.tripStatus.lockPaid(bookingId);
+      const { booking } = await this.lock.lockPaid(bookingId);
       const [standing] = await readStandingTickets(this.db, [bookingId]);
       const checked = checkTickets(inputs, {
         standing,
@@ -86,7 +86,7 @@ export class TicketsService {
         withdrawnAt: null,
       });
       if (!ticket) throw notFound('ticket');
-      const booking = await this.tripStatus.lockPaid(ticket.bookingId);
+      const { booking } = await this.lock.lockPaid(ticket.bookingId);
       const { barcodeId } = ticket;
       ticket.stamp(actor, this.clock.now(), version);
       em.assign(ticket, { withdrawnAt: ticket.updatedAt, barcodeId: null });

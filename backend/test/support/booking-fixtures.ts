@@ -3,6 +3,7 @@ import {
   type BookingDto,
   type CreateStaffBookingDto,
   type OptionsInputDto,
+  type RoomPartyDto,
   type StaffBookingDto,
   type TravellerInputDto,
 } from '@travel-booking/contract';
@@ -15,6 +16,8 @@ export interface BookingOrder {
   /** As many as `travellers` names, or one. */
   adults?: number;
   children?: number;
+  infants?: number;
+  rooms?: RoomPartyDto[];
   travellers?: TravellerInputDto[];
   options?: OptionsInputDto;
 }
@@ -47,24 +50,41 @@ export function submitCheckout(
 export function bookingFixtures(app: TestApp) {
   const catalog = catalogFixtures(app);
 
-  function travellersFor(adults: number, children = 0): TravellerInputDto[] {
-    return Array.from({ length: adults + children }, (_, position) => ({
-      nameLatin: `SATO ${GIVEN_NAMES[position % GIVEN_NAMES.length]}`,
-      birthDate:
-        position < adults ? '1990-04-01' : addDays(catalog.inDays(0), -2000),
-    }));
+  function travellersFor(
+    adults: number,
+    children = 0,
+    infants = 0,
+  ): TravellerInputDto[] {
+    return Array.from(
+      { length: adults + children + infants },
+      (_, position) => ({
+        nameLatin: `SATO ${GIVEN_NAMES[position % GIVEN_NAMES.length]}`,
+        birthDate:
+          position < adults
+            ? '1990-04-01'
+            : addDays(
+                catalog.inDays(0),
+                position < adults + children ? -2000 : -200,
+              ),
+      }),
+    );
   }
 
   async function complete(order: BookingOrder) {
     const {
       children = 0,
-      adults = order.travellers ? order.travellers.length - children : 1,
+      infants = 0,
+      adults = order.travellers
+        ? order.travellers.length - children - infants
+        : 1,
     } = order;
     return {
       departureId: order.departureId ?? (await catalog.trip()).departure.id,
       adults,
       children,
-      travellers: order.travellers ?? travellersFor(adults, children),
+      infants,
+      rooms: order.rooms,
+      travellers: order.travellers ?? travellersFor(adults, children, infants),
       options: order.options,
     };
   }
@@ -74,7 +94,7 @@ export function bookingFixtures(app: TestApp) {
     member: TestPerson,
     order: BookingOrder = {},
   ): Promise<BookingDto> {
-    const { travellers, options, ...seats } = await complete(order);
+    const { travellers, ...seats } = await complete(order);
     const { body: held } = await member.http
       .post('/bookings')
       .send(seats)
@@ -83,7 +103,7 @@ export function bookingFixtures(app: TestApp) {
     return (
       await member.http
         .patch(`/bookings/${held.id}`)
-        .send({ travellers, contact, options })
+        .send({ travellers, contact })
         .expect(200)
     ).body;
   }

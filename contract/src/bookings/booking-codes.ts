@@ -60,5 +60,8 @@ export const REFUND_REASONS = [
 ] as const;
 export type RefundReason = (typeof REFUND_REASONS)[number];
 
+export const HISTORY_KINDS = ['change', 'correction', 'waiver'] as const;
+export type HistoryKind = (typeof HISTORY_KINDS)[number];
+
 export const MAX_LIVE_HOLDS = 3;
 export const MAX_REQUEST_LENGTH = 500;

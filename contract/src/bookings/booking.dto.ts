@@ -1,12 +1,19 @@
-import { OfferedRoomPlanDto } from '../catalog/accommodation.dto';
-import type { Market, ProductType } from '../catalog/catalog-codes';
+import { GuestsAmount, OfferedRoomPlanDto } from '../catalog/accommodation.dto';
+import type {
+  LegDirection,
+  Market,
+  ProductType,
+  TicketDelivery,
+} from '../catalog/catalog-codes';
 import { OfferedLegDto } from '../catalog/leg.dto';
 import { CancellationTier } from '../catalog/product.dto';
 import type {
   BookingChannel,
   BookingStatus,
   CancelReason,
+  HistoryKind,
   SeatPreference,
+  TravellerKind,
 } from './booking-codes';
 import { PaymentDto, RefundDto } from './payment.dto';
 
@@ -26,7 +33,18 @@ export class BookedProductDto {
   destinationName!: string;
   destinationNameJa!: string | null;
   accommodationId!: string | null;
+  accommodationName!: string | null;
+  accommodationNameJa!: string | null;
+  /** What the inn itself charges. It is no part of the total. */
+  paidOnSpot!: string | null;
+  paidOnSpotJa!: string | null;
   companionEligible!: boolean;
+  /** An infant is younger than this on the departure date. */
+  infantAgeLimit!: number;
+  /** 0 when the product takes no infants. */
+  infantsPerAdult!: number;
+  ticketDelivery!: TicketDelivery;
+  ticketDaysBefore!: number | null;
 }
 
 /** The cancellation terms as they were when the seats were held. */
@@ -36,13 +54,38 @@ export class BookedTermsDto {
   schedule!: CancellationTier[];
 }
 
+/** One run, from where the party gets on to where it gets off. */
+export class BookedLegDto extends OfferedLegDto {
+  /** The local date on which it leaves. With `id`, it names the run. */
+  date!: string;
+}
+
+export class BookedRoomPlanDto extends OfferedRoomPlanDto {
+  amountsByGuests!: GuestsAmount[];
+}
+
+export class BookedRoomDto {
+  adults!: number;
+  children!: number;
+  infants!: number;
+  pricePerAdult!: number;
+  pricePerChild!: number;
+  /** What those who were added after a change of price pay beyond the two unit prices. Usually 0. */
+  adjustmentYen!: number;
+  totalYen!: number;
+}
+
 export class BookedOptionsDto {
-  outboundLeg!: OfferedLegDto | null;
-  returnLeg!: OfferedLegDto | null;
-  roomPlan!: OfferedRoomPlanDto | null;
+  outboundLeg!: BookedLegDto | null;
+  returnLeg!: BookedLegDto | null;
+  roomPlan!: BookedRoomPlanDto | null;
+  /** How many days later than usual the return is. */
+  returnDaysLater!: number;
   seatPreference!: SeatPreference;
   /** A request to the inn or hotel. */
   request!: string;
+  /** When the party expects to reach the inn, HH:mm. */
+  arrivalTime!: string | null;
 }
 
 export class TravellerDto {
@@ -54,6 +97,9 @@ export class TravellerDto {
   /** Empty for a person with one name. */
   givenName!: string;
   birthDate!: string;
+  kind!: TravellerKind;
+  /** A position in the booking's `rooms`, from 0. */
+  room!: number;
 }
 
 export class ContactDto {
@@ -70,6 +116,27 @@ export class CancellationDto {
   refundYen!: number;
 }
 
+export class HistoryLinesDto {
+  en!: string[];
+  ja!: string[];
+}
+
+/** Something that was done to a paid booking. */
+export class HistoryEntryDto {
+  /** A change keeps the id of its quote. */
+  id!: string;
+  at!: string;
+  kind!: HistoryKind;
+  byAgent!: boolean;
+  feeYen!: number;
+  /** Negative for a refund. */
+  dueYen!: number;
+  /** The booking's total afterwards. */
+  totalYen!: number;
+  /** What it changed, a sentence each. */
+  lines!: HistoryLinesDto;
+}
+
 export class BookingDto {
   id!: string;
   number!: string;
@@ -80,13 +147,19 @@ export class BookingDto {
   status!: BookingStatus;
   adults!: number;
   children!: number;
+  infants!: number;
+  /** Never empty: with no room plan, the party is one group. */
+  rooms!: BookedRoomDto[];
   /** The departure's price, before the choices' extras. */
   basePricePerAdult!: number;
   basePricePerChild!: number;
-  /** With the choices' extras. */
+  /** The first room's. */
   pricePerAdult!: number;
   pricePerChild!: number;
+  /** The sum of the rooms. */
   totalYen!: number;
+  /** The fees kept for changes and a cancellation, less what was waived. */
+  feesYen!: number;
   holdExpiresAt!: string | null;
   /** By the server's clock at the time of the reply; count down from this. Null unless held. */
   holdSecondsLeft!: number | null;
@@ -100,6 +173,8 @@ export class BookingDto {
   timeZone!: string;
   product!: BookedProductDto;
   options!: BookedOptionsDto;
+  /** The legs whose run is cancelled. Changing them, and cancelling the trip, is free. */
+  cancelledLegs!: LegDirection[];
   terms!: BookedTermsDto;
   /** Empty until the names are entered. */
   travellers!: TravellerDto[];
@@ -110,6 +185,8 @@ export class BookingDto {
   checkingPayment!: boolean;
   refunds!: RefundDto[];
   cancellation!: CancellationDto | null;
+  /** The oldest first. */
+  history!: HistoryEntryDto[];
   createdBy!: string;
   createdAt!: string;
 }

@@ -40,6 +40,10 @@ export const CHECKOUT_ERRORS = {
     409,
     'A ticket is already issued in this name. Message the agency to change it.',
   ],
+  requests_closed: [
+    409,
+    'Requests close on the day before departure. Message the agency.',
+  ],
   refund_is_automatic: [409, 'This refund goes through the payment service.'],
   refund_already_made: [409, 'Another agent has already made this refund.'],
   gateway_unavailable: [
@@ -51,7 +55,10 @@ export const CHECKOUT_ERRORS = {
 /** The codes that the app has words of its own for. */
 export type CheckoutErrorCode = Exclude<
   keyof typeof CHECKOUT_ERRORS,
-  'booking_changed' | 'already_cancelled' | 'refund_already_made'
+  | 'booking_changed'
+  | 'already_cancelled'
+  | 'refund_already_made'
+  | 'requests_closed'
 >;
 
 /** Problems that these routes put in `fields`, beside the common ones. */

@@ -1,6 +1,8 @@
 import { BookingDto } from '../bookings/booking.dto';
 import { PARTY_LIMITS } from '../catalog/catalog-codes';
-import { Id, Optional, WholeNumber, Yen } from '../common/fields';
+import { RoomPartyDto } from '../catalog/trip-options.dto';
+import { Id, Nested, Optional, WholeNumber, Yen } from '../common/fields';
+import { OptionsInputDto, Rooms } from './details.dto';
 import { MAX_TOTAL_YEN } from './pay.dto';
 
 /**
@@ -16,6 +18,19 @@ export class HoldSeatsDto {
 
   @WholeNumber(PARTY_LIMITS.children)
   children: number = 0;
+
+  @Optional()
+  @WholeNumber(PARTY_LIMITS.infants)
+  infants?: number;
+
+  /** Left out, the party gets the fewest rooms, filled evenly. */
+  @Rooms()
+  rooms?: RoomPartyDto[];
+
+  /** A search result's `options`, as they are. */
+  @Optional()
+  @Nested(() => OptionsInputDto)
+  options?: OptionsInputDto;
 
   /** The total that was shown. If it differs, nothing is held, and `fields.totalYen` is `now:<yen>`. */
   @Optional()
@@ -38,6 +53,6 @@ export type ChoiceField = (typeof CHOICE_FIELDS)[number];
 
 /** POST /bookings/:id/hold-again: a new booking at today's price, with all that was entered. */
 export class HeldAgainDto extends BookingDto {
-  /** Choices that are no longer available and fell back to the default. */
+  /** Choices that are no longer available and fell back to the cheapest that is. */
   lostChoices!: ChoiceField[];
 }

@@ -10,12 +10,7 @@ import { BookingDto } from '../bookings/booking.dto';
 import { PaymentDto, RefundDto } from '../bookings/payment.dto';
 import { SearchPageQueryDto } from '../common/common.dto';
 import { Email, Id, Nested, OneOf, Optional } from '../common/fields';
-import {
-  ContactInputDto,
-  OptionsInputDto,
-  TravellerInputDto,
-  Travellers,
-} from './details.dto';
+import { ContactInputDto, TravellerInputDto, Travellers } from './details.dto';
 import { HoldSeatsDto } from './hold.dto';
 
 /** POST /staff/bookings → 201 StaffBookingDto, confirmed. Takes an `Idempotency-Key` too. */
@@ -33,10 +28,6 @@ export class CreateStaffBookingDto extends HoldSeatsDto {
   @Optional()
   @Nested(() => ContactInputDto)
   contact?: ContactInputDto;
-
-  @Optional()
-  @Nested(() => OptionsInputDto)
-  options?: OptionsInputDto;
 }
 
 /** GET /staff/members?email= → BookingMemberDto, or 404. */

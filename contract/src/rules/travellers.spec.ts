@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { addDays } from './calendar';
-import { travellerKinds, travellerProblems } from './travellers';
+import { splitParty } from './rooms';
+import {
+  assignRooms,
+  COUNT_OF_KIND,
+  travellerKinds,
+  travellerProblems,
+} from './travellers';
 
 const now = new Date('2027-01-06T03:00:00Z');
 const departureDate = '2027-03-05';
@@ -82,6 +88,38 @@ it('accepts a list exactly when its ages add up to the party, in any order', () 
         ).toHaveLength(children);
       },
     ),
+    { seed: 12 },
+  );
+});
+
+it('fills every room exactly, whatever is asked for, and leaves people where they fit', () => {
+  const person = fc.record({
+    kind: fc.constantFrom('adult', 'child', 'infant'),
+    room: fc.option(fc.nat(4), { nil: undefined }),
+  });
+  fc.assert(
+    fc.property(fc.array(person), fc.nat(3), (others, extraRooms) => {
+      const people = [{ kind: 'adult' as const }, ...others];
+      const count = (among: typeof people) => {
+        const party = { adults: 0, children: 0, infants: 0 };
+        for (const { kind } of among) party[COUNT_OF_KIND[kind]]++;
+        return party;
+      };
+      const rooms = splitParty(count(people), 1 + extraRooms);
+      const assigned = assignRooms(people, rooms);
+      expect(
+        rooms.map((_, room) =>
+          count(people.filter((_, index) => assigned[index] === room)),
+        ),
+      ).toEqual(rooms);
+      const settled = people.map((one, index) => ({
+        ...one,
+        room: assigned[index],
+      }));
+      expect(assignRooms([...settled].reverse(), rooms).reverse()).toEqual(
+        assigned,
+      );
+    }),
     { seed: 12 },
   );
 });

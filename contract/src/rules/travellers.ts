@@ -3,6 +3,7 @@ import type { FieldProblems, Problem } from '../common/problems';
 import { isChildOn } from './ages';
 import { ageOn, isPastDate } from './calendar';
 import { ticketName } from './names';
+import type { RoomParty } from './rooms';
 
 export interface Person {
   nameLatin: string;
@@ -79,4 +80,36 @@ export function travellerProblems(
       problems[`${path}.nameLatin`] = 'same_person';
   });
   return problems;
+}
+
+export const COUNT_OF_KIND = {
+  adult: 'adults',
+  child: 'children',
+  infant: 'infants',
+} as const satisfies Record<TravellerKind, keyof RoomParty>;
+
+export interface Sleeper {
+  kind: TravellerKind;
+  /** The room that they ask for, or have now. */
+  room?: number;
+}
+
+/** Each person's room: the one they ask for while it has a place for their kind, or else the first that has. */
+export function assignRooms(
+  people: readonly Sleeper[],
+  rooms: readonly RoomParty[],
+): number[] {
+  const free = rooms.map((room) => ({ ...room }));
+  const take = (kind: TravellerKind, room: number): boolean => {
+    const hasPlace = free[room]?.[COUNT_OF_KIND[kind]] > 0;
+    if (hasPlace) free[room][COUNT_OF_KIND[kind]]--;
+    return hasPlace;
+  };
+  const granted = people.map(({ kind, room = -1 }) =>
+    take(kind, room) ? room : undefined,
+  );
+  return people.map(
+    ({ kind }, position) =>
+      granted[position] ?? free.findIndex((_, room) => take(kind, room)),
+  );
 }

@@ -1,119 +1,99 @@
 import { Injectable } from '@nestjs/common';
-import { Clock } from '../../common/clock';
-import { Scheduler } from '../../common/scheduler';
 import { Database } from '../../database/database';
-import { applyMoves, movesOf } from './allotment-moves';
-import { isOverdueSql, lockHoldsSql } from './hold-sql';
-import type { AllotmentClaim, HoldState, SeatHold } from './seat-hold.entity';
-
-export type LockedHold = Pick<
+import { readRows } from '../../database/read-rows';
+import { writeRows } from '../../database/write-rows';
+import { moveCounters, movesOf } from './counter-moves';
+import {
   SeatHold,
-  'id' | 'departureId' | 'seats' | 'claims' | 'state'
->;
+  type AllotmentClaim,
+  type HoldState,
+  type StockNeeds,
+} from './seat-hold.entity';
 
-/** Runs in the transaction that releases the holds. */
-export type ExpiryListener = (holdIds: string[]) => Promise<void>;
+const WHOLE_HOLD = 'departure_id as "departureId", seats, claims, state';
 
-const SWEEP_MS = 1000;
-const SWEEP_BATCH = 500;
-const IS_OVERDUE = isOverdueSql('$1');
+/** It rolls back the transaction that asked for too much. */
+export class StockShortage extends Error {
+  /** `ids` are those of the departure, legs and room plans that have too little left. */
+  constructor(readonly ids: string[]) {
+    super('Too little is left.');
+  }
+}
 
-/** Takes the holds, their new state, their departure, and what each seat adds to its two counters. */
-const MOVE_SEATS = `with holds as (
-    update seat_hold set state = $2 where id = any ((select $1::uuid[])::uuid[]) returning seats
-  )
-  update departure set seats_held = seats_held + $4 * moved.seats, seats_sold = seats_sold + $5 * moved.seats
-  from (select sum(seats) as seats from holds) moved where id = $3`;
-
-/** The only writer of the held and sold counters. Locks go hold, booking, departure, allotments. */
+/**
+ * The only writer of the held and sold counters. Call it in a transaction, once if you can and late:
+ * the counters' rows stay locked until the commit.
+ */
 @Injectable()
 export class HoldsService {
-  private readonly expiryListeners: ExpiryListener[] = [];
+  constructor(private readonly db: Database) {}
 
-  constructor(
-    private readonly db: Database,
-    private readonly clock: Clock,
-    scheduler: Scheduler,
-  ) {
-    scheduler.every('expire-holds', SWEEP_MS, () => this.releaseOverdue());
-  }
-
-  onExpired(listener: ExpiryListener): void {
-    this.expiryListeners.push(listener);
-  }
-
-  /** Returns the id of a leg or room plan that has too few left; the caller must then roll back. */
-  async swapClaims(
-    hold: LockedHold,
-    dropped: AllotmentClaim[],
-    added: AllotmentClaim[],
-  ): Promise<string | null> {
-    if (dropped.length + added.length === 0) return null;
-    const refused = await applyMoves(this.db, [
-      ...movesOf(dropped, { held: -1, sold: 0 }),
-      ...movesOf(added, { held: 1, sold: 0 }),
+  /** Makes the hold `id`, and gives back the holds that it takes the place of. Throws `StockShortage`. */
+  async take(
+    id: string,
+    needs: StockNeeds,
+    state: HoldState,
+    inPlaceOf: string[] = [],
+  ): Promise<void> {
+    const replaced = await this.remove(inPlaceOf);
+    await writeRows(this.db, SeatHold, [{ ...needs, id, state }]);
+    const short = await moveCounters(this.db, [
+      ...replaced.flatMap((hold) => movesOf(hold, hold.state, -1)),
+      ...movesOf(needs, state, 1),
     ]);
-    if (refused) return refused.id;
-    hold.claims = [
-      ...hold.claims.filter((claim) => !dropped.includes(claim)),
-      ...added,
-    ];
-    await this.db.query('update seat_hold set claims = $2 where id = $1', [
-      hold.id,
-      JSON.stringify(hold.claims),
+    if (short.length > 0) throw new StockShortage(short);
+  }
+
+  async sell(id: string): Promise<void> {
+    const [hold] = await this.db.query<SeatHold>(
+      `update seat_hold set state = 'sold' where id = $1 and state = 'held' returning ${WHOLE_HOLD}`,
+      [id],
+    );
+    await moveCounters(this.db, [
+      ...movesOf(hold, 'held', -1),
+      ...movesOf(hold, 'sold', 1),
     ]);
-    return null;
   }
 
-  /** Call it last: the departure's row stays locked until the commit. */
-  async setState(hold: LockedHold, state: HoldState): Promise<void> {
-    if (hold.state !== state) await this.move([hold], state);
-  }
-
-  async releaseOverdue(): Promise<void> {
-    const now = this.clock.now();
-    for (;;) {
-      const departures = await this.db.query<{ id: string }>(
-        `select distinct departure_id as id from seat_hold where ${IS_OVERDUE}`,
-        [now],
+  /** The holds are of one departure. */
+  async release(ids: string[]): Promise<void> {
+    const holds = await this.remove(ids);
+    if (holds.length > 0)
+      await moveCounters(
+        this.db,
+        holds.flatMap((hold) => movesOf(hold, hold.state, -1)),
       );
-      if (departures.length === 0) return;
-      for (const departure of departures) {
-        await this.db.transaction(async () => {
-          const holds = await this.db.query<LockedHold>(
-            lockHoldsSql(
-              `${IS_OVERDUE} and departure_id = $2 order by id limit ${SWEEP_BATCH}`,
-            ),
-            [now, departure.id],
-          );
-          if (holds.length === 0) return;
-          for (const listener of this.expiryListeners)
-            await listener(holds.map(({ id }) => id));
-          await this.move(holds, 'released');
-        });
-      }
-    }
   }
 
-  /** `holds` are of one departure and in one state. */
-  private async move(holds: LockedHold[], to: HoldState): Promise<void> {
-    const [{ departureId, state: from }] = holds;
-    const change = (counter: HoldState): number =>
-      Number(to === counter) - Number(from === counter);
-    const perUnit = { held: change('held'), sold: change('sold') };
-    await this.db.query(MOVE_SEATS, [
-      holds.map(({ id }) => id),
-      to,
-      departureId,
-      perUnit.held,
-      perUnit.sold,
-    ]);
-    await applyMoves(
-      this.db,
-      movesOf(
-        holds.flatMap(({ claims }) => claims),
-        perUnit,
-      ),
+  /** As much of `needs` as the hold does not have already. Plans that share a block stand in for each other. */
+  async excessOver(id: string, needs: StockNeeds): Promise<StockNeeds> {
+    const [hold] = await readRows(this.db, SeatHold, 'where id = $1', [id]);
+    const sharing = await this.db.query<{ id: string; blockId: string }>(
+      'select id, same_room_as_id as "blockId" from room_plan where id = any ($1) and same_room_as_id is not null',
+      [[...hold.claims, ...needs.claims].map((claim) => claim.id)],
+    );
+    const counterOf = (claim: AllotmentClaim): string =>
+      `${sharing.find((plan) => plan.id === claim.id)?.blockId ?? claim.id} ${claim.date}`;
+    const had = new Map(
+      hold.claims.map((claim) => [counterOf(claim), claim.quantity]),
+    );
+    return {
+      departureId: needs.departureId,
+      seats: Math.max(0, needs.seats - hold.seats),
+      claims: needs.claims
+        .map((claim) => ({
+          ...claim,
+          quantity: claim.quantity - (had.get(counterOf(claim)) ?? 0),
+        }))
+        .filter(({ quantity }) => quantity > 0),
+    };
+  }
+
+  private async remove(ids: string[]): Promise<SeatHold[]> {
+    if (ids.length === 0) return [];
+    return this.db.query<SeatHold>(
+      `delete from seat_hold where id = any ((select $1::uuid[])::uuid[]) returning ${WHOLE_HOLD}`,
+      [ids],
     );
   }
 }

@@ -1,66 +1,37 @@
-import {
-  Check,
-  Entity,
-  Index,
-  PrimaryKey,
-  Property,
-  type Opt,
-} from '@mikro-orm/core';
-import { MAX_LIVE_HOLDS } from '@travel-booking/contract';
-import { References } from '../../database/row';
+import { Entity, Property } from '@mikro-orm/core';
+import { References, Row } from '../../database/row';
 import { Departure } from '../entities';
 
-export type HoldState = 'held' | 'sold' | 'released';
+export type HoldState = 'held' | 'sold';
 
-/** Seats of a leg on a date, or rooms of a plan on a night. */
+/** Seats on a run, or rooms of a plan on a night. */
 export interface AllotmentClaim {
   kind: 'leg' | 'room';
-  /** The leg's or the room plan's. */
+  /** The leg's, or that of the plan that was chosen, whichever block it draws on. */
   id: string;
   date: string;
   quantity: number;
 }
 
-/** What one booking takes from the stock. Its row lock orders every change to that booking. */
-@Entity()
-@Check({
-  name: 'seat_hold_slot_range',
-  expression: `slot >= 1 and slot <= ${MAX_LIVE_HOLDS}`,
-})
-@Index({
-  name: 'seat_hold_slot',
-  expression:
-    "create unique index seat_hold_slot on seat_hold (holder_id, slot) where state = 'held'",
-})
-@Index({
-  name: 'seat_hold_expiry',
-  expression:
-    "create index seat_hold_expiry on seat_hold (expires_at) where state = 'held'",
-})
-export class SeatHold {
-  /** The booking's id. */
-  @PrimaryKey({ type: 'uuid' })
-  id!: string;
+/** All that a party takes from the stock. */
+export interface StockNeeds {
+  departureId: string;
+  seats: number;
+  claims: AllotmentClaim[];
+}
 
+/** What a booking, or a quoted change, has on the counters. Giving it back deletes the row. */
+@Entity()
+export class SeatHold extends Row implements StockNeeds {
   @References(() => Departure, { index: true })
   departureId!: string;
-
-  @Property({ type: 'uuid' })
-  holderId!: string;
-
-  /** Unique among a holder's live holds, which caps them even under a race. An agent's sale takes none. */
-  @Property({ type: 'integer', nullable: true })
-  slot: number | null = null;
 
   @Property({ type: 'integer' })
   seats!: number;
 
   @Property({ type: 'jsonb' })
-  claims: AllotmentClaim[] & Opt = [];
+  claims!: AllotmentClaim[];
 
   @Property({ type: 'text' })
   state!: HoldState;
-
-  @Property({ type: 'timestamptz' })
-  expiresAt!: Date;
 }

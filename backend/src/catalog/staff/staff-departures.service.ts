@@ -50,6 +50,9 @@ export class StaffDeparturesService extends DatedStock<
   }
 
   protected override isBooked({ id }: Departure): Promise<boolean> {
-    return this.exists('seat_hold where departure_id = $1', id);
+    return this.exists(
+      `booking where departure_id = $1 and (status = 'held' or confirmed_at is not null)`,
+      id,
+    );
   }
 }

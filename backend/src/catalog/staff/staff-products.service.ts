@@ -198,6 +198,9 @@ export class StaffProductsService extends StaffRecords<
   }
 
   protected override isBooked({ id }: Product): Promise<boolean> {
-    return this.exists('booking where product_id = $1', id);
+    return this.exists(
+      `booking where product_id = $1 and (status = 'held' or confirmed_at is not null)`,
+      id,
+    );
   }
 }

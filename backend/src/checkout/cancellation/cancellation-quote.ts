@@ -5,45 +5,39 @@ import {
   hasSetOff,
   todayInJapan,
   type CancellationQuoteDto,
-  type StaffCancelBookingDto,
+  type LegDirection,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
 import { invalidInput } from '../../common/api-error';
 
-function feePercentOf(booking: Booking, now: Date): number {
-  if (hasSetOff(booking.outboundLeg, booking.departureDate, now))
-    return FEE_AFTER_START_PERCENT;
-  return feePercentOn(
-    booking.terms.schedule,
-    booking.departureDate,
-    todayInJapan(now),
-  );
-}
-
-/** By the terms stored on the booking. Giving up a hold costs nothing. */
-export function quoteCancellation(
-  booking: Booking,
+/** Today's share of what is given up, by the terms stored on the booking. A hold, or a trip with a cancelled run, has none. */
+export function feePercentOf(
+  { confirmedAt, outboundLeg, departureDate, terms }: Booking,
+  cancelledLegs: LegDirection[],
   now: Date,
-): CancellationQuoteDto {
-  const paidYen = booking.confirmedAt ? booking.totalYen : 0;
-  const feePercent = booking.confirmedAt ? feePercentOf(booking, now) : 0;
-  const feeYen = feeAmount(paidYen, feePercent);
-  return {
-    paidYen,
-    feePercent,
-    feeYen,
-    refundYen: paidYen - feeYen,
-    refundedByAgent: booking.channel !== 'app',
-  };
+): number {
+  if (!confirmedAt || cancelledLegs.length > 0) return 0;
+  if (hasSetOff(outboundLeg, departureDate, now))
+    return FEE_AFTER_START_PERCENT;
+  return feePercentOn(terms.schedule, departureDate, todayInJapan(now));
 }
 
-/** The quote less what an agent waives of its fee. */
-export function afterWaiver(
-  quote: CancellationQuoteDto,
-  { waiveFee, waiveYen = 0 }: StaffCancelBookingDto,
-): CancellationQuoteDto {
-  if (waiveYen > quote.feeYen)
-    throw invalidInput({ waiveYen: `too_large:${quote.feeYen}` });
-  const feeYen = waiveFee ? 0 : quote.feeYen - waiveYen;
-  return { ...quote, feeYen, refundYen: quote.paidYen - feeYen };
+export type CancellationCost = Omit<CancellationQuoteDto, 'refundedByAgent'>;
+
+export function cancellationCost(
+  booking: Booking,
+  cancelledLegs: LegDirection[],
+  now: Date,
+): CancellationCost {
+  const paidYen = booking.confirmedAt ? booking.totalYen : 0;
+  const feePercent = feePercentOf(booking, cancelledLegs, now);
+  const feeYen = feeAmount(paidYen, feePercent);
+  return { paidYen, feePercent, feeYen, refundYen: paidYen - feeYen };
+}
+
+/** A fee less what an agent waives of it. */
+export function afterWaiver(feeYen: number, waiveYen: number = 0): number {
+  if (waiveYen > feeYen)
+    throw invalidInput({ waiveYen: `too_large:${feeYen}` });
+  return feeYen - waiveYen;
 }

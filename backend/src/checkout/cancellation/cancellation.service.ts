@@ -1,38 +1,27 @@
 import { Injectable } from '@nestjs/common';
 import {
-  hasSetOff,
+  memberMayCancel,
   tripStatusAt,
-  type CancelBookingDto,
   type CancellationQuoteDto,
-  type CancelReason,
   type StaffCancelBookingDto,
 } from '@travel-booking/contract';
 import { BookingAccess } from '../../bookings/booking-access';
+import { BookingLock } from '../../bookings/booking-lock';
+import { BookingRows } from '../../bookings/booking-rows';
 import type { Booking } from '../../bookings/booking.entity';
-import { Payment } from '../../bookings/payment.entity';
-import type { Refund } from '../../bookings/refund.entity';
+import type { LockedBooking } from '../../bookings/locked-booking';
+import { isByHand, RefundBook } from '../../bookings/refund-book';
 import type { Actor } from '../../common/access';
 import { Clock } from '../../common/clock';
-import { Database } from '../../database/database';
-import { readRows } from '../../database/read-rows';
-import { BookingLock } from '../booking-lock';
 import { checkoutError } from '../checkout-error';
 import { BookingNotices } from '../notices/booking-notices';
-import { OpenCheckouts } from '../payments/open-checkouts';
 import { PaymentWatcher } from '../payments/payment-watcher';
-import { RefundsService } from '../refunds/refunds.service';
-import { afterWaiver, quoteCancellation } from './cancellation-quote';
-
-function requireCancellable(booking: Booking, actor: Actor, now: Date): void {
-  const status = tripStatusAt(booking, now);
-  if (status === 'completed') throw checkoutError('trip_over');
-  if (
-    status !== 'held' &&
-    actor.role !== 'agent' &&
-    hasSetOff(booking.outboundLeg, booking.departureDate, now)
-  )
-    throw checkoutError('trip_started');
-}
+import { RefundSender } from '../payments/refund-sender';
+import {
+  afterWaiver,
+  cancellationCost,
+  type CancellationCost,
+} from './cancellation-quote';
 
 /** A repeated request succeeds only if the booking ended as it asks. */
 function requireEndedAsAsked(
@@ -53,34 +42,32 @@ function requireEndedAsAsked(
 @Injectable()
 export class CancellationService {
   constructor(
-    private readonly db: Database,
     private readonly clock: Clock,
     private readonly access: BookingAccess,
     private readonly lock: BookingLock,
-    private readonly checkouts: OpenCheckouts,
+    private readonly rows: BookingRows,
     private readonly watcher: PaymentWatcher,
-    private readonly refunds: RefundsService,
+    private readonly refunds: RefundBook,
+    private readonly sender: RefundSender,
     private readonly notices: BookingNotices,
   ) {}
 
   async quote(actor: Actor, id: string): Promise<CancellationQuoteDto> {
     const booking = await this.access.readable(actor, id);
-    const now = this.clock.now();
-    if (tripStatusAt(booking, now) === 'cancelled')
+    if (tripStatusAt(booking, this.clock.now()) === 'cancelled')
       throw checkoutError('not_confirmed');
-    requireCancellable(booking, actor, now);
-    return quoteCancellation(booking, now);
+    return this.withRefundMethod(id, await this.costFor(booking, actor));
   }
 
   /** Leaving the booking steps must never cancel a trip that has just been paid for. */
   async release(member: Actor, id: string): Promise<Booking> {
     await this.access.owned(member, id);
     await this.watcher.checkOpen(id);
-    return this.lock.asOwner(member, id, async (sale) => {
-      const status = tripStatusAt(sale.booking, this.clock.now());
-      if (status === 'held') await this.endHold(sale.booking, 'released');
+    return this.lock.asOwner(member, id, async (locked) => {
+      const status = tripStatusAt(locked.booking, this.clock.now());
+      if (status === 'held') await locked.cancel('released');
       else if (status !== 'cancelled') throw checkoutError('already_confirmed');
-      return sale.booking;
+      return locked.booking;
     });
   }
 
@@ -88,71 +75,64 @@ export class CancellationService {
   async cancel(
     actor: Actor,
     id: string,
-    request: CancelBookingDto | StaffCancelBookingDto,
+    request: StaffCancelBookingDto,
   ): Promise<Booking> {
-    const { booking, refund } = await this.lock.asOwnerOrAgent(
+    const booking = await this.lock.asOwnerOrAgent(
       actor,
       id,
-      async (sale) => ({
-        booking: sale.booking,
-        refund: await this.end(sale.booking, actor, request),
-      }),
+      async (locked) => {
+        if (tripStatusAt(locked.booking, this.clock.now()) === 'cancelled')
+          requireEndedAsAsked(locked.booking, request);
+        else await this.end(locked, actor, request);
+        return locked.booking;
+      },
     );
-    if (refund?.method === 'gateway') await this.refunds.sendNow(refund.id);
+    await this.sender.sendAllOf(id);
     return booking;
   }
 
   private async end(
-    booking: Booking,
+    locked: LockedBooking,
     actor: Actor,
-    request: StaffCancelBookingDto,
-  ): Promise<Refund | null> {
-    const now = this.clock.now();
-    if (tripStatusAt(booking, now) === 'cancelled') {
-      requireEndedAsAsked(booking, request);
-      return null;
-    }
-    requireCancellable(booking, actor, now);
-    const byTerms = quoteCancellation(booking, now);
-    const { paidYen = byTerms.paidYen, feeYen = byTerms.feeYen } = request;
-    if (paidYen !== byTerms.paidYen) throw checkoutError('booking_changed');
-    if (!request.waiveFee && feeYen !== byTerms.feeYen)
+    { paidYen, feeYen: seenYen, waiveFee, waiveYen }: StaffCancelBookingDto,
+  ): Promise<void> {
+    const { booking } = locked;
+    const cost = await this.costFor(booking, actor);
+    if ((paidYen ?? cost.paidYen) !== cost.paidYen)
+      throw checkoutError('booking_changed');
+    if (!waiveFee && (seenYen ?? cost.feeYen) !== cost.feeYen)
       throw checkoutError('fee_changed');
-    const quote = afterWaiver(byTerms, request);
-    const reason = actor.role === 'agent' ? 'agent' : 'member';
-    if (reason === 'agent')
-      Object.assign(booking, { updatedBy: actor.email, updatedAt: now });
-    if (!booking.confirmedAt) {
-      await this.endHold(booking, reason);
-      return null;
+    const feeYen = waiveFee ? 0 : afterWaiver(cost.feeYen, waiveYen);
+    if (booking.confirmedAt) {
+      const charged = { ...cost, feeYen, refundYen: cost.paidYen - feeYen };
+      const quote = await this.withRefundMethod(booking.id, charged);
+      await this.notices.cancelled(booking, quote);
     }
-    Object.assign(booking, {
-      status: 'cancelled',
-      cancelReason: reason,
-      cancelledAt: now,
-      cancellationFeeYen: quote.feeYen,
-    });
-    const [payment] = await readRows(
-      this.db,
-      Payment,
-      'where booking_id = $1 and accepted',
-      [booking.id],
-    );
-    const refund = await this.refunds.owe(
-      payment,
-      quote.refundYen,
-      'cancellation',
-    );
-    await this.notices.cancelled(booking, quote);
-    return refund;
+    await locked.stamp(actor);
+    await locked.cancel(actor.role === 'agent' ? 'agent' : 'member', feeYen);
   }
 
-  private async endHold(booking: Booking, reason: CancelReason): Promise<void> {
-    Object.assign(booking, {
-      status: 'cancelled',
-      cancelReason: reason,
-      cancelledAt: this.clock.now(),
-    });
-    await this.checkouts.close([booking.id], 'voided');
+  /** Refuses when `actor` can no longer cancel it. */
+  private async costFor(
+    booking: Booking,
+    actor: Actor,
+  ): Promise<CancellationCost> {
+    const now = this.clock.now();
+    const status = tripStatusAt(booking, now);
+    const cancelledLegs = await this.rows.cancelledLegsOf(booking.id);
+    const trip = { ...booking, options: booking, cancelledLegs };
+    if (status !== 'held' && !memberMayCancel(trip, now)) {
+      if (status === 'completed') throw checkoutError('trip_over');
+      if (actor.role !== 'agent') throw checkoutError('trip_started');
+    }
+    return cancellationCost(booking, cancelledLegs, now);
+  }
+
+  private async withRefundMethod(
+    bookingId: string,
+    cost: CancellationCost,
+  ): Promise<CancellationQuoteDto> {
+    const shares = await this.refunds.sharesOf(bookingId, cost.refundYen);
+    return { ...cost, refundedByAgent: isByHand(shares) };
   }
 }

@@ -1,27 +1,21 @@
-import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import {
-  CHOICE_FIELDS,
-  isLiveStatus,
-  tripStatusAt,
+  mayEditRequests,
   type BookingDto,
   type PastTravellerDto,
-  type TravellerNameDto,
+  type RequestsInputDto,
   type UpdateBookingDto,
 } from '@travel-booking/contract';
 import { withGivenName } from '../../bookings/booking-dto';
+import { BookingLock } from '../../bookings/booking-lock';
 import { BookingViews } from '../../bookings/booking-views';
-import { Traveller } from '../../bookings/traveller.entity';
-import { HoldsService } from '../../catalog/holds/holds.service';
+import { HoldExpiry } from '../../bookings/hold-expiry';
 import type { Actor } from '../../common/access';
-import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import { TicketsService } from '../../tickets/tickets.service';
-import { BookingLock, requireLiveHold } from '../booking-lock';
+import { requireLiveHold, requireLiveTrip } from '../booking-states';
 import { checkoutError } from '../checkout-error';
 import { BookingEditor } from './booking-editor';
-import { nameColumns } from './traveller-checks';
 
 const PAST_TRAVELLERS = `select name_latin as "nameLatin", min(family_name) as "familyName", birth_date as "birthDate"
   from booking join traveller on traveller.booking_id = booking.id
@@ -37,8 +31,7 @@ export class DetailsService {
     private readonly clock: Clock,
     private readonly lock: BookingLock,
     private readonly editor: BookingEditor,
-    private readonly holds: HoldsService,
-    private readonly tickets: TicketsService,
+    private readonly expiry: HoldExpiry,
     private readonly views: BookingViews,
   ) {}
 
@@ -47,50 +40,36 @@ export class DetailsService {
     id: string,
     changes: UpdateBookingDto,
   ): Promise<BookingDto> {
-    // An overdue hold on another departure may still sit on the allotment that is wanted.
-    if (CHOICE_FIELDS.some((field) => changes.options?.[field]))
-      await this.holds.releaseOverdue();
-    const booking = await this.lock.asOwner(member, id, async (sale) => {
-      requireLiveHold(sale.booking, this.clock.now());
-      await this.editor.apply(sale, changes);
-      return sale.booking;
+    // An overdue hold may still sit on the run or the room that is wanted.
+    if (changes.options || changes.rooms) await this.expiry.releaseOverdue();
+    const booking = await this.lock.asOwner(member, id, async (locked) => {
+      requireLiveHold(locked.booking, this.clock.now());
+      await this.editor.apply(locked, changes);
+      return locked.booking;
     });
     return this.views.of(booking);
   }
 
-  /** A member may until a ticket is issued. An agent always may, since they reissue the ticket. */
-  async correctName(
+  /** A member may until the day before departure, and an agent until the trip is over. */
+  async editRequests(
     actor: Actor,
     id: string,
-    travellerId: string,
-    name: TravellerNameDto,
+    requests: RequestsInputDto,
   ): Promise<BookingDto> {
-    const corrected = await this.lock.asOwnerOrAgent(
+    const booking = await this.lock.asOwnerOrAgent(
       actor,
       id,
-      async ({ booking }) => {
+      async (locked) => {
         const now = this.clock.now();
-        const status = tripStatusAt(booking, now);
-        if (!isLiveStatus(status))
-          throw checkoutError(
-            status === 'completed' ? 'trip_over' : 'not_confirmed',
-          );
-        // A ticket being issued refers to this row, so the lock waits for it.
-        const traveller = await this.db.em.findOne(
-          Traveller,
-          { id: travellerId, bookingId: id },
-          { lockMode: LockMode.PESSIMISTIC_WRITE },
-        );
-        if (!traveller) throw notFound('traveller');
-        if (actor.role === 'agent')
-          Object.assign(booking, { updatedBy: actor.email, updatedAt: now });
-        else if (await this.tickets.hasTicket(travellerId))
-          throw checkoutError('ticket_issued');
-        Object.assign(traveller, nameColumns(name));
-        return booking;
+        requireLiveTrip(locked.booking, now);
+        if (actor.role !== 'agent' && !mayEditRequests(locked.booking, now))
+          throw checkoutError('requests_closed');
+        await locked.enterDetails(requests);
+        await locked.stamp(actor);
+        return locked.booking;
       },
     );
-    return this.views.of(corrected);
+    return this.views.of(booking);
   }
 
   async pastTravellers(member: Actor): Promise<PastTravellerDto[]> {

@@ -2,12 +2,14 @@ import {
   FORMATS,
   localized,
   todayInJapan,
+  type BookedRoomDto,
   type BookingDto,
-  type RefundStatus,
+  type RefundDto,
 } from '@travel-booking/contract';
 import { join } from 'node:path';
 import { template } from '../../common/pages/render-page';
 import type { Settings } from '../../common/settings';
+import { innName, namesInRoom } from '../notices/trip-words';
 
 const CONSUMPTION_TAX_PERCENT = 10;
 
@@ -35,27 +37,51 @@ function includedTax(amountYen: number): number {
   );
 }
 
-function priceLines({
-  adults,
-  children,
-  pricePerAdult,
-  pricePerChild,
-}: BookingDto): object[] {
-  return [
-    { label: '大人', english: 'Adult', count: adults, price: pricePerAdult },
-    {
-      label: '子ども',
-      english: 'Child',
-      count: children,
-      price: pricePerChild,
-    },
-  ]
-    .filter(({ count }) => count > 0)
-    .map((line) => ({
-      ...line,
-      price: yen(line.price),
-      amount: yen(line.count * line.price),
+interface PriceLine {
+  label: string;
+  english: string;
+  count?: number;
+  price?: string;
+  amount: string;
+}
+
+function priceLines(room: BookedRoomDto): PriceLine[] {
+  const { adults, children, infants, adjustmentYen } = room;
+  const people = [
+    ['大人', 'Adult', adults, room.pricePerAdult],
+    ['子ども', 'Child', children, room.pricePerChild],
+    ['乳幼児', 'Infant', infants, 0],
+  ] as const;
+  const lines: PriceLine[] = people
+    .filter(([, , count]) => count > 0)
+    .map(([label, english, count, price]) => ({
+      label,
+      english,
+      count,
+      price: yen(price),
+      amount: yen(count * price),
     }));
+  if (adjustmentYen !== 0)
+    lines.push({
+      label: '追加された方の料金差額',
+      english: 'Price difference of those added',
+      amount: yen(adjustmentYen),
+    });
+  return lines;
+}
+
+/** What the bought trip and its fees have had returned, or are still to. Stray money was never received for it. */
+function refundsYen(
+  { refunds }: BookingDto,
+  status: RefundDto['status'],
+): number {
+  return refunds
+    .filter(
+      (refund) =>
+        refund.status === status &&
+        ['cancellation', 'change', 'waiver'].includes(refund.reason),
+    )
+    .reduce((sum, { amountYen }) => sum + amountYen, 0);
 }
 
 /** For what the agency has received and not yet returned. A fee bears no consumption tax. */
@@ -66,13 +92,13 @@ export function receiptPage({
   paidAt,
   now,
 }: ReceiptFacts): string {
-  const { product, cancellation, totalYen } = booking;
-  const sumOf = (status: RefundStatus): number =>
-    booking.refunds
-      .filter((one) => one.reason === 'cancellation' && one.status === status)
-      .reduce((sum, { amountYen }) => sum + amountYen, 0);
-  const [refundedYen, owedYen] = [sumOf('succeeded'), sumOf('pending')];
+  const { product, options, cancellation, totalYen, feesYen } = booking;
   const title = localized(product, 'title', 'ja');
+  const owedYen = refundsYen(booking, 'pending');
+  const changeFeesYen = feesYen - (cancellation?.feeYen ?? 0);
+  const travelYen = cancellation ? 0 : totalYen;
+  const receivedYen = travelYen + feesYen + owedYen;
+  const taxedYen = product.market === 'domestic' ? travelYen : 0;
   return page({
     agency,
     addressee,
@@ -82,17 +108,28 @@ export function receiptPage({
     departsOn: plainDate(booking.departureDate),
     title,
     englishTitle: title !== product.title && product.title,
+    stay: options.roomPlan && {
+      inn: innName(product, 'ja'),
+      plan: localized(options.roomPlan, 'name', 'ja'),
+    },
     method: METHODS[booking.channel],
     isPaidElsewhere: booking.channel !== 'app',
-    lines: priceLines(booking),
-    amount: yen(totalYen - refundedYen),
+    rooms: booking.rooms.map((room, index) => ({
+      number: options.roomPlan && index + 1,
+      names: namesInRoom(booking.travellers, index),
+      lines: priceLines(room),
+    })),
     isFee: cancellation !== null && owedYen === 0,
-    refund: refundedYen > 0 && yen(-refundedYen),
+    changeFees: changeFeesYen > 0 && yen(changeFeesYen),
+    refund: cancellation && yen(-cancellation.refundYen),
     owed: owedYen > 0 && yen(owedYen),
-    tax: !cancellation &&
-      product.market === 'domestic' && {
-        percent: CONSUMPTION_TAX_PERCENT,
-        amount: yen(includedTax(totalYen)),
-      },
+    amount: yen(receivedYen),
+    tax: taxedYen > 0 && {
+      percent: CONSUMPTION_TAX_PERCENT,
+      base: yen(taxedYen),
+      amount: yen(includedTax(taxedYen)),
+    },
+    untaxed:
+      (taxedYen === 0 || receivedYen > taxedYen) && yen(receivedYen - taxedYen),
   });
 }

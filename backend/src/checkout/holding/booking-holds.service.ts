@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import {
-  CHOICE_FIELDS,
   tripStatusAt,
   type BookingDto,
   type HeldAgainDto,
@@ -8,22 +7,30 @@ import {
 } from '@travel-booking/contract';
 import { BookingAccess } from '../../bookings/booking-access';
 import { toBookingDto } from '../../bookings/booking-dto';
+import { BookingRows } from '../../bookings/booking-rows';
 import { BookingViews } from '../../bookings/booking-views';
 import { Booking } from '../../bookings/booking.entity';
-import { Traveller } from '../../bookings/traveller.entity';
+import { HoldExpiry } from '../../bookings/hold-expiry';
+import type { LockedBooking } from '../../bookings/locked-booking';
 import { DeparturesService } from '../../catalog/departures/departures.service';
-import { HoldsService } from '../../catalog/holds/holds.service';
 import type { Actor } from '../../common/access';
+import type { KeyedAttempt } from '../../common/attempt';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import { BookingLock } from '../booking-lock';
 import { checkoutError } from '../checkout-error';
-import { BookingEditor } from '../details/booking-editor';
-import { chosenId, stillAvailable } from '../details/choices';
-import { OpenCheckouts } from '../payments/open-checkouts';
-import { HoldPlacer, type PlacedHold } from './hold-placer';
+import { travellerRows } from '../details/traveller-rows';
+import { chosenIds } from '../planning/trip-planning';
+import { choicesLeft } from './choices-left';
+import { HoldPlacer } from './hold-placer';
+import type { HoldRequest } from './hold-prospect';
 
-/** A member's holds: taking one, finding it again, its expiry, and holding again. */
+function inTheApp(
+  member: Actor,
+): Pick<HoldRequest, 'userId' | 'createdBy' | 'channel'> {
+  return { userId: member.id, createdBy: member.id, channel: 'app' };
+}
+
+/** A member's holds: taking one, finding it again, and holding again after it has ended. */
 @Injectable()
 export class BookingHoldsService {
   constructor(
@@ -32,21 +39,21 @@ export class BookingHoldsService {
     private readonly departures: DeparturesService,
     private readonly placer: HoldPlacer,
     private readonly access: BookingAccess,
-    private readonly lock: BookingLock,
-    private readonly editor: BookingEditor,
-    private readonly checkouts: OpenCheckouts,
+    private readonly rows: BookingRows,
     private readonly views: BookingViews,
-    private readonly holds: HoldsService,
-  ) {
-    holds.onExpired((ids) => this.expire(ids));
-  }
+    private readonly expiry: HoldExpiry,
+  ) {}
 
   async hold(
     member: Actor,
     seats: HoldSeatsDto,
-    requestKey: string | null,
+    attempt: KeyedAttempt | null,
   ): Promise<BookingDto> {
-    const { booking, isNew } = await this.place(member, seats, requestKey);
+    const request = { ...seats, ...inTheApp(member), attempt };
+    const { booking, isNew } = await this.placer.inRounds(
+      seats.departureId,
+      () => this.placer.place(request, this.clock.now()),
+    );
     return isNew
       ? toBookingDto(booking, booking.createdAt)
       : this.views.of(booking);
@@ -63,79 +70,46 @@ export class BookingHoldsService {
     );
   }
 
-  /** Repeating it gives the same new booking, for as long as that one stands. */
+  /** Repeating it, on this booking or any that followed it, gives the same new one for as long as that stands. */
   async holdAgain(member: Actor, id: string): Promise<HeldAgainDto> {
     const old = await this.access.owned(member, id);
     if (old.confirmedAt) throw checkoutError('already_confirmed');
     if (tripStatusAt(old, this.clock.now()) === 'held')
       throw checkoutError('still_held');
-    await this.holds.releaseOverdue();
-    let placed = old;
-    do {
-      placed = (
-        await this.place(
-          member,
-          { ...old, totalYen: undefined },
-          `again:${placed.id}`,
-        )
-      ).booking;
-    } while (placed.status === 'cancelled');
-    const booking = await this.carryOver(old, placed.id);
-    const lostChoices = CHOICE_FIELDS.filter(
-      (field) => chosenId(booking, field) !== chosenId(old, field),
-    );
-    return { ...(await this.views.of(booking)), lostChoices };
-  }
-
-  private place(
-    member: Actor,
-    { departureId, adults, children, totalYen }: HoldSeatsDto,
-    requestKey: string | null,
-  ): Promise<PlacedHold> {
-    return this.placer.place(
-      {
-        departureId,
-        adults,
-        children,
-        totalYen,
-        userId: member.id,
-        createdBy: member.id,
-        channel: 'app',
-        requestKey,
-      },
-      this.clock.now(),
-    );
-  }
-
-  /** One transaction, skipped once names are there, so a repeated request undoes no later edit. */
-  private async carryOver(old: Booking, id: string): Promise<Booking> {
-    const { travellers, contact, options } = await this.views.of(old);
-    return this.lock.asSystem(id, async (sale) => {
-      const { booking } = sale;
-      if (
-        booking.status !== 'held' ||
-        (await this.db.em.count(Traveller, { bookingId: id })) > 0
-      )
-        return booking;
-      const offer = await this.departures.offer(booking.departureId);
-      await this.editor.apply(sale, {
-        travellers: travellers.length > 0 ? travellers : undefined,
-        contact: contact ?? undefined,
-        options: {
-          ...stillAvailable(old, offer),
-          seatPreference: options.seatPreference,
-          request: options.request,
-        },
+    await this.expiry.releaseOverdue({ wait: true });
+    const { departureId, adults, children, infants, returnDaysLater } = old;
+    const { seatPreference, request, arrivalTime } = old;
+    return this.placer.inRounds(departureId, async () => {
+      const offer = await this.departures.offer(departureId, {
+        returnDaysLater,
       });
-      return booking;
+      const { options, gone } = choicesLeft(old, offer);
+      const { booking } = await this.placer.place(
+        {
+          ...inTheApp(member),
+          ...{ departureId, adults, children, infants },
+          rooms: gone.includes('roomPlanId') ? undefined : old.rooms,
+          options: { ...options, seatPreference, request, arrivalTime },
+          firstTryId: old.firstTryId ?? old.id,
+        },
+        this.clock.now(),
+        (locked) => this.carryOver(old, locked),
+      );
+      const lostChoices = gone.filter(
+        (field) => chosenIds(booking)[field] !== chosenIds(old)[field],
+      );
+      return { ...(await this.views.of(booking)), lostChoices };
     });
   }
 
-  private async expire(ids: string[]): Promise<void> {
-    await this.db.query(
-      `update booking set status = 'cancelled', cancel_reason = 'expired', cancelled_at = hold_expires_at where id = any ($1)`,
-      [ids],
-    );
-    await this.checkouts.close(ids, 'expired');
+  private async carryOver(old: Booking, locked: LockedBooking): Promise<void> {
+    const { contactEmail: email, contactPhone: phone } = old;
+    if (email && phone)
+      await locked.enterDetails({ contact: { email, phone } });
+    const people = await this.rows.travellersOf(old.id);
+    if (people.length > 0)
+      await locked.setTravellers(
+        travellerRows(people, locked.booking, this.clock.now()),
+      );
   }
 }

@@ -3,35 +3,25 @@ import {
   AGENCY_ZONE,
   feeScheduleOf,
   instantInZone,
-  partyTotal,
-  type BookingChannel,
-  type Party,
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
 import type { Booking } from '../../bookings/booking.entity';
+import { planTrip } from '../planning/trip-planning';
 import { newBookingNumber } from './booking-number';
-import type { OfferCopy } from './hold-statements';
+import type { HoldRequest, OfferCopy } from './hold-prospect';
 
-export interface HoldRequest extends Party {
-  departureId: string;
-  userId: string;
-  createdBy: string;
-  channel: BookingChannel;
-  requestKey: string | null;
-  /** The total that was shown. */
-  totalYen?: number;
-}
-
-/** A held booking with the default choices. */
+/** A held booking with no names yet. Refuses choices and rooms that make no trip. */
 export function draftBooking(
   request: HoldRequest,
-  offer: OfferCopy,
-  createdAt: Date,
-  holdExpiresAt: Date,
+  { offer, product, terms, timeZone, outline }: OfferCopy,
+  hold: Pick<Booking, 'createdAt' | 'holdExpiresAt' | 'holdSlot'>,
 ): Booking {
-  const { product, terms, date, timeZone, pricePerAdult, pricePerChild } =
-    offer;
+  const { adults, children, infants = 0, rooms, options = {} } = request;
+  const { date, pricePerAdult, pricePerChild } = offer.departure;
+  const party = { adults, children, infants };
   return {
+    ...planTrip(offer, { party, options, rooms }),
+    ...hold,
     id: randomUUID(),
     number: newBookingNumber(),
     userId: request.userId,
@@ -39,25 +29,23 @@ export function draftBooking(
     departureId: request.departureId,
     channel: request.channel,
     status: 'held',
-    adults: request.adults,
-    children: request.children,
     basePricePerAdult: pricePerAdult,
     basePricePerChild: pricePerChild,
-    pricePerAdult,
-    pricePerChild,
-    totalYen: partyTotal(offer, request),
-    holdExpiresAt,
+    holdId: randomUUID(),
     departureDate: date,
     // The itinerary, written on confirmation, sets the exact span.
     startsAt: instantInZone(date, '00:00', AGENCY_ZONE),
     endsAt: instantInZone(
-      addDays(date, product.checkInDay + product.nights),
+      addDays(
+        date,
+        product.checkInDay + product.nights + offer.returnDaysLater,
+      ),
       '00:00',
       AGENCY_ZONE,
     ),
     timeZone,
     product,
-    outline: offer.outline,
+    outline,
     terms: {
       ...terms,
       schedule: feeScheduleOf({
@@ -65,20 +53,23 @@ export function draftBooking(
         cancellationSchedule: terms.schedule,
       }),
     },
-    outboundLeg: offer.outboundLeg,
-    returnLeg: offer.returnLeg,
-    roomPlan: offer.roomPlan,
-    seatPreference: 'none',
-    request: '',
+    seatPreference: options.seatPreference ?? 'none',
+    request: options.request ?? '',
+    arrivalTime: options.arrivalTime ?? null,
     contactEmail: null,
     contactPhone: null,
     confirmedAt: null,
     cancelledAt: null,
     cancelReason: null,
     cancellationFeeYen: 0,
-    requestKey: request.requestKey,
+    changeFeesYen: 0,
+    openChange: null,
+    changeExpiresAt: null,
+    history: [],
+    requestKey: request.attempt?.key ?? null,
+    requestFingerprint: request.attempt?.fingerprint ?? null,
+    firstTryId: request.firstTryId ?? null,
     createdBy: request.createdBy,
-    createdAt,
     updatedBy: null,
     updatedAt: null,
   };

@@ -1,145 +1,160 @@
 import { Injectable } from '@nestjs/common';
-import {
-  isOnSale,
-  MINUTE_MS,
-  partySize,
-  todayInJapan,
-} from '@travel-booking/contract';
+import { isOnSale, partySize, todayInJapan } from '@travel-booking/contract';
 import type { DatabaseError } from 'pg';
+import { BookingLock } from '../../bookings/booking-lock';
 import { BookingRows } from '../../bookings/booking-rows';
 import type { Booking } from '../../bookings/booking.entity';
-import { SEATS_CHECK, takeSeatsValues } from '../../catalog/holds/hold-sql';
-import { HoldsService } from '../../catalog/holds/holds.service';
-import { ApiError, notFound } from '../../common/api-error';
+import { HoldExpiry } from '../../bookings/hold-expiry';
+import type { LockedBooking } from '../../bookings/locked-booking';
+import { stockNeeds } from '../../bookings/trip-plan';
+import { StockShortage } from '../../catalog/holds/holds.service';
+import { ApiError, notFound, unavailable } from '../../common/api-error';
 import { Settings } from '../../common/settings';
+import { TurnsByKey } from '../../common/turns';
 import { Database } from '../../database/database';
 import { checkoutError, requireSeenTotal } from '../checkout-error';
-import { REQUEST_KEY_HEADER } from '../request-key';
-import { draftBooking, type HoldRequest } from './draft-booking';
+import { shortageError, shortIds } from '../planning/shortages';
+import { draftBooking } from './draft-booking';
 import {
-  READ_PROSPECT,
-  writeHoldSql,
+  ABANDON_LIMIT,
+  prospectStatement,
+  UNPAID_SEAT_LIMIT,
   type HoldProspect,
-  type OfferCopy,
-} from './hold-statements';
-
-/** How many holds a member may start and leave unpaid. */
-export const ABANDON_LIMIT = { max: 100, windowMs: 10 * MINUTE_MS };
+  type HoldRequest,
+} from './hold-prospect';
 
 const MAX_ROUNDS = 10;
 
 /** The slot, key or number was just taken, or the departure was just deleted. */
 const LOST_RACES = ['23505', '23503'];
 
+/** What is wanted may be free once the holds whose time is up are released. */
+class OverdueHoldsInTheWay extends Error {}
+
 export interface PlacedHold {
   booking: Booking;
-  /** False when the request key had made it before. */
+  /** False when the same request had made it before. */
   isNew: boolean;
 }
 
-/** Holds seats with one read, which locks nothing, and one write, which the database guards. */
+/** Holds stock with one read, which locks nothing, and one short transaction. */
 @Injectable()
 export class HoldPlacer {
-  private readonly writeHold: string;
+  /** Holds that are stuck behind one departure's row leave connections for everyone else. */
+  private readonly turns = new TurnsByKey({
+    atOnce: 3,
+    maxWaitMs: 10_000,
+    refusal: unavailable,
+  });
 
   constructor(
     private readonly db: Database,
     private readonly settings: Settings,
-    private readonly holds: HoldsService,
+    private readonly lock: BookingLock,
     private readonly rows: BookingRows,
-  ) {
-    this.writeHold = writeHoldSql(Object.values(rows.table.columns));
-  }
+    private readonly expiry: HoldExpiry,
+  ) {}
 
-  async place(request: HoldRequest, now: Date): Promise<PlacedHold> {
-    const windowStart = new Date(now.getTime() - ABANDON_LIMIT.windowMs);
-    // A write that loses a race goes round again, and the next read says why it lost.
-    for (let round = 0; round < MAX_ROUNDS; round++) {
-      const [prospect] = await this.db.query<HoldProspect>(READ_PROSPECT, [
-        request.departureId,
-        request.createdBy,
-        request.requestKey,
-        now,
-        windowStart,
-      ]);
-      if (prospect.earlierId)
-        return {
-          booking: await this.earlier(prospect.earlierId, request),
-          isNew: false,
-        };
-      if (prospect.hasOverdueHolds) {
-        await this.holds.releaseOverdue();
-        continue;
+  /** Runs `round`, which calls `place`, until it has not lost a race. The next round's read says why it lost. */
+  inRounds<Result>(
+    departureId: string,
+    round: () => Promise<Result>,
+  ): Promise<Result> {
+    return this.turns.take(departureId, async () => {
+      for (let count = 0; count < MAX_ROUNDS; count++) {
+        try {
+          return await round();
+        } catch (error) {
+          if (error instanceof OverdueHoldsInTheWay)
+            await this.expiry.releaseOverdue({ wait: true });
+          else if (!isLostRace(error)) throw error;
+        }
       }
-      const offer = admit(request, prospect, now);
-      const expiresAt = new Date(
-        now.getTime() + this.settings.holdSeconds * 1000,
+      throw new ApiError(
+        409,
+        'busy',
+        'Another change got in the way. Try again.',
       );
-      const booking = draftBooking(request, offer, now, expiresAt);
-      requireSeenTotal(request.totalYen, booking.totalYen);
-      if (await this.write(booking, expiresAt, prospect.freeSlot))
-        return { booking, isNew: true };
-    }
-    throw new ApiError(
-      409,
-      'busy',
-      'Another change got in the way. Try again.',
-    );
-  }
-
-  private async earlier(id: string, request: HoldRequest): Promise<Booking> {
-    const [booking] = await this.rows.findMany([id]);
-    const isSame =
-      booking.userId === request.userId &&
-      booking.departureId === request.departureId &&
-      partySize(booking) === partySize(request);
-    if (!isSame)
-      throw checkoutError('key_reused', {
-        [REQUEST_KEY_HEADER]: `used_for:${id}`,
-      });
-    return booking;
-  }
-
-  private async write(
-    booking: Booking,
-    expiresAt: Date,
-    freeSlot: number | null,
-  ): Promise<boolean> {
-    const isOwnHold = booking.channel === 'app';
-    const hold = takeSeatsValues({
-      departureId: booking.departureId,
-      seats: partySize(booking),
-      holderId: booking.userId,
-      slot: isOwnHold ? freeSlot : null,
-      expiresAt,
     });
-    try {
-      await this.db.query(this.writeHold, [...hold, this.rows.toJson(booking)]);
-      return true;
-    } catch (error) {
-      const { code = '', constraint } = error as DatabaseError;
-      const isFull = constraint === SEATS_CHECK;
-      if (isOwnHold && (isFull || LOST_RACES.includes(code))) return false;
-      // An agent's sale is in a transaction, which cannot go on.
-      throw isFull ? checkoutError('sold_out') : error;
+  }
+
+  /** Call within `inRounds`. `complete` runs on a new booking, in the transaction that stores it. */
+  async place(
+    request: HoldRequest,
+    now: Date,
+    complete?: (locked: LockedBooking) => Promise<void>,
+  ): Promise<PlacedHold> {
+    const [prospect] = await this.db.query<HoldProspect>(
+      ...prospectStatement(request, now),
+    );
+    if (prospect.earlierId) {
+      const [booking] = await this.rows.findMany([prospect.earlierId]);
+      requireSameOrder(booking, request);
+      return { booking, isNew: false };
     }
+    const draft = this.admit(request, prospect, now);
+    return this.db.transaction(async () => {
+      const locked = await this.lock.place(draft);
+      await complete?.(locked);
+      return { booking: locked.booking, isNew: true };
+    });
+  }
+
+  private admit(
+    request: HoldRequest,
+    prospect: HoldProspect,
+    now: Date,
+  ): Booking {
+    const { copy, freeSlot, hasOverdueHolds } = prospect;
+    if (!copy) throw notFound('departure');
+    const isOwnHold = request.channel === 'app';
+    const { date } = copy.offer.departure;
+    const isWalkIn = !isOwnHold && date === todayInJapan(now);
+    if (!isWalkIn && !isOnSale(date, now)) throw checkoutError('sales_closed');
+    const draft = draftBooking(request, copy, {
+      createdAt: now,
+      holdExpiresAt: new Date(now.getTime() + this.settings.holdSeconds * 1000),
+      holdSlot: isOwnHold ? freeSlot : null,
+    });
+    const short = shortIds(copy.offer, stockNeeds(draft, draft));
+    const lacksSlot = isOwnHold && freeSlot === null;
+    if (hasOverdueHolds && (short.length > 0 || lacksSlot))
+      throw new OverdueHoldsInTheWay();
+    if (short.length > 0) throw shortageError('sold_out', draft, short);
+    if (lacksSlot) throw checkoutError('too_many_holds');
+    if (isOwnHold && this.isHoarding(prospect, partySize(draft)))
+      throw checkoutError('too_many_requests');
+    requireSeenTotal(request.totalYen, draft.totalYen);
+    return draft;
+  }
+
+  private isHoarding(
+    { recentlyAbandoned, unpaidSeatSeconds }: HoldProspect,
+    seats: number,
+  ): boolean {
+    const unpaidSeats = unpaidSeatSeconds / this.settings.holdSeconds + seats;
+    return (
+      recentlyAbandoned >= ABANDON_LIMIT.max ||
+      unpaidSeats > UNPAID_SEAT_LIMIT.max
+    );
   }
 }
 
-function admit(
+function isLostRace(error: unknown): boolean {
+  return (
+    error instanceof StockShortage ||
+    LOST_RACES.includes((error as DatabaseError).code ?? '')
+  );
+}
+
+/** The first release stored its keys with no fingerprint. */
+function requireSameOrder(
+  { id, requestFingerprint, departureId }: Booking,
   request: HoldRequest,
-  { offer, seatsLeft, freeSlot, recentlyAbandoned }: HoldProspect,
-  now: Date,
-): OfferCopy {
-  if (!offer) throw notFound('departure');
-  const isWalkIn =
-    request.channel !== 'app' && offer.date === todayInJapan(now);
-  if (!isWalkIn && !isOnSale(offer.date, now))
-    throw checkoutError('sales_closed');
-  if (seatsLeft < partySize(request)) throw checkoutError('sold_out');
-  if (request.channel !== 'app') return offer;
-  if (freeSlot === null) throw checkoutError('too_many_holds');
-  if (recentlyAbandoned >= ABANDON_LIMIT.max)
-    throw checkoutError('too_many_requests');
-  return offer;
+): void {
+  const isSame = requestFingerprint
+    ? requestFingerprint === request.attempt?.fingerprint
+    : departureId === request.departureId;
+  if (!isSame)
+    throw checkoutError('key_reused', { 'Idempotency-Key': `used_for:${id}` });
 }

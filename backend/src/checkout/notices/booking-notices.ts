@@ -4,6 +4,7 @@ import type {
   NoticeKind,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
+import type { Traveller } from '../../bookings/traveller.entity';
 import { Clock } from '../../common/clock';
 import { NoticesService } from '../../notices/notices.service';
 import {
@@ -22,11 +23,11 @@ export class BookingNotices {
     private readonly notices: NoticesService,
   ) {}
 
-  confirmed(booking: Booking): Promise<void> {
+  confirmed(booking: Booking, travellers: Traveller[]): Promise<void> {
     return this.send(
       booking,
       'booking_confirmed',
-      confirmedText(booking, this.clock.now()),
+      confirmedText(booking, travellers, this.clock.now()),
     );
   }
 
@@ -51,11 +52,10 @@ export class BookingNotices {
   }
 
   private send(
-    { id: bookingId, userId, contactEmail }: Booking,
+    { id: bookingId, userId }: Booking,
     kind: NoticeKind,
     text: Bilingual,
   ): Promise<void> {
-    const mail = { to: contactEmail };
-    return this.notices.send({ userId, bookingId, kind, text, mail });
+    return this.notices.send({ userId, bookingId, kind, text });
   }
 }

@@ -1,5 +1,4 @@
 import {
-  dateOfTripDay,
   feePeriods,
   FORMATS,
   localized,
@@ -7,13 +6,17 @@ import {
   type CancellationQuoteDto,
   type Locale,
   type NoticeText,
-  type OfferedLegDto,
   type RefundReason,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
+import type { Traveller } from '../../bookings/traveller.entity';
+import { innName, legWords, namesInRoom, partyWords } from './trip-words';
 
 export type Bilingual = Record<Locale, NoticeText>;
-export type StrayReason = Exclude<RefundReason, 'cancellation'>;
+export type StrayReason = Exclude<
+  RefundReason,
+  'cancellation' | 'change' | 'waiver'
+>;
 
 const { en, ja } = FORMATS;
 const { yen } = en;
@@ -22,29 +25,38 @@ function lines(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join('\n');
 }
 
-function legLine(booking: Booking, leg: OfferedLegDto, locale: Locale): string {
-  const [service, from, to] = (
-    ['serviceNumber', 'fromName', 'toName'] as const
-  ).map((key) => localized(leg, key, locale));
-  const date = FORMATS[locale].date(
-    dateOfTripDay(booking.departureDate, leg.day),
+/** The inn, the plan, and each room with who is in it. */
+function stayLines(
+  { product, roomPlan, rooms }: Booking,
+  travellers: Traveller[],
+  locale: Locale,
+): string {
+  if (!roomPlan) return '';
+  const isJapanese = locale === 'ja';
+  const inn = innName(product, locale);
+  const plan = localized(roomPlan, 'name', locale);
+  const onSpot = (isJapanese && product.paidOnSpotJa) || product.paidOnSpot;
+  return lines(
+    inn && (isJapanese ? `ご宿泊：${inn}` : `Stay: ${inn}`),
+    isJapanese ? `お部屋：${plan}` : `Room: ${plan}`,
+    ...rooms.map(({ totalYen }, index) => {
+      const names = namesInRoom(travellers, index);
+      return isJapanese
+        ? `${index + 1}室目：${names}（${yen(totalYen)}）`
+        : `Room ${index + 1}: ${names} (${yen(totalYen)})`;
+    }),
+    onSpot &&
+      (isJapanese ? `現地払い：${onSpot}` : `Paid at the inn: ${onSpot}`),
   );
-  const nextDay = leg.arrivalDayOffset > 0 ? ` (+${leg.arrivalDayOffset})` : '';
-  return `${date} ${service} ${from} ${leg.departureTime} → ${to} ${leg.arrivalTime}${nextDay}`;
 }
 
-export function confirmedText(booking: Booking, now: Date): Bilingual {
-  const {
-    number,
-    product,
-    departureDate,
-    adults,
-    children,
-    totalYen,
-    outboundLeg,
-    returnLeg,
-    roomPlan,
-  } = booking;
+export function confirmedText(
+  booking: Booking,
+  travellers: Traveller[],
+  now: Date,
+): Bilingual {
+  const { number, product, departureDate, totalYen, outboundLeg, returnLeg } =
+    booking;
   const [freePeriod] = feePeriods(
     booking.terms.schedule,
     departureDate,
@@ -58,10 +70,10 @@ export function confirmedText(booking: Booking, now: Date): Bilingual {
       body: lines(
         product.title,
         `Departs: ${en.fullDate(departureDate)}`,
-        `Travellers: ${en.party(adults, children)}`,
-        outboundLeg && `Out: ${legLine(booking, outboundLeg, 'en')}`,
-        returnLeg && `Back: ${legLine(booking, returnLeg, 'en')}`,
-        roomPlan && `Room: ${roomPlan.name}`,
+        `Travellers: ${partyWords(booking, 'en')}`,
+        outboundLeg && `Out: ${legWords(outboundLeg, 'en')}`,
+        returnLeg && `Back: ${legWords(returnLeg, 'en')}`,
+        stayLines(booking, travellers, 'en'),
         `Paid: ${yen(totalYen)}`,
         isStillFree &&
           `Free cancellation until ${en.fullDate(freePeriod.to)}, Japan time.`,
@@ -72,10 +84,10 @@ export function confirmedText(booking: Booking, now: Date): Bilingual {
       body: lines(
         localized(product, 'title', 'ja'),
         `ご出発日：${ja.fullDate(departureDate)}`,
-        `人数：${ja.party(adults, children)}`,
-        outboundLeg && `往路：${legLine(booking, outboundLeg, 'ja')}`,
-        returnLeg && `復路：${legLine(booking, returnLeg, 'ja')}`,
-        roomPlan && `お部屋：${localized(roomPlan, 'name', 'ja')}`,
+        `人数：${partyWords(booking, 'ja')}`,
+        outboundLeg && `往路：${legWords(outboundLeg, 'ja')}`,
+        returnLeg && `復路：${legWords(returnLeg, 'ja')}`,
+        stayLines(booking, travellers, 'ja'),
         `お支払い額：${yen(totalYen)}`,
         isStillFree &&
           `${ja.fullDate(freePeriod.to)}まで取消料はかかりません。`,

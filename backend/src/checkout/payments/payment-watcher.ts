@@ -1,15 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { MINUTE_MS } from '@travel-booking/contract';
+import {
+  CHECK_EVERY_MS,
+  PaymentBook,
+  WATCH_PAYMENTS_JOB,
+} from '../../bookings/payment-book';
 import { Payment } from '../../bookings/payment.entity';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import { DueWork, type DueQueue } from '../../database/due-work';
 import { GatewayClient } from './gateway-client';
-import { WATCH_PAYMENTS_JOB } from './open-checkouts';
 import { Settlement } from './settlement';
-
-/** How long a lost webhook can go unnoticed. */
-export const CHECK_EVERY_MS = 10_000;
 
 /** By then no request to open the checkout can still be on its way. */
 const NEVER_OPENED_AFTER_MS = MINUTE_MS;
@@ -23,6 +24,7 @@ export class PaymentWatcher {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly gateway: GatewayClient,
+    private readonly payments: PaymentBook,
     private readonly settlement: Settlement,
     dueWork: DueWork,
   ) {
@@ -62,7 +64,6 @@ export class PaymentWatcher {
     const wasNeverOpened =
       gatewayRef === null &&
       createdAt < this.clock.after(-NEVER_OPENED_AFTER_MS);
-    if (!isOpen && wasNeverOpened)
-      await this.db.em.nativeUpdate(Payment, id, { nextCheckAt: null });
+    if (!isOpen && wasNeverOpened) await this.payments.stopAsking(id);
   }
 }

@@ -1,31 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import { tripStatusAt, type GatewayPaymentDto } from '@travel-booking/contract';
+import { BookingLock } from '../../bookings/booking-lock';
 import type { Booking } from '../../bookings/booking.entity';
-
+import type { LockedBooking } from '../../bookings/locked-booking';
+import { PaymentBook } from '../../bookings/payment-book';
+import { Payment } from '../../bookings/payment.entity';
+import { RefundBook } from '../../bookings/refund-book';
 import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import { BookingLock } from '../booking-lock';
+import { readRows } from '../../database/read-rows';
 import { Confirmation } from '../confirmation';
 import { BookingNotices } from '../notices/booking-notices';
 import type { StrayReason } from '../notices/notice-texts';
-import { RefundsService } from '../refunds/refunds.service';
-import { OpenCheckouts } from './open-checkouts';
-
-/** Takes the id, the reference and a status other than `paid`. Money that has arrived is never overruled. */
-const NOTE_UNPAID = `update payment set gateway_ref = $2,
-    status = case when $3 <> 'pending' and status = 'pending' then 'failed' else status end,
-    failure = case when $3 <> 'pending' and status = 'pending' then $3 else failure end,
-    next_check_at = case when $3 = 'pending' then next_check_at end
-  where id = $1 and method = 'gateway' returning id`;
-
-/** Returns no row if the money was recorded before. A voided attempt can be paid too, while a later one is open. */
-const RECEIVE = `update payment
-  set status = 'paid', failure = null, next_check_at = null, gateway_ref = $2, amount_yen = $3, paid_at = $4, accepted = $5
-  where id = $1 and paid_at is null
-  returning exists (
-    select from payment other where other.booking_id = payment.booking_id and other.id <> $1 and other.status = 'pending'
-  ) as "isAnotherOpen"`;
 
 /** Only a live hold whose current total the money equals can keep it. */
 function whyNotKept(
@@ -47,44 +34,40 @@ export class Settlement {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly lock: BookingLock,
-    private readonly checkouts: OpenCheckouts,
+    private readonly payments: PaymentBook,
+    private readonly refunds: RefundBook,
     private readonly confirmation: Confirmation,
-    private readonly refunds: RefundsService,
     private readonly notices: BookingNotices,
   ) {}
 
   async record(reported: GatewayPaymentDto): Promise<void> {
-    const { id, ref, status } = reported;
-    if (status === 'paid')
-      await this.lock.asGateway(id, ({ booking }) =>
-        this.receive(booking, reported),
+    if (reported.status === 'paid')
+      await this.lock.asGateway(reported.id, (locked) =>
+        this.receive(locked, reported),
       );
-    else if (!(await this.db.queryOne(NOTE_UNPAID, [id, ref, status])))
+    else if (!(await this.payments.noteUnpaid(reported)))
       throw notFound('payment');
   }
 
   private async receive(
-    booking: Booking,
-    { id, ref, amountYen }: GatewayPaymentDto,
+    locked: LockedBooking,
+    reported: GatewayPaymentDto,
   ): Promise<void> {
+    const { booking } = locked;
+    const { id: paymentId, amountYen } = reported;
+    const [{ paidAt }] = await readRows(this.db, Payment, 'where id = $1', [
+      paymentId,
+    ]);
+    if (paidAt) return;
     const now = this.clock.now();
     const reason = whyNotKept(booking, amountYen, now);
-    const received = await this.db.queryOne<{ isAnotherOpen: boolean }>(
-      RECEIVE,
-      [id, ref, amountYen, now, reason === null],
+    await this.payments.receive(booking.id, reported, reason === null);
+    if (!reason) return this.confirmation.confirm(locked, now);
+    const whole = { bookingId: booking.id, paymentId, amountYen };
+    await this.refunds.owe(
+      [{ ...whole, method: 'gateway', earlierRefunds: 0 }],
+      reason,
     );
-    if (!received) return;
-    if (reason) {
-      await this.refunds.owe(
-        { id, bookingId: booking.id, method: 'gateway' },
-        amountYen,
-        reason,
-      );
-      await this.notices.strayPayment(booking, amountYen, reason);
-      return;
-    }
-    if (received.isAnotherOpen)
-      await this.checkouts.close([booking.id], 'voided');
-    await this.confirmation.confirm(booking, now);
+    await this.notices.strayPayment(booking, amountYen, reason);
   }
 }

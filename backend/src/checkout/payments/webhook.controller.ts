@@ -9,7 +9,8 @@ import { PAYMENT_WEBHOOK_PATH } from '@travel-booking/contract';
 import type { Request } from 'express';
 import { Webhook } from 'standardwebhooks';
 import { Access } from '../../common/access';
-import { ApiError, invalidInput } from '../../common/api-error';
+import { ApiError, invalidInput, unavailable } from '../../common/api-error';
+import { log } from '../../common/log';
 import { Settings } from '../../common/settings';
 import { readGatewayPayment } from './gateway-client';
 import { Settlement } from './settlement';
@@ -32,7 +33,12 @@ export class WebhookController {
   async receive(@Req() request: RawBodyRequest<Request>): Promise<void> {
     const payment = readGatewayPayment(this.verified(request)?.data);
     if (!payment) throw invalidInput({ data: 'invalid' });
-    await this.settlement.record(payment);
+    await this.settlement.record(payment).catch((error: unknown) => {
+      // The protocol retries only a 5xx, and a lost race would otherwise be answered 409.
+      if (error instanceof ApiError && error.statusCode === 404) throw error;
+      log.error({ paymentId: payment.id, error }, 'a webhook was not recorded');
+      throw unavailable();
+    });
   }
 
   private verified({

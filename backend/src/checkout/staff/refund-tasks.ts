@@ -7,6 +7,7 @@ import {
 } from '@travel-booking/contract';
 import { bookingMatches } from '../../bookings/booking-search';
 import { isoInstant, refundFields } from '../../bookings/booking-sql';
+import { RefundBook } from '../../bookings/refund-book';
 import { columns, jsonObject, type SqlFields } from '../../catalog/catalog-sql';
 import { SqlValues } from '../../catalog/sql-values';
 import type { Actor } from '../../common/access';
@@ -19,7 +20,7 @@ import {
 } from '../../common/paging';
 import { Database } from '../../database/database';
 import { checkoutError } from '../checkout-error';
-import { RefundsService } from '../refunds/refunds.service';
+import { RefundSender } from '../payments/refund-sender';
 
 const taskFields: SqlFields<StaffRefundDto> = {
   ...refundFields,
@@ -37,7 +38,8 @@ const SELECT_REFUNDS = `select ${jsonObject(taskFields)} as task
 export class RefundTasks {
   constructor(
     private readonly db: Database,
-    private readonly refunds: RefundsService,
+    private readonly refunds: RefundBook,
+    private readonly sender: RefundSender,
   ) {}
 
   async list(query: StaffRefundQueryDto): Promise<StaffRefundPageDto> {
@@ -71,7 +73,7 @@ export class RefundTasks {
   }
 
   async retry(id: string): Promise<StaffRefundDto> {
-    await this.refunds.sendNow(id);
+    await this.sender.sendNow(id);
     return this.get(id);
   }
 

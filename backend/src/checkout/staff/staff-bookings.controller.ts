@@ -1,5 +1,4 @@
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
-import { ApiHeader } from '@nestjs/swagger';
 import {
   BookingMemberDto,
   CreateStaffBookingDto,
@@ -14,9 +13,9 @@ import {
 } from '@travel-booking/contract';
 import { BookingAccess } from '../../bookings/booking-access';
 import { Access, CurrentActor, type Actor } from '../../common/access';
+import { Attempt, type KeyedAttempt } from '../../common/attempt';
 import { IdParam } from '../../common/input';
 import { CancellationService } from '../cancellation/cancellation.service';
-import { REQUEST_KEY_HEADER, RequestKey } from '../request-key';
 import { BookingLookup } from './booking-lookup';
 import { RefundTasks } from './refund-tasks';
 import { StaffBookingsService } from './staff-bookings.service';
@@ -48,14 +47,13 @@ export class StaffBookingsController {
 
   /** Records a store or web booking, confirmed at once. */
   @Post('bookings')
-  @ApiHeader({ name: REQUEST_KEY_HEADER, required: false })
   async create(
     @CurrentActor() agent: Actor,
     @Body() order: CreateStaffBookingDto,
-    @RequestKey() requestKey: string | null,
+    @Attempt() attempt: KeyedAttempt | null,
   ): Promise<StaffBookingDto> {
     return this.lookup.describe(
-      await this.bookings.create(agent, order, { requestKey }),
+      await this.bookings.create(agent, order, { attempt }),
     );
   }
 

@@ -7,7 +7,7 @@ import {
 } from '@travel-booking/contract';
 import { BookingAccess } from '../../bookings/booking-access';
 import { Traveller } from '../../bookings/traveller.entity';
-import { TripStatusService } from '../../bookings/trip-status.service';
+import { BookingLock } from '../../bookings/booking-lock';
 import type { Actor } from '../../common/access';
 import { ApiError, invalidInput } from '../../common/api-error';
 import { Database } from '../../database/database';
@@ -46,7 +46,7 @@ export class OwnPassesService {
   constructor(
     private readonly db: Database,
     private readonly access: BookingAccess,
-    private readonly tripStatus: TripStatusService,
+    private readonly lock: BookingLock,
     private readonly limits: RateLimits,
     private readonly engine: BarcodeEngine,
     private readonly barcodes: BarcodesService,
@@ -71,7 +71,7 @@ export class OwnPassesService {
     );
 
     return this.db.transaction(async (em) => {
-      await this.tripStatus.lockPaid(bookingId);
+      await this.lock.lockPaid(bookingId);
       const trip = {
         flights: await this.flightsOf(bookingId),
         travellers: await em.find(Traveller, { bookingId }),
@@ -108,7 +108,7 @@ export class OwnPassesService {
   ): Promise<void> {
     await this.access.owned(member, bookingId);
     await this.db.transaction(async (em) => {
-      await this.tripStatus.lockPaid(bookingId);
+      await this.lock.lockPaid(bookingId);
       if (
         await em.count(Ticket, {
           id: ticketId,

@@ -1,0 +1,97 @@
+import { Injectable } from '@nestjs/common';
+import { HoldsService } from '../catalog/holds/holds.service';
+import type { Actor } from '../common/access';
+import { ApiError, notFound } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Database } from '../database/database';
+import { readRows } from '../database/read-rows';
+import { writeRows } from '../database/write-rows';
+import { BookingAccess } from './booking-access';
+import { Booking } from './booking.entity';
+import { LockedBooking, type Books } from './locked-booking';
+import { PaymentBook } from './payment-book';
+import { RefundBook } from './refund-book';
+import { stockNeeds } from './trip-plan';
+
+type Work<Result> = (locked: LockedBooking) => Promise<Result>;
+
+const BY_ID = 'where id = $1 for no key update';
+const BY_PAYMENT = `where id = (select booking_id from payment where id = $1 and method = 'gateway') for no key update`;
+
+/** The one lock: every change to a booking, or to what hangs on it, first locks the booking's row here. */
+@Injectable()
+export class BookingLock {
+  private readonly books: Books;
+
+  constructor(
+    private readonly db: Database,
+    private readonly access: BookingAccess,
+    clock: Clock,
+    holds: HoldsService,
+    payments: PaymentBook,
+    refunds: RefundBook,
+  ) {
+    this.books = { db, clock, holds, payments, refunds };
+  }
+
+  asOwner<Result>(
+    member: Actor,
+    id: string,
+    work: Work<Result>,
+  ): Promise<Result> {
+    return this.db.transaction(async () => {
+      const locked = await this.lock(id);
+      this.access.requireOwner(member, locked.booking);
+      return work(locked);
+    });
+  }
+
+  asOwnerOrAgent<Result>(
+    actor: Actor,
+    id: string,
+    work: Work<Result>,
+  ): Promise<Result> {
+    return this.db.transaction(async () => {
+      const locked = await this.lock(id);
+      this.access.requireOwnerOrAgent(actor, locked.booking);
+      return work(locked);
+    });
+  }
+
+  /** For what the gateway reports of a payment. */
+  asGateway<Result>(paymentId: string, work: Work<Result>): Promise<Result> {
+    return this.db.transaction(async () => {
+      const [row] = await readRows(this.db, Booking, BY_PAYMENT, [paymentId]);
+      if (!row) throw notFound('payment');
+      return work(new LockedBooking(row, this.books));
+    });
+  }
+
+  /** Call in a transaction. */
+  async lock(id: string): Promise<LockedBooking> {
+    const [row] = await readRows(this.db, Booking, BY_ID, [id]);
+    if (!row) throw notFound('booking');
+    return new LockedBooking(row, this.books);
+  }
+
+  /** For work on a trip's itinerary and tickets. Call in a transaction. */
+  async lockPaid(id: string): Promise<LockedBooking> {
+    const locked = await this.lock(id);
+    const { status } = locked.booking;
+    if (status === 'held' || status === 'cancelled')
+      throw new ApiError(
+        409,
+        'trip_not_confirmed',
+        `The booking is ${status}.`,
+      );
+    return locked;
+  }
+
+  /** Stores a new held booking and takes its stock. Call in a transaction. Throws `StockShortage`. */
+  async place(booking: Booking): Promise<LockedBooking> {
+    await writeRows(this.db, Booking, [booking]);
+    const needs = stockNeeds(booking, booking);
+    await this.books.holds.take(booking.holdId, needs, 'held');
+    return new LockedBooking(booking, this.books);
+  }
+}

@@ -1,0 +1,215 @@
+import {
+  tripStatusAt,
+  type CancelReason,
+  type ContactDto,
+  type HistoryEntryDto,
+  type RequestsInputDto,
+  type TripSpan,
+} from '@travel-booking/contract';
+import type { HoldsService } from '../catalog/holds/holds.service';
+import type { StockNeeds } from '../catalog/holds/seat-hold.entity';
+import type { Actor } from '../common/access';
+import type { Clock } from '../common/clock';
+import type { Database } from '../database/database';
+import { columnList, tableOf } from '../database/table';
+import { byColumn } from '../database/write-rows';
+import { Booking } from './booking.entity';
+import type { PaymentBook } from './payment-book';
+import type { RefundBook } from './refund-book';
+import type { RefundCause } from './refund.entity';
+import { Traveller } from './traveller.entity';
+import { stockNeeds, type OpenChange, type TripPlan } from './trip-plan';
+
+export interface Books {
+  db: Database;
+  clock: Clock;
+  holds: HoldsService;
+  payments: PaymentBook;
+  refunds: RefundBook;
+}
+
+export type Details = RequestsInputDto & { contact?: ContactDto };
+
+const NO_CHANGE = { openChange: null, changeExpiresAt: null };
+
+/**
+ * A booking that nothing else can change until the transaction ends, with all that can be done to it.
+ * Each operation writes at once, and keeps the stock and the money in step. Whether it is allowed is for `checkout` to say.
+ */
+export class LockedBooking {
+  constructor(
+    private row: Booking,
+    private readonly books: Books,
+  ) {}
+
+  get booking(): Readonly<Booking> {
+    return this.row;
+  }
+
+  /** What is left out stays. */
+  enterDetails({
+    contact,
+    seatPreference,
+    request,
+    arrivalTime,
+  }: Details): Promise<void> {
+    return this.save({
+      contactEmail: contact?.email,
+      contactPhone: contact?.phone,
+      seatPreference,
+      request: request === null ? '' : request,
+      arrivalTime,
+    });
+  }
+
+  /** The whole party: anyone who is not listed goes. */
+  async setTravellers(travellers: Traveller[]): Promise<void> {
+    const table = tableOf(this.books.db, Traveller);
+    await this.books.db.query(
+      `with gone as (delete from traveller where booking_id = $2 and id <> all ($3)) ${table.upsert}`,
+      [
+        JSON.stringify(travellers.map((one) => byColumn(table, one))),
+        this.row.id,
+        travellers.map(({ id }) => id),
+      ],
+    );
+  }
+
+  /** Of a held booking. Throws `StockShortage`. */
+  async replan(plan: TripPlan): Promise<void> {
+    const { id, holdId } = this.row;
+    await this.save(plan);
+    await this.books.payments.closeOpen([id], 'voided');
+    const needs = stockNeeds(this.row, plan);
+    await this.books.holds.take(holdId, needs, 'held', [holdId]);
+  }
+
+  /** Call it last: it locks the counters. */
+  async confirm(confirmedAt: Date, span: TripSpan): Promise<void> {
+    await this.save({
+      ...this.spanning(span),
+      confirmedAt,
+      holdExpiresAt: null,
+    });
+    await this.books.holds.sell(this.row.holdId);
+  }
+
+  /** Of a paid booking. Its status follows its days. */
+  setSpan(span: TripSpan): Promise<void> {
+    return this.save(this.spanning(span));
+  }
+
+  /** Held or paid. What was paid goes back, less the fee. */
+  async cancel(reason: CancelReason, feeYen: number = 0): Promise<void> {
+    const { id, holdId, openChange, confirmedAt, totalYen } = this.row;
+    await this.save({
+      ...NO_CHANGE,
+      status: 'cancelled',
+      cancelReason: reason,
+      cancelledAt: this.books.clock.now(),
+      cancellationFeeYen: feeYen,
+    });
+    await this.books.payments.closeOpen([id], 'voided');
+    if (confirmedAt) await this.refund(totalYen - feeYen, 'cancellation');
+    await this.books.holds.release([holdId, ...holdIdsOf(openChange)]);
+  }
+
+  /** Holds `excess` beside the booking's own stock, in place of any earlier quote. Throws `StockShortage`. */
+  async quoteChange(
+    change: OpenChange,
+    excess: StockNeeds,
+    changeExpiresAt: Date,
+  ): Promise<void> {
+    const earlier = holdIdsOf(this.row.openChange);
+    await this.save({ openChange: change, changeExpiresAt });
+    await this.books.payments.closeOpen([this.row.id], 'voided');
+    await this.books.holds.take(change.holdId, excess, 'held', earlier);
+  }
+
+  /** Call it too after anything that a quote took for granted has changed. */
+  async dropChange(): Promise<void> {
+    const { id, openChange } = this.row;
+    if (!openChange) return;
+    await this.save(NO_CHANGE);
+    await this.books.payments.closeOpen([id], 'voided');
+    await this.books.holds.release([openChange.holdId]);
+  }
+
+  /** Once what is due for the open change has been paid. Call it last: it locks the counters. */
+  async applyChange(change: OpenChange, span: TripSpan): Promise<void> {
+    const { id, plan, feeYen, dueYen, byAgent, lines } = change;
+    const { holdId, product, changeFeesYen } = this.row;
+    await this.save({
+      ...plan,
+      ...NO_CHANGE,
+      ...this.spanning(span),
+      product: { ...product, ...change.infantTerms },
+      changeFeesYen: changeFeesYen + feeYen,
+    });
+    await this.record({ id, kind: 'change', byAgent, feeYen, dueYen, lines });
+    await this.setTravellers(change.travellers);
+    await this.refund(-dueYen, 'change');
+    await this.books.holds.take(holdId, stockNeeds(this.row, plan), 'sold', [
+      holdId,
+      change.holdId,
+    ]);
+  }
+
+  /** Returns part of the fees kept, that of a cancellation first. */
+  async waiveFees(amountYen: number): Promise<void> {
+    const { cancellationFeeYen, changeFeesYen } = this.row;
+    const ofCancellationYen = Math.min(amountYen, cancellationFeeYen);
+    await this.save({
+      cancellationFeeYen: cancellationFeeYen - ofCancellationYen,
+      changeFeesYen: changeFeesYen - (amountYen - ofCancellationYen),
+    });
+    await this.refund(amountYen, 'waiver');
+  }
+
+  handTo(userId: string): Promise<void> {
+    return this.save({ userId });
+  }
+
+  record(entry: Omit<HistoryEntryDto, 'at' | 'totalYen'>): Promise<void> {
+    const { history, totalYen } = this.row;
+    const at = this.books.clock.now().toISOString();
+    return this.save({ history: [...history, { ...entry, at, totalYen }] });
+  }
+
+  /** Notes who changed it last, if that is an agent. */
+  async stamp({ role, email }: Actor): Promise<void> {
+    if (role === 'agent')
+      await this.save({ updatedBy: email, updatedAt: this.books.clock.now() });
+  }
+
+  private spanning(span: TripSpan): Partial<Booking> {
+    const now = this.books.clock.now();
+    const { startsAt, endsAt } = span;
+    const status = tripStatusAt({ ...span, status: 'confirmed' }, now);
+    return { startsAt, endsAt, status };
+  }
+
+  private async refund(amountYen: number, reason: RefundCause): Promise<void> {
+    const { refunds } = this.books;
+    await refunds.owe(await refunds.sharesOf(this.row.id, amountYen), reason);
+  }
+
+  /** Writes the given columns alone, which spares packing the large ones again. */
+  private async save(given: Partial<Booking>): Promise<void> {
+    const changes = Object.fromEntries(
+      Object.entries(given).filter(([, value]) => value !== undefined),
+    );
+    const values = byColumn(tableOf(this.books.db, Booking), changes);
+    const names = columnList(Object.keys(values));
+    if (!names) return;
+    await this.books.db.query(
+      `update booking set (${names}) = (select ${names} from json_populate_record(null::booking, $2)) where id = $1`,
+      [this.row.id, JSON.stringify(values)],
+    );
+    this.row = { ...this.row, ...changes };
+  }
+}
+
+function holdIdsOf(change: OpenChange | null): string[] {
+  return change ? [change.holdId] : [];
+}

@@ -1,0 +1,78 @@
+import {
+  dateOfTripDay,
+  partySize,
+  type BookedLegDto,
+  type BookedProductDto,
+  type BookedRoomDto,
+  type BookedRoomPlanDto,
+  type HistoryLinesDto,
+  type LegDirection,
+  type RoomParty,
+} from '@travel-booking/contract';
+import type {
+  AllotmentClaim,
+  StockNeeds,
+} from '../catalog/holds/seat-hold.entity';
+import type { Traveller } from './traveller.entity';
+
+/** The party, its rooms and its runs, priced: all of a booking that can be chosen again. */
+export interface TripPlan extends RoomParty {
+  rooms: BookedRoomDto[];
+  totalYen: number;
+  outboundLeg: BookedLegDto | null;
+  returnLeg: BookedLegDto | null;
+  roomPlan: BookedRoomPlanDto | null;
+  returnDaysLater: number;
+}
+
+export type InfantTerms = Pick<
+  BookedProductDto,
+  'infantAgeLimit' | 'infantsPerAdult'
+>;
+
+/** A quoted change: the paid booking as it would be. */
+export interface OpenChange {
+  id: string;
+  /** The hold on what the plan needs beyond the booking's own stock. */
+  holdId: string;
+  plan: TripPlan;
+  travellers: Traveller[];
+  infantTerms: InfantTerms;
+  /** The legs that become another run, or get other stations. */
+  changedLegs: LegDirection[];
+  feePercent: number;
+  feeYen: number;
+  /** Negative for a refund. */
+  dueYen: number;
+  byAgent: boolean;
+  settledByAgent: boolean;
+  voidedTickets: number;
+  lines: HistoryLinesDto;
+}
+
+/** The departure that a plan is for. */
+export interface PlannedDeparture {
+  departureId: string;
+  departureDate: string;
+  product: Pick<BookedProductDto, 'nights' | 'checkInDay'>;
+}
+
+export function stockNeeds(
+  { departureId, departureDate, product }: PlannedDeparture,
+  plan: TripPlan,
+): StockNeeds {
+  const { outboundLeg, returnLeg, roomPlan, rooms } = plan;
+  const seats = partySize(plan);
+  const runs = [outboundLeg, returnLeg].flatMap((leg): AllotmentClaim[] =>
+    leg ? [{ kind: 'leg', id: leg.id, date: leg.date, quantity: seats }] : [],
+  );
+  const nights = roomPlan
+    ? Array.from({ length: product.nights }, (_, night): AllotmentClaim => ({
+        kind: 'room',
+        id: roomPlan.id,
+        date: dateOfTripDay(departureDate, product.checkInDay + night),
+        quantity: rooms.length,
+      }))
+    : [];
+  return { departureId, seats, claims: [...runs, ...nights] };
+}
