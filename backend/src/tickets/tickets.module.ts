@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { BookingsModule } from '../bookings/bookings.module';
 import { ItinerariesModule } from '../itineraries/itineraries.module';
 import { RealtimeModule } from '../realtime/realtime.module';
+import { UploadsModule } from '../uploads/uploads.module';
 import { BarcodeEngine } from './barcodes/barcode-engine';
 import { BarcodesController } from './barcodes/barcodes.controller';
 import { BarcodesService } from './barcodes/barcodes.service';
@@ -16,7 +17,7 @@ import { TicketRows } from './ticket-rows';
 import { TicketsService } from './tickets.service';
 
 @Module({
-  imports: [BookingsModule, ItinerariesModule, RealtimeModule],
+  imports: [BookingsModule, ItinerariesModule, RealtimeModule, UploadsModule],
   controllers: [
     BarcodesController,
     StaffBarcodesController,

@@ -58,7 +58,8 @@ export class Decoder implements OnApplicationShutdown {
     clearTimeout(this.idleTimer);
     const child = (this.child ??= this.start());
     const outcome = await new Promise<Outcome>((resolve) => {
-      const timer = setTimeout(() => end({ exceeded: 'time' }), timeoutMs);
+      const deadline = AbortSignal.timeout(timeoutMs);
+      deadline.onabort = (): void => end({ exceeded: 'time' });
       const onExit = (_code: number, signal: string): void =>
         end(
           signal === 'SIGKILL'
@@ -66,7 +67,7 @@ export class Decoder implements OnApplicationShutdown {
             : { failure: new Error('The decoder crashed.') },
         );
       const end = (ended: Outcome): void => {
-        clearTimeout(timer);
+        deadline.onabort = null;
         child.off('message', end).off('exit', onExit);
         resolve(ended);
       };

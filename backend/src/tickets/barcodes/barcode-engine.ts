@@ -1,22 +1,18 @@
-import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { BARCODE_LIMITS, type BarcodeRefusal } from '@travel-booking/contract';
-import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 import { ApiError } from '../../common/api-error';
+import { Decoder } from '../../uploads/decoder';
 import type {
   BarcodeJob,
   BarcodeOutcome,
   ReadBarcode,
 } from './engine/barcode-job';
 
-// Threads run built code, also when this file is run from source.
-const WORKER_FILE = join(
-  __dirname,
-  '../../../dist/tickets/barcodes/engine/barcode.worker.js',
-);
-const THREADS = Math.ceil(availableParallelism() / 4);
+const READ_BARCODES = {
+  module: 'tickets/barcodes/engine/barcode.worker',
+  name: 'runBarcodeJob',
+};
 
 export type Sender = 'desk' | 'member';
 
@@ -24,8 +20,6 @@ const LIMITS: Record<Sender, { waiting: number; timeoutMs: number }> = {
   desk: { waiting: 16, timeoutMs: 60_000 },
   member: { waiting: 4, timeoutMs: 20_000 },
 };
-/** An idle thread is stopped, which gives back the memory of its WebAssembly. */
-const IDLE_TIMEOUT_MS = 30_000;
 
 const REFUSALS: Record<BarcodeRefusal, [status: number, message: string]> = {
   no_barcode_found: [
@@ -62,6 +56,15 @@ const REFUSALS: Record<BarcodeRefusal, [status: number, message: string]> = {
   ],
 };
 
+function fileTooHeavy(): ApiError {
+  return new ApiError(
+    413,
+    'file_too_heavy',
+    'The file unpacks to more than can be read. Send a screenshot of the pass.',
+    { file: 'file_too_heavy' },
+  );
+}
+
 function refuse(job: BarcodeJob, refusal: BarcodeRefusal): ApiError {
   const [status, message] = REFUSALS[refusal];
   return new ApiError(status, refusal, message, {
@@ -69,23 +72,17 @@ function refuse(job: BarcodeJob, refusal: BarcodeRefusal): ApiError {
   });
 }
 
-/** Reads and draws barcodes on other threads, so that requests never wait behind one. */
+/** Reads and draws barcodes outside the node's process, so that requests never wait behind one. */
 @Injectable()
-export class BarcodeEngine implements OnApplicationShutdown {
-  private readonly pool = new Piscina<BarcodeJob, BarcodeOutcome>({
-    filename: WORKER_FILE,
-    name: 'runBarcodeJob',
-    minThreads: 0,
-    maxThreads: THREADS,
-    idleTimeout: IDLE_TIMEOUT_MS,
-  });
-
-  private readonly threads = pLimit(THREADS);
+export class BarcodeEngine {
+  private readonly desk = pLimit(1);
   /** Members' files join the desk's line one at a time, so the desk never waits behind two. */
   private readonly members = pLimit(1);
 
+  constructor(private readonly decoder: Decoder) {}
+
   async run(job: BarcodeJob, sender: Sender = 'desk'): Promise<ReadBarcode[]> {
-    const line = sender === 'desk' ? this.threads : this.members;
+    const line = sender === 'desk' ? this.desk : this.members;
     if (line.pendingCount >= LIMITS[sender].waiting) {
       throw new ApiError(
         429,
@@ -94,26 +91,20 @@ export class BarcodeEngine implements OnApplicationShutdown {
       );
     }
     const read = (): Promise<ReadBarcode[]> =>
-      this.threads(() => this.runNow(job, LIMITS[sender].timeoutMs));
+      this.desk(() => this.runNow(job, LIMITS[sender].timeoutMs));
     return sender === 'desk' ? read() : this.members(read);
   }
 
-  /** The time limit starts here, when a thread is free. */
   private async runNow(
     job: BarcodeJob,
     timeoutMs: number,
   ): Promise<ReadBarcode[]> {
-    const signal = AbortSignal.timeout(timeoutMs);
-    const outcome = await this.pool
-      .run(job, { signal })
-      .catch((error: unknown) => {
-        throw signal.aborted ? refuse(job, 'reading_too_slow') : error;
-      });
+    const outcome = await this.decoder.run<BarcodeOutcome>(READ_BARCODES, job, {
+      timeoutMs,
+      refusal: (exceeded) =>
+        exceeded === 'time' ? refuse(job, 'reading_too_slow') : fileTooHeavy(),
+    });
     if ('refusal' in outcome) throw refuse(job, outcome.refusal);
     return outcome.barcodes;
-  }
-
-  onApplicationShutdown(): Promise<void> {
-    return this.pool.destroy();
   }
 }

@@ -7,7 +7,6 @@ import {
 } from '@travel-booking/contract';
 import fc from 'fast-check';
 import { createHash } from 'node:crypto';
-import { availableParallelism } from 'node:os';
 import sharp from 'sharp';
 import {
   boardingPassText,
@@ -305,11 +304,9 @@ describe('refusing', () => {
 
     const refusals = outcomes.filter((one) => one.status === 'rejected');
     const taken = outcomes.length - refusals.length;
-    // Those that a thread took up at once never waited.
+    // One that was taken up at once never waited.
     expect(taken).toBeGreaterThanOrEqual(16);
-    expect(taken).toBeLessThanOrEqual(
-      16 + Math.ceil(availableParallelism() / 4),
-    );
+    expect(taken).toBeLessThanOrEqual(17);
     for (const { reason } of refusals)
       expect([reason.statusCode, reason.code]).toEqual([429, 'barcodes_busy']);
     expect(await engine.run(job)).toHaveLength(1);

@@ -1,11 +1,4 @@
-import {
-  Body,
-  Controller,
-  Post,
-  UploadedFile,
-  UseInterceptors,
-} from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
+import { Body, Controller, Post, UploadedFile } from '@nestjs/common';
 import { ApiBody, ApiConsumes, ApiTags } from '@nestjs/swagger';
 import {
   BARCODE_FORMATS,
@@ -15,6 +8,7 @@ import {
 } from '@travel-booking/contract';
 import { Access } from '../../common/access';
 import { invalidInput } from '../../common/api-error';
+import { Upload } from '../../uploads/upload.decorator';
 import { BarcodesService } from './barcodes.service';
 import { payloadsIn } from './boarding-pass';
 
@@ -37,11 +31,7 @@ export class StaffBarcodesController {
       },
     },
   })
-  @UseInterceptors(
-    FileInterceptor('file', {
-      limits: { fileSize: BARCODE_LIMITS.bytes, files: 1, fields: 2 },
-    }),
-  )
+  @Upload(BARCODE_LIMITS.bytes)
   async read(
     @UploadedFile() file: { buffer: Buffer } | undefined,
     @Body() { text, format = 'PDF417' }: PastedBarcodeDto,

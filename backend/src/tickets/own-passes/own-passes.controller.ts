@@ -5,9 +5,7 @@ import {
   HttpCode,
   Post,
   UploadedFile,
-  UseInterceptors,
 } from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes, ApiTags } from '@nestjs/swagger';
 import {
   AddedPassesDto,
@@ -16,6 +14,7 @@ import {
 } from '@travel-booking/contract';
 import { Access, CurrentActor, type Actor } from '../../common/access';
 import { IdParam } from '../../common/input';
+import { Upload } from '../../uploads/upload.decorator';
 import { OwnPassesService } from './own-passes.service';
 
 @ApiTags('trips')
@@ -38,11 +37,7 @@ export class OwnPassesController {
       },
     },
   })
-  @UseInterceptors(
-    FileInterceptor('file', {
-      limits: { fileSize: BARCODE_LIMITS.bytes, files: 1, fields: 2 },
-    }),
-  )
+  @Upload(BARCODE_LIMITS.bytes)
   add(
     @IdParam() id: string,
     @UploadedFile() file: { buffer: Buffer } | undefined,

@@ -89,6 +89,8 @@ export const common = {
     not_found: 'We couldn’t find that. It may have been removed.',
     picture_too_heavy:
       'That picture unpacks to more than we can convert. Save it at 24 megapixels or fewer.',
+    file_too_heavy:
+      'That file unpacks to more than we can read. Send a screenshot of the pass.',
     uploads_busy: 'Many files are being read. Try again in a moment.',
     sign_in_required: 'Sign in to continue.',
     token_expired: 'Your session has ended. Please sign in again.',

@@ -89,6 +89,8 @@ export const common: typeof english = {
     not_found: '見つかりませんでした。削除された可能性があります。',
     picture_too_heavy:
       '写真が大きすぎて変換できません。2,400万画素以下で保存し直してください。',
+    file_too_heavy:
+      'ファイルが大きすぎて読み取れません。搭乗券のスクリーンショットをお使いください。',
     uploads_busy:
       'ファイルの読み込みが混み合っています。少し待ってからお試しください。',
     sign_in_required: 'ログインが必要です。',

@@ -7,8 +7,12 @@ import { Refused } from './barcode-job';
 import { type GreyImage, scaleWithin, toGrey } from './grey-image';
 
 const PICTURE_FORMATS = ['png', 'jpeg', 'webp', 'gif', 'tiff', 'heif'];
-const MAX_WORKING_PIXELS = 13_000_000;
+/** An A4 page at 300 dots an inch. More would not fit the decoder's memory. */
+const MAX_WORKING_PIXELS = 9_000_000;
 const PDF_SCALE = 300 / 72;
+
+// No picture is read twice in a row, so the cache would only hold memory.
+sharp.cache(false);
 
 let pdfium: Promise<PDFiumLibrary> | undefined;
 

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import sharp, { type Sharp } from 'sharp';
+import { drawCode, pdfOf } from '../../backend/test/support/barcode-files';
+import type { Drill } from '../frame/drill';
+
+const MAX_MEGABYTES = 512;
+const SAMPLE_MS = 5;
+
+interface Upload {
+  path: string;
+  token: string;
+  file: Buffer;
+  /** The reply's error code, or `stored`. */
+  expected: string;
+}
+
+/** What a container would be charged: a node's and its decoder's own pages, and the programs' once. */
+function megabytesOf(pid: number): number {
+  const read = (id: number | string, file: string): string => {
+    try {
+      return readFileSync(`/proc/${id}/${file}`, 'utf8');
+    } catch {
+      // The decoder has just ended.
+      return '';
+    }
+  };
+  const statuses = [pid, ...read(pid, `task/${pid}/children`).split(' ')]
+    .filter(Boolean)
+    .map((id) => read(id, 'status'));
+  const sizes = (name: string): number[] =>
+    statuses.map((text) =>
+      Number(text.split(`${name}:`)[1]?.match(/\d+/) ?? 0),
+    );
+  const own = sizes('RssAnon').reduce((sum, size) => sum + size);
+  return Math.round((own + Math.max(...sizes('RssFile'))) / 1024);
+}
+
+function plain(width: number, height: number): Sharp {
+  return sharp({ create: { width, height, channels: 3, background: 'white' } });
+}
+
+/** Noise, which makes a JPEG of nearly 15 MB, around a barcode. */
+async function largePhoto(code: Buffer): Promise<Buffer> {
+  const raw = { width: 4400, height: 3300, channels: 3 } as const;
+  const input = await sharp(code).resize(1200).toBuffer();
+  return sharp(randomBytes(raw.width * raw.height * 3), { raw })
+    .composite([{ input }])
+    .jpeg({ quality: 92 })
+    .toBuffer();
+}
+
+async function send(url: string, upload: Upload): Promise<void> {
+  const body = new FormData();
+  body.set('file', new Blob([new Uint8Array(upload.file)]), 'upload');
+  const reply = await fetch(url + upload.path, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${upload.token}` },
+    body,
+  });
+  const { code = 'stored' } = (await reply.json()) as { code?: string };
+  // Refused unread, after a long wait on a slow machine.
+  if (code === 'uploads_busy') return send(url, upload);
+  assert.equal(code, upload.expected, upload.path);
+}
+
+export const drill: Drill = {
+  name: 'uploads of every kind at once',
+  async run({ agency, isShort }) {
+    const [agent] = await agency.signIn(1, 'agent');
+    const [member] = await agency.signIn(1);
+    const { departure } = await agency.make.trip({
+      product: { type: 'stay_flight' },
+    });
+    const trip = await agency.buyers.buy({
+      token: member.token,
+      departureId: departure.id,
+    });
+    const code = await drawCode('QR', 'KIOSK 1');
+    const [photo, pdf, huge, hugeProgressive, progressive] = await Promise.all([
+      largePhoto(code),
+      pdfOf([[code], [code]]),
+      plain(12_000, 9000).jpeg({ optimiseCoding: false }).toBuffer(),
+      plain(12_000, 9000).jpeg({ progressive: true }).toBuffer(),
+      plain(8000, 6000)
+        .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+        .toBuffer(),
+    ]);
+    const copies = isShort ? 2 : 20;
+    const to =
+      (path: string, token: string) =>
+      (file: Buffer, expected: string, count: number = 2): Upload[] =>
+        Array(count).fill({ path, token, file, expected });
+    const pictures = to('/staff/pictures', agent.token);
+    const barcodes = to('/staff/barcodes', agent.token);
+    const passes = to(`/bookings/${trip!.id}/passes`, member.token);
+    const uploads = [
+      pictures(photo, 'stored', copies),
+      pictures(huge, 'stored'),
+      pictures(hugeProgressive, 'picture_too_heavy'),
+      barcodes(photo, 'stored', Math.ceil(copies / 2)),
+      barcodes(pdf, 'stored'),
+      barcodes(progressive, 'file_too_heavy'),
+      passes(photo, 'pass_unnamed'),
+    ].flat();
+
+    const [{ url, pid }] = agency.nodes;
+    const atRest = megabytesOf(pid);
+    let peak = atRest;
+    const sampler = setInterval(
+      () => (peak = Math.max(peak, megabytesOf(pid))),
+      SAMPLE_MS,
+    );
+    await Promise.all(uploads.map((upload) => send(url, upload))).finally(() =>
+      clearInterval(sampler),
+    );
+    assert.ok(atRest > 0, 'The memory could not be read.');
+    assert.ok(peak < MAX_MEGABYTES, `The node took ${peak} MB.`);
+    return `${uploads.length} files of up to ${(photo.length / 2 ** 20).toFixed(1)} MB took a node from ${atRest} MB to ${peak} MB`;
+  },
+};
