@@ -218,6 +218,40 @@ it('shows the whole article behind a shared link, with chips and no script', asy
   expect(text).not.toContain('<script');
 });
 
+it('prices a chip, for readers and in the preview, at what the party can hold on its date', async () => {
+  const { product, departure } = await make.trip({
+    departure: { pricePerAdult: 24_800 },
+  });
+  const lastSeat = await make.departure(product.id, {
+    date: make.inDays(60),
+    pricePerAdult: 9_000,
+    seatsTotal: 1,
+  });
+  const dearer = await make.departure(product.id, {
+    date: make.inDays(90),
+    pricePerAdult: 31_000,
+  });
+  const content = { destinationIds: [product.destinationId] };
+  const { id } = await write('Priced', content);
+  const chip = async (query: object) => {
+    const { chips } = await get(`/articles/${id}`, query);
+    const preview = await editor.http
+      .post('/staff/articles/preview')
+      .query(query)
+      .send(content);
+    expect(preview.body.chips).toEqual(chips);
+    return [chips[0].lowestPricePerAdult, chips[0].cheapest?.date];
+  };
+
+  expect(await chip({ adults: 1 })).toEqual([9_000, lastSeat.date]);
+  expect(await chip({ adults: 2 })).toEqual([24_800, departure.date]);
+  expect(await chip({ adults: 2, dateFrom: dearer.date })).toEqual([
+    31_000,
+    dearer.date,
+  ]);
+  expect(await chip({ adults: 9 })).toEqual([null, undefined]);
+});
+
 it('says which saved articles are still published', async () => {
   const ids = [
     (await write('Live')).id,

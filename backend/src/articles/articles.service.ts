@@ -6,6 +6,7 @@ import {
   type ArticleDto,
   type ArticlePageDto,
   type ArticleQueryDto,
+  type DatedTravellerFilterDto,
   type Locale,
   type NamedPlaceDto,
   type ReadArticleQueryDto,
@@ -50,8 +51,6 @@ interface Text {
 }
 
 export type ArticleText = ArticleCardDto & Text;
-
-type Pricing = Omit<ReadArticleQueryDto, 'language'>;
 
 const RELATED_COUNT = 3;
 
@@ -171,7 +170,7 @@ export class ArticlesService {
   /** What readers would get if this were published now. Nothing is stored. */
   async preview(
     article: ComposedArticle,
-    pricing: Pricing,
+    pricing: DatedTravellerFilterDto,
   ): Promise<ArticleDto> {
     const { body, linkedDestinationIds, productIds } = article;
     const [row] = await this.db.query<CardRow>(
@@ -219,7 +218,7 @@ export class ArticlesService {
 
   private async toArticle(
     { linkedDestinationIds, ...article }: ArticleText,
-    pricing: Pricing,
+    pricing: DatedTravellerFilterDto,
   ): Promise<ArticleDto> {
     const [pictures, chips, related] = await Promise.all([
       this.pictures.findMany(pictureIdsIn(article.body)),

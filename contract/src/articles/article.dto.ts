@@ -1,3 +1,4 @@
+import { DatedTravellerFilterDto } from '../catalog/catalog-query.dto';
 import { DestinationOfferDto, NamedPlaceDto } from '../catalog/destination.dto';
 import {
   MAX_PAGE_SIZE,
@@ -44,12 +45,8 @@ export class CountArticleQueryDto {
   of!: ArticleCount;
 }
 
-export class ReadArticleQueryDto {
-  /** Prices the chips with the trips that leave from here. */
-  @Optional()
-  @Id()
-  departureAreaId?: string;
-
+/** The chips are priced for this area, party and dates. */
+export class ReadArticleQueryDto extends DatedTravellerFilterDto {
   /** Answers with the article's translation, if that is in this language. */
   @Optional()
   @OneOf(LOCALES)
@@ -97,7 +94,7 @@ export class ArticleDto extends ArticleCardDto {
   body!: string;
   /** The pictures in the body. */
   pictures!: PictureDto[];
-  /** Every destination under the title or in the text, with what is on sale there now. */
+  /** Every destination under the title or in the text, with the cheapest trip that the party can book there. */
   chips!: DestinationOfferDto[];
   /** The trips that the editor chose to show under it, in order. */
   productIds!: string[];

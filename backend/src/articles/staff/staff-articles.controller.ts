@@ -18,10 +18,10 @@ import {
   ArticleRevisionListDto,
   ArticleVersionDto,
   CreateArticleDto,
+  DatedTravellerFilterDto,
   LinkTranslationDto,
   PinArticleDto,
   PublishArticleDto,
-  ReadArticleQueryDto,
   RescheduleArticleDto,
   SavedWorkingCopyDto,
   SaveWorkingCopyDto,
@@ -79,7 +79,7 @@ export class StaffArticlesController {
   @HttpCode(200)
   async preview(
     @Body() dto: ArticleContentDto,
-    @Query() query: ReadArticleQueryDto,
+    @Query() query: DatedTravellerFilterDto,
   ): Promise<ArticleDto> {
     return this.reading.preview(
       await this.composer.compose(filledIn(dto)),

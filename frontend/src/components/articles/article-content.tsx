@@ -46,8 +46,9 @@ export function ArticleContent({
     navigation.navigate('SearchForm', {
       destinationId,
       market: offer.destination.market,
-      // The cheapest type, which is the one that the chip's price is for.
-      type: offer.types[0],
+      // Those of the trip that the chip's price is for. Dates that the reader picked stay.
+      type: offer.cheapest?.type ?? offer.types[0],
+      date: offer.cheapest?.date,
     });
   };
 

@@ -3,7 +3,6 @@ import { useQueries } from '@tanstack/react-query';
 import {
   type ArticleDto,
   lastTripDay,
-  type Party,
   type SearchResultDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
@@ -11,12 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useFormat } from '../../hooks/use-format';
-import { useDepartureArea } from '../../hooks/search/use-search-form';
+import { useOfferQuery } from '../../hooks/search/use-search-form';
 import { noteChipTap } from '../../services/articles/article-referral';
 import { searchProducts } from '../../services/search/catalog-service';
-import { useSearchStore } from '../../stores/search/search.store';
 import { spacing } from '../../styles';
-import { readParty } from '../../utils/search/trip-search';
+import type { SearchParty } from '../../utils/search/trip-search';
 import { SidewaysRow } from '../search/sideways-row';
 import { Card, Column, Picture, Section, Text } from '../ui';
 
@@ -31,7 +29,7 @@ function TripCard({
 }: {
   articleId: string;
   trip: SearchResultDto;
-  party: Party;
+  party: SearchParty;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -70,7 +68,7 @@ function TripCard({
           </Text>
         </Column>
         <Text bold color="accentText">
-          {t('search.perAdult', { price: format.yen(departure.pricePerAdult) })}
+          {t('search.perAdult', { price: format.yen(trip.pricePerAdult) })}
         </Text>
       </Column>
     </Card>
@@ -84,9 +82,7 @@ export function ArticleTrips({
   article: ArticleDto;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const departureAreaId = useDepartureArea()?.id;
-  const draft = useSearchStore((state) => state.draft);
-  const { adults, children } = readParty(draft);
+  const { departureAreaId, dateFrom, dateTo, ...party } = useOfferQuery();
   const chosen = article.productIds.map((productId) => ({ productId }));
   const cheapest = article.chips
     .filter(({ lowestPricePerAdult }) => lowestPricePerAdult !== null)
@@ -94,13 +90,14 @@ export function ArticleTrips({
     .map(({ destination }) => ({
       destinationId: destination.id,
       departureAreaId,
+      dateFrom,
+      dateTo,
     }));
   const searches = useQueries({
     queries: (chosen.length > 0 ? chosen : cheapest).map((filter) => {
       const query = {
         ...filter,
-        adults,
-        children,
+        ...party,
         sort: 'price' as const,
         limit: TRIPS_A_PLACE,
       };
@@ -126,7 +123,7 @@ export function ArticleTrips({
             key={trip.id}
             articleId={article.id}
             trip={trip}
-            party={{ adults, children }}
+            party={party}
           />
         ))}
       </SidewaysRow>

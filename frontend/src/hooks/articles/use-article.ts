@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   type InfiniteData,
   useQueries,
@@ -73,10 +74,12 @@ export function useArticle(id: string, language: Locale): OpenArticle {
     gcTime: 0,
   });
   useRefetchOnReturn(live);
+  const navigation = useNavigation();
   const readId = live.data?.id;
   useEffect(() => {
-    if (readId) countArticle(readId, 'reads');
-  }, [readId]);
+    // A browser loads the covered screens again on its return from sign-in or checkout.
+    if (readId && navigation.isFocused()) countArticle(readId, 'reads');
+  }, [readId, navigation]);
   const saved = useQuery({
     queryKey: ['articles', 'saved', id, language],
     queryFn: () => savedArticle(id, language),

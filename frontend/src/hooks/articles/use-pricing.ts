@@ -1,12 +1,10 @@
-import type { ReadArticleQueryDto } from '@travel-booking/contract';
+import type { DatedTravellerFilterDto } from '@travel-booking/contract';
 import { useDepartureAreas } from '../search/use-catalog';
-import { useDepartureArea } from '../search/use-search-form';
-
-export type Pricing = Omit<ReadArticleQueryDto, 'language'>;
+import { useOfferQuery } from '../search/use-search-form';
 
 /** What the Search form will ask, which is what chips are priced for. Undefined until that is known. */
-export function usePricing(): Pricing | undefined {
+export function usePricing(): DatedTravellerFilterDto | undefined {
   const isAreaPending = useDepartureAreas().isLoading;
-  const departureAreaId = useDepartureArea()?.id;
-  return isAreaPending ? undefined : { departureAreaId };
+  const query = useOfferQuery();
+  return isAreaPending ? undefined : query;
 }

@@ -45,6 +45,7 @@ const ARTICLE = {
     {
       destination: { id: KYOTO, name: 'Kyoto', market: 'domestic' },
       lowestPricePerAdult: 24_800,
+      cheapest: { type: 'stay_flight', date: '2027-03-09' },
       types: ['stay_flight', 'stay_rail'],
     },
     {
@@ -95,7 +96,7 @@ describe('the reader on a phone', () => {
   });
 
   it.each([
-    [KYOTO, { market: 'domestic', type: 'stay_flight' }],
+    [KYOTO, { market: 'domestic', type: 'stay_flight', date: '2027-03-09' }],
     [HONOLULU, { market: 'overseas' }],
   ])(
     'opens the Search form for a chip tapped in the text',

@@ -79,7 +79,11 @@ export function saveArticle(article: ArticleDto): Promise<void> {
     body,
     pictures,
     shareUrl,
-    chips: chips.map((chip) => ({ ...chip, lowestPricePerAdult: null })),
+    chips: chips.map((chip) => ({
+      ...chip,
+      cheapest: null,
+      lowestPricePerAdult: null,
+    })),
     related,
   });
   const stillShown = [card.hero, ...pictures].map(

@@ -5,8 +5,8 @@ import type {
   ArticleResultsDto,
   ArticleRevisionDto,
   ArticleRevisionListDto,
+  DatedTravellerFilterDto,
   PublishArticleDto,
-  ReadArticleQueryDto,
   SavedWorkingCopyDto,
   SaveWorkingCopyDto,
   StaffArticleDto,
@@ -73,7 +73,7 @@ export const staffArticles = {
 
   preview: async (
     content: ArticleCopyDto,
-    params: ReadArticleQueryDto,
+    params: DatedTravellerFilterDto,
   ): Promise<ArticleDto> =>
     (await apiClient.post(`${PATH}/preview`, toContentDto(content), { params }))
       .data,
