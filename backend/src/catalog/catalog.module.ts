@@ -3,6 +3,7 @@ import { DeparturesController } from './departures/departures.controller';
 import { DeparturesService } from './departures/departures.service';
 import { DestinationsController } from './destinations/destinations.controller';
 import { DestinationsService } from './destinations/destinations.service';
+import { ProductShareController } from './products/product-share.controller';
 import { ProductsController } from './products/products.controller';
 import { ProductsService } from './products/products.service';
 import { PriceCalendarService } from './search/price-calendar.service';
@@ -18,6 +19,7 @@ import { DestinationOffers } from './search/destination-offers';
     SearchController,
     DestinationsController,
     ProductsController,
+    ProductShareController,
     DeparturesController,
   ],
   providers: [

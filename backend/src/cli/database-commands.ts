@@ -1,6 +1,7 @@
-import { checkDto, ROLES } from '@travel-booking/contract';
+import { checkDto, firstDateOnSale, ROLES } from '@travel-booking/contract';
 import { ROLE_CHANGED } from '../auth/sessions.service';
 import { EmailForm } from '../auth/sign-in-forms';
+import { blocksNeeded } from '../catalog/blocks-needed';
 import { Clock } from '../common/clock';
 import { readDatabaseUrl } from '../common/read-settings';
 import { StartupError } from '../common/startup-error';
@@ -27,6 +28,11 @@ export function migrate(): Promise<void> {
       applied.map((name) => `Applied ${name}`).join('\n') ||
         'The database is up to date.',
     );
+    const needed = await blocksNeeded(db, firstDateOnSale(new Clock().now()));
+    for (const { productCode, title, choice, firstDate, departures } of needed)
+      console.log(
+        `Needs a block: ${productCode} "${title}" includes ${choice}, which has none for ${departures} of its departures, the first on ${firstDate}.`,
+      );
   });
 }
 

@@ -15,7 +15,7 @@ import { cursorNumber, readCursor, toPage } from '../../common/paging';
 import { Database } from '../../database/database';
 import { destinationFields, jsonObject } from '../catalog-sql';
 import { DestinationOffers } from '../search/destination-offers';
-import { searchKey } from './search-keys';
+import { keysToTry, searchKey } from './search-keys';
 
 const DESTINATION_JSON = jsonObject(destinationFields('place'));
 const MARKET = destinationFields('place').market;
@@ -62,16 +62,14 @@ export class DestinationsService {
   ) {}
 
   async find(query: DestinationQueryDto): Promise<DestinationListDto> {
-    const key = searchKey(query.q ?? '');
-    if (query.q && !key) return { items: [], nextCursor: null };
+    if (query.q && !searchKey(query.q)) return { items: [], nextCursor: null };
     const limit = query.limit ?? MAX_PAGE_SIZE;
     const after = readCursor<[number, string, string]>(query, [
       cursorNumber,
       textRule({ max: 500 }),
       idRule,
     ]);
-    const rows = await this.db.query<FoundPlace>(FIND, [
-      key,
+    const rows = await this.matching(query.q ?? '', [
       query.market,
       ...(after ?? [null, null, null]),
       limit + 1,
@@ -86,10 +84,8 @@ export class DestinationsService {
 
   /** The ids that the picker puts first for a text, unless it is only somewhere in the middle of their names. */
   async meantBy(text: string): Promise<string[]> {
-    const key = searchKey(text);
-    if (!key) return [];
-    const rows = await this.db.query<FoundPlace>(FIND, [
-      key,
+    if (!searchKey(text)) return [];
+    const rows = await this.matching(text, [
       null,
       null,
       null,
@@ -121,5 +117,14 @@ export class DestinationsService {
     return this.db.query(
       'select id, name, name_ja as "nameJa" from departure_area order by position, name',
     );
+  }
+
+  /** `rest` are the values of `FIND` that follow the key. */
+  private async matching(text: string, rest: unknown[]): Promise<FoundPlace[]> {
+    for (const key of keysToTry(text)) {
+      const rows = await this.db.query<FoundPlace>(FIND, [key, ...rest]);
+      if (rows.length > 0) return rows;
+    }
+    return [];
   }
 }

@@ -66,8 +66,13 @@ export class ProductsService {
 
   /** Published or not. */
   async detail(id: string): Promise<ProductDto> {
+    const product = await this.find(id);
+    if (!product) throw notFound('product');
+    return product;
+  }
+
+  async find(id: string): Promise<ProductDto | undefined> {
     const row = await this.db.queryOne<{ product: ProductDto }>(DETAIL, [id]);
-    if (!row) throw notFound('product');
-    return row.product;
+    return row?.product;
   }
 }

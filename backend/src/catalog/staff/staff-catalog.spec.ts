@@ -127,8 +127,15 @@ describe('products', () => {
           ]
         : []) {
         legs.push({
-          legId: (await create('legs', legMode === 'rail' ? NOZOMI : FLIGHT))
-            .id,
+          legId: (
+            await create('legs', {
+              ...(legMode === 'rail' ? NOZOMI : FLIGHT),
+              ...(direction === 'return' && {
+                fromName: 'Kyoto',
+                toName: 'Tokyo',
+              }),
+            })
+          ).id,
           direction,
           day,
           isDefault: true,

@@ -79,6 +79,15 @@ export class StaffLegsService extends NamedRecords<
       (await this.exists('product_leg where leg_id = $1', before.id))
     )
       problems.mode = 'fixed_by_products';
+    if (
+      (input.fromName === before?.toName ||
+        input.toName === before?.fromName) &&
+      (await this.exists(
+        'product_leg join product on product.id = product_id where leg_id = $1 and published',
+        before.id,
+      ))
+    )
+      problems.fromName = 'wrong_way';
     return problems;
   }
 

@@ -9,7 +9,6 @@ import {
   productProblems,
   SHORT_CODE,
   type FieldProblems,
-  type LegMode,
   type Page,
   type ProductEditDto,
   type ProductInputDto,
@@ -27,9 +26,19 @@ import {
   ROOM_PLAN_ORDER,
 } from '../catalog-sql';
 import type { SqlValues } from '../sql-values';
-import { Product, ProductLeg, ProductRoomPlan } from '../entities';
+import { searchKeysOf } from '../destinations/search-keys';
+import {
+  DepartureArea,
+  Destination,
+  Leg,
+  Product,
+  ProductLeg,
+  ProductRoomPlan,
+  RoomPlan,
+} from '../entities';
 import { textOf } from '../word-search';
 import { galleryProblems } from './gallery';
+import { directionProblems } from './leg-directions';
 import { codeProblems, withoutBlankCode } from './short-codes';
 import { listRows, type Listing } from './staff-lists';
 import { StaffRecords } from './staff-records';
@@ -45,27 +54,35 @@ const PARTS = `select
 
 type Parts = Pick<StaffProductDto, 'legs' | 'roomPlans' | 'departureCount'>;
 
-const REFERENCES = `select
-  (select country from destination where id = $1) as country,
-  (select json_object_agg(id, mode) from leg where id = any($2::uuid[])) as "legModes",
-  array(select id from room_plan where accommodation_id = $3) as "planIds"`;
-
 interface References {
-  country: string | null;
-  legModes: Record<string, LegMode> | null;
+  destination: Destination | null;
+  area: DepartureArea | null;
+  legs: Map<string, Leg>;
   planIds: string[];
 }
 
 function referenceProblems(
   input: ProductInputDto,
-  { country, legModes, planIds }: References,
+  { destination, area, legs, planIds }: References,
 ): FieldProblems {
   const problems: FieldProblems = {};
-  if (!country) problems.destinationId = 'gone';
-  else if (marketOfCountry(country) !== marketOfType(input.type))
+  if (input.published && input.legs.every(({ legId }) => legs.has(legId)))
+    Object.assign(
+      problems,
+      directionProblems(
+        input.legs.map((link) => ({ ...link, leg: legs.get(link.legId)! })),
+        {
+          home: area ? searchKeysOf([area.name, area.nameJa]) : [],
+          away: destination?.searchKeys ?? [],
+        },
+      ),
+    );
+  if (!destination) problems.destinationId = 'gone';
+  else if (marketOfCountry(destination.country) !== marketOfType(input.type))
     problems.destinationId = 'other_market';
+  if (input.departureAreaId && !area) problems.departureAreaId = 'gone';
   input.legs.forEach(({ legId }, index) => {
-    const mode = legModes?.[legId];
+    const mode = legs.get(legId)?.mode;
     if (mode !== PRODUCT_SHAPES[input.type].legMode)
       problems[`legs.${index}.legId`] = mode ? 'not_for_type' : 'gone';
   });
@@ -126,18 +143,8 @@ export class StaffProductsService extends StaffRecords<
     input: ProductInputDto,
     before?: Product,
   ): Promise<FieldProblems> {
-    const [references] = await this.db.query<References>(REFERENCES, [
-      input.destinationId,
-      input.legs.map(({ legId }) => legId),
-      input.accommodationId,
-    ]);
     return {
-      ...referenceProblems(input, references),
-      ...(await this.unknownReference(
-        'departureAreaId',
-        'departure_area',
-        input.departureAreaId,
-      )),
+      ...referenceProblems(input, await this.referencesOf(input)),
       ...(await this.unknownReference(
         'accommodationId',
         'accommodation',
@@ -202,5 +209,28 @@ export class StaffProductsService extends StaffRecords<
       `booking where product_id = $1 and (status = 'held' or confirmed_at is not null)`,
       id,
     );
+  }
+
+  /** Left untracked, since the transaction would look through them for changes before each statement. */
+  private async referencesOf(input: ProductInputDto): Promise<References> {
+    const { destinationId, departureAreaId, accommodationId } = input;
+    const { em } = this.db;
+    const untracked = { disableIdentityMap: true };
+    const legs = await em.find(
+      Leg,
+      { id: { $in: input.legs.map(({ legId }) => legId) } },
+      untracked,
+    );
+    const plans = accommodationId
+      ? await em.find(RoomPlan, { accommodationId }, untracked)
+      : [];
+    return {
+      destination: await em.findOne(Destination, destinationId, untracked),
+      area: departureAreaId
+        ? await em.findOne(DepartureArea, departureAreaId, untracked)
+        : null,
+      legs: new Map(legs.map((leg) => [leg.id, leg])),
+      planIds: plans.map(({ id }) => id),
+    };
   }
 }

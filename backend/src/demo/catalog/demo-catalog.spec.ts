@@ -2,6 +2,7 @@ import {
   addDays,
   checkDto,
   DAY_MS,
+  type DepartureOfferDto,
   LegInputDto,
   PRODUCT_TYPES,
   ProductInputDto,
@@ -110,6 +111,34 @@ test('runs 120 days from tomorrow, dearer before a day off, with some days nearl
   ];
   expect(eveOfHoliday).toBeGreaterThan(wednesday);
   expect(saturday).toBeGreaterThan(eveOfHoliday);
+});
+
+test('gives each inn its own cover, and each package blocks and amounts by guests', async () => {
+  expect(
+    await one(
+      `select count(*) as inns, count(distinct picture_id) as covers, bool_and(access <> '' and description_ja <> '') as described from accommodation`,
+    ),
+  ).toEqual({ inns: 31, covers: 31, described: true });
+
+  const departureId = await app
+    .get(DemoCatalog)
+    .departureId({ destination: 'kyoto', type: 'stay_rail' }, 10);
+  const offer: DepartureOfferDto = (
+    await app.guest.get(`/departures/${departureId}`).expect(200)
+  ).body;
+  for (const legs of [offer.outboundLegs, offer.returnLegs]) {
+    expect(new Set(legs.map((leg) => leg.departureTime)).size).toBe(60);
+    expect(legs.map((leg) => leg.seatsLeft)).not.toContain(null);
+  }
+  expect(
+    offer.outboundLegs[0].stops.map(({ name, use }) => `${use} ${name}`),
+  ).toEqual(['board Shinagawa', 'board Shin-Yokohama']);
+  expect(
+    offer.returnLegs[0].stops.map(({ name, use }) => `${use} ${name}`),
+  ).toEqual(['alight Shin-Yokohama', 'alight Shinagawa']);
+  const [twin, twinWithBreakfast] = offer.roomPlans;
+  expect([twin.roomsLeft, twinWithBreakfast.roomsLeft]).toEqual([30, 30]);
+  expect(twin.amountsByGuests.map(({ guests }) => guests)).toEqual([1]);
 });
 
 test('a later start adds the new days, and leaves what staff changed', async () => {
