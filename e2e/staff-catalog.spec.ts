@@ -19,6 +19,7 @@ test.describe('from an empty database', () => {
       addDays(todayInJapan(server.clock.now()), days);
     const {
       button,
+      radio,
       tab,
       heading,
       group,
@@ -63,12 +64,32 @@ test.describe('from an empty database', () => {
       Name: 'Kamogawa Inn',
       Address: '1-2 Kiyamachi, Kyoto',
       Phone: '０７５－０００－００００',
+      Access: '3 min from Kyoto station',
     });
     await save();
     await button('Room plans').click();
     await button('New room plan').click();
     await fill({ Name: 'Tatami room' });
-    await saveAndClose('Room plans');
+    await field('Limited by an allotment').check();
+    await save();
+    await button('Room allotment').click();
+    await button('Set up dates').click();
+    await fill({
+      'First date': inDays(10),
+      'Last date': inDays(19),
+      Rooms: '3',
+    });
+    await save('Save 10 dates');
+    await backTo('Room plan');
+    await button('Same room, other meals').click();
+    await expect(button('Same rooms as: Tatami room')).toBeVisible();
+    await fill({ Name: 'With dinner' });
+    await save();
+    await button('Room allotment').click();
+    await expect(text('3 of 3 left')).toHaveCount(10);
+    await backTo('Room plan');
+    await backTo('Room plan');
+    await backTo('Room plans');
     await backTo('Hotel or inn');
     await backTo('Hotels and inns');
     await backTo('Staff console');
@@ -94,6 +115,11 @@ test.describe('from an empty database', () => {
       To: 'Kyoto',
       'Arrives at': '11:44',
     });
+    await button('Add a stop').click();
+    await fill({ Station: 'Shin-Yokohama', Time: '1248' });
+    await button('Save').click();
+    await expect(text(/^Enter a time after the stop before/)).toBeVisible();
+    await fill({ Time: '948' });
     await save();
     await button('Duplicate').click();
     await expect(heading('New train or flight')).toBeVisible();
@@ -121,6 +147,8 @@ test.describe('from an empty database', () => {
     await expectAccessible(page);
     await pick(/^Hotel or inn:/, 'Kamogawa Inn');
     await pick('Add a room plan', 'Tatami room');
+    await button('Add an amount').click();
+    await fill({ 'Each adult (¥)': '8,000' });
     await tab('Trains (check)').click();
     await pick('Add an outbound train', 'Nozomi 21 · Reserved seat');
     await pick('Add an outbound train', 'Nozomi 21 · Green Car', 'green');
@@ -128,6 +156,14 @@ test.describe('from an empty database', () => {
       .getByLabel('Adult extra (¥)')
       .fill('3,900円');
     await pick('Add a return train', 'Nozomi 36');
+    await button('Add an outbound train').click();
+    await radio('All').click();
+    await button(/^Nozomi 36.*18:15$/).click();
+    await button('Save').click();
+    await group('Nozomi 36 · Reserved seat')
+      .filter({ hasText: 'This runs the wrong way.' })
+      .getByRole('button', { name: 'Stop offering this' })
+      .click();
     await tab('Basics').click();
     await fill({ Nights: '2' });
     await tab('Day by day').click();
@@ -156,6 +192,20 @@ test.describe('from an empty database', () => {
     await expectAccessible(page);
     await save('Save 7 dates');
     await expect(text('5 of 5 left')).toHaveCount(7);
+    await button('Stop or resume sales').click();
+    await fill({ 'First date': inDays(15), 'Last date': inDays(16) });
+    await save('Stop 2 dates');
+    await button('Change prices').click();
+    await fill({
+      'First date': inDays(14),
+      'Last date': inDays(16),
+      'Adult price (¥)': '52000',
+    });
+    await save('Change prices');
+    await expect(button(/¥52,000 · child ¥32,400 Sales stopped/)).toHaveCount(
+      2,
+    );
+    await expect(button(/¥52,000 · child ¥32,400 5 of 5 left/)).toHaveCount(1);
 
     const phone = await newWindow();
     await phone.setViewportSize({ width: 390, height: 844 });

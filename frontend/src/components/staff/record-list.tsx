@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStaffList } from '../../hooks/staff/use-staff-records';
+import { useHasTableWidth } from '../../hooks/staff/use-table-width';
 import type {
   ListParams,
   StaffSource,
@@ -20,6 +21,7 @@ import {
   Screen,
 } from '../ui';
 import { SearchBox, useSearchText } from './list-tools';
+import { InColumns } from './record-row';
 
 export interface RecordListProps<Item> {
   title: string;
@@ -91,25 +93,27 @@ export function RecordList<Item>({
         add && !atDesk && <IconButton {...add} icon="plus" color="primary" />
       }
     >
-      <PagedList
-        {...list}
-        query={query}
-        gap="none"
-        skeleton={<RowSkeletons />}
-        keyOf={keyOf}
-        empty={
-          q || onShowAll ? (
-            <EmptyState
-              icon="magnify"
-              title={t('staff.list.noMatch')}
-              message={q && t('staff.list.noMatchHint')}
-              action={{ label: t('staff.list.showAll'), onPress: showAll }}
-            />
-          ) : (
-            <EmptyState {...empty} action={atDesk ? undefined : add} />
-          )
-        }
-      />
+      <InColumns value={useHasTableWidth()}>
+        <PagedList
+          {...list}
+          query={query}
+          gap="none"
+          skeleton={<RowSkeletons />}
+          keyOf={keyOf}
+          empty={
+            q || onShowAll ? (
+              <EmptyState
+                icon="magnify"
+                title={t('staff.list.noMatch')}
+                message={q && t('staff.list.noMatchHint')}
+                action={{ label: t('staff.list.showAll'), onPress: showAll }}
+              />
+            ) : (
+              <EmptyState {...empty} action={atDesk ? undefined : add} />
+            )
+          }
+        />
+      </InColumns>
     </Screen>
   );
 }

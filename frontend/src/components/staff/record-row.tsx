@@ -1,10 +1,26 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '../../styles';
-import { Column, Icon, Picture, type PictureProps, Row, Tappable } from '../ui';
+import {
+  Column,
+  Icon,
+  Picture,
+  type PictureProps,
+  Row,
+  Tappable,
+  Text,
+} from '../ui';
 import { type RecordLabel, RecordText } from './record-text';
 
 const THUMBNAIL = 56;
+
+/** Set by a list that is wide enough. A sheet over a wide window is not. */
+export const InColumns = createContext(false);
 
 export function Thumbnail({
   picture,
@@ -37,6 +53,23 @@ export function RecordRow({
   ...label
 }: RecordRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  if (useContext(InColumns))
+    return (
+      <Tappable onPress={onPress} style={[styles.row, styles.tableRow]}>
+        {leading}
+        <Text bold style={styles.cell}>
+          {label.title}
+        </Text>
+        <Text variant="small" color="secondaryText" style={styles.cell}>
+          {label.subtitle}
+        </Text>
+        <Row wrap justify="flex-end" style={styles.marks}>
+          {badges}
+          {trailing}
+        </Row>
+        <Icon name="chevron-right" color="secondaryText" />
+      </Tappable>
+    );
   return (
     <Tappable onPress={onPress} style={styles.row}>
       {leading}
@@ -61,6 +94,9 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1 },
   trailing: { maxWidth: '100%' },
   badges: { paddingTop: spacing.xs },
+  tableRow: { minHeight: 44, paddingVertical: spacing.xs },
+  cell: { flex: 3 },
+  marks: { flex: 2 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

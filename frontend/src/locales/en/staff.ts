@@ -419,6 +419,7 @@ export const staff = {
     },
     refund: 'Refund owed',
     paidAndReturned: 'Paid, {{amount}} returned',
+    arrivalTime: 'Arrival at the inn',
   },
   newBooking: {
     title: 'Record a booking',
@@ -449,6 +450,13 @@ export const staff = {
       open: 'Open that booking',
       another: 'Stay, to record another',
     },
+    infants: 'Infants',
+    infant: 'Infant {{number}}',
+    rooms: 'Rooms',
+    room: 'Room {{number}}',
+    sleepsIn: 'Sleeps in',
+    soldOut: 'Sold out',
+    tooFewSeats: 'Seats left on this departure: {{left}}.',
   },
   cancel: {
     title: 'Cancel this booking',

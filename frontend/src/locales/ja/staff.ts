@@ -399,6 +399,7 @@ export const staff: typeof english = {
     },
     refund: '返金の手続き',
     paidAndReturned: '支払い済み（うち{{amount}}を返金）',
+    arrivalTime: '宿への到着予定時刻',
   },
   newBooking: {
     title: '予約を登録',
@@ -428,6 +429,13 @@ export const staff: typeof english = {
       open: '予約を開く',
       another: '別の予約として続ける',
     },
+    infants: '幼児',
+    infant: '幼児 {{number}}人目',
+    rooms: '部屋数',
+    room: '{{number}}室目',
+    sleepsIn: '部屋割り',
+    soldOut: '満室',
+    tooFewSeats: 'この出発日の販売枠は残り{{left}}です。',
   },
   cancel: {
     title: 'この予約を取り消す',

@@ -78,7 +78,7 @@ export function LegsScreen(): ReactElement {
       rowOf={(leg) => ({
         ...withCode(labels.leg(leg), leg),
         leading: <Icon name={KIND_ICONS[leg.mode]} color="secondaryText" />,
-        trailing: <LegBadges leg={leg} />,
+        badges: <LegBadges leg={leg} />,
       })}
       onOpen={(id) => navigate('StaffLeg', { id })}
     />

@@ -1,22 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import {
   CreateStaffBookingDto,
-  partyTotal,
+  roomsTotal,
   type StaffBookingDto,
-  unitPrices,
 } from '@travel-booking/contract';
 import { type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DepartureChoice } from '../../components/staff/bookings/departure-choice';
+import { MemberFields } from '../../components/staff/bookings/member-fields';
+import { OptionFields } from '../../components/staff/bookings/option-fields';
 import {
-  MemberFields,
   NO_TRAVELLER,
-  OptionFields,
   PartyFields,
-  pickedChoices,
-} from '../../components/staff/bookings/order-fields';
+} from '../../components/staff/bookings/party-fields';
 import {
   Column,
   confirm,
@@ -33,7 +30,8 @@ import {
   refreshAfterStaffWrite,
   rememberRecord,
 } from '../../hooks/staff/use-staff-records';
-import { fetchDepartureOffer } from '../../services/search/catalog-service';
+import { useStoreOrder } from '../../hooks/staff/use-store-order';
+import { RequestError } from '../../services/request-error';
 import {
   recordBooking,
   staffBookings,
@@ -46,10 +44,9 @@ const BLANK: CreateStaffBookingDto = {
   departureId: '',
   adults: 1,
   children: 0,
+  infants: 0,
   travellers: [NO_TRAVELLER],
   options: {
-    outboundLegId: '',
-    returnLegId: '',
     roomPlanId: '',
     seatPreference: 'none',
     request: '',
@@ -63,20 +60,9 @@ export function NewBookingScreen(): ReactElement {
   const sendOnce = useSendOnce();
   const dtoForm = useDtoForm(CreateStaffBookingDto, BLANK);
   const { form, control } = dtoForm;
-  const [departureId, adults, children, options] = useWatch({
-    control,
-    name: ['departureId', 'adults', 'children', 'options'],
-  });
-  const offer = useQuery({
-    queryKey: ['staff', 'offers', departureId],
-    queryFn: departureId ? () => fetchDepartureOffer(departureId) : skipToken,
-  });
-  const totalYen =
-    offer.data &&
-    partyTotal(
-      unitPrices(offer.data.departure, pickedChoices(offer.data, options)),
-      { adults, children },
-    );
+  const departureId = useWatch({ control, name: 'departureId' });
+  const order = useStoreOrder(form);
+  const { offer, quote, rooms, roomOf } = order;
 
   const askToOpenEarlier = (booking: StaffBookingDto): Promise<boolean> =>
     confirm({
@@ -91,14 +77,26 @@ export function NewBookingScreen(): ReactElement {
     });
 
   const save = async (
-    order: CreateStaffBookingDto,
+    typed: CreateStaffBookingDto,
     allowLeaving: () => void,
   ): Promise<void> => {
-    // A refusal may mean that a price or a seat count has moved.
+    if (!quote) throw offer.error ?? new RequestError('invalid_input');
     const { result: booking, isEarlier } = await sendOnce(
-      { ...order, totalYen },
+      {
+        ...typed,
+        rooms,
+        travellers: typed.travellers.map((traveller, position) => ({
+          ...traveller,
+          room: roomOf[position],
+        })),
+        totalYen: quote.totalYen,
+      },
       recordBooking,
-    ).finally(refreshAfterStaffWrite);
+    ).finally(() => {
+      // A refusal may mean that a price or a seat count has moved.
+      refreshAfterStaffWrite();
+      void offer.refetch();
+    });
     rememberRecord(staffBookings, booking);
     if (!isEarlier) showToast(t('staff.newBooking.done'));
     else if (!(await askToOpenEarlier(booking))) return;
@@ -119,18 +117,26 @@ export function NewBookingScreen(): ReactElement {
       <Section title={t('staff.newBooking.trip')}>
         <DepartureChoice form={form} />
       </Section>
-      <PartyFields form={form} />
+      <PartyFields form={form} order={order} />
       {departureId ? (
         <QueryState query={offer}>
-          {(data) => <OptionFields form={form} offer={data} />}
+          {(data) => <OptionFields form={form} order={order} offer={data} />}
         </QueryState>
       ) : null}
-      {totalYen !== undefined && (
+      {quote && (
         <Column gap="xs">
+          {quote.rooms.length > 1 &&
+            quote.rooms.map((room, index) => (
+              <DetailRow
+                key={index}
+                label={`${t('staff.newBooking.room', { number: index + 1 })} · ${format.party(room.adults, room.children, room.infants)}`}
+                value={format.yen(roomsTotal([room]))}
+              />
+            ))}
           <DetailRow
             strong
             label={t('booking.price.total')}
-            value={format.yen(totalYen)}
+            value={format.yen(quote.totalYen)}
           />
           <Text variant="small" color="secondaryText">
             {t('staff.newBooking.paymentHint')}

@@ -69,7 +69,7 @@ export function ProductsScreen(): ReactElement {
           title,
           subtitle: `${product.code} · ${localized(product.destination, 'name', locale)} · ${subtitle}`,
           leading: <Thumbnail picture={product.pictureId} />,
-          trailing: <SaleBadge product={product} />,
+          badges: <SaleBadge product={product} />,
         };
       }}
       onOpen={(id) => navigate('StaffProduct', { id })}

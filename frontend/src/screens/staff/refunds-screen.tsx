@@ -23,7 +23,7 @@ import {
 } from '../../components/ui';
 import { useFormat } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
-import { useMemberAddress } from '../../hooks/staff/use-member-address';
+import { useMemberAddress } from '../../hooks/account/use-member-address';
 import {
   refreshAfterStaffWrite,
   useStaffList,
@@ -98,7 +98,7 @@ function RefundCard({ refund, onAlreadyMade }: RefundProps): ReactElement {
     completedAt,
     completedBy,
   } = refund;
-  const address = useMemberAddress(refund.memberEmail);
+  const address = useMemberAddress()(refund.memberEmail);
   const booking = t('staff.booking.title', { number: refund.bookingNumber });
   const progress = completedAt
     ? [

@@ -6,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
-import { useMemberAddress } from '../../../hooks/staff/use-member-address';
+import { useMemberAddress } from '../../../hooks/account/use-member-address';
 import { useFormat } from '../../../hooks/use-format';
 import { CancellationFigures } from '../../booking/cancellation-figures';
 import { PriceBreakdown } from '../../booking/price-breakdown';
@@ -35,7 +35,7 @@ export function BookingPeople({
 }: FactsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const address = useMemberAddress(member.email);
+  const address = useMemberAddress()(member.email);
   const names = [member.nameLocal, member.nameLatin, member.phone]
     .filter(Boolean)
     .join(' · ');
@@ -80,7 +80,14 @@ export function BookingChoices({
 }: FactsProps): ReactElement {
   const { t } = useTranslation();
   const labels = useCatalogLabels();
-  const { outboundLeg, returnLeg, roomPlan, seatPreference, request } = options;
+  const {
+    outboundLeg,
+    returnLeg,
+    roomPlan,
+    seatPreference,
+    request,
+    arrivalTime,
+  } = options;
   return (
     <Section title={t('booking.steps.options')}>
       {outboundLeg && <Entry {...labels.leg(outboundLeg)} />}
@@ -91,6 +98,9 @@ export function BookingChoices({
           title={t(`booking.seats.${seatPreference}`)}
           subtitle={t('booking.options.seatPreference')}
         />
+      )}
+      {arrivalTime && (
+        <Entry title={arrivalTime} subtitle={t('staff.booking.arrivalTime')} />
       )}
       {request ? (
         <Entry title={request} subtitle={t('booking.options.wishes')} />

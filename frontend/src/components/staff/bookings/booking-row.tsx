@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { localized, type StaffBookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useMemberAddress } from '../../../hooks/staff/use-member-address';
+import { StyleSheet, View } from 'react-native';
+import { useMemberAddress } from '../../../hooks/account/use-member-address';
+import { useHasTableWidth } from '../../../hooks/staff/use-table-width';
 import { useFormat, useLocale } from '../../../hooks/use-format';
 import { colors, spacing } from '../../../styles';
 import { Tappable, Text } from '../../ui';
 import { RecordRow } from '../record-row';
 import { BookingBadges } from './booking-badges';
-
-const TABLE_WIDTH = 960;
 
 function Cell({
   lines: [first, second],
@@ -39,16 +38,18 @@ export function BookingRow({
   const navigation = useNavigation();
   const format = useFormat();
   const locale = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const isTable = useHasTableWidth();
   const { id: bookingId, number, travellers, member, product } = booking;
-  const address = useMemberAddress(member.email);
+  const address = useMemberAddress()(member.email);
   const who = `${number} · ${travellers[0]?.nameLatin ?? member.nameLatin ?? address}`;
   const title = localized(product, 'title', locale);
-  const inn = null;
+  const inn =
+    (locale === 'ja' && product.accommodationNameJa) ||
+    product.accommodationName;
   const date = format.fullDate(booking.departureDate);
   const total = format.yen(booking.totalYen);
   const open = (): void => navigation.navigate('StaffBooking', { bookingId });
-  if (width < TABLE_WIDTH * fontScale)
+  if (!isTable)
     return (
       <RecordRow
         title={who}
@@ -65,7 +66,10 @@ export function BookingRow({
       <Cell grow={4} lines={[title, inn]} />
       <Cell
         grow={2}
-        lines={[date, format.party(booking.adults, booking.children)]}
+        lines={[
+          date,
+          format.party(booking.adults, booking.children, booking.infants),
+        ]}
       />
       <Text variant="small" bold style={styles.total}>
         {total}

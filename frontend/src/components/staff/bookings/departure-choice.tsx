@@ -119,7 +119,7 @@ function DepartureList({
 
 /** A product, then one of its departures. */
 export function DepartureChoice({
-  form: { control, setValue },
+  form: { control, getValues, setValue },
 }: {
   form: UseFormReturn<CreateStaffBookingDto>;
 }): ReactElement {
@@ -131,12 +131,13 @@ export function DepartureChoice({
     if (id === productId) return;
     setProductId(id);
     setValue('departureId', '');
-    for (const choice of [
-      'outboundLegId',
-      'returnLegId',
-      'roomPlanId',
-    ] as const)
-      setValue(`options.${choice}`, '');
+    const { seatPreference, request, arrivalTime } = getValues('options') ?? {};
+    setValue('options', {
+      roomPlanId: '',
+      seatPreference,
+      request,
+      arrivalTime,
+    });
   };
   return (
     <>

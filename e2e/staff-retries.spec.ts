@@ -1,0 +1,140 @@
+import { FORMATS } from '@travel-booking/contract';
+import { consoleSteps, DESK } from './support/console-steps';
+import { expect, test } from './support/fixtures';
+import { openAs } from './support/sign-in';
+import { bookTrip } from './support/trip-scenes';
+
+test.use({ viewport: DESK });
+
+test('after lost replies and a colleague’s edits, the console stores each thing once and says what happened', async ({
+  page,
+  server,
+}) => {
+  const agent = await server.as('agent@example.com');
+  const colleague = await server.addAccount('colleague@example.com', 'agent');
+  const {
+    field,
+    sheet,
+    button,
+    radio,
+    tab,
+    heading,
+    group,
+    text,
+    fill,
+    pick,
+    save,
+    loseReplyTo,
+  } = consoleSteps(page);
+  const found = async (list: string) =>
+    (await agent.get(`/staff/${list}`)).items;
+
+  await test.step('a new record, changed before the retry', async () => {
+    await openAs(page, agent, 'staff/destinations/new');
+    await fill({ Name: 'Tsuwno', Region: 'Chugoku' });
+    await loseReplyTo('Save');
+    await fill({ Name: 'Tsuwano' });
+    await button('Save').click();
+    await expect(text('Your earlier save went through')).toBeVisible();
+    await loseReplyTo('Save');
+    await save();
+    // The form was opened by its address, and still leads back to its list.
+    await expect(heading('Destinations').first()).toBeVisible();
+    expect(await found('destinations?q=tsuw')).toMatchObject([
+      { name: 'Tsuwano', version: 2 },
+    ]);
+    await button('Back').click();
+    await expect(heading('Staff console').first()).toBeVisible();
+  });
+
+  const [{ id, title }] = (
+    await found('products?q=kyoto&published=true')
+  ).filter(({ type }: any) => type === 'stay_rail');
+
+  await test.step('a store booking, changed before the retry', async () => {
+    await page.goto('/app/staff/new-booking');
+    await fill({ 'Member’s e-mail': 'abe@example.com' });
+    await pick(/^Product:/, title, title);
+    await radio(/left/)
+      .and(page.locator(':not([aria-disabled=true])'))
+      .first()
+      .click();
+    await fill({
+      'Name in Latin letters': 'ABE TARO',
+      'Date of birth': '19800102',
+    });
+    await loseReplyTo('Confirm booking');
+    await fill({ 'Name in Latin letters': 'ABE JIRO' });
+    await button('Confirm booking').click();
+    await expect(text(/was confirmed for ABE TARO/)).toBeVisible();
+    await button('Open that booking').click();
+    await expect(heading(/^Booking \w{8}$/).first()).toBeVisible();
+    expect(await found('bookings?q=abe@example.com')).toHaveLength(1);
+  });
+
+  await test.step('each of two agents adds a step', async () => {
+    await page.goto(`/app/staff/products/${id}`);
+    await tab('Day by day').click();
+    const opened = await agent.get(`/staff/products/${id}`);
+    await button('Add a step').click();
+    const step = group(`Step ${opened.outline.length + 1}`);
+    await step.getByLabel('Starts').fill('0800');
+    await step.getByLabel('Heading', { exact: true }).fill('Morning bath');
+    const {
+      id: _id,
+      updatedBy: _by,
+      updatedAt: _at,
+      market: _market,
+      departureCount: _count,
+      ...fields
+    } = opened;
+    await colleague.put(`/staff/products/${id}`, {
+      ...fields,
+      outline: [
+        ...opened.outline,
+        { day: 1, time: '20:00', kind: 'activity', title: 'Night walk' },
+      ],
+    });
+    await button('Save').click();
+    await expect(text(/^Not saved yet: colleague@example.com/)).toBeVisible();
+    await save();
+    const titles = (await agent.get(`/staff/products/${id}`)).outline.map(
+      (row: any) => row.title,
+    );
+    expect(titles).toHaveLength(opened.outline.length + 2);
+    expect(titles).toEqual(
+      expect.arrayContaining(['Morning bath', 'Night walk']),
+    );
+
+    await button('Delete this product').click();
+    await expect(
+      text(`Its ${opened.departureCount} departures are deleted too`),
+    ).toBeVisible();
+  });
+
+  await test.step('a cancellation and a cash refund that a colleague made first', async () => {
+    const booking = await bookTrip(server, agent, {
+      email: 'hana@example.com',
+      place: 'Kyoto',
+      type: 'stay_rail',
+    });
+    await page.goto(`/app/staff/bookings/${booking.id}`);
+    await button('Cancel this booking').click();
+    await field('Waive the fee').check();
+    const { refunds, cancellation } = await colleague.post(
+      `/staff/bookings/${booking.id}/cancel`,
+      {},
+    );
+    await button('Yes, cancel it').click();
+    await expect(sheet.getByText(/already cancelled/)).toBeVisible();
+    await expect(
+      sheet.getByText(FORMATS.en.yen(-cancellation.feeYen)),
+    ).toBeVisible();
+
+    await page.goto(`/app/staff/refunds?q=${booking.number}`);
+    await button('Mark as refunded').click();
+    await colleague.post(`/staff/refunds/${refunds[0].id}/complete`);
+    await button('Yes, it has').click();
+    await expect(text(/^colleague@example.com recorded it/)).toBeVisible();
+  });
+});
