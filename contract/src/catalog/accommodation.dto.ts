@@ -75,6 +75,8 @@ export class ProductRoomPlanDto extends OfferedRoomPlanDto {
 
 /** An offered room plan on one departure. */
 export class RoomChoiceDto extends ProductRoomPlanDto {
+  /** The same on plans that sell the same rooms. */
+  blockId!: string;
   /** Rooms free on every night of the stay; null when only the departure's seats limit it. */
   roomsLeft!: number | null;
 }

@@ -59,6 +59,7 @@ function legChoices(
 
 const roomChoiceFields: SqlFields<RoomChoiceDto> = {
   ...productRoomPlanFields('plan', 'link'),
+  blockId: 'coalesce(plan.same_room_as_id, plan.id)',
   roomsLeft: ROOMS_LEFT,
 };
 
