@@ -155,7 +155,9 @@ function plansOffered(
   { roomPlanId = roomPlan?.id }: TripOptionsDto,
 ): RoomChoiceDto[] {
   if (roomPlanId !== roomPlan?.id) return offer.roomPlans;
-  return roomPlan ? [{ ...roomPlan, pictureIds: [], roomsLeft: null }] : [];
+  return roomPlan
+    ? [{ ...roomPlan, pictureIds: [], blockId: roomPlan.id, roomsLeft: null }]
+    : [];
 }
 
 /**
