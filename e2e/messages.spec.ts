@@ -4,6 +4,7 @@ import {
   toItineraryInput,
 } from '@travel-booking/contract';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { loseNextReply } from './support/lose-reply';
 import {
   bubble,
   button,
@@ -103,7 +104,13 @@ test('a notice from the composer and a reminder are listed without permission, a
     .fill(trip.number.toLowerCase());
   await button(desk, 'Review and send').click();
   await expect(desk.getByText('Send to 1 member?')).toBeVisible();
+  await loseNextReply(desk, '**/staff/notices');
   await button(desk, 'Send').click();
+  await expect(desk.getByText('We couldn’t reach the server')).toBeVisible();
+  await desk.getByRole('textbox', { name: 'Text' }).fill('Or 30 minutes.');
+  await button(desk, 'Review and send').click();
+  await button(desk, 'Send').click();
+  await expect(desk.getByText('Your earlier try was sent')).toBeVisible();
   await expect(button(page, /Snow at Maibara/)).toContainText(
     '20 minutes late',
   );

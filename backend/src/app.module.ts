@@ -17,6 +17,7 @@ import { TicketsModule } from './tickets/tickets.module';
 import { TripsModule } from './trips/trips.module';
 import { UsersModule } from './users/users.module';
 import { CoreModule, type Core } from './database/core.module';
+import { LegalPageController } from './server/legal-page.controller';
 import { StatusController } from './server/status.controller';
 
 /** A real agency's server never loads the demo or its sandbox. */
@@ -47,7 +48,7 @@ function loadDemo(): Type {
     StaffCatalogModule,
     ErasureModule,
   ],
-  controllers: [StatusController],
+  controllers: [StatusController, LegalPageController],
 })
 export class AppModule {
   static of(core: Core): DynamicModule {

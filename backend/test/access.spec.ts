@@ -20,7 +20,7 @@ const SIGNED_IN = CALLERS.slice(1);
 
 /** Who is let in, written apart from the routes' own declarations. The first match counts. */
 const EXPECTED: [RegExp, Caller[]][] = [
-  [/^GET \/(health|ready|agency|outbox)$/, CALLERS],
+  [/^GET \/(health|ready|agency|legal|outbox)$/, CALLERS],
   [
     /^GET \/(products|departures|departure-areas|destinations|destination-offers|articles|pictures)\b/,
     CALLERS,

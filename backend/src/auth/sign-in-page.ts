@@ -1,5 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import type { Locale, Role } from '@travel-booking/contract';
+import {
+  LEGAL_PAGE_PATH,
+  type Locale,
+  type Role,
+} from '@travel-booking/contract';
 import { join } from 'node:path';
 import type { ApiError } from '../common/api-error';
 import { renderPage, template } from '../common/pages/render-page';
@@ -113,6 +117,7 @@ export class SignInPage {
         signUp: queryFor('sign-up'),
         reset: queryFor('reset'),
       },
+      legalAddress: `${LEGAL_PAGE_PATH}?lang=${locale}`,
       cancelAddress: returnAddress(query, { error: 'access_denied' }),
       oneTapAccounts: this.oneTapAccounts.map((account) => ({
         ...account,

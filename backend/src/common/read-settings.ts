@@ -42,6 +42,10 @@ const origin = matching(
   /^https?:\/\/[^/\s?#]+\/?$/,
   'an origin such as https://trips.example.jp',
 );
+const webAddress = matching(
+  /^https?:\/\/[^/\s]+\S*$/,
+  'an address that starts with https://',
+);
 const postgresUrl = matching(
   /^postgres(ql)?:\/\/.*\/[^/?]+/,
   'postgres://user:password@host/database',
@@ -105,6 +109,8 @@ function demoEnvironment(given: Environment, dataDir: string): Environment {
     MAIL_FROM: 'Tabiji Travel <trips@example.com>',
     AGENCY_NAME: 'Tabiji Travel',
     AGENCY_ADDRESS: '東京都千代田区丸の内0-0-0',
+    AGENCY_REGISTRATION_NUMBER: '観光庁長官登録旅行業第0000号',
+    AGENCY_PHONE: '03-0000-0000',
     AGENCY_INVOICE_NUMBER: 'T0000000000000',
     COMPANION_LINK: 'resortcompanion://booking/{booking}',
     COMPANION_IOS_STORE_URL: 'https://store.example.com/ios/resort-companion',
@@ -174,6 +180,10 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
       MAIL_FROM: str(),
       AGENCY_NAME: str(),
       AGENCY_ADDRESS: str({ default: '' }),
+      AGENCY_REGISTRATION_NUMBER: str({ default: '' }),
+      AGENCY_PHONE: str({ default: '' }),
+      AGENCY_TERMS_URL: webAddress({ default: '' }),
+      AGENCY_PRIVACY_URL: webAddress({ default: '' }),
       AGENCY_INVOICE_NUMBER: str({ default: '' }),
       STAFF_HOURS: hours({ default: '10:00-18:00' }),
     },
@@ -203,6 +213,10 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     agency: {
       name: env.AGENCY_NAME,
       address: env.AGENCY_ADDRESS,
+      registrationNumber: env.AGENCY_REGISTRATION_NUMBER,
+      phone: env.AGENCY_PHONE,
+      termsUrl: env.AGENCY_TERMS_URL,
+      privacyUrl: env.AGENCY_PRIVACY_URL,
       invoiceNumber: env.AGENCY_INVOICE_NUMBER,
       staffHours: { opens, closes },
     },

@@ -27,7 +27,12 @@ export abstract class Settings {
   abstract mailFrom: string;
   abstract agency: {
     name: string;
+    /** This and all that follow but the hours are empty when not set. */
     address: string;
+    registrationNumber: string;
+    phone: string;
+    termsUrl: string;
+    privacyUrl: string;
     /** The qualified invoice issuer's number that receipts show. */
     invoiceNumber: string;
     staffHours: StaffHoursDto;

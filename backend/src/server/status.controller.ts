@@ -37,6 +37,13 @@ export class StatusController {
     return {
       name: agency.name,
       staffHours: agency.staffHours,
+      legal: {
+        registrationNumber: agency.registrationNumber || null,
+        address: agency.address || null,
+        phone: agency.phone || null,
+        termsUrl: agency.termsUrl || null,
+        privacyUrl: agency.privacyUrl || null,
+      },
       companion,
       demo: mode === 'demo',
     };

@@ -26,6 +26,16 @@ export const account = {
     erasedHint:
       'We have carried out your request, and removed what this device had saved.',
   },
+  legal: {
+    title: 'About us, terms and privacy',
+    missing: 'The public page about the agency is incomplete',
+    missingHint: 'Ask whoever runs the server to set:',
+    registrationNumber: 'Registration number',
+    address: 'Address',
+    phone: 'Telephone',
+    termsUrl: 'General terms',
+    privacyUrl: 'Privacy policy',
+  },
   profile: {
     title: 'Profile',
     invitation: 'Fill it in once and book faster',

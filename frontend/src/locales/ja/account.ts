@@ -28,6 +28,16 @@ export const account: typeof english = {
     erasedHint:
       'ご申請にもとづきデータを削除し、この端末に保存されていた内容も消去しました。',
   },
+  legal: {
+    title: '会社情報・約款・個人情報',
+    missing: '会社情報のページに未設定の項目があります',
+    missingHint: 'サーバーの管理者に設定を依頼してください。',
+    registrationNumber: '旅行業登録番号',
+    address: '所在地',
+    phone: '電話番号',
+    termsUrl: '旅行業約款',
+    privacyUrl: '個人情報保護方針',
+  },
   profile: {
     title: 'プロフィール',
     invitation: '登録しておくと予約がスムーズです',

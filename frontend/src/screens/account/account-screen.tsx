@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Locale, UserDto } from '@travel-booking/contract';
+import {
+  LEGAL_PAGE_PATH,
+  type Locale,
+  type UserDto,
+} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInPrompt } from '../../components/sign-in/sign-in-prompt';
@@ -18,6 +22,8 @@ import {
 } from '../../components/ui';
 import { useLocale } from '../../hooks/use-format';
 import { useUnreadNotices } from '../../hooks/messages/use-notices';
+import { openLink } from '../../services/device/outside-apps';
+import { serverUrl } from '../../services/device/server-address';
 import { setLocale } from '../../services/i18n';
 import {
   signOut,
@@ -133,6 +139,13 @@ export function AccountScreen(): ReactElement {
           onChange={setLocale}
         />
       </Section>
+      <ListRow
+        icon="file-document-outline"
+        title={t('account.legal.title')}
+        onPress={() =>
+          void openLink(`${serverUrl}${LEGAL_PAGE_PATH}?lang=${locale}`)
+        }
+      />
       {user && <SignOutButton />}
     </Screen>
   );
