@@ -21,7 +21,7 @@ async function chooseFile(
   buffer: Buffer,
 ) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a PDF or picture').click();
+  await button(page, 'Choose a file').click();
   await (await chooser).setFiles({ name, mimeType, buffer });
 }
 

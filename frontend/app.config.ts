@@ -70,7 +70,7 @@ const config: ExpoConfig = {
         NSCalendarsUsageDescription:
           '旅程をカレンダーに追加するために使用します。',
         NSPhotoLibraryUsageDescription:
-          'スタッフが商品・記事・チケットに載せる写真を選ぶために使用します。',
+          '搭乗券のスクリーンショットや、スタッフが商品・記事に載せる写真を選ぶために使用します。',
       },
     },
   },
@@ -100,7 +100,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission:
-          'Staff choose photos to upload to products, articles and tickets.',
+          'Choose a screenshot of a boarding pass. Staff also choose photos for products and articles.',
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -126,6 +126,7 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    'expo-background-task',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     ...(firebaseFiles

@@ -95,7 +95,11 @@ export async function issueBarcodes(agent: Agent, trip: any) {
 
 /** Reads the whole screen as a kiosk would: the symbology and bytes of each code in view. */
 export async function scanScreen(page: Page) {
-  const { data, info } = await sharp(await page.screenshot())
+  return scanPicture(await page.screenshot());
+}
+
+export async function scanPicture(picture: Buffer) {
+  const { data, info } = await sharp(picture)
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -62,6 +62,8 @@ export const ticket = (id, barcodeId, changes = {}) => ({
   ticketNumber: '2052401234567',
   reservationNumber: 'K7QX2M',
   seat: '23A',
+  barcodeWithheld: [],
+  addedByMember: false,
   checkInUrl: null,
   barcodeImageUrl: barcodeId && `/barcodes/${barcodeId}`,
   barcode: barcodeId && {
@@ -100,7 +102,9 @@ export const trip = (id, changes = {}) => ({
   options: {},
   itinerary: [flight(), flightHome()],
   accommodations: [],
+  travellers: [],
   tickets: [],
+  withdrawnTickets: [],
   coupons: [],
   laterCoupons: [],
   contacts: [],

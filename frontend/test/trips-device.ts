@@ -37,6 +37,7 @@ function serverReply({ url, params, headers }) {
   const body = JSON.stringify({
     userId: useSession.getState().user.id,
     trips: network.trips,
+    cancelledIds: (network.ended.cancelled ?? []).map(({ id }) => id),
   });
   const etag = sha256(body);
   return headers.get('If-None-Match') === etag

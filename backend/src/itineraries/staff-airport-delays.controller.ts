@@ -15,14 +15,19 @@ import {
   SearchPageQueryDto,
 } from '@travel-booking/contract';
 import { Access, CurrentActor, type Actor } from '../common/access';
+import { Attempt, type KeyedAttempt } from '../common/attempt';
 import { IdParam } from '../common/input';
+import { Once } from '../database/once';
 import { AirportDelaysService } from './airport-delays.service';
 
 @ApiTags('staff')
 @Access('agent')
 @Controller('staff/airport-delays')
 export class StaffAirportDelaysController {
-  constructor(private readonly delays: AirportDelaysService) {}
+  constructor(
+    private readonly delays: AirportDelaysService,
+    private readonly once: Once,
+  ) {}
 
   @Get()
   list(@Query() query: SearchPageQueryDto): Promise<AirportDelayListDto> {
@@ -34,8 +39,9 @@ export class StaffAirportDelaysController {
   save(
     @Body() delay: SaveAirportDelayDto,
     @CurrentActor() actor: Actor,
+    @Attempt() attempt: KeyedAttempt | null,
   ): Promise<AirportDelayDto> {
-    return this.delays.save(delay, actor);
+    return this.once.run(attempt, () => this.delays.save(delay, actor));
   }
 
   @Delete(':id')

@@ -89,6 +89,7 @@ export function staffTicketsJson(booking: string): string {
   const fields = {
     ...TICKET,
     updatedBy: 'ticket.updated_by',
+    ownCheckInUrl: 'ticket.check_in_url',
     payloadHex: `encode(barcode.payload, 'hex')`,
   };
   return validTickets(booking, fields, {

@@ -48,6 +48,8 @@ export class WithdrawnTicketDto {
 
 export class StaffTicketDto extends TicketDto {
   boardingPass!: BoardingPassDto | null;
+  /** Null where `checkInUrl` is the leg's. */
+  ownCheckInUrl!: string | null;
   /** The e-mail address of the agent who issued it. */
   updatedBy!: string;
 }

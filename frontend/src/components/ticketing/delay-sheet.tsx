@@ -5,10 +5,11 @@ import {
   SaveAirportDelayDto,
   type AirportDelayDto,
 } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCheckedForm } from '../../hooks/use-dto-form';
+import { useSendOnce } from '../../hooks/staff/use-send-once';
 import { refreshAfterStaffWrite } from '../../hooks/staff/use-staff-records';
 import { hasErrorCode, RequestError } from '../../services/request-error';
 import {
@@ -17,7 +18,8 @@ import {
 } from '../../services/ticketing/ticketing-service';
 import { showToast } from '../../stores/toast.store';
 import { CODE_INPUT, SavedBy } from '../staff';
-import { Button, ChipsField, ErrorBanner, Row, TextField } from '../ui';
+import { Banner, Button, ChipsField, ErrorBanner, Row, TextField } from '../ui';
+import { DelayBadge } from './delay-badge';
 import { FormSheet } from './form-sheet';
 
 interface DelaySheetProps {
@@ -44,22 +46,40 @@ export function DelaySheet({ delay, onClose }: DelaySheetProps): ReactElement {
   });
   const { control } = dtoForm;
   const status = useWatch({ control, name: 'status' });
+  const saveOnce = useSendOnce();
+  const [newer, setNewer] = useState<AirportDelayDto>();
   const removal = useMutation({
-    mutationFn: airportDelays.remove,
+    // It is gone either way, as after a reply that was lost.
+    mutationFn: (id: string) =>
+      airportDelays.remove(id).catch((failure: unknown) => {
+        if (!hasErrorCode(failure, 'not_found')) throw failure;
+      }),
     onSuccess: () => {
       refreshAfterStaffWrite();
       onClose();
     },
   });
 
+  /** Once the agent has seen the newer status, a second Save replaces it. */
+  const showNewer = (
+    standing: AirportDelayDto | undefined,
+    code: string,
+  ): never => {
+    setNewer(standing);
+    dtoForm.form.setValue('version', standing?.version ?? 0);
+    throw new RequestError(code);
+  };
   const save = async (values: SaveAirportDelayDto): Promise<void> => {
     try {
-      await saveAirportDelay(values);
+      const { result, isEarlier } = await saveOnce(values, saveAirportDelay);
+      if (isEarlier) showNewer(result, 'first_went_through');
       showToast(t('common.saved'));
     } catch (failure) {
-      throw hasErrorCode(failure, 'edit_conflict')
-        ? new RequestError('delay_changed')
-        : failure;
+      if (!hasErrorCode(failure, 'edit_conflict')) throw failure;
+      showNewer(
+        (await airportDelays.list({ q: values.airportIata })).items[0],
+        'delay_changed',
+      );
     } finally {
       refreshAfterStaffWrite();
     }
@@ -73,6 +93,15 @@ export function DelaySheet({ delay, onClose }: DelaySheetProps): ReactElement {
       onSubmit={save}
       onClose={onClose}
     >
+      {newer && (
+        <Banner
+          tone="warning"
+          title={t('ticketing.delays.now', { airport: newer.airportIata })}
+        >
+          <DelayBadge delay={newer} />
+          <SavedBy record={newer} />
+        </Banner>
+      )}
       {!delay && (
         <TextField
           control={control}

@@ -4,24 +4,17 @@ import { StyleSheet } from 'react-native';
 import type { TicketDesk } from '../../hooks/ticketing/use-ticketing';
 import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';
-import {
-  lacksNumber,
-  needsConfirming,
-} from '../../utils/ticketing/ticket-drafts';
 import { Banner, Button, Row, Text } from '../ui';
 
 /** Issues every draft at once, as soon as none needs checking. */
 export function IssueBar({
-  desk: { drafted, drafts, issue, withdraw },
+  desk: { drafted, check, issue, withdraw },
 }: {
   desk: TicketDesk;
 }): ReactElement {
   const { t } = useTranslation();
   const count = drafted.length;
-  const unchecked = drafted.filter((slot) => {
-    const draft = drafts.bySlot[slot.key];
-    return needsConfirming(draft, slot) || lacksNumber(draft.input);
-  }).length;
+  const unchecked = drafted.filter((slot) => check(slot).isBlocked).length;
   const error = issue.error ?? withdraw.error;
   const send = (): void => {
     void issue.mutateAsync().then(

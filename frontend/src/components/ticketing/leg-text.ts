@@ -7,7 +7,13 @@ import {
 } from '@travel-booking/contract';
 
 /** `NH 186 · Fri 12 Feb 19:50` */
-export function serviceAndTime(item: ItineraryItemDto, locale: Locale): string {
+export function serviceAndTime(
+  item: Pick<
+    ItineraryItemDto,
+    'serviceNumber' | 'serviceNumberJa' | 'start' | 'startZone'
+  >,
+  locale: Locale,
+): string {
   const service = localized(
     { ...item, serviceNumber: item.serviceNumber ?? '' },
     'serviceNumber',

@@ -1,57 +1,92 @@
 import {
   dateInZone,
   passDate,
-  passFlightNumber,
+  passDetails,
+  passFlightText,
   passLegFor,
+  type BarcodeDoubt,
   type BoardingPassDto,
-  type PassMismatch,
+  type TicketClash,
 } from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
-import { mismatchesOf, type Slot } from '../../utils/ticketing/ticket-drafts';
+import type { Slot, TicketDraft } from '../../utils/ticketing/ticket-drafts';
 import { Banner, Text } from '../ui';
 
+type Sides = Partial<Record<BarcodeDoubt, string | null>>;
+
 interface MismatchNoticeProps {
-  pass: BoardingPassDto | undefined;
   slot: Slot;
+  draft: TicketDraft;
+  doubts: BarcodeDoubt[];
+  clashes: TicketClash[];
   children?: ReactNode;
 }
 
 /** Sets what a pass says beside what the booking says, wherever they differ. */
 export function MismatchNotice({
-  pass,
-  slot,
+  slot: { item, traveller },
+  draft: { input, barcode },
+  doubts,
+  clashes,
   children,
 }: MismatchNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const mismatches = mismatchesOf(pass, slot);
-  if (!pass || mismatches.length === 0) return null;
+  if (doubts.length + clashes.length === 0) return null;
 
-  const { item, traveller } = slot;
-  const leg = passLegFor(pass, item);
   const date = dateInZone(new Date(item.start), item.startZone);
   const route =
     item.airportIata && item.arrivalIata
       ? `${item.airportIata}→${item.arrivalIata}`
       : '';
-  const sides: Record<PassMismatch, { pass: string; booking: string }> = {
-    name: { pass: pass.name, booking: traveller.nameLatin },
-    flight: {
-      pass: `${passFlightNumber(leg)} ${leg.from}→${leg.to}`,
-      booking: `${item.serviceNumber ?? item.title} ${route}`.trim(),
-    },
-    date: {
-      pass: format.date(passDate(leg, date)),
-      booking: format.date(date),
-    },
+  const booked: Sides = {
+    ...input,
+    name: traveller.nameLatin,
+    flight: `${item.serviceNumber ?? item.title} ${route}`.trim(),
+    date: format.date(date),
   };
+  const saidBy = (pass: BoardingPassDto): Sides => {
+    const leg = passLegFor(pass, item);
+    return {
+      ...passDetails(pass, item),
+      name: pass.name,
+      flight: passFlightText(leg),
+      date: format.date(passDate(leg, date)),
+    };
+  };
+  const onPass = barcode?.boardingPass ? saidBy(barcode.boardingPass) : {};
+
   return (
-    <Banner tone="warning" title={t('ticketing.mismatch.title')}>
-      {mismatches.map((mismatch) => (
-        <Text key={mismatch} variant="small">
-          {t(`ticketing.mismatch.${mismatch}`, sides[mismatch])}
+    <Banner
+      tone="warning"
+      title={t(
+        doubts.length > 0
+          ? 'ticketing.mismatch.title'
+          : 'ticketing.mismatch.clashTitle',
+      )}
+    >
+      {doubts.map((doubt) => (
+        <Text key={doubt} variant="small">
+          {t(
+            onPass[doubt]
+              ? 'ticketing.mismatch.differs'
+              : 'ticketing.mismatch.changed',
+            {
+              fact: t(`ticketing.fields.${doubt}`),
+              pass: onPass[doubt],
+              booking: booked[doubt] ?? '—',
+            },
+          )}
+        </Text>
+      ))}
+      {clashes.map((clash) => (
+        <Text key={clash} variant="small">
+          {t('ticketing.mismatch.clash', {
+            fact: t(`ticketing.fields.${clash}`),
+            value: input[clash],
+          })}
         </Text>
       ))}
       {children}

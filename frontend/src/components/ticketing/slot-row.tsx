@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { spacing } from '../../styles';
+import type { DraftCheck } from '../../utils/ticketing/draft-checks';
 import {
   draftOf,
   lacksNumber,
-  needsConfirming,
   type Slot,
   type TicketDraft,
 } from '../../utils/ticketing/ticket-drafts';
@@ -21,11 +21,14 @@ import {
   type ButtonProps,
 } from '../ui';
 import { BarcodeThumbnail } from './barcode-thumbnail';
+import { ConflictNotice } from './conflict-notice';
 import { MismatchNotice } from './mismatch-notice';
+import { TicketFacts } from './ticket-facts';
 
 interface SlotRowProps {
   slot: Slot;
   draft: TicketDraft | undefined;
+  check: DraftCheck;
   /** Why the server refused this draft. */
   problem?: string;
   onEdit: () => void;
@@ -36,14 +39,17 @@ interface SlotRowProps {
 function StateBadge({
   slot,
   draft,
-}: Pick<SlotRowProps, 'slot' | 'draft'>): ReactElement {
+  check,
+}: Pick<SlotRowProps, 'slot' | 'draft' | 'check'>): ReactElement {
   const { t } = useTranslation();
-  if (draft && (needsConfirming(draft, slot) || lacksNumber(draft.input))) {
+  if (check.isBlocked || (!draft && check.doubts.length > 0)) {
     return (
       <Badge
         tone="warning"
         icon="alert-outline"
-        label={t('ticketing.state.needsCheck')}
+        label={t(
+          draft ? 'ticketing.state.needsCheck' : 'ticketing.state.withheld',
+        )}
       />
     );
   }
@@ -63,29 +69,11 @@ function StateBadge({
   return <Badge label={t('ticketing.state.none')} />;
 }
 
-function Facts({ input }: Pick<TicketDraft, 'input'>): ReactElement {
-  const { t } = useTranslation();
-  const fields = (
-    ['car', 'seat', 'reservationNumber', 'ticketNumber'] as const
-  ).filter((field) => input[field]);
-  return (
-    <Row wrap gap="none" style={styles.spaced}>
-      {fields.map((field) => (
-        <Text key={field} variant="small" color="secondaryText">
-          {t(`ticketing.fields.${field}`)}{' '}
-          <Text variant="small" bold tabular>
-            {input[field]}
-          </Text>
-        </Text>
-      ))}
-    </Row>
-  );
-}
-
 /** One traveller's ticket for one leg: not issued, drafted or issued. */
 export function SlotRow({
   slot,
   draft,
+  check,
   problem,
   onEdit,
   onChangeDraft,
@@ -94,7 +82,8 @@ export function SlotRow({
   const { t } = useTranslation();
   const format = useFormat();
   const { traveller, ticket } = slot;
-  const { input, barcode } = draft ?? draftOf(slot);
+  const shown = draft ?? draftOf(slot);
+  const { input, barcode } = shown;
   const action = (
     label: string,
     onPress: () => void,
@@ -121,24 +110,42 @@ export function SlotRow({
         <Column grow gap="xs">
           <Row wrap>
             <Text bold>{traveller.nameLatin}</Text>
-            <StateBadge slot={slot} draft={draft} />
+            <StateBadge slot={slot} draft={draft} check={check} />
           </Row>
-          {!isEmpty && <Facts input={input} />}
+          {!isEmpty && <TicketFacts ticket={input} />}
         </Column>
         {barcode && <BarcodeThumbnail barcode={barcode} />}
         {isEmpty && action(t('ticketing.slot.enter'), onEdit)}
       </Row>
-      <MismatchNotice pass={barcode?.boardingPass} slot={slot}>
-        {draft && (
+      {draft && check.isStale ? (
+        <ConflictNotice
+          slot={slot}
+          draft={draft}
+          onChangeDraft={onChangeDraft}
+        />
+      ) : (
+        <MismatchNotice slot={slot} draft={shown} {...check}>
+          {!check.isBlocked && !input.mismatchConfirmed && (
+            <Text variant="small">
+              {t(
+                draft
+                  ? 'ticketing.mismatch.willWithhold'
+                  : 'ticketing.mismatch.withheld',
+              )}
+            </Text>
+          )}
           <Checkbox
             label={t('ticketing.mismatch.confirm')}
             value={Boolean(input.mismatchConfirmed)}
             onChange={(mismatchConfirmed) =>
-              onChangeDraft({ barcode, input: { ...input, mismatchConfirmed } })
+              onChangeDraft({
+                ...shown,
+                input: { ...input, mismatchConfirmed },
+              })
             }
           />
-        )}
-      </MismatchNotice>
+        </MismatchNotice>
+      )}
       {draft &&
       slot.item.kind === 'flight' &&
       input.reservationNumber &&

@@ -1,4 +1,8 @@
-import { TicketInputDto, type ReadBarcodeDto } from '@travel-booking/contract';
+import {
+  passMismatches,
+  TicketInputDto,
+  type ReadBarcodeDto,
+} from '@travel-booking/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDtoForm } from '../../hooks/use-dto-form';
@@ -9,12 +13,18 @@ import { errorText } from '../../services/error-text';
 import { RequestError } from '../../services/request-error';
 import {
   lacksNumber,
-  mismatchesOf,
   withBarcode,
   type Slot,
   type TicketDraft,
 } from '../../utils/ticketing/ticket-drafts';
-import { BilingualField, CODE_INPUT, FieldRow, PLAIN_INPUT } from '../staff';
+import {
+  BilingualField,
+  CODE_INPUT,
+  FieldRow,
+  NumberField,
+  PLAIN_INPUT,
+  TimeField,
+} from '../staff';
 import { Banner, Button, Row, Text, TextField } from '../ui';
 import { BarcodeThumbnail } from './barcode-thumbnail';
 import { FormSheet } from './form-sheet';
@@ -30,10 +40,12 @@ interface TicketSheetProps {
 /** One ticket's details, typed in or corrected. Nothing is issued until the whole batch is. */
 export function TicketSheet({
   slot,
-  draft,
+  draft: opened,
   onDone,
   onClose,
 }: TicketSheetProps): ReactElement {
+  // A colleague's save while the sheet is open must surface as a conflict.
+  const [draft] = useState(opened);
   const { t } = useTranslation();
   const locale = useLocale();
   const dtoForm = useDtoForm(TicketInputDto, draft.input);
@@ -43,10 +55,10 @@ export function TicketSheet({
   const attach = (found: ReadBarcodeDto[]): void => {
     const fitting = found.find(
       ({ boardingPass }) =>
-        boardingPass && mismatchesOf(boardingPass, slot).length === 0,
+        boardingPass && passMismatches(boardingPass, slot).length === 0,
     );
     const attached = withBarcode(
-      { input: form.getValues(), barcode },
+      { ...draft, input: form.getValues(), barcode },
       fitting ?? found[0],
       slot.item,
     );
@@ -60,10 +72,22 @@ export function TicketSheet({
       throw new RequestError('invalid_input', 400, {
         ticketNumber: 'ticket_or_reservation',
       });
-    onDone({ input, barcode });
+    // What the agent vouched for was the ticket as it was.
+    onDone({
+      ...draft,
+      input: { ...input, mismatchConfirmed: false },
+      barcode,
+    });
   };
   const codeField = (
-    name: 'ticketNumber' | 'reservationNumber' | 'airlineCode' | 'car' | 'seat',
+    name:
+      | 'ticketNumber'
+      | 'reservationNumber'
+      | 'airlineCode'
+      | 'car'
+      | 'seat'
+      | 'gate'
+      | 'boardingGroup',
   ): ReactElement => (
     <TextField
       {...CODE_INPUT}
@@ -118,6 +142,25 @@ export function TicketSheet({
         {codeField(isRail ? 'car' : 'airlineCode')}
         {codeField('seat')}
       </FieldRow>
+      {!isRail && (
+        <>
+          <FieldRow narrow>
+            {codeField('gate')}
+            <TimeField
+              control={control}
+              name="boardingTime"
+              label={t('ticketing.fields.boardingTime')}
+            />
+            {codeField('boardingGroup')}
+          </FieldRow>
+          <NumberField
+            control={control}
+            name="deadlineMinutes"
+            label={t('ticketing.fields.deadlineMinutes')}
+            hint={t('ticketing.sheet.deadlineHint')}
+          />
+        </>
+      )}
       {isRail ? (
         <BilingualField
           control={control}

@@ -45,11 +45,15 @@ export function CheckIn({ leg }: { leg: Leg }): ReactElement | null {
           );
         return way.kind === 'link' ? (
           <Button
-            key={way.kind}
+            key={way.url}
             compact
             variant={variant}
             icon="open-in-new"
-            label={t('trips.checkIn.online')}
+            label={
+              way.names
+                ? t('trips.checkIn.onlineFor', { names: way.names.join(', ') })
+                : t('trips.checkIn.online')
+            }
             onPress={() => open(way.url)}
           />
         ) : (

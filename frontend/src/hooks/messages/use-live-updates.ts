@@ -2,13 +2,16 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useContext, useEffect } from 'react';
 import { deviceNotifications } from '../../services/device/notifications';
-import { noticeName, pushGateway } from '../../services/messages/push-gateway';
+import {
+  keepReminders,
+  raiseNotice,
+} from '../../services/messages/device-notices';
+import { pushGateway } from '../../services/messages/push-gateway';
 import { startLiveSession } from '../../stores/messages/live-session';
 import { openOutbox } from '../../stores/messages/outbox.store';
 import { useSavedTrips } from '../../stores/trips/saved-trips.store';
 import { syncTrips } from '../../stores/trips/trip-sync';
 import { useSession } from '../../stores/session.store';
-import { planReminders } from '../../utils/messages/reminder-plan';
 import { useAgency } from '../use-agency';
 import { useLocale } from '../use-format';
 import { useOpenNotice } from './use-notices';
@@ -16,9 +19,6 @@ import {
   registerForPush,
   useNotificationPermission,
 } from './use-notification-permission';
-
-// Whatever the device fails to show or schedule is still listed under Notices.
-const ignoreFailure = (): void => {};
 
 function useSocket(): void {
   const userId = useSession(({ user }) => user?.id);
@@ -43,7 +43,7 @@ function useRaisedNotices(): void {
   useEffect(
     () =>
       pushGateway.onNotice((notice) => {
-        const { id, kind, bookingId, title, body } = notice;
+        const { kind, bookingId } = notice;
         const route = navigation?.getCurrentRoute() as
           { name: string; params?: { bookingId?: string } } | undefined;
         const isBeingRead =
@@ -51,20 +51,7 @@ function useRaisedNotices(): void {
           route?.name === 'Thread' &&
           route.params?.bookingId === bookingId &&
           focusManager.isFocused();
-        const notification = {
-          name: noticeName(notice),
-          title,
-          body,
-          target: { id, kind, bookingId },
-        };
-        deviceNotifications
-          .permission()
-          .then((permission) =>
-            permission === 'granted'
-              ? deviceNotifications.show(notification, isBeingRead)
-              : undefined,
-          )
-          .catch(ignoreFailure);
+        void raiseNotice(notice, isBeingRead);
       }),
     [navigation],
   );
@@ -75,7 +62,7 @@ function usePushToken(): void {
   const token = useSession((session) => session.token);
   const isAllowed = useNotificationPermission().permission === 'granted';
   useEffect(() => {
-    if (token && isAllowed) registerForPush().catch(ignoreFailure);
+    if (token && isAllowed) registerForPush().catch(() => {});
   }, [token, isAllowed]);
 }
 
@@ -85,18 +72,8 @@ function useScheduledReminders(): void {
   const isWanted = useSession(({ user }) => user?.notifications.reminders);
   const { permission } = useNotificationPermission();
   useEffect(() => {
-    if (
-      !deviceNotifications.canSchedule ||
-      !trips ||
-      !permission ||
-      isWanted === undefined
-    )
-      return;
-    const plan =
-      isWanted && permission === 'granted'
-        ? planReminders(trips, locale, Date.now())
-        : [];
-    pushGateway.scheduleReminders(plan).catch(ignoreFailure);
+    if (trips && permission && isWanted !== undefined)
+      void keepReminders(trips, isWanted);
   }, [trips, locale, isWanted, permission]);
 }
 

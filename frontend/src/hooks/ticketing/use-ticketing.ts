@@ -10,7 +10,6 @@ import type {
   TripDto,
 } from '@travel-booking/contract';
 import { useState } from 'react';
-import type { PickedPhoto } from '../../services/device/photo-library';
 import { hasErrorCode, RequestError } from '../../services/request-error';
 import {
   fetchStaffTickets,
@@ -18,6 +17,14 @@ import {
   readBarcodeFile,
   withdrawTicket,
 } from '../../services/ticketing/ticketing-service';
+import {
+  pickPassFile,
+  type FilePicker,
+} from '../../services/trips/pass-upload';
+import {
+  checkDraft,
+  type DraftCheck,
+} from '../../utils/ticketing/draft-checks';
 import { fetchTrip } from '../../services/trips/trips-service';
 import {
   addBarcodes,
@@ -30,6 +37,7 @@ import {
   type Slot,
   type TicketDraft,
 } from '../../utils/ticketing/ticket-drafts';
+import { useSendOnce } from '../staff/use-send-once';
 import { refreshAfterStaffWrite } from '../staff/use-staff-records';
 
 export interface TicketedTrip {
@@ -50,13 +58,8 @@ export function useTicketedTrip(
       return { trip, tickets };
     },
     gcTime: 0,
-    // A colleague's reissue must surface as a conflict, not slip in under the drafts.
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
   });
 }
-
-type FilePicker = () => Promise<PickedPhoto | null>;
 
 export interface BarcodeReader {
   readFrom: (picker: FilePicker) => void;
@@ -74,10 +77,7 @@ export function useBarcodeReader(
     onSuccess: (barcodes) => onRead(barcodes),
   });
   const pick = useMutation({
-    mutationFn: (picker: FilePicker) =>
-      picker().catch(() => {
-        throw new RequestError('file_unsupported');
-      }),
+    mutationFn: pickPassFile,
     onSuccess: (file) => void (file && read.mutate(file)),
   });
   return {
@@ -96,6 +96,7 @@ export interface TicketDesk {
   drafts: Drafts;
   /** The slots that have a draft, in the order in which they are sent. */
   drafted: Slot[];
+  check: (slot: Slot) => DraftCheck;
   add: (barcodes: ReadBarcodeDto[]) => void;
   place: (code: LooseCode, slot: Slot) => void;
   dropLoose: (code: LooseCode) => void;
@@ -107,9 +108,13 @@ export interface TicketDesk {
 
 function reloadOnConflict(error: Error): void {
   if (
-    ['edit_conflict', 'not_found', 'pass_mismatch'].some((code) =>
-      hasErrorCode(error, code),
-    )
+    [
+      'edit_conflict',
+      'not_found',
+      'pass_mismatch',
+      'ticket_clash',
+      'first_went_through',
+    ].some((code) => hasErrorCode(error, code))
   )
     refreshAfterStaffWrite();
 }
@@ -117,26 +122,35 @@ function reloadOnConflict(error: Error): void {
 /** A booking's tickets, and the drafts that an agent gathers to issue together. */
 export function useTicketDesk({ trip, tickets }: TicketedTrip): TicketDesk {
   const [drafts, setDrafts] = useState(NO_DRAFTS);
+  const issueOnce = useSendOnce();
   const slots = slotsOf(trip, tickets);
   const drafted = slots.filter(({ key }) => key in drafts.bySlot);
 
   const issue = useMutation({
     mutationFn: async () => {
-      const sent = drafts.bySlot;
-      await issueTickets({
-        bookingId: trip.id,
-        tickets: drafted.map(({ key, ticket }) => {
-          const { input, barcode } = sent[key];
-          return { ...input, barcodeId: barcode?.id, version: ticket?.version };
-        }),
-      });
+      const { sent, isEarlier } = await issueOnce(
+        drafts.bySlot,
+        (bySlot, headers) => {
+          const tickets = slots.flatMap(({ key }) =>
+            key in bySlot
+              ? { ...bySlot[key].input, barcodeId: bySlot[key].barcode?.id }
+              : [],
+          );
+          return issueTickets({ bookingId: trip.id, tickets }, headers);
+        },
+      );
       setDrafts((current) => withoutIssued(current, sent));
+      if (isEarlier) throw new RequestError('first_went_through');
     },
     onSuccess: refreshAfterStaffWrite,
     onError: reloadOnConflict,
   });
   const withdraw = useMutation({
-    mutationFn: withdrawTicket,
+    // One key for each version of a ticket, so that a repeat is answered as the first was.
+    mutationFn: (ticket: StaffTicketDto) =>
+      withdrawTicket(ticket, {
+        'Idempotency-Key': `withdraw ${ticket.id} ${ticket.version}`,
+      }),
     onSuccess: refreshAfterStaffWrite,
     onError: reloadOnConflict,
   });
@@ -153,6 +167,7 @@ export function useTicketDesk({ trip, tickets }: TicketedTrip): TicketDesk {
     drafted,
     issue,
     withdraw,
+    check: (slot) => checkDraft(slot, slots, drafts),
     add: (barcodes) =>
       change((current) => addBarcodes(current, barcodes, trip, slots)),
     place: (code, slot) => change((current) => placeCode(current, code, slot)),

@@ -21,6 +21,10 @@ export const staff = {
       title: 'Refunds',
       hint: 'Those that are stuck or to be made by hand',
     },
+    StaffTicketDesk: {
+      title: 'Ticket desk',
+      hint: 'Who needs a ticket, and the day’s passes',
+    },
     StaffDelays: {
       title: 'Airport delays',
       hint: 'Shown on flights that leave the US',

@@ -14,10 +14,10 @@ export const ticketing = {
     title: { flight: 'Add boarding passes', rail: 'Add e-tickets' },
     hint: {
       flight:
-        'Use the PDF, screenshot or photo that the airline sent. Each pass finds its traveller and flight. Up to 15 MB and 20 pages.',
+        'Use the Wallet file, PDF, screenshot or photo that the airline sent. Each pass finds its traveller and flight. Up to 15 MB and 20 pages.',
       rail: 'If the railway sent codes, use its PDF, screenshot or photo. For tickets to collect, choose Enter beside a name.',
     },
-    file: 'Choose a PDF or picture',
+    file: 'Choose a file',
     photo: 'Photos',
     paste: 'Paste text',
     read_one: 'Read 1 barcode',
@@ -27,7 +27,7 @@ export const ticketing = {
     title: 'Paste a barcode’s text',
     text: 'Barcode text',
     textHint:
-      'Exactly as the airline sent it. Spaces and line breaks are kept.',
+      'Exactly as the airline sent it. Spaces are kept. Put each boarding pass on a line of its own.',
     format: 'Barcode type',
     formatHint: 'Use the type that the airline uses.',
     submit: 'Make the barcode',
@@ -49,6 +49,7 @@ export const ticketing = {
     ready: 'Ready to issue',
     readyAgain: 'Ready to reissue',
     issued: 'Issued',
+    withheld: 'Barcode withheld',
   },
   slot: {
     enter: 'Enter',
@@ -59,13 +60,74 @@ export const ticketing = {
     withdraw: 'Withdraw',
   },
   mismatch: {
-    title: 'The pass differs from the booking',
-    name: 'Name: {{pass}} on the pass, {{booking}} in the booking',
-    flight: 'Flight: {{pass}} on the pass, {{booking}} in the booking',
-    date: 'Date: {{pass}} on the pass, {{booking}} in the booking',
+    title: 'The barcode differs from the ticket',
+    differs: '{{fact}}: {{pass}} on the pass, {{booking}} in the booking',
+    changed: '{{fact}}: changed to {{booking}} since this barcode was added',
+    clashTitle: 'Two travellers have the same details',
+    clash: '{{fact}} {{value}} is on another traveller’s ticket too',
+    withheld:
+      'The member can’t see this barcode. Add the new pass, or confirm this one.',
+    willWithhold:
+      'Add the new pass, or confirm this one. Otherwise the ticket is issued with its barcode withheld.',
     confirm: 'I have checked it. Issue it anyway',
   },
+  conflict: {
+    saved: '{{who}} saved this ticket on {{when}}, after you began',
+    withdrawn: 'This ticket was withdrawn after you began',
+    keep: 'Leave it as it is',
+    apply: 'Add my changes to it',
+  },
+  desk: {
+    title: 'Ticket desk',
+    unissued_one: '1 to issue',
+    unissued_other: '{{count}} to issue',
+    withheld_one: '1 barcode withheld',
+    withheld_other: '{{count}} barcodes withheld',
+    empty: 'Everyone has a ticket',
+    emptyHint:
+      'Travellers appear here when they need a ticket for a flight or train, soonest departure first.',
+  },
+  batch: {
+    title: 'Add the day’s boarding passes',
+    hint: 'Wallet files, PDFs and pictures, as many as you have. Each pass finds its booking.',
+    dropHint: ' You can also drop them on this page.',
+    choose: 'Choose files',
+    chooseMore: 'Add more files',
+    reading: 'Read {{done}} of {{total}} files',
+    issuing: 'Issued for {{done}} of {{total}} bookings',
+    doubtful_one: '1 pass to check',
+    doubtful_other: '{{count}} passes to check',
+    ready_one: 'Ready: 1 booking',
+    ready_other: 'Ready: {{count}} bookings',
+    leftOut_one:
+      '1 pass is left out: it was issued before, or you chose not to use it.',
+    leftOut_other:
+      '{{count}} passes are left out: they were issued before, or you chose not to use them.',
+    questions: {
+      noBooking: 'No booking has this name on this route around this date.',
+      differs: 'No booking fits it exactly.',
+      namesakes: 'Several travellers on this flight have this name.',
+      twoPasses: 'Two passes are for this traveller and flight. Leave one out.',
+      sameSeat: 'Another pass has the same seat on this flight.',
+      replaces: 'This would replace the pass that they have.',
+    },
+    differs: {
+      name: 'The name differs',
+      flight: 'The flight differs',
+      date: 'The date differs',
+    },
+    hasTicket: 'Has a ticket: {{facts}}',
+    dismiss: 'Dismiss',
+    finish: 'Back to the queue',
+  },
   fields: {
+    name: 'Name',
+    flight: 'Flight or train',
+    date: 'Date',
+    gate: 'Gate',
+    boardingTime: 'Boarding time',
+    boardingGroup: 'Group',
+    deadlineMinutes: 'Airline’s deadline, in minutes before departure',
     ticketNumber: 'Ticket no.',
     reservationNumber: 'Reservation no.',
     airlineCode: 'Airline code',
@@ -77,6 +139,8 @@ export const ticketing = {
   sheet: {
     addBarcode: 'Attach a barcode',
     replaceBarcode: 'Replace',
+    deadlineHint:
+      'For check-in or security. Everyone on this flight of the booking sees it.',
     checkInUrlHint: 'Leave it empty to use the flight’s own link.',
     done: 'Add to the tickets to issue',
   },
@@ -104,7 +168,7 @@ export const ticketing = {
     tickets_one: '1 ticket',
     tickets_other: '{{count}} tickets',
     ticketedHint:
-      'If the flight, train or date changes, reissue its tickets. To remove it, withdraw them first.',
+      'If the flight, train or date changes, its barcodes are withheld until you replace or confirm them. To remove it, withdraw them first.',
   },
   item: {
     kind: 'Kind',
@@ -116,7 +180,7 @@ export const ticketing = {
     endDate: 'End date',
     endTime: 'End time',
     endZone: 'End time zone',
-    zoneHint: 'A known airport sets this.',
+    zoneHint: 'Leave it empty to use the airport’s.',
     serviceNumber: 'Flight or train number',
     fromName: 'From',
     toName: 'To',
@@ -149,8 +213,10 @@ export const ticketing = {
       closed: 'Closed',
     },
     minutes: 'Usual delay in minutes (optional)',
-    lifetime: 'Members see it for six hours from each save.',
+    lifetime:
+      'Members who fly within a day see it, for six hours from each save.',
     updated: 'Updated {{when}}',
+    now: '{{airport}} as it now stands',
     stale: 'Out of date, hidden',
     empty: 'No airport has a status',
     emptyHint:
@@ -162,7 +228,7 @@ export const ticketing = {
     no_barcode_found:
       'No readable barcode was found. Use the airline’s own PDF, or a sharp picture that shows the whole code.',
     file_unsupported:
-      'This file is damaged or of a kind that can’t be read. Use a PDF, PNG or JPEG.',
+      'This file is damaged or of a kind that can’t be read. Use a Wallet file, PDF, PNG or JPEG.',
     pdf_locked:
       'This PDF needs a password. Open it and use a screenshot of the pass.',
     too_many_pixels:
@@ -181,9 +247,20 @@ export const ticketing = {
     item_has_tickets:
       'A flight or train with tickets can’t be removed or turned into something else. Withdraw its tickets first.',
     edit_conflict:
-      'Someone else has just changed these tickets. The list now shows their work: check it and try again.',
+      'A ticket changed after you opened it, so nothing was saved. Check the marked tickets.',
+    ticket_clash:
+      'Two travellers would have the same seat or ticket number. Check the marked tickets.',
+    wallet_without_barcode:
+      'This Wallet pass has no barcode. Check-in may not be complete: ask the airline for the final pass.',
+    wallet_voided:
+      'The airline has marked this Wallet pass as void. Use the newer one.',
+    wallet_too_large:
+      'This Wallet file holds far more than a pass. Use a screenshot of the pass.',
+    payload_too_long: 'The pass holds more than its type of barcode can.',
+    not_a_pass:
+      'It holds a code that names no traveller. Add that on the booking’s Tickets screen.',
     delay_changed:
-      'This airport already has a newer status. Close this and open it from the list.',
+      'This airport’s status changed after you opened it. Save again to replace it.',
   },
   problems: {
     airport_code: 'Enter three letters, such as HND.',
@@ -197,6 +274,7 @@ export const ticketing = {
     ticket_reference: 'Use up to 30 letters, digits and hyphens.',
     ticket_or_reservation: 'Enter a ticket number or a reservation number.',
     ticket_repeated: 'This traveller is listed twice for this leg.',
+    ticket_clash: 'Another traveller has this too.',
     barcode_gone: 'This barcode was read more than a day ago. Add it again.',
     pass_mismatch: 'The pass differs from the booking.',
     payload_too_long: 'This is too long for a barcode of this type.',

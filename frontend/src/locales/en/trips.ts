@@ -67,16 +67,37 @@ export const trips = {
   sync: {
     last: 'Updated {{time}}',
     failed: 'We can’t reach the server. This is your saved copy.',
-    expired: 'Sign in again to get changes to your trips.',
+    inBackground:
+      'While the app is closed, your phone fetches new tickets at times of its own choosing. To be sure, open the app before you set off.',
+    whileOpen:
+      'A browser fetches new tickets only while this page is open. Open it before you set off.',
   },
   checkIn: {
     online: 'Check in online',
+    onlineFor: 'Check in online: {{names}}',
     barcode: 'Show barcode',
     counter: 'Check in at counter',
     showTicket: 'Show ticket',
   },
   ticket: {
     title: 'Ticket',
+    kinds: {
+      boardingPass: '搭乗券 / Boarding pass',
+      airTicket: '航空券 / Air ticket',
+      railTicket: '乗車票 / Train ticket',
+    },
+    gate: 'Gate',
+    boardingTime: 'Boarding',
+    boardingGroup: 'Group',
+    cabin: 'Class',
+    sequenceNumber: 'Sequence',
+    deadline: {
+      flight: 'Airline’s deadline: {{time}}, {{duration}} before departure',
+      rail: 'Railway’s deadline: {{time}}, {{duration}} before departure',
+    },
+    noneYet: 'No ticket yet',
+    noneWithdrawn: 'No ticket: it was withdrawn',
+    sendPicture: 'Send as a picture',
     passenger: 'Passenger',
     flight: 'Flight',
     train: 'Train',
@@ -110,6 +131,46 @@ export const trips = {
     tripCancelled: 'This trip is cancelled',
     withdrawnHint: 'Open the trip for its current details, or to message us.',
     openTrip: 'Open trip',
+  },
+  withheld: {
+    title: 'Barcode withheld',
+    why: 'It no longer matches this ticket’s {{facts}}.',
+    between: ', ',
+    facts: {
+      name: 'name',
+      flight: 'flight or train',
+      date: 'date',
+      car: 'car',
+      seat: 'seat',
+      ticketNumber: 'ticket number',
+      reservationNumber: 'reservation number',
+    },
+    next: 'We’ll tell you once we have checked it. If you travel before then, show the numbers below at the counter.',
+    nextOwn: 'Check in again and add the new pass, or go to the counter.',
+  },
+  ownPass: {
+    add: 'Add your boarding pass',
+    hint: 'Checked in with the airline? Add the pass that it gave you, and it is saved here with your other tickets. It finds its traveller and flight by itself.',
+    file: 'Choose a Wallet file or PDF',
+    photo: 'Choose a screenshot',
+    added: 'Added the pass for {{names}}',
+    mark: 'Added by you',
+    mismatch: 'This pass doesn’t fit your trip',
+    unused: 'The pass for {{name}} wasn’t added',
+    differs: {
+      name: 'Its name, {{said}}, doesn’t match one of your travellers.',
+      flight: 'Its flight, {{said}}, isn’t on this trip.',
+      date: 'Its date, {{said}}, isn’t the day of your flight.',
+    },
+    differsHint: 'If the pass is right, message us and we’ll correct the trip.',
+    whose: 'Whose pass is this?',
+    whoseHint:
+      'This code carries no name or flight that we can check. Make sure that it is the pass for this flight.',
+    remove: 'Remove this pass',
+    removeTitle: 'Remove this pass?',
+    removeHint:
+      'Your check-in with the airline and any ticket from us stay as they are.',
+    removed: 'Pass removed',
   },
   delay: {
     on_time: '{{airport}}: departures on time',
@@ -151,6 +212,14 @@ export const trips = {
   },
   cannotOpen: 'This device can’t open that.',
   cannotCopy: 'That couldn’t be copied.',
-  errors: {},
+  errors: {
+    no_flight: 'This trip has no flight to add a pass to.',
+    trip_not_confirmed:
+      'This trip is cancelled, so its passes can’t be changed.',
+    passes_unnamed:
+      'This file holds several codes with no names. Add a screenshot of one pass at a time.',
+    too_many_requests:
+      'You have added many files in the last hour. Try again later.',
+  },
   problems: {},
 };

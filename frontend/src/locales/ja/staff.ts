@@ -17,6 +17,10 @@ export const staff: typeof english = {
       hint: '予約・会員・出発日ごとに送信',
     },
     StaffRefunds: { title: '返金', hint: '未完了の返金と手動での返金' },
+    StaffTicketDesk: {
+      title: '発券デスク',
+      hint: '未発券の一覧と搭乗券の一括取り込み',
+    },
     StaffDelays: { title: '空港の遅延情報', hint: '米国発のフライトに表示' },
     StaffDeletions: {
       title: 'データ削除の申請',

@@ -16,10 +16,10 @@ export const ticketing: typeof english = {
     title: { flight: '搭乗券を取り込む', rail: '電子チケットを取り込む' },
     hint: {
       flight:
-        '航空会社から届いたPDF・スクリーンショット・写真を選ぶと、旅行者と便に自動で割り当てます。15MB・20ページまで。',
+        '航空会社から届いたWalletファイル・PDF・スクリーンショット・写真を選ぶと、旅行者と便に自動で割り当てます。15MB・20ページまで。',
       rail: '鉄道会社からコードが届いている場合は、PDFや画像を選びます。駅で受け取るきっぷは、氏名の横の「入力」から登録します。',
     },
-    file: 'PDF・画像を選ぶ',
+    file: 'ファイルを選ぶ',
     photo: '写真',
     paste: '貼り付け',
     read_one: 'バーコードを1件読み取りました',
@@ -29,7 +29,7 @@ export const ticketing: typeof english = {
     title: '文字列を貼り付け',
     text: 'バーコードの文字列',
     textHint:
-      '届いたとおりに貼り付けてください。空白や改行もそのまま使います。',
+      '届いたとおりに貼り付けてください。空白もそのまま使います。搭乗券は1行に1枚ずつ入力します。',
     format: 'バーコードの種類',
     formatHint: '航空会社と同じ種類を選んでください。',
     submit: 'バーコードを作成',
@@ -54,6 +54,7 @@ export const ticketing: typeof english = {
     ready: '発券待ち',
     readyAgain: '再発券待ち',
     issued: '発券済み',
+    withheld: 'バーコード表示停止中',
   },
   slot: {
     enter: '入力',
@@ -64,13 +65,73 @@ export const ticketing: typeof english = {
     withdraw: '取り消す',
   },
   mismatch: {
-    title: '予約と内容が異なります',
-    name: '氏名：搭乗券は {{pass}}、予約は {{booking}}',
-    flight: '便：搭乗券は {{pass}}、予約は {{booking}}',
-    date: '日付：搭乗券は {{pass}}、予約は {{booking}}',
+    title: 'バーコードとチケットの内容が異なります',
+    differs: '{{fact}}：搭乗券は {{pass}}、予約は {{booking}}',
+    changed: '{{fact}}：バーコードの登録後に {{booking}} へ変更されています',
+    clashTitle: 'ほかの旅行者と重複しています',
+    clash: '{{fact}} {{value}} は、ほかの旅行者のチケットにもあります',
+    withheld:
+      'このバーコードはお客様に表示されていません。新しい搭乗券に差し替えるか、内容を確認してください。',
+    willWithhold:
+      '差し替えも確認もせずに発券すると、バーコードはお客様に表示されません。',
     confirm: '確認のうえ発券する',
   },
+  conflict: {
+    saved: '編集中に {{who}} が保存しました（{{when}}）',
+    withdrawn: '編集中にこのチケットは取り消されました',
+    keep: 'このままにする',
+    apply: '自分の変更を加える',
+  },
+  desk: {
+    title: '発券デスク',
+    unissued_one: '未発券 1名',
+    unissued_other: '未発券 {{count}}名',
+    withheld_one: '表示停止 1名',
+    withheld_other: '表示停止 {{count}}名',
+    empty: '未発券のお客様はいません',
+    emptyHint:
+      '航空便・列車のチケットが必要なお客様を、出発の早い順に表示します。',
+  },
+  batch: {
+    title: '搭乗券をまとめて取り込む',
+    hint: 'Walletファイル・PDF・画像をいくつでも選べます。予約は自動で照合します。',
+    dropHint: 'このページにドロップすることもできます。',
+    choose: 'ファイルを選ぶ',
+    chooseMore: 'ファイルを追加',
+    reading: '読み取り中 {{done}}/{{total}} ファイル',
+    issuing: '発券中 {{done}}/{{total}} 件',
+    doubtful_one: '要確認 1枚',
+    doubtful_other: '要確認 {{count}}枚',
+    ready_one: '発券できる予約 1件',
+    ready_other: '発券できる予約 {{count}}件',
+    leftOut_one: '発券済み、または使わない搭乗券が1枚あります。',
+    leftOut_other: '発券済み、または使わない搭乗券が{{count}}枚あります。',
+    questions: {
+      noBooking: 'この区間・日付の前後に、この氏名の予約はありません。',
+      differs: '完全に一致する予約がありません。',
+      namesakes: 'この便に同じ氏名の旅行者が複数います。',
+      twoPasses:
+        '同じ旅行者・便の搭乗券が2枚あります。使わない方を外してください。',
+      sameSeat: 'この便の同じ座席の搭乗券がほかにもあります。',
+      replaces: '発券済みの搭乗券を差し替えます。',
+    },
+    differs: {
+      name: '氏名が異なります',
+      flight: '便が異なります',
+      date: '日付が異なります',
+    },
+    hasTicket: '発券済み：{{facts}}',
+    dismiss: '閉じる',
+    finish: '一覧に戻る',
+  },
   fields: {
+    name: '氏名',
+    flight: '便・列車',
+    date: '日付',
+    gate: '搭乗口',
+    boardingTime: '搭乗開始',
+    boardingGroup: 'グループ',
+    deadlineMinutes: '手続きの締切（出発の何分前）',
     ticketNumber: 'チケット番号',
     reservationNumber: '予約番号（PNR等）',
     airlineCode: '航空会社コード',
@@ -82,6 +143,8 @@ export const ticketing: typeof english = {
   sheet: {
     addBarcode: 'バーコードを添付',
     replaceBarcode: '差し替え',
+    deadlineHint:
+      'チェックインや保安検査の締切です。この予約で同じ便に乗る全員に表示されます。',
     checkInUrlHint: '空欄の場合は、便に登録されたURLを使います。',
     done: '発券リストに追加',
   },
@@ -108,7 +171,7 @@ export const ticketing: typeof english = {
     tickets_one: '発券1枚',
     tickets_other: '発券{{count}}枚',
     ticketedHint:
-      '便・列車・日付を変更した場合は再発券してください。削除するには、先にチケットを取り消します。',
+      '便・列車・日付を変更すると、差し替えか確認をするまでバーコードは表示されません。削除するには、先にチケットを取り消します。',
   },
   item: {
     kind: '種類',
@@ -120,7 +183,7 @@ export const ticketing: typeof english = {
     endDate: '終了日',
     endTime: '終了時刻',
     endZone: '終了のタイムゾーン',
-    zoneHint: '空港コードから自動で決まります。',
+    zoneHint: '空欄の場合は空港コードから決まります。',
     serviceNumber: '便名・列車名',
     fromName: '出発地',
     toName: '到着地',
@@ -153,8 +216,9 @@ export const ticketing: typeof english = {
       closed: '閉鎖',
     },
     minutes: '遅れの目安（分・任意）',
-    lifetime: '保存してから6時間、お客様に表示されます。',
+    lifetime: '保存してから6時間、24時間以内に出発するお客様に表示されます。',
     updated: '{{when}} 更新',
+    now: '{{airport}} の現在の状況',
     stale: '期限切れ・非表示',
     empty: '登録された空港はありません',
     emptyHint:
@@ -166,7 +230,7 @@ export const ticketing: typeof english = {
     no_barcode_found:
       'バーコードを読み取れませんでした。航空会社のPDFか、コード全体が鮮明に写った画像を選んでください。',
     file_unsupported:
-      'ファイルが壊れているか、対応していない形式です。PDF・PNG・JPEGを選んでください。',
+      'ファイルが壊れているか、対応していない形式です。Walletファイル・PDF・PNG・JPEGを選んでください。',
     pdf_locked:
       'このPDFにはパスワードが設定されています。開いてからスクリーンショットを撮ってください。',
     too_many_pixels:
@@ -185,9 +249,20 @@ export const ticketing: typeof english = {
     item_has_tickets:
       '発券済みの便・列車は、削除や種類の変更ができません。先にチケットを取り消してください。',
     edit_conflict:
-      'ほかの担当者がチケットを変更しました。最新の内容を確認して、もう一度お試しください。',
+      '画面を開いた後にチケットが変更されたため、保存していません。該当のチケットを確認してください。',
+    ticket_clash:
+      '座席またはチケット番号がほかの旅行者と重複しています。該当のチケットを確認してください。',
+    wallet_without_barcode:
+      'このWalletパスにはバーコードがありません。チェックインが完了しているか、航空会社にご確認ください。',
+    wallet_voided:
+      'このWalletパスは航空会社が無効にしています。新しいパスを選んでください。',
+    wallet_too_large:
+      'このWalletファイルは大きすぎます。搭乗券のスクリーンショットを選んでください。',
+    payload_too_long: 'パスの内容がバーコードに収まりません。',
+    not_a_pass:
+      '氏名のないコードが含まれています。予約ごとのチケット画面から取り込んでください。',
     delay_changed:
-      'この空港には新しい情報が登録されています。閉じて、一覧から開き直してください。',
+      '画面を開いた後に状況が更新されました。もう一度保存すると上書きします。',
   },
   problems: {
     airport_code: 'HNDのように英字3文字で入力してください。',
@@ -202,6 +277,7 @@ export const ticketing: typeof english = {
     ticket_reference: '英数字とハイフン30文字以内で入力してください。',
     ticket_or_reservation: 'チケット番号か予約番号を入力してください。',
     ticket_repeated: '同じ区間に同じ旅行者が重複しています。',
+    ticket_clash: 'ほかの旅行者と重複しています。',
     barcode_gone:
       '読み取りから1日以上経過しました。もう一度取り込んでください。',
     pass_mismatch: '搭乗券と予約の内容が異なります。',

@@ -66,16 +66,37 @@ export const trips: typeof english = {
   sync: {
     last: '{{time}} 更新',
     failed: '通信できないため、保存済みの内容を表示しています。',
-    expired: '最新の情報を受け取るには、もう一度ログインしてください。',
+    inBackground:
+      'アプリを閉じている間も新しいチケットを取得しますが、そのタイミングは端末が決めます。お出かけ前に一度アプリを開いてください。',
+    whileOpen:
+      'ブラウザでは、このページを開いている間だけ新しいチケットを取得します。お出かけ前に一度開いてください。',
   },
   checkIn: {
     online: 'オンラインチェックイン',
+    onlineFor: 'オンラインチェックイン（{{names}} 様）',
     barcode: 'バーコードを表示',
     counter: 'カウンターでチェックイン',
     showTicket: 'チケットを表示',
   },
   ticket: {
     title: 'チケット',
+    kinds: {
+      boardingPass: '搭乗券 / Boarding pass',
+      airTicket: '航空券 / Air ticket',
+      railTicket: '乗車票 / Train ticket',
+    },
+    gate: '搭乗口',
+    boardingTime: '搭乗開始',
+    boardingGroup: 'グループ',
+    cabin: 'クラス',
+    sequenceNumber: '照会番号',
+    deadline: {
+      flight: '手続きの締切 {{time}}（出発の{{duration}}前）',
+      rail: '手続きの締切 {{time}}（発車の{{duration}}前）',
+    },
+    noneYet: '未発券',
+    noneWithdrawn: 'チケットなし（取り消されました）',
+    sendPicture: '画像で送る',
     passenger: 'お名前',
     flight: '便名',
     train: '列車',
@@ -112,6 +133,48 @@ export const trips: typeof english = {
     withdrawnHint:
       '最新の内容は旅行の詳細でご確認ください。お問い合わせもそちらから承ります。',
     openTrip: '旅行の詳細を開く',
+  },
+  withheld: {
+    title: 'バーコードの表示を停止中',
+    why: 'チケットの{{facts}}と一致しなくなったためです。',
+    between: '・',
+    facts: {
+      name: 'お名前',
+      flight: '便・列車',
+      date: '日付',
+      car: '号車',
+      seat: '座席',
+      ticketNumber: 'チケット番号',
+      reservationNumber: '予約番号',
+    },
+    next: '確認でき次第お知らせします。それまでにご出発の場合は、下の番号を窓口の係員にお伝えください。',
+    nextOwn:
+      'もう一度チェックインして新しい搭乗券を追加するか、カウンターへお越しください。',
+  },
+  ownPass: {
+    add: '搭乗券を追加',
+    hint: '航空会社のチェックインで受け取った搭乗券を追加すると、ほかのチケットと一緒に端末へ保存されます。ご旅行者と便は自動で判別します。',
+    file: 'Walletファイル・PDFを選ぶ',
+    photo: 'スクリーンショットを選ぶ',
+    added: '{{names}} 様の搭乗券を追加しました',
+    mark: 'ご自身で追加',
+    mismatch: 'このご旅行の搭乗券ではないようです',
+    unused: '{{name}} 様の搭乗券は追加していません',
+    differs: {
+      name: 'お名前（{{said}}）からご旅行者を特定できません。',
+      flight: '便（{{said}}）が旅程にありません。',
+      date: '日付（{{said}}）がご搭乗日と異なります。',
+    },
+    differsHint:
+      '搭乗券が正しい場合は、メッセージでお知らせください。旅程を修正します。',
+    whose: 'どなたの搭乗券ですか？',
+    whoseHint:
+      'このコードからはお名前や便を確認できません。この便の搭乗券であることをお確かめください。',
+    remove: 'この搭乗券を削除',
+    removeTitle: 'この搭乗券を削除しますか？',
+    removeHint:
+      '航空会社でのチェックインと、当社発行のチケットはそのまま残ります。',
+    removed: '搭乗券を削除しました',
   },
   delay: {
     on_time: '{{airport}}：出発便は平常どおりです',
@@ -152,6 +215,13 @@ export const trips: typeof english = {
   },
   cannotOpen: 'この端末では開けません。',
   cannotCopy: 'コピーできませんでした。',
-  errors: {},
+  errors: {
+    no_flight: 'このご旅行には航空便がありません。',
+    trip_not_confirmed: '取り消されたご旅行の搭乗券は変更できません。',
+    passes_unnamed:
+      'お名前のないコードが複数含まれています。1枚ずつスクリーンショットを追加してください。',
+    too_many_requests:
+      '1時間に追加できる回数を超えました。時間をおいてお試しください。',
+  },
   problems: {},
 };

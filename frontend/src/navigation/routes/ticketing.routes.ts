@@ -4,6 +4,7 @@ import { staffScreen } from '../staff-screen';
 export type TicketingParams = {
   StaffItinerary: { bookingId: string };
   StaffTickets: { bookingId: string };
+  StaffTicketDesk: undefined;
   StaffDelays: undefined;
 };
 
@@ -18,6 +19,11 @@ export const ticketingArea: Area<TicketingParams> = {
       path: 'staff/bookings/:bookingId/tickets',
       access: 'agent',
       screen: staffScreen('StaffTicketsScreen'),
+    },
+    StaffTicketDesk: {
+      path: 'staff/tickets',
+      access: 'agent',
+      screen: staffScreen('StaffTicketDeskScreen'),
     },
     StaffDelays: {
       path: 'staff/delays',

@@ -10,6 +10,7 @@ import {
   Section,
   Text,
 } from '../../components/ui';
+import { useTicketQueueCount } from '../../hooks/ticketing/use-ticket-queue';
 import { useSession } from '../../stores/session.store';
 
 const MENU = [
@@ -18,6 +19,7 @@ const MENU = [
     role: 'agent',
     entries: {
       StaffBookings: 'book-search-outline',
+      StaffTicketDesk: 'ticket-confirmation-outline',
       StaffInbox: 'inbox-outline',
       StaffNotice: 'bullhorn-outline',
       StaffRefunds: 'cash-refund',
@@ -57,6 +59,9 @@ export function StaffMenuScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useSession((session) => session.user);
+  const counts: Partial<Record<MenuRoute, string>> = {
+    StaffTicketDesk: useTicketQueueCount(),
+  };
   return (
     <Screen title={t('staff.title')}>
       {MENU.filter(({ role }) => role === user?.role).map(
@@ -70,6 +75,7 @@ export function StaffMenuScreen(): ReactElement {
                     icon={icon}
                     title={t(`staff.menu.${route}.title`)}
                     subtitle={t(`staff.menu.${route}.hint`)}
+                    value={counts[route]}
                     onPress={() => navigation.navigate(route)}
                   />
                 ),

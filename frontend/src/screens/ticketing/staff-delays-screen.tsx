@@ -1,38 +1,11 @@
-import {
-  isDelayStatusFresh,
-  type AirportDelayDto,
-} from '@travel-booking/contract';
+import type { AirportDelayDto } from '@travel-booking/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordList, RecordRow } from '../../components/staff';
+import { DelayBadge } from '../../components/ticketing/delay-badge';
 import { DelaySheet } from '../../components/ticketing/delay-sheet';
-import { Badge } from '../../components/ui';
 import { useFormat } from '../../hooks/use-format';
-import { serverNow } from '../../services/server-clock';
 import { airportDelays } from '../../services/ticketing/ticketing-service';
-
-function StatusBadge({ delay }: { delay: AirportDelayDto }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { status, delayMinutes } = delay;
-  if (!isDelayStatusFresh(delay, new Date(serverNow())))
-    return <Badge label={t('ticketing.delays.stale')} />;
-  const label = t(`ticketing.delays.statuses.${status}`);
-  return (
-    <Badge
-      tone={
-        status === 'on_time'
-          ? 'success'
-          : status === 'delayed'
-            ? 'warning'
-            : 'danger'
-      }
-      label={
-        delayMinutes ? `${label} · ${format.duration(delayMinutes)}` : label
-      }
-    />
-  );
-}
 
 export function StaffDelaysScreen(): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +34,7 @@ export function StaffDelaysScreen(): ReactElement {
             subtitle={t('ticketing.delays.updated', {
               when: format.dateTime(delay.updatedAt),
             })}
-            trailing={<StatusBadge delay={delay} />}
+            trailing={<DelayBadge delay={delay} />}
             onPress={() => setEditing({ delay })}
           />
         )}

@@ -66,6 +66,7 @@ function TicketDeskScreen(ticketed: TicketedTrip): ReactElement {
     <SlotRow
       slot={slot}
       draft={drafts.bySlot[slot.key]}
+      check={desk.check(slot)}
       problem={problemOfDraft(desk.issue.error, drafted.indexOf(slot))}
       onEdit={() => setEditing(slot)}
       onChangeDraft={(draft) => desk.setDraft(slot, draft)}

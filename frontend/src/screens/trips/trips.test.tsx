@@ -12,7 +12,6 @@ import {
   flight,
   flightHome,
   HANA,
-  imageOf,
   KEN,
   ticket,
   trip,
@@ -47,6 +46,7 @@ jest.mock('expo-clipboard');
 jest.mock('expo-haptics');
 jest.mock('expo-linking');
 jest.mock('expo-sharing');
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVA=' }));
 
 const NAMES = ['hana', 'taro', 'yui', 'ren'];
 const family = trip('hawaii', {
@@ -153,15 +153,45 @@ describe('scan mode', () => {
 });
 
 describe('Ticket view', () => {
-  it('shares the saved image under the traveller’s name', async () => {
-    await saveThenGoOffline(family);
+  it('shares a ticket with no barcode as a picture, under the traveller’s name', async () => {
+    await saveThenGoOffline(
+      trip('hawaii', { tickets: [ticket('hana', null)] }),
+    );
     await showTicket();
     fireEvent.press(screen.getByLabelText('Send this pass'));
+    fireEvent.press(screen.getByText('Send as a picture'));
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
     const [uri] = jest.mocked(shareAsync).mock.calls[0];
     expect(uri).toMatch(/\/SATO-HANA_NH-186_2027-03-10_23A\.png$/);
-    expect(new File(uri).bytesSync()).toEqual(imageOf('hana'));
+    expect([...new File(uri).bytesSync()]).toEqual([0x89, 0x50]);
     await act(wipeSavedTrips);
     expect(new File(uri).exists).toBe(false);
+  });
+
+  it('names who has no ticket, and gives each traveller their own check-in link', async () => {
+    const travellers = ['hana', 'ken', 'yui'].map((id) => ({
+      id,
+      nameLatin: `SATO ${id.toUpperCase()}`,
+    }));
+    const tickets = ['hana', 'ken'].map((id) =>
+      ticket(id, null, { checkInUrl: `https://air.example/${id}` }),
+    );
+    const withdrawnTickets = [
+      { itineraryItemId: 'outbound', travellerId: 'yui' },
+    ];
+    await saveThenGoOffline(
+      trip('hawaii', { travellers, tickets, withdrawnTickets }),
+    );
+    await renderScreen(<TripScreen />, {
+      params: { bookingId: 'hawaii', tab: 'tickets' },
+      user: HANA,
+    });
+    fireEvent.press(await screen.findByText('Check in online: SATO KEN'));
+    await waitFor(() =>
+      expect(openURL).toHaveBeenCalledWith('https://air.example/ken'),
+    );
+    expect(screen.getByText('SATO YUI')).toBeTruthy();
+    expect(screen.getByText('No ticket: it was withdrawn')).toBeTruthy();
   });
 
   it('sends nobody to the counter while a first download is only slow', async () => {

@@ -101,6 +101,18 @@ export class LocalPushGateway implements PushGateway {
     }).catch(() => {});
   }
 
+  /** For a background task, which may have no screen to listen, and must not end before `raise` has. */
+  async checkUnattended(
+    raise: (notice: NoticeDto) => Promise<unknown>,
+  ): Promise<void> {
+    if (this.listeners.size > 0) return this.check();
+    const raising: Promise<unknown>[] = [];
+    const stop = this.onNotice((notice) => raising.push(raise(notice)));
+    await this.check();
+    stop();
+    await Promise.all(raising);
+  }
+
   /** Makes the device's scheduled reminders exactly these. */
   scheduleReminders(plan: PlannedReminder[]): Promise<void> {
     return this.withLedger(async ({ raised, scheduled }) => {

@@ -1,9 +1,9 @@
 import {
-  BARCODE_LIMITS,
-  MINUTE_MS,
   type AirportDelayDto,
   type IssueTicketsDto,
   type ItineraryInputDto,
+  type PassMatchDto,
+  type PassMatchListDto,
   type PastedBarcodeDto,
   type ReadBarcodeDto,
   type ReadBarcodeListDto,
@@ -11,14 +11,18 @@ import {
   type StaffItineraryDto,
   type StaffTicketDto,
   type StaffTicketListDto,
+  type TicketQueueCountDto,
+  type TicketQueueEntryDto,
 } from '@travel-booking/contract';
 import { apiClient } from '../api-client';
 import type { PickedPhoto } from '../device/photo-library';
-import { RequestError } from '../request-error';
-import { staffResource, type StaffResource } from '../staff/staff-service';
-
-/** Sending 15 MB and reading 20 pages take far longer than an ordinary request, and a pasted code may wait behind them. */
-const READING_TIMEOUT_MS = 3 * MINUTE_MS;
+import type { OnceHeaders } from '../staff/send-once';
+import {
+  staffResource,
+  staffSource,
+  type StaffResource,
+} from '../staff/staff-service';
+import { postPassFile, READING_TIMEOUT_MS } from '../trips/pass-upload';
 
 const itineraryRoutes = staffResource<StaffItineraryDto, ItineraryInputDto>(
   'itineraries',
@@ -42,8 +46,13 @@ export const airportDelays = staffResource<
 
 export async function saveAirportDelay(
   delay: SaveAirportDelayDto,
-): Promise<void> {
-  await apiClient.put('/staff/airport-delays', delay);
+  headers: OnceHeaders,
+): Promise<AirportDelayDto> {
+  return (
+    await apiClient.put<AirportDelayDto>('/staff/airport-delays', delay, {
+      headers,
+    })
+  ).data;
 }
 
 export async function fetchStaffTickets(
@@ -56,30 +65,48 @@ export async function fetchStaffTickets(
   ).data.items;
 }
 
-export async function issueTickets(request: IssueTicketsDto): Promise<void> {
-  await apiClient.post('/staff/tickets', request);
+export async function issueTickets(
+  request: IssueTicketsDto,
+  headers: OnceHeaders,
+): Promise<void> {
+  await apiClient.post('/staff/tickets', request, { headers });
 }
 
-export async function withdrawTicket({
-  id,
-  version,
-}: StaffTicketDto): Promise<void> {
-  await apiClient.post(`/staff/tickets/${id}/withdraw`, { version });
-}
-
-export async function readBarcodeFile({
-  file,
-  bytes,
-}: PickedPhoto): Promise<ReadBarcodeDto[]> {
-  if (bytes > BARCODE_LIMITS.bytes) throw new RequestError('too_large');
-  const form = new FormData();
-  form.append('file', file);
-  const reply = await apiClient.postForm<ReadBarcodeListDto>(
-    '/staff/barcodes',
-    form,
-    { timeout: READING_TIMEOUT_MS },
+export async function withdrawTicket(
+  { id, version }: StaffTicketDto,
+  headers: OnceHeaders,
+): Promise<void> {
+  await apiClient.post(
+    `/staff/tickets/${id}/withdraw`,
+    { version },
+    { headers },
   );
-  return reply.data.items;
+}
+
+export const ticketQueue =
+  staffSource<TicketQueueEntryDto>('ticket-desk/queue');
+
+export async function countTicketQueue(): Promise<number> {
+  return (await apiClient.get<TicketQueueCountDto>('/staff/ticket-desk/count'))
+    .data.count;
+}
+
+export async function matchPasses(
+  barcodeIds: string[],
+): Promise<PassMatchDto[]> {
+  const barcodes = barcodeIds.map((id) => ({ id }));
+  return (
+    await apiClient.post<PassMatchListDto>('/staff/ticket-desk/matches', {
+      barcodes,
+    })
+  ).data.items;
+}
+
+export async function readBarcodeFile(
+  file: PickedPhoto,
+): Promise<ReadBarcodeDto[]> {
+  return (await postPassFile<ReadBarcodeListDto>('/staff/barcodes', file))
+    .items;
 }
 
 export async function drawPastedBarcode(

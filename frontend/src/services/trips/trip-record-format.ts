@@ -1,4 +1,5 @@
 import { sha256Of } from './checksum';
+import { fromVersion1 } from './version-1-trips';
 
 const CHECKSUM_LENGTH = 64;
 
@@ -11,7 +12,9 @@ export interface TripRecord {
 export type Migration = (record: TripRecord) => TripRecord;
 
 /** Entry n turns version n + 1 into the next. Add one when a saved DTO changes shape. */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [
+  (record) => ({ ...record, data: fromVersion1(record.key, record.data) }),
+];
 
 /** The SHA-256 of the JSON in hex, then the JSON. */
 export async function encodeRecord(

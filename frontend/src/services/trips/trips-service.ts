@@ -17,6 +17,8 @@ function requireOurs(isOurs: boolean): void {
 export interface LiveTrips {
   trips: TripDto[];
   etag: string | null;
+  /** Left out when nothing has changed. */
+  cancelledIds?: string[];
 }
 
 /** Every upcoming and in-travel trip; `known` itself when nothing has changed. */
@@ -34,7 +36,7 @@ export async function fetchLiveTrips(
   );
   if (status === 304) return known;
   requireOurs(data?.userId === userId);
-  return { trips: data!.trips, etag: headers.etag ?? null };
+  return { ...data!, etag: headers.etag ?? null };
 }
 
 export async function fetchTrip(bookingId: string): Promise<TripDto> {

@@ -136,6 +136,17 @@ describe('a sync', () => {
     ]);
   });
 
+  it('files a trip as cancelled when it first hears of that after its dates', async () => {
+    network.trips = [hawaii];
+    await syncTrips();
+    setTime('2027-04-01T00:00:00Z');
+    Object.assign(network, { trips: [], ended: { cancelled: [hawaii] } });
+    await syncTrips();
+    expect(await (await openSavedTrips()).read('ended_hawaii')).toMatchObject({
+      status: 'cancelled',
+    });
+  });
+
   it('drops the barcodes of a trip that was cancelled, and files it as such though the lists fail', async () => {
     network.trips = [okinawa];
     network.intercept = (config) =>

@@ -10,6 +10,7 @@ import {
   fetchBarcode,
   fetchLiveTrips,
   fetchTripList,
+  type LiveTrips,
 } from '../../services/trips/trips-service';
 import { ticketsByBarcode } from '../../utils/trips/trip-tickets';
 import {
@@ -31,9 +32,11 @@ export const endedListKey = (group: EndedGroup): string[] => [
   group,
 ];
 
-/** The sync doesn't say why a trip left it, so its dates do, until the trip is fetched again. */
-function asEnded(trip: TripDto): TripDto {
-  const isOver = tripStatusAt(trip, new Date(serverNow())) === 'completed';
+/** A trip that has left the sync, as it shows until it is fetched again. */
+function asEnded(trip: TripDto, cancelledIds: string[]): TripDto {
+  const isOver =
+    !cancelledIds.includes(trip.id) &&
+    tripStatusAt(trip, new Date(serverNow())) === 'completed';
   return {
     ...trip,
     status: isOver ? 'completed' : 'cancelled',
@@ -61,7 +64,7 @@ async function fileEndedTrip(
 
 async function saveTrips(
   archive: TripArchive,
-  fetched: TripDto[],
+  { trips: fetched, cancelledIds = [] }: LiveTrips,
 ): Promise<void> {
   const before = useSavedTrips.getState();
   // An unchanged trip keeps its identity, which spares a write and a render.
@@ -72,7 +75,9 @@ async function saveTrips(
       : trip;
   });
   const ids = trips.map(({ id }) => id);
-  const ended = before.trips.filter(({ id }) => !ids.includes(id)).map(asEnded);
+  const ended = before.trips
+    .filter(({ id }) => !ids.includes(id))
+    .map((trip) => asEnded(trip, cancelledIds));
   const toWrite = trips.filter(
     (trip) =>
       !before.trips.includes(trip) || before.unsavedIds.includes(trip.id),
@@ -151,8 +156,9 @@ async function syncOnce(): Promise<void> {
   let syncError: unknown = null;
   try {
     const known = useSavedTrips.getState();
-    const { trips, etag } = await fetchLiveTrips(archive.userId, known);
-    await saveTrips(archive, trips);
+    const live = await fetchLiveTrips(archive.userId, known);
+    const { trips, etag } = live;
+    await saveTrips(archive, live);
     updateSavedTrips(archive, () => ({ etag }));
     await saveBarcodes(archive, trips);
     if (etag !== known.etag || known.syncError)

@@ -4,11 +4,13 @@ import type {
   StaffTicketDto,
   TravellerDto,
 } from '@travel-booking/contract';
+import { checkDraft } from './draft-checks';
 import {
   addBarcodes,
-  needsConfirming,
+  draftOf,
   NO_DRAFTS,
   placeCode,
+  rebased,
   slotsOf,
   withoutIssued,
 } from './ticket-drafts';
@@ -112,7 +114,32 @@ describe('ticket drafts', () => {
 
     const placed = placeCode(drafts, drafts.loose[1], slots[1]);
     expect(placed.loose).toHaveLength(2);
-    expect(needsConfirming(placed.bySlot['out/ken'], slots[1])).toBe(true);
+    expect(checkDraft(slots[1], slots, placed)).toMatchObject({
+      doubts: ['name'],
+      clashes: ['seat'],
+      isBlocked: true,
+    });
+  });
+
+  it("holds a draft back once a colleague has saved, and then keeps the colleague's seat", () => {
+    const issued = {
+      itineraryItemId: 'out',
+      travellerId: 'hana',
+      version: 1,
+      seat: '23A',
+      ticketNumber: '1',
+    } as StaffTicketDto;
+    const opened = draftOf(slotsOf(trip, [issued])[0]);
+    const mine = { ...opened, input: { ...opened.input, ticketNumber: '2' } };
+    const now = slotsOf(trip, [{ ...issued, version: 2, seat: '30C' }]);
+    expect(
+      checkDraft(now[0], now, { bySlot: { 'out/hana': mine }, loose: [] }),
+    ).toMatchObject({ isStale: true, isBlocked: true });
+    expect(rebased(mine, now[0]).input).toMatchObject({
+      version: 2,
+      seat: '30C',
+      ticketNumber: '2',
+    });
   });
 
   it.each([

@@ -1,13 +1,10 @@
 import {
   passLegFor,
-  passMismatches,
   passSeat,
   placePass,
   takesTickets,
-  type BoardingPassDto,
   type BoardingPassLegDto,
   type ItineraryItemDto,
-  type PassMismatch,
   type ReadBarcodeDto,
   type StaffTicketDto,
   type TicketInputDto,
@@ -26,13 +23,15 @@ export interface Slot {
 
 export type DraftBarcode = Pick<
   ReadBarcodeDto,
-  'id' | 'format' | 'barcodeImageUrl' | 'moduleSize' | 'boardingPass'
+  'id' | 'sha256' | 'format' | 'barcodeImageUrl' | 'moduleSize' | 'boardingPass'
 >;
 
 /** A ticket that is ready on this screen and not yet issued. */
 export interface TicketDraft {
   input: TicketInputDto;
   barcode: DraftBarcode | null;
+  /** The ticket as it stood when the draft began. */
+  base: Omit<TicketDraft, 'base'>;
 }
 
 /** A code, or one leg of a pass, that the agent has to place. */
@@ -84,39 +83,46 @@ export function findSlot(
   );
 }
 
+const TYPED_FIELDS = [
+  'ticketNumber',
+  'reservationNumber',
+  'airlineCode',
+  'car',
+  'seat',
+  'gate',
+  'boardingTime',
+  'boardingGroup',
+  'deadlineMinutes',
+  'collection',
+  'collectionJa',
+] as const;
+
+/** What reissues a ticket as it stands. A link that came from the leg goes on following the leg. */
+export function inputOf(ticket: StaffTicketDto): TicketInputDto {
+  const { itineraryItemId, travellerId, version, ownCheckInUrl } = ticket;
+  const typed = Object.fromEntries(
+    TYPED_FIELDS.map((field) => [field, ticket[field]]),
+  );
+  return {
+    ...typed,
+    itineraryItemId,
+    travellerId,
+    version,
+    checkInUrl: ownCheckInUrl,
+  };
+}
+
 /** The slot's issued ticket as a draft, or an empty one. */
 export function draftOf({ item, traveller, ticket }: Slot): TicketDraft {
-  const place = { itineraryItemId: item.id, travellerId: traveller.id };
-  if (!ticket)
-    return {
-      input: { ...place, airlineCode: item.carrierCode },
-      barcode: null,
-    };
-  const {
-    ticketNumber,
-    reservationNumber,
-    airlineCode,
-    car,
-    seat,
-    collection,
-    collectionJa,
-  } = ticket;
-  const { barcode, barcodeImageUrl, boardingPass } = ticket;
-  // A link that came from the leg goes on following the leg.
-  const checkInUrl =
-    ticket.checkInUrl === item.checkInUrl ? null : ticket.checkInUrl;
-  return {
-    input: {
-      ...place,
-      ticketNumber,
-      reservationNumber,
-      airlineCode,
-      car,
-      seat,
-      collection,
-      collectionJa,
-      checkInUrl,
-    },
+  const { barcode, barcodeImageUrl, boardingPass } = ticket ?? {};
+  const base = {
+    input: ticket
+      ? inputOf(ticket)
+      : {
+          itineraryItemId: item.id,
+          travellerId: traveller.id,
+          airlineCode: item.carrierCode,
+        },
     barcode:
       barcode && barcodeImageUrl
         ? {
@@ -126,30 +132,69 @@ export function draftOf({ item, traveller, ticket }: Slot): TicketDraft {
           }
         : null,
   };
+  return { ...base, base };
 }
 
-/** Attaches a code. A boarding pass overwrites what it knows. */
-export function withBarcode(
-  { input }: TicketDraft,
-  barcode: DraftBarcode,
-  item: ItineraryItemDto,
+/** Only the agent's own changes, laid over the ticket as it now stands. */
+export function rebased(
+  { input, barcode, base }: TicketDraft,
+  slot: Slot,
 ): TicketDraft {
-  const unconfirmed = { ...input, mismatchConfirmed: false };
-  if (!barcode.boardingPass) return { input: unconfirmed, barcode };
-  const leg = passLegFor(barcode.boardingPass, item);
+  const standing = draftOf(slot);
+  if (!slot.ticket)
+    return {
+      ...standing,
+      input: { ...input, version: undefined },
+      barcode: barcode === base.barcode ? null : barcode,
+    };
+  const changed = ([...TYPED_FIELDS, 'checkInUrl'] as const).filter(
+    (field) => (input[field] ?? null) !== (base.input[field] ?? null),
+  );
+  return {
+    ...standing,
+    input: {
+      ...standing.input,
+      ...Object.fromEntries(changed.map((field) => [field, input[field]])),
+    },
+    barcode: barcode === base.barcode ? standing.barcode : barcode,
+  };
+}
+
+/** A boarding pass overwrites what it knows. The gate and time of a pass that it replaces go too. */
+export function withPassLeg(
+  input: TicketInputDto,
+  leg: BoardingPassLegDto,
+  replacesPass: boolean,
+): TicketInputDto {
   const isOtherReservation =
     Boolean(input.reservationNumber) &&
     input.reservationNumber !== leg.reservationNumber;
   return {
+    ...input,
+    ...(replacesPass && {
+      gate: null,
+      boardingTime: null,
+      boardingGroup: null,
+    }),
+    airlineCode: leg.carrier,
+    seat: passSeat(leg),
+    reservationNumber: leg.reservationNumber,
+    ticketNumber:
+      leg.ticketNumber ?? (isOtherReservation ? null : input.ticketNumber),
+  };
+}
+
+export function withBarcode(
+  draft: TicketDraft,
+  barcode: DraftBarcode,
+  item: ItineraryItemDto,
+): TicketDraft {
+  const input = { ...draft.input, mismatchConfirmed: false };
+  const leg = barcode.boardingPass && passLegFor(barcode.boardingPass, item);
+  return {
+    ...draft,
     barcode,
-    input: {
-      ...unconfirmed,
-      airlineCode: leg.carrier,
-      seat: passSeat(leg),
-      reservationNumber: leg.reservationNumber,
-      ticketNumber:
-        leg.ticketNumber ?? (isOtherReservation ? null : input.ticketNumber),
-    },
+    input: leg ? withPassLeg(input, leg, draft.barcode !== null) : input,
   };
 }
 
@@ -199,23 +244,6 @@ export function withoutIssued(drafts: Drafts, sent: Drafts['bySlot']): Drafts {
     ([key, draft]) => sent[key] !== draft,
   );
   return { ...drafts, bySlot: Object.fromEntries(unsent) };
-}
-
-export function mismatchesOf(
-  pass: BoardingPassDto | null | undefined,
-  slot: Slot,
-): PassMismatch[] {
-  return pass ? passMismatches(pass, slot) : [];
-}
-
-export function needsConfirming(
-  { input, barcode }: TicketDraft,
-  slot: Slot,
-): boolean {
-  return (
-    !input.mismatchConfirmed &&
-    mismatchesOf(barcode?.boardingPass, slot).length > 0
-  );
 }
 
 export function lacksNumber({

@@ -4,6 +4,7 @@ import {
   type ItineraryItemDto,
   takesTickets,
   type TicketDto,
+  type TravellerDto,
   type TripDto,
 } from '@travel-booking/contract';
 
@@ -20,7 +21,9 @@ export interface Leg {
 }
 
 export type CheckInWay =
-  { kind: 'link'; url: string } | { kind: 'barcode' } | { kind: 'counter' };
+  | { kind: 'link'; url: string; names?: string[] }
+  | { kind: 'barcode' }
+  | { kind: 'counter' };
 
 /** Not by `localeCompare`, which would start `Intl` on the way to the first ticket. */
 export function bySoonest(a: BookingDto, b: BookingDto): number {
@@ -45,13 +48,67 @@ export function ticketsByBarcode(trips: TripDto[]): Map<string, TicketDto> {
   );
 }
 
+/** What a ticket is called. A flight's is a boarding pass only while it has a code to scan. */
+export function passKindOf(
+  ticket: TicketDto,
+  item: ItineraryItemDto,
+): 'boardingPass' | 'airTicket' | 'railTicket' {
+  if (item.kind !== 'flight') return 'railTicket';
+  return barcodeOf(ticket) ? 'boardingPass' : 'airTicket';
+}
+
+/** A member's own pass takes the place of the agency's ticket where only it has a barcode. `open` always stays. */
+export function ticketsToShow(
+  tickets: TicketDto[],
+  open?: TicketDto,
+): TicketDto[] {
+  const isCovered = (ticket: TicketDto): boolean =>
+    !barcodeOf(ticket) &&
+    tickets.some(
+      (own) =>
+        own.addedByMember &&
+        barcodeOf(own) &&
+        own.itineraryItemId === ticket.itineraryItemId &&
+        own.travellerId === ticket.travellerId,
+    );
+  return tickets.filter((ticket) => ticket === open || !isCovered(ticket));
+}
+
+/** The carrier's deadline holds for the whole leg, on whichever ticket the agent entered it. The earliest counts. */
+export function deadlineOf(
+  item: ItineraryItemDto,
+  tickets: TicketDto[],
+): number | null {
+  const entered = tickets.map(
+    (ticket) =>
+      (ticket.itineraryItemId === item.id && ticket.deadlineMinutes) || 0,
+  );
+  return Math.max(0, ...entered) || null;
+}
+
+/** Who has no ticket for a leg on which others have one, or had theirs withdrawn. */
+export function ticketlessOn(
+  { item, tickets }: Leg,
+  trip: TripDto,
+): (TravellerDto & { isWithdrawn: boolean })[] {
+  const withdrawnIds = trip.withdrawnTickets
+    .filter(({ itineraryItemId }) => itineraryItemId === item.id)
+    .map(({ travellerId }) => travellerId);
+  if (tickets.length + withdrawnIds.length === 0) return [];
+  return trip.travellers
+    .filter(({ id }) => !tickets.some(({ travellerId }) => travellerId === id))
+    .map((traveller) => ({
+      ...traveller,
+      isWithdrawn: withdrawnIds.includes(traveller.id),
+    }));
+}
+
 export function legsOf(trip: TripDto): Leg[] {
+  const tickets = ticketsToShow(trip.tickets);
   return trip.itinerary
     .map((item) => ({
       item,
-      tickets: trip.tickets.filter(
-        (ticket) => ticket.itineraryItemId === item.id,
-      ),
+      tickets: tickets.filter((ticket) => ticket.itineraryItemId === item.id),
     }))
     .filter(({ item, tickets }) => takesTickets(item) || tickets.length > 0);
 }
@@ -84,21 +141,37 @@ export function nextTicketedLeg(
     .sort((a, b) => distance(a) - distance(b))[0];
 }
 
-/** Best first: the airline's link, or the barcode when there is no connection; else the counter. */
-export function checkInWays(
-  { item, tickets }: Leg,
-  connected: boolean,
-): CheckInWay[] {
-  const url =
-    tickets.find((ticket) => ticket.checkInUrl)?.checkInUrl ?? item.checkInUrl;
-  const withBarcode = tickets.some(barcodeOf);
-  const ways: CheckInWay[] = [];
-  if (url) ways.push({ kind: 'link', url });
-  if (withBarcode) ways.push({ kind: 'barcode' });
-  if (!connected) ways.reverse();
-  return withBarcode || (url && connected)
-    ? ways
-    : [{ kind: 'counter' }, ...ways];
+/** One link for all, or else each link with the names of those whom it checks in. */
+function checkInLinks({ item, tickets }: Leg): CheckInWay[] {
+  const urlOf = (ticket: TicketDto): string | null =>
+    ticket.checkInUrl ?? item.checkInUrl;
+  const urls = [
+    ...new Set(tickets.length > 0 ? tickets.map(urlOf) : [item.checkInUrl]),
+  ];
+  return urls.flatMap((url): CheckInWay[] => {
+    if (!url) return [];
+    const names = tickets
+      .filter((ticket) => urlOf(ticket) === url)
+      .map(({ travellerName }) => travellerName);
+    const isForAll =
+      urls.length === 1 && (url === item.checkInUrl || names.length > 1);
+    return [
+      { kind: 'link', url, names: isForAll ? undefined : [...new Set(names)] },
+    ];
+  });
+}
+
+/** Best first: the airline's links, or the barcode when there is no connection or check-in is done; else the counter. */
+export function checkInWays(leg: Leg, connected: boolean): CheckInWay[] {
+  const links = checkInLinks(leg);
+  const coded = leg.tickets.filter(barcodeOf);
+  if (coded.length === 0)
+    return connected && links.length > 0
+      ? links
+      : [{ kind: 'counter' }, ...links];
+  const barcode: CheckInWay = { kind: 'barcode' };
+  const isCheckedIn = coded.some(({ addedByMember }) => addedByMember);
+  return connected && !isCheckedIn ? [...links, barcode] : [barcode, ...links];
 }
 
 /** The same traveller's ticket on the leg after this one, going round to the first. */

@@ -15,6 +15,7 @@ interface BarcodeImageProps {
   png: Uint8Array;
   fit: BarcodeFit;
   label: string;
+  onDisplay?: () => void;
 }
 
 /** Draws the very bytes that were checked, and leaves no copy in the image cache. */
@@ -22,6 +23,7 @@ export function BarcodeImage({
   png,
   fit: { width, height, turned },
   label,
+  onDisplay,
 }: BarcodeImageProps): ReactElement {
   const uri = useMemo(() => dataUriOf(png), [png]);
   const place = turned
@@ -45,6 +47,7 @@ export function BarcodeImage({
           contentFit="fill"
           cachePolicy="none"
           transition={0}
+          onDisplay={onDisplay}
           style={[StyleSheet.absoluteFill, CRISP]}
         />
       </View>

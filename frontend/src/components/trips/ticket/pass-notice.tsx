@@ -6,7 +6,7 @@ import { useLocale } from '../../../hooks/use-format';
 import { useHandOff } from '../../../hooks/trips/use-hand-off';
 import { useConnected } from '../../../hooks/trips/use-trip-sync';
 import { eitherLanguage } from '../../../utils/trips/leg-names';
-import { Banner, Button } from '../../ui';
+import { Banner, Button, Text } from '../../ui';
 
 /** Stands in the barcode's place. A first download that is merely slow is no reason to queue at the counter. */
 export function MissingBarcode({
@@ -34,6 +34,31 @@ export function MissingBarcode({
   );
 }
 
+/** Why a ticket that had a barcode shows none. */
+export function WithheldNotice({
+  ticket,
+}: {
+  ticket: TicketDto;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { barcodeWithheld, addedByMember } = ticket;
+  if (barcodeWithheld.length === 0) return null;
+  const facts = barcodeWithheld
+    .map((fact) => t(`trips.withheld.facts.${fact}`))
+    .join(t('trips.withheld.between'));
+  return (
+    <Banner
+      tone="warning"
+      title={t('trips.withheld.title')}
+      message={t('trips.withheld.why', { facts })}
+    >
+      <Text variant="small">
+        {t(addedByMember ? 'trips.withheld.nextOwn' : 'trips.withheld.next')}
+      </Text>
+    </Banner>
+  );
+}
+
 interface PassNoticeProps {
   ticket: TicketDto;
   item: ItineraryItemDto;
@@ -56,13 +81,16 @@ export function PassNotice({
   const link = ticket.checkInUrl ?? item.checkInUrl;
   return (
     <>
-      {barcode.kind === 'none' && item.kind === 'flight' && !link && (
-        <Banner
-          icon="account-tie-outline"
-          title={t('trips.checkIn.counter')}
-          message={t('trips.ticket.useNumbers')}
-        />
-      )}
+      {barcode.kind === 'none' &&
+        item.kind === 'flight' &&
+        !link &&
+        ticket.barcodeWithheld.length === 0 && (
+          <Banner
+            icon="account-tie-outline"
+            title={t('trips.checkIn.counter')}
+            message={t('trips.ticket.useNumbers')}
+          />
+        )}
       {collection && (
         <Banner
           icon="ticket-outline"
@@ -70,7 +98,7 @@ export function PassNotice({
           message={collection}
         />
       )}
-      {link && (
+      {link && !(ticket.addedByMember && ticket.barcode) && (
         <Button
           compact
           variant={barcode.kind === 'none' ? 'primary' : 'outline'}

@@ -15,6 +15,11 @@ type PassLabel =
   | 'terminal'
   | 'car'
   | 'seat'
+  | 'gate'
+  | 'boardingTime'
+  | 'boardingGroup'
+  | 'cabin'
+  | 'sequenceNumber'
   | 'airlineReservation'
   | 'railReservation'
   | 'ticketNumber';

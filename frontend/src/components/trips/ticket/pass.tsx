@@ -3,19 +3,19 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { BarcodeState } from '../../../hooks/trips/use-barcode';
-import { useFormat, useLocale } from '../../../hooks/use-format';
 import { colors, radius, spacing } from '../../../styles';
 import { fitBarcode, type Size } from '../../../utils/trips/barcode-fit';
-import { namesOf } from '../../../utils/trips/leg-names';
-import { timesOf } from '../../../utils/trips/trip-times';
-import { Column, Row, Tappable, Text } from '../../ui';
-import { RouteLine } from '../route-line';
+import { Column, Row, Tappable } from '../../ui';
+import { Deadline } from '../deadline';
 import { BarcodeImage } from './barcode-image';
-import { MissingBarcode, PassNotice } from './pass-notice';
-import { PassField, Perforation } from './pass-parts';
+import { PassJourney, PassNumbers, SampleStrip } from './pass-facts';
+import { PassHead } from './pass-head';
+import { MissingBarcode, PassNotice, WithheldNotice } from './pass-notice';
+import { Perforation } from './pass-parts';
+import { RemovePass } from './remove-pass';
 
 /** Of a name on one line at the usual text size, until it has been measured. */
-const USUAL_NAME_HEIGHT = 68;
+const USUAL_NAME_HEIGHT = 88;
 /** Beside a turned barcode, the route needs this much. */
 const SIDE_WIDTH = 128;
 const NUMBERS_HEIGHT = 96;
@@ -25,6 +25,7 @@ interface PassProps {
   ticket: TicketDto;
   item: ItineraryItemDto;
   barcode: BarcodeState;
+  deadlineMinutes: number | null;
   /** How much of the pass is in view at once. */
   room: Size;
   onEnlarge: () => void;
@@ -34,12 +35,11 @@ export function Pass({
   ticket,
   item,
   barcode,
+  deadlineMinutes,
   room,
   onEnlarge,
 }: PassProps): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
-  const format = useFormat();
   // The passenger's name stands above the barcode, and both show without scrolling.
   const [nameHeight, setNameHeight] = useState(USUAL_NAME_HEIGHT);
   const height = Math.max(
@@ -75,47 +75,18 @@ export function Pass({
       />
     </Tappable>
   );
-  // The last field of a row ends where the route does, unless large text puts it on a line of its own.
-  const last = PixelRatio.getFontScale() > 1 ? 'left' : 'right';
-  const lastOfService = fit?.turned ? 'left' : last;
-  const service = (
-    <>
-      <PassField
-        label={item.kind === 'flight' ? 'flight' : 'train'}
-        value={namesOf(item, locale).service}
-      />
-      <PassField
-        label="date"
-        value={format.date(timesOf(item, locale).date)}
-        align={item.terminal ? 'left' : lastOfService}
-      />
-      <PassField label="terminal" value={item.terminal} align={lastOfService} />
-    </>
-  );
 
   return (
     <View style={styles.pass}>
-      <Row
-        gap="lg"
-        align="flex-start"
-        style={styles.name}
+      <View
         onLayout={({ nativeEvent }) => setNameHeight(nativeEvent.layout.height)}
       >
-        <Column grow>
-          <PassField
-            large={ticket.travellerName.length <= 16}
-            label="passenger"
-            value={ticket.travellerName}
-          />
-        </Column>
-        <PassField large label="car" value={ticket.car} align="right" />
-        <PassField large label="seat" value={ticket.seat} align="right" />
-      </Row>
+        <PassHead ticket={ticket} item={item} />
+      </View>
       {fit?.turned ? (
         <Row gap="none" align="flex-start" style={styles.turned}>
           <Column grow justify="space-evenly" style={styles.side}>
-            <RouteLine item={item} stacked />
-            {service}
+            <PassJourney item={item} stacked />
           </Column>
           {code}
         </Row>
@@ -127,38 +98,20 @@ export function Pass({
           <MissingBarcode {...barcode} />
         </View>
       )}
-      <Perforation />
-      <Column style={styles.stub}>
-        {!fit?.turned && (
-          <>
-            <RouteLine item={item} />
-            <Row gap="md" justify="space-between" align="flex-start" wrap>
-              {service}
-            </Row>
-          </>
-        )}
-        <Row gap="md" justify="space-between" align="flex-start" wrap>
-          <PassField
-            label={
-              item.kind === 'flight' ? 'airlineReservation' : 'railReservation'
-            }
-            value={ticket.reservationNumber}
-          />
-          <PassField
-            label="ticketNumber"
-            value={ticket.ticketNumber}
-            align={ticket.reservationNumber ? last : 'left'}
-          />
-        </Row>
-        <PassNotice ticket={ticket} item={item} barcode={barcode} />
-      </Column>
-      {ticket.barcode?.isSample && (
-        <View style={styles.sample}>
-          <Text variant="caption" bold color="warning" align="center">
-            {t('trips.ticket.sample')}
-          </Text>
+      {ticket.barcodeWithheld.length > 0 && (
+        <View style={styles.missing}>
+          <WithheldNotice ticket={ticket} />
         </View>
       )}
+      <Perforation />
+      <Column style={styles.stub}>
+        {!fit?.turned && <PassJourney item={item} />}
+        <Deadline item={item} minutes={deadlineMinutes} />
+        <PassNumbers ticket={ticket} item={item} />
+        <PassNotice ticket={ticket} item={item} barcode={barcode} />
+        {ticket.addedByMember && <RemovePass ticket={ticket} />}
+      </Column>
+      <SampleStrip ticket={ticket} />
     </View>
   );
 }
@@ -168,11 +121,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.lg,
     backgroundColor: colors.background,
-  },
-  name: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
   },
   code: { alignSelf: 'center' },
   turned: {
@@ -186,5 +134,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  sample: { padding: spacing.xs, backgroundColor: colors.warningFill },
 });

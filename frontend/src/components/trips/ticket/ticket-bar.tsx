@@ -2,27 +2,24 @@ import type { ItineraryItemDto, TicketDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLocale } from '../../../hooks/use-format';
+import type { BarcodeState } from '../../../hooks/trips/use-barcode';
 import { useGoBack } from '../../../hooks/use-navigation';
 import { useOnline } from '../../../hooks/use-online';
 import { useConnected } from '../../../hooks/trips/use-trip-sync';
-import { shareFile } from '../../../services/device/share-file';
-import { showToast } from '../../../stores/toast.store';
 import { type ColorName, spacing } from '../../../styles';
-import { namesOf } from '../../../utils/trips/leg-names';
-import { timesOf } from '../../../utils/trips/trip-times';
 import { ExpiredBanner } from '../../sign-in/expired-banner';
 import { Column, IconButton, Row, Text } from '../../ui';
 import { useLastSync, useOfflineMessage } from '../sync-banner';
-
-const UNSAFE_IN_FILE_NAMES = /[\s"#%*/:<>?\\|]+/g;
+import { SharePass } from './share-pass';
 
 interface TicketBarProps {
   ticket: TicketDto;
   item: ItineraryItemDto;
   title: string;
+  /** Above the title. */
+  overline?: string;
   ink: ColorName;
-  png?: Uint8Array<ArrayBuffer>;
+  barcode: BarcodeState;
   onOtherLeg?: () => void;
 }
 
@@ -30,8 +27,9 @@ export function TicketBar({
   ticket,
   item,
   title,
+  overline,
   ink,
-  png,
+  barcode,
   onOtherLeg,
 }: TicketBarProps): ReactElement {
   const { t } = useTranslation();
@@ -40,16 +38,6 @@ export function TicketBar({
   const offlineMessage = useOfflineMessage();
   const lastSync = useLastSync();
   const connected = useConnected();
-  const locale = useLocale();
-  const fileName = [
-    ticket.travellerName,
-    namesOf(item, locale).service,
-    timesOf(item, locale).date,
-    ticket.seat,
-  ]
-    .filter(Boolean)
-    .join('_')
-    .replace(UNSAFE_IN_FILE_NAMES, '-');
   return (
     <Column gap="none" style={styles.bar}>
       <Row gap="none">
@@ -59,7 +47,18 @@ export function TicketBar({
           label={t('common.back')}
           onPress={goBack}
         />
-        <Column grow>
+        <Column grow gap="none">
+          {overline ? (
+            <Text
+              variant="caption"
+              bold
+              color={ink}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {overline}
+            </Text>
+          ) : null}
           <Text
             role="heading"
             variant="heading"
@@ -78,19 +77,8 @@ export function TicketBar({
             onPress={onOtherLeg}
           />
         )}
-        {png && (
-          <IconButton
-            icon="export-variant"
-            color={ink}
-            label={t('trips.ticket.share')}
-            onPress={() =>
-              shareFile({
-                fileName: `${fileName}.png`,
-                content: png,
-                mimeType: 'image/png',
-              }).catch(() => showToast(t('trips.ticket.cannotShare')))
-            }
-          />
+        {barcode.kind !== 'missing' && (
+          <SharePass ticket={ticket} item={item} barcode={barcode} ink={ink} />
         )}
       </Row>
       <ExpiredBanner />

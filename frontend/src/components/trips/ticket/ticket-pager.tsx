@@ -21,16 +21,22 @@ export function TicketPager({
 }: TicketPagerProps): ReactElement | null {
   const { t } = useTranslation();
   if (tickets.length < 2) return null;
-  const party = tickets.filter(
-    ({ itineraryItemId }) => itineraryItemId === ticket.itineraryItemId,
-  );
+  const party = [
+    ...new Set(
+      tickets
+        .filter(
+          ({ itineraryItemId }) => itineraryItemId === ticket.itineraryItemId,
+        )
+        .map(({ travellerId }) => travellerId),
+    ),
+  ];
   const legs = [
     ...new Set(tickets.map(({ itineraryItemId }) => itineraryItemId)),
   ];
   const position = [
     party.length > 1 &&
       t('trips.ticket.travellerOf', {
-        index: party.indexOf(ticket) + 1,
+        index: party.indexOf(ticket.travellerId) + 1,
         total: party.length,
       }),
     legs.length > 1 &&

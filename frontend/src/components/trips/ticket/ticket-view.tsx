@@ -5,7 +5,7 @@ import type {
   TripDto,
 } from '@travel-booking/contract';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -22,7 +22,12 @@ import { enterScanMode } from '../../../services/device/scan-mode';
 import { colors, spacing } from '../../../styles';
 import { fitBarcode, type Size } from '../../../utils/trips/barcode-fit';
 import { namesOf } from '../../../utils/trips/leg-names';
-import { ticketOnOtherLeg } from '../../../utils/trips/trip-tickets';
+import {
+  deadlineOf,
+  passKindOf,
+  ticketOnOtherLeg,
+  ticketsToShow,
+} from '../../../utils/trips/trip-tickets';
 import { Tappable } from '../../ui';
 import { BarcodeImage } from './barcode-image';
 import { Pass } from './pass';
@@ -59,7 +64,10 @@ export function TicketView({
     useCallback(() => (scanning ? enterScanMode() : undefined), [scanning]),
   );
 
-  const { tickets } = trip;
+  const tickets = useMemo(
+    () => ticketsToShow(trip.tickets, ticket),
+    [trip.tickets, ticket],
+  );
   const step = useCallback(
     (by: 1 | -1) => onChange(tickets[tickets.indexOf(ticket) + by] ?? ticket),
     [tickets, ticket, onChange],
@@ -83,8 +91,9 @@ export function TicketView({
           ticket={ticket}
           item={item}
           title={bare ? ticket.travellerName : namesOf(item, locale).route}
+          overline={bare && t(`trips.ticket.kinds.${passKindOf(ticket, item)}`)}
           ink={ink}
-          png={ready?.png}
+          barcode={barcode}
           onOtherLeg={otherLeg && (() => onChange(otherLeg))}
         />
         <Animated.View
@@ -121,6 +130,7 @@ export function TicketView({
                 ticket={ticket}
                 item={item}
                 barcode={barcode}
+                deadlineMinutes={deadlineOf(item, trip.tickets)}
                 room={{ width: room.width - 2 * MARGIN, height: room.height }}
                 onEnlarge={() => setEnlarged(true)}
               />

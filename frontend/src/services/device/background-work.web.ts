@@ -1,0 +1,3 @@
+export const canWorkInBackground: boolean = false;
+
+export function runInBackground(_work: () => Promise<boolean>): void {}
