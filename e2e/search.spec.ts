@@ -59,7 +59,7 @@ test('a parent finds Tokyo to Kyoto for four, and sees the price and terms befor
   await button(page, /^Domestic/).click();
   await button(page, 'Destination: Anywhere').click();
   await page
-    .getByRole('textbox', { name: 'City, resort or region' })
+    .getByRole('textbox', { name: 'City, region or inn' })
     .fill('ｷｮｳﾄ');
   await button(page, 'Kyoto, Kansai').click();
   await button(page, 'Children: one more').click({ clickCount: 2 });

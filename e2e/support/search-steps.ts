@@ -21,7 +21,7 @@ export async function searchKyoto(page: Page, date: string) {
     .click();
   await page.getByRole('button', { name: /^Destination/ }).click();
   await page
-    .getByRole('textbox', { name: 'City, resort or region' })
+    .getByRole('textbox', { name: 'City, region or inn' })
     .fill('kyoto');
   await page
     .getByRole('dialog')

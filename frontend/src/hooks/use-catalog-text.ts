@@ -5,7 +5,7 @@ import {
   type NamedPlaceDto,
 } from '@travel-booking/contract';
 import { i18n } from '../services/i18n';
-import { NEAR_DAYS, type SearchDates } from '../utils/search/trip-search';
+import { NEAR_DAYS, type SearchDates, type SearchParty } from '../utils/search/trip-search';
 import { useLocale } from './use-format';
 
 export interface CatalogText {
@@ -17,6 +17,8 @@ export interface CatalogText {
   /** "Anywhere" when there is no place. */
   place: (place: NamedPlaceDto | null | undefined) => string;
   dates: (dates: SearchDates) => string;
+  /** With the number of rooms, where one was asked for. */
+  party: (party: SearchParty) => string;
   /** `3泊5日` where an overnight flight adds a day. */
   length: (nights: number, days: number) => string;
 }
@@ -37,6 +39,10 @@ function catalogText(locale: Locale): CatalogText {
           })
         : format.date(date);
     },
+    party: ({ adults, children, infants, rooms }) =>
+      [format.party(adults, children, infants), rooms && t('search.party.roomCount', { count: rooms })]
+        .filter(Boolean)
+        .join(' · '),
     length: (nights, days) =>
       days === nights + 1
         ? format.nights(nights)

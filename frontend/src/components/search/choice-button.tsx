@@ -1,8 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../styles';
 import { Column, Icon, type IconName, Row, Tappable, Text } from '../ui';
+
+const InGroup = createContext(false);
+
+/** Joins its buttons into one card. */
+export function ChoiceGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.frame, styles.group]}>
+      <InGroup value>{children}</InGroup>
+    </View>
+  );
+}
 
 interface ChoiceButtonProps {
   icon: IconName;
@@ -24,6 +35,7 @@ export function ChoiceButton({
   onPress,
 }: ChoiceButtonProps): ReactElement {
   const { t } = useTranslation();
+  const style = [styles.button, useContext(InGroup) ? styles.joined : styles.frame];
   const content = (
     <>
       <Icon name={icon} size={24} color="accent" />
@@ -51,11 +63,11 @@ export function ChoiceButton({
     </>
   );
   return onPress ? (
-    <Tappable onPress={onPress} style={styles.button}>
+    <Tappable aria-label={`${label}: ${[value, detail].filter(Boolean).join(', ')}`} onPress={onPress} style={style}>
       {content}
     </Tappable>
   ) : (
-    <View style={styles.button}>{content}</View>
+    <View style={style}>{content}</View>
   );
 }
 
@@ -66,9 +78,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.md,
   },
+  frame: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.md },
+  group: { overflow: 'hidden' },
+  // The first one's line is hidden under the group's edge.
+  joined: { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.divider },
   change: { flexShrink: 0 },
 });

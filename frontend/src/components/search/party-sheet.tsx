@@ -1,23 +1,19 @@
-import type { Party } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet, Text } from '../ui';
-import { PartySteppers } from './party-steppers';
+import { PartySteppers, type PartySteppersProps } from './party-steppers';
 
-interface PartySheetProps {
-  party: Party;
+interface PartySheetProps extends PartySteppersProps {
   /** A product's own rules for children and infants. */
   note?: string;
-  onChange: (party: Party) => void;
   onClose: () => void;
 }
 
 /** Every change applies at once. Mount it to open it. */
 export function PartySheet({
-  party,
   note,
-  onChange,
   onClose,
+  ...steppers
 }: PartySheetProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -27,7 +23,7 @@ export function PartySheet({
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <PartySteppers party={party} onChange={onChange} />
+      <PartySteppers {...steppers} />
       {note ? (
         <Text variant="small" color="secondaryText">
           {note}

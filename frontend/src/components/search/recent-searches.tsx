@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { firstOnSale } from '../../hooks/search/use-catalog';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import { useFormat } from '../../hooks/use-format';
 import {
   clearRecentSearches,
   useSearchStore,
@@ -18,7 +17,6 @@ import { SidewaysRow } from './sideways-row';
 export function RecentSearches(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
   const text = useCatalogText();
   const recent = useSearchStore((state) => state.recent);
   if (recent.length === 0) return null;
@@ -45,10 +43,10 @@ export function RecentSearches(): ReactElement | null {
                 <Icon name="history" size={18} color="secondaryText" />
                 <Text
                   bold
-                >{`${text.place(entry.destination)} · ${t(`common.productTypes.${search.type}`)}`}</Text>
+                >{`${search.inn ?? text.place(entry.destination)} · ${t(`common.productTypes.${search.type}`)}`}</Text>
               </Row>
               <Text variant="small" color="secondaryText">
-                {`${text.dates(search)} · ${format.party(search.adults, search.children)}`}
+                {`${text.dates(search)} · ${text.party(search)}`}
               </Text>
             </Card>
           );

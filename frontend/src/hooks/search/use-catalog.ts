@@ -64,12 +64,14 @@ function useLiveQuery<Asked, Reply>(
   name: string,
   fetch: (asked: Asked) => Promise<Reply>,
   asked: Asked | undefined,
+  { keepsLast = false } = {},
 ): UseQueryResult<Reply> {
   return useRefetchOnReturn(
     useQuery({
       queryKey: [name, asked],
       queryFn: asked ? () => fetch(asked) : skipToken,
       staleTime: 0,
+      placeholderData: keepsLast ? keepPreviousData : undefined,
     }),
   );
 }
@@ -126,6 +128,11 @@ export function useSearchResults(
   );
 }
 
+/** The first few results alone. */
+export function useFirstResults(query: ProductSearchQueryDto | undefined): UseQueryResult<SearchResultPageDto> {
+  return useLiveQuery('first-results', catalog.searchProducts, query);
+}
+
 /** A product whose price rises between two pages would otherwise be on both. */
 function withoutRepeats(data: ResultPages): ResultPages {
   const seen = new Set<string>();
@@ -177,13 +184,16 @@ export function useDepartures(
   return useLiveQuery('product-departures', catalog.fetchDepartures, productId);
 }
 
+/** With `keepsLast`, the offer before stands in as `isPlaceholderData` while another loads. */
 export function useDepartureOffer(
   id: string | undefined,
   returnDaysLater = 0,
+  options?: { keepsLast: boolean },
 ): UseQueryResult<DepartureOfferDto> {
   return useLiveQuery(
     'departure-choices',
     (asked) => catalog.fetchDepartureOffer(asked.id, asked.returnDaysLater),
     id ? { id, returnDaysLater } : undefined,
+    options,
   );
 }

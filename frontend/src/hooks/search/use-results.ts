@@ -26,6 +26,8 @@ import {
   useSearchResults,
   useTransportComparison,
 } from './use-catalog';
+import { useOwnHolds } from './use-own-holds';
+import type { TimedBooking } from '../booking/use-booking';
 import { useParams } from '../use-navigation';
 
 export type ResultsParams = Partial<TripSearch> &
@@ -65,6 +67,8 @@ export interface Results {
   area: DepartureAreaDto | undefined;
   change: (params: ResultsParams) => void;
   edit: () => void;
+  /** The member's own holds of this kind on these dates. */
+  holds: TimedBooking[];
 }
 
 /** The whole search lives in the route, so results can be reloaded and shared. */
@@ -99,6 +103,10 @@ export function useResults(): Results {
     search,
     refinements,
     sort,
+    holds: useOwnHolds(
+      ({ product, departureDate }) =>
+        product.type === search.type && departureDate >= filter.dateFrom! && departureDate <= filter.dateTo!,
+    ),
     list: useSearchResults({ ...filter, sort }),
     transport: useTransport(filter),
     destination,

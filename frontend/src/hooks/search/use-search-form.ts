@@ -11,6 +11,7 @@ import {
   type DestinationOfferDto,
   type Market,
   type ProductType,
+  type SearchResultDto,
 } from '@travel-booking/contract';
 import { useLayoutEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -84,13 +85,19 @@ export function chooseDestination(
 ): void {
   editDraft({
     destinationId: destination.id,
+    inn: undefined,
     type: typeInMarket(destination.market),
     typeChosen: false,
   });
 }
 
+/** `trip` is one that stays there, and so shows a kind of trip that the inn is sold with. */
+export function chooseInn(inn: string, trip: SearchResultDto): void {
+  editDraft({ inn, destinationId: trip.destinationId, type: trip.type, typeChosen: true });
+}
+
 export function chooseMarket(market: Market): void {
-  editDraft({ destinationId: undefined, type: typeInMarket(market) });
+  editDraft({ destinationId: undefined, inn: undefined, type: typeInMarket(market) });
 }
 
 /** The dates that the reader picked, while any of them is on sale. */
@@ -126,6 +133,7 @@ function followLink(params: SearchFormParams): void {
     editDraft({ date: params.date, flex: 'near', datesChosen: false });
   editDraft({
     destinationId,
+    inn: undefined,
     nights: undefined,
     typeChosen: Boolean(type),
     ...(type && { type }),

@@ -5,22 +5,16 @@ import { ProductScreen } from '../../screens/search/product-screen';
 import { ResultsScreen } from '../../screens/search/results-screen';
 import { SearchFormScreen } from '../../screens/search/search-form-screen';
 import { wipeSearches } from '../../stores/search/search.store';
+import type { ProductParams } from '../../utils/search/product-params';
 import type { Area, Tab } from '../area';
 
 export type SearchParams = {
   SearchForm: SearchFormParams | undefined;
   Results: ResultsParams | undefined;
-  Product: {
-    productId: string;
-    departureId?: string;
-    adults?: number;
-    children?: number;
-    /** Arrives with this sheet open. */
-    open?: 'calendar';
-  };
+  Product: ProductParams;
 };
 
-const PARTY = { adults: Number, children: Number };
+const PARTY = { adults: Number, children: Number, infants: Number, rooms: Number };
 
 export const homeTab: Tab = { screen: HomeScreen };
 
@@ -37,7 +31,7 @@ export const searchArea: Area<SearchParams> = {
       path: 'products/:productId',
       access: 'public',
       screen: ProductScreen,
-      parse: PARTY,
+      parse: { ...PARTY, returnDaysLater: Number },
     },
   },
   wipe: wipeSearches,

@@ -5,24 +5,27 @@ import { StyleSheet } from 'react-native';
 import { BookFooter } from '../../components/search/product/book-footer';
 import { ProductGallery } from '../../components/search/product/product-gallery';
 import { ProductTabs } from '../../components/search/product/product-tabs';
+import { ShareProductButton } from '../../components/search/product/share-product-button';
 import { TripChoice } from '../../components/search/product/trip-choice';
 import {
   AfterFirstFrame,
   Column,
   QueryState,
   Screen,
+  Text,
   TextSkeleton,
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useProductChoice } from '../../hooks/search/use-product-choice';
 import { spacing } from '../../styles';
+import { galleryOf } from '../../utils/search/pictures';
 import { includedLeg } from '../../utils/search/trip-outline';
 
 export function ProductScreen(): ReactElement {
   const { t } = useTranslation();
   const text = useCatalogText();
   const choice = useProductChoice();
-  const { product, preview, departure, party, obstacle } = choice;
+  const { product, preview, departure, trip } = choice;
   const known = product.data ?? (product.error ? undefined : preview);
   if (!known) {
     return (
@@ -32,10 +35,11 @@ export function ProductScreen(): ReactElement {
     );
   }
 
+  const inn = known.accommodation;
   const title = text.read(known, 'title');
   const days = lastTripDay(
     known,
-    'legs' in known ? includedLeg(known, 'return') : known.returnLeg,
+    trip?.quote.returnLeg ?? preview?.returnLeg ?? ('legs' in known ? includedLeg(known, 'return') : null),
   );
   const facts = [
     text.place(known.destination),
@@ -49,20 +53,23 @@ export function ProductScreen(): ReactElement {
       offlineMessage={t('search.offlinePrices')}
       footer={
         departure && (
-          <BookFooter
-            departure={departure}
-            party={party}
-            bookable={!obstacle}
-          />
+<BookFooter choice={choice} />
         )
       }
     >
       <ProductGallery
-        pictureIds={known.pictureIds}
+        pictureIds={galleryOf(known)}
+ actions={<ShareProductButton productId={known.id} title={title} />}
         title={title}
         subtitle={facts.join(' · ')}
       />
       <Column style={styles.choice}>
+        {inn && (
+          <Column gap="none">
+            <Text variant="heading">{text.read(inn, 'name')}</Text>
+            {inn.access ? <Text variant="small" color="secondaryText">{text.read(inn, 'access')}</Text> : null}
+          </Column>
+        )}
         <TripChoice choice={choice} days={days} />
       </Column>
       <QueryState query={product} skeleton={<TextSkeleton />}>

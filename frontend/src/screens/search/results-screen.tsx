@@ -1,6 +1,7 @@
 import { SEARCH_SORTS } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OwnHolds } from '../../components/search/own-holds';
 import { NoResults } from '../../components/search/results/no-results';
 import { ResultCard } from '../../components/search/results/result-card';
 import { ResultsToolbar } from '../../components/search/results/results-toolbar';
@@ -19,7 +20,6 @@ import {
 } from '../../components/ui';
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useResults } from '../../hooks/search/use-results';
-import { NO_FILTERS } from '../../utils/search/trip-search';
 
 export function ResultsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +37,7 @@ export function ResultsScreen(): ReactElement {
         error={list.isRefetchError && list.error}
         onRetry={() => void list.refetch()}
       />
+      <OwnHolds holds={results.holds} />
       <TransportSwitch
         options={transport.options}
         value={search.type}
@@ -57,15 +58,6 @@ export function ResultsScreen(): ReactElement {
         />
       </Row>
     </Column>
-  );
-  const empty = (
-    <NoResults
-      search={search}
-      refinements={results.refinements}
-      onChangeDate={(date) => change({ date, flex: 'exact' })}
-      onSearchInstead={(changes) => change({ ...NO_FILTERS, ...changes })}
-      onEdit={edit}
-    />
   );
 
   return (
@@ -98,7 +90,8 @@ export function ResultsScreen(): ReactElement {
                 ? undefined
                 : header
             }
-            empty={empty}
+            empty={<NoResults results={results} />}
+ gap="md"
           />
         )}
       </AfterFirstFrame>

@@ -32,6 +32,7 @@ import {
   useSearchForm,
 } from '../../hooks/search/use-search-form';
 import { editDraft } from '../../stores/search/search.store';
+import { hasRooms } from '../../utils/search/trip-search';
 
 export function SearchFormScreen(): ReactElement {
   const { t } = useTranslation();
@@ -88,7 +89,7 @@ export function SearchFormScreen(): ReactElement {
             </FieldFrame>
           )}
           <DatesButton search={search} />
-          <PartySteppers party={search} onChange={editDraft} />
+          <PartySteppers party={search} asksRooms={hasRooms(search.type)} onChange={editDraft} />
           <Divider />
           <NightsChips
             market={market}

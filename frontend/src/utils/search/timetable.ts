@@ -57,8 +57,18 @@ export function chosenLeg(
   );
 }
 
+/** Whether the picker has anything to offer: another service, station or day. */
+export function hasOtherRides(offer: DepartureOfferDto, direction: LegDirection): boolean {
+  const legs = legsOf(offer, direction);
+  return legs.length > 1 || legs.some(({ stops }) => stops.length > 0) || (direction === 'return' && offer.returnWithinDays > 0);
+}
+
 const calls = (stations: LegStop[], wanted: string | undefined): boolean =>
   stations.some(({ name }) => name === wanted);
+
+export function serves(leg: LegChoiceDto, { from, to }: Ride): boolean {
+  return (!from || calls(boardingStations(leg), from)) && (!to || calls(alightingStations(leg), to));
+}
 
 /** The longest line first, so that its stations keep the order of the journey. */
 function stationsOf(lines: LegStop[][]): LegStop[] {
@@ -75,11 +85,11 @@ export function timetableOf(
   if (running.length === 0) return undefined;
   const ons = stationsOf(running.map(boardingStations));
   const from = calls(ons, wanted.from) ? wanted.from! : running[0].fromName;
-  const boardable = running.filter((leg) => calls(boardingStations(leg), from));
+  const boardable = running.filter((leg) => serves(leg, { from }));
   const offs = stationsOf(boardable.map(alightingStations));
   const to = calls(offs, wanted.to) ? wanted.to! : boardable[0].toName;
   const legs = boardable
-    .filter((leg) => calls(alightingStations(leg), to))
+    .filter((leg) => serves(leg, { to }))
     .map((leg) => boardedLeg(leg, from, to))
     .sort(
       (a, b) =>

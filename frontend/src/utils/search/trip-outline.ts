@@ -10,6 +10,8 @@ export type OutlineEvent =
   | { kind: 'checkIn' | 'checkOut'; time: string }
   | { kind: 'item'; item: OutlineItem };
 
+export type ChosenLegs = Record<'outboundLeg' | 'returnLeg', OfferedLegDto | null | undefined>;
+
 interface PlacedEvent {
   day: number;
   /** Sorts as text within the day. */
@@ -73,19 +75,19 @@ function hotelEvents(
   ];
 }
 
-/** Each day's events in order: the included legs, the hotel and the product's own outline. */
-export function outlineDays(product: ProductDto): OutlineEvent[][] {
+/** Each day's events in order: the chosen or included legs, the hotel and the product's own outline. */
+export function outlineDays(product: ProductDto, { outboundLeg, returnLeg }: ChosenLegs = { outboundLeg: includedLeg(product, 'outbound'), returnLeg: includedLeg(product, 'return') }): OutlineEvent[][] {
   const placed: PlacedEvent[] = [
-    ...product.legs.filter(({ isDefault }) => isDefault).flatMap(legEvents),
+    ...[outboundLeg, returnLeg].flatMap((leg) => (leg ? legEvents(leg) : [])),
     ...product.outline.map((item): PlacedEvent => ({
       day: item.day,
       order: item.time,
       event: { kind: 'item', item },
     })),
-    ...hotelEvents(product, includedLeg(product, 'outbound')),
+    ...hotelEvents(product, outboundLeg ?? undefined),
   ];
   const length = Math.max(
-    lastTripDay(product, includedLeg(product, 'return')),
+    lastTripDay(product, returnLeg),
     ...placed.map(({ day }) => day),
   );
   return Array.from({ length }, (_, index) =>

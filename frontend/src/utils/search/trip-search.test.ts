@@ -39,10 +39,14 @@ describe('a search read from an address or a saved form', () => {
         meals: text,
         facilities: text,
         timeOfDay: text,
+        returnTimeOfDay: text,
+        inn: text,
       },
       ...{
         adults: number,
         children: number,
+        infants: number,
+        rooms: number,
         nights: number,
         maxTotalYen: number,
       },
@@ -57,6 +61,15 @@ describe('a search read from an address or a saved form', () => {
       }),
       { seed: 3 },
     );
+  });
+
+  it('opens one that was saved before infants and rooms were asked', () => {
+    const saved = { type: 'stay', date: '2027-02-12', flex: 'exact', adults: 3, children: 1 } as const;
+    expect(readSearch(saved, FIRST_ON_SALE)).toEqual({ ...saved, infants: 0 });
+  });
+
+  it('gives up rooms as the party shrinks', () => {
+    expect(readSearch({ adults: 2, infants: 1, rooms: 3 }, FIRST_ON_SALE).rooms).toBe(2);
   });
 
   it('keeps a month that has begun, and replaces dates that have passed', () => {

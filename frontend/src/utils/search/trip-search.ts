@@ -12,8 +12,10 @@ import {
   MEAL_PLANS,
   monthOf,
   PARTY_LIMITS,
+  partySize,
   PRODUCT_TYPES,
   PRODUCT_TYPES_BY_MARKET,
+  textRule,
   usesDepartureArea,
   weekdayOf,
   type DatedTripFilterDto,
@@ -22,8 +24,8 @@ import {
   type Market,
   type MealPlan,
   type NumberRange,
-  type Party,
   type ProductType,
+  type RoomParty,
   type TripFilterDto,
 } from '@travel-booking/contract';
 
@@ -33,6 +35,7 @@ export type Flexibility = (typeof FLEXIBILITIES)[number];
 export const NEAR_DAYS = 3;
 const MONTHS_AHEAD = 12;
 const SATURDAY = 6;
+export const MAX_TYPED = 50;
 
 export interface SearchDates {
   /** The day of departure, or any day of the month asked for. */
@@ -40,14 +43,19 @@ export interface SearchDates {
   flex: Flexibility;
 }
 
-export type SearchParty = Party;
+export interface SearchParty extends RoomParty {
+  /** Left out, the fewest that each inn allows. */
+  rooms?: number;
+}
 
 /** What the search form asks. */
-export interface TripSearch extends SearchDates, Party {
+export interface TripSearch extends SearchDates, SearchParty {
   type: ProductType;
   destinationId?: string;
   departureAreaId?: string;
   nights?: number;
+  /** An inn's name, or part of one. */
+  inn?: string;
 }
 
 /** What narrows a list of results. */
@@ -56,6 +64,7 @@ export interface Refinements {
   meals: MealPlan[];
   facilities: Facility[];
   timeOfDay: DayPart[];
+  returnTimeOfDay: DayPart[];
 }
 
 const NO_REFINEMENTS: Refinements = {
@@ -63,6 +72,7 @@ const NO_REFINEMENTS: Refinements = {
   meals: [],
   facilities: [],
   timeOfDay: [],
+  returnTimeOfDay: [],
 };
 
 /** Refinements as they travel in an address, with commas between a list's entries. */
@@ -71,6 +81,7 @@ export interface RefinementParams {
   meals?: string;
   facilities?: string;
   timeOfDay?: string;
+  returnTimeOfDay?: string;
 }
 
 export function dateBounds({ date, flex }: SearchDates): {
@@ -123,7 +134,7 @@ function suggestedDates(firstOnSale: string): SearchDates {
   return { date: addDays(later, SATURDAY - weekdayOf(later)), flex: 'near' };
 }
 
-function within(
+export function within(
   value: number | undefined,
   { min, max }: NumberRange,
 ): number | undefined {
@@ -135,11 +146,30 @@ function within(
     : undefined;
 }
 
-export function readParty({ adults, children }: Partial<Party>): Party {
-  return {
-    adults: within(adults, PARTY_LIMITS.adults) ?? 2,
-    children: within(children, PARTY_LIMITS.children) ?? 0,
+/** A name from an address, if it is one that the server would take. */
+export function readName(text: string | undefined, max: number): string | undefined {
+  const name = typeof text === 'string' ? text.trim() : undefined;
+  return textRule({ max }).problem(name) ? undefined : name;
+}
+
+/** Never more rooms than people to sleep in them. */
+export function readParty(asked: Partial<SearchParty>): SearchParty {
+  const party = {
+    adults: within(asked.adults, PARTY_LIMITS.adults) ?? 2,
+    children: within(asked.children, PARTY_LIMITS.children) ?? 0,
+    infants: within(asked.infants, PARTY_LIMITS.infants) ?? 0,
   };
+  const rooms = within(asked.rooms, PARTY_LIMITS.rooms);
+  return { ...party, rooms: rooms && Math.min(rooms, partySize(party)) };
+}
+
+/** Infants are counted, as a family counts itself. */
+export function headCount(party: RoomParty): number {
+  return partySize(party) + party.infants;
+}
+
+export function hasRooms(type: ProductType): boolean {
+  return type !== 'flight';
 }
 
 /** Makes a whole, valid search of what an address or an old saved form holds. */
@@ -154,6 +184,7 @@ export function readSearch(
       ? asked.departureAreaId
       : undefined,
     nights: within(asked.nights, { min: 0, max: MAX_NIGHTS }),
+    inn: readName(asked.inn, MAX_TYPED),
     ...(datesOnSale(asked, firstOnSale) ?? suggestedDates(firstOnSale)),
     ...readParty(asked),
   };
@@ -169,6 +200,7 @@ export function readRefinements(params: RefinementParams): Refinements {
     meals: known(MEAL_PLANS, params.meals),
     facilities: known(FACILITIES, params.facilities),
     timeOfDay: known(DAY_PARTS, params.timeOfDay),
+    returnTimeOfDay: known(DAY_PARTS, params.returnTimeOfDay),
   };
 }
 
@@ -177,6 +209,7 @@ export function refinementParams({
   meals,
   facilities,
   timeOfDay,
+  returnTimeOfDay,
 }: Refinements): RefinementParams {
   const joined = (codes: string[]): string | undefined =>
     codes.join(',') || undefined;
@@ -185,6 +218,7 @@ export function refinementParams({
     meals: joined(meals),
     facilities: joined(facilities),
     timeOfDay: joined(timeOfDay),
+    returnTimeOfDay: joined(returnTimeOfDay),
   };
 }
 
@@ -197,9 +231,9 @@ export const NO_FILTERS = {
 /** The nights are asked in the form, and are a filter among the others in the results. */
 export function countFilters(
   { nights }: TripSearch,
-  { maxTotalYen, meals, facilities, timeOfDay }: Refinements,
+  refinements: Refinements,
 ): number {
-  return [nights, maxTotalYen, ...meals, ...facilities, ...timeOfDay].filter(
+  return [nights, ...Object.values(refinements).flat()].filter(
     (filter) => filter !== undefined,
   ).length;
 }
@@ -208,7 +242,7 @@ export function tripFilter(
   search: TripSearch,
   refinements: Refinements = NO_REFINEMENTS,
 ): TripFilterDto {
-  const { type, destinationId, nights, adults, children } = search;
+  const { type, destinationId, nights, inn } = search;
   const departureAreaId = usesDepartureArea(type)
     ? search.departureAreaId
     : undefined;
@@ -218,8 +252,8 @@ export function tripFilter(
     destinationId,
     departureAreaId,
     nights,
-    adults,
-    children,
+    ...readParty(search),
+    ...(hasRooms(type) ? { inn } : { rooms: undefined }),
     ...refinements,
   };
 }

@@ -42,6 +42,8 @@ interface CalendarDayProps {
   day: PriceCalendarDayDto | undefined;
   mark: 'chosen' | 'included' | undefined;
   isCheapest: boolean;
+  /** The member holds seats on this day. */
+  isHeld: boolean;
   isPast: boolean;
   disabled: boolean;
   /** From `noteSizeFor`, so that a month's prices are all one size. */
@@ -54,6 +56,7 @@ export function CalendarDay({
   day,
   mark,
   isCheapest,
+  isHeld,
   isPast,
   disabled,
   noteSize,
@@ -77,6 +80,8 @@ export function CalendarDay({
   let [note, spokenNote] = ['', ''];
   if (total !== null)
     [note, spokenNote] = [shortPrice(total), format.yen(total)];
+  else if (isHeld)
+    [note, spokenNote] = [t('search.calendar.held'), t('search.calendar.heldByYou')];
   else if (day?.state === 'sold_out')
     [note, spokenNote] = [t('search.calendar.full'), t('search.soldOut')];
   else if (day && !isPast)

@@ -37,7 +37,7 @@ export function DatesSheet({
   const { t } = useTranslation();
   const format = useFormat();
   const text = useCatalogText();
-  const { date, flex, adults, children } = search;
+  const { date, flex } = search;
   const [month, setMonth] = useState(monthOf(date));
   const [refusedDate, setRefusedDate] = useState<string>();
   // A picked day is that day, unless the reader asked here for the days around it.
@@ -91,7 +91,7 @@ export function DatesSheet({
       />
       <AfterFirstFrame>
         <PriceCalendar
-          filter={{ ...tripFilter(search, refinements), adults, children }}
+          filter={tripFilter(search, refinements)}
           month={month}
           onMonthChange={flex === 'month' ? chooseMonth : setMonth}
           chosen={search}

@@ -4,7 +4,6 @@ import {
   datesOfMonth,
   monthOf,
   weekdayOf,
-  type Party,
   type TripFilterDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
@@ -14,12 +13,14 @@ import {
   firstOnSale,
   usePriceCalendar,
 } from '../../../hooks/search/use-catalog';
+import { useOwnHolds } from '../../../hooks/search/use-own-holds';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { spacing } from '../../../styles';
 import {
   dateBounds,
   lastSearchableDate,
+  readParty,
   type SearchDates,
 } from '../../../utils/search/trip-search';
 import { Column, ErrorBanner, IconButton, Row, Text } from '../../ui';
@@ -34,7 +35,7 @@ const A_SUNDAY = '2023-01-01';
 const WEEK = Array.from({ length: 7 }, (_, index) => addDays(A_SUNDAY, index));
 
 interface PriceCalendarProps {
-  filter: TripFilterDto & Party;
+  filter: TripFilterDto;
   month: string;
   onMonthChange: (month: string) => void;
   chosen: SearchDates | undefined;
@@ -54,9 +55,14 @@ export function PriceCalendar({
 }: PriceCalendarProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { read } = useCatalogText();
+  const { read, party } = useCatalogText();
   const calendar = usePriceCalendar({ ...filter, month });
   const days = calendar.data?.days;
+  const heldDates = useOwnHolds(({ product }) =>
+    filter.productId
+      ? product.id === filter.productId
+      : product.type === filter.type && product.destinationId === filter.destinationId,
+  ).map(({ departureDate }) => departureDate);
   const first = firstOnSale();
   const dates = datesOfMonth(month);
   const totals =
@@ -132,10 +138,11 @@ export function PriceCalendar({
               days?.[index].lowestTotalYen === cheapest
             }
             noteSize={noteSize}
+            isHeld={heldDates.includes(date)}
             isPast={date < first}
             disabled={
               date < first ||
-              (Boolean(bookableOnly) && days?.[index].state !== 'available')
+              (Boolean(bookableOnly) && days?.[index].state !== 'available' && !heldDates.includes(date))
             }
             onPress={() => onChoose(date)}
           />
@@ -149,7 +156,7 @@ export function PriceCalendar({
         <Text variant="caption" color="secondaryText">
           {days
             ? t('search.calendar.legend', {
-                party: format.party(filter.adults, filter.children),
+                party: party(readParty(filter)),
               })
             : t(`search.calendar.${calendar.isPaused ? 'offline' : 'loading'}`)}
         </Text>

@@ -1,9 +1,11 @@
-import type { DestinationDto } from '@travel-booking/contract';
+import type { DestinationDto, SearchResultDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { colors, radius, spacing } from '../../../styles';
+import { coverOf } from '../../../utils/search/pictures';
+import { MAX_TYPED } from '../../../utils/search/trip-search';
 import { Chip, Column, Icon, Picture, Row, Tappable, Text } from '../../ui';
 
 const THUMBNAIL = 48;
@@ -75,6 +77,37 @@ export function DestinationMatches({
           onPress={() => onChoose(destination)}
         />
       ))}
+    </Column>
+  );
+}
+
+export function InnMatchList({
+  trips,
+  onChoose,
+}: {
+  trips: SearchResultDto[];
+  onChoose: (inn: string, trip: SearchResultDto) => void;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { read, place } = useCatalogText();
+  if (trips.length === 0) return null;
+  return (
+    <Column gap="none">
+      <Text variant="small" bold color="secondaryText" role="heading" aria-level={3}>
+        {t('search.destination.inns')}
+      </Text>
+      {trips.map(
+        (trip) =>
+          trip.accommodation && (
+            <PlaceRow
+              key={trip.id}
+              pictureId={coverOf(trip)}
+              title={read(trip.accommodation, 'name')}
+              subtitle={place(trip.destination)}
+              onPress={() => onChoose(read(trip.accommodation!, 'name').slice(0, MAX_TYPED), trip)}
+            />
+          ),
+      )}
     </Column>
   );
 }

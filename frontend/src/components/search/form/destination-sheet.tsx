@@ -1,10 +1,12 @@
-import type { DestinationDto, Market } from '@travel-booking/contract';
+import { type DestinationDto, marketOfType, type SearchResultDto } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDestinations } from '../../../hooks/search/use-catalog';
+import { useInnMatches } from '../../../hooks/search/use-inn-matches';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useDebounced } from '../../../hooks/use-debounced';
+import { MAX_TYPED, type TripSearch } from '../../../utils/search/trip-search';
 import {
   AfterFirstFrame,
   Column,
@@ -17,29 +19,34 @@ import {
 import {
   DestinationMatches,
   DestinationsByRegion,
+  InnMatchList,
   PlaceRow,
 } from './destination-list';
 
 const TYPING_PAUSE_MS = 120;
 
 interface DestinationSheetProps {
-  market: Market;
+  search: TripSearch;
   /** Null is "anywhere". */
   onChoose: (destination: DestinationDto | null) => void;
+  onChooseInn: (inn: string, trip: SearchResultDto) => void;
   onClose: () => void;
 }
 
-/** With nothing typed it lists the market's places; typing looks in both markets. */
+/** With nothing typed it lists the market's places; typing looks for places and inns in both markets. */
 export function DestinationSheet({
-  market,
+  search,
   onChoose,
+  onChooseInn,
   onClose,
 }: DestinationSheetProps): ReactElement {
   const { t } = useTranslation();
   const { place } = useCatalogText();
+  const market = marketOfType(search.type);
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim(), TYPING_PAUSE_MS);
   const matches = useDestinations(q ? { q } : { market });
+  const inns = useInnMatches(typed.trim(), search);
   const isSettled = q === typed.trim() && !matches.isPlaceholderData;
   const bestMatch = q && isSettled ? matches.data?.[0] : undefined;
 
@@ -53,7 +60,7 @@ export function DestinationSheet({
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={() => bestMatch && onChoose(bestMatch)}
-        maxLength={50}
+        maxLength={MAX_TYPED}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
@@ -74,8 +81,15 @@ export function DestinationSheet({
               </Column>
             );
           }
-          if (places.length > 0)
-            return <DestinationMatches places={places} onChoose={onChoose} />;
+          if (places.length + inns.trips.length > 0) {
+            return (
+              <>
+                {places.length > 0 && <DestinationMatches places={places} onChoose={onChoose} />}
+                <InnMatchList trips={inns.trips} onChoose={onChooseInn} />
+              </>
+            );
+          }
+          if (inns.isPending) return <RowSkeletons />;
           return (
             <EmptyState
               icon="map-search-outline"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import {
   chooseDestination,
+  chooseInn,
   chooseMarket,
 } from '../../../hooks/search/use-search-form';
 import type { TripSearch } from '../../../utils/search/trip-search';
@@ -35,14 +36,18 @@ export function DestinationButton({
         icon="map-marker-outline"
         label={t('search.form.destination')}
         value={
-          search.destinationId && !destination ? '…' : text.place(destination)
+          search.inn ?? (search.destinationId && !destination ? '…' : text.place(destination))
         }
         onPress={() => setOpen(true)}
       />
       {open && (
         <DestinationSheet
-          market={market}
+          search={search}
           onChoose={choose}
+          onChooseInn={(inn, trip) => {
+ setOpen(false);
+ chooseInn(inn, trip);
+}}
           onClose={() => setOpen(false)}
         />
       )}

@@ -1,61 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  partySize,
-  partyTotal,
-  type DepartureDto,
-  type Party,
-} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { useFormat } from '../../../hooks/use-format';
 import { useOnline } from '../../../hooks/use-online';
+import { readOptions } from '../../../utils/search/product-params';
+import { headCount } from '../../../utils/search/trip-search';
 import { Button, Column, Row, Text } from '../../ui';
 
-interface BookFooterProps {
-  departure: DepartureDto;
-  party: Party;
-  bookable: boolean;
-}
-
-export function BookFooter({
-  departure,
-  party,
-  bookable,
-}: BookFooterProps): ReactElement {
+/** The total of what is chosen, which is also the total that Book asks to hold at. */
+export function BookFooter({ choice }: { choice: ProductChoice }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const online = useOnline();
+  const { product, departure, party, options, totalYen } = choice;
+  const people = headCount(party);
+  const book = (): void =>
+    departure &&
+    navigation.navigate('Book', {
+      productId: departure.productId,
+      departureId: departure.id,
+      ...party,
+      rooms: options.roomCount,
+      ...readOptions(options),
+      totalYen,
+    });
   return (
     <Row gap="md">
       <Column grow gap="none" aria-live="polite">
-        <Text
-          variant="caption"
-          color="secondaryText"
-          maxFontSizeMultiplier={1.5}
-        >
-          {t('search.totalForSize', { people: partySize(party) })}
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5}>
+          {t('search.totalForSize', { people })}
         </Text>
-        <Text
-          variant="title"
-          tabular
-          maxFontSizeMultiplier={1.5}
-          testID="party-total"
-        >
-          {format.yen(partyTotal(departure, party))}
+        <Text variant="title" tabular maxFontSizeMultiplier={1.5} testID="party-total">
+          {totalYen === undefined ? '–' : format.yen(totalYen)}
         </Text>
+        {product.data?.accommodation?.paidOnSpot ? (
+          <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
+            {t('search.product.plusOnSpot')}
+          </Text>
+        ) : null}
       </Column>
       <Button
         label={t('search.product.book')}
-        disabled={!bookable || !online}
-        onPress={() =>
-          navigation.navigate('Book', {
-            productId: departure.productId,
-            departureId: departure.id,
-            ...party,
-          })
-        }
+        disabled={totalYen === undefined || !online}
+        onPress={book}
         style={styles.book}
       />
     </Row>

@@ -1,7 +1,6 @@
 import { monthOf } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { firstOnSale } from '../../../hooks/search/use-catalog';
-import { useParams } from '../../../hooks/use-navigation';
 import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { PriceCalendar } from '../calendar/price-calendar';
 
@@ -11,15 +10,14 @@ interface DepartureCalendarProps {
 }
 
 export function DepartureCalendar({
-  choice: { departure, party, chooseDate },
+  choice: { departure, filter, chooseDate },
   onChosen,
 }: DepartureCalendarProps): ReactElement {
-  const { productId } = useParams<'Product'>();
   const [month, setMonth] = useState<string>();
   return (
     <PriceCalendar
       bookableOnly
-      filter={{ productId, ...party }}
+      filter={filter}
       month={month ?? monthOf(departure?.date ?? firstOnSale())}
       onMonthChange={setMonth}
       chosen={departure && { date: departure.date, flex: 'exact' }}

@@ -1,48 +1,47 @@
-import {
-  partyTotal,
-  type DepartureDto,
-  type Party,
-} from '@travel-booking/contract';
+import type { PricedRoom, TripQuote } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/use-format';
-import { Column, DetailRow, Divider, Section } from '../../ui';
+import { Column, DetailRow, Divider, Section, Text } from '../../ui';
 
-interface DeparturePriceProps {
-  departure: DepartureDto;
-  party: Party;
-}
-
-export function DeparturePrice({
-  departure,
-  party,
-}: DeparturePriceProps): ReactElement {
+function RoomLines({ room }: { room: PricedRoom }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const line = (label: string, price: number, count: number): ReactElement => (
-    <DetailRow
-      label={`${label} ${format.yen(price)} × ${count}`}
-      value={format.yen(price * count)}
-    />
-  );
+  const line = (who: 'adults' | 'children' | 'infants', price: number): ReactElement | false =>
+    room[who] > 0 && (
+      <DetailRow
+        label={`${t(`search.party.${who}`)} ${format.yen(price)} × ${room[who]}`}
+        value={format.yen(price * room[who])}
+      />
+    );
   return (
-    <Section
-      title={t('search.product.priceOn', { date: format.date(departure.date) })}
-    >
+    <>
+      {line('adults', room.pricePerAdult)}
+      {line('children', room.pricePerChild)}
+      {line('infants', 0)}
+    </>
+  );
+}
+
+/** The total, worked out room by room. */
+export function DeparturePrice({ date, quote }: { date: string; quote: TripQuote }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Section title={t('search.product.priceOn', { date: format.date(date) })}>
       <Column gap="sm">
-        {line(t('search.party.adults'), departure.pricePerAdult, party.adults)}
-        {party.children > 0 &&
-          line(
-            t('search.party.children'),
-            departure.pricePerChild,
-            party.children,
-          )}
+        {quote.rooms.map((room, index) => (
+          <Column key={index} gap="xs">
+            {quote.rooms.length > 1 && (
+              <Text variant="small" bold>
+                {t('search.product.roomNumber', { number: index + 1 })}
+              </Text>
+            )}
+            <RoomLines room={room} />
+          </Column>
+        ))}
         <Divider />
-        <DetailRow
-          strong
-          label={t('search.product.total')}
-          value={format.yen(partyTotal(departure, party))}
-        />
+        <DetailRow strong label={t('search.product.total')} value={format.yen(quote.totalYen)} />
       </Column>
     </Section>
   );

@@ -1,69 +1,21 @@
-import {
-  roomsNeeded,
-  type AccommodationDto,
-  type OfferedRoomPlanDto,
-  type Party,
-  type ProductDto,
-} from '@travel-booking/contract';
+import type { AccommodationDetailDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDepartureOffer } from '../../../hooks/search/use-catalog';
+import { StyleSheet } from 'react-native';
+import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
-import { useFormat } from '../../../hooks/use-format';
-import { Badge, Card, Column, Fact, Picture, Section, Text } from '../../ui';
-import { ChoiceHeading } from '../choice-heading';
+import { Column, Fact, Picture, Section, Text } from '../../ui';
 import { FacilityList } from '../facility-list';
+import { SidewaysRow } from '../sideways-row';
+import { PaidOnSpot } from './paid-on-spot';
+import { RoomChoices } from './room-choices';
 
-interface RoomCardProps {
-  plan: OfferedRoomPlanDto & { roomsLeft?: number | null };
-  party: Party;
-}
+const TILE_WIDTH = 220;
 
-function RoomCard({ plan, party }: RoomCardProps): ReactElement {
+export function HotelTab({ hotel, choice }: { hotel: AccommodationDetailDto; choice: ProductChoice }): ReactElement {
   const { t } = useTranslation();
-  const { read } = useCatalogText();
-  const rooms = roomsNeeded(party, plan.sleeps);
-  return (
-    <Card variant="outline">
-      <ChoiceHeading name={read(plan, 'name')} choice={plan} party={party} />
-      {plan.description ? (
-        <Text variant="small" color="secondaryText">
-          {read(plan, 'description')}
-        </Text>
-      ) : null}
-      <Fact
-        icon="silverware-fork-knife"
-        text={t(`search.meals.${plan.meals}`)}
-      />
-      <Fact
-        icon="bed-outline"
-        text={t('search.product.rooms', { count: rooms, sleeps: plan.sleeps })}
-      />
-      {(plan.roomsLeft ?? rooms) < rooms && (
-        <Badge label={t('search.product.noRooms')} />
-      )}
-    </Card>
-  );
-}
-
-interface HotelTabProps {
-  product: ProductDto;
-  hotel: AccommodationDto;
-  departureId: string | undefined;
-  party: Party;
-}
-
-export function HotelTab({
-  product,
-  hotel,
-  departureId,
-  party,
-}: HotelTabProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { read } = useCatalogText();
-  const plans =
-    useDepartureOffer(departureId).data?.roomPlans ?? product.roomPlans;
+  const { read, party } = useCatalogText();
+  const { offer } = choice;
   const times = [
     t('search.product.checkIn', { time: hotel.checkInTime }),
     t('search.product.checkOut', { time: hotel.checkOutTime }),
@@ -71,13 +23,20 @@ export function HotelTab({
   return (
     <>
       <Section title={read(hotel, 'name')}>
-        {hotel.pictureId && (
-          <Picture picture={hotel.pictureId} aspectRatio={2} rounded />
+        {hotel.pictureIds.length > 0 && (
+          <SidewaysRow label={t('search.product.innPictures')}>
+            {hotel.pictureIds.map((id) => (
+              <Picture key={id} picture={id} width={TILE_WIDTH} aspectRatio={1.5} rounded style={styles.tile} />
+            ))}
+          </SidewaysRow>
         )}
+        {hotel.description ? <Text>{read(hotel, 'description')}</Text> : null}
         <Column gap="sm">
+          {hotel.access ? <Fact icon="walk" text={read(hotel, 'access')} /> : null}
           <Fact icon="map-marker-outline" text={read(hotel, 'address')} />
           <Fact icon="clock-outline" text={times.join('\n')} />
           <Fact icon="phone-outline" text={hotel.phone} />
+          <PaidOnSpot inn={hotel} />
         </Column>
       </Section>
       {hotel.facilities.length > 0 && (
@@ -85,22 +44,16 @@ export function HotelTab({
           <FacilityList facilities={hotel.facilities} />
         </Section>
       )}
-      {plans.length > 0 && (
+      {offer && offer.roomPlans.length > 0 && (
         <Section
           title={t('search.product.roomPlans')}
-          hint={
-            plans.length > 1
-              ? t('search.product.choicesHint', {
-                  party: format.party(party.adults, party.children),
-                })
-              : undefined
-          }
+          hint={offer.roomPlans.length > 1 ? t('search.product.choicesHint', { party: party(choice.party) }) : undefined}
         >
-          {plans.map((plan) => (
-            <RoomCard key={plan.id} plan={plan} party={party} />
-          ))}
+          <RoomChoices choice={choice} offer={offer} />
         </Section>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ tile: { width: TILE_WIDTH } });

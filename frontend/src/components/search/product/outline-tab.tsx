@@ -6,12 +6,11 @@ import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { spacing } from '../../../styles';
 import {
-  includedLeg,
+  type ChosenLegs,
   outlineDays,
   type OutlineEvent,
 } from '../../../utils/search/trip-outline';
 import {
-  Card,
   Column,
   Icon,
   type IconName,
@@ -21,7 +20,6 @@ import {
   Timeline,
 } from '../../ui';
 import { KIND_ICONS } from '../catalog-icons';
-import { IncludedFacts } from '../included-facts';
 import { arrivalClock } from '../leg-times';
 
 interface EventText {
@@ -93,37 +91,19 @@ function EventRow({
   );
 }
 
-function Included({ product }: { product: ProductDto }): ReactElement | null {
-  const { t } = useTranslation();
-  const { type, accommodation, legs, roomPlans } = product;
-  if (!accommodation && legs.length === 0) return null;
-  return (
-    <Card variant="quiet">
-      <Text bold role="heading" aria-level={2}>
-        {t('search.product.inThePrice')}
-      </Text>
-      <IncludedFacts
-        type={type}
-        outboundLeg={includedLeg(product, 'outbound')}
-        returnLeg={includedLeg(product, 'return')}
-        accommodation={accommodation}
-        meals={roomPlans.find(({ isDefault }) => isDefault)?.meals}
-      />
-    </Card>
-  );
-}
-
 export function OutlineTab({
   product,
   date,
+  chosen,
 }: {
   product: ProductDto;
   date: string | undefined;
+  chosen: ChosenLegs | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = useCatalogText();
-  const entries = outlineDays(product).map((events, index) => {
+  const entries = outlineDays(product, chosen).map((events, index) => {
     const heading = [
       t('search.product.day', { day: index + 1 }),
       date && format.date(dateOfTripDay(date, index + 1)),
@@ -145,7 +125,6 @@ export function OutlineTab({
   });
   return (
     <>
-      <Included product={product} />
       {product.description ? <Text>{read(product, 'description')}</Text> : null}
       <Section title={t('search.product.dayByDay')}>
         <Timeline entries={entries} />

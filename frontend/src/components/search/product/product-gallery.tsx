@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -20,13 +20,13 @@ interface ProductGalleryProps {
   pictureIds: string[];
   title: string;
   subtitle: string;
+  actions: ReactNode;
 }
 
 /** The picture header, whose pictures turn by a swipe or by its counter. */
 export function ProductGallery({
   pictureIds,
-  title,
-  subtitle,
+  ...header
 }: ProductGalleryProps): ReactElement {
   const { t } = useTranslation();
   const width = Math.min(useWindowDimensions().width, sizes.readableWidth);
@@ -37,9 +37,7 @@ export function ProductGallery({
     return (
       <PictureHeader
         picture={pictureIds[0]}
-        title={title}
-        subtitle={subtitle}
-      />
+{...header}      />
     );
 
   const pictures = (
@@ -88,9 +86,7 @@ export function ProductGallery({
     <PictureHeader
       background={pictures}
       pictureControls={counter}
-      title={title}
-      subtitle={subtitle}
-    />
+{...header}    />
   );
 }
 

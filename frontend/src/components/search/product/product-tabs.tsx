@@ -10,6 +10,7 @@ import { DepartureCalendar } from './departure-calendar';
 import { DeparturePrice } from './departure-price';
 import { HotelTab } from './hotel-tab';
 import { OutlineTab } from './outline-tab';
+import { PaidOnSpot } from './paid-on-spot';
 import { TermsTab } from './terms-tab';
 import { TransportTab } from './transport-tab';
 
@@ -27,7 +28,7 @@ export function ProductTabs({
   const [chosen, setChosen] = useState<ProductTab>('outline');
   // The underline moves at the tap, and the panel follows.
   const tab = useDeferredValue(chosen);
-  const { departure, party } = choice;
+  const { departure, trip, totalYen } = choice;
   const { accommodation, legs } = product;
   const tabs = TABS.filter(
     (value) =>
@@ -46,28 +47,24 @@ export function ProductTabs({
       />
       <Column role="tabpanel" gap="xl" style={styles.panel}>
         {tab === 'outline' && (
-          <OutlineTab product={product} date={departure?.date} />
+          <OutlineTab product={product} date={departure?.date} chosen={trip?.quote} />
         )}
         {tab === 'outline' && (
           <DestinationArticles destinationId={product.destinationId} />
         )}
         {tab === 'hotel' && accommodation && (
           <HotelTab
-            product={product}
-            hotel={accommodation}
-            departureId={departure?.id}
-            party={party}
-          />
+hotel={accommodation} choice={choice}          />
         )}
         {tab === 'transport' && (
-          <TransportTab product={product} departure={departure} party={party} />
+          <TransportTab product={product} choice={choice} />
         )}
         {tab === 'prices' && <DepartureCalendar choice={choice} />}
-        {tab === 'prices' && departure && (
-          <DeparturePrice departure={departure} party={party} />
+        {tab === 'prices' && departure && trip && (
+          <Column><DeparturePrice date={departure.date} quote={trip.quote} /><PaidOnSpot inn={accommodation} /></Column>
         )}
         {tab === 'terms' && (
-          <TermsTab product={product} departure={departure} party={party} />
+          <TermsTab product={product} date={departure?.date} totalYen={totalYen} />
         )}
       </Column>
     </>

@@ -1,9 +1,6 @@
 import {
   feePeriods,
   feeScheduleOf,
-  partyTotal,
-  type DepartureDto,
-  type Party,
   type ProductDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
@@ -15,32 +12,32 @@ import { FeeSchedule } from '../fee-schedule';
 
 export function TermsTab({
   product,
-  departure,
-  party,
+  date,
+  totalYen,
 }: {
   product: ProductDto;
-  departure: DepartureDto | undefined;
-  party: Party;
+  date: string | undefined;
+  totalYen: number | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = useCatalogText();
+  const isPriced = date !== undefined && totalYen !== undefined;
   return (
     <>
       <Section
         title={t('search.fees.title')}
         hint={
-          departure
-            ? t('search.fees.hint', { date: format.date(departure.date) })
+          isPriced
+            ? t('search.fees.hint', { date: format.date(date) })
             : t('search.fees.needsDate')
         }
       >
-        {departure && (
+        {isPriced && (
           <FeeSchedule
             periods={feePeriods(
               feeScheduleOf(product),
-              departure.date,
-              partyTotal(departure, party),
+date, totalYen
             )}
           />
         )}

@@ -1,64 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  dateOfTripDay,
-  feePeriods,
-  feeScheduleOf,
-  todayInJapan,
-  type ProductDto,
-} from '@travel-booking/contract';
+import { dateOfTripDay, LEG_DIRECTIONS } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { useParams } from '../../../hooks/use-navigation';
-import type { ProductChoice } from '../../../hooks/search/use-product-choice';
-import { serverNow } from '../../../services/server-clock';
-import { Badge, Banner, Column, ErrorBanner, Row, Sheet } from '../../ui';
+import { Column, Fact, Sheet, Text } from '../../ui';
+import { KIND_ICONS } from '../catalog-icons';
+import { ChoiceButton, ChoiceGroup } from '../choice-button';
+import { LegButton } from '../legs/leg-button';
 import { PartySheet } from '../party-sheet';
-import { SeatsLeft } from '../seats-left';
-import { SummaryButton } from '../summary-button';
+import { ChoiceBadges, type ChoiceSheet, ChoiceWarnings } from './choice-notices';
 import { DepartureCalendar } from './departure-calendar';
+import { LegChoice } from './leg-choice';
+import { PaidOnSpot } from './paid-on-spot';
+import { RoomChoices } from './room-choices';
 
 /** Six weeks and their holidays, so that the arrows stay put from month to month. */
 const TALLEST_MONTH = 500;
 
-function FreeCancellation({
-  product,
-  date,
-}: {
-  product: ProductDto;
-  date: string;
-}): ReactElement | null {
+/** The date, party, trains and room that the price below is for, each one tap from being changed. */
+export function TripChoice({ choice, days }: { choice: ProductChoice; days: number }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const [free] = feePeriods(feeScheduleOf(product), date, 0);
-  if (free.to < todayInJapan(new Date(serverNow()))) return null;
-  return (
-    <Badge
-      tone="success"
-      icon="check"
-      label={t('search.product.freeUntil', { date: format.date(free.to) })}
-    />
-  );
-}
-
-/** The date and party that the price below is for, each one tap from being changed. */
-export function TripChoice({
-  choice,
-  days,
-}: {
-  choice: ProductChoice;
-  days: number;
-}): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { read } = useCatalogText();
-  const [sheet, setSheet] = useState<'date' | 'party'>();
-  const { departure, departures, party, obstacle } = choice;
-  const product = choice.product.data;
-  const partyText = format.party(party.adults, party.children);
   const navigation = useNavigation();
+  const format = useFormat();
+  const text = useCatalogText();
+  const [sheet, setSheet] = useState<ChoiceSheet>();
   const { open } = useParams<'Product'>();
+  const { departure, party, offer, trip } = choice;
+  const product = choice.product.data;
+  const plan = trip?.quote.roomPlan;
   const close = (): void => {
     setSheet(undefined);
     if (open) navigation.setParams({ open: undefined } as never);
@@ -66,58 +38,44 @@ export function TripChoice({
 
   return (
     <Column gap="sm">
-      <SummaryButton
-        icon="calendar-blank-outline"
-        label={t('search.product.dates')}
-        value={
-          departure
-            ? format.dateRange(
-                departure.date,
-                dateOfTripDay(departure.date, days),
-              )
-            : t('search.product.chooseDate')
-        }
-        onPress={() => setSheet('date')}
-      />
-      <SummaryButton
-        icon="account-multiple-outline"
-        label={t('search.party.title')}
-        value={partyText}
-        onPress={() => setSheet('party')}
-      />
-      <ErrorBanner
-        error={departures.error}
-        onRetry={() => void departures.refetch()}
-      />
-      {obstacle && (
-        <Banner
-          tone="warning"
-          message={t(`search.product.obstacle.${obstacle}`, {
-            party: partyText,
-          })}
-          action={
-            obstacle === 'no_departures'
-              ? undefined
-              : {
-                  label: t('search.product.otherDate'),
-                  onPress: () => setSheet('date'),
-                }
-          }
+      <ChoiceWarnings choice={choice} onOpen={setSheet} />
+      <ChoiceGroup>
+        <ChoiceButton
+          icon="calendar-blank-outline"
+          label={t('search.product.dates')}
+          value={departure ? format.dateRange(departure.date, dateOfTripDay(departure.date, days)) : t('search.product.chooseDate')}
+          onPress={() => setSheet('date')}
         />
+        <ChoiceButton
+          icon="account-multiple-outline"
+          label={t('search.party.title')}
+          value={text.party(party)}
+          onPress={() => setSheet('party')}
+        />
+        {LEG_DIRECTIONS.map((direction) => (
+          <LegChoice key={direction} choice={choice} direction={direction}>
+            {(leg, change) => <LegButton leg={leg} direction={direction} date={leg.date} onPress={change} />}
+          </LegChoice>
+        ))}
+        {offer && plan && (
+          <ChoiceButton
+            icon={KIND_ICONS.stay}
+            label={t('search.product.room')}
+            value={text.read(plan, 'name')}
+            detail={`${t(`search.meals.${plan.meals}`)} · ${t('search.party.roomCount', { count: trip.quote.rooms.length })}`}
+            onPress={offer.roomPlans.length > 1 ? () => setSheet('room') : undefined}
+          />
+        )}
+      </ChoiceGroup>
+      {product?.type === 'stay_car' && <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />}
+      {offer?.returnDaysLater ? (
+        <Fact icon="information-outline" text={t('search.legs.noHotel', { count: offer.returnDaysLater })} />
+      ) : null}
+      <PaidOnSpot inn={product?.accommodation} />
+      {product && departure && trip && (
+        <ChoiceBadges product={product} date={departure.date} seatsLeft={departure.seatsLeft} />
       )}
-      {departure && !obstacle && (
-        <Row wrap>
-          {product && (
-            <FreeCancellation product={product} date={departure.date} />
-          )}
-          <SeatsLeft seats={departure.seatsLeft} />
-        </Row>
-      )}
-      <Sheet
-        visible={sheet === 'date' || open === 'calendar'}
-        title={t('search.product.chooseDate')}
-        onClose={close}
-      >
+      <Sheet visible={sheet === 'date' || open === 'calendar'} title={t('search.product.chooseDate')} onClose={close}>
         <Column style={{ minHeight: TALLEST_MONTH }}>
           <DepartureCalendar choice={choice} onChosen={close} />
         </Column>
@@ -125,10 +83,20 @@ export function TripChoice({
       {sheet === 'party' && (
         <PartySheet
           party={party}
-          note={product && read(product, 'ageBands')}
+          asksRooms={Boolean(product?.roomPlans.length)}
+          infantAgeLimit={product?.infantsPerAdult ? product.infantAgeLimit : undefined}
+          note={product && text.read(product, 'ageBands')}
           onChange={choice.chooseParty}
           onClose={close}
         />
+      )}
+      {sheet === 'room' && offer && (
+        <Sheet visible title={t('search.product.roomPlans')} onClose={close}>
+          <Text variant="small" color="secondaryText">
+            {t('search.product.choicesHint', { party: text.party(party) })}
+          </Text>
+          <RoomChoices choice={choice} offer={offer} onChosen={close} />
+        </Sheet>
       )}
     </Column>
   );

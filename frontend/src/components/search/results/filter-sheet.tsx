@@ -14,6 +14,7 @@ import { useFormat } from '../../../hooks/use-format';
 import type { Results } from '../../../hooks/search/use-results';
 import {
   countFilters,
+  hasRooms,
   NO_FILTERS,
   refinementParams,
   type Refinements,
@@ -33,6 +34,8 @@ const BUDGETS_PER_PERSON: Record<Market, number[]> = {
   domestic: [20_000, 30_000, 40_000, 50_000, 70_000],
   overseas: [100_000, 150_000, 200_000, 300_000, 500_000],
 };
+
+const TIME_FILTERS = ['timeOfDay', 'returnTimeOfDay'] as const;
 
 interface CodeChipsProps<Code> {
   label: string;
@@ -92,7 +95,7 @@ export function FilterSheet({
   const refine = (changes: Partial<Refinements>): void =>
     change(refinementParams({ ...refinements, ...changes }));
   const budgetLabel = t('search.filters.budget', {
-    party: format.party(search.adults, search.children),
+    party: format.party(search.adults, search.children, search.infants),
   });
   const budgets = BUDGETS_PER_PERSON[market].map(
     (each) => each * partySize(search),
@@ -146,15 +149,17 @@ export function FilterSheet({
       />
       <AfterFirstFrame>
         {usesDepartureArea(type) && type !== 'stay_car' && (
+          TIME_FILTERS.map((filter) => (
           <CodeChips
-            label={t('search.filters.timeOfDay')}
+            key={filter}
+            label={t(`search.filters.${filter}`)}
             codes={DAY_PARTS}
             labelOf={(part) => t(`search.dayPart.${part}`)}
-            chosen={refinements.timeOfDay}
-            onChange={(timeOfDay) => refine({ timeOfDay })}
-          />
+            chosen={refinements[filter]}
+            onChange={(parts) => refine({ [filter]: parts })}
+          />))
         )}
-        {type !== 'flight' && (
+        {hasRooms(type) && (
           <>
             <CodeChips
               label={t('search.filters.meals')}

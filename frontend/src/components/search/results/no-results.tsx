@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchSuggestions } from '../../../hooks/search/use-catalog';
+import type { Results } from '../../../hooks/search/use-results';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import {
   countFilters,
   datedTripFilter,
-  type Refinements,
+  NO_FILTERS,
   type TripSearch,
 } from '../../../utils/search/trip-search';
 import {
@@ -19,51 +20,48 @@ import {
   Text,
 } from '../../ui';
 import { TYPE_ICONS } from '../catalog-icons';
+import { OwnHolds } from '../own-holds';
 
-interface NoResultsProps {
-  search: TripSearch;
-  refinements: Refinements;
-  onChangeDate: (date: string) => void;
-  /** Starts afresh, without filters. */
-  onSearchInstead: (changes: Partial<TripSearch>) => void;
-  onEdit: () => void;
-}
-
-/** Offers only what this party can really book. */
-export function NoResults({
-  search,
-  refinements,
-  onChangeDate,
-  onSearchInstead,
-  onEdit,
-}: NoResultsProps): ReactElement {
+/** Names why nothing was found, and offers only what this party can really book. */
+export function NoResults({ results }: { results: Results }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useCatalogText();
-  const suggestions = useSearchSuggestions(
-    datedTripFilter(search, refinements),
-  );
-  const isFiltered = countFilters(search, refinements) > 0;
-  const party = format.party(search.adults, search.children);
-  const from = (total: number): string =>
-    t('search.fromPrice', { price: format.yen(total) });
+  const { search, refinements, destination, area, holds, change, edit } = results;
+  const suggestions = useSearchSuggestions(datedTripFilter(search, refinements));
+  const { reason, lastDateOnSale } = suggestions.data ?? {};
+  const isFiltered = countFilters(search, refinements) > 0 || search.inn !== undefined;
+  const party = text.party(search);
+  const from = (total: number): string => t('search.fromPrice', { price: format.yen(total) });
+  const searchAfresh = (changes?: Partial<TripSearch>): void => change({ ...NO_FILTERS, inn: undefined, ...changes });
+  const isHeld = reason === 'sold_out' && holds.length > 0;
+  const place = text.place(destination);
 
   return (
     <Column gap="xl">
+      <OwnHolds holds={holds} />
       <Column gap="sm">
         <Text variant="heading" role="heading" aria-level={2}>
-          {t('search.empty.title')}
+          {t(isHeld ? 'search.empty.noMore' : 'search.empty.title')}
         </Text>
-        <Text color="secondaryText">
-          {t(isFiltered ? 'search.empty.filtered' : 'search.empty.hint', {
-            party,
-          })}
-        </Text>
-        {isFiltered && (
+        {reason && !isHeld && (
+          <Text color="secondaryText">
+            {t(`search.empty.reason.${reason}`, {
+              party,
+              type: t(`common.productTypes.${search.type}`),
+              route: area ? `${text.place(area)} → ${place}` : place,
+              date: lastDateOnSale && format.fullDate(lastDateOnSale),
+            })}
+          </Text>
+        )}
+        {isFiltered && (!reason || reason === 'filters') && (
+          <Button variant="secondary" label={t('search.empty.clearFilters')} onPress={() => searchAfresh()} />
+        )}
+        {reason === 'past_last_date' && lastDateOnSale && (
           <Button
             variant="secondary"
-            label={t('search.empty.clearFilters')}
-            onPress={() => onSearchInstead({})}
+            label={t('search.empty.lastDates', { date: format.date(lastDateOnSale) })}
+            onPress={() => change({ date: lastDateOnSale, flex: 'near' })}
           />
         )}
       </Column>
@@ -82,7 +80,7 @@ export function NoResults({
                       icon="calendar-blank-outline"
                       title={format.date(date)}
                       value={from(lowestTotalYen)}
-                      onPress={() => onChangeDate(date)}
+                      onPress={() => change({ date, flex: 'exact' })}
                     />
                   ))}
                 </Column>
@@ -102,7 +100,7 @@ export function NoResults({
                       subtitle={`${t(`common.productTypes.${type}`)}\n${format.date(date)}`}
                       value={from(totalYen)}
                       onPress={() =>
-                        onSearchInstead({
+                        searchAfresh({
                           destinationId: destination.id,
                           type,
                           date,
@@ -120,7 +118,7 @@ export function NoResults({
       <Button
         variant="outline"
         label={t('search.results.edit')}
-        onPress={onEdit}
+        onPress={edit}
       />
     </Column>
   );

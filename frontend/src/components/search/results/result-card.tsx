@@ -1,122 +1,156 @@
-import {
-  dateOfTripDay,
-  lastTripDay,
-  type Party,
-  type SearchResultDto,
-} from '@travel-booking/contract';
 import { useNavigation } from '@react-navigation/native';
+import { dateOfTripDay, lastTripDay, type IncludedLegDto, type SearchResultDto } from '@travel-booking/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
-import { colors, sizes, spacing } from '../../../styles';
-import { Badge, Card, Column, Fact, Picture, Row, Text } from '../../ui';
-import { IncludedFacts } from '../included-facts';
-import { SeatsLeft } from '../seats-left';
+import { colors, radius, spacing } from '../../../styles';
+import { coverOf } from '../../../utils/search/pictures';
+import { productParams } from '../../../utils/search/product-params';
+import { headCount, type SearchParty } from '../../../utils/search/trip-search';
+import { Card, Column, Fact, Icon, Picture, Row, Text } from '../../ui';
+import { KIND_ICONS } from '../catalog-icons';
+import { arrivalClock } from '../leg-times';
+import { areFewLeft, areFewRooms } from '../seats-left';
 
-export const ResultCard = memo(function ResultCard({
-  result,
-  party: { adults, children },
-}: {
+const PICTURE_WIDTH = 200;
+/** With larger text, words beside the picture would be broken. */
+const MAX_SCALE_SIDE_BY_SIDE = 1.3;
+
+interface ResultProps {
   result: SearchResultDto;
-  party: Party;
-}): ReactElement {
+  party: SearchParty;
+}
+
+function LegLine({ leg, departureDate }: { leg: IncludedLegDto; departureDate: string }): ReactElement {
+  const format = useFormat();
+  const { read } = useCatalogText();
+  return (
+    <Row align="flex-start">
+      <Icon name={KIND_ICONS[leg.mode]} size={18} color="secondaryText" beside="small" />
+      <Text variant="small" tabular>
+        {`${format.date(dateOfTripDay(departureDate, leg.day))} `}
+        <Text variant="small" bold>{`${leg.departureTime}–${arrivalClock(leg)}`}</Text>
+        {` ${read(leg, 'fromName')} → ${read(leg, 'toName')}`}
+      </Text>
+    </Row>
+  );
+}
+
+/** The trains or flights and the room that matched, which are what the price buys. */
+function Choices({ result, days }: { result: SearchResultDto; days: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { read } = useCatalogText();
+  const { departure, outboundLeg, returnLeg, roomPlan, roomCount } = result;
+  return (
+    <View>
+      {!(outboundLeg && returnLeg) && (
+        <Fact icon="calendar-blank-outline" text={format.dateRange(departure.date, dateOfTripDay(departure.date, days))} />
+      )}
+      {outboundLeg && <LegLine leg={outboundLeg} departureDate={departure.date} />}
+      {returnLeg && <LegLine leg={returnLeg} departureDate={departure.date} />}
+      {result.type === 'stay_car' && <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />}
+      {roomPlan && (
+        <Fact
+          icon={KIND_ICONS.stay}
+          text={[read(roomPlan, 'name'), roomCount > 1 && t('search.party.roomCount', { count: roomCount })]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      )}
+    </View>
+  );
+}
+
+function Prices({ result, party }: ResultProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { pricePerAdult, pricePerChild, totalYen } = result;
+  const unitPrices = [
+    t('search.perAdult', { price: format.yen(pricePerAdult) }),
+    party.children > 0 && t('search.perChild', { price: format.yen(pricePerChild) }),
+  ];
+  // They are the first room's, and rooms that are filled differently cost differently.
+  const isOnePrice = pricePerAdult * party.adults + pricePerChild * party.children === totalYen;
+  return (
+    <Row wrap align="flex-end" style={styles.prices}>
+      <Text variant="caption" color="secondaryText">
+        {[...unitPrices, !isOnePrice && t('search.results.inFirstRoom')].filter(Boolean).join('\n')}
+      </Text>
+      <Row wrap gap="xs" align="baseline" justify="flex-end" style={styles.total}>
+        <Text variant="caption" color="secondaryText">
+          {t('search.totalForSize', { people: headCount(party) })}
+        </Text>
+        <Text variant="heading" tabular>
+          {format.yen(totalYen)}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+export const ResultCard = memo(function ResultCard({ result, party }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useFormat();
   const text = useCatalogText();
-  const isWide = useWindowDimensions().width >= sizes.readableWidth;
-  const { departure } = result;
+  const stacked = useWindowDimensions().fontScale > MAX_SCALE_SIDE_BY_SIDE;
+  const { accommodation: inn, seatsLeft, roomsLeft } = result;
   const days = lastTripDay(result, result.returnLeg);
-  const open = (): void =>
-    navigation.navigate('Product', {
-      productId: result.id,
-      departureId: departure.id,
-      adults,
-      children,
-    });
+  const title = text.read(result, 'title');
+  const access = inn && text.read(inn, 'access');
+  const scarcity = areFewRooms(roomsLeft)
+    ? t('search.roomsLeft', { count: roomsLeft })
+    : areFewLeft(seatsLeft) && t('search.onlyLeft', { seats: seatsLeft });
 
   return (
     <Card
-      flush
       testID="result-card"
-      onPress={open}
-      style={isWide && styles.wide}
+      style={styles.card}
+      onPress={() => navigation.navigate('Product', productParams(result, party))}
     >
-      <Picture
-        picture={result.pictureIds[0]}
-        style={isWide ? styles.beside : styles.above}
-      />
-      <Column grow={isWide} gap="sm" style={styles.body}>
-        <Text variant="heading">{text.read(result, 'title')}</Text>
-        <Column gap="xs">
-          <Fact
-            icon="calendar-blank-outline"
-            text={format.dateRange(
-              departure.date,
-              dateOfTripDay(departure.date, days),
-            )}
-          />
-          <IncludedFacts {...result} />
-        </Column>
-        <Row wrap align="flex-end" style={styles.prices}>
-          <Column gap="none" style={styles.unitPrices}>
-            <Text variant="small">
-              {t('search.perAdult', {
-                price: format.yen(departure.pricePerAdult),
-              })}
-            </Text>
-            {children > 0 && (
-              <Text variant="small">
-                {t('search.perChild', {
-                  price: format.yen(departure.pricePerChild),
-                })}
-              </Text>
-            )}
-          </Column>
-          <Column gap="none" align="flex-end" style={styles.total}>
-            <Text variant="caption" color="secondaryText" align="right">
-              {t('search.totalForSize', { people: adults + children })}
-            </Text>
-            <Text variant="title" tabular>
-              {format.yen(result.totalYen)}
-            </Text>
-          </Column>
-        </Row>
-      </Column>
-      <View style={[styles.badges, isWide && styles.besideBadges]}>
-        <Badge
-          label={`${text.place(result.destination)} · ${text.length(result.nights, days)}`}
+      <View style={[styles.lead, stacked && styles.stacked]}>
+        <Picture
+          picture={coverOf(result)}
+          width={stacked ? undefined : PICTURE_WIDTH}
+          style={stacked ? styles.above : styles.beside}
         />
-        <SeatsLeft seats={departure.seatsLeft} />
+        <Column gap="none" grow={!stacked} style={styles.words}>
+          <Text variant="caption" color="secondaryText">
+            {`${text.place(result.destination)} · ${text.length(result.nights, days)}`}
+          </Text>
+          <Text bold>{inn ? text.read(inn, 'name') : title}</Text>
+          {access ? (
+            <Text variant="caption" bold color="primary">
+              {access}
+            </Text>
+          ) : null}
+          {inn && (
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {scarcity && (
+            <Text variant="caption" bold color="accentText">
+              {scarcity}
+            </Text>
+          )}
+        </Column>
       </View>
+      <Choices result={result} days={days} />
+      <Prices result={result} party={party} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  // A wide window has the picture beside the text, so that several trips can be compared.
-  wide: { flexDirection: 'row' },
-  above: { aspectRatio: 2.1 },
-  beside: { width: '40%' },
-  body: { padding: spacing.md },
-  prices: {
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
-  unitPrices: { flexShrink: 1 },
+  card: { padding: spacing.md, paddingBottom: spacing.sm },
+  lead: { flexDirection: 'row', gap: spacing.md },
+  stacked: { flexDirection: 'column' },
+  above: { aspectRatio: 2, borderRadius: radius.sm },
+  beside: { width: '42%', maxWidth: PICTURE_WIDTH, minHeight: 108, borderRadius: radius.sm },
+  words: { rowGap: 2 },
+  prices: { rowGap: 0, paddingTop: 6, borderTopWidth: 1, borderTopColor: colors.divider },
   total: { flexGrow: 1 },
-  badges: {
-    position: 'absolute',
-    top: spacing.md,
-    left: spacing.md,
-    right: spacing.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
-  },
-  besideBadges: { maxWidth: '36%' },
 });

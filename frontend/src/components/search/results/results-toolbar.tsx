@@ -1,12 +1,10 @@
-import { partySize } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
-import { useFormat } from '../../../hooks/use-format';
 import type { Results } from '../../../hooks/search/use-results';
 import { colors, spacing } from '../../../styles';
-import { countFilters } from '../../../utils/search/trip-search';
+import { countFilters, hasRooms, headCount } from '../../../utils/search/trip-search';
 import { Chip } from '../../ui';
 import { DatesSheet } from '../calendar/dates-sheet';
 import { PartySheet } from '../party-sheet';
@@ -21,7 +19,6 @@ export function ResultsToolbar({
 }): ReactElement {
   const { t } = useTranslation();
   const { search, refinements, change } = results;
-  const format = useFormat();
   const text = useCatalogText();
   const [sheet, setSheet] = useState<'dates' | 'party' | 'filters'>();
   const close = (): void => setSheet(undefined);
@@ -37,8 +34,11 @@ export function ResultsToolbar({
         />
         <Chip
           icon="account-multiple-outline"
-          label={t('search.party.size', { people: partySize(search) })}
-          accessibilityLabel={`${t('search.party.title')}: ${format.party(search.adults, search.children)}`}
+          label={[
+            t('search.party.size', { people: headCount(search) }),
+            search.rooms && t('search.party.roomCount', { count: search.rooms }),
+          ].filter(Boolean).join(' · ')}
+          accessibilityLabel={`${t('search.party.title')}: ${text.party(search)}`}
           onPress={() => setSheet('party')}
         />
         <Chip
@@ -52,6 +52,14 @@ export function ResultsToolbar({
           }
           onPress={() => setSheet('filters')}
         />
+        {search.inn && (
+          <Chip
+            icon="close"
+            label={search.inn}
+            accessibilityLabel={t('search.results.anyInn', { inn: search.inn })}
+            onPress={() => change({ inn: undefined })}
+          />
+        )}
       </SidewaysRow>
       {sheet === 'dates' && (
         <DatesSheet
@@ -62,7 +70,7 @@ export function ResultsToolbar({
         />
       )}
       {sheet === 'party' && (
-        <PartySheet party={search} onChange={change} onClose={close} />
+        <PartySheet party={search} asksRooms={hasRooms(search.type)} onChange={change} onClose={close} />
       )}
       {sheet === 'filters' && <FilterSheet results={results} onClose={close} />}
     </View>

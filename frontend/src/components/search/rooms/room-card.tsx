@@ -15,8 +15,8 @@ import {
   Text,
 } from '../../ui';
 import { PriceDifference } from '../price-difference';
+import { areFewRooms } from '../seats-left';
 
-const FEW_ROOMS = 3;
 const MAX_PICTURES = 3;
 const PICTURE_WIDTH = 200;
 
@@ -43,7 +43,7 @@ export function RoomCard({
   const { t } = useTranslation();
   const { read } = useCatalogText();
   const pictures = plan.pictureIds.slice(0, MAX_PICTURES);
-  const roomsLeft = plan.roomsLeft ?? Infinity;
+  const roomsLeft = plan.roomsLeft ?? null;
   return (
     <Tappable
       role="radio"
@@ -100,7 +100,7 @@ export function RoomCard({
         />
         <Row wrap justify="flex-end">
           {unavailable ? <Badge label={unavailable} /> : null}
-          {!unavailable && roomsLeft > 0 && roomsLeft <= FEW_ROOMS && (
+          {!unavailable && areFewRooms(roomsLeft) && (
             <Badge
               tone="accent"
               label={t('search.roomsLeft', { count: roomsLeft })}

@@ -1,0 +1,6 @@
+import { type TimedBooking, useHolds } from '../booking/use-booking';
+
+/** The member's live holds that `match`. Their seats are out of stock, so search would call them gone. */
+export function useOwnHolds(match: (hold: TimedBooking) => boolean): TimedBooking[] {
+  return useHolds().data?.filter((hold) => (hold.holdEndsAt ?? 0) > Date.now() && match(hold)) ?? [];
+}
