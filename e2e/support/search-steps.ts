@@ -1,7 +1,31 @@
 import type { Page } from '@playwright/test';
-import { addDays, FORMATS, todayInJapan } from '@travel-booking/contract';
+import { addDays, FORMATS, todayInJapan, type DestinationDto, type SearchResultPageDto } from '@travel-booking/contract';
 import type { DemoServer } from './demo-server';
 import { expect } from './fixtures';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const radio = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true });
+export const cards = (page: Page) =>
+  page.getByTestId('result-card').filter({ visible: true });
+
+export async function placeId(server: DemoServer, q: string) {
+  return (
+    await server.guest.get<{ items: DestinationDto[] }>(`/destinations?q=${q}`)
+  ).items[0].id;
+}
+
+export async function tokyoId(server: DemoServer): Promise<string> {
+  return (await server.guest.get('/departure-areas')).items[0].id;
+}
+
+export const query = (params: Record<string, string | number>) =>
+  String(new URLSearchParams(params as Record<string, string>));
+export const findTrips = (
+  server: DemoServer,
+  params: Record<string, string | number>,
+) => server.guest.get<SearchResultPageDto>(`/products?${query(params)}`);
 
 /** The first of the results for Kyoto by rail from Tokyo on a day three or four weeks ahead. */
 export async function kyotoTrip(server: DemoServer) {
@@ -29,7 +53,6 @@ export async function searchKyoto(page: Page, date: string) {
     .first()
     .click();
   await page.getByRole('button', { name: /^Departure date/ }).click();
-  await page.getByRole('radio', { name: 'Exact day' }).click();
   await page.getByLabel('Or go straight to a date').fill(date);
   await page
     .getByRole('button', { name: `Use ${FORMATS.en.date(date)}` })
