@@ -1,8 +1,21 @@
 import type { Page } from '@playwright/test';
-import { addDays, FORMATS, todayInJapan, type BookingDto } from '@travel-booking/contract';
+import {
+  addDays,
+  FORMATS,
+  todayInJapan,
+  type BookingDto,
+} from '@travel-booking/contract';
 import { bookingSteps } from './support/booking-steps';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, cards, findTrips, placeId, query, radio, tokyoId } from './support/search-steps';
+import {
+  button,
+  cards,
+  findTrips,
+  placeId,
+  query,
+  radio,
+  tokyoId,
+} from './support/search-steps';
 import { openAs } from './support/sign-in';
 
 const { en, ja } = FORMATS;
@@ -10,12 +23,17 @@ const total = (page: Page) => page.getByTestId('party-total');
 const sheet = (page: Page) => page.getByRole('dialog');
 const yen = (text: string) => Number(text.replace(/\D/g, ''));
 
-test('a business traveller finds an inn by name, an afternoon train and breakfast, and pays what the card said', async ({ page, server }) => {
+test('a business traveller finds an inn by name, an afternoon train and breakfast, and pays what the card said', async ({
+  page,
+  server,
+}) => {
   const date = addDays(todayInJapan(server.clock.now()), 33);
   const member = await server.addAccount('business@example.com');
   await openAs(page, member, 'search');
   await button(page, /^Destination/).click();
-  await page.getByRole('textbox', { name: 'City, region or inn' }).fill('hachijo');
+  await page
+    .getByRole('textbox', { name: 'City, region or inn' })
+    .fill('hachijo');
   await button(page, 'Hotel Hachijo Kyoto, Kyoto').click();
   await button(page, 'Adults: one fewer').click();
   await button(page, /^Departure date/).click();
@@ -25,15 +43,29 @@ test('a business traveller finds an inn by name, an afternoon train and breakfas
 
   await button(page, 'Filters').click();
   const tick = (group: string, name: string) =>
-    page.getByRole('group', { name: group }).getByRole('checkbox', { name, exact: true }).click();
+    page
+      .getByRole('group', { name: group })
+      .getByRole('checkbox', { name, exact: true })
+      .click();
   await tick('Outbound, leaving at', '12:00–17:00');
   await tick('Return, leaving at', 'From 17:00');
   await tick('Meals', 'Breakfast');
   await button(page, 'Show 1 trip').click();
   const [found] = (
     await findTrips(server, {
-      ...{ type: 'stay_rail', inn: 'hachijo', departureAreaId: await tokyoId(server), adults: 1 },
-      ...{ dateFrom: date, dateTo: date, meals: 'breakfast', timeOfDay: 'afternoon', returnTimeOfDay: 'evening' },
+      ...{
+        type: 'stay_rail',
+        inn: 'hachijo',
+        departureAreaId: await tokyoId(server),
+        adults: 1,
+      },
+      ...{
+        dateFrom: date,
+        dateTo: date,
+        meals: 'breakfast',
+        timeOfDay: 'afternoon',
+        returnTimeOfDay: 'evening',
+      },
     })
   ).items;
   for (const fact of [
@@ -46,7 +78,9 @@ test('a business traveller finds an inn by name, an afternoon train and breakfas
     await expect(cards(page)).toContainText(fact);
 
   await cards(page).click();
-  await expect(button(page, /^Outbound/)).toContainText(found.outboundLeg!.departureTime);
+  await expect(button(page, /^Outbound/)).toContainText(
+    found.outboundLeg!.departureTime,
+  );
   await expect(total(page)).toHaveText(en.yen(found.totalYen));
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, 'Share').click();
@@ -72,19 +106,38 @@ test('a business traveller finds an inn by name, an afternoon train and breakfas
 test.describe('on a small phone, in Japanese', () => {
   test.use({ locale: 'ja-JP', viewport: { width: 320, height: 640 } });
 
-  test('a family from Yokohama takes two rooms, its own station and a later return, and finds its hold again', async ({ page, server }) => {
+  test('a family from Yokohama takes two rooms, its own station and a later return, and finds its hold again', async ({
+    page,
+    server,
+  }) => {
     const date = addDays(todayInJapan(server.clock.now()), 40);
     const member = await server.addAccount('family@example.com');
     await member.patch('/me', { locale: 'ja' });
-    const search = { type: 'stay_rail', destinationId: await placeId(server, 'kyoto'), departureAreaId: await tokyoId(server) };
+    const search = {
+      type: 'stay_rail',
+      destinationId: await placeId(server, 'kyoto'),
+      departureAreaId: await tokyoId(server),
+    };
     await openAs(page, member, `results?${query({ ...search, date })}`);
     await button(page, /^人数/).click();
     for (const who of ['大人', '子ども', '幼児'])
-      await page.getByRole('group', { name: who }).getByRole('button').last().click();
+      await page
+        .getByRole('group', { name: who })
+        .getByRole('button')
+        .last()
+        .click();
     await radio(page, '2室').click();
     await sheet(page).getByRole('button').last().click();
     const [best] = (
-      await findTrips(server, { ...search, dateFrom: date, dateTo: date, adults: 3, children: 1, infants: 1, rooms: 2 })
+      await findTrips(server, {
+        ...search,
+        dateFrom: date,
+        dateTo: date,
+        adults: 3,
+        children: 1,
+        infants: 1,
+        rooms: 2,
+      })
     ).items;
     await expect(cards(page).first()).toContainText(ja.yen(best.totalYen));
     await cards(page).first().click();
@@ -107,7 +160,9 @@ test.describe('on a small phone, in Japanese', () => {
     await page.reload();
     await expect(button(page, /^行き/)).toContainText('09:48 新横浜');
     await expect(button(page, /^帰り/)).toContainText(ja.date(later));
-    await expect(page.getByText('延長する1泊分の宿泊は含まれません。')).toBeVisible();
+    await expect(
+      page.getByText('延長する1泊分の宿泊は含まれません。'),
+    ).toBeVisible();
     await expectAccessible(page);
 
     const product = page.url();
@@ -119,12 +174,20 @@ test.describe('on a small phone, in Japanese', () => {
         totalYen: best.totalYen + difference,
         infants: 1,
         rooms: [{ adults: 2 }, { adults: 1, children: 1 }],
-        options: { outboundLeg: { fromName: 'Shin-Yokohama' }, returnLeg: { toName: 'Shin-Yokohama', day: best.nights + 2 } },
+        options: {
+          outboundLeg: { fromName: 'Shin-Yokohama' },
+          returnLeg: { toName: 'Shin-Yokohama', day: best.nights + 2 },
+        },
       },
     ]);
 
     const agent = await server.as('agent@example.com');
-    await agent.post('/staff/stop-sales', { productId: best.id, dateFrom: date, dateTo: date, stopped: true });
+    await agent.post('/staff/stop-sales', {
+      productId: best.id,
+      dateFrom: date,
+      dateTo: date,
+      stopped: true,
+    });
     await page.goto(product);
     await expect(total(page)).toHaveText('–');
     await expect(button(page, /^行き/)).toBeVisible();

@@ -12,7 +12,15 @@ import {
 import { bookingSteps } from './support/booking-steps';
 import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, cards, findTrips, placeId, query, radio, tokyoId } from './support/search-steps';
+import {
+  button,
+  cards,
+  findTrips,
+  placeId,
+  query,
+  radio,
+  tokyoId,
+} from './support/search-steps';
 import { openAs } from './support/sign-in';
 import { appIsKeptOffline, issueBarcodes } from './support/trip-scenes';
 
@@ -34,9 +42,7 @@ test('a parent finds Tokyo to Kyoto for four, and sees the price and terms befor
   await expectAccessible(page);
   await button(page, /^Domestic/).click();
   await button(page, 'Destination: Anywhere').click();
-  await page
-    .getByRole('textbox', { name: 'City, region or inn' })
-    .fill('ｷｮｳﾄ');
+  await page.getByRole('textbox', { name: 'City, region or inn' }).fill('ｷｮｳﾄ');
   await button(page, 'Kyoto, Kansai').click();
   await button(page, 'Children: one more').click({ clickCount: 2 });
 
@@ -234,8 +240,15 @@ test.describe('in Japanese', () => {
     };
     const date = inDays(server, 40);
     const agent = await server.as('agent@example.com');
-    for (const { id } of (await findTrips(server, { ...trip, dateFrom: date, dateTo: date })).items)
-      await agent.post('/staff/stop-sales', { productId: id, dateFrom: date, dateTo: date, stopped: true });
+    for (const { id } of (
+      await findTrips(server, { ...trip, dateFrom: date, dateTo: date })
+    ).items)
+      await agent.post('/staff/stop-sales', {
+        productId: id,
+        dateFrom: date,
+        dateTo: date,
+        stopped: true,
+      });
     const { dates } = await server.guest.get(
       `/search-suggestions?${query({ ...trip, dateFrom: date, dateTo: date })}`,
     );
@@ -257,11 +270,15 @@ test.describe('in Japanese', () => {
       ja.yen(dates[0].lowestTotalYen),
     );
 
-    await page.goto(`/app/results?${query({ ...trip, date: inDays(server, 350) })}`);
+    await page.goto(
+      `/app/results?${query({ ...trip, date: inDays(server, 350) })}`,
+    );
     await expect(page.getByText('この日程はまだ発売前です')).toBeVisible();
     await button(page, /の前後で探す$/).click();
     await expect(cards(page).first()).toBeVisible();
-    await page.goto(`/app/results?${query({ ...trip, date, destinationId: await placeId(server, 'okinawa') })}`);
+    await page.goto(
+      `/app/results?${query({ ...trip, date, destinationId: await placeId(server, 'okinawa') })}`,
+    );
     await expect(page.getByText('現在お取り扱いがありません')).toBeVisible();
   });
 });

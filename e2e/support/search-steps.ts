@@ -1,5 +1,11 @@
 import type { Page } from '@playwright/test';
-import { addDays, FORMATS, todayInJapan, type DestinationDto, type SearchResultPageDto } from '@travel-booking/contract';
+import {
+  addDays,
+  FORMATS,
+  todayInJapan,
+  type DestinationDto,
+  type SearchResultPageDto,
+} from '@travel-booking/contract';
 import type { DemoServer } from './demo-server';
 import { expect } from './fixtures';
 

@@ -5,7 +5,11 @@ import {
   type NamedPlaceDto,
 } from '@travel-booking/contract';
 import { i18n } from '../services/i18n';
-import { NEAR_DAYS, type SearchDates, type SearchParty } from '../utils/search/trip-search';
+import {
+  NEAR_DAYS,
+  type SearchDates,
+  type SearchParty,
+} from '../utils/search/trip-search';
 import { useLocale } from './use-format';
 
 export interface CatalogText {
@@ -40,7 +44,10 @@ function catalogText(locale: Locale): CatalogText {
         : format.date(date);
     },
     party: ({ adults, children, infants, rooms }) =>
-      [format.party(adults, children, infants), rooms && t('search.party.roomCount', { count: rooms })]
+      [
+        format.party(adults, children, infants),
+        rooms && t('search.party.roomCount', { count: rooms }),
+      ]
         .filter(Boolean)
         .join(' · '),
     length: (nights, days) =>

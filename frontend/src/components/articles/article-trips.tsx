@@ -14,6 +14,8 @@ import { useOfferQuery } from '../../hooks/search/use-search-form';
 import { noteChipTap } from '../../services/articles/article-referral';
 import { searchProducts } from '../../services/search/catalog-service';
 import { spacing } from '../../styles';
+import { coverOf } from '../../utils/search/pictures';
+import { productParams } from '../../utils/search/product-params';
 import type { SearchParty } from '../../utils/search/trip-search';
 import { SidewaysRow } from '../search/sideways-row';
 import { Card, Column, Picture, Section, Text } from '../ui';
@@ -35,7 +37,7 @@ function TripCard({
   const navigation = useNavigation();
   const format = useFormat();
   const text = useCatalogText();
-  const { id: productId, departure, nights, returnLeg } = trip;
+  const { departure, nights, returnLeg } = trip;
   return (
     <Card
       flush
@@ -44,18 +46,10 @@ function TripCard({
       style={styles.card}
       onPress={() => {
         noteChipTap(articleId);
-        navigation.navigate('Product', {
-          productId,
-          departureId: departure.id,
-          ...party,
-        });
+        navigation.navigate('Product', productParams(trip, party));
       }}
     >
-      <Picture
-        picture={trip.pictureIds[0]}
-        width={CARD_WIDTH}
-        aspectRatio={2}
-      />
+      <Picture picture={coverOf(trip)} width={CARD_WIDTH} aspectRatio={2} />
       <Column grow gap="xs" justify="space-between" style={styles.words}>
         <Column gap="xs">
           <Text variant="caption" color="secondaryText">

@@ -1,4 +1,9 @@
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '../../styles';
@@ -7,7 +12,11 @@ import { Column, Icon, type IconName, Row, Tappable, Text } from '../ui';
 const InGroup = createContext(false);
 
 /** Joins its buttons into one card. */
-export function ChoiceGroup({ children }: { children: ReactNode }): ReactElement {
+export function ChoiceGroup({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   return (
     <View style={[styles.frame, styles.group]}>
       <InGroup value>{children}</InGroup>
@@ -35,7 +44,10 @@ export function ChoiceButton({
   onPress,
 }: ChoiceButtonProps): ReactElement {
   const { t } = useTranslation();
-  const style = [styles.button, useContext(InGroup) ? styles.joined : styles.frame];
+  const style = [
+    styles.button,
+    useContext(InGroup) ? styles.joined : styles.frame,
+  ];
   const content = (
     <>
       <Icon name={icon} size={24} color="accent" />
@@ -63,7 +75,11 @@ export function ChoiceButton({
     </>
   );
   return onPress ? (
-    <Tappable aria-label={`${label}: ${[value, detail].filter(Boolean).join(', ')}`} onPress={onPress} style={style}>
+    <Tappable
+      aria-label={`${label}: ${[value, detail].filter(Boolean).join(', ')}`}
+      onPress={onPress}
+      style={style}
+    >
       {content}
     </Tappable>
   ) : (
@@ -79,7 +95,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  frame: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.md },
+  frame: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.md,
+  },
   group: { overflow: 'hidden' },
   // The first one's line is hidden under the group's edge.
   joined: { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.divider },

@@ -16,7 +16,9 @@ function OwnHold({ hold }: { hold: TimedBooking }): ReactElement | null {
   return (
     <Banner
       icon="timer-outline"
-      title={t('search.ownHold.title', { date: format.date(hold.departureDate) })}
+      title={t('search.ownHold.title', {
+        date: format.date(hold.departureDate),
+      })}
       message={`${text.read(hold.product, 'title')} · ${format.yen(hold.totalYen)}`}
       action={{
         label: t('search.ownHold.open'),

@@ -12,10 +12,19 @@ export interface PartySteppersProps {
   onChange: (party: SearchParty) => void;
 }
 
-export function PartySteppers({ party, asksRooms, infantAgeLimit, onChange }: PartySteppersProps): ReactElement {
+export function PartySteppers({
+  party,
+  asksRooms,
+  infantAgeLimit,
+  onChange,
+}: PartySteppersProps): ReactElement {
   const { t } = useTranslation();
-  const change = (changes: Partial<SearchParty>): void => onChange(readParty({ ...party, ...changes }));
-  const roomCounts = Array.from({ length: partySize(party) }, (_, index) => index + 1);
+  const change = (changes: Partial<SearchParty>): void =>
+    onChange(readParty({ ...party, ...changes }));
+  const roomCounts = Array.from(
+    { length: partySize(party) },
+    (_, index) => index + 1,
+  );
   return (
     <Column>
       <Stepper
@@ -34,7 +43,11 @@ export function PartySteppers({ party, asksRooms, infantAgeLimit, onChange }: Pa
       />
       <Stepper
         label={t('search.party.infants')}
-        hint={infantAgeLimit ? t('search.party.infantAges', { age: infantAgeLimit }) : t('search.party.infantHint')}
+        hint={
+          infantAgeLimit
+            ? t('search.party.infantAges', { age: infantAgeLimit })
+            : t('search.party.infantHint')
+        }
         value={party.infants}
         {...PARTY_LIMITS.infants}
         onChange={(infants) => change({ infants })}
@@ -45,7 +58,10 @@ export function PartySteppers({ party, asksRooms, infantAgeLimit, onChange }: Pa
             label={t('search.party.rooms')}
             options={[
               { value: undefined, label: t('search.party.fewestRooms') },
-              ...roomCounts.map((count) => ({ value: count, label: t('search.party.roomCount', { count }) })),
+              ...roomCounts.map((count) => ({
+                value: count,
+                label: t('search.party.roomCount', { count }),
+              })),
             ]}
             value={party.rooms}
             onChange={(rooms) => change({ rooms })}

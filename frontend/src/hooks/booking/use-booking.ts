@@ -23,6 +23,7 @@ import { fetchTrip } from '../../services/trips/trips-service';
 import { saveDraft } from '../../stores/booking/booking-drafts.store';
 import { useSession } from '../../stores/session.store';
 import { syncTrips } from '../../stores/trips/trip-sync';
+import { isHoldOf } from '../../utils/booking/is-hold-of';
 
 /** A booking and the moment, by this device's clock, at which its hold ends. */
 export type TimedBooking = BookingDto & { holdEndsAt: number | null };
@@ -135,16 +136,12 @@ export function useNewHold(
 ): UseQueryResult<BookingDto> {
   const queryClient = useQueryClient();
   const [attempt] = useState(randomUUID);
-  const isSame = (hold: BookingDto): boolean =>
-    hold.departureId === wanted.departureId &&
-    hold.adults === wanted.adults &&
-    hold.children === wanted.children;
   return useQuery({
     queryKey: ['new-hold', attempt],
     queryFn: async () => {
       const holds = await fetchHolds();
       queryClient.setQueryData(HOLDS_KEY, holds.map(timed));
-      const resumed = holds.find(isSame);
+      const resumed = holds.find((hold) => isHoldOf(hold, wanted));
       const booking = resumed ?? (await holdSeats(wanted, attempt));
       if (seenYen && !resumed)
         saveDraft(booking.id, {

@@ -129,7 +129,9 @@ export function useSearchResults(
 }
 
 /** The first few results alone. */
-export function useFirstResults(query: ProductSearchQueryDto | undefined): UseQueryResult<SearchResultPageDto> {
+export function useFirstResults(
+  query: ProductSearchQueryDto | undefined,
+): UseQueryResult<SearchResultPageDto> {
   return useLiveQuery('first-results', catalog.searchProducts, query);
 }
 

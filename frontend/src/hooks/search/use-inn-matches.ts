@@ -1,5 +1,9 @@
 import type { SearchResultDto } from '@travel-booking/contract';
-import { readName, MAX_TYPED, type TripSearch } from '../../utils/search/trip-search';
+import {
+  readName,
+  MAX_TYPED,
+  type TripSearch,
+} from '../../utils/search/trip-search';
 import { useDebounced } from '../use-debounced';
 import { useFirstResults } from './use-catalog';
 
@@ -14,14 +18,23 @@ export interface InnMatches {
 }
 
 /** The inns on sale from the reader's area whose names hold what was typed. */
-export function useInnMatches(typed: string, { type, departureAreaId }: TripSearch): InnMatches {
-  const inn = typed.length >= MIN_TYPED ? readName(typed, MAX_TYPED) : undefined;
+export function useInnMatches(
+  typed: string,
+  { type, departureAreaId }: TripSearch,
+): InnMatches {
+  const inn =
+    typed.length >= MIN_TYPED ? readName(typed, MAX_TYPED) : undefined;
   const settled = useDebounced(inn);
-  const found = useFirstResults(settled ? { inn: settled, departureAreaId } : undefined);
+  const found = useFirstResults(
+    settled ? { inn: settled, departureAreaId } : undefined,
+  );
   const byInn = new Map<string | undefined, SearchResultDto>();
   for (const trip of (inn && found.data?.items) || []) {
     const id = trip.accommodation?.id;
     if (!byInn.has(id) || trip.type === type) byInn.set(id, trip);
   }
-  return { trips: [...byInn.values()].slice(0, MAX_INNS), isPending: settled !== inn || found.isLoading };
+  return {
+    trips: [...byInn.values()].slice(0, MAX_INNS),
+    isPending: settled !== inn || found.isLoading,
+  };
 }

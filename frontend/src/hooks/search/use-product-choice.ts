@@ -11,8 +11,18 @@ import {
 } from '@travel-booking/contract';
 import { useMemo, useState } from 'react';
 import { useSearchStore } from '../../stores/search/search.store';
-import { type ProductParams, productParams, readOptions } from '../../utils/search/product-params';
-import { ownPicks, planObstacle, type SettledTrip, settleTrip, wishesOf } from '../../utils/search/settle-trip';
+import {
+  type ProductParams,
+  productParams,
+  readOptions,
+} from '../../utils/search/product-params';
+import {
+  ownPicks,
+  planObstacle,
+  type SettledTrip,
+  settleTrip,
+  wishesOf,
+} from '../../utils/search/settle-trip';
 import { readParty, type SearchParty } from '../../utils/search/trip-search';
 import type { TimedBooking } from '../booking/use-booking';
 import { useParams } from '../use-navigation';
@@ -27,7 +37,13 @@ import {
 import { useOwnHolds } from './use-own-holds';
 
 /** Why the product cannot be booked as chosen. */
-export type Obstacle = 'no_departures' | 'closed' | 'no_room' | 'no_infants' | 'too_many_infants' | 'too_few_rooms';
+export type Obstacle =
+  | 'no_departures'
+  | 'closed'
+  | 'no_room'
+  | 'no_infants'
+  | 'too_many_infants'
+  | 'too_few_rooms';
 
 export interface ProductChoice {
   product: UseQueryResult<ProductDto>;
@@ -66,8 +82,11 @@ function usePreview(params: ProductParams): SearchResultDto | undefined {
             .filter(
               (result) =>
                 result.id === params.productId &&
-                Object.entries(productParams(result, search as TripFilterDto)).every(
-                  ([key, value]) => params[key as keyof ProductParams] === value,
+                Object.entries(
+                  productParams(result, search as TripFilterDto),
+                ).every(
+                  ([key, value]) =>
+                    params[key as keyof ProductParams] === value,
                 ),
             ),
         )[0],
@@ -76,9 +95,11 @@ function usePreview(params: ProductParams): SearchResultDto | undefined {
 }
 
 function shortageOf(offer: DepartureOfferDto, party: SearchParty): Obstacle {
-  if (infantProblems(party, offer).infants) return offer.infantsPerAdult === 0 ? 'no_infants' : 'too_many_infants';
+  if (infantProblems(party, offer).infants)
+    return offer.infantsPerAdult === 0 ? 'no_infants' : 'too_many_infants';
   const { roomPlans } = offer;
-  return roomPlans.length > 0 && roomPlans.every((plan) => planObstacle(plan, party) === 'too_small')
+  return roomPlans.length > 0 &&
+    roomPlans.every((plan) => planObstacle(plan, party) === 'too_small')
     ? 'too_few_rooms'
     : 'no_room';
 }
@@ -94,14 +115,25 @@ export function useProductChoice(): ProductChoice {
   const departures = useDepartures(productId);
   const preview = usePreview(params);
   // A link with no date opens on the cheapest day that can be held.
-  const best = useFirstResults(params.departureId ? undefined : { productId, ...party });
+  const best = useFirstResults(
+    params.departureId ? undefined : { productId, ...party },
+  );
 
   const onSale = departures.data;
-  const departureId = params.departureId ?? (best.data && (best.data.items[0]?.departure ?? onSale?.[0])?.id);
-  const departure = onSale ? onSale.find(({ id }) => id === departureId) : preview?.departure;
+  const departureId =
+    params.departureId ??
+    (best.data && (best.data.items[0]?.departure ?? onSale?.[0])?.id);
+  const departure = onSale
+    ? onSale.find(({ id }) => id === departureId)
+    : preview?.departure;
   const wanted = readOptions(params);
-  const daysLater = Math.min(wanted.returnDaysLater ?? 0, product.data?.returnWithinDays ?? Infinity);
-  const offerQuery = useDepartureOffer(departure?.id, daysLater, { keepsLast: true });
+  const daysLater = Math.min(
+    wanted.returnDaysLater ?? 0,
+    product.data?.returnWithinDays ?? Infinity,
+  );
+  const offerQuery = useDepartureOffer(departure?.id, daysLater, {
+    keepsLast: true,
+  });
   const offer = departure && offerQuery.data;
   const isPriced = offer !== undefined && !offerQuery.isPlaceholderData;
   const trip = offer && settleTrip(offer, party, wanted);
@@ -114,23 +146,43 @@ export function useProductChoice(): ProductChoice {
   else if (onSale && departureId && !departure) obstacle = 'closed';
   else if (isPriced && !trip) obstacle = shortageOf(offer, party);
 
-  const choose = (chosen: TripOptionsDto, changes?: Partial<ProductParams>): void =>
-    navigation.setParams({ ...party, departureId, ...readOptions(chosen), ...changes } as never);
+  const choose = (
+    chosen: TripOptionsDto,
+    changes?: Partial<ProductParams>,
+  ): void =>
+    navigation.setParams({
+      ...party,
+      departureId,
+      ...readOptions(chosen),
+      ...changes,
+    } as never);
 
   return {
     product,
-    failed: [departures, best, offerQuery].find(({ error }) => error && obstacle !== 'closed'),
+    failed: [departures, best, offerQuery].find(
+      ({ error }) => error && obstacle !== 'closed',
+    ),
     preview,
     departure,
     party,
     offer,
     trip,
-    options: isPriced ? options : { ...wanted, roomCount: preview?.options.roomCount },
+    options: isPriced
+      ? options
+      : { ...wanted, roomCount: preview?.options.roomCount },
     totalYen: isPriced ? trip?.quote.totalYen : departure && preview?.totalYen,
     obstacle,
     holds: useOwnHolds((hold) => hold.productId === productId),
-    filter: { productId, ...party, ...(offer && wishesOf(offer, picks)), returnDaysLater: daysLater || undefined },
-    chooseDate: (date) => choose(picks, { departureId: onSale?.find((each) => each.date === date)?.id }),
+    filter: {
+      productId,
+      ...party,
+      ...(offer && wishesOf(offer, picks)),
+      returnDaysLater: daysLater || undefined,
+    },
+    chooseDate: (date) =>
+      choose(picks, {
+        departureId: onSale?.find((each) => each.date === date)?.id,
+      }),
     chooseParty: (next) => choose(picks, next),
     chooseOptions: (chosen) => choose(chosen),
   };

@@ -105,7 +105,9 @@ export function useResults(): Results {
     sort,
     holds: useOwnHolds(
       ({ product, departureDate }) =>
-        product.type === search.type && departureDate >= filter.dateFrom! && departureDate <= filter.dateTo!,
+        product.type === search.type &&
+        departureDate >= filter.dateFrom! &&
+        departureDate <= filter.dateTo!,
     ),
     list: useSearchResults({ ...filter, sort }),
     transport: useTransport(filter),

@@ -93,11 +93,20 @@ export function chooseDestination(
 
 /** `trip` is one that stays there, and so shows a kind of trip that the inn is sold with. */
 export function chooseInn(inn: string, trip: SearchResultDto): void {
-  editDraft({ inn, destinationId: trip.destinationId, type: trip.type, typeChosen: true });
+  editDraft({
+    inn,
+    destinationId: trip.destinationId,
+    type: trip.type,
+    typeChosen: true,
+  });
 }
 
 export function chooseMarket(market: Market): void {
-  editDraft({ destinationId: undefined, inn: undefined, type: typeInMarket(market) });
+  editDraft({
+    destinationId: undefined,
+    inn: undefined,
+    type: typeInMarket(market),
+  });
 }
 
 /** The dates that the reader picked, while any of them is on sale. */

@@ -23,7 +23,10 @@ export const search = {
     placesHint: 'Lowest price per adult',
     offline: 'You’re offline. Saved trips and tickets still work.',
   },
-  ownHold: { title: 'You’re holding a trip on {{date}}', open: 'Continue this booking' },
+  ownHold: {
+    title: 'You’re holding a trip on {{date}}',
+    open: 'Continue this booking',
+  },
   recent: { title: 'Recent searches', clear: 'Clear recent searches' },
   form: {
     title: 'Find a trip',
@@ -126,9 +129,12 @@ export const search = {
     noMore: 'No other trips have room',
     reason: {
       route_not_sold: 'We don’t sell this at present: {{type}}, {{route}}.',
-      past_last_date: 'These dates aren’t on sale yet. The last departure on sale is {{date}}.',
-      party_too_large: 'These trips can’t take {{party}} in one booking. Try another number of rooms or travellers.',
-      infants_not_taken: 'These trips don’t take this many infants without a seat. Count them as children.',
+      past_last_date:
+        'These dates aren’t on sale yet. The last departure on sale is {{date}}.',
+      party_too_large:
+        'These trips can’t take {{party}} in one booking. Try another number of rooms or travellers.',
+      infants_not_taken:
+        'These trips don’t take this many infants without a seat. Count them as children.',
       filters: 'There are trips on these dates, but none fits your filters.',
       sold_out: 'These dates don’t have room left for {{party}}.',
       no_departure: 'Nothing leaves on these dates.',
@@ -147,13 +153,22 @@ export const search = {
     dates: 'Dates',
     chooseDate: 'Choose a date',
     freeUntil: 'Free cancellation until {{date}}',
-    wayRound: { date: 'Choose another date', party: 'Change travellers or rooms' },
-    replaced: {
-      outboundLegId: 'Your outbound choice isn’t available, so we’ve put in the closest that is.',
-      returnLegId: 'Your return choice isn’t available, so we’ve put in the closest that is.',
-      roomPlanId: 'Your room isn’t available for this date and party, so we’ve put in the closest that is.',
+    wayRound: {
+      date: 'Choose another date',
+      party: 'Change travellers or rooms',
     },
-    planObstacle: { full: 'Not enough rooms left', too_small: 'Needs more rooms than you chose' },
+    replaced: {
+      outboundLegId:
+        'Your outbound choice isn’t available, so we’ve put in the closest that is.',
+      returnLegId:
+        'Your return choice isn’t available, so we’ve put in the closest that is.',
+      roomPlanId:
+        'Your room isn’t available for this date and party, so we’ve put in the closest that is.',
+    },
+    planObstacle: {
+      full: 'Not enough rooms left',
+      too_small: 'Needs more rooms than you chose',
+    },
     room: 'Room',
     roomNumber: 'Room {{number}}',
     innPictures: 'Pictures of the inn',
@@ -164,9 +179,12 @@ export const search = {
     changeLeg: { rail: 'Other trains and stations', flight: 'Other flights' },
     choicesHint: 'Price differences are for {{party}}.',
     obstacle: {
-      no_infants: 'This trip takes no infants without a seat. Count them as children.',
-      too_many_infants: 'This trip limits infants to {{limit}} for each adult. Count the others as children.',
-      too_few_rooms: 'A room here sleeps up to {{sleeps}}, so your party needs more rooms.',
+      no_infants:
+        'This trip takes no infants without a seat. Count them as children.',
+      too_many_infants:
+        'This trip limits infants to {{limit}} for each adult. Count the others as children.',
+      too_few_rooms:
+        'A room here sleeps up to {{sleeps}}, so your party needs more rooms.',
       no_departures: 'No dates are on sale for this trip just now.',
       closed: 'That date is no longer on sale.',
       no_room: 'This date doesn’t have room for {{party}}.',

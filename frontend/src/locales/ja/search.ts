@@ -23,7 +23,10 @@ export const search: typeof english = {
     placesHint: '大人1名あたりの最安値',
     offline: 'オフラインです。旅程とチケットは使えます。',
   },
-  ownHold: { title: '{{date}}出発のプランを確保中です', open: 'この予約を続ける' },
+  ownHold: {
+    title: '{{date}}出発のプランを確保中です',
+    open: 'この予約を続ける',
+  },
   recent: { title: '最近の検索', clear: '最近の検索を消去' },
   form: {
     title: '旅を探す',
@@ -130,10 +133,14 @@ export const search: typeof english = {
     noMore: 'ほかに空きのあるプランはありません',
     reason: {
       route_not_sold: '{{route}}の「{{type}}」は、現在お取り扱いがありません。',
-      past_last_date: 'この日程はまだ発売前です。現在は{{date}}出発分まで販売しています。',
-      party_too_large: '{{party}}では一度にご予約いただけません。部屋数や人数を変えてお試しください。',
-      infants_not_taken: 'この人数の幼児（座席なし）はご参加いただけません。「子ども」としてお探しください。',
-      filters: 'この日程にプランはありますが、絞り込み条件に合うものがありません。',
+      past_last_date:
+        'この日程はまだ発売前です。現在は{{date}}出発分まで販売しています。',
+      party_too_large:
+        '{{party}}では一度にご予約いただけません。部屋数や人数を変えてお試しください。',
+      infants_not_taken:
+        'この人数の幼児（座席なし）はご参加いただけません。「子ども」としてお探しください。',
+      filters:
+        'この日程にプランはありますが、絞り込み条件に合うものがありません。',
       sold_out: 'この日程は{{party}}分の空きがありません。',
       no_departure: 'この日程には出発日の設定がありません。',
     },
@@ -153,11 +160,17 @@ export const search: typeof english = {
     freeUntil: '{{date}}までキャンセル無料',
     wayRound: { date: '別の出発日を選ぶ', party: '人数・部屋数を変更' },
     replaced: {
-      outboundLegId: 'お選びの行きの便はご用意できないため、近い条件の便に変更しました。',
-      returnLegId: 'お選びの帰りの便はご用意できないため、近い条件の便に変更しました。',
-      roomPlanId: 'お選びのお部屋はこの日程・人数ではご用意できないため、近い条件のお部屋に変更しました。',
+      outboundLegId:
+        'お選びの行きの便はご用意できないため、近い条件の便に変更しました。',
+      returnLegId:
+        'お選びの帰りの便はご用意できないため、近い条件の便に変更しました。',
+      roomPlanId:
+        'お選びのお部屋はこの日程・人数ではご用意できないため、近い条件のお部屋に変更しました。',
     },
-    planObstacle: { full: '空室が足りません', too_small: 'ご指定の部屋数では定員超過' },
+    planObstacle: {
+      full: '空室が足りません',
+      too_small: 'ご指定の部屋数では定員超過',
+    },
     room: 'お部屋',
     roomNumber: '{{number}}室目',
     innPictures: '宿の写真',
@@ -168,9 +181,12 @@ export const search: typeof english = {
     changeLeg: { rail: 'ほかの列車・駅を選ぶ', flight: 'ほかの便を選ぶ' },
     choicesHint: '差額は{{party}}分です。',
     obstacle: {
-      no_infants: 'このプランは座席なしの幼児はご参加いただけません。「子ども」としてお申し込みください。',
-      too_many_infants: '幼児は大人1名につき{{limit}}名までです。超える分は「子ども」としてお申し込みください。',
-      too_few_rooms: '1室の定員は最大{{sleeps}}名です。部屋数を増やしてください。',
+      no_infants:
+        'このプランは座席なしの幼児はご参加いただけません。「子ども」としてお申し込みください。',
+      too_many_infants:
+        '幼児は大人1名につき{{limit}}名までです。超える分は「子ども」としてお申し込みください。',
+      too_few_rooms:
+        '1室の定員は最大{{sleeps}}名です。部屋数を増やしてください。',
       no_departures: 'このプランは現在、販売中の出発日がありません。',
       closed: 'この出発日の販売は終了しました。',
       no_room: 'この出発日は{{party}}分の空きがありません。',

@@ -2,14 +2,17 @@ import { BookScreen } from '../../screens/booking/book-screen';
 import { BookingScreen } from '../../screens/booking/booking-screen';
 import { CancelTripScreen } from '../../screens/booking/cancel-trip-screen';
 import { wipeBookingDrafts } from '../../stores/booking/booking-drafts.store';
+import type { OptionParams } from '../../utils/search/product-params';
 import type { Area } from '../area';
 
 export type BookingParams = {
-  Book: {
+  Book: OptionParams & {
     productId: string;
     departureId: string;
     adults: number;
     children: number;
+    infants?: number;
+    rooms?: number;
     /** The total that the person saw. A hold at another says so. */
     totalYen?: number;
   };
@@ -23,7 +26,14 @@ export const bookingArea: Area<BookingParams> = {
       path: 'products/:productId/book',
       access: 'signed-in',
       screen: BookScreen,
-      parse: { adults: Number, children: Number, totalYen: Number },
+      parse: {
+        adults: Number,
+        children: Number,
+        infants: Number,
+        rooms: Number,
+        returnDaysLater: Number,
+        totalYen: Number,
+      },
     },
     Booking: {
       path: 'booking/:bookingId',

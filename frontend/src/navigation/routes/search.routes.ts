@@ -14,7 +14,12 @@ export type SearchParams = {
   Product: ProductParams;
 };
 
-const PARTY = { adults: Number, children: Number, infants: Number, rooms: Number };
+const PARTY = {
+  adults: Number,
+  children: Number,
+  infants: Number,
+  rooms: Number,
+};
 
 export const homeTab: Tab = { screen: HomeScreen };
 

@@ -11,20 +11,21 @@ import { useNewHold } from '../../hooks/booking/use-booking';
 import { useParams } from '../../hooks/use-navigation';
 import { errorText } from '../../services/error-text';
 import { hasErrorCode } from '../../services/request-error';
+import { readOptions } from '../../utils/search/product-params';
 
 /** Holds the seats, then gives its place to the steps. */
 export function BookScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const {
-    productId,
-    departureId,
-    adults,
-    children = 0,
+  const { totalYen, ...trip } = useParams<'Book'>();
+  const { departureId, adults, children = 0, infants, rooms } = trip;
+  const options = { ...readOptions(trip), roomCount: rooms };
+  const hold = useNewHold(
+    { departureId, adults, children, infants, options },
     totalYen,
-  } = useParams<'Book'>();
-  const hold = useNewHold({ departureId, adults, children }, totalYen, focused);
+    focused,
+  );
   const bookingId = hold.data?.id;
   useEffect(() => {
     if (bookingId && focused)
@@ -34,9 +35,7 @@ export function BookScreen(): ReactElement {
   const otherDates = (): void =>
     navigation.dispatch(
       StackActions.popTo('Product', {
-        productId,
-        adults,
-        children,
+        ...trip,
         open: 'calendar',
       }),
     );

@@ -39,7 +39,9 @@ export function ProductScreen(): ReactElement {
   const title = text.read(known, 'title');
   const days = lastTripDay(
     known,
-    trip?.quote.returnLeg ?? preview?.returnLeg ?? ('legs' in known ? includedLeg(known, 'return') : null),
+    trip?.quote.returnLeg ??
+      preview?.returnLeg ??
+      ('legs' in known ? includedLeg(known, 'return') : null),
   );
   const facts = [
     text.place(known.destination),
@@ -51,15 +53,11 @@ export function ProductScreen(): ReactElement {
       title={title}
       header="none"
       offlineMessage={t('search.offlinePrices')}
-      footer={
-        departure && (
-<BookFooter choice={choice} />
-        )
-      }
+      footer={departure && <BookFooter choice={choice} />}
     >
       <ProductGallery
         pictureIds={galleryOf(known)}
- actions={<ShareProductButton productId={known.id} title={title} />}
+        actions={<ShareProductButton productId={known.id} title={title} />}
         title={title}
         subtitle={facts.join(' · ')}
       />
@@ -67,7 +65,11 @@ export function ProductScreen(): ReactElement {
         {inn && (
           <Column gap="none">
             <Text variant="heading">{text.read(inn, 'name')}</Text>
-            {inn.access ? <Text variant="small" color="secondaryText">{text.read(inn, 'access')}</Text> : null}
+            {inn.access ? (
+              <Text variant="small" color="secondaryText">
+                {text.read(inn, 'access')}
+              </Text>
+            ) : null}
           </Column>
         )}
         <TripChoice choice={choice} days={days} />

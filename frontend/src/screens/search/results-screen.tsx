@@ -91,7 +91,7 @@ export function ResultsScreen(): ReactElement {
                 : header
             }
             empty={<NoResults results={results} />}
- gap="md"
+            gap="md"
           />
         )}
       </AfterFirstFrame>

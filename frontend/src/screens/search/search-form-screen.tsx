@@ -89,7 +89,11 @@ export function SearchFormScreen(): ReactElement {
             </FieldFrame>
           )}
           <DatesButton search={search} />
-          <PartySteppers party={search} asksRooms={hasRooms(search.type)} onChange={editDraft} />
+          <PartySteppers
+            party={search}
+            asksRooms={hasRooms(search.type)}
+            onChange={editDraft}
+          />
           <Divider />
           <NightsChips
             market={market}

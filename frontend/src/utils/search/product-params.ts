@@ -20,7 +20,8 @@ export interface ProductParams extends Partial<SearchParty>, OptionParams {
 
 /** Has every key, so that set on a route it also clears what is no longer chosen. */
 export function readOptions(asked: OptionParams): OptionParams {
-  const id = (value: unknown): string | undefined => (isId(value) ? value : undefined);
+  const id = (value: unknown): string | undefined =>
+    isId(value) ? value : undefined;
   return {
     outboundLegId: id(asked.outboundLegId),
     returnLegId: id(asked.returnLegId),
@@ -29,12 +30,18 @@ export function readOptions(asked: OptionParams): OptionParams {
     outboundTo: readName(asked.outboundTo, MAX_STATION),
     returnFrom: readName(asked.returnFrom, MAX_STATION),
     returnTo: readName(asked.returnTo, MAX_STATION),
-    returnDaysLater: within(asked.returnDaysLater, { min: 1, max: MAX_RETURN_DAYS_LATER }),
+    returnDaysLater: within(asked.returnDaysLater, {
+      min: 1,
+      max: MAX_RETURN_DAYS_LATER,
+    }),
   };
 }
 
 /** Opens a result with the very trains and room that its card priced. */
-export function productParams(result: SearchResultDto, party: Partial<SearchParty>): ProductParams {
+export function productParams(
+  result: SearchResultDto,
+  party: Partial<SearchParty>,
+): ProductParams {
   return {
     productId: result.id,
     departureId: result.departure.id,

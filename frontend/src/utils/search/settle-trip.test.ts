@@ -4,7 +4,12 @@ import { leg, offer, plan } from '../../../test/offers';
 import { ownPicks, settleTrip, wishesOf } from './settle-trip';
 
 const TWO = { adults: 2, children: 0, infants: 0 };
-const YOKOHAMA = { name: 'Shin-Yokohama', nameJa: null, time: '13:48', use: 'board' } as const;
+const YOKOHAMA = {
+  name: 'Shin-Yokohama',
+  nameJa: null,
+  time: '13:48',
+  use: 'board',
+} as const;
 
 const day = (left: Record<string, number> = {}) =>
   offer({
@@ -14,22 +19,34 @@ const day = (left: Record<string, number> = {}) =>
       leg('14:00', '14:00', '16:15', { extraPerAdult: 700 }),
     ].map((each) => ({ ...each, seatsLeft: left[each.id] ?? null })),
     roomPlans: [
-      plan('twin', { isDefault: true, amountsByGuests: [{ guests: 1, perAdult: 4000, perChild: 4000 }] }),
+      plan('twin', {
+        isDefault: true,
+        amountsByGuests: [{ guests: 1, perAdult: 4000, perChild: 4000 }],
+      }),
       plan('family', { meals: 'breakfast', sleeps: 4, extraPerAdult: 3000 }),
     ].map((each) => ({ ...each, roomsLeft: left[each.id] ?? null })),
   });
 
 it('keeps what is wanted, and prices each room as it is filled', () => {
-  const wanted = { outboundLegId: '13:30', outboundFrom: YOKOHAMA.name, roomPlanId: 'twin' };
+  const wanted = {
+    outboundLegId: '13:30',
+    outboundFrom: YOKOHAMA.name,
+    roomPlanId: 'twin',
+  };
   expect(settleTrip(day(), { ...TWO, adults: 3 }, wanted)).toMatchObject({
     options: wanted,
-    quote: { totalYen: 2 * 30_500 + 34_500, outboundLeg: { departureTime: '13:48' } },
+    quote: {
+      totalYen: 2 * 30_500 + 34_500,
+      outboundLeg: { departureTime: '13:48' },
+    },
     replaced: [],
   });
 });
 
 it('puts a train of the same time of day in place of a full one, and says so', () => {
-  expect(settleTrip(day({ '13:30': 1 }), TWO, { outboundLegId: '13:30' })).toMatchObject({
+  expect(
+    settleTrip(day({ '13:30': 1 }), TWO, { outboundLegId: '13:30' }),
+  ).toMatchObject({
     options: { outboundLegId: '14:00' },
     replaced: ['outboundLegId'],
   });
@@ -37,12 +54,23 @@ it('puts a train of the same time of day in place of a full one, and says so', (
 
 it('never moves the party to another station in silence', () => {
   const wanted = { outboundFrom: YOKOHAMA.name };
-  expect(settleTrip(day(), TWO, wanted)?.options).toMatchObject({ ...wanted, outboundLegId: '13:30' });
-  expect(settleTrip(day({ '13:30': 0 }), TWO, wanted)?.replaced).toEqual(['outboundLegId']);
+  expect(settleTrip(day(), TWO, wanted)?.options).toMatchObject({
+    ...wanted,
+    outboundLegId: '13:30',
+  });
+  expect(settleTrip(day({ '13:30': 0 }), TWO, wanted)?.replaced).toEqual([
+    'outboundLegId',
+  ]);
 });
 
 it('moves a party that has outgrown its one room to a larger one', () => {
-  expect(settleTrip(day(), { ...TWO, children: 1, rooms: 1 }, { roomPlanId: 'twin' })).toMatchObject({
+  expect(
+    settleTrip(
+      day(),
+      { ...TWO, children: 1, rooms: 1 },
+      { roomPlanId: 'twin' },
+    ),
+  ).toMatchObject({
     options: { roomPlanId: 'family', roomCount: 1 },
     replaced: ['roomPlanId'],
   });
@@ -50,14 +78,24 @@ it('moves a party that has outgrown its one room to a larger one', () => {
 
 it('takes to another date only what was chosen over the cheapest', () => {
   const full = day({ '08:00': 0 });
-  const picks = ownPicks(full, TWO, { outboundLegId: '13:30', roomPlanId: 'family' });
+  const picks = ownPicks(full, TWO, {
+    outboundLegId: '13:30',
+    roomPlanId: 'family',
+  });
   expect(picks).toEqual({ roomPlanId: 'family' });
-  expect(wishesOf(full, picks)).toEqual({ meals: ['breakfast'], timeOfDay: [], returnTimeOfDay: [] });
+  expect(wishesOf(full, picks)).toEqual({
+    meals: ['breakfast'],
+    timeOfDay: [],
+    returnTimeOfDay: [],
+  });
 });
 
 it('finds a trip that can be held whenever search does, whatever is wanted', () => {
   const maybe = (...values: string[]) => fc.constantFrom(undefined, ...values);
-  const stock = fc.dictionary(fc.constantFrom('08:00', '13:30', '14:00', 'twin', 'family'), fc.nat(4));
+  const stock = fc.dictionary(
+    fc.constantFrom('08:00', '13:30', '14:00', 'twin', 'family'),
+    fc.nat(4),
+  );
   const party = fc.record({
     adults: fc.integer({ min: 1, max: 4 }),
     children: fc.nat(2),
@@ -72,7 +110,9 @@ it('finds a trip that can be held whenever search does, whatever is wanted', () 
   fc.assert(
     fc.property(stock, party, wanted, (left, who, options) => {
       const found = cheapestOptions(day(left), who, { roomCount: who.rooms });
-      expect(settleTrip(day(left), who, options)?.quote.short).toEqual(found ? [] : undefined);
+      expect(settleTrip(day(left), who, options)?.quote.short).toEqual(
+        found ? [] : undefined,
+      );
       expect(settleTrip(day(left), who, {})?.options ?? null).toEqual(found);
     }),
     { seed: 5 },

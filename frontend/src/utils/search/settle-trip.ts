@@ -30,15 +30,25 @@ export interface SettledTrip {
 }
 
 /** Why the party can't have this plan. */
-export function planObstacle(plan: RoomChoiceDto, party: SearchParty): 'too_small' | 'full' | undefined {
+export function planObstacle(
+  plan: RoomChoiceDto,
+  party: SearchParty,
+): 'too_small' | 'full' | undefined {
   const rooms = roomsFor(party, plan.sleeps, party.rooms);
-  if (Object.keys(roomProblems(rooms, party, plan.sleeps)).length > 0) return 'too_small';
+  if (Object.keys(roomProblems(rooms, party, plan.sleeps)).length > 0)
+    return 'too_small';
   return planHasRoom(plan, rooms.length) ? undefined : 'full';
 }
 
 /** What passes the first test that anything passes, or else all. */
-function narrowest<Item>(all: Item[], ...tests: ((item: Item) => boolean)[]): Item[] {
-  return tests.map((test) => all.filter(test)).find(({ length }) => length > 0) ?? all;
+function narrowest<Item>(
+  all: Item[],
+  ...tests: ((item: Item) => boolean)[]
+): Item[] {
+  return (
+    tests.map((test) => all.filter(test)).find(({ length }) => length > 0) ??
+    all
+  );
 }
 
 function nearestLegs(
@@ -49,17 +59,28 @@ function nearestLegs(
 ): LegChoiceDto[] {
   const legs = legsOf(offer, direction);
   const own = legs.find(({ id }) => id === wanted[`${direction}LegId`]);
-  const ride = { from: wanted[`${direction}From`], to: wanted[`${direction}To`] };
-  const fits = (leg: LegChoiceDto): boolean => legHasRoom(leg, party) && serves(leg, ride);
+  const ride = {
+    from: wanted[`${direction}From`],
+    to: wanted[`${direction}To`],
+  };
+  const fits = (leg: LegChoiceDto): boolean =>
+    legHasRoom(leg, party) && serves(leg, ride);
   return narrowest(
     legs,
     (leg) => leg === own && fits(leg),
-    (leg) => fits(leg) && own !== undefined && dayPartOf(leg.departureTime) === dayPartOf(own.departureTime),
+    (leg) =>
+      fits(leg) &&
+      own !== undefined &&
+      dayPartOf(leg.departureTime) === dayPartOf(own.departureTime),
     fits,
   );
 }
 
-function nearestPlans(offer: DepartureOfferDto, party: SearchParty, wanted: TripOptionsDto): RoomChoiceDto[] {
+function nearestPlans(
+  offer: DepartureOfferDto,
+  party: SearchParty,
+  wanted: TripOptionsDto,
+): RoomChoiceDto[] {
   const own = offer.roomPlans.find(({ id }) => id === wanted.roomPlanId);
   return narrowest(
     offer.roomPlans,
@@ -81,10 +102,16 @@ export function settleTrip(
     returnLegs: nearestLegs(offer, 'return', party, wanted),
     roomPlans: nearestPlans(offer, party, wanted),
   };
-  const options = cheapestOptions(nearest, party, wishes) ?? cheapestOptions(offer, party, wishes);
+  const options =
+    cheapestOptions(nearest, party, wishes) ??
+    cheapestOptions(offer, party, wishes);
   if (!options) return undefined;
 
-  const replaced = new Set(CHOICES.filter((choice) => wanted[choice] && wanted[choice] !== options[choice]));
+  const replaced = new Set(
+    CHOICES.filter(
+      (choice) => wanted[choice] && wanted[choice] !== options[choice],
+    ),
+  );
   for (const direction of LEG_DIRECTIONS) {
     const leg = chosenLeg(offer, direction, options);
     const [from, to] = [`${direction}From`, `${direction}To`] as const;
@@ -98,10 +125,15 @@ export function settleTrip(
 }
 
 /** Leaves out the choices that are only the cheapest, so that another date or party gets its own cheapest. */
-export function ownPicks(offer: DepartureOfferDto, party: SearchParty, options: TripOptionsDto): TripOptionsDto {
+export function ownPicks(
+  offer: DepartureOfferDto,
+  party: SearchParty,
+  options: TripOptionsDto,
+): TripOptionsDto {
   const cheapest = cheapestOptions(offer, party, { roomCount: party.rooms });
   const picks = { ...options };
-  for (const choice of CHOICES) if (picks[choice] === cheapest?.[choice]) delete picks[choice];
+  for (const choice of CHOICES)
+    if (picks[choice] === cheapest?.[choice]) delete picks[choice];
   return picks;
 }
 
@@ -115,7 +147,9 @@ export function wishesOf(
       .filter(({ id }) => id === picks[`${direction}LegId`])
       .map(({ departureTime }) => dayPartOf(departureTime));
   return {
-    meals: offer.roomPlans.filter(({ id }) => id === picks.roomPlanId).map(({ meals }) => meals),
+    meals: offer.roomPlans
+      .filter(({ id }) => id === picks.roomPlanId)
+      .map(({ meals }) => meals),
     timeOfDay: partOf('outbound'),
     returnTimeOfDay: partOf('return'),
   };

@@ -58,16 +58,26 @@ export function chosenLeg(
 }
 
 /** Whether the picker has anything to offer: another service, station or day. */
-export function hasOtherRides(offer: DepartureOfferDto, direction: LegDirection): boolean {
+export function hasOtherRides(
+  offer: DepartureOfferDto,
+  direction: LegDirection,
+): boolean {
   const legs = legsOf(offer, direction);
-  return legs.length > 1 || legs.some(({ stops }) => stops.length > 0) || (direction === 'return' && offer.returnWithinDays > 0);
+  return (
+    legs.length > 1 ||
+    legs.some(({ stops }) => stops.length > 0) ||
+    (direction === 'return' && offer.returnWithinDays > 0)
+  );
 }
 
 const calls = (stations: LegStop[], wanted: string | undefined): boolean =>
   stations.some(({ name }) => name === wanted);
 
 export function serves(leg: LegChoiceDto, { from, to }: Ride): boolean {
-  return (!from || calls(boardingStations(leg), from)) && (!to || calls(alightingStations(leg), to));
+  return (
+    (!from || calls(boardingStations(leg), from)) &&
+    (!to || calls(alightingStations(leg), to))
+  );
 }
 
 /** The longest line first, so that its stations keep the order of the journey. */

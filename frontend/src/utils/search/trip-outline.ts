@@ -10,7 +10,10 @@ export type OutlineEvent =
   | { kind: 'checkIn' | 'checkOut'; time: string }
   | { kind: 'item'; item: OutlineItem };
 
-export type ChosenLegs = Record<'outboundLeg' | 'returnLeg', OfferedLegDto | null | undefined>;
+export type ChosenLegs = Record<
+  'outboundLeg' | 'returnLeg',
+  OfferedLegDto | null | undefined
+>;
 
 interface PlacedEvent {
   day: number;
@@ -76,7 +79,13 @@ function hotelEvents(
 }
 
 /** Each day's events in order: the chosen or included legs, the hotel and the product's own outline. */
-export function outlineDays(product: ProductDto, { outboundLeg, returnLeg }: ChosenLegs = { outboundLeg: includedLeg(product, 'outbound'), returnLeg: includedLeg(product, 'return') }): OutlineEvent[][] {
+export function outlineDays(
+  product: ProductDto,
+  { outboundLeg, returnLeg }: ChosenLegs = {
+    outboundLeg: includedLeg(product, 'outbound'),
+    returnLeg: includedLeg(product, 'return'),
+  },
+): OutlineEvent[][] {
   const placed: PlacedEvent[] = [
     ...[outboundLeg, returnLeg].flatMap((leg) => (leg ? legEvents(leg) : [])),
     ...product.outline.map((item): PlacedEvent => ({

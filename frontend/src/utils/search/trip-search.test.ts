@@ -64,12 +64,20 @@ describe('a search read from an address or a saved form', () => {
   });
 
   it('opens one that was saved before infants and rooms were asked', () => {
-    const saved = { type: 'stay', date: '2027-02-12', flex: 'exact', adults: 3, children: 1 } as const;
+    const saved = {
+      type: 'stay',
+      date: '2027-02-12',
+      flex: 'exact',
+      adults: 3,
+      children: 1,
+    } as const;
     expect(readSearch(saved, FIRST_ON_SALE)).toEqual({ ...saved, infants: 0 });
   });
 
   it('gives up rooms as the party shrinks', () => {
-    expect(readSearch({ adults: 2, infants: 1, rooms: 3 }, FIRST_ON_SALE).rooms).toBe(2);
+    expect(
+      readSearch({ adults: 2, infants: 1, rooms: 3 }, FIRST_ON_SALE).rooms,
+    ).toBe(2);
   });
 
   it('keeps a month that has begun, and replaces dates that have passed', () => {

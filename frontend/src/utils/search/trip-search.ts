@@ -147,7 +147,10 @@ export function within(
 }
 
 /** A name from an address, if it is one that the server would take. */
-export function readName(text: string | undefined, max: number): string | undefined {
+export function readName(
+  text: string | undefined,
+  max: number,
+): string | undefined {
   const name = typeof text === 'string' ? text.trim() : undefined;
   return textRule({ max }).problem(name) ? undefined : name;
 }

@@ -81,7 +81,10 @@ export function CalendarDay({
   if (total !== null)
     [note, spokenNote] = [shortPrice(total), format.yen(total)];
   else if (isHeld)
-    [note, spokenNote] = [t('search.calendar.held'), t('search.calendar.heldByYou')];
+    [note, spokenNote] = [
+      t('search.calendar.held'),
+      t('search.calendar.heldByYou'),
+    ];
   else if (day?.state === 'sold_out')
     [note, spokenNote] = [t('search.calendar.full'), t('search.soldOut')];
   else if (day && !isPast)

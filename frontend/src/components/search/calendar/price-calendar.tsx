@@ -61,7 +61,8 @@ export function PriceCalendar({
   const heldDates = useOwnHolds(({ product }) =>
     filter.productId
       ? product.id === filter.productId
-      : product.type === filter.type && product.destinationId === filter.destinationId,
+      : product.type === filter.type &&
+        product.destinationId === filter.destinationId,
   ).map(({ departureDate }) => departureDate);
   const first = firstOnSale();
   const dates = datesOfMonth(month);
@@ -142,7 +143,9 @@ export function PriceCalendar({
             isPast={date < first}
             disabled={
               date < first ||
-              (Boolean(bookableOnly) && days?.[index].state !== 'available' && !heldDates.includes(date))
+              (Boolean(bookableOnly) &&
+                days?.[index].state !== 'available' &&
+                !heldDates.includes(date))
             }
             onPress={() => onChoose(date)}
           />

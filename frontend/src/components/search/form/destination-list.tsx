@@ -93,7 +93,13 @@ export function InnMatchList({
   if (trips.length === 0) return null;
   return (
     <Column gap="none">
-      <Text variant="small" bold color="secondaryText" role="heading" aria-level={3}>
+      <Text
+        variant="small"
+        bold
+        color="secondaryText"
+        role="heading"
+        aria-level={3}
+      >
         {t('search.destination.inns')}
       </Text>
       {trips.map(
@@ -104,7 +110,12 @@ export function InnMatchList({
               pictureId={coverOf(trip)}
               title={read(trip.accommodation, 'name')}
               subtitle={place(trip.destination)}
-              onPress={() => onChoose(read(trip.accommodation!, 'name').slice(0, MAX_TYPED), trip)}
+              onPress={() =>
+                onChoose(
+                  read(trip.accommodation!, 'name').slice(0, MAX_TYPED),
+                  trip,
+                )
+              }
             />
           ),
       )}

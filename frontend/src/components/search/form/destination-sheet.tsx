@@ -1,4 +1,8 @@
-import { type DestinationDto, marketOfType, type SearchResultDto } from '@travel-booking/contract';
+import {
+  type DestinationDto,
+  marketOfType,
+  type SearchResultDto,
+} from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -84,7 +88,9 @@ export function DestinationSheet({
           if (places.length + inns.trips.length > 0) {
             return (
               <>
-                {places.length > 0 && <DestinationMatches places={places} onChoose={onChoose} />}
+                {places.length > 0 && (
+                  <DestinationMatches places={places} onChoose={onChoose} />
+                )}
                 <InnMatchList trips={inns.trips} onChoose={onChooseInn} />
               </>
             );

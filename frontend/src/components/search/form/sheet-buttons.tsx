@@ -36,7 +36,8 @@ export function DestinationButton({
         icon="map-marker-outline"
         label={t('search.form.destination')}
         value={
-          search.inn ?? (search.destinationId && !destination ? '…' : text.place(destination))
+          search.inn ??
+          (search.destinationId && !destination ? '…' : text.place(destination))
         }
         onPress={() => setOpen(true)}
       />
@@ -45,9 +46,9 @@ export function DestinationButton({
           search={search}
           onChoose={choose}
           onChooseInn={(inn, trip) => {
- setOpen(false);
- chooseInn(inn, trip);
-}}
+            setOpen(false);
+            chooseInn(inn, trip);
+          }}
           onClose={() => setOpen(false)}
         />
       )}

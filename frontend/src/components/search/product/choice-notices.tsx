@@ -1,7 +1,15 @@
-import { feePeriods, feeScheduleOf, todayInJapan, type ProductDto } from '@travel-booking/contract';
+import {
+  feePeriods,
+  feeScheduleOf,
+  todayInJapan,
+  type ProductDto,
+} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Obstacle, ProductChoice } from '../../../hooks/search/use-product-choice';
+import type {
+  Obstacle,
+  ProductChoice,
+} from '../../../hooks/search/use-product-choice';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { serverNow } from '../../../services/server-clock';
@@ -30,27 +38,45 @@ export function ChoiceWarnings({
 }): ReactElement {
   const { t } = useTranslation();
   const text = useCatalogText();
-  const { failed, departure, party, offer, trip, totalYen, obstacle, holds } = choice;
+  const { failed, departure, party, offer, trip, totalYen, obstacle, holds } =
+    choice;
   const isHeld = holds.some(({ departureId }) => departureId === departure?.id);
   const wayRound = obstacle && WAYS_ROUND[obstacle];
-  const replaced = totalYen === undefined || isHeld ? [] : (trip?.replaced ?? []);
+  const replaced =
+    totalYen === undefined || isHeld ? [] : (trip?.replaced ?? []);
   return (
     <>
       <OwnHolds holds={holds} />
-      <ErrorBanner error={failed?.error} onRetry={() => void failed?.refetch()} />
+      <ErrorBanner
+        error={failed?.error}
+        onRetry={() => void failed?.refetch()}
+      />
       {obstacle && !(isHeld && obstacle === 'no_room') && (
         <Banner
           tone="warning"
           message={t(`search.product.obstacle.${obstacle}`, {
             party: text.party(party),
             limit: offer?.infantsPerAdult,
-            sleeps: Math.max(0, ...(offer?.roomPlans.map(({ sleeps }) => sleeps) ?? [])),
+            sleeps: Math.max(
+              0,
+              ...(offer?.roomPlans.map(({ sleeps }) => sleeps) ?? []),
+            ),
           })}
-          action={wayRound && { label: t(`search.product.wayRound.${wayRound}`), onPress: () => onOpen(wayRound) }}
+          action={
+            wayRound && {
+              label: t(`search.product.wayRound.${wayRound}`),
+              onPress: () => onOpen(wayRound),
+            }
+          }
         />
       )}
       {replaced.length > 0 && (
-        <Banner tone="warning" message={replaced.map((each) => t(`search.product.replaced.${each}`)).join('\n')} />
+        <Banner
+          tone="warning"
+          message={replaced
+            .map((each) => t(`search.product.replaced.${each}`))
+            .join('\n')}
+        />
       )}
     </>
   );
@@ -71,7 +97,11 @@ export function ChoiceBadges({
   return (
     <Row wrap>
       {free.to >= todayInJapan(new Date(serverNow())) && (
-        <Badge tone="success" icon="check" label={t('search.product.freeUntil', { date: format.date(free.to) })} />
+        <Badge
+          tone="success"
+          icon="check"
+          label={t('search.product.freeUntil', { date: format.date(free.to) })}
+        />
       )}
       <SeatsLeft seats={seatsLeft} />
     </Row>

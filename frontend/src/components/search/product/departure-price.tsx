@@ -7,7 +7,10 @@ import { Column, DetailRow, Divider, Section, Text } from '../../ui';
 function RoomLines({ room }: { room: PricedRoom }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const line = (who: 'adults' | 'children' | 'infants', price: number): ReactElement | false =>
+  const line = (
+    who: 'adults' | 'children' | 'infants',
+    price: number,
+  ): ReactElement | false =>
     room[who] > 0 && (
       <DetailRow
         label={`${t(`search.party.${who}`)} ${format.yen(price)} × ${room[who]}`}
@@ -24,7 +27,13 @@ function RoomLines({ room }: { room: PricedRoom }): ReactElement {
 }
 
 /** The total, worked out room by room. */
-export function DeparturePrice({ date, quote }: { date: string; quote: TripQuote }): ReactElement {
+export function DeparturePrice({
+  date,
+  quote,
+}: {
+  date: string;
+  quote: TripQuote;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -41,7 +50,11 @@ export function DeparturePrice({ date, quote }: { date: string; quote: TripQuote
           </Column>
         ))}
         <Divider />
-        <DetailRow strong label={t('search.product.total')} value={format.yen(quote.totalYen)} />
+        <DetailRow
+          strong
+          label={t('search.product.total')}
+          value={format.yen(quote.totalYen)}
+        />
       </Column>
     </Section>
   );

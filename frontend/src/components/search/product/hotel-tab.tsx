@@ -12,7 +12,13 @@ import { RoomChoices } from './room-choices';
 
 const TILE_WIDTH = 220;
 
-export function HotelTab({ hotel, choice }: { hotel: AccommodationDetailDto; choice: ProductChoice }): ReactElement {
+export function HotelTab({
+  hotel,
+  choice,
+}: {
+  hotel: AccommodationDetailDto;
+  choice: ProductChoice;
+}): ReactElement {
   const { t } = useTranslation();
   const { read, party } = useCatalogText();
   const { offer } = choice;
@@ -26,13 +32,22 @@ export function HotelTab({ hotel, choice }: { hotel: AccommodationDetailDto; cho
         {hotel.pictureIds.length > 0 && (
           <SidewaysRow label={t('search.product.innPictures')}>
             {hotel.pictureIds.map((id) => (
-              <Picture key={id} picture={id} width={TILE_WIDTH} aspectRatio={1.5} rounded style={styles.tile} />
+              <Picture
+                key={id}
+                picture={id}
+                width={TILE_WIDTH}
+                aspectRatio={1.5}
+                rounded
+                style={styles.tile}
+              />
             ))}
           </SidewaysRow>
         )}
         {hotel.description ? <Text>{read(hotel, 'description')}</Text> : null}
         <Column gap="sm">
-          {hotel.access ? <Fact icon="walk" text={read(hotel, 'access')} /> : null}
+          {hotel.access ? (
+            <Fact icon="walk" text={read(hotel, 'access')} />
+          ) : null}
           <Fact icon="map-marker-outline" text={read(hotel, 'address')} />
           <Fact icon="clock-outline" text={times.join('\n')} />
           <Fact icon="phone-outline" text={hotel.phone} />
@@ -47,7 +62,11 @@ export function HotelTab({ hotel, choice }: { hotel: AccommodationDetailDto; cho
       {offer && offer.roomPlans.length > 0 && (
         <Section
           title={t('search.product.roomPlans')}
-          hint={offer.roomPlans.length > 1 ? t('search.product.choicesHint', { party: party(choice.party) }) : undefined}
+          hint={
+            offer.roomPlans.length > 1
+              ? t('search.product.choicesHint', { party: party(choice.party) })
+              : undefined
+          }
         >
           <RoomChoices choice={choice} offer={offer} />
         </Section>

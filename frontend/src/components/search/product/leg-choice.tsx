@@ -8,18 +8,28 @@ interface LegChoiceProps {
   choice: ProductChoice;
   direction: LegDirection;
   /** Draws the chosen leg. `change` is left out where there is no other to choose. */
-  children: (leg: LegChoiceDto, change: (() => void) | undefined) => ReactElement;
+  children: (
+    leg: LegChoiceDto,
+    change: (() => void) | undefined,
+  ) => ReactElement;
 }
 
 /** One way of the trip, with its picker. */
-export function LegChoice({ choice, direction, children }: LegChoiceProps): ReactElement | null {
+export function LegChoice({
+  choice,
+  direction,
+  children,
+}: LegChoiceProps): ReactElement | null {
   const [open, setOpen] = useState(false);
   const { departure, offer, party, options, chooseOptions } = choice;
   const leg = offer && chosenLeg(offer, direction, options);
   if (!departure || !leg) return null;
   return (
     <>
-      {children(leg, hasOtherRides(offer, direction) ? () => setOpen(true) : undefined)}
+      {children(
+        leg,
+        hasOtherRides(offer, direction) ? () => setOpen(true) : undefined,
+      )}
       {open && (
         <LegPicker
           departureId={departure.id}

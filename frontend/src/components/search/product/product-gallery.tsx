@@ -33,12 +33,7 @@ export function ProductGallery({
   const pager = useRef<ScrollView>(null);
   const [shown, setShown] = useState(0);
   const count = pictureIds.length;
-  if (count < 2)
-    return (
-      <PictureHeader
-        picture={pictureIds[0]}
-{...header}      />
-    );
+  if (count < 2) return <PictureHeader picture={pictureIds[0]} {...header} />;
 
   const pictures = (
     <ScrollView
@@ -86,7 +81,8 @@ export function ProductGallery({
     <PictureHeader
       background={pictures}
       pictureControls={counter}
-{...header}    />
+      {...header}
+    />
   );
 }
 

@@ -47,24 +47,34 @@ export function ProductTabs({
       />
       <Column role="tabpanel" gap="xl" style={styles.panel}>
         {tab === 'outline' && (
-          <OutlineTab product={product} date={departure?.date} chosen={trip?.quote} />
+          <OutlineTab
+            product={product}
+            date={departure?.date}
+            chosen={trip?.quote}
+          />
         )}
         {tab === 'outline' && (
           <DestinationArticles destinationId={product.destinationId} />
         )}
         {tab === 'hotel' && accommodation && (
-          <HotelTab
-hotel={accommodation} choice={choice}          />
+          <HotelTab hotel={accommodation} choice={choice} />
         )}
         {tab === 'transport' && (
           <TransportTab product={product} choice={choice} />
         )}
         {tab === 'prices' && <DepartureCalendar choice={choice} />}
         {tab === 'prices' && departure && trip && (
-          <Column><DeparturePrice date={departure.date} quote={trip.quote} /><PaidOnSpot inn={accommodation} /></Column>
+          <Column>
+            <DeparturePrice date={departure.date} quote={trip.quote} />
+            <PaidOnSpot inn={accommodation} />
+          </Column>
         )}
         {tab === 'terms' && (
-          <TermsTab product={product} date={departure?.date} totalYen={totalYen} />
+          <TermsTab
+            product={product}
+            date={departure?.date}
+            totalYen={totalYen}
+          />
         )}
       </Column>
     </>

@@ -1,4 +1,10 @@
-import { priceRooms, roomsFor, roomsTotal, type DepartureOfferDto, type RoomChoiceDto } from '@travel-booking/contract';
+import {
+  priceRooms,
+  roomsFor,
+  roomsTotal,
+  type DepartureOfferDto,
+  type RoomChoiceDto,
+} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProductChoice } from '../../../hooks/search/use-product-choice';
@@ -12,11 +18,17 @@ interface RoomChoicesProps {
   onChosen?: () => void;
 }
 
-export function RoomChoices({ choice, offer, onChosen }: RoomChoicesProps): ReactElement {
+export function RoomChoices({
+  choice,
+  offer,
+  onChosen,
+}: RoomChoicesProps): ReactElement {
   const { t } = useTranslation();
   const { party, trip, options, chooseOptions } = choice;
-  const roomsOf = (plan: RoomChoiceDto): ReturnType<typeof roomsFor> => roomsFor(party, plan.sleeps, party.rooms);
-  const totalOf = (plan: RoomChoiceDto): number => roomsTotal(priceRooms(offer.departure, [], plan, roomsOf(plan)));
+  const roomsOf = (plan: RoomChoiceDto): ReturnType<typeof roomsFor> =>
+    roomsFor(party, plan.sleeps, party.rooms);
+  const totalOf = (plan: RoomChoiceDto): number =>
+    roomsTotal(priceRooms(offer.departure, [], plan, roomsOf(plan)));
   const chosen = trip?.quote.roomPlan;
   return (
     <Column role="radiogroup" aria-label={t('search.product.roomPlans')}>
@@ -29,7 +41,9 @@ export function RoomChoices({ choice, offer, onChosen }: RoomChoicesProps): Reac
             roomCount={roomsOf(plan).length}
             differenceYen={chosen ? totalOf(plan) - totalOf(chosen) : undefined}
             selected={plan.id === chosen?.id}
-            unavailable={obstacle && t(`search.product.planObstacle.${obstacle}`)}
+            unavailable={
+              obstacle && t(`search.product.planObstacle.${obstacle}`)
+            }
             onPress={() => {
               chooseOptions({ ...options, roomPlanId: plan.id });
               onChosen?.();

@@ -6,12 +6,28 @@ import { showToast } from '../../../stores/toast.store';
 import { IconButton } from '../../ui';
 
 /** The link is the server's own page, which gives a chat app its preview. */
-export function ShareProductButton({ productId, title }: { productId: string; title: string }): ReactElement {
+export function ShareProductButton({
+  productId,
+  title,
+}: {
+  productId: string;
+  title: string;
+}): ReactElement {
   const { t } = useTranslation();
   const share = async (): Promise<void> => {
-    const outcome = await shareLink(title, `${serverUrl}/products/${productId}/share`);
+    const outcome = await shareLink(
+      title,
+      `${serverUrl}/products/${productId}/share`,
+    );
     if (outcome === 'copied') showToast(t('articles.linkCopied'));
     if (outcome === 'refused') showToast(t('common.errors.unknown'));
   };
-  return <IconButton variant="floating" icon="share-variant-outline" label={t('common.share')} onPress={() => void share()} />;
+  return (
+    <IconButton
+      variant="floating"
+      icon="share-variant-outline"
+      label={t('common.share')}
+      onPress={() => void share()}
+    />
+  );
 }

@@ -35,10 +35,7 @@ export function TermsTab({
       >
         {isPriced && (
           <FeeSchedule
-            periods={feePeriods(
-              feeScheduleOf(product),
-date, totalYen
-            )}
+            periods={feePeriods(feeScheduleOf(product), date, totalYen)}
           />
         )}
         {product.cancellationTerms ? (

@@ -1,4 +1,9 @@
-import { dateOfTripDay, LEG_DIRECTIONS, type LegDto, type ProductDto } from '@travel-booking/contract';
+import {
+  dateOfTripDay,
+  LEG_DIRECTIONS,
+  type LegDto,
+  type ProductDto,
+} from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { firstOnSale } from '../../../hooks/search/use-catalog';
@@ -11,7 +16,15 @@ import { LegFacts } from '../leg-facts';
 import { SeatsLeft } from '../seats-left';
 import { LegChoice } from './leg-choice';
 
-function LegCard({ leg, date, children }: { leg: LegDto; date: string; children?: ReactNode }): ReactElement {
+function LegCard({
+  leg,
+  date,
+  children,
+}: {
+  leg: LegDto;
+  date: string;
+  children?: ReactNode;
+}): ReactElement {
   const { read } = useCatalogText();
   return (
     <Card variant="outline">
@@ -22,7 +35,13 @@ function LegCard({ leg, date, children }: { leg: LegDto; date: string; children?
   );
 }
 
-export function TransportTab({ product, choice }: { product: ProductDto; choice: ProductChoice }): ReactNode {
+export function TransportTab({
+  product,
+  choice,
+}: {
+  product: ProductDto;
+  choice: ProductChoice;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   return LEG_DIRECTIONS.map((direction) => {
@@ -44,7 +63,13 @@ export function TransportTab({ product, choice }: { product: ProductDto; choice:
             <LegCard leg={leg} date={leg.date}>
               <SeatsLeft seats={leg.seatsLeft} />
             </LegCard>
-            {change && <Button variant="outline" label={t(`search.product.changeLeg.${leg.mode}`)} onPress={change} />}
+            {change && (
+              <Button
+                variant="outline"
+                label={t(`search.product.changeLeg.${leg.mode}`)}
+                onPress={change}
+              />
+            )}
           </Section>
         )}
       </LegChoice>

@@ -11,7 +11,11 @@ import { KIND_ICONS } from '../catalog-icons';
 import { ChoiceButton, ChoiceGroup } from '../choice-button';
 import { LegButton } from '../legs/leg-button';
 import { PartySheet } from '../party-sheet';
-import { ChoiceBadges, type ChoiceSheet, ChoiceWarnings } from './choice-notices';
+import {
+  ChoiceBadges,
+  type ChoiceSheet,
+  ChoiceWarnings,
+} from './choice-notices';
 import { DepartureCalendar } from './departure-calendar';
 import { LegChoice } from './leg-choice';
 import { PaidOnSpot } from './paid-on-spot';
@@ -21,7 +25,13 @@ import { RoomChoices } from './room-choices';
 const TALLEST_MONTH = 500;
 
 /** The date, party, trains and room that the price below is for, each one tap from being changed. */
-export function TripChoice({ choice, days }: { choice: ProductChoice; days: number }): ReactElement {
+export function TripChoice({
+  choice,
+  days,
+}: {
+  choice: ProductChoice;
+  days: number;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -43,7 +53,14 @@ export function TripChoice({ choice, days }: { choice: ProductChoice; days: numb
         <ChoiceButton
           icon="calendar-blank-outline"
           label={t('search.product.dates')}
-          value={departure ? format.dateRange(departure.date, dateOfTripDay(departure.date, days)) : t('search.product.chooseDate')}
+          value={
+            departure
+              ? format.dateRange(
+                  departure.date,
+                  dateOfTripDay(departure.date, days),
+                )
+              : t('search.product.chooseDate')
+          }
           onPress={() => setSheet('date')}
         />
         <ChoiceButton
@@ -54,7 +71,14 @@ export function TripChoice({ choice, days }: { choice: ProductChoice; days: numb
         />
         {LEG_DIRECTIONS.map((direction) => (
           <LegChoice key={direction} choice={choice} direction={direction}>
-            {(leg, change) => <LegButton leg={leg} direction={direction} date={leg.date} onPress={change} />}
+            {(leg, change) => (
+              <LegButton
+                leg={leg}
+                direction={direction}
+                date={leg.date}
+                onPress={change}
+              />
+            )}
           </LegChoice>
         ))}
         {offer && plan && (
@@ -63,19 +87,34 @@ export function TripChoice({ choice, days }: { choice: ProductChoice; days: numb
             label={t('search.product.room')}
             value={text.read(plan, 'name')}
             detail={`${t(`search.meals.${plan.meals}`)} · ${t('search.party.roomCount', { count: trip.quote.rooms.length })}`}
-            onPress={offer.roomPlans.length > 1 ? () => setSheet('room') : undefined}
+            onPress={
+              offer.roomPlans.length > 1 ? () => setSheet('room') : undefined
+            }
           />
         )}
       </ChoiceGroup>
-      {product?.type === 'stay_car' && <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />}
+      {product?.type === 'stay_car' && (
+        <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />
+      )}
       {offer?.returnDaysLater ? (
-        <Fact icon="information-outline" text={t('search.legs.noHotel', { count: offer.returnDaysLater })} />
+        <Fact
+          icon="information-outline"
+          text={t('search.legs.noHotel', { count: offer.returnDaysLater })}
+        />
       ) : null}
       <PaidOnSpot inn={product?.accommodation} />
       {product && departure && trip && (
-        <ChoiceBadges product={product} date={departure.date} seatsLeft={departure.seatsLeft} />
+        <ChoiceBadges
+          product={product}
+          date={departure.date}
+          seatsLeft={departure.seatsLeft}
+        />
       )}
-      <Sheet visible={sheet === 'date' || open === 'calendar'} title={t('search.product.chooseDate')} onClose={close}>
+      <Sheet
+        visible={sheet === 'date' || open === 'calendar'}
+        title={t('search.product.chooseDate')}
+        onClose={close}
+      >
         <Column style={{ minHeight: TALLEST_MONTH }}>
           <DepartureCalendar choice={choice} onChosen={close} />
         </Column>
@@ -84,7 +123,9 @@ export function TripChoice({ choice, days }: { choice: ProductChoice; days: numb
         <PartySheet
           party={party}
           asksRooms={Boolean(product?.roomPlans.length)}
-          infantAgeLimit={product?.infantsPerAdult ? product.infantAgeLimit : undefined}
+          infantAgeLimit={
+            product?.infantsPerAdult ? product.infantAgeLimit : undefined
+          }
           note={product && text.read(product, 'ageBands')}
           onChange={choice.chooseParty}
           onClose={close}

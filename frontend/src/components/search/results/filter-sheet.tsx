@@ -148,17 +148,18 @@ export function FilterSheet({
         onChange={(nights) => change({ nights })}
       />
       <AfterFirstFrame>
-        {usesDepartureArea(type) && type !== 'stay_car' && (
+        {usesDepartureArea(type) &&
+          type !== 'stay_car' &&
           TIME_FILTERS.map((filter) => (
-          <CodeChips
-            key={filter}
-            label={t(`search.filters.${filter}`)}
-            codes={DAY_PARTS}
-            labelOf={(part) => t(`search.dayPart.${part}`)}
-            chosen={refinements[filter]}
-            onChange={(parts) => refine({ [filter]: parts })}
-          />))
-        )}
+            <CodeChips
+              key={filter}
+              label={t(`search.filters.${filter}`)}
+              codes={DAY_PARTS}
+              labelOf={(part) => t(`search.dayPart.${part}`)}
+              chosen={refinements[filter]}
+              onChange={(parts) => refine({ [filter]: parts })}
+            />
+          ))}
         {hasRooms(type) && (
           <>
             <CodeChips

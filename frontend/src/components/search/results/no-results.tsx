@@ -27,13 +27,19 @@ export function NoResults({ results }: { results: Results }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useCatalogText();
-  const { search, refinements, destination, area, holds, change, edit } = results;
-  const suggestions = useSearchSuggestions(datedTripFilter(search, refinements));
+  const { search, refinements, destination, area, holds, change, edit } =
+    results;
+  const suggestions = useSearchSuggestions(
+    datedTripFilter(search, refinements),
+  );
   const { reason, lastDateOnSale } = suggestions.data ?? {};
-  const isFiltered = countFilters(search, refinements) > 0 || search.inn !== undefined;
+  const isFiltered =
+    countFilters(search, refinements) > 0 || search.inn !== undefined;
   const party = text.party(search);
-  const from = (total: number): string => t('search.fromPrice', { price: format.yen(total) });
-  const searchAfresh = (changes?: Partial<TripSearch>): void => change({ ...NO_FILTERS, inn: undefined, ...changes });
+  const from = (total: number): string =>
+    t('search.fromPrice', { price: format.yen(total) });
+  const searchAfresh = (changes?: Partial<TripSearch>): void =>
+    change({ ...NO_FILTERS, inn: undefined, ...changes });
   const isHeld = reason === 'sold_out' && holds.length > 0;
   const place = text.place(destination);
 
@@ -55,12 +61,18 @@ export function NoResults({ results }: { results: Results }): ReactElement {
           </Text>
         )}
         {isFiltered && (!reason || reason === 'filters') && (
-          <Button variant="secondary" label={t('search.empty.clearFilters')} onPress={() => searchAfresh()} />
+          <Button
+            variant="secondary"
+            label={t('search.empty.clearFilters')}
+            onPress={() => searchAfresh()}
+          />
         )}
         {reason === 'past_last_date' && lastDateOnSale && (
           <Button
             variant="secondary"
-            label={t('search.empty.lastDates', { date: format.date(lastDateOnSale) })}
+            label={t('search.empty.lastDates', {
+              date: format.date(lastDateOnSale),
+            })}
             onPress={() => change({ date: lastDateOnSale, flex: 'near' })}
           />
         )}

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { dateOfTripDay, lastTripDay, type IncludedLegDto, type SearchResultDto } from '@travel-booking/contract';
+import {
+  dateOfTripDay,
+  lastTripDay,
+  type IncludedLegDto,
+  type SearchResultDto,
+} from '@travel-booking/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -23,15 +28,29 @@ interface ResultProps {
   party: SearchParty;
 }
 
-function LegLine({ leg, departureDate }: { leg: IncludedLegDto; departureDate: string }): ReactElement {
+function LegLine({
+  leg,
+  departureDate,
+}: {
+  leg: IncludedLegDto;
+  departureDate: string;
+}): ReactElement {
   const format = useFormat();
   const { read } = useCatalogText();
   return (
     <Row align="flex-start">
-      <Icon name={KIND_ICONS[leg.mode]} size={18} color="secondaryText" beside="small" />
+      <Icon
+        name={KIND_ICONS[leg.mode]}
+        size={18}
+        color="secondaryText"
+        beside="small"
+      />
       <Text variant="small" tabular>
         {`${format.date(dateOfTripDay(departureDate, leg.day))} `}
-        <Text variant="small" bold>{`${leg.departureTime}–${arrivalClock(leg)}`}</Text>
+        <Text
+          variant="small"
+          bold
+        >{`${leg.departureTime}–${arrivalClock(leg)}`}</Text>
         {` ${read(leg, 'fromName')} → ${read(leg, 'toName')}`}
       </Text>
     </Row>
@@ -39,7 +58,13 @@ function LegLine({ leg, departureDate }: { leg: IncludedLegDto; departureDate: s
 }
 
 /** The trains or flights and the room that matched, which are what the price buys. */
-function Choices({ result, days }: { result: SearchResultDto; days: number }): ReactElement {
+function Choices({
+  result,
+  days,
+}: {
+  result: SearchResultDto;
+  days: number;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = useCatalogText();
@@ -47,15 +72,28 @@ function Choices({ result, days }: { result: SearchResultDto; days: number }): R
   return (
     <View>
       {!(outboundLeg && returnLeg) && (
-        <Fact icon="calendar-blank-outline" text={format.dateRange(departure.date, dateOfTripDay(departure.date, days))} />
+        <Fact
+          icon="calendar-blank-outline"
+          text={format.dateRange(
+            departure.date,
+            dateOfTripDay(departure.date, days),
+          )}
+        />
       )}
-      {outboundLeg && <LegLine leg={outboundLeg} departureDate={departure.date} />}
+      {outboundLeg && (
+        <LegLine leg={outboundLeg} departureDate={departure.date} />
+      )}
       {returnLeg && <LegLine leg={returnLeg} departureDate={departure.date} />}
-      {result.type === 'stay_car' && <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />}
+      {result.type === 'stay_car' && (
+        <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />
+      )}
       {roomPlan && (
         <Fact
           icon={KIND_ICONS.stay}
-          text={[read(roomPlan, 'name'), roomCount > 1 && t('search.party.roomCount', { count: roomCount })]
+          text={[
+            read(roomPlan, 'name'),
+            roomCount > 1 && t('search.party.roomCount', { count: roomCount }),
+          ]
             .filter(Boolean)
             .join(' · ')}
         />
@@ -70,16 +108,26 @@ function Prices({ result, party }: ResultProps): ReactElement {
   const { pricePerAdult, pricePerChild, totalYen } = result;
   const unitPrices = [
     t('search.perAdult', { price: format.yen(pricePerAdult) }),
-    party.children > 0 && t('search.perChild', { price: format.yen(pricePerChild) }),
+    party.children > 0 &&
+      t('search.perChild', { price: format.yen(pricePerChild) }),
   ];
   // They are the first room's, and rooms that are filled differently cost differently.
-  const isOnePrice = pricePerAdult * party.adults + pricePerChild * party.children === totalYen;
+  const isOnePrice =
+    pricePerAdult * party.adults + pricePerChild * party.children === totalYen;
   return (
     <Row wrap align="flex-end" style={styles.prices}>
       <Text variant="caption" color="secondaryText">
-        {[...unitPrices, !isOnePrice && t('search.results.inFirstRoom')].filter(Boolean).join('\n')}
+        {[...unitPrices, !isOnePrice && t('search.results.inFirstRoom')]
+          .filter(Boolean)
+          .join('\n')}
       </Text>
-      <Row wrap gap="xs" align="baseline" justify="flex-end" style={styles.total}>
+      <Row
+        wrap
+        gap="xs"
+        align="baseline"
+        justify="flex-end"
+        style={styles.total}
+      >
         <Text variant="caption" color="secondaryText">
           {t('search.totalForSize', { people: headCount(party) })}
         </Text>
@@ -91,7 +139,10 @@ function Prices({ result, party }: ResultProps): ReactElement {
   );
 }
 
-export const ResultCard = memo(function ResultCard({ result, party }: ResultProps): ReactElement {
+export const ResultCard = memo(function ResultCard({
+  result,
+  party,
+}: ResultProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const text = useCatalogText();
@@ -108,7 +159,9 @@ export const ResultCard = memo(function ResultCard({ result, party }: ResultProp
     <Card
       testID="result-card"
       style={styles.card}
-      onPress={() => navigation.navigate('Product', productParams(result, party))}
+      onPress={() =>
+        navigation.navigate('Product', productParams(result, party))
+      }
     >
       <View style={[styles.lead, stacked && styles.stacked]}>
         <Picture
@@ -149,8 +202,18 @@ const styles = StyleSheet.create({
   lead: { flexDirection: 'row', gap: spacing.md },
   stacked: { flexDirection: 'column' },
   above: { aspectRatio: 2, borderRadius: radius.sm },
-  beside: { width: '42%', maxWidth: PICTURE_WIDTH, minHeight: 108, borderRadius: radius.sm },
+  beside: {
+    width: '42%',
+    maxWidth: PICTURE_WIDTH,
+    minHeight: 108,
+    borderRadius: radius.sm,
+  },
   words: { rowGap: 2 },
-  prices: { rowGap: 0, paddingTop: 6, borderTopWidth: 1, borderTopColor: colors.divider },
+  prices: {
+    rowGap: 0,
+    paddingTop: 6,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   total: { flexGrow: 1 },
 });

@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import type { Results } from '../../../hooks/search/use-results';
 import { colors, spacing } from '../../../styles';
-import { countFilters, hasRooms, headCount } from '../../../utils/search/trip-search';
+import {
+  countFilters,
+  hasRooms,
+  headCount,
+} from '../../../utils/search/trip-search';
 import { Chip } from '../../ui';
 import { DatesSheet } from '../calendar/dates-sheet';
 import { PartySheet } from '../party-sheet';
@@ -36,8 +40,11 @@ export function ResultsToolbar({
           icon="account-multiple-outline"
           label={[
             t('search.party.size', { people: headCount(search) }),
-            search.rooms && t('search.party.roomCount', { count: search.rooms }),
-          ].filter(Boolean).join(' · ')}
+            search.rooms &&
+              t('search.party.roomCount', { count: search.rooms }),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           accessibilityLabel={`${t('search.party.title')}: ${text.party(search)}`}
           onPress={() => setSheet('party')}
         />
@@ -70,7 +77,12 @@ export function ResultsToolbar({
         />
       )}
       {sheet === 'party' && (
-        <PartySheet party={search} asksRooms={hasRooms(search.type)} onChange={change} onClose={close} />
+        <PartySheet
+          party={search}
+          asksRooms={hasRooms(search.type)}
+          onChange={change}
+          onClose={close}
+        />
       )}
       {sheet === 'filters' && <FilterSheet results={results} onClose={close} />}
     </View>
