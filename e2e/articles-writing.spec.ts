@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { articleText, chipFor, destinationField } from './support/articles';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
@@ -208,10 +209,41 @@ test.describe('with no catalog', () => {
     await expect(textArea(page)).toHaveText('Mika’s.');
     await expectStatus(page, 'Saved');
 
+    // What a colleague saved a moment ago is not published unseen.
     await field(page, 'Title').fill('Finished');
-    await button(page, 'Publish changes').dblclick();
-    await expect.poll(live).toMatchObject({ ...theirs, title: 'Finished' });
+    await page.route(
+      '**/working-copy',
+      async (route) => {
+        await colleague.patch(`${path}/working-copy`, {
+          version: (await colleague.get(path)).version,
+          writerId: randomUUID(),
+          turn: 1,
+          fields: ['heroAlt'],
+          content: { heroAlt: 'Unseen' },
+        });
+        await expect(button(page, 'Publish changes')).toHaveAttribute(
+          'aria-busy',
+          'true',
+        );
+        await route.continue();
+      },
+      { times: 1 },
+    );
+    await button(page, 'Publish changes').click();
+    await expect(
+      page.getByText('Nothing was done, because someone'),
+    ).toBeVisible();
+    expect((await live()).title).toBe(start.title);
+
+    await page.route(
+      '**/publish',
+      (route) => route.fetch().then(() => route.abort()),
+      { times: 1 },
+    );
+    await button(page, 'Publish changes').click();
+    await expect(page.getByText('We couldn’t reach the server')).toBeVisible();
     await expectStatus(page, 'Saved');
+    expect(await live()).toMatchObject({ ...theirs, title: 'Finished' });
 
     await field(page, 'Title').fill('Orphaned');
     await expectStatus(page, 'Saved, not published yet');
@@ -282,6 +314,11 @@ test.describe('with no catalog', () => {
         }),
       ],
     );
+
+    await button(page, 'Sign out').click();
+    await expect(
+      page.getByText('An article has changes that are only on this device'),
+    ).toBeVisible();
 
     await page.goto(`/app/staff/articles/${id}`);
 

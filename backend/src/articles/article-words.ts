@@ -11,6 +11,8 @@ import { placesJson } from './article-sql';
 import type { Article } from './article.entity';
 import { toSearchVector } from './search-terms';
 
+const TABLE = /<table>.*?<\/table>/gs;
+
 /** In the order asked for; an unknown id is left out. */
 export async function findPlaces(
   db: Database,
@@ -45,7 +47,7 @@ export function wordsOf(
   const text = plainTextOf(body);
   const placeNames = places.flatMap(({ name, nameJa }) => [name, nameJa]);
   return {
-    teaser: summary || openingOf(text, locale),
+    teaser: summary || openingOf(plainTextOf(body.replace(TABLE, '')), locale),
     searchTerms: toSearchVector(
       [title, summary, ...placeNames, text, ...readingsIn(body)].join('\n'),
     ),

@@ -27,6 +27,7 @@ export const ARTICLE_CSS = `
 .article-body blockquote { margin: 1.6em 0; padding: 0.1em 0 0.1em 0.9em; border-left: 3px solid ${colors.accent}; font-size: 1.12em; font-weight: 600; line-height: 1.55; }
 .article-body blockquote > :last-child { margin-bottom: 0; }
 .article-body a { color: ${colors.primary}; text-underline-offset: 0.18em; }
+.article-body a[href^='tel:'] { white-space: nowrap; }
 .article-body s { color: ${colors.secondaryText}; }
 .article-body rt { font-size: 0.55em; letter-spacing: 0; }
 .article-body table { display: block; max-width: 100%; margin: 1.4em 0; overflow-x: auto; border-collapse: collapse; font-size: 0.88em; line-height: 1.5; font-variant-numeric: tabular-nums; }
@@ -34,8 +35,8 @@ export const ARTICLE_CSS = `
 .article-body th { background: ${colors.fill}; }
 .article-body th p, .article-body td p { margin: 0; }
 .article-body figure { margin: 1.6em 0; }
-.article-body img { display: block; width: 100%; height: auto; border-radius: ${radius.md}px; background: ${colors.fill}; }
-.article-body > img { margin: 1.6em 0; }
+.article-body img { display: block; width: 100%; height: auto; margin-inline: auto; border-radius: ${radius.md}px; background: ${colors.fill}; }
+.article-body > img { margin: 1.6em auto; }
 .article-body figcaption { margin-top: 0.6em; color: ${colors.secondaryText}; font-size: 0.82em; line-height: 1.5; }
 .article-body [data-destination] { position: relative; display: inline-block; box-sizing: border-box; max-width: 100%; margin: 0 0.08em; padding: 0.06em 0.62em 0.08em 0.55em;
   border: 0; border-radius: 0.85em; background: ${colors.fill}; color: inherit; font: inherit; font-weight: 600; line-height: 1.42; text-align: left; }

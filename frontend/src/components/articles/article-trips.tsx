@@ -18,7 +18,7 @@ import { coverOf } from '../../utils/search/pictures';
 import { productParams } from '../../utils/search/product-params';
 import type { SearchParty } from '../../utils/search/trip-search';
 import { SidewaysRow } from '../search/sideways-row';
-import { Card, Column, Picture, Section, Text } from '../ui';
+import { Card, Column, Picture, Row, Section, Text } from '../ui';
 
 const PLACES = 2;
 const TRIPS_A_PLACE = 3;
@@ -61,9 +61,19 @@ function TripCard({
             {text.read(trip, 'title')}
           </Text>
         </Column>
-        <Text bold color="accentText">
-          {t('search.perAdult', { price: format.yen(trip.pricePerAdult) })}
-        </Text>
+        <Row wrap justify="space-between" style={styles.price}>
+          <Text bold color="accentText">
+            {t('search.perAdult', { price: format.yen(trip.pricePerAdult) })}
+          </Text>
+          {/* A chosen trip may leave from another area than the reader's. */}
+          {trip.outboundLeg && (
+            <Text variant="caption" color="secondaryText">
+              {t('articles.leavingFrom', {
+                place: text.read(trip.outboundLeg, 'fromName'),
+              })}
+            </Text>
+          )}
+        </Row>
       </Column>
     </Card>
   );
@@ -127,5 +137,6 @@ export function ArticleTrips({
 
 const styles = StyleSheet.create({
   card: { width: CARD_WIDTH },
+  price: { rowGap: 0 },
   words: { flexBasis: 'auto', padding: spacing.md },
 });

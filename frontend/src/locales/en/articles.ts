@@ -24,6 +24,11 @@ export const articles = {
   related: 'Keep reading',
   linkCopied: 'Link copied',
   cannotOpenLink: 'No app on this device can open that link.',
+  leavingFrom: 'From {{place}}',
+  unsent_one:
+    'An article has changes that are only on this device. Signing out deletes them.',
+  unsent_other:
+    '{{count}} articles have changes that are only on this device. Signing out deletes them.',
   languages: { en: 'English', ja: 'Japanese' },
   inLanguage: { en: 'In English', ja: 'In Japanese' },
   readInThis: 'Read in English',

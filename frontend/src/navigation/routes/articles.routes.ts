@@ -1,7 +1,10 @@
 import { ArticleScreen } from '../../screens/articles/article-screen';
 import { ArticlesScreen } from '../../screens/articles/articles-screen';
 import { forgetReferral } from '../../services/articles/article-referral';
-import { localDrafts } from '../../services/articles/local-article-drafts';
+import {
+  localDrafts,
+  unsentDraftsWarning,
+} from '../../services/articles/local-article-drafts';
 import { wipeSavedArticles } from '../../services/articles/saved-articles';
 import type { Area, Tab } from '../area';
 import { staffScreen } from '../staff-screen';
@@ -39,6 +42,6 @@ export const articlesArea: Area<ArticlesParams> = {
       screen: staffScreen('ArticlePreviewScreen'),
     },
   },
-  wipe: () =>
-    Promise.all([wipeSavedArticles(), localDrafts.clear(), forgetReferral()]),
+  wipe: () => Promise.all([wipeSavedArticles(), forgetReferral()]),
+  unsent: { warning: unsentDraftsWarning, wipe: localDrafts.clear },
 };

@@ -10,6 +10,10 @@ import {
 } from '@travel-booking/contract';
 import { i18n } from '../i18n';
 
+/** On a wide screen a tall picture is narrowed to fit in view, but never below a phone's width. */
+const TALLEST_PICTURE = 720;
+const NARROWEST_PICTURE = 400;
+
 export interface ChipWords {
   name: string;
   /** Null when nothing is on sale. */
@@ -65,6 +69,10 @@ export function readerHtml({
     const picture = pictures.find((candidate) => candidate.id === id);
     if (!picture) return '';
     const { width, height, placeholder } = picture;
-    return `<img data-picture="${id}" src="${placeholder}" alt="${alt}" style="aspect-ratio: ${width} / ${height}" />`;
+    const widest = Math.max(
+      NARROWEST_PICTURE,
+      Math.round((TALLEST_PICTURE * width) / height),
+    );
+    return `<img data-picture="${id}" src="${placeholder}" alt="${alt}" style="aspect-ratio: ${width} / ${height}; max-width: ${widest}px" />`;
   });
 }

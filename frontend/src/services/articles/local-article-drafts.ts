@@ -5,6 +5,7 @@ import {
   type ArticleField,
   type StaffArticleDto,
 } from '@travel-booking/contract';
+import { i18n } from '../i18n';
 
 /** An article as this device has it. It is stored only while the server lacks some of it. */
 export interface Draft extends Pick<StaffArticleDto, 'id' | 'state'> {
@@ -61,3 +62,8 @@ export const localDrafts = {
   remove: (id: string): Promise<void> => AsyncStorage.removeItem(PREFIX + id),
   clear: async (): Promise<void> => AsyncStorage.multiRemove(await draftKeys()),
 };
+
+export async function unsentDraftsWarning(): Promise<string | null> {
+  const count = (await draftKeys()).length;
+  return count > 0 ? i18n.t('articles.unsent', { count }) : null;
+}

@@ -98,7 +98,11 @@ export function ArticleEditor({
   return (
     <Screen
       scroll={false}
-      title={t(`articles.desk.states.${draft.state}`)}
+      title={t(
+        isDeleted
+          ? 'articles.editor.title'
+          : `articles.desk.states.${draft.state}`,
+      )}
       subtitle={t(`articles.editor.status.${statusOf(state, online)}`)}
       offlineMessage={t('articles.editor.offline')}
       actions={
