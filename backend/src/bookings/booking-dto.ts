@@ -5,12 +5,14 @@ import {
   type BookingDto,
   type LegDirection,
   type CancellationDto,
+  type ChangeDto,
   type PaymentDto,
   type RefundDto,
   type TravellerDto,
 } from '@travel-booking/contract';
 import type { Booking } from './booking.entity';
 import type { Traveller } from './traveller.entity';
+import { liveChange } from './trip-plan';
 
 /** What hangs on one booking. */
 export interface BookingParts {
@@ -52,11 +54,15 @@ function toCancellationDto(booking: Booking): CancellationDto {
   };
 }
 
+function secondsUntil(end: Date, now: Date): number {
+  return Math.ceil((end.getTime() - now.getTime()) / 1000);
+}
+
 export function feesOf(booking: Booking): number {
   return booking.changeFeesYen + booking.cancellationFeeYen;
 }
 
-export function toOptionsDto(booking: Booking): BookedOptionsDto {
+function toOptionsDto(booking: Booking): BookedOptionsDto {
   return {
     outboundLeg: booking.outboundLeg,
     returnLeg: booking.returnLeg,
@@ -103,7 +109,7 @@ export function toBookingDto(
     holdExpiresAt: holdExpiresAt?.toISOString() ?? null,
     holdSecondsLeft:
       status === 'held' && holdExpiresAt
-        ? Math.ceil((holdExpiresAt.getTime() - now.getTime()) / 1000)
+        ? secondsUntil(holdExpiresAt, now)
         : null,
     departureDate: booking.departureDate,
     startsAt: booking.startsAt.toISOString(),
@@ -125,5 +131,47 @@ export function toBookingDto(
     history: booking.history,
     createdBy: booking.createdBy,
     createdAt: booking.createdAt.toISOString(),
+  };
+}
+
+/** Null when the booking has no quote that can still be confirmed. */
+export function toChangeDto(
+  booking: Booking,
+  now: Date,
+  payment: PaymentDto | null = null,
+): ChangeDto | null {
+  const change = liveChange(booking, now);
+  if (!change) return null;
+  const { adults, children, infants, rooms, totalYen } = change.plan;
+  return {
+    id: change.id,
+    totalYen,
+    feePercent: change.feePercent,
+    feeYen: change.feeYen,
+    dueYen: change.dueYen,
+    expiresAt: booking.changeExpiresAt!.toISOString(),
+    secondsLeft: secondsUntil(booking.changeExpiresAt!, now),
+    settledByAgent: change.settledByAgent,
+    voidedTickets: change.voidedTickets,
+    payment,
+    after: {
+      adults,
+      children,
+      infants,
+      rooms,
+      options: toOptionsDto({ ...booking, ...change.plan }),
+      travellers: change.travellers.map(
+        ({ id, bookingId, nameLatin, familyName, birthDate, kind, room }) =>
+          withGivenName({
+            id,
+            bookingId,
+            nameLatin,
+            familyName,
+            birthDate,
+            kind,
+            room,
+          }),
+      ),
+    },
   };
 }

@@ -44,3 +44,9 @@ export function cancelledLegsSql(bookingId: string): string {
     where riding.id = ${bookingId}
       and (select cancelled from run where leg_id = (leg ->> 'id')::uuid and date = (leg ->> 'date')::date))`;
 }
+
+/** The latest attempt to pay for the open change of the booking with that alias. */
+export function changePaymentJson(booking: string): string {
+  return `(select ${PAYMENT_JSON} from payment
+    where booking_id = ${booking}.id and change_id = (${booking}.open_change ->> 'id')::uuid order by created_at desc limit 1)`;
+}

@@ -3,6 +3,7 @@ import {
   type CancelReason,
   type ContactDto,
   type HistoryEntryDto,
+  type RefundReason,
   type RequestsInputDto,
   type TripSpan,
 } from '@travel-booking/contract';
@@ -16,7 +17,6 @@ import { byColumn } from '../database/write-rows';
 import { Booking } from './booking.entity';
 import type { PaymentBook } from './payment-book';
 import type { RefundBook } from './refund-book';
-import type { RefundCause } from './refund.entity';
 import { Traveller } from './traveller.entity';
 import { stockNeeds, type OpenChange, type TripPlan } from './trip-plan';
 
@@ -189,7 +189,7 @@ export class LockedBooking {
     return { startsAt, endsAt, status };
   }
 
-  private async refund(amountYen: number, reason: RefundCause): Promise<void> {
+  private async refund(amountYen: number, reason: RefundReason): Promise<void> {
     const { refunds } = this.books;
     await refunds.owe(await refunds.sharesOf(this.row.id, amountYen), reason);
   }

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import type { RefundReason } from '@travel-booking/contract';
 import { Clock } from '../common/clock';
 import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
 import { writeRows } from '../database/write-rows';
 import { refundId } from './refund-id';
-import { Refund, type RefundCause } from './refund.entity';
+import { Refund } from './refund.entity';
 
 export const SEND_REFUNDS_JOB = 'send-refunds';
 
@@ -55,7 +56,7 @@ export class RefundBook {
   }
 
   /** Those through the gateway are sent after the commit; the rest wait for an agent. */
-  async owe(shares: RefundShare[], reason: RefundCause): Promise<void> {
+  async owe(shares: RefundShare[], reason: RefundReason): Promise<void> {
     const now = this.clock.now();
     await writeRows(
       this.db,

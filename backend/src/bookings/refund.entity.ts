@@ -8,8 +8,6 @@ import { References, Row } from '../database/row';
 import { Booking } from './booking.entity';
 import { Payment } from './payment.entity';
 
-export type RefundCause = RefundReason | 'change' | 'waiver';
-
 /** Money owed back from one payment. */
 @Entity()
 @Check({ name: 'refund_amount', expression: 'amount_yen > 0' })
@@ -30,7 +28,7 @@ export class Refund extends Row {
   amountYen!: number;
 
   @Property({ type: 'text' })
-  reason!: RefundCause;
+  reason!: RefundReason;
 
   @Property({ type: 'text' })
   method!: PaymentMethod;

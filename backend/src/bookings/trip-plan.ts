@@ -40,6 +40,8 @@ export interface OpenChange {
   infantTerms: InfantTerms;
   /** The legs that become another run, or get other stations. */
   changedLegs: LegDirection[];
+  /** Whether it touches more than the return leg. */
+  changesOutset: boolean;
   feePercent: number;
   feeYen: number;
   /** Negative for a refund. */
@@ -48,6 +50,15 @@ export interface OpenChange {
   settledByAgent: boolean;
   voidedTickets: number;
   lines: HistoryLinesDto;
+}
+
+/** Judged by the clock, so it never waits for the sweep. */
+export function liveChange(
+  booking: { openChange: OpenChange | null; changeExpiresAt: Date | null },
+  now: Date,
+): OpenChange | null {
+  const { openChange, changeExpiresAt } = booking;
+  return changeExpiresAt && changeExpiresAt > now ? openChange : null;
 }
 
 /** The departure that a plan is for. */

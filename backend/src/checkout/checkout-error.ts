@@ -1,8 +1,12 @@
-import { CHECKOUT_ERRORS, type FieldProblems } from '@travel-booking/contract';
+import {
+  CHECKOUT_ERRORS,
+  type CheckoutErrorCode,
+  type FieldProblems,
+} from '@travel-booking/contract';
 import { ApiError, invalidInput } from '../common/api-error';
 
 export function checkoutError(
-  code: keyof typeof CHECKOUT_ERRORS,
+  code: CheckoutErrorCode,
   fields?: FieldProblems,
 ): ApiError {
   const [status, message] = CHECKOUT_ERRORS[code];

@@ -4,9 +4,14 @@ import { CatalogModule } from '../catalog/catalog.module';
 import { HoldsModule } from '../catalog/holds/holds.module';
 import { ItinerariesModule } from '../itineraries/itineraries.module';
 import { NoticesModule } from '../notices/notices.module';
+import { RealtimeModule } from '../realtime/realtime.module';
 import { TicketsModule } from '../tickets/tickets.module';
 import { UsersModule } from '../users/users.module';
 import { CancellationService } from './cancellation/cancellation.service';
+import { ChangeMaker } from './changes/change-maker';
+import { ChangeQuoter } from './changes/change-quoter';
+import { ChangesController } from './changes/changes.controller';
+import { ChangesService } from './changes/changes.service';
 import { CorrectionsService } from './changes/corrections.service';
 import { CheckoutController } from './checkout.controller';
 import { Confirmation } from './confirmation';
@@ -36,11 +41,13 @@ import { StaffBookingsService } from './staff/staff-bookings.service';
     HoldsModule,
     ItinerariesModule,
     NoticesModule,
+    RealtimeModule,
     TicketsModule,
     UsersModule,
   ],
   controllers: [
     CheckoutController,
+    ChangesController,
     WebhookController,
     DocumentsController,
     StaffBookingsController,
@@ -51,6 +58,9 @@ import { StaffBookingsService } from './staff/staff-bookings.service';
     BookingLookup,
     BookingNotices,
     CancellationService,
+    ChangeMaker,
+    ChangeQuoter,
+    ChangesService,
     Checkouts,
     Confirmation,
     CorrectionsService,

@@ -60,6 +60,7 @@ interface Delivery {
 const DELIVERY: Record<NoticeKind, Delivery> = {
   booking_confirmed: { setting: 'bookings', mailed: 'always' },
   booking_cancelled: { setting: 'bookings', mailed: 'always' },
+  booking_changed: { setting: 'bookings', mailed: 'always' },
   payment_refunded: { setting: 'bookings', mailed: 'always' },
   announcement: { setting: 'bookings', mailed: 'if-wanted' },
   itinerary_changed: { setting: 'itinerary', mailed: 'if-wanted' },

@@ -9,12 +9,15 @@ import {
   type BookingDto,
   type CompanionDto,
   type CouponDto,
+  type PaymentDto,
   type TripDto,
   type TripListDto,
   type TripListQueryDto,
   type TripSyncDto,
 } from '@travel-booking/contract';
 import { BookingAccess } from '../bookings/booking-access';
+import { toChangeDto } from '../bookings/booking-dto';
+import { changePaymentJson } from '../bookings/booking-sql';
 import { BookingViews } from '../bookings/booking-views';
 import { Booking } from '../bookings/booking.entity';
 import { SqlValues } from '../catalog/sql-values';
@@ -49,7 +52,8 @@ const CONTENT = `
          ${accommodationsJson('booking.id')} as accommodations,
          ${ticketsJson('booking')} as tickets,
          ${withdrawnTicketsJson('booking')} as "withdrawnTickets",
-         ${contactsJson('booking.id')} as contacts
+         ${contactsJson('booking.id')} as contacts,
+         ${changePaymentJson('booking')} as "changePayment"
   from unnest((select $1::uuid[])) with ordinality as asked (id, position)
   join booking using (id)
   order by asked.position`;
@@ -126,23 +130,27 @@ export class TripsService {
     const now = this.clock.now();
     const [summaries, contents, coupons] = await Promise.all([
       this.views.ofMany(bookings),
-      this.db.query<TripContent>(CONTENT, [
-        bookings.map(({ id }) => id),
-        this.clock.after(-DELAY_STATUS_LIFETIME_MS),
-      ]),
+      this.db.query<TripContent & { changePayment: PaymentDto | null }>(
+        CONTENT,
+        [
+          bookings.map(({ id }) => id),
+          this.clock.after(-DELAY_STATUS_LIFETIME_MS),
+        ],
+      ),
       this.coupons.forDestinations(
         bookings.map(({ product }) => product.destinationId),
       ),
     ]);
-    return summaries.map((booking, index) => ({
-      ...booking,
-      ...contents[index],
+    return contents.map(({ changePayment, ...content }, index) => ({
+      ...summaries[index],
+      ...content,
       ...couponsFor(
-        booking,
-        coupons.get(booking.product.destinationId) ?? [],
+        summaries[index],
+        coupons.get(bookings[index].product.destinationId) ?? [],
         now,
       ),
-      companion: this.companionFor(booking, now),
+      companion: this.companionFor(summaries[index], now),
+      openChange: toChangeDto(bookings[index], now, changePayment),
     }));
   }
 

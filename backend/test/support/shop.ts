@@ -1,5 +1,6 @@
 import {
   MINUTE_MS,
+  type DepartureOfferDto,
   type NoticeDto,
   type TripDto,
 } from '@travel-booking/contract';
@@ -45,6 +46,31 @@ export async function startShop() {
     async wait(minutes: number) {
       app.clock.advance(minutes * MINUTE_MS);
       await app.runJobs();
+    },
+
+    /** What is left of each run and room of a departure, by id. */
+    async left(departureId: string, returnDaysLater = 0) {
+      const offer: DepartureOfferDto = (
+        await app.guest
+          .get(`/departures/${departureId}`)
+          .query({ returnDaysLater })
+          .expect(200)
+      ).body;
+      return Object.fromEntries([
+        ...[...offer.outboundLegs, ...offer.returnLegs].map((leg) => [
+          leg.id,
+          leg.seatsLeft,
+        ]),
+        ...offer.roomPlans.map((plan) => [plan.id, plan.roomsLeft]),
+      ]);
+    },
+
+    async cancelRun(legId: string, date: string) {
+      await app.db.query(
+        `insert into run (id, updated_by, updated_at, leg_id, date, cancelled) values (gen_random_uuid(), '', now(), $1, $2, true)
+         on conflict (leg_id, date) do update set cancelled = true`,
+        [legId, date],
+      );
     },
 
     /** Copies every table, and gives the function that puts the copies back. The gateway keeps its own record. */

@@ -54,6 +54,8 @@ export type RefundStatus = (typeof REFUND_STATUSES)[number];
 
 export const REFUND_REASONS = [
   'cancellation',
+  'change',
+  'waiver',
   'late',
   'duplicate',
   'old_total',

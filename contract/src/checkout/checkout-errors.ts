@@ -33,7 +33,10 @@ export const CHECKOUT_ERRORS = {
     409,
     'The booking was already cancelled, with another fee or refund.',
   ],
-  trip_started: [409, 'The trip has begun. Message the agency to cancel it.'],
+  trip_started: [
+    409,
+    'The trip has begun. Message the agency to change or cancel it.',
+  ],
   trip_over: [409, 'The trip is over.'],
   not_confirmed: [409, 'This booking is not confirmed.'],
   ticket_issued: [
@@ -44,6 +47,24 @@ export const CHECKOUT_ERRORS = {
     409,
     'Requests close on the day before departure. Message the agency.',
   ],
+  nothing_changed: [409, 'That is the trip as it already is.'],
+  change_lapsed: [
+    409,
+    'This quote has ended, or the trip has changed since. Ask for a new one.',
+  ],
+  due_changed: [
+    409,
+    'The amount due is not the one shown. Ask for a new quote.',
+  ],
+  leg_ticketed: [
+    409,
+    'That leg is already ticketed. Message the agency to change it.',
+  ],
+  leg_departed: [409, 'That train or flight has already left.'],
+  too_many_changes: [
+    429,
+    'Too many changes were asked for today. Message the agency.',
+  ],
   refund_is_automatic: [409, 'This refund goes through the payment service.'],
   refund_already_made: [409, 'Another agent has already made this refund.'],
   gateway_unavailable: [
@@ -52,14 +73,14 @@ export const CHECKOUT_ERRORS = {
   ],
 } as const;
 
-/** The codes that the app has words of its own for. */
-export type CheckoutErrorCode = Exclude<
-  keyof typeof CHECKOUT_ERRORS,
-  | 'booking_changed'
-  | 'already_cancelled'
-  | 'refund_already_made'
-  | 'requests_closed'
->;
+export type CheckoutErrorCode = keyof typeof CHECKOUT_ERRORS;
 
 /** Problems that these routes put in `fields`, beside the common ones. */
-export type CheckoutProblem = 'child_too_old' | 'party_size' | 'sold_out';
+export type CheckoutProblem =
+  | 'adult_too_young'
+  | 'child_too_old'
+  | 'infant_too_old'
+  | 'same_person'
+  | 'room_mismatch'
+  | 'party_size'
+  | 'sold_out';

@@ -1,4 +1,5 @@
 export * from './cancellation.dto';
+export * from './change.dto';
 export * from './checkout-errors';
 export * from './details.dto';
 export * from './gateway.dto';

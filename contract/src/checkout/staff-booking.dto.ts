@@ -9,9 +9,27 @@ import {
 import { BookingDto } from '../bookings/booking.dto';
 import { PaymentDto, RefundDto } from '../bookings/payment.dto';
 import { SearchPageQueryDto } from '../common/common.dto';
-import { Email, Id, Nested, OneOf, Optional } from '../common/fields';
-import { ContactInputDto, TravellerInputDto, Travellers } from './details.dto';
+import {
+  CalendarDate,
+  Email,
+  Id,
+  Instant,
+  LatinName,
+  ListOf,
+  Nested,
+  Nullable,
+  OneOf,
+  Optional,
+  Yen,
+} from '../common/fields';
+import {
+  ContactInputDto,
+  MAX_TRAVELLERS,
+  TravellerInputDto,
+  Travellers,
+} from './details.dto';
 import { HoldSeatsDto } from './hold.dto';
+import { MAX_TOTAL_YEN } from './pay.dto';
 
 /** POST /staff/bookings → 201 StaffBookingDto, confirmed. Takes an `Idempotency-Key` too. */
 export class CreateStaffBookingDto extends HoldSeatsDto {
@@ -28,6 +46,56 @@ export class CreateStaffBookingDto extends HoldSeatsDto {
   @Optional()
   @Nested(() => ContactInputDto)
   contact?: ContactInputDto;
+}
+
+export class TravellerCorrectionDto {
+  @Id()
+  id!: string;
+
+  @Optional()
+  @LatinName()
+  nameLatin?: string;
+
+  /** The part of the name that is the family name. */
+  @Optional()
+  @LatinName()
+  familyName?: string;
+
+  /** It must leave them an adult, a child or an infant as booked. */
+  @Optional()
+  @CalendarDate()
+  birthDate?: string;
+}
+
+/** PATCH /staff/bookings/:id → StaffBookingDto. All of it is saved, or none. */
+export class CorrectBookingDto {
+  @Optional()
+  @Nested(() => ContactInputDto)
+  contact?: ContactInputDto;
+
+  /** Moves a store or web booking to the member with this address. */
+  @Optional()
+  @Email()
+  email?: string;
+
+  @Optional()
+  @ListOf(() => TravellerCorrectionDto, { max: MAX_TRAVELLERS })
+  travellers?: TravellerCorrectionDto[];
+
+  /** The booking's, as it was shown; the request is refused if another agent has changed it since. */
+  @Nullable()
+  @Instant()
+  updatedAt?: string | null;
+}
+
+/** POST /staff/bookings/:id/waive-fee → StaffBookingDto. Returns a fee that was kept, for a change or a cancellation. */
+export class WaiveFeeDto {
+  @Yen({ min: 1, max: MAX_TOTAL_YEN })
+  amountYen!: number;
+
+  /** The booking's `feesYen` as it was shown; the request is refused if it differs. */
+  @Yen({ max: MAX_TOTAL_YEN })
+  feesYen!: number;
 }
 
 /** GET /staff/members?email= → BookingMemberDto, or 404. */

@@ -4,6 +4,7 @@ import { idRule, ListOf, Optional } from '../common/fields';
 export type NoticeKind =
   | 'booking_confirmed'
   | 'booking_cancelled'
+  | 'booking_changed'
   | 'payment_refunded'
   | 'itinerary_changed'
   | 'ticket_issued'

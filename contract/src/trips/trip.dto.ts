@@ -1,5 +1,6 @@
 import { BookingDto } from '../bookings/booking.dto';
 import { AccommodationDto } from '../catalog/accommodation.dto';
+import { ChangeDto } from '../checkout/change.dto';
 import { CompanionDto } from '../common/agency.dto';
 import { PageQueryDto, type Page } from '../common/common.dto';
 import { OneOf, Optional } from '../common/fields';
@@ -27,6 +28,8 @@ export class TripDto extends BookingDto {
   contacts!: LocalContactDto[];
   /** Set while the trip is eligible; its link already holds the booking number. */
   companion!: CompanionDto | null;
+  /** A quoted change that can still be confirmed. */
+  openChange!: ChangeDto | null;
 }
 
 export class TripListQueryDto extends PageQueryDto {

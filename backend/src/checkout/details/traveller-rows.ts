@@ -58,16 +58,15 @@ export function travellerRows(
   }));
 }
 
-/** Refuses a room that was asked for, under `path`, and has no place for that person. */
+/** Refuses a room that was asked for and has no place for that person. */
 export function requireRoomsAsAsked(
   asked: Pick<TravellerInputDto, 'room'>[],
   given: Pick<Traveller, 'room'>[],
-  path: string = 'travellers',
 ): void {
   const refused = asked.flatMap(({ room }, position) =>
     room === undefined || room === given[position].room
       ? []
-      : [[`${path}.${position}.room`, 'room_mismatch']],
+      : [[`travellers.${position}.room`, 'room_mismatch']],
   );
   refuseProblems(Object.fromEntries(refused));
 }

@@ -43,11 +43,12 @@ export class BookingNotices {
     booking: Booking,
     amountYen: number,
     reason: StrayReason,
+    isForChange: boolean,
   ): Promise<void> {
     return this.send(
       booking,
       'payment_refunded',
-      strayPaymentText(booking, amountYen, reason),
+      strayPaymentText(booking, amountYen, reason, isForChange),
     );
   }
 

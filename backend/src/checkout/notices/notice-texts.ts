@@ -21,7 +21,7 @@ export type StrayReason = Exclude<
 const { en, ja } = FORMATS;
 const { yen } = en;
 
-function lines(...parts: (string | false | null)[]): string {
+export function lines(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join('\n');
 }
 
@@ -143,24 +143,31 @@ const WHY_REFUNDED: Record<StrayReason, Record<Locale, string>> = {
   },
 };
 
+const CHANGE_NOT_MADE = {
+  en: 'Your payment arrived when the change could no longer be made, so the trip was not changed with it.',
+  ja: '変更を承れなくなった後にお支払いが届いたため、このお支払いでの変更は行っていません。',
+};
+
 export function strayPaymentText(
   { number, product }: Booking,
   amountYen: number,
   reason: StrayReason,
+  isForChange: boolean,
 ): Bilingual {
+  const why =
+    isForChange && reason !== 'duplicate'
+      ? CHANGE_NOT_MADE
+      : WHY_REFUNDED[reason];
   return {
     en: {
       title: `We are refunding ${yen(amountYen)}`,
-      body: lines(
-        `${product.title} (booking ${number})`,
-        WHY_REFUNDED[reason].en,
-      ),
+      body: lines(`${product.title} (booking ${number})`, why.en),
     },
     ja: {
       title: `${yen(amountYen)}をご返金します`,
       body: lines(
         `${localized(product, 'title', 'ja')}（予約番号 ${number}）`,
-        WHY_REFUNDED[reason].ja,
+        why.ja,
       ),
     },
   };

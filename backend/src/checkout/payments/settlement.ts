@@ -1,31 +1,23 @@
 import { Injectable } from '@nestjs/common';
 import { tripStatusAt, type GatewayPaymentDto } from '@travel-booking/contract';
 import { BookingLock } from '../../bookings/booking-lock';
-import type { Booking } from '../../bookings/booking.entity';
 import type { LockedBooking } from '../../bookings/locked-booking';
 import { PaymentBook } from '../../bookings/payment-book';
 import { Payment } from '../../bookings/payment.entity';
 import { RefundBook } from '../../bookings/refund-book';
+import { liveChange } from '../../bookings/trip-plan';
 import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import { readRows } from '../../database/read-rows';
+import { ChangeMaker } from '../changes/change-maker';
+import { ChangeQuoter } from '../changes/change-quoter';
 import { Confirmation } from '../confirmation';
 import { BookingNotices } from '../notices/booking-notices';
 import type { StrayReason } from '../notices/notice-texts';
 
-/** Only a live hold whose current total the money equals can keep it. */
-function whyNotKept(
-  booking: Booking,
-  amountYen: number,
-  now: Date,
-): StrayReason | null {
-  if (tripStatusAt(booking, now) !== 'held')
-    return booking.status === 'cancelled' || !booking.confirmedAt
-      ? 'late'
-      : 'duplicate';
-  return amountYen === booking.totalYen ? null : 'old_total';
-}
+/** What money buys, or why it must go back. */
+type Purchase = (() => Promise<void>) | StrayReason;
 
 /** Records what the gateway reports, whether by webhook or by look-up, in any order and any number of times. */
 @Injectable()
@@ -37,6 +29,8 @@ export class Settlement {
     private readonly payments: PaymentBook,
     private readonly refunds: RefundBook,
     private readonly confirmation: Confirmation,
+    private readonly quoter: ChangeQuoter,
+    private readonly maker: ChangeMaker,
     private readonly notices: BookingNotices,
   ) {}
 
@@ -55,19 +49,54 @@ export class Settlement {
   ): Promise<void> {
     const { booking } = locked;
     const { id: paymentId, amountYen } = reported;
-    const [{ paidAt }] = await readRows(this.db, Payment, 'where id = $1', [
-      paymentId,
-    ]);
+    const [{ paidAt, changeId }] = await readRows(
+      this.db,
+      Payment,
+      'where id = $1',
+      [paymentId],
+    );
     if (paidAt) return;
-    const now = this.clock.now();
-    const reason = whyNotKept(booking, amountYen, now);
-    await this.payments.receive(booking.id, reported, reason === null);
-    if (!reason) return this.confirmation.confirm(locked, now);
+    const purchase = changeId
+      ? await this.ofChange(locked, changeId, amountYen)
+      : this.ofBooking(locked, amountYen);
+    const isKept = typeof purchase === 'function';
+    await this.payments.receive(booking.id, reported, isKept);
+    if (isKept) return purchase();
     const whole = { bookingId: booking.id, paymentId, amountYen };
     await this.refunds.owe(
       [{ ...whole, method: 'gateway', earlierRefunds: 0 }],
-      reason,
+      purchase,
     );
-    await this.notices.strayPayment(booking, amountYen, reason);
+    await this.notices.strayPayment(
+      booking,
+      amountYen,
+      purchase,
+      changeId !== null,
+    );
+  }
+
+  /** Only a live hold whose current total the money equals can keep it. */
+  private ofBooking(locked: LockedBooking, amountYen: number): Purchase {
+    const { status, confirmedAt, totalYen } = locked.booking;
+    const now = this.clock.now();
+    if (tripStatusAt(locked.booking, now) !== 'held')
+      return status === 'cancelled' || !confirmedAt ? 'late' : 'duplicate';
+    if (amountYen !== totalYen) return 'old_total';
+    return () => this.confirmation.confirm(locked, now);
+  }
+
+  private async ofChange(
+    locked: LockedBooking,
+    changeId: string,
+    amountYen: number,
+  ): Promise<Purchase> {
+    const { booking } = locked;
+    if (booking.history.some(({ id }) => id === changeId)) return 'duplicate';
+    const state = await this.quoter.stateOf(booking);
+    const change = liveChange(booking, state.now);
+    if (change?.id !== changeId || (await this.maker.whyNot(change, state)))
+      return 'late';
+    if (amountYen !== change.dueYen) return 'old_total';
+    return () => this.maker.make(locked, change, state);
   }
 }

@@ -1,6 +1,15 @@
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
 import {
   BookingMemberDto,
+  CorrectBookingDto,
   CreateStaffBookingDto,
   MemberQueryDto,
   StaffBookingDto,
@@ -10,12 +19,16 @@ import {
   StaffRefundDto,
   StaffRefundPageDto,
   StaffRefundQueryDto,
+  WaiveFeeDto,
 } from '@travel-booking/contract';
 import { BookingAccess } from '../../bookings/booking-access';
 import { Access, CurrentActor, type Actor } from '../../common/access';
 import { Attempt, type KeyedAttempt } from '../../common/attempt';
 import { IdParam } from '../../common/input';
+import { Once } from '../../database/once';
 import { CancellationService } from '../cancellation/cancellation.service';
+import { CorrectionsService } from '../changes/corrections.service';
+import { RefundSender } from '../payments/refund-sender';
 import { BookingLookup } from './booking-lookup';
 import { RefundTasks } from './refund-tasks';
 import { StaffBookingsService } from './staff-bookings.service';
@@ -28,7 +41,10 @@ export class StaffBookingsController {
     private readonly lookup: BookingLookup,
     private readonly access: BookingAccess,
     private readonly cancellation: CancellationService,
+    private readonly corrections: CorrectionsService,
     private readonly refunds: RefundTasks,
+    private readonly sender: RefundSender,
+    private readonly once: Once,
   ) {}
 
   /** Finds bookings by number, e-mail address or name. */
@@ -68,6 +84,34 @@ export class StaffBookingsController {
     return this.lookup.describe(
       await this.cancellation.cancel(agent, id, request),
     );
+  }
+
+  /** Corrects names, birth dates, the contact or the member's address. */
+  @Patch('bookings/:id')
+  async correct(
+    @CurrentActor() agent: Actor,
+    @IdParam() id: string,
+    @Body() request: CorrectBookingDto,
+  ): Promise<StaffBookingDto> {
+    return this.lookup.describe(
+      await this.corrections.correct(agent, id, request),
+    );
+  }
+
+  /** Returns all or part of the fees that were kept. */
+  @Post('bookings/:id/waive-fee')
+  @HttpCode(200)
+  async waiveFee(
+    @CurrentActor() agent: Actor,
+    @IdParam() id: string,
+    @Body() request: WaiveFeeDto,
+    @Attempt() attempt: KeyedAttempt | null,
+  ): Promise<StaffBookingDto> {
+    await this.once.run(attempt, () =>
+      this.corrections.waiveFee(agent, id, request),
+    );
+    await this.sender.sendAllOf(id);
+    return this.booking(agent, id);
   }
 
   @Get('members')

@@ -26,6 +26,7 @@ import { showToast } from '../../stores/toast.store';
 const ICONS: Record<NoticeKind, IconName> = {
   booking_confirmed: 'check-circle-outline',
   booking_cancelled: 'close-circle-outline',
+  booking_changed: 'swap-horizontal',
   payment_refunded: 'cash-refund',
   itinerary_changed: 'calendar-edit',
   ticket_issued: 'ticket-confirmation-outline',

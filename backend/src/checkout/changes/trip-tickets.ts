@@ -1,0 +1,38 @@
+import type { LegDirection } from '@travel-booking/contract';
+import type { Booking } from '../../bookings/booking.entity';
+import type { OpenChange } from '../../bookings/trip-plan';
+import type { Database } from '../../database/database';
+
+/** A ticket that has not been withdrawn. */
+export interface TripTicket {
+  itemId: string;
+  travellerId: string;
+  addedByMember: boolean;
+  /** Null on an item that is not one of the booking's two legs. */
+  direction: LegDirection | null;
+}
+
+export async function readTripTickets(
+  db: Database,
+  { id, outboundLeg, returnLeg }: Booking,
+): Promise<TripTicket[]> {
+  return db.query<TripTicket>(
+    `select item.id as "itemId", traveller_id as "travellerId", added_by_member as "addedByMember",
+       case item.leg_id when $2 then 'outbound' when $3 then 'return' end as direction
+     from ticket join itinerary_item item on item.id = itinerary_item_id
+     where ticket.booking_id = $1 and withdrawn_at is null`,
+    [id, outboundLeg?.id, returnLeg?.id],
+  );
+}
+
+/** Those on a leg that changes, and those of anyone who goes. */
+export function voidedBy(
+  { changedLegs, travellers }: Pick<OpenChange, 'changedLegs' | 'travellers'>,
+  tickets: TripTicket[],
+): TripTicket[] {
+  return tickets.filter(
+    ({ direction, travellerId }) =>
+      changedLegs.some((leg) => leg === direction) ||
+      !travellers.some(({ id }) => id === travellerId),
+  );
+}
