@@ -19,24 +19,31 @@ function turnsOf(atOnce: number): Turns {
 }
 
 /**
- * Anyone may read the catalog, and some reads are long. They take turns on a third of the node's
- * connections, so that a sale or a ticket never waits behind them.
+ * Anyone may read the catalog. Long reads take turns on a third of the node's connections and short ones
+ * on another, so that a sale or a ticket never waits behind either, nor a booking's choices behind a search.
  */
 @Injectable()
 export class PublicReads {
-  private readonly turns: Turns;
+  private readonly shortTurns: Turns;
+  private readonly longTurns: Turns;
   private readonly wideTurns: Turns;
 
   constructor({ databasePoolSize }: Settings) {
-    this.turns = turnsOf(databasePoolSize / 3);
+    this.shortTurns = turnsOf(databasePoolSize / 3);
+    this.longTurns = turnsOf(databasePoolSize / 3);
     this.wideTurns = turnsOf(databasePoolSize / 9);
   }
 
-  inTurn<Answer>(read: () => Promise<Answer>): Promise<Answer> {
-    return this.turns.take(read);
+  /** For one product, departure or place. */
+  short<Answer>(read: () => Promise<Answer>): Promise<Answer> {
+    return this.shortTurns.take(read);
   }
 
-  /** A search with no destination reads the whole catalog. It gets a third of the turns, so that other searches go on. */
+  long<Answer>(read: () => Promise<Answer>): Promise<Answer> {
+    return this.longTurns.take(read);
+  }
+
+  /** A search with no destination reads the whole catalog. It gets a third of the long turns, so that other searches go on. */
   search<Answer>(
     {
       destinationId,
@@ -44,8 +51,9 @@ export class PublicReads {
     }: { destinationId?: string; productId?: string },
     read: () => Promise<Answer>,
   ): Promise<Answer> {
-    return destinationId || productId
-      ? this.inTurn(read)
-      : this.wideTurns.take(() => this.inTurn(read));
+    if (productId) return this.short(read);
+    return destinationId
+      ? this.long(read)
+      : this.wideTurns.take(() => this.long(read));
   }
 }

@@ -232,6 +232,37 @@ describe('a train', () => {
   });
 });
 
+it('a block that is turned on counts what is already sold', async () => {
+  const trip = await make.trip({ departure: { seatsTotal: 20 } });
+  const [member, legId, planId] = [
+    await app.signIn(),
+    trip.outboundLeg!.id,
+    trip.roomPlan!.id,
+  ];
+  const hold = (adults: number) =>
+    member.http
+      .post('/bookings')
+      .send({ departureId: trip.departure.id, adults });
+  await hold(4).expect(201);
+  await edit('legs', legId, { hasAllotment: true });
+  await edit('room-plans', planId, { hasAllotment: true });
+  await post('leg-allotments', {
+    ownerId: legId,
+    date: trip.departure.date,
+    total: 5,
+  }).expect(201);
+  await post('room-allotments/range', {
+    ownerId: planId,
+    dateFrom: make.inDays(30),
+    dateTo: make.inDays(31),
+    total: 9,
+  }).expect(200);
+  expect(await found(trip)).toMatchObject({ seatsLeft: 1, roomsLeft: 7 });
+  await hold(2).expect(409);
+  await hold(1).expect(201);
+  expect(await found(trip)).toBeUndefined();
+});
+
 describe('plans of one room', () => {
   it('share a block, which either of them names', async () => {
     const trip = await make.trip({ roomPlan: { hasAllotment: true } });

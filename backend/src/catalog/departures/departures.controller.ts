@@ -30,6 +30,8 @@ export class DeparturesController {
     @IdParam() id: string,
     @Query() query: DepartureOfferQueryDto,
   ): Promise<DepartureOfferDto> {
-    return this.departures.offer(id, { ...query, publishedOnly: true });
+    return this.reads.short(() =>
+      this.departures.offer(id, { ...query, publishedOnly: true }),
+    );
   }
 }

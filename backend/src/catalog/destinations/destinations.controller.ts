@@ -25,12 +25,12 @@ export class DestinationsController {
   /** Type-ahead: the best matches first, then the places inside them. */
   @Get('destinations')
   find(@Query() query: DestinationQueryDto): Promise<DestinationListDto> {
-    return this.reads.inTurn(() => this.destinations.find(query));
+    return this.reads.short(() => this.destinations.find(query));
   }
 
   @Get('destinations/:id')
   get(@IdParam() id: string): Promise<DestinationDto> {
-    return this.destinations.get(id);
+    return this.reads.short(() => this.destinations.get(id));
   }
 
   /** The party's cheapest bookable trip and the types on sale at each destination. */
@@ -47,7 +47,7 @@ export class DestinationsController {
   @Get('departure-areas')
   async departureAreas(): Promise<DepartureAreaListDto> {
     return {
-      items: await this.destinations.departureAreas(),
+      items: await this.reads.short(() => this.destinations.departureAreas()),
       nextCursor: null,
     };
   }

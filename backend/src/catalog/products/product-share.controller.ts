@@ -14,6 +14,7 @@ import { Access } from '../../common/access';
 import { IdParam } from '../../common/input';
 import { renderPage, template } from '../../common/pages/render-page';
 import { Settings } from '../../common/settings';
+import { PublicReads } from '../public-reads';
 import { ProductsService } from './products.service';
 
 const COVER_WIDTH = 960;
@@ -41,6 +42,7 @@ const drawContent = template(join(__dirname, 'share.hbs'));
 export class ProductShareController {
   constructor(
     private readonly products: ProductsService,
+    private readonly reads: PublicReads,
     private readonly settings: Settings,
   ) {}
 
@@ -58,20 +60,18 @@ export class ProductShareController {
     const locale =
       LOCALES.find((known) => known === language) ??
       ((request.acceptsLanguages(...LOCALES) || 'en') as Locale);
-    const product = await this.products.find(id);
+    const product = await this.reads.short(() => this.products.find(id));
     const words = WORDS[locale];
     const frame = { site: this.settings.agency.name, words };
     reply.vary('Accept-Language');
     if (!product?.published) {
-      reply
-        .status(404)
-        .send(
-          renderPage({
-            title: words.gone,
-            locale,
-            content: drawContent(frame),
-          }),
-        );
+      reply.status(404).send(
+        renderPage({
+          title: words.gone,
+          locale,
+          content: drawContent(frame),
+        }),
+      );
       return;
     }
     const page = { ...frame, ...this.describe(product, locale) };

@@ -91,6 +91,6 @@ export class DestinationOffers {
         from (${bestPerTypeSql(sql, 'price', `${AT_PLACE} and ${condition}`)}) trip
       ) offer
       order by chosen.position, place.name`);
-    return this.reads.inTurn(() => this.db.query(...statement));
+    return this.reads.long(() => this.db.query(...statement));
   }
 }

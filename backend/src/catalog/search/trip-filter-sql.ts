@@ -81,12 +81,12 @@ function refinements(filter: TripFilterDto, values: SqlValues): Refinements {
   )
     return { product: 'true', plan: 'true', leavesAt: () => 'true' };
   const [wantedMeals, wantedFacilities] = [
-    values.add(meals, 'text[]'),
-    values.add(facilities, 'text[]'),
+    values.addShared(meals, 'text[]'),
+    values.addShared(facilities, 'text[]'),
   ];
   const parts = {
-    outbound: values.add(timeOfDay, 'text[]'),
-    return: values.add(returnTimeOfDay, 'text[]'),
+    outbound: values.addShared(timeOfDay, 'text[]'),
+    return: values.addShared(returnTimeOfDay, 'text[]'),
   };
   const leavesAt: Refinements['leavesAt'] = (direction, time) =>
     `(${parts[direction]} = '{}' or ${dayPartSql(time)} = any (${parts[direction]}))`;
@@ -99,7 +99,7 @@ function refinements(filter: TripFilterDto, values: SqlValues): Refinements {
       from leg where leg.id = link.leg_id)
     limit 1))`;
   return {
-    product: `product.nights = coalesce(${values.add(nights, 'integer')}, product.nights)
+    product: `product.nights = coalesce(${values.addShared(nights, 'integer')}, product.nights)
       and (${wantedFacilities} = '{}' or (
         select hotel.facilities @> ${wantedFacilities} from accommodation hotel where hotel.id = product.accommodation_id))
       and ${hasLeg('outbound')} and ${hasLeg('return')}`,
@@ -111,7 +111,7 @@ function refinements(filter: TripFilterDto, values: SqlValues): Refinements {
 function innCondition(inn: string, values: SqlValues): string {
   const words = plainWidth(inn).split(' ').map(containsPattern);
   return `product.accommodation_id = any (array(
-    select id from accommodation where ${textOf('name', 'name_ja')} ilike all (${values.add(words, 'text[]')})))`;
+    select id from accommodation where ${textOf('name', 'name_ja')} ilike all (${values.addShared(words, 'text[]')})))`;
 }
 
 /** What is sold where, whoever travels and whenever. For a row aliased `product`. */
@@ -123,12 +123,12 @@ export function routeSql(
   const { destinationId, departureAreaId, productId } = filter;
   const conditions = [
     'product.published',
-    `product.type = any (${values.add(types, 'text[]')})`,
-    productId && `product.id = ${values.add(productId, 'uuid')}`,
+    `product.type = any (${values.addShared(types, 'text[]')})`,
+    productId && `product.id = ${values.addShared(productId, 'uuid')}`,
     destinationId &&
-      `product.destination_id = any (${placesWithinSql(values.add(destinationId, 'uuid'))})`,
+      `product.destination_id = any (${placesWithinSql(values.addShared(destinationId, 'uuid'))})`,
     departureAreaId &&
-      `(product.departure_area_id = ${values.add(departureAreaId, 'uuid')} or product.departure_area_id is null)`,
+      `(product.departure_area_id = ${values.addShared(departureAreaId, 'uuid')} or product.departure_area_id is null)`,
   ];
   return conditions.filter(Boolean).join(' and ');
 }
@@ -141,23 +141,23 @@ export function tripFilterSql(
 ): TripFilterSql {
   const { adults = 1, children = 0, infants = 0, returnDaysLater = 0 } = filter;
   const refined = refinements(filter, values);
-  const daysLater = values.add(returnDaysLater, 'integer');
+  const daysLater = values.addShared(returnDaysLater, 'integer');
   const product = [
     routeSql(filter, values, types),
-    `product.infants_per_adult >= ${values.add(Math.ceil(infants / adults), 'integer')}`,
+    `product.infants_per_adult >= ${values.addShared(Math.ceil(infants / adults), 'integer')}`,
     `product.return_within_days >= ${daysLater}`,
     filter.inn && innCondition(filter.inn, values),
     refined.product,
   ];
   return {
     ...refined,
-    adults: values.addPlain(adults, 'integer'),
-    children: values.addPlain(children, 'integer'),
-    rooms: values.addPlain(filter.rooms, 'integer'),
-    returnDaysLater: values.addPlain(returnDaysLater, 'integer'),
-    budget: values.add(filter.maxTotalYen ?? NO_BUDGET, 'integer'),
+    adults: values.addShared(adults, 'integer'),
+    children: values.addShared(children, 'integer'),
+    rooms: values.addShared(filter.rooms, 'integer'),
+    returnDaysLater: daysLater,
+    budget: values.addShared(filter.maxTotalYen ?? NO_BUDGET, 'integer'),
     product: product.filter(Boolean).join(' and '),
     departure: `departure.product_id = product.id
-      and departure.date between ${values.add(dates.from, 'date')} and ${values.add(dates.to, 'date')}`,
+      and departure.date between ${values.addShared(dates.from, 'date')} and ${values.addShared(dates.to, 'date')}`,
   };
 }

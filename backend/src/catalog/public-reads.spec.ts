@@ -1,0 +1,84 @@
+import {
+  catalogFixtures,
+  type TripFixture,
+} from '../../test/support/catalog-fixtures';
+import { startTestApp, type TestApp } from '../../test/support/test-app';
+import { PublicReads } from './public-reads';
+
+let app: TestApp;
+let trip: TripFixture;
+
+beforeAll(async () => {
+  app = await startTestApp();
+  trip = await catalogFixtures(app).trip({ departure: { seatsTotal: 20 } });
+});
+afterAll(() => app.close());
+
+function routes() {
+  const { product, departure } = trip;
+  const place = `destinationId=${product.destinationId}`;
+  const searches = (query: string) => [
+    `/products?${query}`,
+    `/price-calendar?month=${departure.date.slice(0, 7)}&${query}`,
+    `/search-suggestions?${query}`,
+    `/transport-comparison?${query}`,
+  ];
+  return {
+    wide: [...searches('adults=2'), '/departures'],
+    long: [
+      ...searches(place),
+      '/destination-offers',
+      `/destination-offers?ids=${product.destinationId}`,
+    ],
+    short: [
+      `/products/${product.id}`,
+      `/products/${product.id}/share`,
+      `/departures/${departure.id}`,
+      `/departures?productId=${product.id}`,
+      '/destinations?q=kyo',
+      `/destinations/${product.destinationId}`,
+      '/departure-areas',
+    ],
+  };
+}
+
+it.each([
+  ['wide', ['wide']],
+  ['long', ['wide', 'long']],
+  ['short', ['short']],
+] as const)(
+  'stuck %s reads hold up only %j ones, and no sale',
+  async (kind, heldUp) => {
+    const reads = app.get(PublicReads);
+    const member = await app.signIn();
+    let unstick!: () => void;
+    const stuck = new Promise<void>((resolve) => (unstick = resolve));
+    const crowd = Array.from({ length: app.settings.databasePoolSize }, () =>
+      kind === 'wide'
+        ? reads.search({}, () => stuck)
+        : reads[kind](() => stuck),
+    );
+
+    const waiting = heldUp.flatMap((group) => routes()[group]);
+    const answered: string[] = [];
+    const replies = waiting.map((path) =>
+      app.guest
+        .get(path)
+        .expect(200)
+        .then(() => answered.push(path)),
+    );
+    const others = Object.values(routes())
+      .flat()
+      .filter((path) => !waiting.includes(path));
+    await Promise.all(others.map((path) => app.guest.get(path).expect(200)));
+    await member.http
+      .post('/bookings')
+      .send({ departureId: trip.departure.id, adults: 1 })
+      .expect(201);
+    expect(answered).toEqual([]);
+
+    unstick();
+    await Promise.all([...crowd, ...replies]);
+    expect(answered).toHaveLength(waiting.length);
+  },
+);
