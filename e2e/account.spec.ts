@@ -103,6 +103,11 @@ test('an agent carries out a deletion request, which signs the member out', asyn
   await desk.getByRole('button', { name: /member@example.com/ }).click();
   await desk.getByRole('button', { name: 'Erase', exact: true }).click();
   await expect(desk.getByText('No deletion requests')).toBeVisible();
+  await desk.goto('/app/staff');
+  await expect(desk.getByText(/ · AGENCY_/)).toHaveText([
+    /^General terms/,
+    /^Privacy policy/,
+  ]);
 
   await expect(page.getByText('Your account was erased')).toBeVisible();
   await expect(server.as('member@example.com')).rejects.toThrow(

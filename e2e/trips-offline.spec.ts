@@ -56,6 +56,9 @@ test('tickets never opened scan after a restart with no network, months on and w
   await page.goto('/app/');
   await expect(page.getByText('Please sign in again')).toBeVisible();
   await page.getByRole('button', { name: 'Open saved tickets' }).click();
+  await expect(
+    page.getByRole('button', { name: /^Not updated since/ }),
+  ).toBeVisible();
   await expectScans(page, 0);
 });
 

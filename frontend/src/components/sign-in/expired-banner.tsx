@@ -5,20 +5,25 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/use-format';
 import { useSession } from '../../stores/session.store';
 import { useSavedTrips } from '../../stores/trips/saved-trips.store';
-import { colors, readable, sizes, spacing } from '../../styles';
+import { colors, radius, readable, sizes, spacing } from '../../styles';
 import { Column, Icon, Row, Tappable, Text } from '../ui';
 
 /** It shares the screen with a barcode, which needs the room. */
 const LARGEST_TEXT = 1.3;
 
-function Strip(): ReactElement {
+interface ExpiredBannerProps {
+  /** For where it doesn't reach the screen's edges. */
+  rounded?: boolean;
+}
+
+function Strip({ rounded }: ExpiredBannerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const syncedAt = useSavedTrips((saved) => saved.syncedAt);
   return (
     <Tappable
-      style={styles.strip}
+      style={[styles.strip, rounded && styles.rounded]}
       onPress={() => navigation.navigate('SignIn')}
     >
       <Row style={readable}>
@@ -45,11 +50,14 @@ function Strip(): ReactElement {
 }
 
 /** A strip that stays while the session is expired. `Screen` draws one below its header. */
-export function ExpiredBanner(): ReactElement | null {
-  return useSession(({ status }) => status === 'expired') ? <Strip /> : null;
+export function ExpiredBanner(props: ExpiredBannerProps): ReactElement | null {
+  return useSession(({ status }) => status === 'expired') ? (
+    <Strip {...props} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({
+  rounded: { marginHorizontal: spacing.sm, borderRadius: radius.md },
   strip: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

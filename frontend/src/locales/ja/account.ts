@@ -15,7 +15,7 @@ export const account: typeof english = {
   expired: {
     since: '{{time}}から更新されていません',
     notUpdated: '更新が止まっています',
-    signIn: '変更やメッセージの受信には、再ログインが必要です。',
+    signIn: '再ログインして最新の情報を受け取る',
   },
   ended: {
     passwordChanged: 'パスワードが変更されたため、ログアウトしました',

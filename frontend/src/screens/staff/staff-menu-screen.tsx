@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Role } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingParticulars } from '../../components/account/missing-particulars';
 import {
   Column,
   type IconName,
@@ -84,6 +85,7 @@ export function StaffMenuScreen(): ReactElement {
           </Section>
         ),
       )}
+      <MissingParticulars />
       <Text variant="small" color="secondaryText">
         {t('staff.signedInAs', { email: user?.email })}
       </Text>

@@ -81,7 +81,7 @@ export function TicketBar({
           <SharePass ticket={ticket} item={item} barcode={barcode} ink={ink} />
         )}
       </Row>
-      <ExpiredBanner />
+      <ExpiredBanner rounded />
       {!connected && (
         <Text
           role="status"
