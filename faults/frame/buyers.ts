@@ -1,6 +1,9 @@
 import type {
   BookingDto,
+  ChangeDto,
+  ChangeRequestDto,
   CheckoutDto,
+  ConfirmedChangeDto,
   ErrorDto,
   OptionsInputDto,
 } from '@travel-booking/contract';
@@ -17,18 +20,27 @@ export interface Order {
   /** A card is declined first. */
   declinedOnce?: boolean;
   /** What follows the payment: `vanish` never comes back to the app. */
-  then?: 'check' | 'cancel' | 'vanish';
+  then?: 'check' | 'cancel' | 'vanish' | 'change';
 }
 
 const TRAVELLER = { nameLatin: 'SATO HANA', birthDate: '1990-04-01' };
+const COMPANION = { nameLatin: 'SATO KEN', birthDate: '1988-09-12' };
 
 /** What each kind of acknowledgement promises about a row of `booking`. */
 const PROMISES = {
   held: 'true',
   named: `exists (select from traveller where booking_id = booking.id and name_latin = '${TRAVELLER.nameLatin}')`,
   confirmed: 'confirmed_at is not null',
+  joined: `jsonb_array_length(history) >= 1`,
+  left: `jsonb_array_length(history) = 2 and adults = 1`,
   cancelled: `status = 'cancelled'`,
 };
+
+async function submitCheckout(url: string, outcome: string): Promise<void> {
+  const body = new URLSearchParams({ outcome });
+  const page = await fetch(url, { method: 'POST', body });
+  assert.equal(page.status, 200, await page.text());
+}
 
 export class Refusal extends Error {
   constructor(readonly reply: ErrorDto) {
@@ -44,6 +56,8 @@ export class Buyers {
     held: [],
     named: [],
     confirmed: [],
+    joined: [],
+    left: [],
     cancelled: [],
   };
 
@@ -98,11 +112,7 @@ export class Buyers {
 
     for (const outcome of declinedOnce ? ['failed', 'paid'] : ['paid']) {
       const { checkoutUrl } = await post<CheckoutDto>('pay', { totalYen });
-      const page = await fetch(checkoutUrl!, {
-        method: 'POST',
-        body: new URLSearchParams({ outcome }),
-      });
-      assert.equal(page.status, 200, await page.text());
+      await submitCheckout(checkoutUrl!, outcome);
     }
     if (then === 'vanish') return held;
 
@@ -113,6 +123,17 @@ export class Buyers {
     });
     this.acknowledged.confirmed.push(held.id);
     if (then === 'check') return confirmed;
+    if (then === 'change') {
+      const joined = await this.change(token, path, {
+        addTravellers: [COMPANION],
+      });
+      this.acknowledged.joined.push(held.id);
+      const left = await this.change(token, path, {
+        removeTravellerIds: [joined.travellers[1].id],
+      });
+      this.acknowledged.left.push(held.id);
+      return left;
+    }
     const cancelled = await post<BookingDto>('cancel');
     this.acknowledged.cancelled.push(held.id);
     return cancelled;
@@ -132,6 +153,27 @@ export class Buyers {
       );
     }
     return lost;
+  }
+
+  /** From the quote to the changed booking, paying any difference. */
+  private async change(
+    token: string,
+    path: string,
+    request: ChangeRequestDto,
+  ): Promise<BookingDto> {
+    const post = <Reply>(action: string, body?: object): Promise<Reply> =>
+      this.call({ method: 'POST', path: `${path}/${action}`, token, body });
+    const { id, dueYen } = await post<ChangeDto>('changes', request);
+    const { checkoutUrl } = await post<ConfirmedChangeDto>(
+      `changes/${id}/confirm`,
+      { dueYen },
+    );
+    if (checkoutUrl) await submitCheckout(checkoutUrl, 'paid');
+    return eventually(async () => {
+      const booking = await post<BookingDto>('check-payment');
+      assert.equal(booking.history.at(-1)?.id, id);
+      return booking;
+    });
   }
 
   private async hold(

@@ -6,7 +6,7 @@ import { eventually } from './eventually';
 const BUYERS = 8;
 const PLENTY = 1_000_000;
 
-/** Keeps members booking, upgrading and cancelling on one departure for as long as `fault` runs. */
+/** Keeps members booking, upgrading, changing and cancelling on one departure for as long as `fault` runs. */
 export async function underLoad(
   { agency, random }: Stage,
   fault: () => Promise<void>,
@@ -27,6 +27,7 @@ export async function underLoad(
   const retriesBefore = buyers.retries;
   let isOver = false;
   let bookings = 0;
+  let changed = 0;
 
   async function keepBuying(): Promise<void> {
     while (!isOver) {
@@ -41,10 +42,11 @@ export async function underLoad(
           { outboundLegId: green.id, roomPlanId: suite.id },
         ]),
         declinedOnce: random.fraction() < 0.2,
-        then: random.pick(['check', 'check', 'cancel', 'vanish'] as const),
+        then: random.pick(['check', 'change', 'cancel', 'vanish'] as const),
       };
       assert.ok(await buyers.buy(order));
       bookings++;
+      if (order.then === 'change') changed++;
     }
   }
 
@@ -58,5 +60,5 @@ export async function underLoad(
   );
   assert.equal(stored, bookings, 'A repeated request made a second booking.');
   assert.ok(buyers.retries > retriesBefore, 'No request met the fault.');
-  return `${bookings} bookings, ${buyers.retries - retriesBefore} requests repeated`;
+  return `${bookings} bookings, ${changed} of them changed twice, ${buyers.retries - retriesBefore} requests repeated`;
 }

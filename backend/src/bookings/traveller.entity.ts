@@ -2,19 +2,17 @@ import { Entity, Index, Property } from '@mikro-orm/core';
 import type { TravellerKind } from '@travel-booking/contract';
 import { References, Row } from '../database/row';
 import { Booking } from './booking.entity';
+import type { PartyMember, PriceDifferences } from './trip-plan';
 
 /** SQL for the name, with a space before each word. */
 export const TRAVELLER_WORDS = `(' ' || ticket_name)`;
-
-/** The parts of a person's price. */
-export type PricePart = 'departure' | 'outboundLeg' | 'returnLeg' | 'roomPlan';
 
 @Entity()
 @Index({
   name: 'traveller_name_search',
   expression: `create index traveller_name_search on traveller using gin (${TRAVELLER_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
 })
-export class Traveller extends Row {
+export class Traveller extends Row implements PartyMember {
   @References(() => Booking, { index: true, deleteRule: 'cascade' })
   bookingId!: string;
 
@@ -42,7 +40,6 @@ export class Traveller extends Row {
   @Property({ type: 'integer' })
   room!: number;
 
-  /** For someone added later: by how much that day's prices differed from those that the booking keeps. */
   @Property({ type: 'jsonb' })
-  priceDifferences!: Partial<Record<PricePart, number>>;
+  priceDifferences!: PriceDifferences;
 }

@@ -8,12 +8,12 @@ import {
   type HistoryLinesDto,
   type LegDirection,
   type RoomParty,
+  type TravellerDto,
 } from '@travel-booking/contract';
 import type {
   AllotmentClaim,
   StockNeeds,
 } from '../catalog/holds/seat-hold.entity';
-import type { Traveller } from './traveller.entity';
 
 /** The party, its rooms and its runs, priced: all of a booking that can be chosen again. */
 export interface TripPlan extends RoomParty {
@@ -23,6 +23,19 @@ export interface TripPlan extends RoomParty {
   returnLeg: BookedLegDto | null;
   roomPlan: BookedRoomPlanDto | null;
   returnDaysLater: number;
+}
+
+/** The parts of a person's price. */
+export type PricePart = 'departure' | 'outboundLeg' | 'returnLeg' | 'roomPlan';
+
+/** For someone added later: by how much that day's prices differed from those that the booking keeps. */
+export type PriceDifferences = Partial<Record<PricePart, number>>;
+
+/** A traveller's row, as a quote keeps it. */
+export interface PartyMember extends Omit<TravellerDto, 'givenName'> {
+  position: number;
+  ticketName: string;
+  priceDifferences: PriceDifferences;
 }
 
 export type InfantTerms = Pick<
@@ -36,7 +49,7 @@ export interface OpenChange {
   /** The hold on what the plan needs beyond the booking's own stock. */
   holdId: string;
   plan: TripPlan;
-  travellers: Traveller[];
+  travellers: PartyMember[];
   infantTerms: InfantTerms;
   /** The legs that become another run, or get other stations. */
   changedLegs: LegDirection[];

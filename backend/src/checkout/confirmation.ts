@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { BookingRows } from '../bookings/booking-rows';
 import type { LockedBooking } from '../bookings/locked-booking';
 import { ItinerariesService } from '../itineraries/itineraries.service';
 import { BookingNotices } from './notices/booking-notices';
@@ -8,7 +7,6 @@ import { BookingNotices } from './notices/booking-notices';
 @Injectable()
 export class Confirmation {
   constructor(
-    private readonly rows: BookingRows,
     private readonly itineraries: ItinerariesService,
     private readonly notices: BookingNotices,
   ) {}
@@ -16,10 +14,7 @@ export class Confirmation {
   async confirm(locked: LockedBooking, now: Date): Promise<void> {
     const { booking } = locked;
     const span = await this.itineraries.writeFromBooking(booking);
-    await this.notices.confirmed(
-      booking,
-      await this.rows.travellersOf(booking.id),
-    );
+    await this.notices.confirmed(booking);
     await locked.confirm(now, span);
   }
 }

@@ -81,6 +81,12 @@ describe('paying', () => {
       {
         subject: `Booking ${held.number} is confirmed`,
         text: expect.stringContaining('¥48,600'),
+        attachments: [
+          {
+            filename: `trip-${held.number}.ics`,
+            content: expect.stringContaining('Tokyo → Kyoto'),
+          },
+        ],
       },
     ]);
     await shop.wait(20);

@@ -9,8 +9,13 @@ import {
   type TravellerKind,
 } from '@travel-booking/contract';
 import type { Booking } from '../../bookings/booking.entity';
-import type { PricePart, Traveller } from '../../bookings/traveller.entity';
-import type { InfantTerms, TripPlan } from '../../bookings/trip-plan';
+import type { Traveller } from '../../bookings/traveller.entity';
+import type {
+  InfantTerms,
+  PriceDifferences,
+  PricePart,
+  TripPlan,
+} from '../../bookings/trip-plan';
 import { replanTrip } from '../planning/trip-planning';
 import {
   lodgeAsTheyAre,
@@ -89,7 +94,7 @@ function differencesToday(
   { kind, room }: Traveller,
   plan: TripPlan,
   { booking, offer }: ChangeFacts,
-): Traveller['priceDifferences'] {
+): PriceDifferences {
   const { pricePerAdult, pricePerChild } = offer.departure;
   const guests = partySize(plan.rooms[room]);
   const legDifference = (direction: LegDirection): number => {
@@ -120,7 +125,7 @@ function differencesKept(
   { priceDifferences }: Traveller,
   before: TripPlan,
   after: TripPlan,
-): Traveller['priceDifferences'] {
+): PriceDifferences {
   const kept = { ...priceDifferences };
   for (const choice of CHOICES)
     if (before[choice]?.id !== after[choice]?.id) delete kept[choice];

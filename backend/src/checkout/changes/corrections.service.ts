@@ -246,11 +246,7 @@ export class CorrectionsService {
     if (channel === 'app') throw invalidInput({ email: 'fixed' });
     await locked.handTo((await this.users.findOrCreateByEmail(email)).id);
     await this.realtime.toUser(userId, 'itinerary.changed', { bookingId });
-    if (status !== 'cancelled')
-      await this.notices.confirmed(
-        locked.booking,
-        await this.rows.travellersOf(bookingId),
-      );
+    if (status !== 'cancelled') await this.notices.confirmed(locked.booking);
   }
 
   /** False when the lines say that nothing changed. The member is told of what an agent did. */

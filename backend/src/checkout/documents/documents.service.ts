@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import type { BookingFileDto } from '@travel-booking/contract';
+import type { BookingFileDto, Locale } from '@travel-booking/contract';
 import { BookingAccess } from '../../bookings/booking-access';
 import { BookingViews } from '../../bookings/booking-views';
+import type { Booking } from '../../bookings/booking.entity';
 import type { Actor } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { Settings } from '../../common/settings';
@@ -54,8 +55,12 @@ export class DocumentsService {
     const booking = await this.access.readable(actor, id);
     if (!booking.confirmedAt || booking.status === 'cancelled')
       throw checkoutError('not_confirmed');
-    const itinerary = await this.itineraries.read(id);
-    const content = tripCalendar(booking, itinerary, actor.locale);
+    return this.calendarOf(booking, actor.locale);
+  }
+
+  async calendarOf(booking: Booking, locale: Locale): Promise<BookingFileDto> {
+    const itinerary = await this.itineraries.read(booking.id);
+    const content = tripCalendar(booking, itinerary, locale);
     return {
       fileName: `trip-${booking.number}.ics`,
       contentType: 'text/calendar',

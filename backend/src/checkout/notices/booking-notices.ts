@@ -3,10 +3,12 @@ import type {
   CancellationQuoteDto,
   NoticeKind,
 } from '@travel-booking/contract';
+import { BookingRows } from '../../bookings/booking-rows';
 import type { Booking } from '../../bookings/booking.entity';
-import type { Traveller } from '../../bookings/traveller.entity';
 import { Clock } from '../../common/clock';
 import { NoticesService } from '../../notices/notices.service';
+import { UsersService } from '../../users/users.service';
+import { DocumentsService } from '../documents/documents.service';
 import {
   cancelledText,
   confirmedText,
@@ -20,15 +22,28 @@ import {
 export class BookingNotices {
   constructor(
     private readonly clock: Clock,
+    private readonly rows: BookingRows,
+    private readonly users: UsersService,
+    private readonly documents: DocumentsService,
     private readonly notices: NoticesService,
   ) {}
 
-  confirmed(booking: Booking, travellers: Traveller[]): Promise<void> {
-    return this.send(
+  /** Once its itinerary is written, which the mail carries as a calendar file. */
+  async confirmed(booking: Booking): Promise<void> {
+    const { id: bookingId, userId } = booking;
+    const travellers = await this.rows.travellersOf(bookingId);
+    const { locale } = await this.users.get(userId);
+    const { fileName, ...file } = await this.documents.calendarOf(
       booking,
-      'booking_confirmed',
-      confirmedText(booking, travellers, this.clock.now()),
+      locale,
     );
+    await this.notices.send({
+      userId,
+      bookingId,
+      kind: 'booking_confirmed',
+      text: confirmedText(booking, travellers, this.clock.now()),
+      mail: { attachments: [{ ...file, filename: fileName }] },
+    });
   }
 
   cancelled(booking: Booking, quote: CancellationQuoteDto): Promise<void> {
