@@ -34,10 +34,17 @@ const CURRENT_FACTS = `array[${Object.entries(FACTS)
   .map(([kind, value]) => `'${kind}:' || ${value}`)
   .join(', ')}]`;
 
-/** Why the ticket's barcode is kept from the member, as a `BarcodeDoubt[]`. Empty for a ticket with none. */
+/** An item that an agent has rewritten as another service or day no longer stands for its run. */
+export const IS_RUN_CANCELLED = `exists (
+  select from run join leg on leg.id = run.leg_id
+  where run.leg_id = item.leg_id and run.date = item.run_date and run.cancelled
+    and ${bare('leg.service_number')} = ${SERVICE} and to_char(run.date, 'YYYY-MM-DD') = ${FACTS.date})`;
+
+/** Why the ticket's barcode is kept from the member, as a `WithheldReason[]`. */
 export const WITHHELD_FOR = `array(
   select split_part(fact, ':', 1) from unnest(${CURRENT_FACTS}) fact
-  where ticket.barcode_id is not null and fact <> all (ticket.barcode_fits))`;
+  where ticket.barcode_id is not null and fact <> all (ticket.barcode_fits)
+  union all select 'cancelled' where ${IS_RUN_CANCELLED})`;
 
 export const IS_WITHHELD = `cardinality(${WITHHELD_FOR}) > 0`;
 

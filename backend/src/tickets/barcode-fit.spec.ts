@@ -11,6 +11,7 @@ import {
   withTicketDesk,
   type TicketFixtures,
 } from '../../test/support/ticket-fixtures';
+import { Run } from '../catalog/entities';
 import { Database } from '../database/database';
 import { TicketsService } from './tickets.service';
 
@@ -57,6 +58,14 @@ async function editableTrip(adults = 1) {
         .send({ version: body.version, items, contacts: [] })
         .expect(200);
     },
+    setRunCancelled: (cancelled: boolean) =>
+      app.get(Database).transaction(async (em) => {
+        const { id: legId, date } = trip.options.outboundLeg!;
+        const run =
+          (await em.findOne(Run, { legId, date })) ??
+          em.create(Run, { legId, date, updatedBy: '', updatedAt: new Date() });
+        run.cancelled = cancelled;
+      }),
     // Behind the back of every service: the rule must hold whoever writes.
     rename: (name: string) =>
       app
@@ -120,6 +129,20 @@ describe.each(['pass', 'other'] as const)('a barcode (%s)', (code) => {
   });
 });
 
+it("withholds a cancelled run's barcodes whatever the agent confirms, until the leg is another", async () => {
+  const { member, barcode, setRunCancelled, editLeg, reissue, shown } =
+    await ticketed('other');
+  await setRunCancelled(true);
+  await reissue({ mismatchConfirmed: true });
+  expect(await shown()).toMatchObject({
+    barcode: null,
+    barcodeWithheld: ['cancelled'],
+  });
+  await member.http.get(barcode.barcodeImageUrl).expect(403);
+  await editLeg({ serviceNumber: 'NH 999' });
+  expect((await shown()).barcodeWithheld).toEqual(['flight']);
+});
+
 it('shows a pass that came before the itinerary caught up with it', async () => {
   const { legs, reissue, editLeg, rename, shown } = await editableTrip();
   const { id } = await desk.paste(
@@ -145,7 +168,7 @@ it('never gives a member a barcode that contradicts its ticket unconfirmed, what
   const KINDS = Object.keys(VALUES) as (keyof Facts)[];
   const either = fc.constantFrom(0, 1);
   const edit = fc.record({
-    kind: fc.constantFrom(...KINDS, 'retime', 'pass', 'other'),
+    kind: fc.constantFrom(...KINDS, 'retime', 'run', 'pass', 'other'),
     value: either,
     slip: fc.option(fc.constantFrom(...KINDS), { freq: 2 }),
     mismatchConfirmed: fc.constantFrom(false, false, true),
@@ -157,9 +180,19 @@ it('never gives a member a barcode that contradicts its ticket unconfirmed, what
     fc.asyncProperty(
       fc.array(edit, { minLength: 14, maxLength: 14 }),
       async (edits) => {
-        const { trip, legs, member, reissue, editLeg, rename, shown, issued } =
-          await editableTrip();
-        await editLeg({ serviceNumber: VALUES.flight[0] });
+        const {
+          trip,
+          legs,
+          member,
+          setRunCancelled,
+          reissue,
+          editLeg,
+          rename,
+          shown,
+          issued,
+        } = await editableTrip();
+        expect(legs[0].serviceNumber).toBe(VALUES.flight[0]);
+        let isRunCancelled = false;
         const now: Facts = { name: 0, flight: 0, day: 0, seat: 0 };
         // What the code was made for, and then each state in which the agent vouched for it.
         let fits: Facts[] = [];
@@ -177,6 +210,8 @@ it('never gives a member a barcode that contradicts its ticket unconfirmed, what
             await editLeg({
               startDate: addDays(trip.departureDate, (now.day = value)),
             });
+          if (kind === 'run')
+            await setRunCancelled((isRunCancelled = value === 1));
           if (kind === 'retime')
             await editLeg({ startTime: value ? '00:05' : '23:50' });
           if (
@@ -226,6 +261,11 @@ it('never gives a member a barcode that contradicts its ticket unconfirmed, what
             (await issued()).barcodeImageUrl,
           );
           expect(status).toBe(ticket.barcode ? 200 : 403);
+          const isCancelled =
+            isRunCancelled && now.flight === 0 && now.day === 0;
+          expect(ticket.barcodeWithheld.includes('cancelled')).toBe(
+            isCancelled,
+          );
           expect(ticket.barcodeWithheld.length > 0).toBe(!ticket.barcode);
           if (
             KINDS.some((fact) => !fits.some((fit) => fit[fact] === now[fact]))
@@ -233,7 +273,8 @@ it('never gives a member a barcode that contradicts its ticket unconfirmed, what
             expect(ticket.barcode).toBeNull();
           if (
             KINDS.every((fact) => fits.at(-1)![fact] === now[fact]) &&
-            fits.length === 1
+            fits.length === 1 &&
+            !isCancelled
           )
             expect(ticket.barcode).not.toBeNull();
           seen[ticket.barcode ? 'shown' : 'withheld']++;

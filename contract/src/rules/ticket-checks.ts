@@ -22,12 +22,15 @@ export type TicketDetails = Partial<Record<TicketDetail, string | null>>;
 export const BARCODE_DOUBTS = [...PASS_MISMATCHES, ...TICKET_DETAILS] as const;
 export type BarcodeDoubt = (typeof BARCODE_DOUBTS)[number];
 
+/** `cancelled`: the train or flight does not run that day, which no agent can confirm away. */
+export type WithheldReason = BarcodeDoubt | 'cancelled';
+
 export interface BarcodeUse extends PassPlace {
   /** Null for a code that is no IATA boarding pass, of which only its history is known. */
   pass: BoardingPassDto | null;
   ticket: TicketDetails;
   /** The ticket being replaced, if it carries this same code. */
-  earlier?: TicketDetails & { barcodeWithheld: BarcodeDoubt[] };
+  earlier?: TicketDetails & { barcodeWithheld: WithheldReason[] };
 }
 
 function detailOf(ticket: TicketDetails, detail: TicketDetail): string {
@@ -75,6 +78,14 @@ export function barcodeDoubts({
     ...ofPlace.filter((fact) => !wasGood(fact)),
     ...TICKET_DETAILS.filter(isDoubtful),
   ];
+}
+
+/** An infant travels free on a train, but flies on a ticket with no seat. */
+export function needsTicket(
+  traveller: { kind: string },
+  item: { kind: string },
+): boolean {
+  return traveller.kind !== 'infant' || item.kind === 'flight';
 }
 
 export type TicketClash = 'seat' | 'ticketNumber';

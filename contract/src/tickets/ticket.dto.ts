@@ -1,4 +1,4 @@
-import type { BarcodeDoubt } from '../rules/ticket-checks';
+import type { WithheldReason } from '../rules/ticket-checks';
 import { BarcodeDto, BoardingPassDto } from './barcode.dto';
 
 export class TicketDto {
@@ -33,8 +33,8 @@ export class TicketDto {
   /** A path on this server that needs the bearer token. Null on a cancelled trip, and while the barcode is withheld. */
   barcodeImageUrl!: string | null;
   barcode!: BarcodeDto | null;
-  /** The facts in which the barcode no longer fits this ticket. While there are any, only agents get it. */
-  barcodeWithheld!: BarcodeDoubt[];
+  /** The facts in which the barcode no longer fits this ticket, and `cancelled` on any ticket for a cancelled run. While there are any, only agents get it. */
+  barcodeWithheld!: WithheldReason[];
   /** The member's own pass, which stands beside any ticket that the agency issued. */
   addedByMember!: boolean;
   issuedAt!: string;

@@ -66,8 +66,8 @@ export function rankCandidates(
   );
   const alike = aboard
     .map((place) => ({ ...place, score: likeness(passName, place.traveller) }))
-    .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score)
+    .filter(({ score }, _index, [best]) => score > 0 && score === best.score)
     .map((place): Candidate => ({ ...place, differences: ['name'] }));
   return [...elsewhere, ...alike].slice(0, MAX_CANDIDATES);
 }

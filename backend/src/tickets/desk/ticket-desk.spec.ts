@@ -148,3 +148,36 @@ it("finds each pass's booking by name, flight and date, over the new year", asyn
     [mori.trip.id, kato.trip.id].sort(),
   );
 });
+
+it('issues an infant a ticket with no seat, and queues one only for a flight', async () => {
+  const travellers = [
+    { nameLatin: 'ONO MAI', birthDate: '1988-04-23' },
+    { nameLatin: 'ONO RIN', birthDate: '2027-06-01' },
+  ];
+  const withBaby = (type: 'stay_flight' | 'stay_rail', date: string) =>
+    desk.bookedTrip(
+      {
+        departure: { date },
+        product: { type, infantAgeLimit: 2, infantsPerAdult: 1 },
+      },
+      { adults: 1, infants: 1, travellers },
+    );
+  await withBaby('stay_rail', '2028-06-01');
+  const { trip, legs } = await withBaby('stay_flight', '2028-06-10');
+  const { id } = await desk.paste(
+    boardingPassText('ONO/RININF', passLegOf(legs[0])).replace('023A', 'INF '),
+  );
+  await desk
+    .issue(trip, { travellerId: trip.travellers[1].id, barcodeId: id })
+    .expect(201);
+
+  expect((await desk.readTrip(trip.id)).tickets).toMatchObject([
+    { seat: null, barcode: { id } },
+  ]);
+  expect((await queue()).slice(-4)).toEqual([
+    ['ONO MAI'],
+    ['ONO MAI'],
+    ['ONO MAI'],
+    ['ONO MAI', 'ONO RIN'],
+  ]);
+});

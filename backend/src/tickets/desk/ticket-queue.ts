@@ -21,7 +21,11 @@ import {
   toPage,
 } from '../../common/paging';
 import { Database } from '../../database/database';
-import { IS_WITHHELD, WITHHELD_FOR } from '../barcode-fit-sql';
+import {
+  IS_RUN_CANCELLED,
+  IS_WITHHELD,
+  WITHHELD_FOR,
+} from '../barcode-fit-sql';
 import { DESK_LEG, PAID_LEGS } from './desk-sql';
 
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
@@ -29,8 +33,9 @@ const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const OF_PLACE = `from ticket
   where ticket.itinerary_item_id = item.id and ticket.traveller_id = traveller.id and ticket.withdrawn_at is null`;
 
-/** A traveller's own pass counts: they need nothing more from the desk. */
+/** Follows `needsTicket`. Someone with their own pass needs nothing from the desk, and nor does a cancelled run. */
 const WAITING = `traveller where traveller.booking_id = item.booking_id
+  and (traveller.kind <> 'infant' or item.kind = 'flight') and not ${IS_RUN_CANCELLED}
   and not exists (select ${OF_PLACE} and not ${IS_WITHHELD})`;
 
 const TRAVELLER: SqlFields<WaitingTravellerDto> = {

@@ -1,4 +1,8 @@
-import { localized, type ItineraryItemDto } from '@travel-booking/contract';
+import {
+  localized,
+  needsTicket,
+  type ItineraryItemDto,
+} from '@travel-booking/contract';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +43,10 @@ export function LegCard({
               <Text variant="small" color="secondaryText" tabular>
                 {t('ticketing.tickets.progress', {
                   issued: slots.filter(({ ticket }) => ticket).length,
-                  total: slots.length,
+                  total: slots.filter(
+                    ({ ticket, traveller }) =>
+                      ticket ?? needsTicket(traveller, item),
+                  ).length,
                 })}
               </Text>
             </Row>

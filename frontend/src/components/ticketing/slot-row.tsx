@@ -10,6 +10,7 @@ import {
   type Slot,
   type TicketDraft,
 } from '../../utils/ticketing/ticket-drafts';
+import { isForCancelledRun } from '../../utils/trips/trip-tickets';
 import {
   Badge,
   Button,
@@ -62,6 +63,8 @@ function StateBadge({
         )}
       />
     );
+  if (slot.ticket && isForCancelledRun(slot.ticket))
+    return <Badge tone="danger" label={t('trips.withheld.cancelled')} />;
   if (slot.ticket)
     return (
       <Badge tone="success" icon="check" label={t('ticketing.state.issued')} />
@@ -110,6 +113,9 @@ export function SlotRow({
         <Column grow gap="xs">
           <Row wrap>
             <Text bold>{traveller.nameLatin}</Text>
+            {traveller.kind === 'infant' && (
+              <Badge label={t('trips.ticket.infant')} />
+            )}
             <StateBadge slot={slot} draft={draft} check={check} />
           </Row>
           {!isEmpty && <TicketFacts ticket={input} />}

@@ -7,6 +7,7 @@ import {
   barcodeOf,
   checkInWays,
   firstTicketOf,
+  isForCancelledRun,
   type Leg,
 } from '../../utils/trips/trip-tickets';
 import { Button, Column, Fact } from '../ui';
@@ -19,6 +20,7 @@ export function CheckIn({ leg }: { leg: Leg }): ReactElement | null {
   const connected = useConnected();
   const showTicket = (): void => openTicket(firstTicketOf(leg));
 
+  if (leg.tickets.some(isForCancelledRun)) return null;
   if (leg.item.kind !== 'flight') {
     if (leg.tickets.length === 0) return null;
     const hasCode = leg.tickets.some(barcodeOf);

@@ -14,6 +14,7 @@ import { namesOf } from '../../utils/trips/leg-names';
 import {
   barcodeOf,
   deadlineOf,
+  isForCancelledRun,
   legsOf,
   ticketlessOn,
 } from '../../utils/trips/trip-tickets';
@@ -26,17 +27,28 @@ import { DelayStatus } from './delay-status';
 import { RouteLine } from './route-line';
 import type { TripPanelProps } from './trip-panel';
 
-function TicketRow({ ticket }: { ticket: TicketDto }): ReactElement {
+function TicketRow({
+  ticket,
+  isInfant,
+}: {
+  ticket: TicketDto;
+  isInfant: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const openTicket = useOpenTicket();
   const isWithheld = ticket.barcodeWithheld.length > 0;
   const notes = [
     ticket.addedByMember && t('trips.ownPass.mark'),
-    isWithheld && t('trips.withheld.title'),
+    isWithheld &&
+      t(
+        isForCancelledRun(ticket)
+          ? 'trips.withheld.cancelled'
+          : 'trips.withheld.title',
+      ),
   ];
   const place = [
     ticket.car && t('trips.ticket.carNamed', { car: ticket.car }),
-    ticket.seat,
+    ticket.seat ?? (isInfant && t('trips.ticket.infant')),
   ].filter(Boolean);
   return (
     <ListRow
@@ -85,7 +97,14 @@ export function LegList({ trip, now }: TripPanelProps): ReactElement {
           <View>
             <Divider />
             {leg.tickets.map((ticket) => (
-              <TicketRow key={ticket.id} ticket={ticket} />
+              <TicketRow
+                key={ticket.id}
+                ticket={ticket}
+                isInfant={trip.travellers.some(
+                  ({ id, kind }) =>
+                    id === ticket.travellerId && kind === 'infant',
+                )}
+              />
             ))}
             {isLive &&
               ticketlessOn(leg, trip).map(({ id, nameLatin, isWithdrawn }) => (

@@ -95,6 +95,7 @@ export const trips = {
       flight: 'Airline’s deadline: {{time}}, {{duration}} before departure',
       rail: 'Railway’s deadline: {{time}}, {{duration}} before departure',
     },
+    infant: 'Infant, no seat',
     noneYet: 'No ticket yet',
     noneWithdrawn: 'No ticket: it was withdrawn',
     sendPicture: 'Send as a picture',
@@ -135,6 +136,9 @@ export const trips = {
   withheld: {
     title: 'Barcode withheld',
     why: 'It no longer matches this ticket’s {{facts}}.',
+    cancelled: 'This service is cancelled',
+    cancelledHint:
+      'This ticket can’t be used. Open the trip to see what you can do, or message us.',
     between: ', ',
     facts: {
       name: 'name',

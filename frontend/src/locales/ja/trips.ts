@@ -94,6 +94,7 @@ export const trips: typeof english = {
       flight: '手続きの締切 {{time}}（出発の{{duration}}前）',
       rail: '手続きの締切 {{time}}（発車の{{duration}}前）',
     },
+    infant: '幼児（座席なし）',
     noneYet: '未発券',
     noneWithdrawn: 'チケットなし（取り消されました）',
     sendPicture: '画像で送る',
@@ -137,6 +138,9 @@ export const trips: typeof english = {
   withheld: {
     title: 'バーコードの表示を停止中',
     why: 'チケットの{{facts}}と一致しなくなったためです。',
+    cancelled: '運休・欠航になりました',
+    cancelledHint:
+      'このチケットはご利用いただけません。旅行の詳細をご確認いただくか、メッセージでご相談ください。',
     between: '・',
     facts: {
       name: 'お名前',

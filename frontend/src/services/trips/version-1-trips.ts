@@ -1,19 +1,75 @@
 import {
   dateOfTripDay,
+  type BookedLegDto,
   type BookingDto,
+  type PaymentDto,
   type TicketDto,
   type TripDto,
 } from '@travel-booking/contract';
 
-// What version 1 saved lacks the fields that are filled in here, whatever the types say.
+// The fields that version 1 saved. Any other that a DTO gains fails to compile until it is filled in here.
+type OldBooking = Pick<
+  BookingDto,
+  | 'id'
+  | 'number'
+  | 'userId'
+  | 'productId'
+  | 'departureId'
+  | 'channel'
+  | 'status'
+  | 'adults'
+  | 'children'
+  | 'basePricePerAdult'
+  | 'basePricePerChild'
+  | 'pricePerAdult'
+  | 'pricePerChild'
+  | 'totalYen'
+  | 'holdExpiresAt'
+  | 'holdSecondsLeft'
+  | 'departureDate'
+  | 'startsAt'
+  | 'endsAt'
+  | 'timeZone'
+  | 'product'
+  | 'options'
+  | 'terms'
+  | 'travellers'
+  | 'contact'
+  | 'payment'
+  | 'refunds'
+  | 'cancellation'
+  | 'createdBy'
+  | 'createdAt'
+>;
+type OldTrip = OldBooking &
+  Pick<
+    TripDto,
+    | 'itinerary'
+    | 'accommodations'
+    | 'tickets'
+    | 'contacts'
+    | 'coupons'
+    | 'laterCoupons'
+    | 'companion'
+  >;
 
-type Leg = BookingDto['options']['outboundLeg'];
+function upgradePayment({ payment, refunds }: OldBooking): PaymentDto | null {
+  if (!payment) return null;
+  const returned = refunds.filter(
+    ({ paymentId, status }) =>
+      paymentId === payment.id && status === 'succeeded',
+  );
+  return {
+    ...payment,
+    refundedYen: returned.reduce((sum, { amountYen }) => sum + amountYen, 0),
+  };
+}
 
-function upgradeBooking(old: BookingDto): BookingDto {
+function upgradeBooking(old: OldBooking): BookingDto {
   const { adults, children, pricePerAdult, pricePerChild, totalYen, options } =
     old;
-  const dated = (leg: Leg): Leg =>
-    leg && ({ ...leg, date: dateOfTripDay(old.departureDate, leg.day) } as Leg);
+  const dated = (leg: BookedLegDto | null): BookedLegDto | null =>
+    leg && { ...leg, date: dateOfTripDay(old.departureDate, leg.day) };
   return {
     ...old,
     infants: 0,
@@ -58,8 +114,9 @@ function upgradeBooking(old: BookingDto): BookingDto {
     cancelledLegs: [],
     feesYen: old.cancellation?.feeYen ?? 0,
     history: [],
+    payment: upgradePayment(old),
     checkingPayment: false,
-  } as BookingDto;
+  };
 }
 
 function upgradeTicket(old: TicketDto): TicketDto {
@@ -76,18 +133,19 @@ function upgradeTicket(old: TicketDto): TicketDto {
   };
 }
 
-function upgradeTrip(old: TripDto): TripDto {
+function upgradeTrip(old: OldTrip): TripDto {
   return {
     ...old,
     ...upgradeBooking(old),
     tickets: old.tickets.map(upgradeTicket),
     withdrawnTickets: [],
+    openChange: null,
   };
 }
 
 /** A record's data as version 2 holds it: a list of bookings, a trip, or the time of the last sync. */
 export function fromVersion1(key: string, data: unknown): unknown {
   if (key.startsWith('list_'))
-    return (data as BookingDto[]).map(upgradeBooking);
-  return key === 'synced-at' ? data : upgradeTrip(data as TripDto);
+    return (data as OldBooking[]).map(upgradeBooking);
+  return key === 'synced-at' ? data : upgradeTrip(data as OldTrip);
 }

@@ -27,7 +27,9 @@ export function checkDraft(
   const draft = bySlot[slot.key];
   if (!draft)
     return {
-      doubts: ticket?.barcodeWithheld ?? [],
+      doubts:
+        ticket?.barcodeWithheld.filter((reason) => reason !== 'cancelled') ??
+        [],
       clashes: [],
       isStale: false,
       isBlocked: false,

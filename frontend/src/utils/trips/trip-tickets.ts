@@ -2,6 +2,7 @@ import {
   type BookingDto,
   HOUR_MS,
   type ItineraryItemDto,
+  needsTicket,
   takesTickets,
   type TicketDto,
   type TravellerDto,
@@ -34,6 +35,10 @@ export function bySoonest(a: BookingDto, b: BookingDto): number {
 
 export function barcodeOf(ticket: TicketDto): TicketDto['barcode'] {
   return ticket.barcodeImageUrl ? ticket.barcode : null;
+}
+
+export function isForCancelledRun({ barcodeWithheld }: TicketDto): boolean {
+  return barcodeWithheld.includes('cancelled');
 }
 
 /** One ticket for each distinct image, by its SHA-256: a pass with two legs is one image. */
@@ -96,6 +101,7 @@ export function ticketlessOn(
     .map(({ travellerId }) => travellerId);
   if (tickets.length + withdrawnIds.length === 0) return [];
   return trip.travellers
+    .filter((traveller) => needsTicket(traveller, item))
     .filter(({ id }) => !tickets.some(({ travellerId }) => travellerId === id))
     .map((traveller) => ({
       ...traveller,
@@ -134,7 +140,7 @@ export function nextTicketedLeg(
     .flatMap(legsOf)
     .filter(
       (leg) =>
-        leg.tickets.length > 0 &&
+        leg.tickets.some((ticket) => !isForCancelledRun(ticket)) &&
         until(leg) <= withinMs &&
         since(leg) <= LATE_RUNNING_MS,
     )

@@ -6,6 +6,7 @@ import { useLocale } from '../../../hooks/use-format';
 import { useHandOff } from '../../../hooks/trips/use-hand-off';
 import { useConnected } from '../../../hooks/trips/use-trip-sync';
 import { eitherLanguage } from '../../../utils/trips/leg-names';
+import { isForCancelledRun } from '../../../utils/trips/trip-tickets';
 import { Banner, Button, Text } from '../../ui';
 
 /** Stands in the barcode's place. A first download that is merely slow is no reason to queue at the counter. */
@@ -43,7 +44,16 @@ export function WithheldNotice({
   const { t } = useTranslation();
   const { barcodeWithheld, addedByMember } = ticket;
   if (barcodeWithheld.length === 0) return null;
+  if (isForCancelledRun(ticket))
+    return (
+      <Banner
+        tone="danger"
+        title={t('trips.withheld.cancelled')}
+        message={t('trips.withheld.cancelledHint')}
+      />
+    );
   const facts = barcodeWithheld
+    .filter((reason) => reason !== 'cancelled')
     .map((fact) => t(`trips.withheld.facts.${fact}`))
     .join(t('trips.withheld.between'));
   return (
@@ -98,15 +108,17 @@ export function PassNotice({
           message={collection}
         />
       )}
-      {link && !(ticket.addedByMember && ticket.barcode) && (
-        <Button
-          compact
-          variant={barcode.kind === 'none' ? 'primary' : 'outline'}
-          icon="open-in-new"
-          label={t('trips.checkIn.online')}
-          onPress={() => open(link)}
-        />
-      )}
+      {link &&
+        !(ticket.addedByMember && ticket.barcode) &&
+        !isForCancelledRun(ticket) && (
+          <Button
+            compact
+            variant={barcode.kind === 'none' ? 'primary' : 'outline'}
+            icon="open-in-new"
+            label={t('trips.checkIn.online')}
+            onPress={() => open(link)}
+          />
+        )}
     </>
   );
 }
