@@ -8,6 +8,7 @@ import {
   todayInJapan,
   type TripDto,
 } from '@travel-booking/contract';
+import { dayPartOf } from '../frontend/src/utils/search/timetable';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
 import { built, type DemoServer } from './support/demo-server';
 import { findTrip, findTrips, seatsOf } from './support/departures';
@@ -28,8 +29,17 @@ async function tripWithUpgrades(
       `/departures/${trip.departure.id}`,
     );
     const [outbound, back] = [offer.outboundLegs, offer.returnLegs].map(
-      (legs) =>
-        legs.findLast((leg) => !leg.isDefault && (leg.seatsLeft ?? 2) >= 2),
+      (legs) => {
+        const usual = legs.find(({ isDefault }) => isDefault)!;
+        // The timetable opens at the included one's class and time of day.
+        return legs.findLast(
+          (leg) =>
+            leg !== usual &&
+            leg.travelClass === usual.travelClass &&
+            dayPartOf(leg.departureTime) === dayPartOf(usual.departureTime) &&
+            (leg.seatsLeft ?? 2) >= 2,
+        );
+      },
     );
     const room = offer.roomPlans.find(
       (plan) => plan.extraPerAdult > 0 && (plan.roomsLeft ?? 0) >= 2,
@@ -84,15 +94,16 @@ for (const locale of ['en', 'ja'] as const) {
         await steps.enterNames([HANA, KEN]);
         await steps.enterContact();
 
-        await steps.choose(
-          words.options.outbound,
-          offer.outboundLegs.indexOf(outbound),
-        );
-        await steps.choose(
-          words.options.return,
-          offer.returnLegs.indexOf(back),
-        );
-        await steps.choose(words.options.room, offer.roomPlans.indexOf(room));
+        for (const leg of [outbound, back])
+          await steps.chooseLeg(
+            leg.direction,
+            new RegExp(`^\\W*${leg.departureTime}`),
+          );
+        await steps.openRooms(localized(trip.accommodation!, 'name', locale));
+        await steps.sheet
+          .getByRole('radio')
+          .nth(offer.roomPlans.indexOf(room))
+          .click();
         await page.getByRole('radio', { name: words.seats.window }).click();
         await steps
           .field(words.options.requestToInn)
@@ -107,9 +118,9 @@ for (const locale of ['en', 'ja'] as const) {
           page.getByText(localized(room, 'name', locale)).first(),
         ).toBeVisible();
         await expect(
-          page.getByText(
-            `${localized(trip.accommodation!, 'name', locale)} · `,
-          ),
+          page
+            .getByText(`${localized(trip.accommodation!, 'name', locale)} · `)
+            .first(),
         ).toBeVisible();
         await steps.pay();
         const number = await steps.bookingNumber();
@@ -181,9 +192,8 @@ test('a room that sells out after a hold has expired, or while it is on screen, 
   const steps = bookingSteps(page);
   const { trip, offer, room } = await tripWithUpgrades(server, 'stay_rail', 90);
   const position = offer.roomPlans.indexOf(room);
-  const rooms = page
-    .getByRole('radiogroup', { name: 'Room' })
-    .getByRole('radio');
+  const rooms = steps.sheet.getByRole('radio');
+  const openRooms = () => steps.openRooms(trip.accommodation!.name);
   await openAs(page, member, trip.bookPath);
   await steps.enterNames([HANA, KEN]);
   await steps.enterContact();
@@ -196,7 +206,8 @@ test('a room that sells out after a hold has expired, or while it is on screen, 
       total,
       overwrite: true,
     });
-  await steps.choose('Room', position);
+  await openRooms();
+  await rooms.nth(position).click();
   await steps.review();
 
   server.clock.advance(15 * MINUTE_MS);
@@ -212,13 +223,14 @@ test('a room that sells out after a hold has expired, or while it is on screen, 
     `is now ${yen(trip.totalYen)}`,
   );
 
-  await setRooms(5);
+  await setRooms(2);
   await page.reload();
-  await rooms.first().click();
-  await expect(rooms.nth(position)).toContainText('5 rooms left');
+  await openRooms();
+  await expect(rooms.nth(position)).toContainText('2 rooms left');
   await setRooms(0);
   await rooms.nth(position).click();
   await expect(page.getByText('That choice has just sold out')).toBeVisible();
+  await openRooms();
   await expect(rooms.nth(position)).toContainText('Sold out');
   await expect(rooms.first()).toBeChecked();
   expect((await member.get('/holds')).items).toMatchObject([

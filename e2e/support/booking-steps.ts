@@ -42,12 +42,52 @@ export function bookingSteps(page: Page, locale: Locale = 'en') {
     await expectStep('options');
   }
 
-  /** Tapping the chosen card opens a folded list. */
-  async function choose(group: string, position: number) {
-    const list = page.getByRole('radiogroup', { name: group });
-    await list.getByRole('radio', { checked: true }).click();
-    await list.getByRole('radio').nth(position).click();
+  const sheet = page.getByRole('dialog');
+
+  /** Opens a way's timetable, taps each of `narrowings` (a day, station or class), then a service by its name or place. */
+  async function chooseLeg(
+    direction: 'outbound' | 'return',
+    service: RegExp | number,
+    ...narrowings: string[]
+  ) {
+    await page
+      .getByRole('button', {
+        name: new RegExp(`^${words.options[direction]} · `),
+      })
+      .click();
+    await pickService(service, ...narrowings);
   }
+
+  async function pickService(
+    service: RegExp | number,
+    ...narrowings: string[]
+  ) {
+    for (const name of narrowings)
+      await sheet.getByRole('radio', { name, exact: true }).click();
+    const rows = sheet.getByRole('radio', { name: /→/, disabled: false });
+    await (
+      typeof service === 'number'
+        ? rows.nth(service)
+        : rows.filter({ hasText: service })
+    ).click();
+    await expect(sheet).toBeHidden();
+  }
+
+  /** The room's row is the one that begins with the inn's name. */
+  const openRooms = (inn: string) =>
+    page.getByRole('button', { name: `${inn} · ` }).click();
+
+  const putInRoom = (name: string, room: number) =>
+    sheet
+      .getByRole('radiogroup', { name })
+      .getByRole('radio')
+      .nth(room - 1)
+      .click();
+
+  const expectTotal = (total: string) =>
+    expect(
+      button(words.price.showDetails.replace('{{total}}', total)),
+    ).toBeVisible();
 
   async function review() {
     await button(words.options.review).click();
@@ -79,7 +119,12 @@ export function bookingSteps(page: Page, locale: Locale = 'en') {
     fillNames,
     enterNames,
     enterContact,
-    choose,
+    sheet,
+    chooseLeg,
+    pickService,
+    openRooms,
+    putInRoom,
+    expectTotal,
     review,
     pay,
     bookingNumber,

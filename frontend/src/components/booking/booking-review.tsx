@@ -1,15 +1,14 @@
-import {
-  type BookingDto,
-  dateOfTripDay,
-  localized,
-} from '@travel-booking/contract';
+import type { BookingDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat, useLocale } from '../../hooks/use-format';
+import { useFormat } from '../../hooks/use-format';
 import type { BookingStep } from '../../stores/booking/booking-drafts.store';
-import { LegFacts } from '../search/leg-facts';
+import { ChoiceGroup } from '../search/choice-button';
+import { LegButton } from '../search/legs/leg-button';
 import { type Action, Card, Column, Fact, Section, Text } from '../ui';
-import { RoomFacts, useStayLine } from './trip-choices';
+import { RoomList, useGuestName } from './room-list';
+import { LateReturnNote, TicketDeliveryNote } from './trip-notes';
+import { RequestFacts } from './trip-requests';
 
 /** Everything that was entered and chosen, each part with a way back to its step. */
 export function BookingReview({
@@ -21,10 +20,8 @@ export function BookingReview({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const locale = useLocale();
-  const stay = useStayLine(booking);
-  const { outboundLeg, returnLeg, roomPlan, seatPreference, request } =
-    booking.options;
+  const nameOf = useGuestName();
+  const { outboundLeg, returnLeg, roomPlan, returnDaysLater } = booking.options;
   const change = (
     step: BookingStep,
   ): Action & { accessibilityLabel: string } => ({
@@ -38,9 +35,9 @@ export function BookingReview({
     <>
       <Section title={t('booking.steps.names')} action={change('names')}>
         <Column gap="sm">
-          {booking.travellers.map(({ id, nameLatin, birthDate }) => (
+          {booking.travellers.map(({ id, birthDate, ...guest }) => (
             <Column key={id} gap="none">
-              <Text>{nameLatin}</Text>
+              <Text>{nameOf(guest)}</Text>
               <Text variant="small" color="secondaryText">
                 {t('booking.review.born', {
                   date: format.birthDate(birthDate),
@@ -59,39 +56,29 @@ export function BookingReview({
         </Section>
       )}
       <Section title={t('booking.steps.options')} action={change('options')}>
-        {[outboundLeg, returnLeg].map((leg) => {
-          if (!leg) return null;
-          const date = dateOfTripDay(booking.departureDate, leg.day);
-          return (
-            <Card key={leg.direction} variant="outline">
-              <Text
-                variant="small"
-                color="secondaryText"
-              >{`${t(`booking.options.${leg.direction}`)} · ${format.date(date)}`}</Text>
-              <Text bold>{localized(leg, 'serviceNumber', locale)}</Text>
-              <LegFacts leg={leg} date={date} />
-            </Card>
-          );
-        })}
+        {(outboundLeg ?? returnLeg) && (
+          <ChoiceGroup>
+            {[outboundLeg, returnLeg].map(
+              (leg) =>
+                leg && (
+                  <LegButton
+                    key={leg.direction}
+                    leg={leg}
+                    direction={leg.direction}
+                    date={leg.date}
+                  />
+                ),
+            )}
+          </ChoiceGroup>
+        )}
+        <LateReturnNote daysLater={returnDaysLater} />
+        <TicketDeliveryNote booking={booking} />
         {roomPlan && (
           <Card variant="outline">
-            <Text variant="small" color="secondaryText">
-              {stay}
-            </Text>
-            <Text bold>{localized(roomPlan, 'name', locale)}</Text>
-            <RoomFacts plan={roomPlan} booking={booking} />
+            <RoomList booking={booking} />
           </Card>
         )}
-        {seatPreference !== 'none' && (
-          <Fact
-            icon="seat-passenger"
-            text={`${t('booking.options.seatPreference')}: ${t(`booking.seats.${seatPreference}`)}`}
-          />
-        )}
-        <Fact
-          icon="comment-text-outline"
-          text={request || t('booking.review.noRequest')}
-        />
+        <RequestFacts booking={booking} />
       </Section>
     </>
   );

@@ -2,7 +2,7 @@ import { type BookingDto, lastTripDay } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCatalogText } from '../../hooks/use-catalog-text';
-import { useFormat, useLocale } from '../../hooks/use-format';
+import { useLocale } from '../../hooks/use-format';
 import { useNow } from '../../hooks/use-now';
 import { tripDates } from '../../utils/trips/trip-times';
 import { Column, Picture, Row, Text } from '../ui';
@@ -17,7 +17,6 @@ export function BookingSummary({
 }: {
   booking: BookingDto;
 }): ReactElement {
-  const format = useFormat();
   const text = useCatalogText();
   const { fontScale } = useWindowDimensions();
   const dates = tripDates(booking, useLocale(), useNow());
@@ -25,7 +24,10 @@ export function BookingSummary({
   const days = lastTripDay(product, booking.options.returnLeg);
   const facts = [
     product.type !== 'flight' && text.length(product.nights, days),
-    format.party(booking.adults, booking.children),
+    text.party({
+      ...booking,
+      rooms: booking.rooms.length > 1 ? booking.rooms.length : undefined,
+    }),
   ];
   return (
     <Row gap="md" align="flex-start">
@@ -43,7 +45,9 @@ export function BookingSummary({
           {dates}
         </Text>
         <Text variant="small" color="secondaryText">
-          {facts.filter(Boolean).join(' · ')}
+          {facts
+            .filter(Boolean)
+            .join(booking.children + booking.infants > 0 ? '\n' : ' · ')}
         </Text>
       </Column>
     </Row>

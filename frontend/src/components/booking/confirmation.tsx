@@ -31,6 +31,8 @@ import {
 import { BookingDocuments } from './booking-documents';
 import { BookingSummary } from './booking-summary';
 import { RefundLines } from './refund-lines';
+import { RoomList } from './room-list';
+import { PaidOnSpotNote, TicketDeliveryNote } from './trip-notes';
 
 export function Confirmation({
   booking,
@@ -110,14 +112,17 @@ export function Confirmation({
         <Divider />
         <View style={styles.summary}>
           <BookingSummary booking={booking} />
+          <RoomList booking={booking} />
         </View>
         <Divider />
         <DetailRow
           strong
           label={t('booking.price.paid')}
-          value={format.yen(booking.totalYen)}
+          value={format.yen(booking.totalYen + booking.feesYen)}
         />
+        <PaidOnSpotNote booking={booking} />
       </Card>
+      <TicketDeliveryNote booking={booking} />
       <RefundLines refunds={booking.refunds} />
       <PermissionBanner />
       <View>
@@ -136,5 +141,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.success,
   },
   number: { letterSpacing: 2 },
-  summary: { paddingVertical: spacing.sm },
+  summary: { paddingVertical: spacing.sm, gap: spacing.lg },
 });

@@ -15,7 +15,8 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const again = useHoldAgain(booking);
-  const { productId, adults, children, cancellation, payment } = booking;
+  const { productId, adults, children, infants, cancellation, payment } =
+    booking;
   const wasCharged = booking.refunds.length > 0;
   const ending =
     !cancellation || cancellation.reason === 'expired' ? 'expired' : 'released';
@@ -44,6 +45,7 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
                   productId,
                   adults,
                   children,
+                  infants,
                   open: 'calendar',
                 }),
               )

@@ -14,13 +14,16 @@ import {
 import { useSession } from '../../stores/session.store';
 import {
   BLANK_TRAVELLER,
+  bookedParty,
   entryFromProfile,
   entryOf,
+  keepingRooms,
   moved,
   type TravellerEntry,
   travellerInput,
   entryProblems,
 } from '../../utils/booking/traveller-entry';
+import { headCount } from '../../utils/search/trip-search';
 import { AfterFirstFrame, Column, Text } from '../ui';
 import { BookingSummary } from './booking-summary';
 import { StepFrame, type StepProps } from './step-frame';
@@ -32,7 +35,7 @@ function startingEntries(booking: BookingDto): TravellerEntry[] {
   const { user } = useSession.getState();
   const saved = draftOf(booking.id).travellers ?? booking.travellers;
   const known = saved.length === 0 && user ? [entryFromProfile(user)] : saved;
-  return Array.from({ length: partySize(booking) }, (_, index) =>
+  return Array.from({ length: headCount(booking) }, (_, index) =>
     entryOf(known[index] ?? BLANK_TRAVELLER),
   );
 }
@@ -41,6 +44,7 @@ export function NamesStep(props: StepProps): ReactElement {
   const { booking, goTo } = props;
   const { t } = useTranslation();
   const update = useUpdateBooking(booking.id);
+  const party = bookedParty(booking);
   const past = useQuery({
     queryKey: ['past-travellers'],
     queryFn: fetchPastTravellers,
@@ -48,30 +52,34 @@ export function NamesStep(props: StepProps): ReactElement {
   const { form, submit, submitting } = useCheckedForm<NamesForm>(
     (value) => ({
       value,
-      fields: entryProblems(value.travellers, booking, new Date(serverNow())),
+      fields: entryProblems(value.travellers, party, new Date(serverNow())),
     }),
     { travellers: startingEntries(booking) },
   );
   useKeepTyped(booking.id, form, toDraft);
 
   const save = submit(async ({ travellers }) => {
-    await update.mutateAsync({ travellers: travellers.map(travellerInput) });
+    await update.mutateAsync({ travellers: keepingRooms(travellers, booking) });
     goTo('contact');
   });
 
   // The order changes first, so that it is right even if the reply is lost.
   const rebook = (index: number, kind: 'adult' | 'child'): void => {
     const adults = booking.adults + (kind === 'adult' ? 1 : -1);
-    form.setValue(
-      'travellers',
-      moved(
-        form.getValues('travellers'),
-        index,
-        Math.min(adults, booking.adults),
-      ),
+    const entries = moved(
+      form.getValues('travellers'),
+      index,
+      Math.min(adults, booking.adults),
     );
+    form.setValue('travellers', entries);
     form.clearErrors();
-    update.mutate({ adults, children: partySize(booking) - adults });
+    update.mutate({
+      adults,
+      children: partySize(booking) - adults,
+      // Names that the server already has would no longer fit the party.
+      travellers:
+        booking.travellers.length > 0 ? entries.map(travellerInput) : undefined,
+    });
   };
   useEffect(() => form.clearErrors(), [form, booking.adults]);
 
@@ -88,7 +96,7 @@ export function NamesStep(props: StepProps): ReactElement {
           <Text variant="small" color="secondaryText">
             {t(`booking.names.intro.${booking.product.market}`)}
           </Text>
-          {Array.from({ length: partySize(booking) }, (_, index) => (
+          {Array.from({ length: headCount(booking) }, (_, index) => (
             <TravellerFields
               key={index}
               form={form}

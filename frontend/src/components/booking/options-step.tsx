@@ -1,45 +1,34 @@
-import {
-  OptionsInputDto,
-  partySize,
-  SEAT_PREFERENCES,
-} from '@travel-booking/contract';
+import { RequestsInputDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateBooking } from '../../hooks/booking/use-booking';
 import { useKeepTyped } from '../../hooks/booking/use-booking-draft';
-import { useDepartureOffer } from '../../hooks/search/use-catalog';
 import { useChoices } from '../../hooks/booking/use-choices';
+import { useDepartureOffer } from '../../hooks/search/use-catalog';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import {
   type BookingDraft,
   draftOf,
 } from '../../stores/booking/booking-drafts.store';
-import {
-  AfterFirstFrame,
-  ChipsField,
-  QueryState,
-  RowSkeletons,
-  Section,
-  Text,
-  TextField,
-} from '../ui';
-import { PriceBreakdown } from './price-breakdown';
+import { AfterFirstFrame, ErrorBanner, Section } from '../ui';
+import { RequestFields, requestsOf } from './request-fields';
 import { StepFrame, type StepProps } from './step-frame';
 import { TripChoices } from './trip-choices';
 
-const toDraft = (wishes: OptionsInputDto): BookingDraft => ({ wishes });
+const toDraft = (wishes: RequestsInputDto): BookingDraft => ({ wishes });
 
 export function OptionsStep(props: StepProps): ReactElement {
   const { booking, goTo } = props;
   const { t } = useTranslation();
   const update = useUpdateBooking(booking.id);
-  const offer = useDepartureOffer(booking.departureId);
-  const { seatPreference, request, outboundLeg, returnLeg, roomPlan } =
-    booking.options;
-  const { form, control, submit, submitting } = useDtoForm(
-    OptionsInputDto,
-    draftOf(booking.id).wishes ?? { seatPreference, request },
+  const offer = useDepartureOffer(
+    booking.departureId,
+    booking.options.returnDaysLater,
   );
+  const { form, control, submit, submitting } = useDtoForm(RequestsInputDto, {
+    ...requestsOf(booking),
+    ...draftOf(booking.id).wishes,
+  });
   useKeepTyped(booking.id, form, toDraft);
 
   const choices = useChoices(booking.id, () => void offer.refetch());
@@ -48,70 +37,33 @@ export function OptionsStep(props: StepProps): ReactElement {
     goTo('payment');
   });
 
-  const preferences = SEAT_PREFERENCES.filter(
-    (value) => value !== 'together' || partySize(booking) > 1,
-  );
-  const requestLabel = t(
-    roomPlan ? 'booking.options.requestToInn' : 'booking.options.request',
-  );
   return (
     <StepFrame
       {...props}
       step="options"
       error={update.error ?? choices.error}
       action={{
-        label: t('booking.options.review'),
+        label: t(
+          choices.busy ? 'booking.options.holding' : 'booking.options.review',
+        ),
         busy: submitting || choices.busy,
         onPress: save,
       }}
     >
-      <QueryState query={offer} skeleton={<RowSkeletons />}>
-        {(data) => (
-          <>
-            {[data.outboundLegs, data.returnLegs, data.roomPlans].some(
-              ({ length }) => length > 1,
-            ) && (
-              <Text variant="small" color="secondaryText">
-                {t('booking.options.intro')}
-              </Text>
-            )}
-            <AfterFirstFrame>
-              <TripChoices
-                booking={booking}
-                offer={data}
-                pending={choices.pending}
-                onChoose={choices.choose}
-              />
-            </AfterFirstFrame>
-          </>
-        )}
-      </QueryState>
+      {!offer.data && (
+        <ErrorBanner error={offer.error} onRetry={() => void offer.refetch()} />
+      )}
+      <TripChoices
+        booking={booking}
+        offer={offer.data}
+        onChoose={choices.choose}
+      />
       <AfterFirstFrame>
         <Section
           title={t('booking.options.wishes')}
           hint={t('booking.options.wishesHint')}
         >
-          {(outboundLeg ?? returnLeg) && (
-            <ChipsField
-              control={control}
-              name="seatPreference"
-              label={t('booking.options.seatPreference')}
-              options={preferences.map((value) => ({
-                value,
-                label: t(`booking.seats.${value}`),
-              }))}
-            />
-          )}
-          <TextField
-            multiline
-            control={control}
-            name="request"
-            label={requestLabel}
-            placeholder={t('booking.options.requestExample')}
-          />
-        </Section>
-        <Section title={t('booking.price.title')}>
-          <PriceBreakdown booking={booking} />
+          <RequestFields booking={booking} control={control} />
         </Section>
       </AfterFirstFrame>
     </StepFrame>

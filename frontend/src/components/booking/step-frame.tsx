@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TimedBooking } from '../../hooks/booking/use-booking';
 import { useOnline } from '../../hooks/use-online';
-import { errorText } from '../../services/error-text';
 import {
   BOOKING_STEPS,
   type BookingStep,
 } from '../../stores/booking/booking-drafts.store';
 import { colors, radius, spacing } from '../../styles';
-import { type Action, Banner, Button, IconButton, Row, Screen } from '../ui';
+import { type Action, Button, IconButton, Row, Screen } from '../ui';
 import { BookingNews } from './booking-news';
 import { HoldCountdown } from './hold-countdown';
+import { RefusalBanner } from './refusal-banner';
 import { TotalButton } from './total-button';
 
 /** What the flow hands each step. */
@@ -70,9 +70,7 @@ export function StepFrame({
       }
       footer={
         <>
-          {error ? (
-            <Banner tone="danger" message={errorText(error, 'booking')} />
-          ) : null}
+          <RefusalBanner error={error} />
           <Row gap="lg" wrap style={styles.actions}>
             <TotalButton booking={booking} />
             <Button

@@ -1,18 +1,22 @@
 import {
   ageOn,
+  birthDateProblem,
   cleanLatinName,
   isCalendarDate,
-  isChildOn,
   isLatinName,
   type PastTravellerDto,
+  type Party,
   readDate,
+  type TravellerKind,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TimedBooking } from '../../hooks/booking/use-booking';
 import { useFormat } from '../../hooks/use-format';
+import { serverNow } from '../../services/server-clock';
 import {
+  bookedParty,
   entryOf,
   nameInput,
   type TravellerEntry,
@@ -35,6 +39,17 @@ interface TravellerFieldsProps {
 
 const MAX_SUGGESTIONS = 6;
 
+/** The list is adults, children, then infants, each counted from 1. */
+function placeAt(
+  index: number,
+  { adults, children }: Party,
+): { kind: TravellerKind; number: number } {
+  if (index < adults) return { kind: 'adult', number: index + 1 };
+  return index < adults + children
+    ? { kind: 'child', number: index - adults + 1 }
+    : { kind: 'infant', number: index - adults - children + 1 };
+}
+
 export function TravellerFields({
   form,
   index,
@@ -48,10 +63,8 @@ export function TravellerFields({
   const entries = useWatch({ control, name: 'travellers' });
   const refused = useFormState({ control }).errors.travellers?.[index];
 
-  const isChild = index >= booking.adults;
-  const title = isChild
-    ? t('booking.names.child', { number: index - booking.adults + 1 })
-    : t('booking.names.adult', { number: index + 1 });
+  const { kind, number } = placeAt(index, booking);
+  const title = t(`booking.names.${kind}`, { number });
   const birthDate = readDate(entries[index].birthDate);
   const age = isCalendarDate(birthDate)
     ? ageOn(birthDate, booking.departureDate)
@@ -63,7 +76,12 @@ export function TravellerFields({
     .filter(
       (person) =>
         !takenByOthers.includes(person.nameLatin) &&
-        isChild === isChildOn(person.birthDate, booking.departureDate),
+        !birthDateProblem(
+          person.birthDate,
+          kind,
+          bookedParty(booking),
+          new Date(serverNow()),
+        ),
     )
     .slice(0, MAX_SUGGESTIONS);
   const focus = (field: keyof TravellerEntry): void =>
@@ -84,6 +102,13 @@ export function TravellerFields({
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
+        {kind === 'infant' && (
+          <Text variant="small" color="secondaryText">
+            {t('booking.names.infantHint', {
+              age: booking.product.infantAgeLimit,
+            })}
+          </Text>
+        )}
         {suggestions.length > 0 && (
           <Row wrap style={{ rowGap: 0 }}>
             {suggestions.map((person) => (

@@ -1,118 +1,97 @@
 import {
   type BookingDto,
-  type ChoiceField,
   type DepartureOfferDto,
-  localized,
-  partySize,
-  type RoomPlanDto,
-  roomsNeeded,
+  LEG_DIRECTIONS,
+  type LegDirection,
+  type UpdateBookingDto,
 } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChosenIds } from '../../hooks/booking/use-choices';
-import { useProduct } from '../../hooks/search/use-catalog';
-import { useFormat, useLocale } from '../../hooks/use-format';
-import { LegFacts } from '../search/leg-facts';
-import { Text } from '../ui';
-import { ChoiceList } from './choice-list';
+import { roomsOfGuests } from '../../utils/booking/trip-picks';
+import { hasOtherRides } from '../../utils/search/timetable';
+import { ChoiceGroup } from '../search/choice-button';
+import { LegButton } from '../search/legs/leg-button';
+import { Section } from '../ui';
+import { BookedLegPicker } from './booked-leg-picker';
+import { StayChoices } from './stay-choices';
+import { LateReturnNote, PaidOnSpotNote } from './trip-notes';
 
 interface TripChoicesProps {
   booking: BookingDto;
-  offer: DepartureOfferDto;
-  pending: ChosenIds;
-  onChoose: (field: ChoiceField, id: string) => void;
+  offer: DepartureOfferDto | undefined;
+  onChoose: (changes: UpdateBookingDto) => void;
 }
 
-/** "Hotel Lilac · 2 nights". A booking holds only its hotel's id, so the name follows once the product has loaded. */
-export function useStayLine({ product }: BookingDto): string {
-  const { t } = useTranslation();
-  const locale = useLocale();
-  const hotel = useProduct(product.id).data?.accommodation;
-  const nights = t('booking.options.nights', { count: product.nights });
-  return hotel && hotel.id === product.accommodationId
-    ? `${localized(hotel, 'name', locale)} · ${nights}`
-    : nights;
-}
-
-export function RoomFacts({
-  plan,
-  booking,
-}: {
-  plan: RoomPlanDto;
-  booking: BookingDto;
-}): ReactElement {
-  const { t } = useTranslation();
-  const rooms = t('booking.options.rooms', {
-    count: roomsNeeded(booking, plan.sleeps),
-    sleeps: plan.sleeps,
-  });
-  return (
-    <Text variant="small">{`${t(`search.meals.${plan.meals}`)} · ${rooms}`}</Text>
-  );
-}
-
-/** The trains or flights each way and the room plans, as far as the product has them. */
+/** A hold's trains or flights and its rooms, as far as the product has them. */
 export function TripChoices({
   booking,
   offer,
-  pending,
   onChoose,
 }: TripChoicesProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const stay = useStayLine(booking);
-  const locale = useLocale();
+  const [picking, setPicking] = useState<LegDirection>();
+  const { outboundLeg, returnLeg, roomPlan } = booking.options;
+  const mode = (outboundLeg ?? returnLeg)?.mode;
   return (
     <>
-      {(['outbound', 'return'] as const).map((direction) => {
-        const legs = offer[`${direction}Legs`];
-        return (
-          <ChoiceList
-            key={direction}
-            title={t(`booking.options.${direction}`)}
-            hint={[...new Set(legs.map(({ date }) => format.date(date)))].join(
-              ' / ',
-            )}
-            unit="seats"
-            party={booking}
-            held={booking.options[`${direction}Leg`]}
-            pendingId={pending[`${direction}LegId`]}
-            onChoose={(id) => onChoose(`${direction}LegId`, id)}
-            choices={legs.map((leg) => ({
-              ...leg,
-              name: localized(leg, 'serviceNumber', locale),
-              details: <LegFacts leg={leg} date={leg.date} />,
-              left: leg.seatsLeft,
-              needed: partySize(booking),
-            }))}
+      {mode && (
+        <Section title={t(`booking.options.legs.${mode}`)}>
+          <ChoiceGroup>
+            {LEG_DIRECTIONS.map((direction) => {
+              const leg = booking.options[`${direction}Leg`];
+              const hasOthers = offer && hasOtherRides(offer, direction);
+              return (
+                leg && (
+                  <LegButton
+                    key={direction}
+                    leg={leg}
+                    direction={direction}
+                    date={leg.date}
+                    onPress={
+                      hasOthers ? () => setPicking(direction) : undefined
+                    }
+                  />
+                )
+              );
+            })}
+          </ChoiceGroup>
+          <LateReturnNote daysLater={booking.options.returnDaysLater} />
+        </Section>
+      )}
+      {roomPlan && (
+        <Section title={t('booking.options.room')}>
+          <StayChoices
+            booking={booking}
+            offer={offer}
+            plan={roomPlan}
+            guests={booking.travellers}
+            onChoosePlan={({ id }) => onChoose({ options: { roomPlanId: id } })}
+            onMoveGuests={(guests) =>
+              onChoose({
+                rooms: roomsOfGuests(guests),
+                travellers: guests.map(
+                  ({ nameLatin, familyName, birthDate, room }) => ({
+                    nameLatin,
+                    familyName,
+                    birthDate,
+                    room,
+                  }),
+                ),
+              })
+            }
           />
-        );
-      })}
-      <ChoiceList
-        title={t('booking.options.room')}
-        hint={stay}
-        unit="rooms"
-        party={booking}
-        held={booking.options.roomPlan}
-        pendingId={pending.roomPlanId}
-        onChoose={(id) => onChoose('roomPlanId', id)}
-        choices={offer.roomPlans.map((plan) => ({
-          ...plan,
-          name: localized(plan, 'name', locale),
-          details: (
-            <>
-              <RoomFacts plan={plan} booking={booking} />
-              {plan.description ? (
-                <Text variant="small" color="secondaryText">
-                  {localized(plan, 'description', locale)}
-                </Text>
-              ) : null}
-            </>
-          ),
-          left: plan.roomsLeft,
-          needed: roomsNeeded(booking, plan.sleeps),
-        }))}
-      />
+          <PaidOnSpotNote booking={booking} />
+        </Section>
+      )}
+      {offer && picking && (
+        <BookedLegPicker
+          booking={booking}
+          offer={offer}
+          direction={picking}
+          onChoose={(options) => onChoose({ options })}
+          onClose={() => setPicking(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../hooks/use-format';
 import { useHandOff } from '../../hooks/trips/use-hand-off';
 import { spacing } from '../../styles';
+import { RoomGuests } from '../booking/room-list';
+import { PaidOnSpotNote } from '../booking/trip-notes';
 import { FacilityList } from '../search/facility-list';
 import { Card, Column, Fact, Icon, ListRow, Picture, Text } from '../ui';
 import type { TripPanelProps } from './trip-panel';
@@ -13,7 +15,7 @@ export function StayCards({ trip }: TripPanelProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const { call, copy } = useHandOff();
-  const { roomPlan } = trip.options;
+  const { roomPlan, arrivalTime } = trip.options;
   return (
     <>
       {trip.accommodations.map((stay) => {
@@ -36,10 +38,26 @@ export function StayCards({ trip }: TripPanelProps): ReactElement {
                 text={t('trips.stay.checkOut', { time: stay.checkOutTime })}
               />
               {roomPlan && stay.id === trip.product.accommodationId && (
-                <Fact
-                  icon="bed-outline"
-                  text={localized(roomPlan, 'name', locale)}
-                />
+                <>
+                  <Fact
+                    icon="door"
+                    text={localized(roomPlan, 'name', locale)}
+                  />
+                  <Fact
+                    icon="silverware-fork-knife"
+                    text={t(`search.meals.${roomPlan.meals}`)}
+                  />
+                  <RoomGuests booking={trip} />
+                  {arrivalTime ? (
+                    <Fact
+                      icon="clock-outline"
+                      text={t('booking.requests.arriving', {
+                        time: arrivalTime,
+                      })}
+                    />
+                  ) : null}
+                  <PaidOnSpotNote booking={trip} />
+                </>
               )}
               <FacilityList facilities={stay.facilities} />
               <View>

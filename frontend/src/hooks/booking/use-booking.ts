@@ -8,22 +8,16 @@ import {
 } from '@tanstack/react-query';
 import {
   type BookingDto,
-  type HoldSeatsDto,
   type UpdateBookingDto,
 } from '@travel-booking/contract';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import {
   checkPayment,
   fetchHolds,
-  holdSeats,
   updateBooking,
 } from '../../services/booking/booking-service';
 import { fetchTrip } from '../../services/trips/trips-service';
-import { saveDraft } from '../../stores/booking/booking-drafts.store';
 import { useSession } from '../../stores/session.store';
 import { syncTrips } from '../../stores/trips/trip-sync';
-import { isHoldOf } from '../../utils/booking/is-hold-of';
 
 /** A booking and the moment, by this device's clock, at which its hold ends. */
 export type TimedBooking = BookingDto & { holdEndsAt: number | null };
@@ -78,7 +72,7 @@ export function useBooking(bookingId: string): UseQueryResult<TimedBooking> {
 }
 
 /** Shows the server's latest word on a booking, which no older reply may then replace. */
-async function showBooking(
+export async function showBooking(
   queryClient: QueryClient,
   booking: BookingDto,
 ): Promise<void> {
@@ -119,39 +113,12 @@ export function useUpdateBooking(
   );
 }
 
+export const HOLDS_QUERY = {
+  queryKey: HOLDS_KEY,
+  queryFn: async (): Promise<TimedBooking[]> => (await fetchHolds()).map(timed),
+};
+
 export function useHolds(): UseQueryResult<TimedBooking[]> {
   const signedIn = useSession((session) => session.status === 'signed-in');
-  return useQuery({
-    queryKey: HOLDS_KEY,
-    queryFn: async () => (await fetchHolds()).map(timed),
-    enabled: signedIn,
-  });
-}
-
-/** Holds the seats once, however often it is retried, and resumes a hold that already has them. */
-export function useNewHold(
-  wanted: HoldSeatsDto,
-  seenYen: number | undefined,
-  enabled: boolean,
-): UseQueryResult<BookingDto> {
-  const queryClient = useQueryClient();
-  const [attempt] = useState(randomUUID);
-  return useQuery({
-    queryKey: ['new-hold', attempt],
-    queryFn: async () => {
-      const holds = await fetchHolds();
-      queryClient.setQueryData(HOLDS_KEY, holds.map(timed));
-      const resumed = holds.find((hold) => isHoldOf(hold, wanted));
-      const booking = resumed ?? (await holdSeats(wanted, attempt));
-      if (seenYen && !resumed)
-        saveDraft(booking.id, {
-          news: { lostChoices: [], seenYen, heldYen: booking.totalYen },
-        });
-      await showBooking(queryClient, booking);
-      return booking;
-    },
-    enabled,
-    gcTime: 0,
-    refetchOnWindowFocus: false,
-  });
+  return useQuery({ ...HOLDS_QUERY, enabled: signedIn });
 }

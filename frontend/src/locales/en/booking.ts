@@ -1,3 +1,8 @@
+import type {
+  CheckoutErrorCode,
+  CheckoutProblem,
+} from '@travel-booking/contract';
+
 export const booking = {
   title: 'Booking',
   offline: 'You’re offline. Booking needs a connection.',
@@ -5,6 +10,11 @@ export const booking = {
   unavailable: 'This date isn’t available',
   otherDates: 'See other dates',
   sentenceGap: ' ',
+  choiceGone: 'That train, flight or room has just gone',
+  choiceGoneHint:
+    'Nothing is held yet. Others may still be on sale for this date.',
+  chooseAgain: 'Choose again',
+  listGap: ', ',
   stepOf: 'Step {{step}} of {{steps}}',
   steps: {
     names: 'Travellers',
@@ -36,6 +46,9 @@ export const booking = {
     },
     adult: 'Adult {{number}}',
     child: 'Child {{number}}',
+    infant: 'Infant {{number}}',
+    infantHint:
+      'Under {{age}} on departure. Travels free, with no seat, bed or meal.',
     family: 'Family name',
     given: 'Given name',
     familyExample: 'e.g. SATO',
@@ -77,19 +90,15 @@ export const booking = {
     intro: 'Price differences are for your whole party.',
     outbound: 'Outbound',
     return: 'Return',
+    legs: { rail: 'Trains', flight: 'Flights' },
     room: 'Room',
+    holding: 'Holding…',
     nights_one: '{{count}} night',
     nights_other: '{{count}} nights',
     soldOut: 'Sold out',
     notEnough: 'Not enough left for your party',
-    seatsLeft_one: '{{count}} seat left',
-    seatsLeft_other: '{{count}} seats left',
-    roomsLeft_one: '{{count}} room left',
-    roomsLeft_other: '{{count}} rooms left',
     rooms_one: '{{count}} room, sleeps {{sleeps}}',
     rooms_other: '{{count}} rooms, each sleeps {{sleeps}}',
-    otherRooms_one: '{{count}} other room or meal plan',
-    otherRooms_other: '{{count}} other rooms and meal plans',
     wishes: 'Requests',
     wishesHint: 'Optional. We pass them on, but can’t promise them.',
     seatPreference: 'Seat preference',
@@ -97,6 +106,48 @@ export const booking = {
     request: 'Anything we should know',
     requestExample: 'e.g. an allergy, or help with stairs',
     review: 'Review',
+  },
+  rooms: {
+    who: 'Who sleeps where',
+    count: 'Rooms',
+    sleeps: 'Each sleeps up to {{sleeps}}',
+    numbered: 'Room {{number}}',
+    guests: 'Room {{number}}: {{guests}}',
+    guestsOfOne: 'One room: {{guests}}',
+    guest: {
+      adult: '{{name}}',
+      child: '{{name}} (child)',
+      infant: '{{name}} (infant)',
+    },
+    use: 'Use these rooms',
+  },
+  requests: {
+    arrivalTime: 'Arrival at the inn or hotel',
+    undecided: 'Not decided',
+    arriving: 'Arriving at about {{time}}',
+    seat: 'Seat preference: {{seat}}',
+    until: 'You can change these until {{date}}.',
+    edit: 'Change requests',
+    saved: 'Requests saved',
+    discard: 'Discard what you changed?',
+    discardYes: 'Discard',
+  },
+  delivery: {
+    by: 'by {{date}}',
+    beforeLeaving: 'before you leave',
+    app: 'Your tickets appear in this app {{when}}.',
+    post: 'Your tickets come by post {{when}}.',
+    store: 'Your tickets are ready to collect at our store {{when}}.',
+    station:
+      'Your tickets are ready to collect at the station or airport {{when}}.',
+  },
+  history: {
+    title: 'History',
+    change: 'Trip changed',
+    correction: 'Details corrected',
+    waiver: 'Fee waived',
+    byAgent: 'by our staff',
+    fee: 'Fee',
   },
   seats: {
     none: 'No preference',
@@ -111,6 +162,10 @@ export const booking = {
     showDetails: 'Total {{total}}. Show price details',
     adults: 'Adult {{price}} × {{people}}',
     children: 'Child {{price}} × {{people}}',
+    infants: 'Infant × {{people}}',
+    adjustment: 'Added later, at that day’s price',
+    extras: 'An adult’s price includes: {{extras}}',
+    fees: 'Fees for changes, besides the total',
   },
   review: {
     change: 'Change',
@@ -262,7 +317,7 @@ export const booking = {
     leg_departed: 'That train or flight has already left.',
     too_many_changes:
       'Too many changes were asked for. Wait a little, or message us.',
-  },
+  } satisfies Record<Exclude<CheckoutErrorCode, 'too_many_requests'>, string>,
   problems: {
     child_too_old:
       'This traveller is 12 or older on the departure date, so the child price doesn’t apply.',
@@ -273,6 +328,16 @@ export const booking = {
     infant_too_old:
       'An infant must be under {{limit}} on the departure date. Book a child’s place instead.',
     same_person: 'Another traveller has this name and date of birth.',
+    rooms_differ_from_party: 'The rooms don’t add up to the party.',
+    room_sleeps: 'This room sleeps up to {{limit}}.',
+    empty_room: 'Nobody is in this room.',
+    infant_without_adult: 'An infant needs an adult in the room.',
+    takes_no_infants:
+      'This trip takes no infants without a seat. Book them as children.',
+    infants_per_adult:
+      'Each adult can bring up to {{limit}} without a seat. Book the others as children.',
+    no_such_stop: 'This service doesn’t call there.',
+    legs_overlap: 'The return would leave before you arrive.',
     room_mismatch: 'The people in each room don’t match the rooms booked.',
-  },
+  } satisfies Record<CheckoutProblem, string> & Record<string, string>,
 };

@@ -7,10 +7,10 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResumeBookingCard } from '../../components/booking/resume-booking-card';
 import { Banner, EmptyState, QueryState, Screen } from '../../components/ui';
-import { useNewHold } from '../../hooks/booking/use-booking';
+import { useNewHold } from '../../hooks/booking/use-new-hold';
 import { useParams } from '../../hooks/use-navigation';
-import { errorText } from '../../services/error-text';
-import { hasErrorCode } from '../../services/request-error';
+import { errorText, problemText } from '../../services/error-text';
+import { hasErrorCode, RequestError } from '../../services/request-error';
 import { readOptions } from '../../utils/search/product-params';
 
 /** Holds the seats, then gives its place to the steps. */
@@ -18,9 +18,9 @@ export function BookScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const { totalYen, ...trip } = useParams<'Book'>();
-  const { departureId, adults, children = 0, infants, rooms } = trip;
-  const options = { ...readOptions(trip), roomCount: rooms };
+  const { productId, departureId, totalYen, ...asked } = useParams<'Book'>();
+  const { adults, children = 0, infants = 0, rooms } = asked;
+  const options = { ...readOptions(asked), roomCount: rooms };
   const hold = useNewHold(
     { departureId, adults, children, infants, options },
     totalYen,
@@ -32,13 +32,13 @@ export function BookScreen(): ReactElement {
       navigation.dispatch(StackActions.replace('Booking', { bookingId }));
   }, [bookingId, focused, navigation]);
 
-  const otherDates = (): void =>
+  const toProduct = (open?: 'calendar'): void =>
     navigation.dispatch(
-      StackActions.popTo('Product', {
-        ...trip,
-        open: 'calendar',
-      }),
+      StackActions.popTo('Product', { productId, departureId, ...asked, open }),
     );
+  const problems =
+    hold.error instanceof RequestError ? Object.entries(hold.error.fields) : [];
+  const isChoiceGone = problems.some(([path]) => path.startsWith('options.'));
   return (
     <Screen title={t('booking.title')} offlineMessage={t('booking.offline')}>
       {hasErrorCode(hold.error, 'too_many_holds') ? (
@@ -53,6 +53,16 @@ export function BookScreen(): ReactElement {
           />
           <ResumeBookingCard releasable />
         </>
+      ) : isChoiceGone ? (
+        <EmptyState
+          icon="swap-horizontal"
+          title={t('booking.choiceGone')}
+          message={t('booking.choiceGoneHint')}
+          action={{
+            label: t('booking.chooseAgain'),
+            onPress: () => toProduct(),
+          }}
+        />
       ) : hasErrorCode(
           hold.error,
           'sold_out',
@@ -64,10 +74,13 @@ export function BookScreen(): ReactElement {
           title={t('booking.unavailable')}
           message={
             hasErrorCode(hold.error, 'invalid_input')
-              ? undefined
+              ? problemText(problems[0]?.[1])
               : errorText(hold.error, 'booking')
           }
-          action={{ label: t('booking.otherDates'), onPress: otherDates }}
+          action={{
+            label: t('booking.otherDates'),
+            onPress: () => toProduct('calendar'),
+          }}
         />
       ) : (
         <QueryState

@@ -1,19 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@travel-booking/contract';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { leg, offer, plan } from '../../../test/offers';
 import { renderScreen } from '../../../test/render';
 import { HANA, trip } from '../../../test/trip-samples';
 import { firstOnSale } from '../../hooks/search/use-catalog';
 import * as bookings from '../../services/booking/booking-service';
-import {
-  fetchDepartureOffer,
-  fetchProduct,
-} from '../../services/search/catalog-service';
+import { fetchDepartureOffer } from '../../services/search/catalog-service';
 import { RequestError } from '../../services/request-error';
 import { fetchTrip } from '../../services/trips/trips-service';
 import {
   draftOf,
   saveDraft,
+  useBookingDrafts,
   wipeBookingDrafts,
 } from '../../stores/booking/booking-drafts.store';
 import { BookingScreen } from './booking-screen';
@@ -25,43 +25,10 @@ jest.mock('expo-web-browser');
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 const departureDate = addDays(firstOnSale(), 40);
-const room = (name, changes = {}) => ({
-  id: name,
-  name,
-  meals: 'breakfast',
-  sleeps: 2,
-  isDefault: false,
-  extraPerAdult: 0,
-  extraPerChild: 0,
-  roomsLeft: null,
-  ...changes,
-});
-const train = (serviceNumber, changes = {}) => ({
-  id: serviceNumber,
-  serviceNumber,
-  direction: 'outbound',
-  mode: 'rail',
-  carrier: 'JR',
-  travelClass: 'Reserved seat',
-  day: 1,
-  date: departureDate,
-  fromName: 'Tokyo',
-  fromZone: 'Asia/Tokyo',
-  departureTime: '09:30',
-  toName: 'Kyoto',
-  toZone: 'Asia/Tokyo',
-  arrivalTime: '11:45',
-  arrivalDayOffset: 0,
-  isDefault: false,
-  extraPerAdult: 0,
-  extraPerChild: 0,
-  seatsLeft: null,
-  ...changes,
-});
-const TWIN = room('Twin', { isDefault: true });
-const SUITE = room('Suite');
-const NOZOMI = train('Nozomi 21', { isDefault: true });
-const HIKARI = train('Hikari 7', { seatsLeft: 2 });
+const TWIN = plan('Twin', { isDefault: true });
+const SUITE = plan('Suite');
+const NOZOMI = leg('Nozomi 21', '09:30', '11:45', { isDefault: true });
+const HIKARI = leg('Hikari 7', '10:03', '12:37', { seatsLeft: 2 });
 
 const ENTERED = {
   travellers: [
@@ -71,6 +38,8 @@ const ENTERED = {
       familyName: 'SATO',
       givenName: 'HANA',
       birthDate: '1990-04-23',
+      kind: 'adult',
+      room: 0,
     },
   ],
   contact: { email: HANA.email, phone: '09012345678' },
@@ -98,7 +67,18 @@ beforeEach(() => {
     departureId: 'departure',
     departureDate,
     adults: 1,
+    infants: 0,
+    rooms: [
+      {
+        adults: 1,
+        children: 0,
+        infants: 0,
+        pricePerAdult: 48_600,
+        adjustmentYen: 0,
+      },
+    ],
     basePricePerAdult: 48_600,
+    basePricePerChild: 30_000,
     totalYen: 48_600,
     options: {
       outboundLeg: NOZOMI,
@@ -117,14 +97,18 @@ beforeEach(() => {
   jest.mocked(bookings.checkPayment).mockImplementation(async () => booking);
   jest
     .mocked(bookings.updateBooking)
-    .mockImplementation(async (_, { options, ...details }) => change(details));
+    .mockImplementation(async (_, { options, ...details }) =>
+      change({
+        ...details,
+        ...(details.travellers && { travellers: ENTERED.travellers }),
+      }),
+    );
   jest.mocked(bookings.fetchPastTravellers).mockResolvedValue([]);
-  jest.mocked(fetchProduct).mockResolvedValue({} as never);
-  jest.mocked(fetchDepartureOffer).mockResolvedValue({
-    outboundLegs: [NOZOMI, HIKARI],
-    returnLegs: [],
-    roomPlans: [TWIN, SUITE],
-  } as never);
+  jest
+    .mocked(fetchDepartureOffer)
+    .mockResolvedValue(
+      offer({ outboundLegs: [NOZOMI, HIKARI], roomPlans: [TWIN, SUITE] }),
+    );
 });
 
 it('goes from names to the payment sheet, and says so when the card is declined', async () => {
@@ -161,7 +145,7 @@ it('goes from names to the payment sheet, and says so when the card is declined'
   );
 });
 
-it('on a slow connection, shows both choices and the refusal of the first', async () => {
+it('on a slow connection, takes a second choice and still shows the refusal of the first', async () => {
   let refuse;
   jest
     .mocked(bookings.updateBooking)
@@ -169,20 +153,21 @@ it('on a slow connection, shows both choices and the refusal of the first', asyn
     .mockImplementationOnce(async () =>
       change({ options: { ...booking.options, roomPlan: SUITE } }),
     );
-  const chosen = (name: RegExp) =>
-    screen.findByRole('radio', { name, checked: true });
   change(ENTERED);
   saveDraft('kyoto', { step: 'options' });
   open();
+  await press(/Nozomi 21/);
   await press(/Hikari 7/, 'radio');
+  await press(/Twin/);
   await press(/Suite/, 'radio');
-  await chosen(/Suite/);
-  await chosen(/Hikari 7/);
+  expect(
+    screen.getByRole('button', { name: 'Holding…', disabled: true }),
+  ).toBeTruthy();
 
   await act(async () => refuse(new RequestError('choice_sold_out', 409)));
   await screen.findByRole('button', { name: 'Review', disabled: false });
-  await chosen(/Nozomi 21/);
-  await chosen(/Suite/);
+  for (const name of [/Nozomi 21/, /Suite/])
+    expect(screen.getByRole('button', { name })).toBeTruthy();
   expect(screen.getByText(/That choice has just sold out/)).toBeTruthy();
 });
 
@@ -223,15 +208,13 @@ it('“Book this again” leads to the hold that it made before, as the member l
     cancellation: { reason: 'expired', neverPaid: true },
   });
   saveDraft('again', { step: 'payment' });
-  jest
-    .mocked(bookings.holdAgain)
-    .mockResolvedValue({
-      ...booking,
-      id: 'again',
-      status: 'held',
-      totalYen: 60_000,
-      lostChoices: [],
-    });
+  jest.mocked(bookings.holdAgain).mockResolvedValue({
+    ...booking,
+    id: 'again',
+    status: 'held',
+    totalYen: 60_000,
+    lostChoices: [],
+  });
   const { navigation } = open();
   await press('Hold again');
   await waitFor(() =>
@@ -245,4 +228,23 @@ it('asks for the names when a hold has none, wherever its draft had got to', asy
   open();
   expect(await screen.findByDisplayValue('HANA')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Pay now' })).toBeNull();
+});
+
+it('opens a draft that version 0.1.0 saved', async () => {
+  change(ENTERED);
+  await AsyncStorage.setItem(
+    'booking-drafts',
+    '{"state":{"drafts":{"kyoto":{"step":"options","travellers":[{"familyName":"Sato","givenName":"Hana","birthDate":"19900423"}],"wishes":{"seatPreference":"window","request":"No buckwheat"},"heldAgain":{"lostChoices":[],"totalYen":48600}}},"lastPhone":"09012345678"},"version":0}',
+  );
+  await useBookingDrafts.persist.rehydrate();
+  open();
+  expect(await screen.findByDisplayValue('No buckwheat')).toBeTruthy();
+  await press('Review');
+  await screen.findByRole('button', { name: 'Pay now' });
+  expect(bookings.updateBooking).toHaveBeenCalledWith('kyoto', {
+    options: expect.objectContaining({
+      seatPreference: 'window',
+      request: 'No buckwheat',
+    }),
+  });
 });

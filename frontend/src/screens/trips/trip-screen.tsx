@@ -67,7 +67,10 @@ function TripContent({ trip }: { trip: TripDto }): ReactElement {
         picture={trip.product.pictureId}
         height={240}
         title={localized(trip.product, 'title', locale)}
-        subtitle={`${tripDates(trip, locale, now)} · ${format.party(trip.adults, trip.children)}`}
+        subtitle={[
+          tripDates(trip, locale, now),
+          format.party(trip.adults, trip.children, trip.infants),
+        ].join(trip.children + trip.infants > 0 ? '\n' : ' · ')}
       />
       <TripSummary trip={trip} now={now} />
       <AfterFirstFrame>

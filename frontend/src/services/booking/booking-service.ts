@@ -10,6 +10,7 @@ import type {
   PastTravellerListDto,
   PayDto,
   ReceiptQueryDto,
+  RequestsInputDto,
   TravellerNameDto,
   UpdateBookingDto,
 } from '@travel-booking/contract';
@@ -61,6 +62,18 @@ export async function correctName(
     await apiClient.patch<BookingDto>(
       `/bookings/${bookingId}/travellers/${travellerId}`,
       name,
+    )
+  ).data;
+}
+
+export async function saveRequests(
+  bookingId: string,
+  requests: RequestsInputDto,
+): Promise<BookingDto> {
+  return (
+    await apiClient.patch<BookingDto>(
+      `/bookings/${bookingId}/requests`,
+      requests,
     )
   ).data;
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {
   ChoiceField,
   ContactInputDto,
-  OptionsInputDto,
+  RequestsInputDto,
 } from '@travel-booking/contract';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -21,7 +21,7 @@ export interface BookingDraft {
   step?: BookingStep;
   travellers?: TravellerEntry[];
   contact?: ContactInputDto;
-  wishes?: OptionsInputDto;
+  wishes?: RequestsInputDto;
   /** How the hold differed, when it was taken, from the product page or ended hold that led to it. */
   news?: { lostChoices: ChoiceField[]; seenYen: number; heldYen: number };
 }

@@ -1,5 +1,6 @@
 import {
   type BookedParty,
+  type BookingDto,
   checkDto,
   cleanLatinName,
   type FieldProblems,
@@ -9,6 +10,7 @@ import {
   splitLatinName,
   TravellerInputDto,
   TravellerNameDto,
+  travellerKinds,
   travellerProblems,
   type UserDto,
 } from '@travel-booking/contract';
@@ -71,6 +73,28 @@ export function nameProblems(entry: NameEntry): FieldProblems {
 
 export function travellerInput(entry: TravellerEntry): TravellerInputDto {
   return { ...nameInput(entry), birthDate: entry.birthDate };
+}
+
+export function bookedParty(booking: BookingDto): BookedParty {
+  return { ...booking, infantAgeLimit: booking.product.infantAgeLimit };
+}
+
+/** Saving the names again leaves everyone in the room that they were given. */
+export function keepingRooms(
+  entries: TravellerEntry[],
+  booking: BookingDto,
+): TravellerInputDto[] {
+  const kinds = travellerKinds(
+    entries.map(({ birthDate }) => ({ birthDate: readDate(birthDate) })),
+    booking,
+  );
+  return entries.map((entry, index) => {
+    const saved = booking.travellers.at(index);
+    return {
+      ...travellerInput(entry),
+      room: saved?.kind === kinds[index] ? saved.room : undefined,
+    };
+  });
 }
 
 /** Problems by path, such as `travellers.1.birthDate`, by the rules that the server applies. */
