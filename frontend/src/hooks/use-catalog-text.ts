@@ -43,13 +43,10 @@ function catalogText(locale: Locale): CatalogText {
           })
         : format.date(date);
     },
-    party: ({ adults, children, infants, rooms }) =>
-      [
-        format.party(adults, children, infants),
-        rooms && t('search.party.roomCount', { count: rooms }),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+    party: ({ adults, children, infants, rooms }) => {
+      const party = format.party(adults, children, infants);
+      return rooms ? t('search.party.inRooms', { party, count: rooms }) : party;
+    },
     length: (nights, days) =>
       days === nights + 1
         ? format.nights(nights)

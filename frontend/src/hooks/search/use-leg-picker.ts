@@ -72,8 +72,8 @@ export interface LegPicking {
   parts: DayPart[];
   part: DayPart | undefined;
   rows: LegRowFacts[];
-  /** The present train or flight, once another station or day has been asked for. */
-  moved: LegRowFacts | undefined;
+  /** The present train or flight, if it can be had between these stations on this day. */
+  kept: LegRowFacts | undefined;
   narrow: (changes: Narrowing) => void;
 }
 
@@ -146,11 +146,6 @@ export function useLegPicker(question: LegQuestion): LegPicking {
   const part =
     parts.find((each) => each === (asked.part ?? (near && partOf(near)))) ??
     parts[0];
-  const isMoved =
-    same &&
-    (same.fromName !== current?.fromName ||
-      same.toName !== current.toName ||
-      daysLater !== ownDays);
   const usualReturn =
     own?.returnLegs[0] &&
     addDays((current ?? own.returnLegs[0]).date, -ownDays);
@@ -171,7 +166,7 @@ export function useLegPicker(question: LegQuestion): LegPicking {
     parts,
     part,
     rows: inClass.filter((leg) => !part || partOf(leg) === part).map(factsOf),
-    moved: isMoved && !obstacleTo(same) ? factsOf(same) : undefined,
+    kept: same && !obstacleTo(same) ? factsOf(same) : undefined,
     narrow: (changes) => setAsked({ ...asked, ...changes }),
   };
 }

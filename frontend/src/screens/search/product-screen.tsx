@@ -10,6 +10,7 @@ import { TripChoice } from '../../components/search/product/trip-choice';
 import {
   AfterFirstFrame,
   Column,
+  Fact,
   QueryState,
   Screen,
   Text,
@@ -58,17 +59,17 @@ export function ProductScreen(): ReactElement {
       <ProductGallery
         pictureIds={galleryOf(known)}
         actions={<ShareProductButton productId={known.id} title={title} />}
-        title={title}
+        title={inn ? text.read(inn, 'name') : title}
         subtitle={facts.join(' · ')}
       />
       <Column style={styles.choice}>
         {inn && (
-          <Column gap="none">
-            <Text variant="heading">{text.read(inn, 'name')}</Text>
+          <Column gap="xs">
+            <Text bold role="heading" aria-level={2}>
+              {title}
+            </Text>
             {inn.access ? (
-              <Text variant="small" color="secondaryText">
-                {text.read(inn, 'access')}
-              </Text>
+              <Fact icon="map-marker-outline" text={text.read(inn, 'access')} />
             ) : null}
           </Column>
         )}

@@ -83,7 +83,7 @@ export function ResultsScreen(): ReactElement {
             query={list}
             keyOf={({ id }) => id}
             renderItem={(result) => (
-              <ResultCard result={result} party={search} />
+              <ResultCard result={result} search={search} />
             )}
             header={
               total === 0 || (!list.data && !list.isFetching)

@@ -28,17 +28,17 @@ export function LegButton({
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = useCatalogText();
-  const detail = [
-    read(leg, 'serviceNumber'),
-    read(leg, 'travelClass'),
+  const label = [
+    t(`search.product.${direction}`),
+    format.date(date),
     format.duration(legMinutes(leg, date)),
   ];
   return (
     <ChoiceButton
       icon={KIND_ICONS[leg.mode]}
-      label={`${t(`search.product.${direction}`)} · ${format.date(date)}`}
+      label={label.join(' · ')}
       value={`${leg.departureTime} ${read(leg, 'fromName')} → ${arrivalClock(leg)} ${read(leg, 'toName')}`}
-      detail={detail.join(' · ')}
+      detail={`${read(leg, 'serviceNumber')} · ${read(leg, 'travelClass')}`}
       onPress={onPress}
     />
   );

@@ -30,6 +30,7 @@ interface NarrowingRowProps<Value> {
   options: Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  scroll?: boolean;
 }
 
 /** Nothing, where there is nothing to choose between. */
@@ -38,12 +39,12 @@ function NarrowingRow<Value>(
 ): ReactElement | null {
   if (props.options.length < 2) return null;
   return (
-    <Row style={styles.narrowing}>
+    <Row align="flex-start" style={styles.narrowing}>
       <Text variant="caption" bold color="secondaryText" style={styles.label}>
         {props.label}
       </Text>
       <Column grow>
-        <ChipGroup scroll {...props} />
+        <ChipGroup {...props} />
       </Column>
     </Row>
   );
@@ -59,6 +60,7 @@ function Narrowings({ picking }: { picking: LegPicking }): ReactElement {
   return (
     <>
       <NarrowingRow
+        scroll
         label={t('search.legs.day')}
         options={picking.returnDates.map((date, value) => ({
           value,
@@ -113,7 +115,7 @@ export function LegPicker({
   const format = useFormat();
   const { read } = useCatalogText();
   const picking = useLegPicker(question);
-  const { rows, parts, part, moved } = picking;
+  const { rows, parts, part, kept } = picking;
   const first = rows[0]?.leg;
   const date = (first ?? picking.current)?.date;
   const title = [
@@ -128,13 +130,14 @@ export function LegPicker({
       title={title.filter(Boolean).join(' · ')}
       onClose={onClose}
       footer={
-        moved && (
+        kept && (
           <Button
+            variant="secondary"
             label={t('search.legs.keep', {
-              service: read(moved.leg, 'serviceNumber'),
-              time: moved.leg.departureTime,
+              service: read(kept.leg, 'serviceNumber'),
+              time: kept.leg.departureTime,
             })}
-            onPress={() => onChoose(moved.options)}
+            onPress={() => onChoose(kept.options)}
           />
         )
       }
@@ -197,7 +200,7 @@ export function LegPicker({
 
 const styles = StyleSheet.create({
   narrowing: { marginRight: -spacing.lg },
-  label: { minWidth: 40, flexShrink: 0 },
+  label: { minWidth: 40, flexShrink: 0, paddingTop: 14 },
   note: { paddingBottom: spacing.xs },
   bleed: { marginHorizontal: -spacing.lg },
   heading: { rowGap: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },

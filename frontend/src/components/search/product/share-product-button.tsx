@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../../hooks/use-format';
 import { serverUrl } from '../../../services/device/server-address';
 import { shareLink } from '../../../services/device/share-link';
 import { showToast } from '../../../stores/toast.store';
@@ -14,10 +15,11 @@ export function ShareProductButton({
   title: string;
 }): ReactElement {
   const { t } = useTranslation();
+  const locale = useLocale();
   const share = async (): Promise<void> => {
     const outcome = await shareLink(
       title,
-      `${serverUrl}/products/${productId}/share`,
+      `${serverUrl}/products/${productId}/share?language=${locale}`,
     );
     if (outcome === 'copied') showToast(t('articles.linkCopied'));
     if (outcome === 'refused') showToast(t('common.errors.unknown'));

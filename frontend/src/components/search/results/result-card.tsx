@@ -13,7 +13,7 @@ import { useFormat } from '../../../hooks/use-format';
 import { colors, radius, spacing } from '../../../styles';
 import { coverOf } from '../../../utils/search/pictures';
 import { productParams } from '../../../utils/search/product-params';
-import { headCount, type SearchParty } from '../../../utils/search/trip-search';
+import { headCount, type TripSearch } from '../../../utils/search/trip-search';
 import { Card, Column, Fact, Icon, Picture, Row, Text } from '../../ui';
 import { KIND_ICONS } from '../catalog-icons';
 import { arrivalClock } from '../leg-times';
@@ -25,7 +25,7 @@ const MAX_SCALE_SIDE_BY_SIDE = 1.3;
 
 interface ResultProps {
   result: SearchResultDto;
-  party: SearchParty;
+  search: TripSearch;
 }
 
 function LegLine({
@@ -45,14 +45,19 @@ function LegLine({
         color="secondaryText"
         beside="small"
       />
-      <Text variant="small" tabular>
-        {`${format.date(dateOfTripDay(departureDate, leg.day))} `}
+      <Row wrap grow gap="xs" align="baseline" style={styles.leg}>
+        <Text variant="small" tabular>
+          {`${format.date(dateOfTripDay(departureDate, leg.day))} `}
+          <Text
+            variant="small"
+            bold
+          >{`${leg.departureTime}–${arrivalClock(leg)}`}</Text>
+        </Text>
         <Text
-          variant="small"
-          bold
-        >{`${leg.departureTime}–${arrivalClock(leg)}`}</Text>
-        {` ${read(leg, 'fromName')} → ${read(leg, 'toName')}`}
-      </Text>
+          variant="caption"
+          color="secondaryText"
+        >{`${read(leg, 'fromName')} → ${read(leg, 'toName')}`}</Text>
+      </Row>
     </Row>
   );
 }
@@ -102,18 +107,19 @@ function Choices({
   );
 }
 
-function Prices({ result, party }: ResultProps): ReactElement {
+function Prices({ result, search }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { pricePerAdult, pricePerChild, totalYen } = result;
   const unitPrices = [
     t('search.perAdult', { price: format.yen(pricePerAdult) }),
-    party.children > 0 &&
+    search.children > 0 &&
       t('search.perChild', { price: format.yen(pricePerChild) }),
   ];
   // They are the first room's, and rooms that are filled differently cost differently.
   const isOnePrice =
-    pricePerAdult * party.adults + pricePerChild * party.children === totalYen;
+    pricePerAdult * search.adults + pricePerChild * search.children ===
+    totalYen;
   return (
     <Row wrap align="flex-end" style={styles.prices}>
       <Text variant="caption" color="secondaryText">
@@ -129,7 +135,7 @@ function Prices({ result, party }: ResultProps): ReactElement {
         style={styles.total}
       >
         <Text variant="caption" color="secondaryText">
-          {t('search.totalForSize', { people: headCount(party) })}
+          {t('search.totalForSize', { people: headCount(search) })}
         </Text>
         <Text variant="heading" tabular>
           {format.yen(totalYen)}
@@ -141,7 +147,7 @@ function Prices({ result, party }: ResultProps): ReactElement {
 
 export const ResultCard = memo(function ResultCard({
   result,
-  party,
+  search,
 }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -150,6 +156,12 @@ export const ResultCard = memo(function ResultCard({
   const { accommodation: inn, seatsLeft, roomsLeft } = result;
   const days = lastTripDay(result, result.returnLeg);
   const title = text.read(result, 'title');
+  const facts = [
+    result.destinationId !== search.destinationId &&
+      text.place(result.destination),
+    text.length(result.nights, days),
+    result.meals && t(`search.meals.${result.meals}`),
+  ];
   const access = inn && text.read(inn, 'access');
   const scarcity = areFewRooms(roomsLeft)
     ? t('search.roomsLeft', { count: roomsLeft })
@@ -160,7 +172,7 @@ export const ResultCard = memo(function ResultCard({
       testID="result-card"
       style={styles.card}
       onPress={() =>
-        navigation.navigate('Product', productParams(result, party))
+        navigation.navigate('Product', productParams(result, search))
       }
     >
       <View style={[styles.lead, stacked && styles.stacked]}>
@@ -171,14 +183,10 @@ export const ResultCard = memo(function ResultCard({
         />
         <Column gap="none" grow={!stacked} style={styles.words}>
           <Text variant="caption" color="secondaryText">
-            {`${text.place(result.destination)} · ${text.length(result.nights, days)}`}
+            {facts.filter(Boolean).join(' · ')}
           </Text>
           <Text bold>{inn ? text.read(inn, 'name') : title}</Text>
-          {access ? (
-            <Text variant="caption" bold color="primary">
-              {access}
-            </Text>
-          ) : null}
+          {access ? <Text variant="caption">{access}</Text> : null}
           {inn && (
             <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {title}
@@ -192,7 +200,7 @@ export const ResultCard = memo(function ResultCard({
         </Column>
       </View>
       <Choices result={result} days={days} />
-      <Prices result={result} party={party} />
+      <Prices result={result} search={search} />
     </Card>
   );
 });
@@ -208,6 +216,7 @@ const styles = StyleSheet.create({
     minHeight: 108,
     borderRadius: radius.sm,
   },
+  leg: { rowGap: 0 },
   words: { rowGap: 2 },
   prices: {
     rowGap: 0,

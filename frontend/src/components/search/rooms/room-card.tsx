@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   selected: { borderColor: colors.success, backgroundColor: colors.sageFill },
-  pictures: { aspectRatio: 2.6, columnGap: 2 },
+  pictures: { aspectRatio: 2.2, columnGap: 2 },
   picture: { flex: 1 },
   faded: { opacity: 0.45 },
   body: { padding: spacing.md },
