@@ -32,202 +32,205 @@ const inDays = (server: DemoServer, days: number) =>
   addDays(todayInJapan(server.clock.now()), days);
 
 test.describe('a guest', () => {
-test.use({ readOnly: true });
+  test.use({ readOnly: true });
 
-test('a parent finds Tokyo to Kyoto for four, and sees the price and terms before booking', async ({
-  page,
-  server,
-}) => {
-  await page.goto('/app/');
-  await expect(
-    page.getByRole('heading', { name: 'Trips from Tokyo' }),
-  ).toBeVisible();
-  await expectAccessible(page);
-  await button(page, /^Domestic/).click();
-  await button(page, 'Destination: Anywhere').click();
-  await page.getByRole('textbox', { name: 'City, region or inn' }).fill('ｷｮｳﾄ');
-  await button(page, 'Kyoto, Kansai').click();
-  await button(page, 'Children: one more').click({ clickCount: 2 });
-
-  const date = inDays(server, 45);
-  const party = {
-    type: 'stay_rail',
-    destinationId: await placeId(server, 'kyoto'),
-    departureAreaId: await tokyoId(server),
-    adults: 2,
-    children: 2,
-  };
-  const [best] = (
-    await findTrips(server, { ...party, dateFrom: date, dateTo: date })
-  ).items;
-  await button(page, /^Departure date/).click();
-  await page.getByLabel('Or go straight to a date').fill('2020-01-01');
-  await expect(page.getByRole('alert')).toContainText('Choose a date from');
-  await page.getByLabel('Or go straight to a date').fill(date);
-  await expect(
-    radio(page, new RegExp(`^${en.date(date)},.*${en.yen(best.totalYen)}`)),
-  ).toBeChecked();
-  await expectAccessible(page);
-  await button(page, `Use ${en.date(date)}`).click();
-  await button(page, 'Search').click();
-
-  await expect(
-    page.getByRole('heading', { name: 'Tokyo → Kyoto' }),
-  ).toBeVisible();
-  for (const fact of [
-    best.title,
-    `${en.yen(best.pricePerAdult)} per adult`,
-    en.yen(best.totalYen),
-    best.outboundLeg!.departureTime,
-    best.accommodation!.name,
-  ])
-    await expect(cards(page).first()).toContainText(fact);
-  await expect(cards(page).nth(1)).toBeInViewport({ ratio: 1 });
-  await expectAccessible(page);
-
-  // The product screen draws from the card while its own requests are kept waiting.
-  const held: (() => Promise<void>)[] = [];
-  await page.route(
-    /\/(products\/|departures)/,
-    (route) => void held.push(() => route.continue()),
-  );
-  await cards(page).first().click();
-  await expect(page.getByRole('heading', { name: best.title })).toBeVisible();
-  await expect(page.getByTestId('party-total')).toHaveText(
-    en.yen(best.totalYen),
-  );
-  await expect.poll(() => held.length).toBe(3);
-  for (const release of held) await release();
-  await page.unrouteAll();
-
-  const product = await server.guest.get<ProductDto>(`/products/${best.id}`);
-  const [free, firstFee] = feePeriods(
-    feeScheduleOf(product),
-    date,
-    best.totalYen,
-  );
-  await expect(
-    page.getByText(`Free cancellation until ${en.date(addDays(date, -21))}`),
-  ).toBeVisible();
-  await expectAccessible(page);
-  await page.getByRole('tab', { name: 'Transport' }).click();
-  await button(page, 'Other trains and stations').first().click();
-  await expect(radio(page, /Green Car/)).toBeVisible();
-  await button(page, 'Close').click();
-  await page.getByRole('tab', { name: 'Terms' }).click();
-  await expect(page.getByRole('tabpanel')).toContainText(
-    `Until ${en.date(free.to)}Free`,
-  );
-  await expect(page.getByRole('tabpanel')).toContainText(
-    `${en.yen(firstFee.feeYen)} (20%)`,
-  );
-
-  await page.goto('/app/');
-  await button(page, /^Kyoto · Stay \+ rail/).click();
-  await expect(cards(page).first()).toContainText(en.yen(best.totalYen));
-});
-
-test('results switch between rail and air, filter, and survive a reload', async ({
-  page,
-  server,
-}) => {
-  const date = inDays(server, 30);
-  const trip = {
-    destinationId: await placeId(server, 'hiroshima'),
-    departureAreaId: await tokyoId(server),
-    adults: 2,
-  };
-  const dates = { dateFrom: addDays(date, -3), dateTo: addDays(date, 3) };
-  const { options } = await server.guest.get<TransportComparisonDto>(
-    `/transport-comparison?${query({ ...trip, ...dates })}`,
-  );
-  await page.goto(
-    `/app/results?${query({ ...trip, type: 'stay_rail', date, flex: 'near' })}`,
-  );
-
-  await expect(radio(page, /^By rail/)).toContainText(
-    en.duration(options[0].journeyMinutes!),
-  );
-  await radio(page, /^By air/).click();
-  await expect(cards(page).first()).toContainText(
-    en.yen(options[1].lowestTotalYen),
-  );
-  await expect(cards(page).first()).toContainText('Haneda');
-
-  await button(page, 'Travellers: 2 adults').click();
-  await button(page, 'Children: one more').click();
-  await expect(cards(page).first()).toContainText('Total for 3');
-  await button(page, 'Children: one fewer').click();
-  await button(page, 'Done').click();
-
-  await button(page, 'Filters').click();
-  await radio(page, '¥40,000').click();
-  await button(page, 'Show 0 trips').click();
-  await page.reload();
-  await expect(button(page, 'Filters (1)')).toBeVisible();
-  await expect(page.getByText('none fits your filters')).toBeVisible();
-  await button(page, 'Clear filters').click();
-  await expect(cards(page).first()).toContainText(
-    en.yen(options[1].lowestTotalYen),
-  );
-
-  const anywhere = { type: 'stay_rail', adults: 2 };
-  const { items } = await findTrips(server, {
-    ...anywhere,
-    ...dates,
-    limit: 100,
-  });
-  const filters: [Locator, Record<string, string | number>][] = [
-    [checkbox(page, 'No meals'), { meals: 'room_only' }],
-    [radio(page, '2'), { nights: 2 }],
-    [checkbox(page, 'Large shared bath'), { facilities: 'public_bath' }],
-  ];
-  await page.goto(`/app/results?${query({ ...anywhere, date, flex: 'near' })}`);
-  await button(page, 'Filters').click();
-  const showing = ({ length }: SearchResultDto[]) =>
-    button(page, new RegExp(`^Show ${length} trips?$`));
-  let left = items;
-  const asked = { ...anywhere, ...dates, limit: 100 };
-  for (const [chip, filter] of filters) {
-    const before = left.length;
-    left = (await findTrips(server, Object.assign(asked, filter))).items;
-    expect(left.length, `${chip} leaves some out`).toBeLessThan(before);
-    await chip.click();
-    await expect(showing(left)).toBeVisible();
-  }
-  await expectAccessible(page);
-  await showing(left).click();
-  await expect(cards(page).first()).toContainText(left[0].title);
-  await button(page, 'Filters (3)').click();
-  await button(page, 'Clear all').click();
-  await expect(showing(items)).toBeVisible();
-});
-
-test('a long list loads its later pages as it scrolls', async ({
-  page,
-  server,
-}) => {
-  const date = inDays(server, 30);
-  const { items } = await findTrips(server, {
-    type: 'stay_rail',
-    adults: 2,
-    dateFrom: addDays(date, -3),
-    dateTo: addDays(date, 3),
-    limit: 100,
-  });
-  expect(items.length).toBeGreaterThan(20);
-  await page.goto(
-    `/app/results?${query({ type: 'stay_rail', date, flex: 'near' })}`,
-  );
-  await cards(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
+  test('a parent finds Tokyo to Kyoto for four, and sees the price and terms before booking', async ({
+    page,
+    server,
+  }) => {
+    await page.goto('/app/');
     await expect(
-      cards(page).filter({ hasText: items.at(-1)!.title }),
-    ).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [50] });
-});
+      page.getByRole('heading', { name: 'Trips from Tokyo' }),
+    ).toBeVisible();
+    await expectAccessible(page);
+    await button(page, /^Domestic/).click();
+    await button(page, 'Destination: Anywhere').click();
+    await page
+      .getByRole('textbox', { name: 'City, region or inn' })
+      .fill('ｷｮｳﾄ');
+    await button(page, 'Kyoto, Kansai').click();
+    await button(page, 'Children: one more').click({ clickCount: 2 });
 
+    const date = inDays(server, 45);
+    const party = {
+      type: 'stay_rail',
+      destinationId: await placeId(server, 'kyoto'),
+      departureAreaId: await tokyoId(server),
+      adults: 2,
+      children: 2,
+    };
+    const [best] = (
+      await findTrips(server, { ...party, dateFrom: date, dateTo: date })
+    ).items;
+    await button(page, /^Departure date/).click();
+    await page.getByLabel('Or go straight to a date').fill('2020-01-01');
+    await expect(page.getByRole('alert')).toContainText('Choose a date from');
+    await page.getByLabel('Or go straight to a date').fill(date);
+    await expect(
+      radio(page, new RegExp(`^${en.date(date)},.*${en.yen(best.totalYen)}`)),
+    ).toBeChecked();
+    await expectAccessible(page);
+    await button(page, `Use ${en.date(date)}`).click();
+    await button(page, 'Search').click();
+
+    await expect(
+      page.getByRole('heading', { name: 'Tokyo → Kyoto' }),
+    ).toBeVisible();
+    for (const fact of [
+      best.title,
+      `${en.yen(best.pricePerAdult)} per adult`,
+      en.yen(best.totalYen),
+      best.outboundLeg!.departureTime,
+      best.accommodation!.name,
+    ])
+      await expect(cards(page).first()).toContainText(fact);
+    await expect(cards(page).nth(1)).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page);
+
+    // The product screen draws from the card while its own requests are kept waiting.
+    const held: (() => Promise<void>)[] = [];
+    await page.route(
+      /\/(products\/|departures)/,
+      (route) => void held.push(() => route.continue()),
+    );
+    await cards(page).first().click();
+    await expect(page.getByRole('heading', { name: best.title })).toBeVisible();
+    await expect(page.getByTestId('party-total')).toHaveText(
+      en.yen(best.totalYen),
+    );
+    await expect.poll(() => held.length).toBe(3);
+    for (const release of held) await release();
+    await page.unrouteAll();
+
+    const product = await server.guest.get<ProductDto>(`/products/${best.id}`);
+    const [free, firstFee] = feePeriods(
+      feeScheduleOf(product),
+      date,
+      best.totalYen,
+    );
+    await expect(
+      page.getByText(`Free cancellation until ${en.date(addDays(date, -21))}`),
+    ).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('tab', { name: 'Transport' }).click();
+    await button(page, 'Other trains and stations').first().click();
+    await expect(radio(page, /Green Car/)).toBeVisible();
+    await button(page, 'Close').click();
+    await page.getByRole('tab', { name: 'Terms' }).click();
+    await expect(page.getByRole('tabpanel')).toContainText(
+      `Until ${en.date(free.to)}Free`,
+    );
+    await expect(page.getByRole('tabpanel')).toContainText(
+      `${en.yen(firstFee.feeYen)} (20%)`,
+    );
+
+    await page.goto('/app/');
+    await button(page, /^Kyoto · Stay \+ rail/).click();
+    await expect(cards(page).first()).toContainText(en.yen(best.totalYen));
+  });
+
+  test('results switch between rail and air, filter, and survive a reload', async ({
+    page,
+    server,
+  }) => {
+    const date = inDays(server, 30);
+    const trip = {
+      destinationId: await placeId(server, 'hiroshima'),
+      departureAreaId: await tokyoId(server),
+      adults: 2,
+    };
+    const dates = { dateFrom: addDays(date, -3), dateTo: addDays(date, 3) };
+    const { options } = await server.guest.get<TransportComparisonDto>(
+      `/transport-comparison?${query({ ...trip, ...dates })}`,
+    );
+    await page.goto(
+      `/app/results?${query({ ...trip, type: 'stay_rail', date, flex: 'near' })}`,
+    );
+
+    await expect(radio(page, /^By rail/)).toContainText(
+      en.duration(options[0].journeyMinutes!),
+    );
+    await radio(page, /^By air/).click();
+    await expect(cards(page).first()).toContainText(
+      en.yen(options[1].lowestTotalYen),
+    );
+    await expect(cards(page).first()).toContainText('Haneda');
+
+    await button(page, 'Travellers: 2 adults').click();
+    await button(page, 'Children: one more').click();
+    await expect(cards(page).first()).toContainText('Total for 3');
+    await button(page, 'Children: one fewer').click();
+    await button(page, 'Done').click();
+
+    await button(page, 'Filters').click();
+    await radio(page, '¥40,000').click();
+    await button(page, 'Show 0 trips').click();
+    await page.reload();
+    await expect(button(page, 'Filters (1)')).toBeVisible();
+    await expect(page.getByText('none fits your filters')).toBeVisible();
+    await button(page, 'Clear filters').click();
+    await expect(cards(page).first()).toContainText(
+      en.yen(options[1].lowestTotalYen),
+    );
+
+    const anywhere = { type: 'stay_rail', adults: 2 };
+    const { items } = await findTrips(server, {
+      ...anywhere,
+      ...dates,
+      limit: 100,
+    });
+    const filters: [Locator, Record<string, string | number>][] = [
+      [checkbox(page, 'No meals'), { meals: 'room_only' }],
+      [radio(page, '2'), { nights: 2 }],
+      [checkbox(page, 'Large shared bath'), { facilities: 'public_bath' }],
+    ];
+    await page.goto(
+      `/app/results?${query({ ...anywhere, date, flex: 'near' })}`,
+    );
+    await button(page, 'Filters').click();
+    const showing = ({ length }: SearchResultDto[]) =>
+      button(page, new RegExp(`^Show ${length} trips?$`));
+    let left = items;
+    const asked = { ...anywhere, ...dates, limit: 100 };
+    for (const [chip, filter] of filters) {
+      const before = left.length;
+      left = (await findTrips(server, Object.assign(asked, filter))).items;
+      expect(left.length, `${chip} leaves some out`).toBeLessThan(before);
+      await chip.click();
+      await expect(showing(left)).toBeVisible();
+    }
+    await expectAccessible(page);
+    await showing(left).click();
+    await expect(cards(page).first()).toContainText(left[0].title);
+    await button(page, 'Filters (3)').click();
+    await button(page, 'Clear all').click();
+    await expect(showing(items)).toBeVisible();
+  });
+
+  test('a long list loads its later pages as it scrolls', async ({
+    page,
+    server,
+  }) => {
+    const date = inDays(server, 30);
+    const { items } = await findTrips(server, {
+      type: 'stay_rail',
+      adults: 2,
+      dateFrom: addDays(date, -3),
+      dateTo: addDays(date, 3),
+      limit: 100,
+    });
+    expect(items.length).toBeGreaterThan(20);
+    await page.goto(
+      `/app/results?${query({ type: 'stay_rail', date, flex: 'near' })}`,
+    );
+    await cards(page).first().hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 3000);
+      await expect(
+        cards(page).filter({ hasText: items.at(-1)!.title }),
+      ).toBeVisible({ timeout: 300 });
+    }).toPass({ intervals: [50] });
+  });
 });
 
 test.describe('in Japanese', () => {
@@ -310,7 +313,9 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
       await radio(page, new RegExp(`^${en.date(date)},`)).click();
       await searched;
       await button(page, `Use ${en.date(date)}`).click();
-      await expect(cards(page).first()).toContainText(new RegExp(`^[^–]*${en.date(date)} \\d`));
+      await expect(cards(page).first()).toContainText(
+        new RegExp(`^[^–]*${en.date(date)} \\d`),
+      );
       await cards(page).first().click();
       await button(page, 'Book').click();
 

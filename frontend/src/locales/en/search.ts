@@ -130,7 +130,7 @@ export const search = {
     title: 'No trips match',
     noMore: 'No other trips have room',
     reason: {
-      route_not_sold: 'We don’t sell this at present: {{type}}, {{route}}.',
+      route_not_sold: 'We have no “{{type}}” trips on sale for {{route}}.',
       past_last_date:
         'These dates aren’t on sale yet. The last departure on sale is {{date}}.',
       party_too_large:

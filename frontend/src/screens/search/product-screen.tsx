@@ -19,7 +19,7 @@ import {
 import { useCatalogText } from '../../hooks/use-catalog-text';
 import { useProductChoice } from '../../hooks/search/use-product-choice';
 import { spacing } from '../../styles';
-import { galleryOf } from '../../utils/search/pictures';
+import { galleryOf, leadingInn } from '../../utils/search/pictures';
 import { includedLeg } from '../../utils/search/trip-outline';
 
 export function ProductScreen(): ReactElement {
@@ -36,7 +36,7 @@ export function ProductScreen(): ReactElement {
     );
   }
 
-  const inn = known.accommodation;
+  const inn = leadingInn(known);
   const title = text.read(known, 'title');
   const days = lastTripDay(
     known,

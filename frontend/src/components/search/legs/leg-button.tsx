@@ -11,6 +11,8 @@ import { KIND_ICONS } from '../catalog-icons';
 import { ChoiceButton } from '../choice-button';
 import { arrivalClock } from '../leg-times';
 
+const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+
 interface LegButtonProps {
   /** Between the stations where the party gets on and off. */
   leg: LegDto;
@@ -31,13 +33,13 @@ export function LegButton({
   const label = [
     t(`search.product.${direction}`),
     format.date(date),
-    format.duration(legMinutes(leg, date)),
+    unbroken(format.duration(legMinutes(leg, date))),
   ];
   return (
     <ChoiceButton
       icon={KIND_ICONS[leg.mode]}
       label={label.join(' · ')}
-      value={`${leg.departureTime} ${read(leg, 'fromName')} → ${arrivalClock(leg)} ${read(leg, 'toName')}`}
+      value={`${leg.departureTime} ${read(leg, 'fromName')} → ${unbroken(`${arrivalClock(leg)} `)}${read(leg, 'toName')}`}
       detail={`${read(leg, 'serviceNumber')} · ${read(leg, 'travelClass')}`}
       onPress={onPress}
     />

@@ -11,7 +11,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { colors, radius, spacing } from '../../../styles';
-import { coverOf } from '../../../utils/search/pictures';
+import { coverOf, leadingInn } from '../../../utils/search/pictures';
 import { productParams } from '../../../utils/search/product-params';
 import { headCount, type TripSearch } from '../../../utils/search/trip-search';
 import { Card, Column, Fact, Icon, Picture, Row, Text } from '../../ui';
@@ -96,6 +96,9 @@ function Choices({
         <Fact
           icon={KIND_ICONS.stay}
           text={[
+            !leadingInn(result) &&
+              result.accommodation &&
+              read(result.accommodation, 'name'),
             read(roomPlan, 'name'),
             roomCount > 1 && t('search.party.roomCount', { count: roomCount }),
           ]
@@ -153,7 +156,8 @@ export const ResultCard = memo(function ResultCard({
   const navigation = useNavigation();
   const text = useCatalogText();
   const stacked = useWindowDimensions().fontScale > MAX_SCALE_SIDE_BY_SIDE;
-  const { accommodation: inn, seatsLeft, roomsLeft } = result;
+  const { seatsLeft, roomsLeft } = result;
+  const inn = leadingInn(result);
   const days = lastTripDay(result, result.returnLeg);
   const title = text.read(result, 'title');
   const facts = [
