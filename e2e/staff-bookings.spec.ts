@@ -1,46 +1,77 @@
-import { FORMATS } from '@travel-booking/contract';
+import { addDays, FORMATS, todayInJapan } from '@travel-booking/contract';
 import { consoleSteps, DESK } from './support/console-steps';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
-import { bookTrip } from './support/trip-scenes';
 
-const { yen } = FORMATS.en;
+const { fullDate, yen } = FORMATS.en;
 
 test.use({ viewport: DESK });
 
-test('an agent cancels a store booking, waives the fee and records the refund', async ({
+test('an agent records a family in two rooms, corrects it, cancels it, waives the fee and records the refund', async ({
   page,
   server,
 }) => {
   const agent = await server.as('agent@example.com');
-  const booking = await bookTrip(server, agent, {
-    email: 'hana@example.com',
-    place: 'Kyoto',
-    type: 'stay_rail',
-  });
-  const { button, group, field, text, fill, save } = consoleSteps(page);
-  await openAs(page, agent, `staff/bookings/${booking.id}`);
+  const date = addDays(todayInJapan(server.clock.now()), 12);
+  const [place] = (await server.guest.get('/destinations?q=Kyoto')).items;
+  const { items } = await server.guest.get(
+    `/products?type=stay_rail&destinationId=${place.id}&adults=2&children=1&infants=1&rooms=2&dateFrom=${date}&dateTo=${date}`,
+  );
+  const trip = items[0];
+  const { button, radio, group, field, text, sheet, fill, pick, save, loseReplyTo } = consoleSteps(page);
+  const stored = async () => (await agent.get('/staff/bookings?q=abe taro')).items[0];
+
+  await openAs(page, agent, 'staff/new-booking');
+  await fill({ 'Member’s e-mail': 'abe@exmaple.com' });
+  await pick(/^Product:/, trip.title, trip.title);
+  await fill({ 'Show dates from': date });
+  await radio(new RegExp(`^${fullDate(date)}`)).click();
+  for (const more of ['Adults', 'Children', 'Infants'])
+    await group(more).getByRole('button').last().click();
+  const family = { 'Adult 1': ['ABE TARO', '19800102'], 'Adult 2': ['ABE YUKI', '19820304'], 'Child 1': ['ABE RIN', addDays(date, -2500)], 'Infant 1': ['ABE MEI', addDays(date, -200)] };
+  for (const [who, [name, born]] of Object.entries(family)) {
+    await group(who).getByLabel('Name in Latin letters').fill(name);
+    await group(who).getByLabel('Date of birth').fill(born);
+  }
+  for (const who of ['Child 1', 'Infant 1'])
+    await group(who).getByRole('radio', { name: 'Room 2' }).click();
+  await save('Confirm booking');
+  await expect(text('Room 2: ABE YUKI, ABE RIN (child), ABE MEI (infant)').first()).toBeVisible();
+  await expectAccessible(page);
+
+  await button('Correct details').click();
+  await group('ABE YUKI').getByLabel('Name in Latin letters').fill('ABE YUI');
+  await loseReplyTo('Save');
+  await fill({ 'Member’s e-mail': 'abe@example.com' });
+  await button('Save').click();
+  await expect(text('Your earlier save went through')).toBeVisible();
+  await save();
+  await expect(text(/^Room 2: ABE YUI,/).first()).toBeVisible();
+  const { member, number, totalYen } = await stored();
+  expect(member.email).toBe('abe@example.com');
 
   await button('Cancel this booking').click();
   await expect(text('Cancellation fee (20%)')).toBeVisible();
   await field('Waive the fee').check();
+  await fill({ 'Amount to waive (¥)': '1,000円' });
   await save('Yes, cancel it');
-  await expect(
-    text(`Refund of ${yen(booking.totalYen)} pending`),
-  ).toBeVisible();
+  await expect(sheet).toBeHidden();
+  const feeYen = Math.floor(totalYen / 5) - 1000;
+  await expect(text(`Refund of ${yen(totalYen - feeYen)} pending`)).toBeVisible();
 
-  await page.goto('/app/staff/refunds');
-  await fill({ 'Number, name, e-mail, phone or trip': booking.number });
-  await expect(button('Mark as refunded')).toHaveCount(1);
-  await group(`Booking ${booking.number}`)
-    .getByRole('button', { name: 'Mark as refunded' })
-    .click();
-  await save('Yes, it has');
-  await expect(group(`Booking ${booking.number}`)).toBeHidden();
-  expect(await agent.get(`/staff/bookings/${booking.id}`)).toMatchObject({
-    cancellation: { feeYen: 0 },
-    refunds: [{ status: 'succeeded', amountYen: booking.totalYen }],
-  });
+  await button('Waive a fee').click();
+  await loseReplyTo('Waive and refund');
+  await save('Waive and refund');
+  await expect(text(`Refund of ${yen(feeYen)} pending`)).toBeVisible();
+
+  await button('Refund owed').click();
+  for (const left of [2, 1]) {
+    await expect(group(`Booking ${number}`)).toHaveCount(left);
+    await button('Mark as refunded').first().click();
+    await save('Yes, it has');
+  }
+  await expect(group(`Booking ${number}`)).toHaveCount(0);
+  expect(await stored()).toMatchObject({ feesYen: 0, payments: [{ refundedYen: totalYen }] });
 });
 
 test('an editor sees only content, and is refused the agents’ screens', async ({

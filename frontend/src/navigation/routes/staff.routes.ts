@@ -10,6 +10,7 @@ export type StaffParams = {
   Staff: undefined;
   StaffBookings: { departureId?: string } | undefined;
   StaffBooking: { bookingId: string };
+  StaffBookingDetails: { bookingId: string };
   StaffNewBooking: undefined;
   StaffRefunds: { q?: string } | undefined;
   StaffProducts: undefined;
@@ -55,6 +56,7 @@ export const staffArea: Area<StaffParams> = {
     Staff: route('staff', 'StaffMenuScreen', 'staff'),
     StaffBookings: route('staff/bookings', 'BookingsScreen'),
     StaffBooking: route('staff/bookings/:bookingId', 'BookingScreen'),
+    StaffBookingDetails: route('staff/bookings/:bookingId/details', 'BookingDetailsScreen'),
     StaffNewBooking: route('staff/new-booking', 'NewBookingScreen'),
     StaffRefunds: route('staff/refunds', 'RefundsScreen'),
     StaffProducts: route('staff/products', 'ProductsScreen'),

@@ -6,6 +6,8 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingSummary } from '../../components/booking/booking-summary';
+import { TripHistory } from '../../components/booking/trip-history';
+import { TripRequests } from '../../components/booking/trip-requests';
 import { Links, SavedBy } from '../../components/staff';
 import { BookingBadges } from '../../components/staff/bookings/booking-badges';
 import {
@@ -14,6 +16,7 @@ import {
   BookingPeople,
 } from '../../components/staff/bookings/booking-facts';
 import { CancelSheet } from '../../components/staff/bookings/cancel-sheet';
+import { WaiveFeeSheet } from '../../components/staff/bookings/waive-fee-sheet';
 import {
   Button,
   Column,
@@ -27,7 +30,7 @@ import { useStaffRecord } from '../../hooks/staff/use-staff-records';
 import { staffBookings } from '../../services/staff/staff-bookings-service';
 
 function BookingLinks({
-  booking: { id: bookingId, number, status, refunds, member },
+  booking: { id: bookingId, number, status, refunds, member, cancellation },
 }: {
   booking: StaffBookingDto;
 }): ReactElement {
@@ -52,6 +55,11 @@ function BookingLinks({
           icon: 'ticket-confirmation-outline',
           onPress: () => navigate('StaffTickets', { bookingId }),
         },
+        status !== 'held' && !cancellation?.neverPaid && !isErasedAddress(member.email) && {
+          label: t('staff.correction.title'),
+          icon: 'account-edit-outline',
+          onPress: () => navigate('StaffBookingDetails', { bookingId }),
+        },
         {
           label: t('staff.booking.thread'),
           icon: 'message-text-outline',
@@ -73,7 +81,8 @@ function BookingDetail({
   booking: StaffBookingDto;
 }): ReactElement {
   const { t } = useTranslation();
-  const [cancelling, setCancelling] = useState(false);
+  const [sheet, setSheet] = useState<'cancel' | 'waive'>();
+  const closeSheet = (): void => setSheet(undefined);
   const { status, updatedBy, updatedAt } = booking;
   return (
     <>
@@ -84,25 +93,29 @@ function BookingDetail({
       </Column>
       <BookingPeople booking={booking} />
       <BookingChoices booking={booking} />
+      <TripRequests booking={booking} />
       <BookingMoney booking={booking} />
+      <TripHistory booking={booking} />
       <Column gap="xs">
         {updatedBy && updatedAt && (
           <SavedBy record={{ updatedBy, updatedAt }} />
         )}
+{booking.feesYen > 0 && (
+<Row><Button variant="link" icon="cash-refund" label={t('staff.waiver.title')} onPress={() => setSheet('waive')} /></Row>
+)}
         {status !== 'cancelled' && status !== 'completed' && (
           <Row>
             <Button
               variant="dangerLink"
               icon="close-circle-outline"
               label={t('staff.cancel.title')}
-              onPress={() => setCancelling(true)}
+              onPress={() => setSheet('cancel')}
             />
           </Row>
         )}
       </Column>
-      {cancelling && (
-        <CancelSheet booking={booking} onClose={() => setCancelling(false)} />
-      )}
+      {sheet === 'cancel' && <CancelSheet booking={booking} onClose={closeSheet} />}
+{sheet === 'waive' && <WaiveFeeSheet booking={booking} onClose={closeSheet} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ export * from '../messages/staff';
 export * from './accommodation-screens';
 export * from './allotment-screens';
 export * from './area-screens';
+export * from './booking-details-screen';
 export * from './booking-screen';
 export * from './bookings-screen';
 export * from './coupon-screens';

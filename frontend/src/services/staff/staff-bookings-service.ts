@@ -4,6 +4,7 @@ import type {
   StaffBookingDto,
   StaffCancelBookingDto,
   StaffRefundDto,
+  WaiveFeeDto,
 } from '@travel-booking/contract';
 import { apiClient } from '../api-client';
 import { hasErrorCode } from '../request-error';
@@ -49,6 +50,10 @@ export async function cancelAsAgent(
   terms: StaffCancelBookingDto,
 ): Promise<void> {
   await apiClient.post(`/staff/bookings/${bookingId}/cancel`, terms);
+}
+
+export async function waiveFee(bookingId: string, waiver: WaiveFeeDto, headers: OnceHeaders): Promise<void> {
+  await apiClient.post(`/staff/bookings/${bookingId}/waive-fee`, waiver, { headers });
 }
 
 /** Records a refund made by hand, or asks the payment service again. */

@@ -28,7 +28,7 @@ function asTyped(value: unknown): unknown {
     .map(([key, part]) => [key, asTyped(part)]);
 }
 
-function same(a: unknown, b: unknown): boolean {
+export function same(a: unknown, b: unknown): boolean {
   return JSON.stringify(asTyped(a)) === JSON.stringify(asTyped(b));
 }
 

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import { useMemberAddress } from '../../../hooks/account/use-member-address';
 import { useFormat } from '../../../hooks/use-format';
-import { CancellationFigures } from '../../booking/cancellation-figures';
 import { PriceBreakdown } from '../../booking/price-breakdown';
-import { Column, Section, Text } from '../../ui';
+import { RoomList, useGuestName } from '../../booking/room-list';
+import { Badge, Column, DetailRow, Row, Section, Text } from '../../ui';
 import type { RecordLabel } from '../record-text';
 
 interface FactsProps {
@@ -36,6 +36,7 @@ export function BookingPeople({
   const { t } = useTranslation();
   const format = useFormat();
   const address = useMemberAddress()(member.email);
+  const nameOf = useGuestName();
   const names = [member.nameLocal, member.nameLatin, member.phone]
     .filter(Boolean)
     .join(' · ');
@@ -59,10 +60,10 @@ export function BookingPeople({
       </Section>
       {travellers.length > 0 && (
         <Section title={t('booking.steps.names')}>
-          {travellers.map(({ id, nameLatin, birthDate }) => (
+          {travellers.map(({ id, nameLatin, kind, birthDate }) => (
             <Entry
               key={id}
-              title={nameLatin}
+              title={nameOf({ nameLatin, kind })}
               subtitle={t('booking.names.born', {
                 date: format.birthDate(birthDate),
                 age: ageOn(birthDate, departureDate),
@@ -75,36 +76,27 @@ export function BookingPeople({
   );
 }
 
-export function BookingChoices({
-  booking: { options },
-}: FactsProps): ReactElement {
+export function BookingChoices({ booking }: FactsProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const labels = useCatalogLabels();
-  const {
-    outboundLeg,
-    returnLeg,
-    roomPlan,
-    seatPreference,
-    request,
-    arrivalTime,
-  } = options;
+  const { outboundLeg, returnLeg } = booking.options;
   return (
     <Section title={t('booking.steps.options')}>
-      {outboundLeg && <Entry {...labels.leg(outboundLeg)} />}
-      {returnLeg && <Entry {...labels.leg(returnLeg)} />}
-      {roomPlan && <Entry {...labels.roomPlan(roomPlan)} />}
-      {seatPreference !== 'none' && (
-        <Entry
-          title={t(`booking.seats.${seatPreference}`)}
-          subtitle={t('booking.options.seatPreference')}
-        />
+      {[outboundLeg, returnLeg].map(
+        (leg) =>
+          leg && (
+            <Column key={leg.direction} gap="xs">
+              <Entry title={labels.leg(leg).title} subtitle={`${format.date(leg.date)} · ${labels.leg(leg).subtitle}`} />
+              {booking.cancelledLegs.includes(leg.direction) && (
+                <Row>
+                  <Badge tone="danger" label={t('staff.booking.legCancelled')} />
+                </Row>
+              )}
+            </Column>
+          ),
       )}
-      {arrivalTime && (
-        <Entry title={arrivalTime} subtitle={t('staff.booking.arrivalTime')} />
-      )}
-      {request ? (
-        <Entry title={request} subtitle={t('booking.options.wishes')} />
-      ) : null}
+      <RoomList booking={booking} />
     </Section>
   );
 }
@@ -112,7 +104,7 @@ export function BookingChoices({
 export function BookingMoney({ booking }: FactsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { payments, refunds, cancellation } = booking;
+  const { payments, refunds, feesYen } = booking;
   return (
     <Section title={t('staff.booking.money')}>
       <PriceBreakdown booking={booking} />
@@ -139,18 +131,14 @@ export function BookingMoney({ booking }: FactsProps): ReactElement {
           />
         ),
       )}
-      {cancellation && !cancellation.neverPaid && (
-        <CancellationFigures {...cancellation} />
-      )}
-      {refunds.map(({ id, status, amountYen, reason }) => (
+      {refunds.map(({ id, status, amountYen, reason, method, createdAt, completedAt }) => (
         <Entry
           key={id}
-          subtitle={t(`staff.refund.reason.${reason}`)}
-          title={t(`booking.refund.${status}`, {
-            amount: format.yen(amountYen),
-          })}
+          title={t(`booking.refund.${status}`, { amount: format.yen(amountYen) })}
+          subtitle={[t(`staff.refund.reason.${reason}`), t(`staff.refund.method.${method}`), format.dateTime(completedAt ?? createdAt)].join(' · ')}
         />
       ))}
+      {feesYen > 0 && <DetailRow label={t('staff.booking.feesKept')} value={format.yen(feesYen)} />}
     </Section>
   );
 }

@@ -2,12 +2,13 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import {
   type BookingMemberDto,
   checkDto,
+  type ContactInputDto,
   type CreateStaffBookingDto,
   MemberQueryDto,
   STAFF_CHANNELS,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDebounced } from '../../../hooks/use-debounced';
 import { findMember } from '../../../services/staff/staff-bookings-service';
@@ -51,6 +52,26 @@ export function MemberCheck({
   );
 }
 
+export function ContactFields<Values extends { contact?: ContactInputDto }>(props: { control: Control<Values> }): ReactElement {
+  const { t } = useTranslation();
+  const control = props.control as unknown as Control<{ contact: ContactInputDto }>;
+  return (<FieldRow>
+          <TextField
+            control={control}
+            name="contact.phone"
+            label={t('staff.field.phone')}
+            inputMode="tel"
+          />
+          <TextField
+            control={control}
+            name="contact.email"
+            label={t('booking.contact.email')}
+            inputMode="email"
+            autoCapitalize="none"
+          />
+        </FieldRow>);
+}
+
 export function MemberFields({
   form: { control, setValue, getValues },
 }: FieldsProps<CreateStaffBookingDto>): ReactElement {
@@ -88,23 +109,7 @@ export function MemberFields({
         value={contact !== undefined}
         onChange={giveContact}
       />
-      {contact && (
-        <FieldRow>
-          <TextField
-            control={control}
-            name="contact.phone"
-            label={t('staff.field.phone')}
-            inputMode="tel"
-          />
-          <TextField
-            control={control}
-            name="contact.email"
-            label={t('booking.contact.email')}
-            inputMode="email"
-            autoCapitalize="none"
-          />
-        </FieldRow>
-      )}
+      {contact && <ContactFields control={control} />}
     </Section>
   );
 }
