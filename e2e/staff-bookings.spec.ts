@@ -18,8 +18,20 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
     `/products?type=stay_rail&destinationId=${place.id}&adults=2&children=1&infants=1&rooms=2&dateFrom=${date}&dateTo=${date}`,
   );
   const trip = items[0];
-  const { button, radio, group, field, text, sheet, fill, pick, save, loseReplyTo } = consoleSteps(page);
-  const stored = async () => (await agent.get('/staff/bookings?q=abe taro')).items[0];
+  const {
+    button,
+    radio,
+    group,
+    field,
+    text,
+    sheet,
+    fill,
+    pick,
+    save,
+    loseReplyTo,
+  } = consoleSteps(page);
+  const stored = async () =>
+    (await agent.get('/staff/bookings?q=abe taro')).items[0];
 
   await openAs(page, agent, 'staff/new-booking');
   await fill({ 'Member’s e-mail': 'abe@exmaple.com' });
@@ -28,7 +40,12 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
   await radio(new RegExp(`^${fullDate(date)}`)).click();
   for (const more of ['Adults', 'Children', 'Infants'])
     await group(more).getByRole('button').last().click();
-  const family = { 'Adult 1': ['ABE TARO', '19800102'], 'Adult 2': ['ABE YUKI', '19820304'], 'Child 1': ['ABE RIN', addDays(date, -2500)], 'Infant 1': ['ABE MEI', addDays(date, -200)] };
+  const family = {
+    'Adult 1': ['ABE TARO', '19800102'],
+    'Adult 2': ['ABE YUKI', '19820304'],
+    'Child 1': ['ABE RIN', addDays(date, -2500)],
+    'Infant 1': ['ABE MEI', addDays(date, -200)],
+  };
   for (const [who, [name, born]] of Object.entries(family)) {
     await group(who).getByLabel('Name in Latin letters').fill(name);
     await group(who).getByLabel('Date of birth').fill(born);
@@ -36,7 +53,9 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
   for (const who of ['Child 1', 'Infant 1'])
     await group(who).getByRole('radio', { name: 'Room 2' }).click();
   await save('Confirm booking');
-  await expect(text('Room 2: ABE YUKI, ABE RIN (child), ABE MEI (infant)').first()).toBeVisible();
+  await expect(
+    text('Room 2: ABE YUKI, ABE RIN (child), ABE MEI (infant)').first(),
+  ).toBeVisible();
   await expectAccessible(page);
 
   await button('Correct details').click();
@@ -57,7 +76,9 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
   await save('Yes, cancel it');
   await expect(sheet).toBeHidden();
   const feeYen = Math.floor(totalYen / 5) - 1000;
-  await expect(text(`Refund of ${yen(totalYen - feeYen)} pending`)).toBeVisible();
+  await expect(
+    text(`Refund of ${yen(totalYen - feeYen)} pending`),
+  ).toBeVisible();
 
   await button('Waive a fee').click();
   await loseReplyTo('Waive and refund');
@@ -71,7 +92,10 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
     await save('Yes, it has');
   }
   await expect(group(`Booking ${number}`)).toHaveCount(0);
-  expect(await stored()).toMatchObject({ feesYen: 0, payments: [{ refundedYen: totalYen }] });
+  expect(await stored()).toMatchObject({
+    feesYen: 0,
+    payments: [{ refundedYen: totalYen }],
+  });
 });
 
 test('an editor sees only content, and is refused the agents’ screens', async ({

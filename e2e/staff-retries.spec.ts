@@ -140,8 +140,15 @@ test('after lost replies and a colleague’s edits, the console stores each thin
 
   await test.step('a hold that is paid while Cancel is open', async () => {
     const member = await server.addAccount('late@example.com');
-    const [{ departure, options }] = (await member.get('/products?type=stay&adults=1')).items;
-    const { id, totalYen } = await member.post('/bookings', { departureId: departure.id, adults: 1, children: 0, options });
+    const [{ departure, options }] = (
+      await member.get('/products?type=stay&adults=1')
+    ).items;
+    const { id, totalYen } = await member.post('/bookings', {
+      departureId: departure.id,
+      adults: 1,
+      children: 0,
+      options,
+    });
     await member.patch(`/bookings/${id}`, {
       travellers: [{ nameLatin: 'MORI KEN', birthDate: '1990-04-01' }],
       contact: { email: 'late@example.com', phone: '090-1234-5678' },
@@ -149,15 +156,24 @@ test('after lost replies and a colleague’s edits, the console stores each thin
     await page.goto(`/app/staff/bookings/${id}`);
     await button('Cancel this booking').click();
     await expect(text(/^Nothing has been paid/)).toBeVisible();
-    const { checkoutUrl } = await member.post(`/bookings/${id}/pay`, { totalYen });
-await page.request.post(checkoutUrl, { form: { outcome: 'paid' }, maxRedirects: 0 });
+    const { checkoutUrl } = await member.post(`/bookings/${id}/pay`, {
+      totalYen,
+    });
+    await page.request.post(checkoutUrl, {
+      form: { outcome: 'paid' },
+      maxRedirects: 0,
+    });
     await member.post(`/bookings/${id}/check-payment`);
     await button('Yes, cancel it').click();
     await expect(text(/^Nothing was done/)).toBeVisible();
-    await expect(sheet.getByText(FORMATS.en.yen(totalYen)).first()).toBeVisible();
+    await expect(
+      sheet.getByText(FORMATS.en.yen(totalYen)).first(),
+    ).toBeVisible();
     expect((await member.get(`/bookings/${id}`)).status).toBe('confirmed');
 
-    await server.get('users/users.service', 'UsersService').anonymise(member.user.id);
+    await server
+      .get('users/users.service', 'UsersService')
+      .anonymise(member.user.id);
     await page.reload();
     await expect(text('Erased member')).toBeVisible();
     await expect(button(/^(Send a notice|Correct details)$/)).toHaveCount(0);

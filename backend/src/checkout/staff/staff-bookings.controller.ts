@@ -92,10 +92,12 @@ export class StaffBookingsController {
     @CurrentActor() agent: Actor,
     @IdParam() id: string,
     @Body() request: CorrectBookingDto,
-@Attempt() attempt: KeyedAttempt | null,
+    @Attempt() attempt: KeyedAttempt | null,
   ): Promise<StaffBookingDto> {
-    await this.once.run(attempt, async () => { await this.corrections.correct(agent, id, request); });
-return this.booking(agent, id);
+    await this.once.run(attempt, async () => {
+      await this.corrections.correct(agent, id, request);
+    });
+    return this.booking(agent, id);
   }
 
   /** Returns all or part of the fees that were kept. */

@@ -424,8 +424,8 @@ export const staff = {
     refund: 'Refund owed',
     paidAndReturned: 'Paid, {{amount}} returned',
     arrivalTime: 'Arrival at the inn',
-feesKept: "Fees kept",
-legCancelled: "This service is cancelled",
+    feesKept: 'Fees kept',
+    legCancelled: 'This service is cancelled',
   },
   newBooking: {
     title: 'Record a booking',
@@ -654,12 +654,16 @@ legCancelled: "This service is cancelled",
   waiver: {
     amount: 'Amount to waive (¥)',
     upTo: 'Enter an amount up to {{amount}}.',
-title: "Waive a fee",
-confirm: "Waive and refund",
-done: "{{amount}} waived",
-hint: "The member is told. Money that was paid in a store or on the website is handed back by you, and waits under Refunds.",
+    title: 'Waive a fee',
+    confirm: 'Waive and refund',
+    done: '{{amount}} waived',
+    hint: 'The member is told. Money that was paid in a store or on the website is handed back by you, and waits under Refunds.',
   },
-correction: {title: "Correct details",
-namesHint: "For a slip in spelling or a date. The member is told. Reissue any ticket that has the old name.",
-memberHint: "Another address moves the trip to that member, and the present one no longer sees it.",},
+  correction: {
+    title: 'Correct details',
+    namesHint:
+      'For a slip in spelling or a date. The member is told. Reissue any ticket that has the old name.',
+    memberHint:
+      'Another address moves the trip to that member, and the present one no longer sees it.',
+  },
 };

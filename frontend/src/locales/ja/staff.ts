@@ -404,8 +404,8 @@ export const staff: typeof english = {
     refund: '返金の手続き',
     paidAndReturned: '支払い済み（うち{{amount}}を返金）',
     arrivalTime: '宿への到着予定時刻',
-feesKept: "収受した取消料",
-legCancelled: "運休・欠航",
+    feesKept: '収受した取消料',
+    legCancelled: '運休・欠航',
   },
   newBooking: {
     title: '予約を登録',
@@ -628,12 +628,16 @@ legCancelled: "運休・欠航",
   waiver: {
     amount: '免除する金額（円）',
     upTo: '{{amount}}以下の金額を入力してください。',
-title: "取消料の免除",
-confirm: "免除して返金する",
-done: "{{amount}}を免除しました",
-hint: "お客様に通知します。店舗・ウェブサイトで受領した分は手動での返金となり、「返金」に表示されます。",
+    title: '取消料の免除',
+    confirm: '免除して返金する',
+    done: '{{amount}}を免除しました',
+    hint: 'お客様に通知します。店舗・ウェブサイトで受領した分は手動での返金となり、「返金」に表示されます。',
   },
-correction: {title: "登録内容の訂正",
-namesHint: "綴りや日付の誤りを訂正します。お客様に通知されます。旧氏名で発券済みのチケットは再発券してください。",
-memberHint: "アドレスを変更すると、旅行はその会員に移り、現在の会員には表示されなくなります。",},
+  correction: {
+    title: '登録内容の訂正',
+    namesHint:
+      '綴りや日付の誤りを訂正します。お客様に通知されます。旧氏名で発券済みのチケットは再発券してください。',
+    memberHint:
+      'アドレスを変更すると、旅行はその会員に移り、現在の会員には表示されなくなります。',
+  },
 };

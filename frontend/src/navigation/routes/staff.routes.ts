@@ -56,7 +56,10 @@ export const staffArea: Area<StaffParams> = {
     Staff: route('staff', 'StaffMenuScreen', 'staff'),
     StaffBookings: route('staff/bookings', 'BookingsScreen'),
     StaffBooking: route('staff/bookings/:bookingId', 'BookingScreen'),
-    StaffBookingDetails: route('staff/bookings/:bookingId/details', 'BookingDetailsScreen'),
+    StaffBookingDetails: route(
+      'staff/bookings/:bookingId/details',
+      'BookingDetailsScreen',
+    ),
     StaffNewBooking: route('staff/new-booking', 'NewBookingScreen'),
     StaffRefunds: route('staff/refunds', 'RefundsScreen'),
     StaffProducts: route('staff/products', 'ProductsScreen'),

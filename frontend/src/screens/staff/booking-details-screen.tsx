@@ -1,29 +1,73 @@
-import { CorrectBookingDto, type StaffBookingDto } from '@travel-booking/contract';
+import {
+  CorrectBookingDto,
+  type StaffBookingDto,
+} from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CODE_INPUT, FieldRow, type FieldsProps, ListError, PLAIN_INPUT, RecordForm, RowCard } from '../../components/staff';
-import { ContactFields, MemberCheck } from '../../components/staff/bookings/member-fields';
+import {
+  CODE_INPUT,
+  FieldRow,
+  type FieldsProps,
+  ListError,
+  PLAIN_INPUT,
+  RecordForm,
+  RowCard,
+} from '../../components/staff';
+import {
+  ContactFields,
+  MemberCheck,
+} from '../../components/staff/bookings/member-fields';
 import { BirthDateField, Section, TextField } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
-import { bookingDetails, correctionOf } from '../../services/staff/booking-details';
+import {
+  bookingDetails,
+  correctionOf,
+} from '../../services/staff/booking-details';
 
 /** A store booking may have no contact of its own. */
 function withoutBlankContact(typed: CorrectBookingDto): CorrectBookingDto {
-  return typed.contact?.email || typed.contact?.phone ? typed : { ...typed, contact: undefined };
+  return typed.contact?.email || typed.contact?.phone
+    ? typed
+    : { ...typed, contact: undefined };
 }
 
-function Fields({ form: { control }, booking }: FieldsProps<CorrectBookingDto> & { booking: StaffBookingDto }): ReactElement {
+function Fields({
+  form: { control },
+  booking,
+}: FieldsProps<CorrectBookingDto> & {
+  booking: StaffBookingDto;
+}): ReactElement {
   const { t } = useTranslation();
-  const [email, travellers = []] = useWatch({ control, name: ['email', 'travellers'] });
+  const [email, travellers = []] = useWatch({
+    control,
+    name: ['email', 'travellers'],
+  });
   return (
     <>
-      <Section title={t('booking.steps.names')} hint={t('staff.correction.namesHint')}>
+      <Section
+        title={t('booking.steps.names')}
+        hint={t('staff.correction.namesHint')}
+      >
         {travellers.map(({ id }, index) => (
-          <RowCard key={id} title={booking.travellers.find((one) => one.id === id)?.nameLatin ?? ''}>
+          <RowCard
+            key={id}
+            title={
+              booking.travellers.find((one) => one.id === id)?.nameLatin ?? ''
+            }
+          >
             <FieldRow>
-              <TextField control={control} name={`travellers.${index}.nameLatin`} label={t('staff.newBooking.name')} {...CODE_INPUT} />
-              <BirthDateField control={control} name={`travellers.${index}.birthDate`} label={t('booking.names.birthDate')} />
+              <TextField
+                control={control}
+                name={`travellers.${index}.nameLatin`}
+                label={t('staff.newBooking.name')}
+                {...CODE_INPUT}
+              />
+              <BirthDateField
+                control={control}
+                name={`travellers.${index}.birthDate`}
+                label={t('booking.names.birthDate')}
+              />
             </FieldRow>
           </RowCard>
         ))}
@@ -33,8 +77,17 @@ function Fields({ form: { control }, booking }: FieldsProps<CorrectBookingDto> &
         <ContactFields control={control} />
       </Section>
       {booking.channel !== 'app' && (
-        <Section title={t('staff.booking.member')} hint={t('staff.correction.memberHint')}>
-          <TextField control={control} name="email" label={t('staff.newBooking.email')} inputMode="email" {...PLAIN_INPUT} />
+        <Section
+          title={t('staff.booking.member')}
+          hint={t('staff.correction.memberHint')}
+        >
+          <TextField
+            control={control}
+            name="email"
+            label={t('staff.newBooking.email')}
+            inputMode="email"
+            {...PLAIN_INPUT}
+          />
           <MemberCheck typed={email} />
         </Section>
       )}
@@ -49,7 +102,9 @@ export function BookingDetailsScreen(): ReactElement {
     <RecordForm
       permanent
       title={t('staff.correction.title')}
-      subtitle={(record) => t('staff.booking.title', { number: record?.booking.number })}
+      subtitle={(record) =>
+        t('staff.booking.title', { number: record?.booking.number })
+      }
       id={useParams<'StaffBookingDetails'>().bookingId}
       resource={resource}
       dto={CorrectBookingDto}
@@ -57,7 +112,9 @@ export function BookingDetailsScreen(): ReactElement {
       toValues={correctionOf}
       tidy={withoutBlankContact}
     >
-      {({ form, record }) => record && <Fields form={form} booking={record.booking} />}
+      {({ form, record }) =>
+        record && <Fields form={form} booking={record.booking} />
+      }
     </RecordForm>
   );
 }

@@ -55,11 +55,13 @@ function BookingLinks({
           icon: 'ticket-confirmation-outline',
           onPress: () => navigate('StaffTickets', { bookingId }),
         },
-        status !== 'held' && !cancellation?.neverPaid && !isErasedAddress(member.email) && {
-          label: t('staff.correction.title'),
-          icon: 'account-edit-outline',
-          onPress: () => navigate('StaffBookingDetails', { bookingId }),
-        },
+        status !== 'held' &&
+          !cancellation?.neverPaid &&
+          !isErasedAddress(member.email) && {
+            label: t('staff.correction.title'),
+            icon: 'account-edit-outline',
+            onPress: () => navigate('StaffBookingDetails', { bookingId }),
+          },
         {
           label: t('staff.booking.thread'),
           icon: 'message-text-outline',
@@ -100,9 +102,16 @@ function BookingDetail({
         {updatedBy && updatedAt && (
           <SavedBy record={{ updatedBy, updatedAt }} />
         )}
-{booking.feesYen > 0 && (
-<Row><Button variant="link" icon="cash-refund" label={t('staff.waiver.title')} onPress={() => setSheet('waive')} /></Row>
-)}
+        {booking.feesYen > 0 && (
+          <Row>
+            <Button
+              variant="link"
+              icon="cash-refund"
+              label={t('staff.waiver.title')}
+              onPress={() => setSheet('waive')}
+            />
+          </Row>
+        )}
         {status !== 'cancelled' && status !== 'completed' && (
           <Row>
             <Button
@@ -114,8 +123,12 @@ function BookingDetail({
           </Row>
         )}
       </Column>
-      {sheet === 'cancel' && <CancelSheet booking={booking} onClose={closeSheet} />}
-{sheet === 'waive' && <WaiveFeeSheet booking={booking} onClose={closeSheet} />}
+      {sheet === 'cancel' && (
+        <CancelSheet booking={booking} onClose={closeSheet} />
+      )}
+      {sheet === 'waive' && (
+        <WaiveFeeSheet booking={booking} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -52,8 +52,14 @@ export async function cancelAsAgent(
   await apiClient.post(`/staff/bookings/${bookingId}/cancel`, terms);
 }
 
-export async function waiveFee(bookingId: string, waiver: WaiveFeeDto, headers: OnceHeaders): Promise<void> {
-  await apiClient.post(`/staff/bookings/${bookingId}/waive-fee`, waiver, { headers });
+export async function waiveFee(
+  bookingId: string,
+  waiver: WaiveFeeDto,
+  headers: OnceHeaders,
+): Promise<void> {
+  await apiClient.post(`/staff/bookings/${bookingId}/waive-fee`, waiver, {
+    headers,
+  });
 }
 
 /** Records a refund made by hand, or asks the payment service again. */

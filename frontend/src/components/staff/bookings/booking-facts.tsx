@@ -87,10 +87,16 @@ export function BookingChoices({ booking }: FactsProps): ReactElement {
         (leg) =>
           leg && (
             <Column key={leg.direction} gap="xs">
-              <Entry title={labels.leg(leg).title} subtitle={`${format.date(leg.date)} · ${labels.leg(leg).subtitle}`} />
+              <Entry
+                title={labels.leg(leg).title}
+                subtitle={`${format.date(leg.date)} · ${labels.leg(leg).subtitle}`}
+              />
               {booking.cancelledLegs.includes(leg.direction) && (
                 <Row>
-                  <Badge tone="danger" label={t('staff.booking.legCancelled')} />
+                  <Badge
+                    tone="danger"
+                    label={t('staff.booking.legCancelled')}
+                  />
                 </Row>
               )}
             </Column>
@@ -131,14 +137,27 @@ export function BookingMoney({ booking }: FactsProps): ReactElement {
           />
         ),
       )}
-      {refunds.map(({ id, status, amountYen, reason, method, createdAt, completedAt }) => (
-        <Entry
-          key={id}
-          title={t(`booking.refund.${status}`, { amount: format.yen(amountYen) })}
-          subtitle={[t(`staff.refund.reason.${reason}`), t(`staff.refund.method.${method}`), format.dateTime(completedAt ?? createdAt)].join(' · ')}
+      {refunds.map(
+        ({ id, status, amountYen, reason, method, createdAt, completedAt }) => (
+          <Entry
+            key={id}
+            title={t(`booking.refund.${status}`, {
+              amount: format.yen(amountYen),
+            })}
+            subtitle={[
+              t(`staff.refund.reason.${reason}`),
+              t(`staff.refund.method.${method}`),
+              format.dateTime(completedAt ?? createdAt),
+            ].join(' · ')}
+          />
+        ),
+      )}
+      {feesYen > 0 && (
+        <DetailRow
+          label={t('staff.booking.feesKept')}
+          value={format.yen(feesYen)}
         />
-      ))}
-      {feesYen > 0 && <DetailRow label={t('staff.booking.feesKept')} value={format.yen(feesYen)} />}
+      )}
     </Section>
   );
 }

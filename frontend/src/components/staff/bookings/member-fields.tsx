@@ -52,24 +52,30 @@ export function MemberCheck({
   );
 }
 
-export function ContactFields<Values extends { contact?: ContactInputDto }>(props: { control: Control<Values> }): ReactElement {
+export function ContactFields<
+  Values extends { contact?: ContactInputDto },
+>(props: { control: Control<Values> }): ReactElement {
   const { t } = useTranslation();
-  const control = props.control as unknown as Control<{ contact: ContactInputDto }>;
-  return (<FieldRow>
-          <TextField
-            control={control}
-            name="contact.phone"
-            label={t('staff.field.phone')}
-            inputMode="tel"
-          />
-          <TextField
-            control={control}
-            name="contact.email"
-            label={t('booking.contact.email')}
-            inputMode="email"
-            autoCapitalize="none"
-          />
-        </FieldRow>);
+  const control = props.control as unknown as Control<{
+    contact: ContactInputDto;
+  }>;
+  return (
+    <FieldRow>
+      <TextField
+        control={control}
+        name="contact.phone"
+        label={t('staff.field.phone')}
+        inputMode="tel"
+      />
+      <TextField
+        control={control}
+        name="contact.email"
+        label={t('booking.contact.email')}
+        inputMode="email"
+        autoCapitalize="none"
+      />
+    </FieldRow>
+  );
 }
 
 export function MemberFields({
