@@ -17,6 +17,8 @@ interface BookedLegPickerProps {
   party?: Party;
   /** Chosen, and not yet on the booking. */
   wanted?: TripOptionsDto;
+  /** Runs that have left by then can't be chosen. */
+  now?: Date;
   /** Given this way's options alone. */
   onChoose: (options: TripOptionsDto) => void;
   onClose: () => void;
@@ -29,6 +31,7 @@ export function BookedLegPicker({
   direction,
   party = booking,
   wanted,
+  now,
   onChoose,
   onClose,
 }: BookedLegPickerProps): ReactElement {
@@ -40,7 +43,9 @@ export function BookedLegPicker({
       direction={direction}
       party={party}
       options={options}
+      now={now}
       baseline={booked}
+      neverDearer={booking.cancelledLegs.includes(direction)}
       hasSeats={options[`${direction}LegId`] === booked?.id}
       onChoose={(chosen) => {
         const leg = chosenLeg(offer, direction, chosen) ?? null;

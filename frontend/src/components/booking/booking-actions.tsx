@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/use-now';
 import { useSession } from '../../stores/session.store';
+import { memberMayChange } from '../../utils/booking/change-limits';
 import { Button, Column, ListRow } from '../ui';
 import { BookingDocuments } from './booking-documents';
 import { CancellationFigures } from './cancellation-figures';
@@ -53,6 +54,13 @@ export function BookingActions({
               icon="account-edit-outline"
               title={t('booking.correction.title')}
               onPress={() => setCorrecting(true)}
+            />
+          )}
+          {memberMayChange(booking, now) && (
+            <ListRow
+              icon="swap-horizontal"
+              title={t('booking.change.row')}
+              onPress={() => navigation.navigate('ChangeTrip', { bookingId })}
             />
           )}
           {memberMayCancel(booking, now) && (

@@ -13,7 +13,7 @@ import { noteBooking } from '../../services/articles/article-referral';
 import { copyText } from '../../services/device/clipboard';
 import { dropDraft } from '../../stores/booking/booking-drafts.store';
 import { showToast } from '../../stores/toast.store';
-import { colors, radius, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import { PermissionBanner } from '../messages/permission-banner';
 import { Itinerary } from '../trips/itinerary';
 import {
@@ -22,7 +22,6 @@ import {
   Column,
   DetailRow,
   Divider,
-  Icon,
   IconButton,
   Row,
   Screen,
@@ -30,6 +29,7 @@ import {
 } from '../ui';
 import { BookingDocuments } from './booking-documents';
 import { BookingSummary } from './booking-summary';
+import { DoneHeading } from './done-heading';
 import { RefundLines } from './refund-lines';
 import { RoomList } from './room-list';
 import { PaidOnSpotNote, TicketDeliveryNote } from './trip-notes';
@@ -73,19 +73,14 @@ export function Confirmation({
       onBack={() => openTab('Home')}
       footer={<Button label={t('booking.done.viewTrip')} onPress={openTrip} />}
     >
-      <Column align="center" gap="sm" style={styles.hero}>
-        <View style={styles.disc}>
-          <Icon name="check-bold" size={36} color="inverse" />
-        </View>
-        <Text variant="title" align="center" role="heading" aria-level={2}>
-          {t('booking.done.heading')}
-        </Text>
-        <Text color="secondaryText" align="center">
-          {booking.contact
+      <DoneHeading
+        title={t('booking.done.heading')}
+        message={
+          booking.contact
             ? t('booking.done.mailed', { email: booking.contact.email })
-            : t('booking.done.ready')}
-        </Text>
-      </Column>
+            : t('booking.done.ready')
+        }
+      />
       <Card>
         <Row>
           <Column grow gap="none">
@@ -134,12 +129,6 @@ export function Confirmation({
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingTop: spacing.sm },
-  disc: {
-    padding: spacing.lg,
-    borderRadius: radius.pill,
-    backgroundColor: colors.success,
-  },
   number: { letterSpacing: 2 },
   summary: { paddingVertical: spacing.sm, gap: spacing.lg },
 });

@@ -11,7 +11,7 @@ import { RefundLines } from './refund-lines';
 import { StepFrame, type StepProps } from './step-frame';
 
 /** How the last visit to the payment page ended, if it needs saying. */
-function setbackOf(
+export function setbackOf(
   payment: PaymentDto | null,
 ): 'declined' | 'unfinished' | null {
   if (payment?.failure === 'declined') return 'declined';

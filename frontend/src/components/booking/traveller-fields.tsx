@@ -50,6 +50,19 @@ function placeAt(
     : { kind: 'infant', number: index - adults - children + 1 };
 }
 
+/** Reads a typed date back, with the age that it gives on departure. */
+export function useBirthDateHint(
+  birthDate: string,
+  departureDate: string,
+): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const age = isCalendarDate(birthDate) ? ageOn(birthDate, departureDate) : -1;
+  return age >= 0
+    ? t('booking.names.born', { date: format.birthDate(birthDate), age })
+    : t('booking.names.birthDateHint');
+}
+
 export function TravellerFields({
   form,
   index,
@@ -58,17 +71,16 @@ export function TravellerFields({
   onRebook,
 }: TravellerFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { control } = form;
   const entries = useWatch({ control, name: 'travellers' });
   const refused = useFormState({ control }).errors.travellers?.[index];
 
   const { kind, number } = placeAt(index, booking);
   const title = t(`booking.names.${kind}`, { number });
-  const birthDate = readDate(entries[index].birthDate);
-  const age = isCalendarDate(birthDate)
-    ? ageOn(birthDate, booking.departureDate)
-    : -1;
+  const birthDateHint = useBirthDateHint(
+    readDate(entries[index].birthDate),
+    booking.departureDate,
+  );
   const entered = entries.map((entry) => nameInput(entry).nameLatin);
   const takenByOthers = entered.filter((_, position) => position !== index);
   // The chips stay while a name is typed, so that the input doesn't move.
@@ -151,14 +163,7 @@ export function TravellerFields({
           name={`travellers.${index}.birthDate`}
           label={t('booking.names.birthDate')}
           placeholder={t('booking.names.birthDateExample')}
-          hint={
-            age >= 0
-              ? t('booking.names.born', {
-                  date: format.birthDate(birthDate),
-                  age,
-                })
-              : t('booking.names.birthDateHint')
-          }
+          hint={birthDateHint}
         />
         <TravellerRefusal
           name={entered[index] || title}

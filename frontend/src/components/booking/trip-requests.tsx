@@ -18,7 +18,7 @@ import { showToast } from '../../stores/toast.store';
 import {
   Button,
   Column,
-  confirm,
+  confirmDiscard,
   ErrorBanner,
   Fact,
   Section,
@@ -82,12 +82,7 @@ function RequestsSheet({
     onClose();
   });
   async function leave(): Promise<void> {
-    const question = {
-      title: t('booking.requests.discard'),
-      confirmLabel: t('booking.requests.discardYes'),
-      destructive: true,
-    };
-    if (!isDirty || (await confirm(question))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
   return (
     <Sheet

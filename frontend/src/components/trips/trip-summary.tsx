@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSession } from '../../stores/session.store';
 import { spacing } from '../../styles';
+import { memberMayChange } from '../../utils/booking/change-limits';
+import { CancelledRunNotice } from '../booking/cancelled-run-notice';
 import { Badge, Button, Column, Row, Text } from '../ui';
 import { ActionTile } from './action-tile';
 import { CompanionButton } from './companion-button';
@@ -31,6 +33,7 @@ export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
 
   return (
     <Column style={styles.summary}>
+      <CancelledRunNotice trip={trip} />
       <SyncBanner />
       <Row justify="space-between" wrap>
         <Column gap="none">
@@ -54,7 +57,26 @@ export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
           {companion && <CompanionButton companion={companion} />}
         </Row>
       ) : (
-        <Button compact variant="secondary" {...message} />
+        <Row wrap>
+          <Button
+            compact
+            variant="secondary"
+            {...message}
+            style={styles.action}
+          />
+          {isOwn && memberMayChange(trip, now) && (
+            <Button
+              compact
+              variant="secondary"
+              icon="swap-horizontal"
+              label={t('booking.change.title')}
+              style={styles.action}
+              onPress={() =>
+                navigation.navigate('ChangeTrip', { bookingId: trip.id })
+              }
+            />
+          )}
+        </Row>
       )}
     </Column>
   );
@@ -62,5 +84,6 @@ export function TripSummary({ trip, now }: TripPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { padding: spacing.lg, paddingBottom: spacing.sm },
+  action: { flexGrow: 1 },
   number: { letterSpacing: 1 },
 });

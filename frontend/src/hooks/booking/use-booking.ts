@@ -32,13 +32,12 @@ export const bookingKey = (bookingId: string): string[] => [
 ];
 
 /** The server sends a length of time, so a phone whose clock is wrong still counts right. */
+export function deadlineIn(seconds: number | null): number | null {
+  return seconds === null ? null : Date.now() + seconds * 1000;
+}
+
 function timed(booking: BookingDto): TimedBooking {
-  const { holdSecondsLeft } = booking;
-  return {
-    ...booking,
-    holdEndsAt:
-      holdSecondsLeft === null ? null : Date.now() + holdSecondsLeft * 1000,
-  };
+  return { ...booking, holdEndsAt: deadlineIn(booking.holdSecondsLeft) };
 }
 
 /** A checkout may be open at the gateway, whether or not the hold still stands. */
@@ -53,7 +52,7 @@ async function fetchSettled(bookingId: string): Promise<TimedBooking> {
   return checkPayment(bookingId).then(timed, () => booking);
 }
 
-function pollInterval(booking: TimedBooking | undefined): number | false {
+export function pollInterval(booking: BookingDto | undefined): number | false {
   if (!booking) return false;
   const waiting = booking.refunds.some(
     ({ status, method }) => status === 'pending' && method === 'gateway',

@@ -4,6 +4,8 @@ import {
   DAY_PARTS,
   extraTotal,
   legHasRoom,
+  legInstants,
+  todayInJapan,
   returnsBeforeArriving,
   type ChoiceExtra,
   type DayPart,
@@ -38,10 +40,15 @@ export interface LegQuestion {
   baseline?: ChoiceExtra;
   /** The party already has its seats on the run in `options`. */
   hasSeats?: boolean;
+  /** In place of a cancelled run, no other costs more. */
+  neverDearer?: boolean;
+  /** Runs that have left by then can't be chosen. */
+  now?: Date;
 }
 
 /** Why a run can't be chosen. */
-export type LegObstacle = 'full' | 'stopped' | 'cancelled' | 'overlaps';
+export type LegObstacle =
+  'full' | 'stopped' | 'cancelled' | 'overlaps' | 'departed';
 
 export interface LegRowFacts {
   leg: LegChoiceDto;
@@ -77,6 +84,14 @@ export interface LegPicking {
   narrow: (changes: Narrowing) => void;
 }
 
+/** Zoned times are slow to work out, so the date is asked first. */
+function hasLeft(leg: LegChoiceDto, now: Date): boolean {
+  return (
+    leg.date <= addDays(todayInJapan(now), 1) &&
+    legInstants(leg, leg.date).start <= now
+  );
+}
+
 export function useLegPicker(question: LegQuestion): LegPicking {
   const { departureId, direction, party, options, hasSeats } = question;
   const [asked, setAsked] = useState<Narrowing>({});
@@ -101,6 +116,7 @@ export function useLegPicker(question: LegQuestion): LegPicking {
 
   const obstacleTo = (leg: LegChoiceDto): LegObstacle | undefined => {
     if (leg.status === 'cancelled') return 'cancelled';
+    if (question.now && hasLeft(leg, question.now)) return 'departed';
     if (hasSeats && leg.id === current?.id && daysLater === ownDays)
       return undefined;
     if (leg.status === 'stopped') return 'stopped';
@@ -116,8 +132,10 @@ export function useLegPicker(question: LegQuestion): LegPicking {
   const factsOf = (leg: LegChoiceDto): LegRowFacts => ({
     leg,
     isChosen: leg.id === current?.id,
-    differenceYen:
+    differenceYen: Math.min(
       extraTotal(leg, party) - (baseline ? extraTotal(baseline, party) : 0),
+      question.neverDearer ? 0 : Infinity,
+    ),
     obstacle: obstacleTo(leg),
     options: withLeg(
       { ...options, returnDaysLater: daysLater || undefined },

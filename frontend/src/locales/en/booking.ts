@@ -129,8 +129,6 @@ export const booking = {
     until: 'You can change these until {{date}}.',
     edit: 'Change requests',
     saved: 'Requests saved',
-    discard: 'Discard what you changed?',
-    discardYes: 'Discard',
   },
   delivery: {
     by: 'by {{date}}',
@@ -241,6 +239,78 @@ export const booking = {
       'You can correct a spelling until that traveller’s ticket is issued. After that, message us.',
     issued: 'Ticket issued',
     saved: 'Name corrected',
+  },
+  change: {
+    title: 'Change trip',
+    row: 'Change trains, rooms or travellers',
+    intro:
+      'You’ll see the price before anything changes. What you add costs today’s price, and what you give up carries today’s cancellation fee. For other dates, cancel and book again.',
+    underWay:
+      'Your trip has begun, so only the way home can be changed here. Message us for anything else.',
+    locked: {
+      ticketed: 'Tickets are issued. Message us to change it.',
+      departed: 'This has already left.',
+    },
+    new: 'New choice',
+    remove: 'Remove',
+    keep: 'Keep',
+    leaves: 'Will not travel',
+    joins: 'Joins the trip',
+    add: 'Add a traveller',
+    addThis: 'Add to the trip',
+    needsSeat: 'Needs a seat, bed or meals (child price)',
+    review: 'See the price',
+    waiting: 'A change has been priced, and is waiting to be confirmed.',
+    openWaiting: 'Open it',
+    reviewTitle: 'Review the change',
+    before: 'Now',
+    after: 'After the change',
+    voided_one: '{{count}} ticket stops being valid when you confirm.',
+    voided_other: '{{count}} tickets stop being valid when you confirm.',
+    newTotal: 'New total',
+    feeAt: 'Fee ({{percent}}% of what is given up)',
+    alreadyPaid: 'Total already paid',
+    outcome: { due: 'To pay', returned: 'To be refunded', even: 'To pay' },
+    settled: {
+      due: {
+        gateway: 'The trip changes only once this is paid.',
+        byHand: 'Staff take this payment by hand.',
+      },
+      returned: {
+        gateway: 'It goes back the way it was paid.',
+        byHand: 'Staff make this refund by hand.',
+      },
+    },
+    confirm: {
+      due: 'Pay {{amount}} and change',
+      byHand: 'Record {{amount}} as taken, and change',
+      returned: 'Change and refund {{amount}}',
+      even: 'Confirm the change',
+    },
+    priceAgain: 'Get a new price',
+    decline: 'Keep the trip as it is',
+    declinedHint:
+      'Nothing was charged, and the trip is as it was. Try again, or use another card.',
+    checking:
+      'The time for this change ran out before we heard how the payment went. If you were charged and it can’t be made, you get that back. Your trip stands either way.',
+    waiveAmount: 'Amount of the fee to waive (yen)',
+    waive: 'Waive and price again',
+    done: 'The trip is changed',
+    doneHint: 'The itinerary is up to date.',
+  },
+  run: {
+    cancelled: {
+      rail: 'Your train is cancelled',
+      flight: 'Your flight is cancelled',
+    },
+    badge: 'Cancelled',
+    another: {
+      rail: 'Take another train at no charge',
+      flight: 'Take another flight at no charge',
+    },
+    refund: 'Cancel for a full refund',
+    freeToCancel:
+      'Your train or flight won’t run, so there is no cancellation fee.',
   },
   cancel: {
     title: 'Cancel trip',

@@ -236,6 +236,7 @@ export const search = {
       full: 'Not enough seats',
       stopped: 'Not on sale',
       cancelled: 'Cancelled',
+      departed: 'Has left',
       overlaps: 'Overlaps the other way',
     },
   },

@@ -126,8 +126,6 @@ export const booking: typeof english = {
     until: '{{date}}まで変更できます。',
     edit: 'ご要望を変更',
     saved: 'ご要望を保存しました',
-    discard: '変更内容を破棄しますか？',
-    discardYes: '破棄する',
   },
   delivery: {
     by: '{{date}}までに',
@@ -238,6 +236,81 @@ export const booking: typeof english = {
       'チケットの発行前であれば、つづりを訂正できます。発行後はメッセージでご相談ください。',
     issued: 'チケット発行済み',
     saved: 'お名前を訂正しました',
+  },
+  change: {
+    title: '予約の変更',
+    row: '便・お部屋・人数の変更',
+    intro:
+      '確定の前に料金をご確認いただけます。追加分は本日の料金となり、減額分には本日の取消料がかかります。出発日の変更は、取消のうえ改めてご予約ください。',
+    underWay:
+      '旅行開始後は、帰りの便のみ変更できます。そのほかはメッセージでご相談ください。',
+    locked: {
+      ticketed: '発券済みです。変更はメッセージでご相談ください。',
+      departed: 'この便は出発済みです。',
+    },
+    new: '変更後',
+    remove: '外す',
+    keep: '元に戻す',
+    leaves: '参加を取りやめます',
+    joins: '新たに参加します',
+    add: '旅行者を追加',
+    addThis: 'この方を追加する',
+    needsSeat: '座席・寝具・お食事が必要（子ども料金）',
+    review: '料金を確認する',
+    waiting: '確定していない変更のお見積もりがあります。',
+    openWaiting: '内容を見る',
+    reviewTitle: '変更内容の確認',
+    before: '現在',
+    after: '変更後',
+    voided_one: '確定すると、チケット{{count}}枚が無効になります。',
+    voided_other: '確定すると、チケット{{count}}枚が無効になります。',
+    newTotal: '変更後の合計',
+    feeAt: '取消料（減額分の{{percent}}%）',
+    alreadyPaid: 'お支払い済みの旅行代金',
+    outcome: {
+      due: '追加のお支払い',
+      returned: 'ご返金額',
+      even: '追加のお支払い',
+    },
+    settled: {
+      due: {
+        gateway: 'お支払いが済むまで、ご予約は変更されません。',
+        byHand: '差額はスタッフが直接お受け取りします。',
+      },
+      returned: {
+        gateway: 'お支払いと同じ方法で返金します。',
+        byHand: '差額はスタッフが直接返金します。',
+      },
+    },
+    confirm: {
+      due: '{{amount}}を支払って変更',
+      byHand: '{{amount}}を受領済みにして変更',
+      returned: '変更を確定（{{amount}}返金）',
+      even: '変更を確定する',
+    },
+    priceAgain: '料金を確認し直す',
+    decline: '変更しない',
+    declinedHint:
+      'ご請求は発生しておらず、ご予約は元のままです。もう一度お試しいただくか、別のカードをご利用ください。',
+    checking:
+      'お支払いの結果が届く前に変更の期限が過ぎました。ご請求があり変更できない場合は返金します。いずれの場合もご予約は有効です。',
+    waiveAmount: '免除する取消料（円）',
+    waive: '免除して再計算',
+    done: 'ご予約を変更しました',
+    doneHint: '旅程を更新しました。',
+  },
+  run: {
+    cancelled: {
+      rail: 'ご予約の列車が運休になりました',
+      flight: 'ご予約の便が欠航になりました',
+    },
+    badge: '運休・欠航',
+    another: {
+      rail: '無料で別の列車に変更する',
+      flight: '無料で別の便に変更する',
+    },
+    refund: '取り消して全額返金を受ける',
+    freeToCancel: '運休・欠航のため、取消料はかかりません。',
   },
   cancel: {
     title: '予約の取消',

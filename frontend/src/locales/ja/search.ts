@@ -238,6 +238,7 @@ export const search: typeof english = {
       full: '空席不足',
       stopped: '販売停止中',
       cancelled: '運休・欠航',
+      departed: '出発済み',
       overlaps: '往復の時刻が重なります',
     },
   },

@@ -1,3 +1,5 @@
+import type { LegDirection } from '@travel-booking/contract';
+import { lazy } from 'react';
 import { BookScreen } from '../../screens/booking/book-screen';
 import { BookingScreen } from '../../screens/booking/booking-screen';
 import { CancelTripScreen } from '../../screens/booking/cancel-trip-screen';
@@ -18,6 +20,13 @@ export type BookingParams = {
   };
   Booking: { bookingId: string };
   CancelTrip: { bookingId: string };
+  ChangeTrip: {
+    bookingId: string;
+    /** The quote on screen, to which the payment page returns. */
+    changeId?: string;
+    /** Arrives with this way's timetable open. */
+    leg?: LegDirection;
+  };
 };
 
 export const bookingArea: Area<BookingParams> = {
@@ -44,6 +53,14 @@ export const bookingArea: Area<BookingParams> = {
       path: 'trips/:bookingId/cancel',
       access: 'signed-in',
       screen: CancelTripScreen,
+    },
+    ChangeTrip: {
+      path: 'trips/:bookingId/change',
+      access: 'signed-in',
+      screen: lazy(async () => ({
+        default: (await import('../../screens/booking/change-trip-screen'))
+          .ChangeTripScreen,
+      })),
     },
   },
   wipe: wipeBookingDrafts,

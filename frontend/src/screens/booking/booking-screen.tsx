@@ -1,15 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CancelledBooking } from '../../components/booking/cancelled-booking';
+import { CheckingPayment } from '../../components/booking/checking-payment';
 import { Confirmation } from '../../components/booking/confirmation';
 import { EndedHold } from '../../components/booking/ended-hold';
 import { HeldBooking } from '../../components/booking/held-booking';
-import {
-  EmptyState,
-  QueryState,
-  RowSkeletons,
-  Screen,
-} from '../../components/ui';
+import { QueryState, RowSkeletons, Screen } from '../../components/ui';
 import { awaitsPayment, useBooking } from '../../hooks/booking/use-booking';
 import { useDraftsLoaded } from '../../hooks/booking/use-booking-draft';
 import { useHasPassed } from '../../hooks/booking/use-countdown';
@@ -34,17 +30,13 @@ export function BookingScreen(): ReactElement {
     );
   }
   const holdHasEnded = timeIsUp || booking.cancellation?.neverPaid;
-  if (holdHasEnded && awaitsPayment(booking)) {
+  if (holdHasEnded && awaitsPayment(booking))
     return (
-      <Screen title={t('booking.title')} offlineMessage={t('booking.offline')}>
-        <EmptyState
-          icon="credit-card-clock-outline"
-          title={t('booking.payment.checking')}
-          message={t('booking.payment.checkingHint')}
-        />
-      </Screen>
+      <CheckingPayment
+        title={t('booking.title')}
+        message={t('booking.payment.checkingHint')}
+      />
     );
-  }
   if (holdHasEnded) return <EndedHold booking={booking} />;
   if (booking.status === 'held')
     return <HeldBooking key={booking.id} booking={booking} />;

@@ -119,7 +119,11 @@ function CancelForm({ booking }: { booking: BookingDto }): ReactElement {
           )}
         </QueryState>
       )}
-      <BookedTerms booking={booking} />
+      {booking.cancelledLegs.length > 0 ? (
+        <Banner message={t('booking.run.freeToCancel')} />
+      ) : (
+        <BookedTerms booking={booking} />
+      )}
     </Screen>
   );
 }

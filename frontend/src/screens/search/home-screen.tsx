@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CancelledRunNotices } from '../../components/booking/cancelled-run-notice';
 import { ResumeBookingCard } from '../../components/booking/resume-booking-card';
 import { LatestArticles } from '../../components/articles/latest-articles';
 import { PopularDestinations } from '../../components/search/home/popular-destinations';
@@ -15,7 +16,12 @@ export function HomeScreen(): ReactElement {
     <Screen
       title={t('search.home.title')}
       offlineMessage={t('search.home.offline')}
-      lead={<NextTicketCard />}
+      lead={
+        <>
+          <CancelledRunNotices />
+          <NextTicketCard />
+        </>
+      }
     >
       <ResumeBookingCard />
       <SearchEntries />

@@ -71,8 +71,9 @@ export function nameProblems(entry: NameEntry): FieldProblems {
   return problems;
 }
 
+/** With the date as the rules read it. */
 export function travellerInput(entry: TravellerEntry): TravellerInputDto {
-  return { ...nameInput(entry), birthDate: entry.birthDate };
+  return { ...nameInput(entry), birthDate: readDate(entry.birthDate) };
 }
 
 export function bookedParty(booking: BookingDto): BookedParty {
@@ -84,10 +85,7 @@ export function keepingRooms(
   entries: TravellerEntry[],
   booking: BookingDto,
 ): TravellerInputDto[] {
-  const kinds = travellerKinds(
-    entries.map(({ birthDate }) => ({ birthDate: readDate(birthDate) })),
-    booking,
-  );
+  const kinds = travellerKinds(entries.map(travellerInput), booking);
   return entries.map((entry, index) => {
     const saved = booking.travellers.at(index);
     return {
@@ -103,11 +101,7 @@ export function entryProblems(
   booking: BookedParty,
   now: Date,
 ): FieldProblems {
-  const people = entries.map((entry) => ({
-    ...nameInput(entry),
-    birthDate: readDate(entry.birthDate),
-  }));
-  const refused = travellerProblems(people, booking, now);
+  const refused = travellerProblems(entries.map(travellerInput), booking, now);
   return Object.fromEntries(
     entries.flatMap((entry, index) => {
       const path = `travellers.${index}`;

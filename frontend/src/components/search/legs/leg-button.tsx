@@ -3,7 +3,7 @@ import {
   type LegDirection,
   type LegDto,
 } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
@@ -19,6 +19,7 @@ interface LegButtonProps {
   direction: LegDirection;
   date: string;
   onPress?: () => void;
+  children?: ReactNode;
 }
 
 export function LegButton({
@@ -26,6 +27,7 @@ export function LegButton({
   direction,
   date,
   onPress,
+  children,
 }: LegButtonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -42,6 +44,8 @@ export function LegButton({
       value={`${leg.departureTime} ${read(leg, 'fromName')} → ${unbroken(`${arrivalClock(leg)} `)}${read(leg, 'toName')}`}
       detail={`${read(leg, 'serviceNumber')} · ${read(leg, 'travelClass')}`}
       onPress={onPress}
-    />
+    >
+      {children}
+    </ChoiceButton>
   );
 }
