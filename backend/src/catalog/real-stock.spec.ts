@@ -344,6 +344,13 @@ describe('a short code', () => {
   });
 });
 
+it('refuses more rooms than people', async () => {
+  const { body } = await app.guest
+    .get('/products?adults=2&infants=1&rooms=3')
+    .expect(400);
+  expect(body.fields).toEqual({ rooms: 'too_large:2' });
+});
+
 describe('an empty search', () => {
   it.each([
     [{}, null],

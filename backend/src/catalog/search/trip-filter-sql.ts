@@ -9,6 +9,7 @@ import {
   type TravellerFilterDto,
   type TripFilterDto,
 } from '@travel-booking/contract';
+import { invalidInput } from '../../common/api-error';
 import { containsPattern } from '../../common/paging';
 import { placesWithinSql } from '../catalog-sql';
 import type { DateWindow } from '../sale-window';
@@ -140,6 +141,8 @@ export function tripFilterSql(
   types?: ProductType[],
 ): TripFilterSql {
   const { adults = 1, children = 0, infants = 0, returnDaysLater = 0 } = filter;
+  if ((filter.rooms ?? 1) > adults + children)
+    throw invalidInput({ rooms: `too_large:${adults + children}` });
   const refined = refinements(filter, values);
   const daysLater = values.addShared(returnDaysLater, 'integer');
   const product = [
