@@ -131,13 +131,39 @@ test('An agent edits an itinerary, its contacts and an airport’s status', asyn
   await expect(page.getByText('The end is before the start.')).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('End time', { exact: true }).fill('19:00');
+  // The reply is lost, and the retry neither adds the item twice nor blames anyone.
+  await page.route(
+    '**/staff/itineraries/*',
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  const lost = page.waitForEvent('requestfailed');
+  await button(page, 'Save').click();
+  await lost;
   await button(page, 'Save').click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 
   await page.goto('/app/staff/delays');
   await page.getByRole('button', { name: /HNL/ }).click();
   await page.getByLabel('Usual delay in minutes').fill('90');
+  await agent.put('/staff/airport-delays', {
+    airportIata: 'HNL',
+    status: 'closed',
+  });
   await button(page, 'Save').click();
+  await expect(page.getByRole('alert').first()).toContainText(
+    /HNL as it now stands.*Closed/,
+  );
+  await page.route(
+    '**/staff/airport-delays',
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await button(page, 'Save').click();
+  await expect(page.getByText('changed after you opened it')).toBeHidden();
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('Delayed · 1 h 30 min')).toBeVisible();
 
   const { itinerary, contacts } = await member.get(`/bookings/${trip.id}`);
