@@ -7,7 +7,7 @@ import {
   type ArticleDayDto,
   type ArticleResultsDto,
 } from '@travel-booking/contract';
-import { jsonObject, type SqlFields } from '../catalog/catalog-sql';
+import { jsonObject, type SqlFields } from '../database/json-sql';
 import { Clock } from '../common/clock';
 import { log } from '../common/log';
 import { Scheduler } from '../common/scheduler';

@@ -1,9 +1,5 @@
-import {
-  columns,
-  jsonArray,
-  jsonObject,
-  placeFields,
-} from '../catalog/catalog-sql';
+import { placeFields } from '../catalog/catalog-sql';
+import { columns, jsonArray, jsonObject } from '../database/json-sql';
 import { pictureJson } from '../media/picture-sql';
 
 /** A sub-select giving the `NamedPlaceDto[]` of an id array expression, in its order. */

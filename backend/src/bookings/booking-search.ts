@@ -1,6 +1,6 @@
 import { isLatinName, plainWidth, ticketName } from '@travel-booking/contract';
-import { SqlValues } from '../catalog/sql-values';
-import { charactersOf, holdsEveryWord, textOf } from '../catalog/word-search';
+import { SqlValues } from '../database/sql-values';
+import { charactersOf, holdsEveryWord, textOf } from '../database/word-search';
 import { containsPattern } from '../common/paging';
 import type { Database } from '../database/database';
 import { ACCOUNT_WORDS } from '../users/user.entity';

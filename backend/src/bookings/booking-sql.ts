@@ -1,5 +1,5 @@
 import type { PaymentDto, RefundDto } from '@travel-booking/contract';
-import { columns, jsonObject, type SqlFields } from '../catalog/catalog-sql';
+import { columns, jsonObject, type SqlFields } from '../database/json-sql';
 
 /** An instant as replies spell it. */
 export function isoInstant(expression: string): string {

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { BookingDto } from '@travel-booking/contract';
-import { columns, jsonArray, jsonObject } from '../catalog/catalog-sql';
+import { columns, jsonArray, jsonObject } from '../database/json-sql';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { toBookingDto, type BookingParts } from './booking-dto';

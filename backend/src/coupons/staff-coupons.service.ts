@@ -8,9 +8,9 @@ import {
   type StaffCouponDto,
   type StaffCouponPageDto,
 } from '@travel-booking/contract';
-import { SqlValues } from '../catalog/sql-values';
+import { SqlValues } from '../database/sql-values';
 import { StaffRecords } from '../catalog/staff/staff-records';
-import { holdsEveryWord, textOf } from '../catalog/word-search';
+import { holdsEveryWord, textOf } from '../database/word-search';
 import { pageSize, readCursor, toPage } from '../common/paging';
 import { Coupon } from './coupon.entity';
 import { COUPON_COLUMNS } from './coupons.service';

@@ -4,13 +4,13 @@ import type {
   LocalContactDto,
 } from '@travel-booking/contract';
 import { isoInstant } from '../bookings/booking-sql';
+import { accommodationFields } from '../catalog/catalog-sql';
 import {
-  accommodationFields,
   columns,
   jsonArray,
   jsonObject,
   type SqlFields,
-} from '../catalog/catalog-sql';
+} from '../database/json-sql';
 
 /** A `delay` says something of an `item` that leaves its airport within a day, or may be running late. */
 export const IS_TOUCHED_BY_DELAY = `item.kind = 'flight' and delay.airport_iata = item.airport_iata

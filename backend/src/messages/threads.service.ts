@@ -12,7 +12,7 @@ import {
 } from '@travel-booking/contract';
 import { BookingAccess } from '../bookings/booking-access';
 import { bookingMatches } from '../bookings/booking-search';
-import { SqlValues, type Statement } from '../catalog/sql-values';
+import { SqlValues, type Statement } from '../database/sql-values';
 import type { Actor } from '../common/access';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';

@@ -9,7 +9,7 @@ import {
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
 import { isoInstant } from '../bookings/booking-sql';
-import { columns, jsonObject, type SqlFields } from '../catalog/catalog-sql';
+import { columns, jsonObject, type SqlFields } from '../database/json-sql';
 import type { Actor } from '../common/access';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';

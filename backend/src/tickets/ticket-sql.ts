@@ -10,7 +10,7 @@ import {
   jsonArray,
   jsonObject,
   type SqlFields,
-} from '../catalog/catalog-sql';
+} from '../database/json-sql';
 import { TICKET_PLACE, WITHHELD_FOR } from './barcode-fit-sql';
 import { BARCODE_PATH } from './barcodes/barcodes.service';
 

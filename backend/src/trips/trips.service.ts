@@ -20,7 +20,7 @@ import { toChangeDto } from '../bookings/booking-dto';
 import { changePaymentJson } from '../bookings/booking-sql';
 import { BookingViews } from '../bookings/booking-views';
 import { Booking } from '../bookings/booking.entity';
-import { SqlValues } from '../catalog/sql-values';
+import { SqlValues } from '../database/sql-values';
 import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';

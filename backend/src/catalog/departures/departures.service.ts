@@ -11,9 +11,10 @@ import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { readCursor, toPage } from '../../common/paging';
 import { Database } from '../../database/database';
-import { departureFields, jsonObject } from '../catalog-sql';
+import { departureFields } from '../catalog-sql';
+import { jsonObject } from '../../database/json-sql';
 import { saleWindow } from '../sale-window';
-import { SqlValues } from '../sql-values';
+import { SqlValues } from '../../database/sql-values';
 import { offerJsonSql } from './offer-sql';
 
 /** A year of one product's departures fits the first page. */

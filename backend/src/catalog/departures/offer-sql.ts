@@ -5,15 +5,17 @@ import type {
   RoomChoiceDto,
 } from '@travel-booking/contract';
 import {
-  columns,
   departureFields,
-  jsonArray,
-  jsonObject,
   offeredLegFields,
   productRoomPlanFields,
   ROOM_PLAN_ORDER,
-  type SqlFields,
 } from '../catalog-sql';
+import {
+  columns,
+  jsonArray,
+  jsonObject,
+  type SqlFields,
+} from '../../database/json-sql';
 import {
   FIRST_NIGHT,
   joinRunSql,

@@ -13,7 +13,8 @@ import {
 import { notFound } from '../../common/api-error';
 import { cursorNumber, readCursor, toPage } from '../../common/paging';
 import { Database } from '../../database/database';
-import { destinationFields, jsonObject } from '../catalog-sql';
+import { destinationFields } from '../catalog-sql';
+import { jsonObject } from '../../database/json-sql';
 import { DestinationOffers } from '../search/destination-offers';
 import { keysToTry, searchKey } from './search-keys';
 

@@ -8,7 +8,7 @@ import type {
   ProductType,
 } from '@travel-booking/contract';
 import { References, StaffRecord } from '../../database/row';
-import { charactersOf, textOf } from '../word-search';
+import { charactersOf, textOf } from '../../database/word-search';
 import { Accommodation } from './accommodation.entity';
 import { DepartureArea } from './departure-area.entity';
 import { Destination } from './destination.entity';

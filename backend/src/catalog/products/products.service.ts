@@ -4,18 +4,20 @@ import { notFound } from '../../common/api-error';
 import { Database } from '../../database/database';
 import {
   accommodationDetailFields,
-  columns,
   destinationFields,
-  jsonArray,
-  jsonObject,
   LEG_ORDER,
   offeredLegFields,
   productRoomPlanFields,
   placeFields,
   productBasicsFields,
   ROOM_PLAN_ORDER,
-  type SqlFields,
 } from '../catalog-sql';
+import {
+  columns,
+  jsonArray,
+  jsonObject,
+  type SqlFields,
+} from '../../database/json-sql';
 
 const productFields: SqlFields<ProductDto> = {
   ...productBasicsFields('product'),

@@ -1,6 +1,6 @@
 import type { TripFilterDto } from '@travel-booking/contract';
 import type { DateWindow } from '../sale-window';
-import { SqlValues, type Statement } from '../sql-values';
+import { SqlValues, type Statement } from '../../database/sql-values';
 import { lowestPerDateSql } from './best-trips-sql';
 import { tripFilterSql } from './trip-filter-sql';
 

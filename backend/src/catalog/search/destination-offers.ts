@@ -7,16 +7,11 @@ import type {
 } from '@travel-booking/contract';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import {
-  columns,
-  destinationFields,
-  jsonObject,
-  placesWithinSql,
-  type SqlFields,
-} from '../catalog-sql';
+import { destinationFields, placesWithinSql } from '../catalog-sql';
+import { columns, jsonObject, type SqlFields } from '../../database/json-sql';
 import { PublicReads } from '../public-reads';
 import { saleWindow } from '../sale-window';
-import { SqlValues } from '../sql-values';
+import { SqlValues } from '../../database/sql-values';
 import { bestPerTypeSql } from './best-trips-sql';
 import { travellersOf, tripFilterSql } from './trip-filter-sql';
 

@@ -8,7 +8,7 @@ import {
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import type { DateWindow } from '../sale-window';
-import { SqlValues } from '../sql-values';
+import { SqlValues } from '../../database/sql-values';
 import { bestPerTypeSql } from './best-trips-sql';
 import { routeSql, travellersOf, tripFilterSql } from './trip-filter-sql';
 

@@ -6,14 +6,12 @@ import type {
 } from '@travel-booking/contract';
 import {
   accommodationSummaryFields,
-  columns,
   departureFields,
-  jsonObject,
   legSummaryFields,
   placeFields,
   productBasicsFields,
-  type SqlFields,
 } from '../catalog-sql';
+import { columns, jsonObject, type SqlFields } from '../../database/json-sql';
 import { joinRunSql, RUN_TIMES } from '../departures/stock-sql';
 import type { TripFilterSql } from './trip-filter-sql';
 

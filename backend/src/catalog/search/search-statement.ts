@@ -5,7 +5,7 @@ import {
 } from '@travel-booking/contract';
 import { cursorNumber, pageSize, readCursor } from '../../common/paging';
 import { saleWindow } from '../sale-window';
-import { SqlValues, type Statement } from '../sql-values';
+import { SqlValues, type Statement } from '../../database/sql-values';
 import { bestPerProductSql, tripPerProductSql } from './best-trips-sql';
 import { resultSql } from './result-sql';
 import { tripFilterSql } from './trip-filter-sql';

@@ -11,7 +11,7 @@ import { Clock } from '../../common/clock';
 import { toPage } from '../../common/paging';
 import { Database } from '../../database/database';
 import { saleWindow } from '../sale-window';
-import { SqlValues } from '../sql-values';
+import { SqlValues } from '../../database/sql-values';
 import { bestPerTypeSql } from './best-trips-sql';
 import { tripLegSql } from './result-sql';
 import { searchStatement, type SearchRow } from './search-statement';

@@ -9,9 +9,10 @@ import {
 } from '@travel-booking/contract';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import { destinationFields, jsonObject } from '../catalog-sql';
+import { destinationFields } from '../catalog-sql';
+import { jsonObject } from '../../database/json-sql';
 import { saleWindow, type DateWindow } from '../sale-window';
-import { SqlValues } from '../sql-values';
+import { SqlValues } from '../../database/sql-values';
 import { bestPerTypeSql } from './best-trips-sql';
 import { calendarStatement, type CalendarRow } from './calendar-statement';
 import { EmptySearches } from './empty-searches';

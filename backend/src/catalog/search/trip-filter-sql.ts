@@ -13,8 +13,8 @@ import { invalidInput } from '../../common/api-error';
 import { containsPattern } from '../../common/paging';
 import { placesWithinSql } from '../catalog-sql';
 import type { DateWindow } from '../sale-window';
-import type { SqlValues } from '../sql-values';
-import { textOf } from '../word-search';
+import type { SqlValues } from '../../database/sql-values';
+import { textOf } from '../../database/word-search';
 
 /** A search's values and conditions, as SQL. */
 export interface TripFilterSql {

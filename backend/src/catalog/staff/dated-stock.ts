@@ -12,7 +12,7 @@ import {
 import type { Actor } from '../../common/access';
 import { pageSize, readCursor, toPage } from '../../common/paging';
 import type { StaffRecord } from '../../database/row';
-import { jsonObject } from '../catalog-sql';
+import { jsonObject } from '../../database/json-sql';
 import { refuseProblems, StaffRecords } from './staff-records';
 
 /** A column and the input field that fills it. */

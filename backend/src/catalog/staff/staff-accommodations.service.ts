@@ -6,7 +6,7 @@ import type {
 } from '@travel-booking/contract';
 import type { PictureUse } from '../../media/keep-pictures';
 import { Accommodation } from '../entities';
-import { textOf } from '../word-search';
+import { textOf } from '../../database/word-search';
 import { galleryProblems } from './gallery';
 import { asStored, NamedRecords } from './named-records';
 import type { Listing } from './staff-lists';

@@ -4,7 +4,7 @@ import type {
   StaffDepartureAreaDto,
 } from '@travel-booking/contract';
 import { DepartureArea } from '../entities';
-import { textOf } from '../word-search';
+import { textOf } from '../../database/word-search';
 import { asStored, NamedRecords } from './named-records';
 import type { Listing } from './staff-lists';
 

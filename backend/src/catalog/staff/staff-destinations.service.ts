@@ -9,7 +9,7 @@ import type { Actor } from '../../common/access';
 import type { PictureUse } from '../../media/keep-pictures';
 import { placesWithinSql } from '../catalog-sql';
 import { Destination } from '../entities';
-import { textOf } from '../word-search';
+import { textOf } from '../../database/word-search';
 import { asStored, NamedRecords } from './named-records';
 import type { Listing } from './staff-lists';
 

@@ -9,7 +9,7 @@ import {
   type StaffLegDto,
 } from '@travel-booking/contract';
 import { Leg } from '../entities';
-import { textOf } from '../word-search';
+import { textOf } from '../../database/word-search';
 import { asStored, NamedRecords } from './named-records';
 import { codeProblems, withoutBlankCode } from './short-codes';
 import type { Listing } from './staff-lists';

@@ -6,8 +6,8 @@ import {
 } from '@travel-booking/contract';
 import { pageSize, readCursor, toPage } from '../../common/paging';
 import type { Database } from '../../database/database';
-import { SqlValues } from '../sql-values';
-import { holdsEveryWord } from '../word-search';
+import { SqlValues } from '../../database/sql-values';
+import { holdsEveryWord } from '../../database/word-search';
 
 /** How one table, aliased `listed`, is listed. All of it is SQL. */
 export interface Listing {

@@ -17,15 +17,9 @@ import {
   type StaffProductRowDto,
 } from '@travel-booking/contract';
 import type { PictureUse } from '../../media/keep-pictures';
-import {
-  columns,
-  jsonArray,
-  jsonObject,
-  LEG_ORDER,
-  placeFields,
-  ROOM_PLAN_ORDER,
-} from '../catalog-sql';
-import type { SqlValues } from '../sql-values';
+import { LEG_ORDER, placeFields, ROOM_PLAN_ORDER } from '../catalog-sql';
+import { columns, jsonArray, jsonObject } from '../../database/json-sql';
+import type { SqlValues } from '../../database/sql-values';
 import { searchKeysOf } from '../destinations/search-keys';
 import {
   DepartureArea,
@@ -36,7 +30,7 @@ import {
   ProductRoomPlan,
   RoomPlan,
 } from '../entities';
-import { textOf } from '../word-search';
+import { textOf } from '../../database/word-search';
 import { galleryProblems } from './gallery';
 import { directionProblems } from './leg-directions';
 import { codeProblems, withoutBlankCode } from './short-codes';

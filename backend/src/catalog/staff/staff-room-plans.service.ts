@@ -11,7 +11,7 @@ import type { Actor } from '../../common/access';
 import { invalidInput } from '../../common/api-error';
 import type { PictureUse } from '../../media/keep-pictures';
 import { RoomPlan } from '../entities';
-import { textOf } from '../word-search';
+import { textOf } from '../../database/word-search';
 import { galleryProblems } from './gallery';
 import { asStored, NamedRecords } from './named-records';
 import { codeProblems, withoutBlankCode } from './short-codes';

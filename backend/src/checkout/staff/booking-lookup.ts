@@ -16,8 +16,8 @@ import {
   jsonArray,
   jsonObject,
   type SqlFields,
-} from '../../catalog/catalog-sql';
-import { SqlValues } from '../../catalog/sql-values';
+} from '../../database/json-sql';
+import { SqlValues } from '../../database/sql-values';
 import { notFound } from '../../common/api-error';
 import {
   cursorInstant,

@@ -8,8 +8,8 @@ import {
 import { bookingMatches } from '../../bookings/booking-search';
 import { isoInstant, refundFields } from '../../bookings/booking-sql';
 import { RefundBook } from '../../bookings/refund-book';
-import { columns, jsonObject, type SqlFields } from '../../catalog/catalog-sql';
-import { SqlValues } from '../../catalog/sql-values';
+import { columns, jsonObject, type SqlFields } from '../../database/json-sql';
+import { SqlValues } from '../../database/sql-values';
 import type { Actor } from '../../common/access';
 import { notFound } from '../../common/api-error';
 import {

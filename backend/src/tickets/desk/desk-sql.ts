@@ -1,6 +1,6 @@
 import type { DeskLegDto } from '@travel-booking/contract';
 import { isoInstant } from '../../bookings/booking-sql';
-import { columns, type SqlFields } from '../../catalog/catalog-sql';
+import { columns, type SqlFields } from '../../database/json-sql';
 
 /** The flights and trains of paid bookings, as `item` and `booking`. */
 export const PAID_LEGS = `itinerary_item item join booking on booking.id = item.booking_id

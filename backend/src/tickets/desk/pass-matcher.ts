@@ -15,7 +15,7 @@ import {
   jsonArray,
   jsonObject,
   type SqlFields,
-} from '../../catalog/catalog-sql';
+} from '../../database/json-sql';
 import { invalidInput } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';

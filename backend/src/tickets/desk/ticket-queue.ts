@@ -8,11 +8,7 @@ import {
   type TicketQueueEntryDto,
   type WaitingTravellerDto,
 } from '@travel-booking/contract';
-import {
-  jsonArray,
-  jsonObject,
-  type SqlFields,
-} from '../../catalog/catalog-sql';
+import { jsonArray, jsonObject, type SqlFields } from '../../database/json-sql';
 import { Clock } from '../../common/clock';
 import {
   cursorInstant,
