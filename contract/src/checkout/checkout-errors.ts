@@ -8,7 +8,7 @@ export const CHECKOUT_ERRORS = {
   ],
   too_many_requests: [
     429,
-    'Too many holds were left unpaid. Wait a little and try again.',
+    'Too many seats were held and left unpaid. Try again later, or ask the agency.',
   ],
   key_reused: [409, 'This Idempotency-Key was used for a different request.'],
   choice_sold_out: [

@@ -66,3 +66,14 @@ it.each([0, 1, 200])(
   },
   300_000,
 );
+
+it('starts without the family’s trip when its next flight has been cancelled', async () => {
+  const [family]: TripDto[] = (await member.http.get('/trips')).body.trips;
+  await app.db.query(
+    `insert into run (id, updated_by, updated_at, leg_id, date, cancelled) values (gen_random_uuid(), '', now(), $1, $2, true)`,
+    [family.options.outboundLeg!.id, addDays(family.departureDate, 1)],
+  );
+  app.clock.advance(DAY_MS);
+  await app.get(DemoSeeder).run({});
+  expect((await member.http.get('/trips')).body.trips).toHaveLength(2);
+}, 300_000);
