@@ -13,6 +13,7 @@ import { MediaModule } from './media/media.module';
 import { MessagesModule } from './messages/messages.module';
 import { NoticesModule } from './notices/notices.module';
 import { RealtimeModule } from './realtime/realtime.module';
+import { RunsModule } from './runs/runs.module';
 import { TicketsModule } from './tickets/tickets.module';
 import { TripsModule } from './trips/trips.module';
 import { UsersModule } from './users/users.module';
@@ -46,6 +47,7 @@ function loadDemo(): Type {
     ItinerariesModule,
     TicketsModule,
     StaffCatalogModule,
+    RunsModule,
     ErasureModule,
   ],
   controllers: [StatusController, LegalPageController],

@@ -12,6 +12,7 @@ export * from './media';
 export * from './messages';
 export * from './notices';
 export * from './realtime';
+export * from './runs';
 export * from './staff-catalog';
 export * from './tickets';
 export * from './trips';

@@ -9,6 +9,7 @@ import { writeRows } from '../database/write-rows';
 import { BookingAccess } from './booking-access';
 import { Booking } from './booking.entity';
 import { LockedBooking, type Books } from './locked-booking';
+import { LockedRiders } from './locked-riders';
 import { PaymentBook } from './payment-book';
 import { RefundBook } from './refund-book';
 import { stockNeeds } from './trip-plan';
@@ -16,6 +17,8 @@ import { stockNeeds } from './trip-plan';
 type Work<Result> = (locked: LockedBooking) => Promise<Result>;
 
 const BY_ID = 'where id = $1 for no key update';
+const BY_IDS =
+  'where id = any ((select $1::uuid[])::uuid[]) order by id for no key update';
 const BY_PAYMENT = `where id = (select booking_id from payment where id = $1 and method = 'gateway') for no key update`;
 
 /** The one lock: every change to a booking, or to what hangs on it, first locks the booking's row here. */
@@ -72,6 +75,12 @@ export class BookingLock {
     const [row] = await readRows(this.db, Booking, BY_ID, [id]);
     if (!row) throw notFound('booking');
     return new LockedBooking(row, this.books);
+  }
+
+  /** Call in a transaction. */
+  async lockRiders(ids: string[]): Promise<LockedRiders> {
+    const rows = await readRows(this.db, Booking, BY_IDS, [ids]);
+    return new LockedRiders(rows, this.books);
   }
 
   /** For work on a trip's itinerary and tickets. Call in a transaction. */

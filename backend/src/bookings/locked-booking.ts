@@ -87,7 +87,7 @@ export class LockedBooking {
   /** Call it last: it locks the counters. */
   async confirm(confirmedAt: Date, span: TripSpan): Promise<void> {
     await this.save({
-      ...this.spanning(span),
+      ...spanning(span, this.books.clock.now()),
       confirmedAt,
       holdExpiresAt: null,
     });
@@ -96,7 +96,7 @@ export class LockedBooking {
 
   /** Of a paid booking. Its status follows its days. */
   setSpan(span: TripSpan): Promise<void> {
-    return this.save(this.spanning(span));
+    return this.save(spanning(span, this.books.clock.now()));
   }
 
   /** Held or paid. What was paid goes back, less the fee. */
@@ -142,7 +142,7 @@ export class LockedBooking {
     await this.save({
       ...plan,
       ...NO_CHANGE,
-      ...this.spanning(span),
+      ...spanning(span, this.books.clock.now()),
       product: { ...product, ...change.infantTerms },
       changeFeesYen: changeFeesYen + feeYen,
     });
@@ -182,13 +182,6 @@ export class LockedBooking {
       await this.save({ updatedBy: email, updatedAt: this.books.clock.now() });
   }
 
-  private spanning(span: TripSpan): Partial<Booking> {
-    const now = this.books.clock.now();
-    const { startsAt, endsAt } = span;
-    const status = tripStatusAt({ ...span, status: 'confirmed' }, now);
-    return { startsAt, endsAt, status };
-  }
-
   private async refund(amountYen: number, reason: RefundReason): Promise<void> {
     const { refunds } = this.books;
     await refunds.owe(await refunds.sharesOf(this.row.id, amountYen), reason);
@@ -208,6 +201,13 @@ export class LockedBooking {
     );
     this.row = { ...this.row, ...changes };
   }
+}
+
+/** A paid booking's days, and the status that follows from them. */
+export function spanning(span: TripSpan, now: Date): Partial<Booking> {
+  const { startsAt, endsAt } = span;
+  const status = tripStatusAt({ ...span, status: 'confirmed' }, now);
+  return { startsAt, endsAt, status };
 }
 
 function holdIdsOf(change: OpenChange | null): string[] {

@@ -115,7 +115,7 @@ export function legSummaryFields(alias: string): SqlFields<LegSummaryDto> {
   };
 }
 
-function legFields(alias: string): SqlFields<LegDto> {
+export function legFields(alias: string): SqlFields<LegDto> {
   return {
     ...legSummaryFields(alias),
     ...columns(

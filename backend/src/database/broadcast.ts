@@ -30,11 +30,16 @@ export class Broadcast
   }
 
   /** Inside a transaction it is delivered on commit only. At most 8 kB. */
-  async publish(topic: string, payload: object): Promise<void> {
-    await this.db.query('select pg_notify($1, $2)', [
-      CHANNEL,
-      JSON.stringify([topic, payload]),
-    ]);
+  publish(topic: string, payload: object): Promise<void> {
+    return this.publishAll(topic, [payload]);
+  }
+
+  /** They arrive together and in order. */
+  async publishAll(topic: string, payloads: object[]): Promise<void> {
+    await this.db.query(
+      'select count(pg_notify($1, payload)) from unnest((select $2::text[])) payload',
+      [CHANNEL, payloads.map((payload) => JSON.stringify([topic, payload]))],
+    );
   }
 
   subscribe<Payload>(

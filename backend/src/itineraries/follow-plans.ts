@@ -36,6 +36,12 @@ function differences(before: ItemDraft, after: ItemDraft): Partial<ItemDraft> {
   );
 }
 
+function isSameRide(one: ItemDraft, other: ItemDraft): boolean {
+  return (['legId', 'runDate', 'fromName', 'toName'] as const).every(
+    (field) => one[field] === other[field],
+  );
+}
+
 /**
  * A stored itinerary, moved by the difference between what was planned `before` a change and `after` it.
  * What agents have added, edited or removed stays so, except on a leg that becomes another ride.
@@ -57,7 +63,8 @@ export function followPlans(
         )
       : had.get(role);
     if (item) items.delete(item);
-    if (planned?.legId) items.add({ ...planned, id: item?.id });
+    if (planned?.legId && !(item && isSameRide(old, planned)))
+      items.add({ ...planned, id: item?.id });
     else if (planned && item)
       items.add({ ...item, ...differences(old, planned) });
   }

@@ -46,6 +46,9 @@ const SURROUNDINGS = `select
   (select ${jsonObject(accommodationFields('lodging'))} from accommodation lodging where id = $1) as lodging,
   (select country from destination where id = $2) as country`;
 
+const LODGINGS = `select ${jsonObject(accommodationFields('lodging'))} as lodging
+  from accommodation lodging where id = any ((select $1::uuid[])::uuid[])`;
+
 const CHANGED: TripNews = {
   kind: 'itinerary_changed',
   text: {
@@ -79,7 +82,7 @@ export class ItinerariesService {
     );
     const items = planItinerary(booking, lodging);
     await this.rows.create(bookingId, this.clock.now());
-    await this.rows.writeItems(bookingId, [], items);
+    await this.rows.writeItems([{ bookingId, existing: [], drafts: items }]);
     if (product.market === 'overseas')
       await this.rows.writeContacts(
         bookingId,
@@ -91,20 +94,41 @@ export class ItinerariesService {
 
   /** Rewrites only the items that a change affects, and gives the trip's span. The caller holds the lock and tells the member. */
   async followChange(before: Booking, after: Booking): Promise<TripSpan> {
-    const { id: bookingId, product } = before;
-    const [{ lodging }] = await this.db.query<Surroundings>(SURROUNDINGS, [
-      product.accommodationId,
-      product.destinationId,
-    ]);
-    const { items } = await this.rows.read(bookingId);
-    const drafts = followPlans(
-      items,
-      planItinerary(before, lodging),
-      planItinerary(after, lodging),
+    return (await this.followChanges([{ before, after }])).get(before.id)!;
+  }
+
+  /** The same for many bookings, in as many statements. Gives the spans by booking. */
+  async followChanges(
+    changes: { before: Booking; after: Booking }[],
+  ): Promise<Map<string, TripSpan>> {
+    const lodgings = await this.db.query<{ lodging: AccommodationDto }>(
+      LODGINGS,
+      [changes.map(({ before }) => before.product.accommodationId)],
     );
-    if (await this.rows.writeItems(bookingId, items, drafts))
-      await this.rows.stamp(bookingId, { email: '' }, this.clock.now());
-    return tripSpanOf(drafts, before.timeZone);
+    const stored = await this.rows.readItems(
+      changes.map(({ before }) => before.id),
+    );
+    const rewrites = changes.map(({ before, after }) => {
+      const { id: bookingId, product, timeZone } = before;
+      const lodging =
+        lodgings.find((row) => row.lodging.id === product.accommodationId)
+          ?.lodging ?? null;
+      const existing = stored.get(bookingId)!;
+      const drafts = followPlans(
+        existing,
+        planItinerary(before, lodging),
+        planItinerary(after, lodging),
+      );
+      return { bookingId, existing, drafts, timeZone };
+    });
+    const changedIds = await this.rows.writeItems(rewrites);
+    await this.rows.stamp(changedIds, { email: '' }, this.clock.now());
+    return new Map(
+      rewrites.map(({ bookingId, drafts, timeZone }) => [
+        bookingId,
+        tripSpanOf(drafts, timeZone),
+      ]),
+    );
   }
 
   async read(bookingId: string): Promise<StaffItineraryDto> {
@@ -130,16 +154,16 @@ export class ItinerariesService {
       const drafts = await this.checkedItems(booking, items, edit);
       await this.refuseToStrandTickets(items, drafts);
 
-      const changes = [
-        await this.rows.writeItems(bookingId, items, drafts),
-        await this.rows.writeContacts(
-          bookingId,
-          contacts,
-          edit.contacts.map(readContact),
-        ),
-      ];
-      if (changes.includes(true)) {
-        await this.rows.stamp(bookingId, actor, this.clock.now());
+      const rewritten = await this.rows.writeItems([
+        { bookingId, existing: items, drafts },
+      ]);
+      const hasNewContacts = await this.rows.writeContacts(
+        bookingId,
+        contacts,
+        edit.contacts.map(readContact),
+      );
+      if (rewritten.length > 0 || hasNewContacts) {
+        await this.rows.stamp([bookingId], actor, this.clock.now());
         await locked.setSpan(tripSpanOf(drafts, booking.timeZone));
         await this.announcer.announce(booking, CHANGED);
       }

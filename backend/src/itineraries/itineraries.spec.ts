@@ -138,7 +138,7 @@ describe('the itinerary of a new booking', () => {
 describe('editing', () => {
   it('sends one notice and one event for many edits, and none for none', async () => {
     const { trip, member } = await desk.bookedTrip(hawaii);
-    const toUser = jest.spyOn(app.get(RealtimeService), 'toUser');
+    const toUsers = jest.spyOn(app.get(RealtimeService), 'toUsers');
     await (await open(trip.id)).save().expect(200);
     expect(await desk.noticesTo(member, 'itinerary_changed')).toEqual([]);
 
@@ -167,8 +167,13 @@ describe('editing', () => {
     ]);
     expect(await desk.noticesTo(member, 'itinerary_changed')).toHaveLength(1);
     expect(
-      toUser.mock.calls.filter(([, event]) => event === 'itinerary.changed'),
-    ).toEqual([[member.id, 'itinerary.changed', { bookingId: trip.id }]]);
+      toUsers.mock.calls.filter(([event]) => event === 'itinerary.changed'),
+    ).toEqual([
+      [
+        'itinerary.changed',
+        [{ userId: member.id, data: { bookingId: trip.id } }],
+      ],
+    ]);
   });
 
   it('keeps ticket times over a daylight-saving change, taking zones from the airports', async () => {

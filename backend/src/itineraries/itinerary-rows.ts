@@ -16,7 +16,15 @@ export interface StoredItinerary {
   contacts: LocalContact[];
 }
 
+export interface Rewrite {
+  bookingId: string;
+  existing: ItineraryItem[];
+  /** A draft's `id` must be one of `existing`. */
+  drafts: ItemDraft[];
+}
+
 const OF_BOOKING = 'where booking_id = $1';
+const OF_BOOKINGS = 'where booking_id = any ((select $1::uuid[])::uuid[])';
 const IN_ORDER = `${OF_BOOKING} order by position`;
 
 function isSavedAs(row: object | undefined, draft: object): boolean {
@@ -26,6 +34,19 @@ function isSavedAs(row: object | undefined, draft: object): boolean {
       isDeepStrictEqual(Reflect.get(row, key), value),
     )
   );
+}
+
+function changedRows({
+  bookingId,
+  existing,
+  drafts,
+}: Rewrite): ItineraryItem[] {
+  return inTripOrder(drafts).flatMap((draft) => {
+    const stored = existing.find(({ id }) => id === draft.id);
+    if (isSavedAs(stored, draft)) return [];
+    const id = draft.id ?? randomUUID();
+    return [{ legId: null, runDate: null, ...stored, ...draft, id, bookingId }];
+  });
 }
 
 /** Stores itineraries by prepared statements. The caller holds the booking's lock. */
@@ -57,48 +78,44 @@ export class ItineraryRows {
     };
   }
 
+  /** Each booking's items, in order. */
+  async readItems(bookingIds: string[]): Promise<Map<string, ItineraryItem[]>> {
+    const items = await readRows(
+      this.db,
+      ItineraryItem,
+      `${OF_BOOKINGS} order by position`,
+      [bookingIds],
+    );
+    const byBooking = new Map<string, ItineraryItem[]>(
+      bookingIds.map((id) => [id, []]),
+    );
+    for (const item of items) byBooking.get(item.bookingId)!.push(item);
+    return byBooking;
+  }
+
   async stamp(
-    bookingId: string,
+    bookingIds: string[],
     actor: Pick<Actor, 'email'>,
     now: Date,
   ): Promise<void> {
     await this.db.query(
-      `update itinerary set version = version + 1, updated_by = $2, updated_at = $3 ${OF_BOOKING}`,
-      [bookingId, actor.email, now],
+      `update itinerary set version = version + 1, updated_by = $2, updated_at = $3 ${OF_BOOKINGS}`,
+      [bookingIds, actor.email, now],
     );
   }
 
-  /** True when anything differs from `existing`. A draft's `id` must be one of those. */
-  async writeItems(
-    bookingId: string,
-    existing: ItineraryItem[],
-    drafts: ItemDraft[],
-  ): Promise<boolean> {
-    const removedIds = existing
-      .map(({ id }) => id)
-      .filter((id) => !drafts.some((draft) => draft.id === id));
-    if (removedIds.length > 0)
-      await this.db.em.nativeDelete(ItineraryItem, { id: removedIds });
-    const changed = inTripOrder(drafts).filter(
-      (draft) =>
-        !isSavedAs(
-          existing.find(({ id }) => id === draft.id),
-          draft,
-        ),
+  /** Gives the ids of the bookings in which anything differs. */
+  async writeItems(rewrites: Rewrite[]): Promise<string[]> {
+    const removed = rewrites.flatMap(({ existing, drafts }) =>
+      existing.filter(({ id }) => !drafts.some((draft) => draft.id === id)),
     );
-    await writeRows(
-      this.db,
-      ItineraryItem,
-      changed.map((draft) => ({
-        legId: null,
-        runDate: null,
-        ...existing.find(({ id }) => id === draft.id),
-        ...draft,
-        id: draft.id ?? randomUUID(),
-        bookingId,
-      })),
-    );
-    return removedIds.length + changed.length > 0;
+    if (removed.length > 0)
+      await this.db.em.nativeDelete(ItineraryItem, {
+        id: removed.map(({ id }) => id),
+      });
+    const changed = rewrites.flatMap(changedRows);
+    await writeRows(this.db, ItineraryItem, changed);
+    return [...new Set([...removed, ...changed].map((row) => row.bookingId))];
   }
 
   /** True when anything differs from `existing`. */

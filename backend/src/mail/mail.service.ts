@@ -34,10 +34,17 @@ export class MailService {
   ) {}
 
   /** Joins the open transaction: the mail goes out only if that commits. */
-  async queue(mail: OutgoingMail): Promise<void> {
+  queue(mail: OutgoingMail): Promise<void> {
+    return this.queueAll([mail]);
+  }
+
+  async queueAll(mails: OutgoingMail[]): Promise<void> {
+    if (mails.length === 0) return;
     const now = this.clock.now();
-    await writeRows(this.db, Mail, [
-      {
+    await writeRows(
+      this.db,
+      Mail,
+      mails.map((mail) => ({
         id: randomUUID(),
         recipient: mail.to,
         subject: mail.subject,
@@ -48,8 +55,8 @@ export class MailService {
         nextAttemptAt: mail.sendAt ?? now,
         expiresAt: mail.expiresAt ?? this.clock.after(LIFETIME_MS),
         createdAt: now,
-      },
-    ]);
+      })),
+    );
     this.sender.wake();
   }
 

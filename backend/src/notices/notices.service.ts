@@ -23,7 +23,7 @@ import { RealtimeService } from '../realtime/realtime.service';
 import { Announcement } from './announcement.entity';
 import { mailFooter } from './mail-footer';
 import { Notice } from './notice.entity';
-import { PushGateway } from './push-gateway';
+import { PushGateway, type Push } from './push-gateway';
 
 export interface OutgoingNotice {
   userId: string;
@@ -44,6 +44,7 @@ export interface OutgoingNotice {
 }
 
 interface Recipient {
+  noticeId: string;
   email: string;
   bookingNumber: string | null;
   locale: Locale;
@@ -68,6 +69,37 @@ const DELIVERY: Record<NoticeKind, Delivery> = {
   agent_message: { setting: 'messages', mailed: 'if-wanted' },
   reminder: { setting: 'reminders', mailed: 'never' },
 };
+
+/** Takes the notices as JSON, and now. Gives the recipient of each one that is new. */
+const STORE = `with stored as (
+    insert into notice (id, user_id, booking_id, kind, title, body, title_ja, body_ja, dedupe_key, pushed, sent_at)
+    select id, user_id, booking_id, kind, title, body, nullif(title_ja, title), nullif(body_ja, body), dedupe_key, false, $2
+    from json_to_recordset($1) sent (id uuid, user_id uuid, booking_id uuid, kind text,
+      title text, body text, title_ja text, body_ja text, dedupe_key text, erased_address text)
+    where (select email from account where id = user_id) <> erased_address
+    on conflict do nothing
+    returning id, user_id, booking_id
+  )
+  select stored.id as "noticeId", coalesce(b.contact_email, a.email) as email, b.number as "bookingNumber",
+    a.locale, a.push_token as "pushToken", a.notifications
+  from stored cross join lateral (select email, locale, push_token, notifications from account where id = stored.user_id offset 0) a
+    left join lateral (select contact_email, number from booking where id = stored.booking_id offset 0) b on true`;
+
+function toStored([id, notice]: [string, OutgoingNotice]): object {
+  const { en, ja } = notice.text;
+  return {
+    id,
+    user_id: notice.userId,
+    booking_id: notice.bookingId,
+    kind: notice.kind,
+    title: en.title,
+    body: en.body,
+    title_ja: ja.title,
+    body_ja: ja.body,
+    dedupe_key: notice.dedupeKey,
+    erased_address: erasedAddress(notice.userId),
+  };
+}
 
 function toNoticeDto(
   { titleJa, bodyJa, sentAt, readAt, ...fields }: Notice,
@@ -95,44 +127,35 @@ export class NoticesService {
 
   /** Writes the notice in the open transaction, and announces it on commit. An erased member gets none. */
   send(notice: OutgoingNotice): Promise<void> {
-    const { userId, bookingId = null, kind, text, dedupeKey = null } = notice;
-    const id = randomUUID();
-    return this.db.transaction(async () => {
-      const recipient = await this.db.queryOne<Recipient>(
-        `with stored as (
-           insert into notice (id, user_id, booking_id, kind, title, body, title_ja, body_ja, dedupe_key, pushed, sent_at)
-           select $1, id, $3, $4, $5, $6, nullif($7, $5::text), nullif($8, $6::text), $9, false, $10
-           from account where id = $2 and email <> $11
-           on conflict do nothing
-           returning user_id
-         )
-         select coalesce(b.contact_email, a.email) as email, b.number as "bookingNumber",
-           a.locale, a.push_token as "pushToken", a.notifications
-         from stored join account a on a.id = stored.user_id left join booking b on b.id = $3`,
-        [
-          id,
-          userId,
-          bookingId,
-          kind,
-          text.en.title,
-          text.en.body,
-          text.ja.title,
-          text.ja.body,
-          dedupeKey,
-          this.clock.now(),
-          erasedAddress(userId),
-        ],
-      );
-      if (!recipient) return;
-      const { locale, pushToken, notifications } = recipient;
-      const { title, body } = text[locale];
-      const { setting, mailed } = DELIVERY[kind];
-      const isWanted = notifications[setting];
-      if (isWanted)
-        await this.gateway.push({ noticeId: id, pushToken, title, body });
-      if (mailed === 'always' || (mailed === 'if-wanted' && isWanted))
-        await this.queueMail(notice, recipient);
-      await this.realtime.toUser(userId, 'notice.new', { id, kind, bookingId });
+    return this.sendAll([notice]);
+  }
+
+  /** In as many statements as one takes. */
+  async sendAll(notices: OutgoingNotice[]): Promise<void> {
+    if (notices.length === 0) return;
+    const byId = new Map<string, OutgoingNotice>(
+      notices.map((notice) => [randomUUID(), notice]),
+    );
+    await this.db.transaction(async () => {
+      const recipients = await this.db.query<Recipient>(STORE, [
+        JSON.stringify([...byId].map(toStored)),
+        this.clock.now(),
+      ]);
+      const [pushes, mails]: [Push[], OutgoingMail[]] = [[], []];
+      const events = recipients.map((recipient) => {
+        const { noticeId, locale, pushToken, notifications } = recipient;
+        const notice = byId.get(noticeId)!;
+        const { userId, bookingId = null, kind, text } = notice;
+        const { setting, mailed } = DELIVERY[kind];
+        const isWanted = notifications[setting];
+        if (isWanted) pushes.push({ noticeId, pushToken, ...text[locale] });
+        if (mailed === 'always' || (mailed === 'if-wanted' && isWanted))
+          mails.push(...this.mailsOf(notice, recipient));
+        return { userId, data: { id: noticeId, kind, bookingId } };
+      });
+      if (pushes.length > 0) await this.gateway.push(pushes);
+      await this.mail.queueAll(mails);
+      await this.realtime.toUsers('notice.new', events);
     });
   }
 
@@ -178,23 +201,23 @@ export class NoticesService {
     await this.db.em.nativeDelete(Announcement, { onlyUserId: userId });
   }
 
-  private async queueMail(
+  private mailsOf(
     { kind, text, bookingId = null, mail = {} }: OutgoingNotice,
     { email, bookingNumber, locale }: Recipient,
-  ): Promise<void> {
+  ): OutgoingMail[] {
     const { title, body } = text[locale];
     const footer = mailFooter(
       this.settings,
       { kind, bookingId, bookingNumber },
       locale,
     );
-    for (const to of new Set([mail.to ?? email, ...(mail.alsoTo ?? [])]))
-      await this.mail.queue({
-        ...mail,
-        to,
-        subject: title,
-        text: `${mail.text?.[locale] ?? body}\n\n${footer}`,
-      });
+    const addresses = new Set([mail.to ?? email, ...(mail.alsoTo ?? [])]);
+    return [...addresses].map((to) => ({
+      ...mail,
+      to,
+      subject: title,
+      text: `${mail.text?.[locale] ?? body}\n\n${footer}`,
+    }));
   }
 
   private markReadWhere(which: {

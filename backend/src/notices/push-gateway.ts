@@ -10,7 +10,7 @@ export interface Push extends NoticeText {
 
 /** Called in the notice's transaction, so a version that uses the network waits for `db.afterCommit`. */
 export abstract class PushGateway {
-  abstract push(push: Push): Promise<void>;
+  abstract push(pushes: Push[]): Promise<void>;
 }
 
 /** Needs no vendor: it flags the notice, and the app raises flagged notices from its list. */
@@ -18,9 +18,10 @@ export abstract class PushGateway {
 export class LocalPushGateway implements PushGateway {
   constructor(private readonly db: Database) {}
 
-  async push({ noticeId }: Push): Promise<void> {
-    await this.db.query('update notice set pushed = true where id = $1', [
-      noticeId,
-    ]);
+  async push(pushes: Push[]): Promise<void> {
+    await this.db.query(
+      'update notice set pushed = true where id = any ((select $1::uuid[])::uuid[])',
+      [pushes.map(({ noticeId }) => noticeId)],
+    );
   }
 }

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { ServerEvents } from '@travel-booking/contract';
 import { Broadcast } from '../database/broadcast';
-import { Database } from '../database/database';
 import { OpenSockets, type Audience } from './open-sockets';
 
 const TOPIC = 'socket-event';
@@ -25,7 +24,6 @@ export class RealtimeService {
   private assembled: string = '';
 
   constructor(
-    private readonly db: Database,
     private readonly broadcast: Broadcast,
     private readonly sockets: OpenSockets,
   ) {
@@ -37,9 +35,21 @@ export class RealtimeService {
     event: Event,
     data: ServerEvents[Event],
   ): Promise<void> {
-    return this.publish(
-      { userId, agents: false },
-      JSON.stringify({ event, data }),
+    return this.toUsers(event, [{ userId, data }]);
+  }
+
+  toUsers<Event extends keyof ServerEvents>(
+    event: Event,
+    each: { userId: string; data: ServerEvents[Event] }[],
+  ): Promise<void> {
+    return this.broadcast.publishAll(
+      TOPIC,
+      each.flatMap(({ userId, data }) =>
+        this.piecesOf(
+          { userId, agents: false },
+          JSON.stringify({ event, data }),
+        ),
+      ),
     );
   }
 
@@ -61,21 +71,20 @@ export class RealtimeService {
     return this.publish({ agents: true }, JSON.stringify({ event, data }));
   }
 
-  /** PostgreSQL delivers one transaction's notifications together and in order, so pieces never mix. */
   private publish(to: Audience, frame: string): Promise<void> {
-    return this.db.transaction(async () => {
-      for (let index = 0; index * PIECE_LENGTH < frame.length; index++) {
-        const end = (index + 1) * PIECE_LENGTH;
-        const piece: Piece = {
-          to,
-          serial: this.published++,
-          index,
-          isLast: end >= frame.length,
-          text: frame.slice(index * PIECE_LENGTH, end),
-        };
-        await this.broadcast.publish(TOPIC, piece);
-      }
-    });
+    return this.broadcast.publishAll(TOPIC, this.piecesOf(to, frame));
+  }
+
+  /** PostgreSQL delivers one transaction's notifications together and in order, so pieces never mix. */
+  private piecesOf(to: Audience, frame: string): Piece[] {
+    const length = Math.ceil(frame.length / PIECE_LENGTH);
+    return Array.from({ length }, (_, index) => ({
+      to,
+      serial: this.published++,
+      index,
+      isLast: index === length - 1,
+      text: frame.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH),
+    }));
   }
 
   private receive({ to, index, isLast, text }: Piece): void {

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { tripStatusAt, type GatewayPaymentDto } from '@travel-booking/contract';
 import { BookingLock } from '../../bookings/booking-lock';
+import { BookingRows } from '../../bookings/booking-rows';
 import type { LockedBooking } from '../../bookings/locked-booking';
 import { PaymentBook } from '../../bookings/payment-book';
 import { Payment } from '../../bookings/payment.entity';
@@ -26,6 +27,7 @@ export class Settlement {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly lock: BookingLock,
+    private readonly rows: BookingRows,
     private readonly payments: PaymentBook,
     private readonly refunds: RefundBook,
     private readonly confirmation: Confirmation,
@@ -58,7 +60,7 @@ export class Settlement {
     if (paidAt) return;
     const purchase = changeId
       ? await this.ofChange(locked, changeId, amountYen)
-      : this.ofBooking(locked, amountYen);
+      : await this.ofBooking(locked, amountYen);
     const isKept = typeof purchase === 'function';
     await this.payments.receive(booking.id, reported, isKept);
     if (isKept) return purchase();
@@ -75,12 +77,19 @@ export class Settlement {
     );
   }
 
-  /** Only a live hold whose current total the money equals can keep it. */
-  private ofBooking(locked: LockedBooking, amountYen: number): Purchase {
-    const { status, confirmedAt, totalYen } = locked.booking;
+  /** Only a live hold, on runs that still go, whose current total the money equals can keep it. */
+  private async ofBooking(
+    locked: LockedBooking,
+    amountYen: number,
+  ): Promise<Purchase> {
+    const { id, status, confirmedAt, totalYen } = locked.booking;
     const now = this.clock.now();
     if (tripStatusAt(locked.booking, now) !== 'held')
       return status === 'cancelled' || !confirmedAt ? 'late' : 'duplicate';
+    if ((await this.rows.cancelledLegsOf(id)).length > 0) {
+      await locked.cancel('agent');
+      return 'late';
+    }
     if (amountYen !== totalYen) return 'old_total';
     return () => this.confirmation.confirm(locked, now);
   }

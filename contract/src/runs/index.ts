@@ -1,0 +1,3 @@
+export * from '../rules/run-times';
+export * from './run-input.dto';
+export * from './run.dto';
