@@ -47,12 +47,11 @@ export class StaffRoomPlansService extends NamedRecords<
     actor: Actor,
     inputs: RoomPlanInputDto[],
   ): Promise<string[]> {
-    return this.db.transaction(async () =>
-      super.createAll(
-        actor,
-        await Promise.all(inputs.map((input) => this.following(input))),
-      ),
-    );
+    return this.db.transaction(async () => {
+      const plans: RoomPlanInputDto[] = [];
+      for (const input of inputs) plans.push(await this.following(input));
+      return super.createAll(actor, plans);
+    });
   }
 
   override update(
