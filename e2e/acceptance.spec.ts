@@ -372,7 +372,7 @@ test('Acceptance check 9: a destination chip opens the Search form prefilled', a
   const [tokyo] = (await server.guest.get('/departure-areas')).items;
   const [cheapest] = (
     await server.guest.get(
-      `/products?destinationId=${kyoto.id}&departureAreaId=${tokyo.id}&adults=1&sort=price`,
+      `/products?destinationId=${kyoto.id}&departureAreaId=${tokyo.id}&adults=2&sort=price`,
     )
   ).items;
   await page.goto('/app/articles');
@@ -384,7 +384,7 @@ test('Acceptance check 9: a destination chip opens the Search form prefilled', a
     .getByTestId('title-chips')
     .getByRole('button', chipFor('Kyoto'));
   await expect(chip).toContainText(
-    `Kyoto · from ${FORMATS.en.yen(cheapest.totalYen)}`,
+    `Kyoto · from ${FORMATS.en.yen(cheapest.pricePerAdult)}`,
   );
   await expect(page.getByTestId('article-trip').first()).toBeVisible();
   await expectAccessible(page);

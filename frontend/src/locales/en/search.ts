@@ -176,8 +176,6 @@ export const search = {
     innPictures: 'Pictures of the inn',
     paidOnSpot: 'Paid on the spot, and not in the total:\n{{charges}}',
     plusOnSpot: 'plus charges on the spot',
-    otherLegs_one: '{{count}} other time or class',
-    otherLegs_other: '{{count}} other times and classes',
     changeLeg: { rail: 'Other trains and stations', flight: 'Other flights' },
     choicesHint: 'Price differences are for {{party}}.',
     obstacle: {

@@ -178,8 +178,6 @@ export const search: typeof english = {
     innPictures: '宿の写真',
     paidOnSpot: '現地払い（旅行代金とは別）\n{{charges}}',
     plusOnSpot: '別途 現地払いあり',
-    otherLegs_one: 'ほかの時間・座席（{{count}}件）',
-    otherLegs_other: 'ほかの時間・座席（{{count}}件）',
     changeLeg: { rail: 'ほかの列車・駅を選ぶ', flight: 'ほかの便を選ぶ' },
     choicesHint: '差額は{{party}}分です。',
     obstacle: {
