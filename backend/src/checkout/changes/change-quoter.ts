@@ -33,6 +33,9 @@ import { whyNotByMember, type TripState } from './change-rules';
 import { changeParty } from './changed-party';
 import { readTripTickets, voidedBy } from './trip-tickets';
 
+/** An open quote with less time left than this is made afresh. */
+const WORTH_KEEPING_MS = 10_000;
+
 /** A quote without what is drawn afresh for each one. */
 function substanceOf(change: OpenChange | null): object | null {
   if (!change) return null;
@@ -73,7 +76,7 @@ export class ChangeQuoter {
     const change = await this.draft(state, offer, request, byAgent);
     const refusal = !byAgent && whyNotByMember(change, state);
     if (refusal) throw checkoutError(refusal);
-    const open = liveChange(booking, state.now);
+    const open = liveChange(booking, this.clock.after(WORTH_KEEPING_MS));
     if (isDeepStrictEqual(substanceOf(open), substanceOf(change))) return;
 
     const needs = stockNeeds(booking, change.plan);

@@ -60,10 +60,9 @@ export class ChangesService {
     if (!byAgent) await this.countQuote(actor);
     await this.expiry.releaseOverdue();
     return this.lock.asOwnerOrAgent(actor, id, async (locked) => {
-      const now = this.clock.now();
-      requireLiveTrip(locked.booking, now);
+      requireLiveTrip(locked.booking, this.clock.now());
       await this.quoter.quote(locked, request, byAgent);
-      return toChangeDto(locked.booking, now)!;
+      return toChangeDto(locked.booking, this.clock.now())!;
     });
   }
 

@@ -117,6 +117,8 @@ describe('a dearer train', () => {
       feeYen: 0,
       dueYen: 10_000,
     });
+    expect(quoted.secondsLeft).toBeLessThanOrEqual(900);
+    expect((await quote(toGreen())).id).toBe(quoted.id);
     expect((await shop.left(sale.departureId))[sale.green]).toBe(1);
     const replies = await atOnce(3, () => confirm(quoted).expect(200));
     expect(await trip()).toMatchObject({
