@@ -14,6 +14,7 @@ import type {
 } from '@travel-booking/contract';
 import { References, Row } from '../database/row';
 import { User } from '../users/user.entity';
+import type { SoldConditions } from './sold-conditions';
 import type { OpenChange, TripPlan } from './trip-plan';
 
 function runIndex(
@@ -161,6 +162,10 @@ export class Booking extends Row implements TripPlan {
 
   @Property({ type: 'jsonb' })
   terms!: BookedTermsDto;
+
+  /** Null on a booking of the first release. */
+  @Property({ type: 'jsonb', nullable: true })
+  conditions: SoldConditions | null = null;
 
   @Property({ type: 'jsonb', nullable: true })
   outboundLeg: BookedLegDto | null = null;

@@ -1,8 +1,10 @@
 import { Module } from '@nestjs/common';
 import { BookingsModule } from '../bookings/bookings.module';
+import { StaffCatalogModule } from '../catalog/staff/staff-catalog.module';
 import { NoticesModule } from '../notices/notices.module';
 import { RealtimeModule } from '../realtime/realtime.module';
 import { AirportDelaysService } from './airport-delays.service';
+import { InnEdits } from './inn-edits';
 import { ItinerariesService } from './itineraries.service';
 import { ItineraryRows } from './itinerary-rows';
 import { StaffAirportDelaysController } from './staff-airport-delays.controller';
@@ -11,13 +13,14 @@ import { StaffItinerariesController } from './staff-itineraries.controller';
 import { TripAnnouncer } from './trip-announcer';
 
 @Module({
-  imports: [BookingsModule, NoticesModule, RealtimeModule],
+  imports: [BookingsModule, NoticesModule, RealtimeModule, StaffCatalogModule],
   controllers: [
     StaffItinerariesController,
     StaffAirportDelaysController,
     StaffAirportsController,
   ],
   providers: [
+    InnEdits,
     ItineraryRows,
     ItinerariesService,
     AirportDelaysService,

@@ -11,7 +11,7 @@ import {
 import { isoInstant } from '../bookings/booking-sql';
 import type { Booking } from '../bookings/booking.entity';
 import { BookingLock } from '../bookings/booking-lock';
-import { accommodationFields, jsonObject } from '../catalog/catalog-sql';
+import { accommodationFields } from '../catalog/catalog-sql';
 import type { Actor } from '../common/access';
 import {
   ApiError,
@@ -21,6 +21,7 @@ import {
 } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { jsonObject } from '../database/json-sql';
 import type { ItemDraft } from './drafts';
 import { followPlans } from './follow-plans';
 import { ItineraryItem } from './itinerary-item.entity';
@@ -42,8 +43,9 @@ interface Surroundings {
   country: string | null;
 }
 
+/** The lock waits for an edit of the inn, which can't yet see this trip to update it. */
 const SURROUNDINGS = `select
-  (select ${jsonObject(accommodationFields('lodging'))} from accommodation lodging where id = $1) as lodging,
+  (select ${jsonObject(accommodationFields('lodging'))} from accommodation lodging where id = $1 for key share) as lodging,
   (select country from destination where id = $2) as country`;
 
 const LODGINGS = `select ${jsonObject(accommodationFields('lodging'))} as lodging

@@ -128,8 +128,8 @@ describe('the itinerary of a new booking', () => {
     );
     expect(outline(trip.itinerary).slice(0, 4)).toEqual([
       '1 rail 03-12 17:30',
-      '1 transfer 03-12 20:14',
-      '1 stay 03-12 20:14',
+      '1 transfer 03-12 20:00',
+      '1 stay 03-12 20:45',
       '1 activity 03-12 21:00',
     ]);
   });

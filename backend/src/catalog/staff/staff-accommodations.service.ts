@@ -1,15 +1,26 @@
 import { Injectable } from '@nestjs/common';
 import type {
+  AccommodationDto,
   AccommodationInputDto,
   FieldProblems,
   StaffAccommodationDto,
 } from '@travel-booking/contract';
+import type { Actor } from '../../common/access';
+import { readRows } from '../../database/read-rows';
 import type { PictureUse } from '../../media/keep-pictures';
 import { Accommodation } from '../entities';
 import { textOf } from '../../database/word-search';
 import { galleryProblems } from './gallery';
 import { asStored, NamedRecords } from './named-records';
 import type { Listing } from './staff-lists';
+
+const LOCKED = 'where id = $1 for update';
+
+type EditListener = (
+  before: AccommodationDto,
+  after: AccommodationDto,
+  actor: Actor,
+) => Promise<void>;
 
 @Injectable()
 export class StaffAccommodationsService extends NamedRecords<
@@ -20,6 +31,26 @@ export class StaffAccommodationsService extends NamedRecords<
   protected readonly entity = Accommodation;
   protected readonly what = 'accommodation';
   protected readonly present = asStored;
+  private readonly editListeners: EditListener[] = [];
+
+  /** Called in the transaction that edits an inn. */
+  onEdit(listener: EditListener): void {
+    this.editListeners.push(listener);
+  }
+
+  override update(
+    actor: Actor,
+    id: string,
+    edit: AccommodationInputDto & { version: number },
+  ): Promise<StaffAccommodationDto> {
+    return this.db.transaction(async () => {
+      const [before] = await readRows(this.db, Accommodation, LOCKED, [id]);
+      const saved = await super.update(actor, id, edit);
+      for (const listener of this.editListeners)
+        await listener(before, saved, actor);
+      return saved;
+    });
+  }
 
   protected listing(): Listing {
     return {

@@ -1,60 +1,41 @@
 import {
-  FORMATS,
-  localized,
-  type ItineraryItemDto,
+  calendarWords,
   type Locale,
-  type StaffItineraryDto,
+  type TripDto,
 } from '@travel-booking/contract';
 import ical from 'ical-generator';
 import type { Booking } from '../../bookings/booking.entity';
 
-const WORDS: Record<Locale, { booking: string; localTime: string }> = {
-  en: { booking: 'Booking', localTime: 'local time' },
-  ja: { booking: '予約番号', localTime: '現地時間' },
-};
-
-function localTimes(
-  { start, startZone, end, endZone }: ItineraryItemDto,
-  locale: Locale,
-): string {
-  const { dateTime } = FORMATS[locale];
-  const until = end ? ` → ${dateTime(end, endZone ?? startZone)}` : '';
-  return `${dateTime(start, startZone)}${until} (${WORDS[locale].localTime})`;
+export interface CalendarFacts extends Pick<
+  TripDto,
+  'itinerary' | 'accommodations'
+> {
+  version: number;
+  updatedAt: string;
 }
 
-/**
- * Times are UTC instants, which every calendar reads alike even when a flight starts and ends
- * in different zones. The clock times of the ticket go in the description.
- */
+/** Times are UTC instants, which every calendar reads alike even when a flight starts and ends in different zones. */
 export function tripCalendar(
-  booking: Booking,
-  itinerary: StaffItineraryDto,
+  { number, product }: Booking,
+  { itinerary, accommodations, version, updatedAt }: CalendarFacts,
   locale: Locale,
 ): string {
-  const tripTitle = localized(booking.product, 'title', locale);
   const calendar = ical({
     prodId: { company: 'Tabiji', product: 'Trips', language: locale },
   });
-  for (const item of itinerary.items) {
-    const { fromName, fromNameJa } = item;
+  const trip = { number, product, accommodations };
+  for (const item of itinerary) {
+    const { title, location, notes } = calendarWords(item, trip, locale);
     calendar.createEvent({
       // A later download with the same ids updates the events instead of doubling them.
       id: item.id,
-      sequence: itinerary.version,
-      stamp: new Date(itinerary.updatedAt),
+      sequence: version,
+      stamp: new Date(updatedAt),
       start: new Date(item.start),
       end: item.end ? new Date(item.end) : null,
-      summary: localized(item, 'title', locale),
-      location:
-        fromName && localized({ fromName, fromNameJa }, 'fromName', locale),
-      description: [
-        localTimes(item, locale),
-        localized(item, 'detail', locale),
-        tripTitle,
-        `${WORDS[locale].booking} ${booking.number}`,
-      ]
-        .filter(Boolean)
-        .join('\n'),
+      summary: title,
+      location: location || null,
+      description: notes,
     });
   }
   return calendar.toString();

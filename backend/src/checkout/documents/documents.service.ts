@@ -1,25 +1,31 @@
 import { Injectable } from '@nestjs/common';
 import type { BookingFileDto, Locale } from '@travel-booking/contract';
 import { BookingAccess } from '../../bookings/booking-access';
+import { isoInstant } from '../../bookings/booking-sql';
 import { BookingViews } from '../../bookings/booking-views';
 import type { Booking } from '../../bookings/booking.entity';
 import type { Actor } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { Settings } from '../../common/settings';
-import { ItinerariesService } from '../../itineraries/itineraries.service';
+import { Database } from '../../database/database';
+import { accommodationsJson, itemsJson } from '../../itineraries/itinerary-sql';
 import { UsersService } from '../../users/users.service';
 import { checkoutError } from '../checkout-error';
-import { tripCalendar } from './calendar';
+import { tripCalendar, type CalendarFacts } from './calendar';
 import { receiptPage } from './receipt';
+
+const CALENDAR_FACTS = `select version, ${isoInstant('updated_at')} as "updatedAt",
+    ${itemsJson('$1', 'null')} as itinerary, ${accommodationsJson('$1')} as accommodations
+  from itinerary where booking_id = $1`;
 
 @Injectable()
 export class DocumentsService {
   constructor(
+    private readonly db: Database,
     private readonly clock: Clock,
     private readonly settings: Settings,
     private readonly access: BookingAccess,
     private readonly views: BookingViews,
-    private readonly itineraries: ItinerariesService,
     private readonly users: UsersService,
   ) {}
 
@@ -59,8 +65,10 @@ export class DocumentsService {
   }
 
   async calendarOf(booking: Booking, locale: Locale): Promise<BookingFileDto> {
-    const itinerary = await this.itineraries.read(booking.id);
-    const content = tripCalendar(booking, itinerary, locale);
+    const [facts] = await this.db.query<CalendarFacts>(CALENDAR_FACTS, [
+      booking.id,
+    ]);
+    const content = tripCalendar(booking, facts, locale);
     return {
       fileName: `trip-${booking.number}.ics`,
       contentType: 'text/calendar',

@@ -13,7 +13,7 @@ import type { HoldRequest, OfferCopy } from './hold-prospect';
 /** A held booking with no names yet. Refuses choices and rooms that make no trip. */
 export function draftBooking(
   request: HoldRequest,
-  { offer, product, terms, timeZone, outline }: OfferCopy,
+  { offer, product, terms, timeZone, outline, conditions }: OfferCopy,
   hold: Pick<Booking, 'createdAt' | 'holdExpiresAt' | 'holdSlot'>,
 ): Booking {
   const { adults, children, infants = 0, rooms, options = {} } = request;
@@ -46,6 +46,7 @@ export function draftBooking(
     timeZone,
     product,
     outline,
+    conditions,
     terms: {
       ...terms,
       schedule: feeScheduleOf({

@@ -7,11 +7,21 @@ import {
   type BookingChannel,
   type DepartureOfferDto,
   type HoldSeatsDto,
+  type JourneyLeg,
   type OutlineItem,
 } from '@travel-booking/contract';
 import { isOverdueSql } from '../../bookings/hold-expiry';
-import { columns, jsonObject, type SqlFields } from '../../catalog/catalog-sql';
-import type { Statement } from '../../catalog/sql-values';
+import {
+  COPIED_CONDITIONS,
+  type SoldConditions,
+} from '../../bookings/sold-conditions';
+import {
+  columns,
+  jsonArray,
+  jsonObject,
+  type SqlFields,
+} from '../../database/json-sql';
+import type { Statement } from '../../database/sql-values';
 import type { KeyedAttempt } from '../../common/attempt';
 import { chosenOfferSql } from '../planning/chosen-offer';
 
@@ -38,6 +48,7 @@ export interface OfferCopy {
   product: BookedProductDto;
   outline: OutlineItem[];
   terms: BookedTermsDto;
+  conditions: SoldConditions;
 }
 
 /** All that decides whether a hold may be tried. */
@@ -86,12 +97,26 @@ const termsFields: SqlFields<BookedTermsDto> = {
   schedule: 'product.cancellation_schedule',
 };
 
+const includedLegFields: SqlFields<Omit<JourneyLeg, 'date'>> = {
+  ...columns('included', 'direction', 'day'),
+  ...columns('service', 'mode', 'fromZone', 'departureTime'),
+  ...columns('service', 'toZone', 'arrivalTime', 'arrivalDayOffset'),
+};
+
+const conditionsFields: SqlFields<SoldConditions> = {
+  ...columns('product', ...COPIED_CONDITIONS),
+  includedLegs: `(select ${jsonArray(jsonObject(includedLegFields), 'included.direction')}
+    from product_leg included join leg service on service.id = included.leg_id
+    where included.product_id = product.id and included.is_default)`,
+};
+
 const copyFields: SqlFields<OfferCopy> = {
   offer: chosenOfferSql('$2'),
   timeZone: 'place.time_zone',
   product: jsonObject(productFields),
   outline: 'product.outline',
   terms: jsonObject(termsFields),
+  conditions: jsonObject(conditionsFields),
 };
 
 const READ_PROSPECT = `select

@@ -35,7 +35,7 @@ function Events({ bookingId }: { bookingId: string }): ReactElement {
         {(trip) => (
           <View>
             {trip.itinerary.map((item) => {
-              const event = calendarEventOf(item, trip, locale, t);
+              const event = calendarEventOf(item, trip, locale);
               return (
                 <ListRow
                   key={item.id}

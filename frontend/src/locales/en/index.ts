@@ -5,6 +5,7 @@ import { common } from './common';
 import { messages } from './messages';
 import { search } from './search';
 import { staff } from './staff';
+import { terms } from './terms';
 import { ticketing } from './ticketing';
 import { trips } from './trips';
 
@@ -12,6 +13,7 @@ export const en = {
   common,
   search,
   booking,
+  terms,
   trips,
   ticketing,
   articles,

@@ -1,5 +1,5 @@
 import type { ProductDto } from '@travel-booking/contract';
-import { outlineDays } from './trip-outline';
+import { journeyOf, outlineDays } from './trip-outline';
 
 const leg = (
   direction: string,
@@ -10,24 +10,38 @@ const leg = (
 ) => ({
   ...{ direction, day, departureTime, arrivalTime, arrivalDayOffset },
   isDefault: true,
+  mode: 'flight',
+  fromZone: 'Asia/Tokyo',
+  toZone: 'Asia/Tokyo',
 });
 
-const kindsByDay = (product: object) =>
-  outlineDays({
+function kindsByDay(fields: object, timeZone = 'Asia/Tokyo') {
+  const product = {
     checkInDay: 1,
     outline: [],
+    destination: { timeZone },
     accommodation: { checkInTime: '15:00', checkOutTime: '11:00' },
-    ...product,
-  } as unknown as ProductDto).map((events) => events.map(({ kind }) => kind));
+    ...fields,
+  } as unknown as ProductDto;
+  return outlineDays(product, journeyOf(product, '2027-03-12')).map((events) =>
+    events.map(({ kind }) => kind),
+  );
+}
 
 describe('outlineDays', () => {
   it('puts an evening flight to Honolulu before that morning there, and the landing at home on its own day', () => {
     const legs = [
-      leg('outbound', 1, '19:50', '08:00'),
-      leg('return', 4, '13:30', '17:25', 1),
+      { ...leg('outbound', 1, '19:50', '08:00'), toZone: 'Pacific/Honolulu' },
+      {
+        ...leg('return', 4, '13:30', '17:25', 1),
+        fromZone: 'Pacific/Honolulu',
+      },
     ];
     expect(
-      kindsByDay({ nights: 3, legs, outline: [{ day: 1, time: '09:30' }] }),
+      kindsByDay(
+        { nights: 3, legs, outline: [{ day: 1, time: '09:30' }] },
+        'Pacific/Honolulu',
+      ),
     ).toEqual([
       ['leg', 'item', 'checkIn'],
       [],

@@ -1,4 +1,9 @@
 import {
+  daysBetween,
+  dateInZone,
+  FORMATS,
+  type Journey,
+  journeySteps,
   lastTripDay,
   type OfferedLegDto,
   type OutlineItem,
@@ -8,19 +13,10 @@ import {
 export type OutlineEvent =
   | { kind: 'leg' | 'arrival'; leg: OfferedLegDto }
   | { kind: 'checkIn' | 'checkOut'; time: string }
-  | { kind: 'item'; item: OutlineItem };
+  | { kind: 'item'; item: OutlineItem; time: string };
 
-export type ChosenLegs = Record<
-  'outboundLeg' | 'returnLeg',
-  OfferedLegDto | null | undefined
->;
-
-interface PlacedEvent {
-  day: number;
-  /** Sorts as text within the day. */
-  order: string;
-  event: OutlineEvent;
-}
+type ProductJourney = Journey<OfferedLegDto>;
+export type ChosenLegs = Pick<ProductJourney, 'outboundLeg' | 'returnLeg'>;
 
 export function includedLeg(
   product: ProductDto,
@@ -31,78 +27,55 @@ export function includedLeg(
   );
 }
 
-function legEvents(leg: OfferedLegDto): PlacedEvent[] {
-  // A flight east can land at an earlier clock time than it left, so it is placed by its arrival.
-  const order =
-    leg.arrivalDayOffset <= 0 &&
-    leg.arrivalTime < leg.departureTime &&
-    leg.direction === 'outbound'
-      ? ''
-      : leg.departureTime;
-  const leaving: PlacedEvent = {
-    day: leg.day,
-    order,
-    event: { kind: 'leg', leg },
-  };
-  if (leg.arrivalDayOffset <= 0) return [leaving];
-  return [
-    leaving,
-    {
-      day: leg.day + leg.arrivalDayOffset,
-      order: leg.arrivalTime,
-      event: { kind: 'arrival', leg },
-    },
-  ];
-}
-
-function hotelEvents(
+/** With the chosen legs, or else the included ones. */
+export function journeyOf(
   product: ProductDto,
-  outbound: OfferedLegDto | undefined,
-): PlacedEvent[] {
-  const { accommodation, checkInDay, nights } = product;
-  if (!accommodation || nights === 0) return [];
-  const { checkInTime, checkOutTime } = accommodation;
-  const arrivesThatDay =
-    outbound && outbound.day + outbound.arrivalDayOffset === checkInDay;
-  const order =
-    arrivesThatDay && outbound.arrivalTime > checkInTime
-      ? outbound.arrivalTime
-      : checkInTime;
-  return [
-    { day: checkInDay, order, event: { kind: 'checkIn', time: checkInTime } },
-    {
-      day: checkInDay + nights,
-      order: '',
-      event: { kind: 'checkOut', time: checkOutTime },
-    },
-  ];
+  departureDate: string,
+  { outboundLeg, returnLeg }: ChosenLegs = {
+    outboundLeg: includedLeg(product, 'outbound') ?? null,
+    returnLeg: includedLeg(product, 'return') ?? null,
+  },
+): ProductJourney {
+  const usual = product.legs.find(
+    ({ id, direction }) => direction === 'return' && id === returnLeg?.id,
+  );
+  return {
+    departureDate,
+    timeZone: product.destination.timeZone,
+    product,
+    outline: product.outline,
+    includedLegs: product.legs.filter(({ isDefault }) => isDefault),
+    outboundLeg,
+    returnLeg,
+    returnDaysLater: returnLeg && usual ? returnLeg.day - usual.day : 0,
+  };
 }
 
-/** Each day's events in order: the chosen or included legs, the hotel and the product's own outline. */
+/** The journey's steps by day, with an overnight leg's arrival on a day of its own. */
 export function outlineDays(
   product: ProductDto,
-  { outboundLeg, returnLeg }: ChosenLegs = {
-    outboundLeg: includedLeg(product, 'outbound'),
-    returnLeg: includedLeg(product, 'return'),
-  },
+  journey: ProductJourney,
 ): OutlineEvent[][] {
-  const placed: PlacedEvent[] = [
-    ...[outboundLeg, returnLeg].flatMap((leg) => (leg ? legEvents(leg) : [])),
-    ...product.outline.map((item): PlacedEvent => ({
-      day: item.day,
-      order: item.time,
-      event: { kind: 'item', item },
-    })),
-    ...hotelEvents(product, outboundLeg ?? undefined),
-  ];
-  const length = Math.max(
-    lastTripDay(product, returnLeg),
-    ...placed.map(({ day }) => day),
+  const { departureDate, timeZone, returnLeg } = journey;
+  const days = Array.from(
+    { length: lastTripDay(product, returnLeg) },
+    (): OutlineEvent[] => [],
   );
-  return Array.from({ length }, (_, index) =>
-    placed
-      .filter(({ day }) => day === index + 1)
-      .sort((a, b) => Number(a.order > b.order) - Number(a.order < b.order))
-      .map(({ event }) => event),
-  );
+  const add = (day: number, event: OutlineEvent): void => {
+    while (days.length < day) days.push([]);
+    days[Math.max(day, 1) - 1].push(event);
+  };
+  for (const step of journeySteps(journey, product.accommodation)) {
+    if (step.kind === 'leg') {
+      const { leg } = step;
+      add(leg.day, { kind: 'leg', leg });
+      if (leg.arrivalDayOffset > 0)
+        add(leg.day + leg.arrivalDayOffset, { kind: 'arrival', leg });
+      continue;
+    }
+    const date = dateInZone(new Date(step.start), timeZone);
+    const time = FORMATS.en.time(step.start, timeZone);
+    add(daysBetween(departureDate, date) + 1, { ...step, time });
+  }
+  return days;
 }

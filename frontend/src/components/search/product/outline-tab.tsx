@@ -1,12 +1,18 @@
-import { dateOfTripDay, type ProductDto } from '@travel-booking/contract';
+import {
+  dateOfTripDay,
+  type ProductDto,
+  todayInJapan,
+} from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
+import { serverNow } from '../../../services/server-clock';
 import { spacing } from '../../../styles';
 import {
   type ChosenLegs,
+  journeyOf,
   outlineDays,
   type OutlineEvent,
 } from '../../../utils/search/trip-outline';
@@ -51,7 +57,7 @@ function useEventText(product: ProductDto, event: OutlineEvent): EventText {
     case 'item':
       return {
         icon: KIND_ICONS[event.item.kind],
-        title: `${event.item.time} ${read(event.item, 'title')}`,
+        title: `${event.time} ${read(event.item, 'title')}`,
         detail: read(event.item, 'detail'),
       };
     default: {
@@ -103,7 +109,12 @@ export function OutlineTab({
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = useCatalogText();
-  const entries = outlineDays(product, chosen).map((events, index) => {
+  const journey = journeyOf(
+    product,
+    date ?? todayInJapan(new Date(serverNow())),
+    chosen,
+  );
+  const entries = outlineDays(product, journey).map((events, index) => {
     const heading = [
       t('search.product.day', { day: index + 1 }),
       date && format.date(dateOfTripDay(date, index + 1)),

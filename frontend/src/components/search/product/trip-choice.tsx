@@ -6,6 +6,7 @@ import type { ProductChoice } from '../../../hooks/search/use-product-choice';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
 import { useParams } from '../../../hooks/use-navigation';
+import { ChoiceMissed } from '../../terms/choice-missed';
 import { Column, Fact, Sheet, Text } from '../../ui';
 import { KIND_ICONS } from '../catalog-icons';
 import { ChoiceButton, ChoiceGroup } from '../choice-button';
@@ -93,6 +94,7 @@ export function TripChoice({
           />
         )}
       </ChoiceGroup>
+      <ChoiceMissed choice={choice} />
       {product?.type === 'stay_car' && (
         <Fact icon={KIND_ICONS.car} text={t('search.results.carIncluded')} />
       )}
