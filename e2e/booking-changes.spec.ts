@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Locale, TripDto } from '@travel-booking/contract';
+import { type Locale, MINUTE_MS, type TripDto } from '@travel-booking/contract';
 import { bookingSteps } from './support/booking-steps';
 import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -18,7 +18,7 @@ async function memberWithTrips(
 ) {
   const account = await server.addAccount('traveller@example.com');
   const member = { ...account, user: await account.patch('/me', { locale }) };
-  const { departureId, inn } = await kyotoAtRoundPrices(server, 12);
+  const { departureId, inn } = await kyotoAtRoundPrices(server, 12, 1000);
   const trips: TripDto[] = [];
   for (const adults of parties) {
     const { id, totalYen } = await member.post('/bookings', {
@@ -46,7 +46,7 @@ async function memberWithTrips(
   return { member, trips, inn };
 }
 
-test('a paid trip changes: one fewer with a lost reply, a Green Car after a decline, and someone added by an agent', async ({
+test('a paid trip changes: one fewer with a lost reply, a lapsed quote, a Green Car after a decline, and someone added by an agent', async ({
   page,
   server,
   newWindow,
@@ -85,6 +85,11 @@ test('a paid trip changes: one fewer with a lost reply, a Green Car after a decl
   await steps.sheet.getByRole('radio', { checked: false }).first().click();
   await button('See the price').click();
   await expect(button('Pay ¥6,000 and change')).toBeVisible();
+  server.clock.advance(15 * MINUTE_MS);
+  await button('Pay ¥6,000 and change').click();
+  await expect(button('See the price')).toBeVisible();
+  await expect(shown(page, 'This offer has ended')).toBeVisible();
+  await button('See the price').click();
   await button('Keep the trip as it is').click();
   await expect(button('Change trip')).toBeVisible();
   expect(await read()).toMatchObject({ totalYen: 80_000, openChange: null });
@@ -132,3 +137,56 @@ test('a paid trip changes: one fewer with a lost reply, a Green Car after a decl
     travellers: [{ nameLatin: 'SATO HANA' }, { nameLatin: 'SATO JIRO' }],
   });
 });
+
+for (const locale of ['en', 'ja'] as const) {
+  test.describe(() => {
+    test.use({
+      locale,
+      viewport: { width: locale === 'ja' ? 320 : 390, height: 700 },
+    });
+
+    test(`a cancelled train has two ways out, from Home and from the trip (${locale})`, async ({
+      page,
+      server,
+    }) => {
+      const { member, trips } = await memberWithTrips(server, locale, [2, 1]);
+      const [moved, refunded] = trips;
+      const steps = bookingSteps(page, locale);
+      const { words, button } = steps;
+      const { id: legId, date } = moved.options.outboundLeg!;
+      const agent = await server.as('agent@example.com');
+      await agent.put(`/staff/legs/${legId}/runs/${date}`, {
+        status: 'cancelled',
+      });
+
+      await openAs(page, member, `trips/${moved.id}`);
+      await expect(shown(page, words.run.cancelled.rail)).toBeVisible();
+      await button(words.run.another.rail).click();
+      await expect(steps.sheet).toContainText('±¥0');
+      await expect(steps.sheet).not.toContainText('+¥');
+      await steps.pickService(0);
+      await button(words.change.review).click();
+      await button(words.change.confirm.even).click();
+      await button(words.done.viewTrip).click();
+      await expect(page.getByRole('alert')).toBeHidden();
+
+      await page.goto('/app/');
+      await expect(page.getByRole('alert')).toHaveCount(1);
+      await expectAccessible(page);
+      await button(words.run.refund).click();
+      await button(words.cancel.action).click();
+      await button(words.cancel.yes).click();
+      await expect(
+        shown(page, words.refund.succeeded.replace('{{amount}}', '¥46,000')),
+      ).toBeVisible();
+      expect(await member.get(`/bookings/${moved.id}`)).toMatchObject({
+        totalYen: 80_000,
+        feesYen: 0,
+        cancelledLegs: [],
+      });
+      expect(
+        (await member.get(`/bookings/${refunded.id}`)).cancellation,
+      ).toMatchObject({ feeYen: 0 });
+    });
+  });
+}

@@ -31,12 +31,14 @@ async function tripWithUpgrades(
     const [outbound, back] = [offer.outboundLegs, offer.returnLegs].map(
       (legs) => {
         const usual = legs.find(({ isDefault }) => isDefault)!;
-        // The timetable opens at the included one's class and time of day.
+        // The timetable opens at the included one's class and, for trains, its time of day.
         return legs.findLast(
           (leg) =>
             leg !== usual &&
             leg.travelClass === usual.travelClass &&
-            dayPartOf(leg.departureTime) === dayPartOf(usual.departureTime) &&
+            (leg.mode === 'flight' ||
+              dayPartOf(leg.departureTime) ===
+                dayPartOf(usual.departureTime)) &&
             (leg.seatsLeft ?? 2) >= 2,
         );
       },

@@ -2,7 +2,7 @@ import { addDays, FORMATS, MINUTE_MS } from '@travel-booking/contract';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
-import type { DemoServer } from './support/demo-server';
+import { built, type DemoServer } from './support/demo-server';
 import { findTrip, findTrips, seatsOf } from './support/departures';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
@@ -181,6 +181,36 @@ test('a payment whose reply never reached the phone still ends in the confirmati
   await steps.field('Family name').fill('Satoh');
   await steps.button('Save').click();
   await expect(page.getByText('SATOH HANA')).toBeVisible();
+});
+
+test('a payment that is unanswered when the hold ends is checked, and its outcome shown without a reload', async ({
+  page,
+  server,
+}) => {
+  const { steps } = await startBooking(page, server);
+  await steps.enterNames([HANA]);
+  await steps.enterContact();
+  await steps.review();
+  await steps.button('Pay now').click();
+  await page.getByRole('link', { name: 'Go back without paying' }).click();
+  await expect(page.getByText('Payment isn’t finished')).toBeVisible();
+
+  const gateway = server.get(
+    'checkout/payments/gateway-client',
+    'GatewayClient',
+  );
+  gateway.call = async () => {
+    throw built('checkout/checkout-error').checkoutError('gateway_unavailable');
+  };
+  server.clock.advance(15 * MINUTE_MS);
+  await server.runJobs();
+  await expect(page.getByText('Checking your payment')).toBeVisible();
+  await expect(steps.button('Hold again')).toBeHidden();
+
+  delete gateway.call;
+  server.clock.advance(MINUTE_MS);
+  await server.runJobs();
+  await expect(page.getByText('Nothing was charged')).toBeVisible();
 });
 
 test('the countdown is right on a phone whose clock is 20 minutes fast, and warns near the end', async ({

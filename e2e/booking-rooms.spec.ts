@@ -46,6 +46,12 @@ test.describe('in Japanese', () => {
     await steps.chooseLeg('outbound', 1, '新横浜');
     await expect(shown(page, /新横浜 → .+ 京都/)).toBeVisible();
     await page.getByRole('button', { name: words.rooms.who }).click();
+    await steps.putInRoom('ITO YOSHIKO', 1);
+    await steps.putInRoom('SATO REN', 2);
+    await expect(steps.sheet.getByRole('alert')).toContainText(
+      words.problems.infant_without_adult,
+    );
+    await steps.putInRoom('SATO REN', 1);
     await steps.putInRoom('ITO YOSHIKO', 2);
     await steps.putInRoom('SATO KEN', 1);
     await steps.putInRoom('SATO MIO', 1);

@@ -1,9 +1,9 @@
 import type { Locator } from '@playwright/test';
-import { bookingSteps, HANA } from './support/booking-steps';
+import { bookingSteps, HANA, KEN } from './support/booking-steps';
 import { expect, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
 
-test('from Home, a returning member books for one in at most 10 taps with no typing', async ({
+test('from Home, a returning member books for two in at most 9 taps, typing only the companion’s name', async ({
   page,
   server,
 }) => {
@@ -13,7 +13,7 @@ test('from Home, a returning member books for one in at most 10 taps with no typ
     birthDate: '1990-04-23',
     phone: '090-1234-5678',
   });
-  const { button, bookingNumber } = bookingSteps(page);
+  const { button, field, bookingNumber } = bookingSteps(page);
   let taps = 0;
   await page.exposeFunction('countTap', () => taps++);
   await page.addInitScript(
@@ -25,10 +25,12 @@ test('from Home, a returning member books for one in at most 10 taps with no typ
     .getByRole('button', { name: /^Kyoto/ })
     .first()
     .click();
-  await button('Adults: one fewer').click();
   await button('Search').click();
   await page.getByTestId('result-card').first().click();
   await button('Book').click();
+  await field('Family name').nth(1).fill(KEN.family);
+  await field('Given name').nth(1).fill(KEN.given);
+  await field('Date of birth').nth(1).fill(KEN.born);
   // Whatever steps there are get walked, so that a new one adds to the count.
   const action = page.getByTestId('step-action');
   const paid = page.locator('button[value=paid]');
@@ -43,9 +45,12 @@ test('from Home, a returning member books for one in at most 10 taps with no typ
   await bookingNumber();
 
   expect(taps).toBeGreaterThan(5);
-  expect(taps).toBeLessThanOrEqual(10);
+  expect(taps).toBeLessThanOrEqual(9);
   expect((await member.get('/bookings')).items).toMatchObject([
-    { status: 'confirmed', travellers: [{ nameLatin: 'SATO HANA' }] },
+    {
+      status: 'confirmed',
+      travellers: [{ nameLatin: 'SATO HANA' }, { nameLatin: 'SATO KEN' }],
+    },
   ]);
 });
 

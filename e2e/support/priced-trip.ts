@@ -15,8 +15,13 @@ const BY_GUESTS = [
 /**
  * The demo's train and ryokan trip from Tokyo to Kyoto, repriced for sums worked by hand: ¥40,000 an adult and
  * ¥24,000 a child, `BY_GUESTS`, ¥3,000 each for any other plan, and ¥5,000 each for a Green Car.
+ * Any other train than the included one adds `otherTrainYen`.
  */
-export async function kyotoAtRoundPrices(server: DemoServer, inDays: number) {
+export async function kyotoAtRoundPrices(
+  server: DemoServer,
+  inDays: number,
+  otherTrainYen = 0,
+) {
   const agent = await server.as('agent@example.com');
   const date = addDays(todayInJapan(server.clock.now()), inDays);
   const { items } = await server.guest.get<{ items: SearchResultDto[] }>(
@@ -43,7 +48,7 @@ export async function kyotoAtRoundPrices(server: DemoServer, inDays: number) {
     ...product,
     legs: product.legs.map((leg) => ({
       ...leg,
-      ...extra(isGreen(leg.legId) ? 5000 : 0),
+      ...extra(isGreen(leg.legId) ? 5000 : leg.isDefault ? 0 : otherTrainYen),
     })),
     roomPlans: product.roomPlans.map((plan) => ({
       ...plan,

@@ -100,6 +100,7 @@ export const trip = (id, changes = {}) => ({
     companionEligible: false,
   },
   options: {},
+  cancelledLegs: [],
   itinerary: [flight(), flightHome()],
   accommodations: [],
   travellers: [],

@@ -42,7 +42,7 @@ export function CancelledRunNotice({
       )}
       {legs.map((leg) => (
         <Text key={leg.direction} variant="small">
-          {`${format.date(leg.date)} ${leg.departureTime} · ${read(leg, 'serviceNumber')} · ${read(leg, 'fromName')} → ${read(leg, 'toName')}`}
+          {`${format.date(leg.date)} ${leg.departureTime} · ${read(leg, 'serviceNumber')}\n${read(leg, 'fromName')} → ${read(leg, 'toName')}`}
         </Text>
       ))}
       {isOwn && (

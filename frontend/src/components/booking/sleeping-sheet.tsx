@@ -20,6 +20,7 @@ import {
   roomsOfGuests,
 } from '../../utils/booking/trip-picks';
 import {
+  Banner,
   Button,
   Card,
   ChipGroup,
@@ -58,6 +59,7 @@ export function SleepingSheet<Person extends Guest>({
   const party = partyOf(guests);
   const rooms = pricedAsBooked(booking, plan, roomsOfGuests(guests, count));
   const problems = roomProblems(rooms, party, plan.sleeps);
+  const faulty = rooms.findIndex((_, index) => problems[`rooms.${index}`]);
   const roomName = (room: number): string =>
     t('booking.rooms.numbered', { number: room + 1 });
 
@@ -79,14 +81,22 @@ export function SleepingSheet<Person extends Guest>({
       onClose={onClose}
       footer={
         <>
-          <DetailRow
-            strong
-            label={t('booking.price.total')}
-            value={format.yen(roomsTotal(rooms))}
-          />
+          {faulty >= 0 ? (
+            <Banner
+              tone="warning"
+              title={roomName(faulty)}
+              message={problemText(problems[`rooms.${faulty}`])}
+            />
+          ) : (
+            <DetailRow
+              strong
+              label={t('booking.price.total')}
+              value={format.yen(roomsTotal(rooms))}
+            />
+          )}
           <Button
             label={t('booking.rooms.use')}
-            disabled={Object.keys(problems).length > 0}
+            disabled={faulty >= 0}
             onPress={() => {
               onClose();
               onSave(guests);
@@ -129,22 +139,17 @@ export function SleepingSheet<Person extends Guest>({
           ))}
         </Column>
       )}
-      <Card variant="quiet">
-        {rooms.map((room, index) => {
-          const problem = problems[`rooms.${index}`];
-          return problem ? (
-            <Text key={index} role="alert" variant="small" color="danger">
-              {`${roomName(index)} · ${problemText(problem)}`}
-            </Text>
-          ) : (
+      {faulty < 0 && (
+        <Card variant="quiet">
+          {rooms.map((room, index) => (
             <DetailRow
               key={index}
               label={`${roomName(index)} · ${format.party(room.adults, room.children, room.infants)}`}
               value={format.yen(partyTotal(room, room))}
             />
-          );
-        })}
-      </Card>
+          ))}
+        </Card>
+      )}
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat, useLocale } from '../../hooks/use-format';
+import { itemOfLeg } from '../../utils/booking/change-limits';
 import { namesOf } from '../../utils/trips/leg-names';
 import { legsOf } from '../../utils/trips/trip-tickets';
 import { daysOf, nextItemOf, timesOf } from '../../utils/trips/trip-times';
@@ -81,7 +82,11 @@ export function Itinerary({ trip, now }: TripPanelProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isLive = isLiveStatus(tripStatusAt(trip, now));
-  const next = isLive ? nextItemOf(trip.itinerary, now) : undefined;
+  const cancelled = trip.cancelledLegs.map((direction) =>
+    itemOfLeg(trip, direction),
+  );
+  const upcoming = isLive ? nextItemOf(trip.itinerary, now) : undefined;
+  const next = cancelled.includes(upcoming) ? undefined : upcoming;
   const legs = isLive ? legsOf(trip) : [];
   return (
     <>
@@ -99,8 +104,23 @@ export function Itinerary({ trip, now }: TripPanelProps): ReactElement {
                 highlighted: item === next,
                 content: (
                   <Item item={item} now={now} isNext={item === next}>
-                    <DelayStatus item={item} now={now} />
-                    {leg && <CheckIn leg={leg} />}
+                    {cancelled.includes(item) ? (
+                      <Row>
+                        <Badge
+                          tone="danger"
+                          label={t(
+                            item.kind === 'flight'
+                              ? 'booking.run.badge.flight'
+                              : 'booking.run.badge.rail',
+                          )}
+                        />
+                      </Row>
+                    ) : (
+                      <>
+                        <DelayStatus item={item} now={now} />
+                        {leg && <CheckIn leg={leg} />}
+                      </>
+                    )}
                   </Item>
                 ),
               };

@@ -303,7 +303,7 @@ export const booking = {
       rail: 'Your train is cancelled',
       flight: 'Your flight is cancelled',
     },
-    badge: 'Cancelled',
+    badge: { rail: 'Cancelled', flight: 'Cancelled' },
     another: {
       rail: 'Take another train at no charge',
       flight: 'Take another flight at no charge',

@@ -304,7 +304,7 @@ export const booking: typeof english = {
       rail: 'ご予約の列車が運休になりました',
       flight: 'ご予約の便が欠航になりました',
     },
-    badge: '運休・欠航',
+    badge: { rail: '運休', flight: '欠航' },
     another: {
       rail: '無料で別の列車に変更する',
       flight: '無料で別の便に変更する',

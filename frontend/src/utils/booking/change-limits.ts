@@ -2,11 +2,20 @@ import {
   hasLegLeft,
   hasSetOff,
   isLiveStatus,
+  type ItineraryItemDto,
   LEG_DIRECTIONS,
   type LegDirection,
   type TripDto,
   tripStatusAt,
 } from '@travel-booking/contract';
+
+export function itemOfLeg(
+  { itinerary, options }: TripDto,
+  direction: LegDirection,
+): ItineraryItemDto | undefined {
+  const service = options[`${direction}Leg`]?.serviceNumber;
+  return itinerary.find(({ serviceNumber }) => serviceNumber === service);
+}
 
 /** Once the trip has begun, a member can change only the way home. */
 export function isUnderWay(trip: TripDto, now: Date): boolean {
@@ -25,9 +34,7 @@ export function legLock(
   const leg = trip.options[`${direction}Leg`];
   if (!leg || trip.cancelledLegs.includes(direction)) return undefined;
   if (hasLegLeft(leg, trip.departureDate, now)) return 'departed';
-  const item = trip.itinerary.find(
-    ({ serviceNumber }) => serviceNumber === leg.serviceNumber,
-  );
+  const item = itemOfLeg(trip, direction);
   const isIssued = trip.tickets.some(
     ({ itineraryItemId, addedByMember }) =>
       itineraryItemId === item?.id && !addedByMember,

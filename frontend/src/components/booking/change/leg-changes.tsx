@@ -65,7 +65,7 @@ export function LegChanges({
         <Row>
           {other && <Badge tone="success" label={t('booking.change.new')} />}
           {isCancelled && (
-            <Badge tone="danger" label={t('booking.run.badge')} />
+            <Badge tone="danger" label={t(`booking.run.badge.${leg.mode}`)} />
           )}
           {lock && (
             <Text variant="small" color="warning">
