@@ -7,7 +7,7 @@ const { fullDate, yen } = FORMATS.en;
 
 test.use({ viewport: DESK });
 
-test('an agent records a family in two rooms, corrects it, cancels it, waives the fee and records the refund', async ({
+test('an agent records a family in two rooms, corrects, changes and cancels it, waives the fee and records the refund', async ({
   page,
   server,
 }) => {
@@ -59,6 +59,9 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
   await expectAccessible(page);
 
   await button('Correct details').click();
+  await group('ABE YUKI').getByLabel('Name in Latin letters').fill('');
+  await button('Save').click();
+  await expect(text(/^Some details need correcting/)).toBeVisible();
   await group('ABE YUKI').getByLabel('Name in Latin letters').fill('ABE YUI');
   await loseReplyTo('Save');
   await fill({ 'Member’s e-mail': 'abe@example.com' });
@@ -66,7 +69,16 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
   await expect(text('Your earlier save went through')).toBeVisible();
   await save();
   await expect(text(/^Room 2: ABE YUI,/).first()).toBeVisible();
-  const { member, number, totalYen } = await stored();
+  const sold = await stored();
+
+  await button('Change trip').click();
+  await button('Remove: ABE RIN').click();
+  await button('See the price').click();
+  await button(/^(Change and refund|Record)/).click();
+  await expect(text('The trip is changed')).toBeVisible();
+  await button('Done').click();
+  await expect(text('Room 2: ABE YUI, ABE MEI (infant)').first()).toBeVisible();
+  const { member, number, totalYen, feesYen } = await stored();
   expect(member.email).toBe('abe@example.com');
 
   await button('Cancel this booking').click();
@@ -83,10 +95,10 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
   await button('Waive a fee').click();
   await loseReplyTo('Waive and refund');
   await save('Waive and refund');
-  await expect(text(`Refund of ${yen(feeYen)} pending`)).toBeVisible();
+  await expect(text(`Refund of ${yen(feeYen + feesYen)} pending`)).toBeVisible();
 
   await button('Refund owed').click();
-  for (const left of [2, 1]) {
+  for (const left of [3, 2, 1]) {
     await expect(group(`Booking ${number}`)).toHaveCount(left);
     await button('Mark as refunded').first().click();
     await save('Yes, it has');
@@ -94,7 +106,7 @@ test('an agent records a family in two rooms, corrects it, cancels it, waives th
   await expect(group(`Booking ${number}`)).toHaveCount(0);
   expect(await stored()).toMatchObject({
     feesYen: 0,
-    payments: [{ refundedYen: totalYen }],
+    payments: [{ refundedYen: sold.totalYen }],
   });
 });
 

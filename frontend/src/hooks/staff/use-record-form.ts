@@ -1,5 +1,4 @@
 import {
-  checkDto,
   type DtoClass,
   type StaffRecordDto,
 } from '@travel-booking/contract';
@@ -7,6 +6,7 @@ import { useState } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import { hasErrorCode } from '../../services/request-error';
 import type { StaffResource } from '../../services/staff/staff-service';
+import { checkFilled } from '../../utils/staff/check-filled';
 import { mergeEdits } from '../../utils/staff/merge-edits';
 import { type DtoForm, useCheckedForm } from '../use-dto-form';
 import { useSendOnce } from './use-send-once';
@@ -24,6 +24,8 @@ export interface RecordFormOptions<
   toValues?: (record: Saved) => DefaultValues<Input>;
   /** Empties the fields that the form hides, before the check. */
   tidy?: (typed: Input) => Input;
+  /** Paths that must be filled, though the DTO lets a request leave them out. */
+  required?: (record: Saved | undefined) => string[];
 }
 
 /** What was saved first: a colleague's edit, or an earlier try whose reply was lost. */
@@ -64,14 +66,14 @@ export function useRecordForm<
   options: RecordFormOptions<Saved, Input>,
   opened: Saved | undefined,
 ): RecordFormState<Saved, Input> {
-  const { resource, dto, tidy = (typed) => typed } = options;
+  const { resource, dto, tidy = (typed) => typed, required } = options;
   const valuesOf = (saved: Saved | undefined): Input =>
     formValues(options, saved);
   const [record, setRecord] = useState(opened);
   const [heldBack, setHeldBack] = useState<HeldBack | null>(null);
   const sendOnce = useSendOnce();
   const dtoForm = useCheckedForm<Input>(
-    (typed) => checkDto(dto, tidy(typed)),
+    (typed) => checkFilled(dto, tidy(typed), required?.(record) ?? []),
     valuesOf(opened) as DefaultValues<Input>,
   );
   const { form } = dtoForm;

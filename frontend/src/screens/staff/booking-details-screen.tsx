@@ -21,6 +21,7 @@ import {
 import { BirthDateField, Section, TextField } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
 import {
+  type BookingDetails,
   bookingDetails,
   correctionOf,
 } from '../../services/staff/booking-details';
@@ -30,6 +31,16 @@ function withoutBlankContact(typed: CorrectBookingDto): CorrectBookingDto {
   return typed.contact?.email || typed.contact?.phone
     ? typed
     : { ...typed, contact: undefined };
+}
+
+/** The server would take a blank for "leave it as it is". */
+function requiredOf(record: BookingDetails | undefined): string[] {
+  const { travellers = [], contact } = record?.booking ?? {};
+  return [
+    'email',
+    ...(contact ? ['contact.email', 'contact.phone'] : []),
+    ...travellers.flatMap((_one, index) => [`travellers.${index}.nameLatin`, `travellers.${index}.birthDate`]),
+  ];
 }
 
 function Fields({
@@ -110,6 +121,7 @@ export function BookingDetailsScreen(): ReactElement {
       dto={CorrectBookingDto}
       blank={{}}
       toValues={correctionOf}
+      required={requiredOf}
       tidy={withoutBlankContact}
     >
       {({ form, record }) =>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   isErasedAddress,
+  isLiveStatus,
   type StaffBookingDto,
 } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
@@ -45,6 +46,7 @@ function BookingLinks({
           icon: 'cash-refund',
           onPress: () => navigate('StaffRefunds', { q: number }),
         },
+isLiveStatus(status) && !isErasedAddress(member.email) && { label: t('booking.change.title'), icon: 'swap-horizontal', onPress: () => navigate('ChangeTrip', { bookingId }) },
         isTrip && {
           label: t('staff.booking.itinerary'),
           icon: 'timeline-text-outline',

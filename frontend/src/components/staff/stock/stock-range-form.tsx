@@ -1,9 +1,10 @@
-import { checkDto, type DateRangeDto } from '@travel-booking/contract';
+import type { DateRangeDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCheckedForm } from '../../../hooks/use-dto-form';
 import { saveRange } from '../../../services/staff/staff-catalog-service';
+import { checkFilled } from '../../../utils/staff/check-filled';
 import { SwitchField } from '../../ui';
 import { useLabelled } from '../labelled';
 import { BLANK_RANGE, RangeForm } from './range-form';
@@ -16,19 +17,7 @@ export function StockRangeForm<
 >({ stock }: StockProps<Day, Amounts>): ReactElement {
   const { t } = useTranslation();
   const dtoForm = useCheckedForm<DateRangeDto>(
-    (typed: FieldValues) => {
-      const { value, fields } = checkDto(stock.rangeDto, typed);
-      const blanks = Object.keys(stock.blank).filter(
-        (name) => !String(typed[name] ?? '').trim(),
-      );
-      return {
-        value,
-        fields: {
-          ...fields,
-          ...Object.fromEntries(blanks.map((name) => [name, 'required'])),
-        },
-      };
-    },
+    (typed) => checkFilled(stock.rangeDto, typed, Object.keys(stock.blank)),
     { ...stock.ownerField, ...stock.blank, ...BLANK_RANGE, overwrite: false },
   );
   const { control } = dtoForm;
