@@ -7,7 +7,7 @@ import {
 import { pageSize, readCursor, toPage } from '../../common/paging';
 import type { Database } from '../../database/database';
 import { SqlValues } from '../../database/sql-values';
-import { holdsEveryWord } from '../../database/word-search';
+import { holdsEveryWord, textOf } from '../../database/word-search';
 
 /** How one table, aliased `listed`, is listed. All of it is SQL. */
 export interface Listing {
@@ -16,13 +16,15 @@ export interface Listing {
   sortKey: string;
   /** The text in which each word of a search must appear: see `textOf`. */
   searched: string;
+  /** Its rows show their destination, and are found by its name too. */
+  hasDestination?: boolean;
   /** Columns that must equal a value, where one is given. */
   filters?: Record<string, [value: unknown, type: string]>;
 }
 
 export async function listRows<Row extends object>(
   db: Database,
-  { table, sortKey, searched, filters = {} }: Listing,
+  { table, sortKey, searched, hasDestination, filters = {} }: Listing,
   select: (values: SqlValues) => string,
   query: SearchPageQueryDto,
 ): Promise<Page<Row>> {
@@ -31,8 +33,11 @@ export async function listRows<Row extends object>(
     textRule({ max: 1000, exact: true }),
     idRule,
   ]);
+  const holdsWords = (text: string): string => holdsEveryWord(text, query.q ?? '', values).join(' and ') || 'true';
   const conditions = [
-    ...holdsEveryWord(searched, query.q ?? '', values),
+    hasDestination && query.q
+      ? `(${holdsWords(searched)} or destination_id = any(array(select id from destination where ${holdsWords(textOf('name', 'name_ja'))})))`
+      : holdsWords(searched),
     ...Object.entries(filters)
       .filter(([, [value]]) => value !== undefined)
       .map(

@@ -104,6 +104,7 @@ export class StaffProductsService extends StaffRecords<
       table: 'product',
       sortKey: 'title',
       searched: textOf('title', 'title_ja'),
+      hasDestination: true,
       filters: {
         published: [query.published, 'boolean'],
         code: [isCode ? code : undefined, 'text'],
