@@ -95,7 +95,9 @@ test('an agent records a family in two rooms, corrects, changes and cancels it, 
   await button('Waive a fee').click();
   await loseReplyTo('Waive and refund');
   await save('Waive and refund');
-  await expect(text(`Refund of ${yen(feeYen + feesYen)} pending`)).toBeVisible();
+  await expect(
+    text(`Refund of ${yen(feeYen + feesYen)} pending`),
+  ).toBeVisible();
 
   await button('Refund owed').click();
   for (const left of [3, 2, 1]) {

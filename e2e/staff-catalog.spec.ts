@@ -222,7 +222,7 @@ test.describe('from an empty database', () => {
     const booking = bookingSteps(phone);
     await booking.enterNames([HANA, KEN]);
     await booking.enterContact();
-    await phone.getByRole('radio', { name: /Green Car/ }).click();
+    await booking.chooseLeg('outbound', 0, 'Green Car');
     await expect(phone.getByText('¥105,000').first()).toBeVisible();
     await booking.review();
     await booking.pay();

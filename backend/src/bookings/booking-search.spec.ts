@@ -84,9 +84,14 @@ it.each(['%', '_', '---', '花子', 'alice oneil', 'desk@example.org'])(
 it('finds a product by the destination that its row shows', async () => {
   const make = catalogFixtures(app);
   const place = await make.destination({ name: 'Hiroshima', nameJa: '広島' });
-  const { product } = await make.trip({ product: { title: 'A night by the torii', destinationId: place.id } });
+  const { product } = await make.trip({
+    product: { title: 'A night by the torii', destinationId: place.id },
+  });
   for (const q of ['hiroshima', '広島', 'torii']) {
-    const { body } = await agent.http.get('/staff/products').query({ q }).expect(200);
+    const { body } = await agent.http
+      .get('/staff/products')
+      .query({ q })
+      .expect(200);
     expect(body.items).toMatchObject([{ id: product.id }]);
   }
 });

@@ -33,7 +33,8 @@ export async function listRows<Row extends object>(
     textRule({ max: 1000, exact: true }),
     idRule,
   ]);
-  const holdsWords = (text: string): string => holdsEveryWord(text, query.q ?? '', values).join(' and ') || 'true';
+  const holdsWords = (text: string): string =>
+    holdsEveryWord(text, query.q ?? '', values).join(' and ') || 'true';
   const conditions = [
     hasDestination && query.q
       ? `(${holdsWords(searched)} or destination_id = any(array(select id from destination where ${holdsWords(textOf('name', 'name_ja'))})))`

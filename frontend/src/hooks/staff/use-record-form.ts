@@ -1,7 +1,4 @@
-import {
-  type DtoClass,
-  type StaffRecordDto,
-} from '@travel-booking/contract';
+import { type DtoClass, type StaffRecordDto } from '@travel-booking/contract';
 import { useState } from 'react';
 import type { DefaultValues, FieldPath, FieldValues } from 'react-hook-form';
 import { hasErrorCode } from '../../services/request-error';

@@ -265,7 +265,7 @@ export const staff = {
   product: {
     heading: 'Product',
     add: 'New product',
-search: "Title, code or destination",
+    search: 'Title, code or destination',
     none: 'No products here yet',
     noneHint:
       'First add a destination, a departure area, a hotel and its trains or flights; a product puts them together.',

@@ -247,7 +247,7 @@ export const staff: typeof english = {
   product: {
     heading: '商品',
     add: '商品を追加',
-search: "商品名・コード・目的地",
+    search: '商品名・コード・目的地',
     none: '商品がありません',
     noneHint:
       '目的地・出発地・宿・列車や航空便を登録してから、組み合わせて商品にします。',

@@ -39,7 +39,10 @@ function requiredOf(record: BookingDetails | undefined): string[] {
   return [
     'email',
     ...(contact ? ['contact.email', 'contact.phone'] : []),
-    ...travellers.flatMap((_one, index) => [`travellers.${index}.nameLatin`, `travellers.${index}.birthDate`]),
+    ...travellers.flatMap((_one, index) => [
+      `travellers.${index}.nameLatin`,
+      `travellers.${index}.birthDate`,
+    ]),
   ];
 }
 

@@ -46,7 +46,12 @@ function BookingLinks({
           icon: 'cash-refund',
           onPress: () => navigate('StaffRefunds', { q: number }),
         },
-isLiveStatus(status) && !isErasedAddress(member.email) && { label: t('booking.change.title'), icon: 'swap-horizontal', onPress: () => navigate('ChangeTrip', { bookingId }) },
+        isLiveStatus(status) &&
+          !isErasedAddress(member.email) && {
+            label: t('booking.change.title'),
+            icon: 'swap-horizontal',
+            onPress: () => navigate('ChangeTrip', { bookingId }),
+          },
         isTrip && {
           label: t('staff.booking.itinerary'),
           icon: 'timeline-text-outline',
