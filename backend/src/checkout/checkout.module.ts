@@ -19,6 +19,7 @@ import { BookingEditor } from './details/booking-editor';
 import { DetailsService } from './details/details.service';
 import { DocumentsController } from './documents/documents.controller';
 import { DocumentsService } from './documents/documents.service';
+import { StatementsService } from './documents/statements.service';
 import { BookingHoldsService } from './holding/booking-holds.service';
 import { HoldPlacer } from './holding/hold-placer';
 import { BookingNotices } from './notices/booking-notices';
@@ -74,6 +75,7 @@ import { StaffBookingsService } from './staff/staff-bookings.service';
     RefundTasks,
     Settlement,
     StaffBookingsService,
+    StatementsService,
   ],
   exports: [CancellationService, StaffBookingsService],
 })

@@ -31,6 +31,7 @@ export abstract class Settings {
     address: string;
     registrationNumber: string;
     phone: string;
+    travelManager: string;
     termsUrl: string;
     privacyUrl: string;
     /** The qualified invoice issuer's number that receipts show. */

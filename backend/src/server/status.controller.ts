@@ -41,6 +41,7 @@ export class StatusController {
         registrationNumber: agency.registrationNumber || null,
         address: agency.address || null,
         phone: agency.phone || null,
+        travelManager: agency.travelManager || null,
         termsUrl: agency.termsUrl || null,
         privacyUrl: agency.privacyUrl || null,
       },

@@ -21,6 +21,7 @@ import {
 } from '../common/fields';
 import { MAX_TRAVELLERS, Rooms, TravellerInputDto } from './details.dto';
 import { MAX_TOTAL_YEN } from './pay.dto';
+import { ConsentDto } from './statement.dto';
 
 export class AddedTravellerDto extends TravellerInputDto {
   /** Left out, it goes by age. A baby who needs a seat or a bed is a `child`. */
@@ -100,7 +101,7 @@ export class ChangeDto {
 }
 
 /** POST /bookings/:id/changes/:changeId/confirm → ConfirmedChangeDto. It can be repeated. */
-export class ConfirmChangeDto {
+export class ConfirmChangeDto extends ConsentDto {
   /** The quote's, as it was shown. */
   @WholeNumber({ min: -MAX_TOTAL_YEN, max: MAX_TOTAL_YEN })
   dueYen!: number;

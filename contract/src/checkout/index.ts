@@ -6,3 +6,4 @@ export * from './gateway.dto';
 export * from './hold.dto';
 export * from './pay.dto';
 export * from './staff-booking.dto';
+export * from './statement.dto';

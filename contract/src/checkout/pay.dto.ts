@@ -1,11 +1,12 @@
 import { PaymentDto } from '../bookings/payment.dto';
 import { Optional, Text, Yen } from '../common/fields';
+import { ConsentDto } from './statement.dto';
 
 /** The most that a booking's total column holds. */
 export const MAX_TOTAL_YEN = 2 ** 31 - 1;
 
 /** POST /bookings/:id/pay → CheckoutDto. Repeating it gives the same checkout. */
-export class PayDto {
+export class PayDto extends ConsentDto {
   /** The total that the member saw. */
   @Yen({ max: MAX_TOTAL_YEN })
   totalYen!: number;

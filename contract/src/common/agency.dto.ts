@@ -20,6 +20,8 @@ export class AgencyLegalDto {
   registrationNumber!: string | null;
   address!: string | null;
   phone!: string | null;
+  /** The name of the certified travel services manager (旅行業務取扱管理者). */
+  travelManager!: string | null;
   /** Of the agency's general terms (旅行業約款). */
   termsUrl!: string | null;
   privacyUrl!: string | null;

@@ -7,6 +7,7 @@ import { Database } from '../../database/database';
 import { ItinerariesService } from '../../itineraries/itineraries.service';
 import { TripAnnouncer } from '../../itineraries/trip-announcer';
 import { TicketsService } from '../../tickets/tickets.service';
+import { StatementsService } from '../documents/statements.service';
 import { readChosenOffer } from '../planning/chosen-offer';
 import { chosenIds } from '../planning/trip-planning';
 import { changeNews } from './change-news';
@@ -21,6 +22,7 @@ export class ChangeMaker {
     private readonly itineraries: ItinerariesService,
     private readonly tickets: TicketsService,
     private readonly announcer: TripAnnouncer,
+    private readonly statements: StatementsService,
   ) {}
 
   /** What has happened since the quote that stands in its way. */
@@ -35,7 +37,7 @@ export class ChangeMaker {
   async make(
     locked: LockedBooking,
     change: OpenChange,
-    { booking: before, tickets }: TripState,
+    { booking: before, tickets, now }: TripState,
   ): Promise<void> {
     const { plan, changedLegs, travellers } = change;
     const voided = voidedBy(change, tickets);
@@ -54,6 +56,7 @@ export class ChangeMaker {
       ...before,
       ...plan,
     });
+    await this.statements.issue({ ...before, ...plan }, now);
     await this.announcer.announce(
       before,
       changeNews({

@@ -21,6 +21,7 @@ import { RateLimits } from '../../database/rate-limits';
 import { requireLiveTrip } from '../booking-states';
 import { feePercentOf } from '../cancellation/cancellation-quote';
 import { checkoutError } from '../checkout-error';
+import { StatementsService } from '../documents/statements.service';
 import { Checkouts, type Attempt } from '../payments/checkouts';
 import { PaymentWatcher } from '../payments/payment-watcher';
 import { RefundSender } from '../payments/refund-sender';
@@ -46,6 +47,7 @@ export class ChangesService {
     private readonly checkouts: Checkouts,
     private readonly watcher: PaymentWatcher,
     private readonly sender: RefundSender,
+    private readonly statements: StatementsService,
   ) {}
 
   async quote(
@@ -81,13 +83,14 @@ export class ChangesService {
     actor: Actor,
     id: string,
     changeId: string,
-    { dueYen, returnUrl }: ConfirmChangeDto,
+    confirmation: ConfirmChangeDto,
   ): Promise<ConfirmedChangeDto> {
+    const { dueYen, returnUrl } = confirmation;
     const checkout = await this.checkouts.open(
       { locale: actor.locale, returnUrl },
       () =>
         this.lock.asOwnerOrAgent(actor, id, (locked) =>
-          this.settle(locked, actor, changeId, dueYen),
+          this.settle(locked, actor, changeId, confirmation),
         ),
     );
     if (dueYen < 0) await this.sender.sendAllOf(id);
@@ -100,7 +103,7 @@ export class ChangesService {
     locked: LockedBooking,
     actor: Actor,
     changeId: string,
-    seenDueYen: number,
+    { dueYen: seenDueYen, statementVersion }: ConfirmChangeDto,
   ): Promise<Attempt | null> {
     const { booking } = locked;
     const made = booking.history.find((entry) => entry.id === changeId);
@@ -117,6 +120,11 @@ export class ChangesService {
       throw checkoutError('due_changed');
     const refusal = await this.maker.whyNot(change, state);
     if (refusal) throw checkoutError(refusal);
+    if (!isAgent)
+      await this.statements.agree(
+        { ...booking, ...change.plan },
+        statementVersion,
+      );
 
     const bill = { bookingId: booking.id, changeId, amountYen: change.dueYen };
     if (bill.amountYen > 0 && !isAgent) {

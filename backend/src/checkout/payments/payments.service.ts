@@ -9,6 +9,7 @@ import type { Actor } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { requireLiveHold } from '../booking-states';
 import { checkoutError, requireSeenTotal } from '../checkout-error';
+import { StatementsService } from '../documents/statements.service';
 import { Checkouts, type Attempt } from './checkouts';
 import { PaymentWatcher } from './payment-watcher';
 
@@ -22,18 +23,15 @@ export class PaymentsService {
     private readonly payments: PaymentBook,
     private readonly checkouts: Checkouts,
     private readonly watcher: PaymentWatcher,
+    private readonly statements: StatementsService,
   ) {}
 
-  async pay(
-    member: Actor,
-    id: string,
-    { totalYen, returnUrl }: PayDto,
-  ): Promise<CheckoutDto> {
+  async pay(member: Actor, id: string, order: PayDto): Promise<CheckoutDto> {
     const checkout = await this.checkouts.open(
-      { locale: member.locale, returnUrl },
+      { locale: member.locale, returnUrl: order.returnUrl },
       () =>
         this.lock.asOwner(member, id, ({ booking }) =>
-          this.attemptFor(booking, totalYen),
+          this.attemptFor(booking, order),
         ),
     );
     if (checkout) return checkout;
@@ -54,13 +52,14 @@ export class PaymentsService {
   /** Null when it is paid already. */
   private async attemptFor(
     booking: Booking,
-    seenYen: number,
+    { totalYen: seenYen, statementVersion }: PayDto,
   ): Promise<Attempt | null> {
     const { id: bookingId, status, confirmedAt, totalYen } = booking;
     const isPaid = status !== 'cancelled' && confirmedAt !== null;
     if (!isPaid) requireLiveHold(booking, this.clock.now());
     requireSeenTotal(seenYen, totalYen);
     if (isPaid) return null;
+    await this.statements.agree(booking, statementVersion);
     const payment = await this.payments.openAttempt({
       bookingId,
       changeId: null,

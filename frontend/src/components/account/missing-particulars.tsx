@@ -8,6 +8,7 @@ const SETTINGS: [keyof AgencyLegalDto, string][] = [
   ['registrationNumber', 'AGENCY_REGISTRATION_NUMBER'],
   ['address', 'AGENCY_ADDRESS'],
   ['phone', 'AGENCY_PHONE'],
+  ['travelManager', 'AGENCY_TRAVEL_MANAGER'],
   ['termsUrl', 'AGENCY_TERMS_URL'],
   ['privacyUrl', 'AGENCY_PRIVACY_URL'],
 ];

@@ -33,6 +33,7 @@ export const account = {
     registrationNumber: 'Registration number',
     address: 'Address',
     phone: 'Telephone',
+    travelManager: 'Travel services manager',
     termsUrl: 'General terms',
     privacyUrl: 'Privacy policy',
   },

@@ -35,6 +35,7 @@ export const account: typeof english = {
     registrationNumber: '旅行業登録番号',
     address: '所在地',
     phone: '電話番号',
+    travelManager: '旅行業務取扱管理者',
     termsUrl: '旅行業約款',
     privacyUrl: '個人情報保護方針',
   },
