@@ -11,7 +11,7 @@ const BACKEND = [
   ['itineraries'],
   ['tickets', 'messages'],
   ['checkout'],
-  ['trips', 'erasure'],
+  ['trips', 'runs', 'erasure'],
   ['demo'],
   ['server'],
   ['cli'],

@@ -41,7 +41,7 @@ export const refundFields: SqlFields<RefundDto> = {
 export function cancelledLegsSql(bookingId: string): string {
   return `array(
     select leg ->> 'direction' from booking riding, unnest(array[riding.outbound_leg, riding.return_leg]) leg
-    where riding.id = ${bookingId}
+    where riding.id = ${bookingId} and not leg @> '{"replaced": true}'
       and (select cancelled from run where leg_id = (leg ->> 'id')::uuid and date = (leg ->> 'date')::date))`;
 }
 

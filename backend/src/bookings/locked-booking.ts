@@ -7,7 +7,11 @@ import {
   type RequestsInputDto,
   type TripSpan,
 } from '@travel-booking/contract';
-import type { HoldsService } from '../catalog/holds/holds.service';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  StockShortage,
+  type HoldsService,
+} from '../catalog/holds/holds.service';
 import type { StockNeeds } from '../catalog/holds/seat-hold.entity';
 import type { Actor } from '../common/access';
 import type { Clock } from '../common/clock';
@@ -18,7 +22,12 @@ import { Booking } from './booking.entity';
 import type { PaymentBook } from './payment-book';
 import type { RefundBook } from './refund-book';
 import { Traveller } from './traveller.entity';
-import { stockNeeds, type OpenChange, type TripPlan } from './trip-plan';
+import {
+  stockNeeds,
+  type Arrangement,
+  type OpenChange,
+  type TripPlan,
+} from './trip-plan';
 
 export interface Books {
   db: Database;
@@ -97,6 +106,26 @@ export class LockedBooking {
   /** Of a paid booking. Its status follows its days. */
   setSpan(span: TripSpan): Promise<void> {
     return this.save(spanning(span, this.books.clock.now()));
+  }
+
+  /**
+   * Of a paid booking whose itinerary an agent has edited. Its seats and rooms move to the new dates if the blocks
+   * have room; otherwise the agent has found them elsewhere, and the old ones stay taken. Call it last.
+   */
+  async rearrange(arrangement: Arrangement): Promise<void> {
+    const before = this.row;
+    if (isDeepStrictEqual(before, { ...before, ...arrangement })) return;
+    await this.save(arrangement);
+    await this.dropChange();
+    const { db, holds } = this.books;
+    const needs = stockNeeds(this.row, this.row);
+    await db.query('savepoint rearranging');
+    try {
+      await holds.take(before.holdId, needs, 'sold', [before.holdId]);
+    } catch (error) {
+      if (!(error instanceof StockShortage)) throw error;
+      await db.query('rollback to savepoint rearranging');
+    }
   }
 
   /** Held or paid. What was paid goes back, less the fee. */

@@ -74,6 +74,15 @@ export function liveChange(
   return changeExpiresAt && changeExpiresAt > now ? openChange : null;
 }
 
+/** What an edit of the itinerary may move. */
+export interface Arrangement extends Pick<
+  TripPlan,
+  'outboundLeg' | 'returnLeg'
+> {
+  departureDate: string;
+  product: BookedProductDto;
+}
+
 /** The departure that a plan is for. */
 export interface PlannedDeparture {
   departureId: string;
@@ -88,7 +97,9 @@ export function stockNeeds(
   const { outboundLeg, returnLeg, roomPlan, rooms } = plan;
   const seats = partySize(plan);
   const runs = [outboundLeg, returnLeg].flatMap((leg): AllotmentClaim[] =>
-    leg ? [{ kind: 'leg', id: leg.id, date: leg.date, quantity: seats }] : [],
+    leg && !leg.replaced
+      ? [{ kind: 'leg', id: leg.id, date: leg.date, quantity: seats }]
+      : [],
   );
   const nights = roomPlan
     ? Array.from({ length: product.nights }, (_, night): AllotmentClaim => ({

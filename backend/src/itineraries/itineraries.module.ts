@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BookingsModule } from '../bookings/bookings.module';
+import { HoldsModule } from '../catalog/holds/holds.module';
 import { StaffCatalogModule } from '../catalog/staff/staff-catalog.module';
 import { NoticesModule } from '../notices/notices.module';
 import { RealtimeModule } from '../realtime/realtime.module';
@@ -13,7 +14,13 @@ import { StaffItinerariesController } from './staff-itineraries.controller';
 import { TripAnnouncer } from './trip-announcer';
 
 @Module({
-  imports: [BookingsModule, NoticesModule, RealtimeModule, StaffCatalogModule],
+  imports: [
+    BookingsModule,
+    HoldsModule,
+    NoticesModule,
+    RealtimeModule,
+    StaffCatalogModule,
+  ],
   controllers: [
     StaffItinerariesController,
     StaffAirportDelaysController,

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   DELAY_STATUS_LIFETIME_MS,
+  FORMATS,
   tripSpanOf,
   type AccommodationDto,
   type FieldProblems,
@@ -11,7 +12,11 @@ import {
 import { isoInstant } from '../bookings/booking-sql';
 import type { Booking } from '../bookings/booking.entity';
 import { BookingLock } from '../bookings/booking-lock';
+import { BookingRows } from '../bookings/booking-rows';
+import { stockNeeds } from '../bookings/trip-plan';
 import { accommodationFields } from '../catalog/catalog-sql';
+import { Leg } from '../catalog/entities';
+import { HoldsService } from '../catalog/holds/holds.service';
 import type { Actor } from '../common/access';
 import {
   ApiError,
@@ -23,6 +28,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { jsonObject } from '../database/json-sql';
 import type { ItemDraft } from './drafts';
+import { followEdits, tiedToRuns } from './follow-edits';
 import { followPlans } from './follow-plans';
 import { ItineraryItem } from './itinerary-item.entity';
 import { ItineraryRows } from './itinerary-rows';
@@ -51,19 +57,23 @@ const SURROUNDINGS = `select
 const LODGINGS = `select ${jsonObject(accommodationFields('lodging'))} as lodging
   from accommodation lodging where id = any ((select $1::uuid[])::uuid[])`;
 
-const CHANGED: TripNews = {
-  kind: 'itinerary_changed',
-  text: {
-    en: (trip) => ({
-      title: 'Your itinerary has changed',
-      body: `We have updated ${trip}. Open the trip to see the latest plan.`,
-    }),
-    ja: (trip) => ({
-      title: '旅程が変更されました',
-      body: `${trip}の旅程を更新しました。アプリで最新の内容をご確認ください。`,
-    }),
-  },
-};
+/** `newDate` is given where the trip now starts on another day. */
+function changedNews(newDate?: string): TripNews {
+  const { en, ja } = FORMATS;
+  return {
+    kind: 'itinerary_changed',
+    text: {
+      en: (trip) => ({
+        title: 'Your itinerary has changed',
+        body: `We have updated ${trip}.${newDate ? ` It now starts on ${en.date(newDate)}.` : ''} Open the trip to see the latest plan.`,
+      }),
+      ja: (trip) => ({
+        title: '旅程が変更されました',
+        body: `${trip}の旅程を更新しました。${newDate ? `ご出発日は${ja.date(newDate)}になります。` : ''}アプリで最新の内容をご確認ください。`,
+      }),
+    },
+  };
+}
 
 @Injectable()
 export class ItinerariesService {
@@ -72,6 +82,8 @@ export class ItinerariesService {
     private readonly clock: Clock,
     private readonly rows: ItineraryRows,
     private readonly lock: BookingLock,
+    private readonly bookings: BookingRows,
+    private readonly holds: HoldsService,
     private readonly announcer: TripAnnouncer,
   ) {}
 
@@ -134,27 +146,38 @@ export class ItinerariesService {
   }
 
   async read(bookingId: string): Promise<StaffItineraryDto> {
-    const found = await this.db.queryOne<StaffItineraryDto>(FOR_STAFF, [
-      bookingId,
-      this.clock.after(-DELAY_STATUS_LIFETIME_MS),
-    ]);
+    const found = await this.db.queryOne<
+      Omit<StaffItineraryDto, 'outsideBlocks'>
+    >(FOR_STAFF, [bookingId, this.clock.after(-DELAY_STATUS_LIFETIME_MS)]);
     if (!found) throw notFound('itinerary');
-    return found;
+    const booking = (await this.bookings.find(bookingId))!;
+    if (booking.status === 'cancelled')
+      return { ...found, outsideBlocks: false };
+    const { claims } = await this.holds.excessOver(
+      booking.holdId,
+      stockNeeds(booking, booking),
+    );
+    return { ...found, outsideBlocks: claims.length > 0 };
   }
 
   /** However many edits a save holds, the member gets one notice; with none, no notice. */
-  save(
-    bookingId: string,
-    edit: SaveItineraryDto,
-    actor: Actor,
-  ): Promise<StaffItineraryDto> {
+  save(bookingId: string, edit: SaveItineraryDto, actor: Actor): Promise<void> {
     return this.db.transaction(async () => {
       const locked = await this.lock.lockPaid(bookingId);
       const { booking } = locked;
       const { version, items, contacts } = await this.rows.read(bookingId);
       if (edit.version !== version) throw editConflict();
-      const drafts = await this.checkedItems(booking, items, edit);
-      await this.refuseToStrandTickets(items, drafts);
+      const typed = {
+        stored: items,
+        drafts: await this.checkedItems(booking, items, edit),
+      };
+      await this.refuseToStrandTickets(items, typed.drafts);
+      const arrangement = followEdits({
+        ...typed,
+        booking,
+        serviceNumbers: await this.serviceNumbersOf(items),
+      });
+      const drafts = tiedToRuns(typed, arrangement);
 
       const rewritten = await this.rows.writeItems([
         { bookingId, existing: items, drafts },
@@ -167,9 +190,15 @@ export class ItinerariesService {
       if (rewritten.length > 0 || hasNewContacts) {
         await this.rows.stamp([bookingId], actor, this.clock.now());
         await locked.setSpan(tripSpanOf(drafts, booking.timeZone));
-        await this.announcer.announce(booking, CHANGED);
+        const { departureDate } = arrangement;
+        await this.announcer.announce(
+          booking,
+          changedNews(
+            departureDate === booking.departureDate ? undefined : departureDate,
+          ),
+        );
+        await locked.rearrange(arrangement);
       }
-      return this.read(bookingId);
     });
   }
 
@@ -177,6 +206,17 @@ export class ItinerariesService {
   async eraseFor(bookingIds: string[]): Promise<void> {
     await this.db.em.nativeDelete(ItineraryItem, { bookingId: bookingIds });
     await this.db.em.nativeDelete(LocalContact, { bookingId: bookingIds });
+  }
+
+  private async serviceNumbersOf(
+    items: ItineraryItem[],
+  ): Promise<Map<string, string>> {
+    const legs = await this.db.em.find(
+      Leg,
+      items.flatMap(({ legId }) => legId ?? []),
+      { fields: ['serviceNumber'] },
+    );
+    return new Map(legs.map(({ id, serviceNumber }) => [id, serviceNumber]));
   }
 
   private async checkedItems(

@@ -1,16 +1,33 @@
 import {
   daysBetween,
+  HOUR_MS,
   instantInZone,
   type FieldProblems,
   type ItineraryItemInputDto,
   type LocalContactInputDto,
+  type OutlineKind,
 } from '@travel-booking/contract';
 import type { Booking } from '../bookings/booking.entity';
 import { findAirport } from './airports';
 import { BLANK_ITEM, type ContactDraft, type ItemDraft } from './drafts';
+import { withoutLeftOvers } from './left-over-words';
 
 /** A date further than this from the departure is taken for a slip, such as the wrong year. */
 const MAX_DAYS_FROM_DEPARTURE = 120;
+
+/** Anything longer is more often a wrong zone or date than true. */
+const LONGEST_USUAL_HOURS: Record<OutlineKind, number> = {
+  rail: 13,
+  flight: 18,
+  transfer: 12,
+  activity: 16,
+  car: Infinity,
+  stay: Infinity,
+};
+
+function lengthMs({ start, end }: Pick<ItemDraft, 'start' | 'end'>): number {
+  return (end ?? start).getTime() - start.getTime();
+}
 
 /** Turns an item as typed into instants, naming by field whatever cannot be right. */
 export function readItem(
@@ -31,6 +48,7 @@ export function readItem(
     endTime,
     startZone: typedStartZone,
     endZone: typedEndZone,
+    longOnPurpose,
     ...rest
   } = input;
   const problems: FieldProblems = {};
@@ -54,7 +72,7 @@ export function readItem(
     zoneAt('airportIata', typedStartZone, stored?.startZone) ??
     booking.timeZone;
   const endZone =
-    zoneAt('arrivalIata', typedEndZone, stored?.endZone) ?? booking.timeZone;
+    zoneAt('arrivalIata', typedEndZone, stored?.endZone) ?? startZone;
   const start = instantInZone(startDate, startTime, startZone);
   const end = endTime
     ? instantInZone(endDate ?? startDate, endTime, endZone)
@@ -62,6 +80,11 @@ export function readItem(
 
   if (endDate && !endTime) problems.endTime = 'required';
   if (end && end < start) problems.endTime = 'ends_before_start';
+  const usualMs = LONGEST_USUAL_HOURS[input.kind] * HOUR_MS;
+  const length = lengthMs({ start, end });
+  const isNewLength = !stored || length !== lengthMs(stored);
+  if (length > usualMs && isNewLength && !longOnPurpose)
+    problems.endTime = `strange_length:${Math.floor(length / HOUR_MS)}`;
   for (const [field, date] of Object.entries({ startDate, endDate })) {
     if (
       date &&
@@ -76,19 +99,17 @@ export function readItem(
     Object.entries(rest).filter(([, value]) => value != null),
   );
   const { kind, title } = input;
-  return {
-    draft: {
-      ...BLANK_ITEM,
-      ...given,
-      kind,
-      title,
-      start,
-      startZone,
-      end,
-      endZone: end && endZone,
-    },
-    problems,
+  const draft = {
+    ...BLANK_ITEM,
+    ...given,
+    kind,
+    title,
+    start,
+    startZone,
+    end,
+    endZone: end && endZone,
   };
+  return { draft: stored ? withoutLeftOvers(stored, draft) : draft, problems };
 }
 
 export function readContact({

@@ -30,9 +30,9 @@ export class StaffItinerariesController {
     @CurrentActor() actor: Actor,
     @Attempt() attempt: KeyedAttempt | null,
   ): Promise<StaffItineraryDto> {
-    await this.once.run(attempt, async () => {
-      await this.itineraries.save(bookingId, edit, actor);
-    });
+    await this.once.run(attempt, () =>
+      this.itineraries.save(bookingId, edit, actor),
+    );
     return this.itineraries.read(bookingId);
   }
 }

@@ -20,7 +20,7 @@ function ridingSql(dates: string): string {
   const riding = (leg: string): string =>
     `select *, ${leg} as ride from booking
      where ${leg} ->> 'id' = $1::text and ${leg} ->> 'date' ${dates} and status <> 'cancelled'
-       and (status <> 'held' or hold_expires_at > $2)`;
+       and not ${leg} @> '{"replaced": true}' and (status <> 'held' or hold_expires_at > $2)`;
   return `(${riding('outbound_leg')} union all ${riding('return_leg')}) booking`;
 }
 
@@ -80,7 +80,8 @@ export function rideOf(
 ): BookedLegDto | undefined {
   if (status === 'cancelled') return undefined;
   return [outboundLeg, returnLeg].find(
-    (leg): leg is BookedLegDto => leg?.id === legId && leg.date === date,
+    (leg): leg is BookedLegDto =>
+      leg?.id === legId && leg.date === date && !leg.replaced,
   );
 }
 

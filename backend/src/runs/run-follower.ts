@@ -90,7 +90,8 @@ export class RunFollower {
     const { actual } = await this.timetables.run(update);
     const behind = (await this.riders.rides(update, update.date))
       .filter(({ ride }) => rideOnRun(ride, actual))
-      .flatMap(({ bookingIds }) => bookingIds);
+      .flatMap(({ bookingIds }) => bookingIds)
+      .sort();
     await this.inBatches(update, behind, (...batch) => this.retime(...batch));
   }
 

@@ -11,7 +11,6 @@ import {
   withTicketDesk,
   type TicketFixtures,
 } from '../../test/support/ticket-fixtures';
-import { Run } from '../catalog/entities';
 import { Database } from '../database/database';
 import { TicketsService } from './tickets.service';
 
@@ -27,6 +26,9 @@ async function editableTrip(adults = 1) {
   const issued = async () =>
     (await agent.http.get('/staff/tickets').query({ bookingId: trip.id })).body
       .items[0];
+  const { id: legId, date } = trip.options.outboundLeg!;
+  const saveRun = (edit: object) =>
+    agent.http.put(`/staff/legs/${legId}/runs/${date}`).send(edit);
   return {
     trip,
     legs,
@@ -59,13 +61,9 @@ async function editableTrip(adults = 1) {
         .expect(200);
     },
     setRunCancelled: (cancelled: boolean) =>
-      app.get(Database).transaction(async (em) => {
-        const { id: legId, date } = trip.options.outboundLeg!;
-        const run =
-          (await em.findOne(Run, { legId, date })) ??
-          em.create(Run, { legId, date, updatedBy: '', updatedAt: new Date() });
-        run.cancelled = cancelled;
-      }),
+      saveRun({ status: cancelled ? 'cancelled' : 'running' }).expect(200),
+    retimeRun: (minutes: number) =>
+      saveRun({ departureTime: `08:${minutes}`, arrivalTime: '11:30' }),
     // Behind the back of every service: the rule must hold whoever writes.
     rename: (name: string) =>
       app
@@ -168,7 +166,7 @@ it('never gives a member a barcode that contradicts its ticket unconfirmed, what
   const KINDS = Object.keys(VALUES) as (keyof Facts)[];
   const either = fc.constantFrom(0, 1);
   const edit = fc.record({
-    kind: fc.constantFrom(...KINDS, 'retime', 'run', 'pass', 'other'),
+    kind: fc.constantFrom(...KINDS, 'retime', 'delay', 'run', 'pass', 'other'),
     value: either,
     slip: fc.option(fc.constantFrom(...KINDS), { freq: 2 }),
     mismatchConfirmed: fc.constantFrom(false, false, true),
@@ -185,6 +183,7 @@ it('never gives a member a barcode that contradicts its ticket unconfirmed, what
           legs,
           member,
           setRunCancelled,
+          retimeRun,
           reissue,
           editLeg,
           rename,
@@ -212,6 +211,8 @@ it('never gives a member a barcode that contradicts its ticket unconfirmed, what
             });
           if (kind === 'run')
             await setRunCancelled((isRunCancelled = value === 1));
+          if (kind === 'delay')
+            await retimeRun(10 + value).expect(isRunCancelled ? 409 : 200);
           if (kind === 'retime')
             await editLeg({ startTime: value ? '00:05' : '23:50' });
           if (

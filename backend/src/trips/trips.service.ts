@@ -173,7 +173,7 @@ function couponsFor(
   const offered =
     booking.status === 'held' || booking.status === 'cancelled' ? [] : all;
   const startsInTime = ({ validFrom, timeZone }: CouponDto): boolean =>
-    validFrom <= dateInZone(new Date(booking.endsAt), timeZone);
+    validFrom <= dateInZone(new Date(Date.parse(booking.endsAt) - 1), timeZone);
   return {
     coupons: offered.filter((coupon) => isCouponValid(coupon, now)),
     laterCoupons: offered.filter(

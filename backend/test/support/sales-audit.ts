@@ -19,7 +19,7 @@ const TAKEN = `with plan as (
     select id, status, is_quote, 'seats' as kind, departure_id as owner_id, null::date as date, seats as quantity from plan
     union all
     select id, status, is_quote, 'runs', (leg ->> 'id')::uuid, departure_date + (leg ->> 'day')::int - 1, seats
-    from plan, unnest(array[outbound_leg, return_leg]) leg where leg ->> 'id' is not null
+    from plan, unnest(array[outbound_leg, return_leg]) leg where leg ->> 'id' is not null and not leg @> '{"replaced": true}'
     union all
     select plan.id, status, is_quote, 'nights', coalesce(room.same_room_as_id, room.id),
       departure_date + (product ->> 'checkInDay')::int + night - 2, jsonb_array_length(rooms)

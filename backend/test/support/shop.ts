@@ -66,11 +66,11 @@ export async function startShop() {
     },
 
     async cancelRun(legId: string, date: string) {
-      await app.db.query(
-        `insert into run (id, updated_by, updated_at, leg_id, date, cancelled) values (gen_random_uuid(), '', now(), $1, $2, true)
-         on conflict (leg_id, date) do update set cancelled = true`,
-        [legId, date],
-      );
+      const agent = await app.signIn('agent');
+      await agent.http
+        .put(`/staff/legs/${legId}/runs/${date}`)
+        .send({ status: 'cancelled' })
+        .expect(200);
     },
 
     /** Copies every table, and gives the function that puts the copies back. The gateway keeps its own record. */

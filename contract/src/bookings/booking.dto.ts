@@ -58,6 +58,8 @@ export class BookedTermsDto {
 export class BookedLegDto extends OfferedLegDto {
   /** The local date on which it leaves. With `id`, it names the run. */
   date!: string;
+  /** An agent has rewritten it as another train or flight, so it is no longer on that run. */
+  replaced?: boolean;
 }
 
 export class BookedRoomPlanDto extends OfferedRoomPlanDto {
@@ -163,7 +165,7 @@ export class BookingDto {
   holdExpiresAt!: string | null;
   /** By the server's clock at the time of the reply; count down from this. Null unless held. */
   holdSecondsLeft!: number | null;
-  /** The departure's date, from which fees and ages count. */
+  /** The trip's first day, from which fees, reminders and ages count. It follows the itinerary. */
   departureDate!: string;
   /** The start of the trip's first day. */
   startsAt!: string;

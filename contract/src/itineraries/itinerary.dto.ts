@@ -53,4 +53,6 @@ export class StaffItineraryDto extends StaffRecordDto {
   bookingId!: string;
   items!: ItineraryItemDto[];
   contacts!: LocalContactDto[];
+  /** The trip has moved to dates on which the agency's blocks had no room for it. */
+  outsideBlocks!: boolean;
 }

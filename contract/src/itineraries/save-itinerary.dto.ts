@@ -2,6 +2,7 @@ import { OUTLINE_KINDS, type OutlineKind } from '../catalog/catalog-codes';
 import {
   CalendarDate,
   Code,
+  Flag,
   HttpsUrl,
   Id,
   ListOf,
@@ -20,7 +21,7 @@ export const AIRLINE_CODE = /^[A-Z\d]{2}[A-Z]?$/;
 export const MAX_ITINERARY_ITEMS = 200;
 export const MAX_LOCAL_CONTACTS = 20;
 
-/** Times are local, as on a timetable. A zone left out is the airport's, or else the destination's. */
+/** Times are local, as on a timetable. A zone left out is the airport's; failing that, the start's is the destination's, and the end's is the start's. */
 export class ItineraryItemInputDto {
   /** Left out for a new item. */
   @Optional()
@@ -67,6 +68,11 @@ export class ItineraryItemInputDto {
   @Nullable()
   @TimeZone()
   endZone?: string | null;
+
+  /** Answers the problem `strange_length`: it does take that long. */
+  @Optional()
+  @Flag()
+  longOnPurpose?: boolean;
 
   @Nullable()
   @Text({ max: 120 })

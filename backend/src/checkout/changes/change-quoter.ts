@@ -19,6 +19,7 @@ import {
   type TripPlan,
 } from '../../bookings/trip-plan';
 import { HoldsService } from '../../catalog/holds/holds.service';
+import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Settings } from '../../common/settings';
 import { Database } from '../../database/database';
@@ -49,6 +50,26 @@ function keepsStay(before: TripPlan, after: TripPlan): boolean {
     rooms.map(({ adults, children, infants }) => [adults, children, infants]),
   ];
   return isDeepStrictEqual(stayOf(before), stayOf(after));
+}
+
+/** The offer has the departure's dates. Where an agent has moved the trip, a new leg must fall on the old one's day. */
+function onTripDays(
+  plan: TripPlan,
+  booking: Booking,
+  offer: DepartureOfferDto,
+): TripPlan {
+  if (offer.departure.date === booking.departureDate) return plan;
+  const [outboundLeg, returnLeg] = LEG_DIRECTIONS.map((direction) => {
+    const [was, is] = [booking[`${direction}Leg`], plan[`${direction}Leg`]];
+    if (was?.date !== is?.date)
+      throw new ApiError(
+        409,
+        'trip_moved',
+        "The trip has moved off its departure's dates, so an agent changes its legs in the itinerary.",
+      );
+    return was && is && { ...is, day: was.day };
+  });
+  return { ...plan, outboundLeg, returnLeg };
 }
 
 /** Prices a change to a paid trip, and holds what it needs beside the trip's own stock. */
@@ -118,10 +139,15 @@ export class ChangeQuoter {
     const infantTerms = { infantAgeLimit, infantsPerAdult };
     const before = await this.rows.travellersOf(booking.id);
     const people = changeParty(booking, before, request, infantTerms, now);
-    const { plan, travellers, givenUpYen } = priceChange(
+    const {
+      plan: priced,
+      travellers,
+      givenUpYen,
+    } = priceChange(
       { booking, offer, people, infantTerms, cancelledLegs },
       request,
     );
+    const plan = onTripDays(priced, booking, offer);
     const changedLegs = LEG_DIRECTIONS.filter(
       (direction) =>
         plan[`${direction}Leg`] &&

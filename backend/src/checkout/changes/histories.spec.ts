@@ -25,6 +25,8 @@ const WEIGHTS = {
   confirmOld: 2,
   deliver: 4,
   cancelRun: 1,
+  reinstateRun: 1,
+  retimeRun: 3,
   cancel: 1,
   waive: 2,
   reprice: 2,
@@ -156,6 +158,14 @@ async function newWorld() {
     if (webhook) expect(await gateway.deliver(webhook)).toBe(204);
   }
 
+  async function saveRun(pick: number, edit: object) {
+    const { id } = [green, sale.outboundLeg!][pick % 2];
+    const { ok, body } = await agent.http
+      .put(`/staff/legs/${id}/runs/${date}`)
+      .send(edit);
+    if (!ok) expect(body.code).toBe('run_cancelled');
+  }
+
   return {
     quoteOnly,
     changeUnheard,
@@ -168,8 +178,13 @@ async function newWorld() {
       await deliver(0);
     },
     confirmOld: (pick, variant) => confirm(pick, quotes.at(-1 - (variant % 2))),
-    cancelRun: (pick) =>
-      shop.cancelRun([green, sale.outboundLeg!][pick % 2].id, date),
+    cancelRun: (pick) => saveRun(pick, { status: 'cancelled' }),
+    reinstateRun: (pick) => saveRun(pick, { status: 'running' }),
+    retimeRun: (pick, variant) =>
+      saveRun(pick, {
+        departureTime: `09:${10 + (variant % 3)}`,
+        arrivalTime: '11:40',
+      }),
     cancel: (pick) => send(pick, `/bookings/${bookings[pick % 2].id}/cancel`),
     async waive(pick) {
       const { id, feesYen } = await tripOf(pick);
@@ -186,6 +201,14 @@ async function newWorld() {
     nextDay: () => app.clock.advance(DAY_MS),
   } satisfies Record<Action, (pick: number, variant: number) => unknown>;
 }
+
+/** Live trips whose leg or itinerary shows another time than their run has. */
+const BEHIND_THEIR_RUN = `select booking.id from booking
+  join leg on leg.id::text = outbound_leg ->> 'id'
+  left join run on run.leg_id = leg.id and run.date::text = outbound_leg ->> 'date'
+  left join itinerary_item item on item.booking_id = booking.id and item.leg_id = leg.id
+  where status <> 'cancelled' and not coalesce(run.departure_time, leg.departure_time) = all (array[
+    outbound_leg ->> 'departureTime', coalesce(to_char(item.starts_at at time zone item.start_zone, 'HH24:MI'), '')])`;
 
 it('keeps stock and money in balance after every step of any history', async () => {
   const { db } = shop.app;
@@ -207,6 +230,7 @@ it('keeps stock and money in balance after every step of any history', async () 
       await shop.wait(1);
       await shop.wait(1);
       expect(await shop.audit()).toEqual([]);
+      expect(await db.query(BEHIND_THEIR_RUN)).toEqual([]);
     }),
     {
       seed: Number(process.env.SEED ?? 7),
@@ -220,7 +244,8 @@ it('keeps stock and money in balance after every step of any history', async () 
     `select reason as outcome from refund
      union select 'paid by ' || method from payment where change_id is not null and accepted
      union select 'refunded twice' from refund group by payment_id having count(*) > 1
-     union select 'another price' from traveller where price_differences <> '{}'`,
+     union select 'another price' from traveller where price_differences <> '{}'
+     union select substring(title from 'New times|is cancelled|after all') from notice`,
   );
   expect(reached.map(({ outcome }) => outcome)).toEqual(
     expect.arrayContaining([
@@ -232,6 +257,8 @@ it('keeps stock and money in balance after every step of any history', async () 
       'paid by elsewhere',
       'refunded twice',
       'another price',
+      'New times',
+      'is cancelled',
     ]),
   );
 }, 300_000);

@@ -55,6 +55,8 @@ export interface RecordFormProps<
   deletedWithIt?: (record: Saved) => string | false;
   /** Keeps the screen open after a save, where it would go back. */
   onSaved?: (record: Saved) => void;
+  /** What the agent must know of the stored record. A save that leaves one keeps the screen open. */
+  warningOf?: (record: Saved) => string | false;
   children: (state: RecordFormState<Saved, Input>) => ReactNode;
 }
 
@@ -111,6 +113,7 @@ function OpenRecordForm<
   permanent,
   deletedWithIt,
   onSaved,
+  warningOf,
   children,
   ...options
 }: RecordFormProps<Saved, Input> & { opened?: Saved }): ReactElement {
@@ -129,6 +132,7 @@ function OpenRecordForm<
     if (!saved) return;
     showToast(t('common.saved'));
     if (onSaved) return onSaved(saved);
+    if (warningOf?.(saved)) return;
     allowLeaving();
     goBack();
   };
@@ -140,6 +144,7 @@ function OpenRecordForm<
     goBack();
   };
 
+  const warning = record && warningOf?.(record);
   const notice = record && heldBack && (
     <Banner
       tone="warning"
@@ -158,7 +163,10 @@ function OpenRecordForm<
       subtitle={subtitle?.(record)}
       dtoForm={{ ...state, submitting: state.submitting || isUploading }}
       onSubmit={save}
-      notice={notice}
+      notice={
+        notice ||
+        (warning ? <Banner tone="warning" message={warning} /> : undefined)
+      }
       renderEnd={(allowLeaving) =>
         record && (
           <Column gap="xs">

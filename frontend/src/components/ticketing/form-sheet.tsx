@@ -10,6 +10,9 @@ interface FormSheetProps<Values extends FieldValues> {
   dtoForm: DtoForm<Values>;
   /** Something outside the form's fields has changed. */
   hasOtherChanges?: boolean;
+  /** Whose words for a refusal come first. */
+  area?: 'ticketing' | 'runs';
+  destructive?: boolean;
   submitLabel: string;
   onSubmit: (values: Values) => Promise<unknown> | void;
   onClose: () => void;
@@ -21,6 +24,8 @@ export function FormSheet<Values extends FieldValues>({
   title,
   dtoForm: { control, submit, submitting, error },
   hasOtherChanges,
+  area = 'ticketing',
+  destructive,
   submitLabel,
   onSubmit,
   onClose,
@@ -44,9 +49,14 @@ export function FormSheet<Values extends FieldValues>({
       footer={
         <Column gap="sm">
           {error && !isShownAtField ? (
-            <Banner tone="danger" message={errorText(error, 'ticketing')} />
+            <Banner tone="danger" message={errorText(error, area)} />
           ) : null}
-          <Button label={submitLabel} busy={submitting} onPress={send} />
+          <Button
+            variant={destructive ? 'danger' : undefined}
+            label={submitLabel}
+            busy={submitting}
+            onPress={send}
+          />
         </Column>
       }
     >

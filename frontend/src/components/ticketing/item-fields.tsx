@@ -6,7 +6,7 @@ import {
   type TripDto,
 } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCatalogLabels } from '../../hooks/staff/use-catalog-labels';
 import { staffAccommodations } from '../../services/staff/staff-catalog-service';
@@ -18,7 +18,14 @@ import {
   RecordField,
   TimeField,
 } from '../staff';
-import { ChipsField, Column, DateField, TextField, type Bound } from '../ui';
+import {
+  ChipsField,
+  Column,
+  DateField,
+  SwitchField,
+  TextField,
+  type Bound,
+} from '../ui';
 import { KIND_ICONS } from '../search/catalog-icons';
 
 interface ItemFieldsProps {
@@ -27,7 +34,10 @@ interface ItemFieldsProps {
   trip: TripDto;
 }
 
-type ItemField = Exclude<keyof ItineraryItemInputDto, 'id' | `${string}Ja`>;
+type ItemField = Exclude<
+  keyof ItineraryItemInputDto,
+  'id' | 'longOnPurpose' | `${string}Ja`
+>;
 
 /** The fields of one itinerary item, which follow its kind. */
 export function ItemFields({
@@ -38,6 +48,10 @@ export function ItemFields({
   const { t } = useTranslation();
   const labels = useCatalogLabels();
   const kind = useWatch({ control, name: `items.${index}.kind` });
+  const isLong = useWatch({ control, name: `items.${index}.longOnPurpose` });
+  const isQuestioned = useFormState({ control }).errors.items?.[
+    index
+  ]?.endTime?.message?.startsWith('strange_length');
   const field = (
     name: ItemField,
   ): Bound<ItineraryInputDto> & { label: string } => ({
@@ -72,8 +86,21 @@ export function ItemFields({
       <FieldRow narrow>
         <DateField {...field('endDate')} />
         <TimeField {...field('endTime')} />
-        {isOverseas && <TextField {...field('endZone')} {...zone} />}
+        {isOverseas && (
+          <TextField
+            {...field('endZone')}
+            {...zone}
+            placeholder={t('runs.editor.sameZone')}
+          />
+        )}
       </FieldRow>
+      {(isQuestioned || isLong) && (
+        <SwitchField
+          control={control}
+          name={`items.${index}.longOnPurpose`}
+          label={t('runs.editor.longOnPurpose')}
+        />
+      )}
       {takesTickets({ kind }) && (
         <>
           <BilingualField {...field('serviceNumber')} />

@@ -17,6 +17,10 @@ export const staff = {
       title: 'Send a notice',
       hint: 'To a booking, a member or a whole departure',
     },
+    StaffRuns: {
+      title: 'Passengers and disruption',
+      hint: 'Who is on a train or flight; write, retime or cancel',
+    },
     StaffRefunds: {
       title: 'Refunds',
       hint: 'Those that are stuck or to be made by hand',

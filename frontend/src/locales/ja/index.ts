@@ -3,6 +3,7 @@ import { articles } from './articles';
 import { booking } from './booking';
 import { common } from './common';
 import { messages } from './messages';
+import { runs } from './runs';
 import { search } from './search';
 import { staff } from './staff';
 import { terms } from './terms';
@@ -20,4 +21,5 @@ export const ja = {
   messages,
   account,
   staff,
+  runs,
 };

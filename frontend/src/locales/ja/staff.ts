@@ -16,6 +16,10 @@ export const staff: typeof english = {
       title: 'お知らせを送る',
       hint: '予約・会員・出発日ごとに送信',
     },
+    StaffRuns: {
+      title: '乗客名簿・運行変更',
+      hint: '名簿、一斉連絡、時刻変更、運休・欠航',
+    },
     StaffRefunds: { title: '返金', hint: '未完了の返金と手動での返金' },
     StaffTicketDesk: {
       title: '発券デスク',

@@ -22,6 +22,9 @@ export type StaffParams = {
   StaffProductStop: { productId: string };
   StaffAccommodationStop: { accommodationId: string };
   StaffLegStop: { legId: string };
+  StaffRuns: undefined;
+  StaffRunDates: { legId: string };
+  StaffRun: { legId: string; date: string };
   StaffLegs: undefined;
   StaffLeg: CatalogFormParams;
   StaffAccommodations: undefined;
@@ -86,6 +89,9 @@ export const staffArea: Area<StaffParams> = {
       'StopSaleScreen',
     ),
     StaffLegStop: route('staff/legs/:legId/stop-sales', 'StopSaleScreen'),
+    StaffRuns: route('staff/runs', 'RunServicesScreen'),
+    StaffRunDates: route('staff/legs/:legId/runs', 'RunDatesScreen'),
+    StaffRun: route('staff/legs/:legId/runs/:date', 'RunScreen'),
     StaffLegs: route('staff/legs', 'LegsScreen'),
     StaffLeg: route('staff/legs/:id', 'LegScreen'),
     StaffAccommodations: route('staff/accommodations', 'AccommodationsScreen'),

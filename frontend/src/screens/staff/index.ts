@@ -16,6 +16,7 @@ export * from './new-booking-screen';
 export * from './product-screens';
 export * from './refunds-screen';
 export * from './room-plan-screens';
+export * from './run-screens';
 export * from './staff-menu-screen';
 export * from './stop-sale-screen';
 export * from '../ticketing';

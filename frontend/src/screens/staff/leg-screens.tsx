@@ -16,6 +16,7 @@ import {
   useAllotmentLink,
 } from '../../components/staff/catalog';
 import { LegFields } from '../../components/staff/catalog/leg-fields';
+import { SoldTrips } from '../../components/staff/runs/sold-trips';
 import { Badge, Icon, Row } from '../../components/ui';
 import {
   useCatalogLabels,
@@ -101,6 +102,11 @@ export function LegScreen(): ReactElement {
       links={(leg) => [
         allotmentLink(leg),
         {
+          label: t('runs.link'),
+          icon: 'account-group-outline',
+          onPress: () => navigate('StaffRunDates', { legId: leg.id }),
+        },
+        {
           label: t('staff.stop.title'),
           icon: 'pause-circle-outline',
           onPress: () => navigate('StaffLegStop', { legId: leg.id }),
@@ -120,7 +126,12 @@ export function LegScreen(): ReactElement {
         },
       }}
     >
-      {({ form }) => <LegFields form={form} />}
+      {({ form, record }) => (
+        <>
+          {record && <SoldTrips leg={record} />}
+          <LegFields form={form} />
+        </>
+      )}
     </CatalogForm>
   );
 }

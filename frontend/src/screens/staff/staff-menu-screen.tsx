@@ -23,6 +23,7 @@ const MENU = [
       StaffTicketDesk: 'ticket-confirmation-outline',
       StaffInbox: 'inbox-outline',
       StaffNotice: 'bullhorn-outline',
+      StaffRuns: 'train-variant',
       StaffRefunds: 'cash-refund',
       StaffDelays: 'airplane-clock',
       StaffDeletions: 'account-remove-outline',

@@ -141,6 +141,9 @@ export function StaffItineraryScreen(): ReactElement {
           blank={{ items: [], contacts: [] }}
           toValues={toItineraryInput}
           tidy={withoutUnusedFields}
+          warningOf={({ outsideBlocks }) =>
+            outsideBlocks && t('runs.editor.outsideBlocks')
+          }
         >
           {({ form }) => (
             <>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   ageOn,
   isErasedAddress,
@@ -10,7 +11,7 @@ import { useMemberAddress } from '../../../hooks/account/use-member-address';
 import { useFormat } from '../../../hooks/use-format';
 import { PriceBreakdown } from '../../booking/price-breakdown';
 import { RoomList, useGuestName } from '../../booking/room-list';
-import { Badge, Column, DetailRow, Row, Section, Text } from '../../ui';
+import { Badge, Button, Column, DetailRow, Row, Section, Text } from '../../ui';
 import type { RecordLabel } from '../record-text';
 
 interface FactsProps {
@@ -80,6 +81,7 @@ export function BookingChoices({ booking }: FactsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const labels = useCatalogLabels();
+  const { navigate } = useNavigation();
   const { outboundLeg, returnLeg } = booking.options;
   return (
     <Section title={t('booking.steps.options')}>
@@ -91,14 +93,25 @@ export function BookingChoices({ booking }: FactsProps): ReactElement {
                 title={labels.leg(leg).title}
                 subtitle={`${format.date(leg.date)} · ${labels.leg(leg).subtitle}`}
               />
-              {booking.cancelledLegs.includes(leg.direction) && (
-                <Row>
+              <Row wrap>
+                {booking.cancelledLegs.includes(leg.direction) && (
                   <Badge
                     tone="danger"
                     label={t('staff.booking.legCancelled')}
                   />
-                </Row>
-              )}
+                )}
+                {!leg.replaced && (
+                  <Button
+                    compact
+                    variant="outline"
+                    icon="account-group-outline"
+                    label={t('runs.openRun')}
+                    onPress={() =>
+                      navigate('StaffRun', { legId: leg.id, date: leg.date })
+                    }
+                  />
+                )}
+              </Row>
             </Column>
           ),
       )}

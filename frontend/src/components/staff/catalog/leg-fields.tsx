@@ -26,7 +26,7 @@ import {
 import { RepeatingRows } from '../repeating-rows';
 import { OptionalDateField, WeekdaysField } from './catalog-fields';
 
-const ARRIVAL_DAYS = [
+export const ARRIVAL_DAYS = [
   ['before', -1],
   ['same', 0],
   ['next', 1],
