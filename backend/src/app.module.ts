@@ -14,6 +14,7 @@ import { MessagesModule } from './messages/messages.module';
 import { NoticesModule } from './notices/notices.module';
 import { RealtimeModule } from './realtime/realtime.module';
 import { RunsModule } from './runs/runs.module';
+import { SheetsModule } from './sheets/sheets.module';
 import { TicketsModule } from './tickets/tickets.module';
 import { TripsModule } from './trips/trips.module';
 import { UsersModule } from './users/users.module';
@@ -48,6 +49,7 @@ function loadDemo(): Type {
     TicketsModule,
     StaffCatalogModule,
     RunsModule,
+    SheetsModule,
     ErasureModule,
   ],
   controllers: [StatusController, LegalPageController],

@@ -13,6 +13,7 @@ export * from './messages';
 export * from './notices';
 export * from './realtime';
 export * from './runs';
+export * from './sheets';
 export * from './staff-catalog';
 export * from './tickets';
 export * from './trips';

@@ -16,10 +16,20 @@ export interface DescribedField {
   target: object;
   key: string;
   schema: FieldSchema;
+  rule: FieldRule;
 }
 
 /** The server turns these into OpenAPI, so that the app needs no Swagger. */
 export const describedFields: DescribedField[] = [];
+
+/** The rule of one of a DTO's fields, for judging many values without building the DTO for each. */
+export function fieldRuleOf(dto: new () => object, key: string): FieldRule {
+  const instance = new dto();
+  return describedFields.find(
+    (field) =>
+      field.key === key && instance instanceof field.target.constructor,
+  )!.rule;
+}
 
 export function isBlank(value: unknown): boolean {
   return value == null || (typeof value === 'string' && value.trim() === '');
@@ -35,7 +45,7 @@ export function judge(rule: FieldRule, value: unknown): Problem | null {
 export function Field(rule: FieldRule): PropertyDecorator {
   return (target, key) => {
     const { clean, schema } = rule;
-    describedFields.push({ target, key: String(key), schema });
+    describedFields.push({ target, key: String(key), schema, rule });
     if (clean) Transform(({ value }) => clean(value))(target, key);
     registerDecorator({
       name: 'field',

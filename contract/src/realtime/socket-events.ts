@@ -3,6 +3,7 @@ import type { ErrorDto } from '../common/common.dto';
 import { Text } from '../common/fields';
 import type { MessageDto, SendMessageDto, ThreadSide } from '../messages';
 import type { NoticeKind } from '../notices';
+import type { SheetProgress } from '../sheets';
 
 export const SOCKET_PATH = '/socket';
 
@@ -54,6 +55,8 @@ export interface ServerEvents {
   'thread.closed': { bookingId: string };
   'itinerary.changed': { bookingId: string };
   'notice.new': { id: string; kind: NoticeKind; bookingId: string | null };
+  /** To the agent whose file is being imported. */
+  'sheet.progress': SheetProgress;
   /** A refused frame. It echoes the frame's `clientId`, if that had one. */
   error: ErrorDto & { clientId?: string };
 }

@@ -37,6 +37,15 @@ interface StoredDay extends Dated {
   amounts: Record<string, number>;
 }
 
+/** A total can't go below what is held or sold. */
+export function floorProblem(
+  field: string,
+  wanted: unknown,
+  taken: number,
+): FieldProblems {
+  return Number(wanted) < taken ? { [field]: `below_taken:${taken}` } : {};
+}
+
 /** Stock that has one row a day for its owner: a product's departures, or an allotment. */
 export abstract class DatedStock<
   Saved extends StaffRecord & Dated,
@@ -75,7 +84,8 @@ export abstract class DatedStock<
       const overwrite = range.overwrite || isPartial;
       const written = stored.filter(({ isSetUp }) => overwrite || !isSetUp);
       refuseProblems(
-        this.floorProblem(
+        floorProblem(
+          total[1],
           sale[total[1]],
           Math.max(0, ...written.map(({ taken }) => taken)),
         ),
@@ -185,7 +195,7 @@ export abstract class DatedStock<
       );
       if (row.ownerId !== ownerId) return { [owner[1]]: 'fixed' };
       return before.date === input.date
-        ? this.floorProblem(input[total[1]], row.taken)
+        ? floorProblem(total[1], input[total[1]], row.taken)
         : { date: 'fixed' };
     }
     if (input.date < todayInJapan(this.clock.now()))
@@ -193,7 +203,7 @@ export abstract class DatedStock<
     const [day] = await this.lockDays(ownerId, [input.date]);
     if (day?.isSetUp) return { date: 'date_taken' };
     return {
-      ...this.floorProblem(input[total[1]], day?.taken ?? 0),
+      ...floorProblem(total[1], input[total[1]], day?.taken ?? 0),
       ...(await this.unknownReference(owner[1], ownerTable, ownerId)),
     };
   }
@@ -209,11 +219,5 @@ export abstract class DatedStock<
        from ${name} where ${owner[0]} = $1 and date = any($2::date[]) order by date for no key update`,
       [ownerId, dates],
     );
-  }
-
-  private floorProblem(wanted: unknown, taken: number): FieldProblems {
-    return Number(wanted) < taken
-      ? { [this.table.total[1]]: `below_taken:${taken}` }
-      : {};
   }
 }

@@ -30,6 +30,9 @@ function allotmentTable(
   };
 }
 
+export const LEG_ALLOTMENTS = allotmentTable('leg_allotment', 'leg');
+export const ROOM_ALLOTMENTS = allotmentTable('room_allotment', 'room_plan');
+
 export abstract class StaffAllotmentsService extends DatedStock<
   AnyAllotment,
   AllotmentInputDto,
@@ -89,14 +92,14 @@ export abstract class StaffAllotmentsService extends DatedStock<
 export class StaffLegAllotmentsService extends StaffAllotmentsService {
   protected readonly entity = LegAllotment;
   protected readonly ownerField = 'legId';
-  protected readonly table = allotmentTable('leg_allotment', 'leg');
+  protected readonly table = LEG_ALLOTMENTS;
 }
 
 @Injectable()
 export class StaffRoomAllotmentsService extends StaffAllotmentsService {
   protected readonly entity = RoomAllotment;
   protected readonly ownerField = 'roomPlanId';
-  protected readonly table = allotmentTable('room_allotment', 'room_plan');
+  protected readonly table = ROOM_ALLOTMENTS;
 
   protected override async keeperOf(ownerId: string): Promise<string> {
     const plan = await this.db.em.findOne(RoomPlan, ownerId);

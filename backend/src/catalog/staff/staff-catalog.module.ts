@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { BulkLegs } from './bulk/bulk-legs';
+import {
+  BulkDepartures,
+  BulkLegAllotments,
+  BulkRoomAllotments,
+} from './bulk/bulk-stock';
 import { StaffAccommodationsService } from './staff-accommodations.service';
 import {
   StaffLegAllotmentsService,
@@ -25,6 +31,10 @@ const SERVICES = [
   StaffDeparturesService,
   StaffLegAllotmentsService,
   StaffRoomAllotmentsService,
+  BulkDepartures,
+  BulkLegs,
+  BulkLegAllotments,
+  BulkRoomAllotments,
 ];
 
 @Module({

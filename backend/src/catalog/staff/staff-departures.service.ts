@@ -10,6 +10,18 @@ import {
 import { Departure } from '../entities';
 import { DatedStock, type StockTable } from './dated-stock';
 
+export const DEPARTURES: StockTable<DepartureInputDto> = {
+  name: 'departure',
+  ownerTable: 'product',
+  owner: ['product_id', 'productId'],
+  total: ['seats_total', 'seatsTotal'],
+  prices: [
+    ['price_per_adult', 'pricePerAdult'],
+    ['price_per_child', 'pricePerChild'],
+  ],
+  taken: 'seats_held + seats_sold',
+};
+
 @Injectable()
 export class StaffDeparturesService extends DatedStock<
   Departure,
@@ -18,17 +30,7 @@ export class StaffDeparturesService extends DatedStock<
 > {
   protected readonly entity = Departure;
   protected readonly what = 'departure';
-  protected readonly table: StockTable<DepartureInputDto> = {
-    name: 'departure',
-    ownerTable: 'product',
-    owner: ['product_id', 'productId'],
-    total: ['seats_total', 'seatsTotal'],
-    prices: [
-      ['price_per_adult', 'pricePerAdult'],
-      ['price_per_child', 'pricePerChild'],
-    ],
-    taken: 'seats_held + seats_sold',
-  };
+  protected readonly table = DEPARTURES;
 
   list(query: StaffDepartureQueryDto): Promise<Page<StaffDepartureDto>> {
     return this.listDays({ productId: query.productId }, query);

@@ -1,7 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import {
-  legMinutes,
-  stopProblems,
   todayInJapan,
   type FieldProblems,
   type LegInputDto,
@@ -10,13 +8,13 @@ import {
 } from '@travel-booking/contract';
 import { Leg } from '../entities';
 import { textOf } from '../../database/word-search';
+import { LEG_USE_COLUMNS, legProblems, type LegUse } from './leg-rules';
 import { asStored, NamedRecords } from './named-records';
 import { codeProblems, withoutBlankCode } from './short-codes';
 import type { Listing } from './staff-lists';
 
-const FLIGHT_CODES = ['carrierCode', 'fromAirport', 'toAirport'] as const;
-
-const SEARCHED = textOf(
+/** SQL for the text in which agents search. */
+export const LEG_WORDS = textOf(
   ...[
     'carrier',
     'service_number',
@@ -45,7 +43,7 @@ export class StaffLegsService extends NamedRecords<
     return {
       table: 'leg',
       sortKey: `from_name || ' ' || to_name || ' ' || departure_time`,
-      searched: SEARCHED,
+      searched: LEG_WORDS,
       filters: {
         mode: [query.mode, 'text'],
         from_name: [query.fromName, 'text'],
@@ -58,37 +56,20 @@ export class StaffLegsService extends NamedRecords<
     input: LegInputDto,
     before?: Leg,
   ): Promise<FieldProblems> {
-    const problems: FieldProblems = {
-      ...(await codeProblems(this.db, Leg, input, before)),
-      ...stopProblems(input),
-    };
-    if (
-      input.stops.length > 0 &&
-      (input.mode !== 'rail' || input.fromZone !== input.toZone)
-    )
-      problems.stops = 'not_for_type';
-    if (input.firstDate && input.lastDate && input.lastDate < input.firstDate)
-      problems.lastDate = 'before_first_date';
-    for (const code of FLIGHT_CODES)
-      if (input.mode === 'flight' && !input[code]) problems[code] = 'required';
-    if (legMinutes(input, todayInJapan(this.clock.now())) <= 0)
-      problems.arrivalTime = 'arrives_before_leaving';
-    if (
+    const use =
       before &&
-      before.mode !== input.mode &&
-      (await this.exists('product_leg where leg_id = $1', before.id))
-    )
-      problems.mode = 'fixed_by_products';
-    if (
-      (input.fromName === before?.toName ||
-        input.toName === before?.fromName) &&
-      (await this.exists(
-        'product_leg join product on product.id = product_id where leg_id = $1 and published',
-        before.id,
-      ))
-    )
-      problems.fromName = 'wrong_way';
-    return problems;
+      (await this.db.queryOne<LegUse>(
+        `select ${LEG_USE_COLUMNS} from leg where id = $1`,
+        [before.id],
+      ));
+    return {
+      ...(await codeProblems(this.db, Leg, input, before)),
+      ...legProblems(
+        input,
+        todayInJapan(this.clock.now()),
+        use && { ...before, ...use },
+      ),
+    };
   }
 
   protected override columnsOf(input: LegInputDto): object {

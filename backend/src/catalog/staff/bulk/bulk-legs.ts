@@ -1,0 +1,127 @@
+import { Injectable } from '@nestjs/common';
+import {
+  LegInputDto,
+  todayInJapan,
+  type FieldProblems,
+} from '@travel-booking/contract';
+import { randomUUID } from 'node:crypto';
+import type { Actor } from '../../../common/access';
+import { editConflict } from '../../../common/api-error';
+import { Clock } from '../../../common/clock';
+import { Database } from '../../../database/database';
+import { columnList, tableOf } from '../../../database/table';
+import { byColumn } from '../../../database/write-rows';
+import { Leg } from '../../entities';
+import { LEG_USE_COLUMNS, legProblems, type UsedLeg } from '../leg-rules';
+import {
+  STAMP_COLUMNS,
+  type BulkTable,
+  type PlannedRow,
+  type StoredRow,
+  type Values,
+} from './bulk-table';
+
+const ROWS_PER_STATEMENT = 2000;
+
+/** A row with no code is the leg that has the same of these, if there is one. So a file can be applied twice. */
+const IDENTITY = [
+  'serviceNumber',
+  'travelClass',
+  'fromName',
+  'toName',
+  'departureTime',
+  'firstDate',
+];
+const NEEDED = [
+  'mode',
+  'carrier',
+  'serviceNumber',
+  'travelClass',
+  'fromName',
+  'departureTime',
+  'toName',
+  'arrivalTime',
+];
+
+type StoredLeg = StoredRow & UsedLeg & { id: string; code: string };
+
+function identityOf(leg: Values): string {
+  return JSON.stringify(IDENTITY.map((field) => leg[field] ?? null));
+}
+
+/** Trains and flights. A `code` that no leg has makes a new one. */
+@Injectable()
+export class BulkLegs implements BulkTable {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async plan(rows: Values[]): Promise<PlannedRow[]> {
+    const uncoded = rows.filter(({ code }) => !code);
+    const stored = await this.db.query<StoredLeg>(
+      `select ${tableOf(this.db, Leg).selectList}, ${STAMP_COLUMNS}, ${LEG_USE_COLUMNS} from leg
+       where code = any ($1) or (from_name || ' ' || to_name || ' ' || departure_time) = any ($2) order by code desc`,
+      [
+        rows.map(({ code }) => code),
+        uncoded.map(
+          (leg) => `${leg.fromName} ${leg.toName} ${leg.departureTime}`,
+        ),
+      ],
+    );
+    const known = new Map<string, StoredLeg>();
+    for (const leg of stored)
+      known.set(leg.code, leg).set(identityOf(leg), leg);
+    const today = todayInJapan(this.clock.now());
+    return rows.map((row) => {
+      const name = (row.code as string | undefined) ?? identityOf(row);
+      const before = known.get(name);
+      const after = {
+        ...(before ?? { ...new LegInputDto(), id: randomUUID() }),
+        ...row,
+        version: (before?.version ?? 0) + 1,
+      };
+      const missing = NEEDED.filter((field) => !(after as Values)[field]);
+      const problems: FieldProblems =
+        missing.length > 0
+          ? Object.fromEntries(missing.map((field) => [field, 'required']))
+          : legProblems(after as LegInputDto, today, before);
+      return {
+        key: before?.id ?? name,
+        before: before ?? null,
+        after,
+        problems,
+      };
+    });
+  }
+
+  write(actor: Actor, legs: Values[]): Promise<void> {
+    const table = tableOf(this.db, Leg);
+    const columns = Object.values(table.columns).filter(
+      (column) => column !== 'code',
+    );
+    // Setting a unique column, even to itself, would lock out the sales that refer to the leg.
+    const replaced = columns.filter((column) => column !== 'id');
+    const upsert = `insert into leg (code, ${columnList(columns)})
+      select coalesce(code, next_leg_code()), ${columnList(columns)} from json_populate_recordset(null::leg, $1) given
+      where version > 1 or not exists (select from leg where code = given.code)
+      on conflict (id) do update set ${replaced.map((column) => `"${column}" = excluded."${column}"`)}
+      where leg.version + 1 = excluded.version returning id`;
+    const stamp = { updatedBy: actor.email, updatedAt: this.clock.now() };
+    // Codes that the file chose are taken before any is given out, and two writes lock in one order.
+    const ordered = [
+      legs.filter(({ code }) => code).sort((a, b) => (a.id! < b.id! ? -1 : 1)),
+      legs.filter(({ code }) => !code),
+    ];
+    return this.db.transaction(async () => {
+      for (const group of ordered)
+        for (let at = 0; at < group.length; at += ROWS_PER_STATEMENT) {
+          const part = group
+            .slice(at, at + ROWS_PER_STATEMENT)
+            .map((leg) => byColumn(table, { ...leg, ...stamp }));
+          const saved = await this.db.query(upsert, [JSON.stringify(part)]);
+          if (saved.length < part.length) throw editConflict();
+        }
+    });
+  }
+}

@@ -1,0 +1,19 @@
+import { StreamableFile } from '@nestjs/common';
+import type { SheetFormat } from '@travel-booking/contract';
+
+export const MEDIA_TYPES: Record<SheetFormat, string> = {
+  csv: 'text/csv; charset=utf-8',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+/** `name` holds no user's text. */
+export function download(
+  bytes: Buffer,
+  name: string,
+  format: SheetFormat,
+): StreamableFile {
+  return new StreamableFile(bytes, {
+    type: MEDIA_TYPES[format],
+    disposition: `attachment; filename="${name}.${format}"`,
+  });
+}
