@@ -7,6 +7,7 @@ import {
   Post,
   Put,
   Query,
+  Req,
   type Type,
 } from '@nestjs/common';
 import {
@@ -54,6 +55,8 @@ interface RecordKind<
   input: DtoClass<Input>;
   edit: DtoClass<NoInfer<Input> & { version: number }>;
   record: Type<Saved>;
+  /** For fields that stay as they are when an edit leaves them out. */
+  kept?: (sent: Partial<NoInfer<Input>>, stored: NoInfer<Saved>, edit: NoInfer<Input>) => Partial<NoInfer<Input>>;
 }
 
 /** Gives a route's last parameter its class, which the compiler can't for a generic one. `DtoPipe` and OpenAPI read it. */
@@ -123,10 +126,12 @@ export function recordRoutes<
       @CurrentActor() actor: Actor,
       @Attempt() attempt: KeyedAttempt | null,
       @IdParam() id: string,
+      @Req() { body: sent }: { body: Partial<Input> },
       @Body() edit: Input & { version: number },
     ): Promise<Saved> {
       await this.once.run(attempt, async () => {
-        await this.records.update(actor, id, edit);
+        const kept = kind.kept?.(sent, await this.records.get(id), edit);
+        await this.records.update(actor, id, { ...edit, ...kept });
       });
       return this.records.get(id);
     }

@@ -1,5 +1,6 @@
 import { Controller } from '@nestjs/common';
 import * as dto from '@travel-booking/contract';
+import { keptOfAccommodation, keptOfLeg, keptOfProduct, keptOfRoomPlan } from './left-out';
 import { datedStockRoutes, recordRoutes } from './record-routes';
 import { StaffAccommodationsService } from './staff-accommodations.service';
 import {
@@ -46,6 +47,7 @@ class StaffAccommodationsController extends recordRoutes({
   input: dto.AccommodationInputDto,
   edit: dto.AccommodationEditDto,
   record: dto.StaffAccommodationDto,
+  kept: keptOfAccommodation,
 }) {}
 
 @Controller('staff/room-plans')
@@ -57,6 +59,7 @@ class StaffRoomPlansController extends recordRoutes({
   input: dto.RoomPlanInputDto,
   edit: dto.RoomPlanEditDto,
   record: dto.StaffRoomPlanDto,
+  kept: keptOfRoomPlan,
 }) {}
 
 @Controller('staff/legs')
@@ -68,6 +71,7 @@ class StaffLegsController extends recordRoutes({
   input: dto.LegInputDto,
   edit: dto.LegEditDto,
   record: dto.StaffLegDto,
+  kept: keptOfLeg,
 }) {}
 
 @Controller('staff/products')
@@ -79,6 +83,7 @@ class StaffProductsController extends recordRoutes({
   input: dto.ProductInputDto,
   edit: dto.ProductEditDto,
   record: dto.StaffProductDto,
+  kept: keptOfProduct,
 }) {}
 
 @Controller('staff/departures')
