@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BookingErasure } from '../src/bookings/booking-erasure';
 import { BookingNotices } from '../src/checkout/notices/booking-notices';
+import { UsersService } from '../src/users/users.service';
 import { submitCheckout } from './support/booking-fixtures';
 import { startShop, type Shop } from './support/shop';
 
@@ -61,4 +62,48 @@ it('would deadlock if the account were locked first, and then asks the gateway t
   jest.spyOn(shop.app.get(BookingErasure), 'lockAll').mockResolvedValue();
   const { webhook, again } = await eraseBesideLateWebhook();
   expect([webhook, await again()]).toEqual([503, 204]);
+});
+
+describe('a store sale during the erasure of its address', () => {
+  /** Gives whose the sale is. It starts when the erasure has made its checks. */
+  async function sellBesideErasure() {
+    const { app, book, make } = shop;
+    const [member, agent] = [await app.signIn(), await app.signIn('agent')];
+    const { departure } = await make.trip();
+    await member.http.post('/me/deletion-request').expect(200);
+    const users = app.get(UsersService);
+    const anonymise = users.anonymise.bind(users);
+    let reach = () => {};
+    const reached = new Promise<void>((resolve) => (reach = resolve));
+    jest.spyOn(users, 'anonymise').mockImplementationOnce(async (id) => {
+      reach();
+      await sleep(PAUSE_MS / 2);
+      return anonymise(id);
+    });
+    const [sale] = await Promise.all([
+      reached.then(() =>
+        book.storeBooking(agent, member.email, { departureId: departure.id }),
+      ),
+      agent.http
+        .post(`/staff/deletion-requests/${member.id}/erase`)
+        .expect(204),
+    ]);
+    return sale.userId === member.id ? 'the erased account' : 'a new account';
+  }
+
+  it('goes to a new account', async () => {
+    expect(await sellBesideErasure()).toBe('a new account');
+  });
+
+  it('would put names on the erased one if the address were read with no lock (the control)', async () => {
+    const users = shop.app.get(UsersService);
+    const findOrCreate = users.findOrCreateByEmail.bind(users);
+    jest
+      .spyOn(users, 'findOrCreateByEmail')
+      .mockImplementation(
+        async (email) =>
+          (await users.findByEmail(email)) ?? findOrCreate(email),
+      );
+    expect(await sellBesideErasure()).toBe('the erased account');
+  });
 });

@@ -1,10 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
+import { BookingLock } from './booking-lock';
 
 /** The bookings' part in a data deletion request. Prices, dates and payments stay. */
 @Injectable()
 export class BookingErasure {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly lock: BookingLock,
+  ) {}
 
   /** Call before locking the account. A late payment locks its booking and then refers to the account. */
   async lockAll(userId: string): Promise<void> {
@@ -16,6 +20,12 @@ export class BookingErasure {
 
   /** Tickets refer to travellers, so erase those first. */
   async eraseFor(userId: string): Promise<void> {
+    // A quote names the party too, and can outlast the trip by a few minutes.
+    const quoted = await this.db.query<{ id: string }>(
+      'select id from booking where user_id = $1 and open_change is not null',
+      [userId],
+    );
+    for (const { id } of quoted) await (await this.lock.lock(id)).dropChange();
     await this.db.query(
       `with erased as (
          update booking set contact_email = null, contact_phone = null, request = '', request_fingerprint = null,

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { isErasedAddress } from '@travel-booking/contract';
 import { HoldsService } from '../catalog/holds/holds.service';
 import type { Actor } from '../common/access';
 import { ApiError, notFound } from '../common/api-error';
@@ -6,6 +7,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
 import { writeRows } from '../database/write-rows';
+import { memberErased } from '../users/users.service';
 import { BookingAccess } from './booking-access';
 import { Booking } from './booking.entity';
 import { LockedBooking, type Books } from './locked-booking';
@@ -83,16 +85,22 @@ export class BookingLock {
     return new LockedRiders(rows, this.books);
   }
 
-  /** For work on a trip's itinerary and tickets. Call in a transaction. */
+  /** For work on a trip's itinerary and tickets, which may name its travellers. Call in a transaction. */
   async lockPaid(id: string): Promise<LockedBooking> {
     const locked = await this.lock(id);
-    const { status } = locked.booking;
+    const { status, userId } = locked.booking;
     if (status === 'held' || status === 'cancelled')
       throw new ApiError(
         409,
         'trip_not_confirmed',
         `The booking is ${status}.`,
       );
+    // An erasure takes the same lock, so it has either finished or will remove this work too.
+    const [{ email }] = await this.db.query<{ email: string }>(
+      'select email from account where id = $1',
+      [userId],
+    );
+    if (isErasedAddress(email)) throw memberErased();
     return locked;
   }
 

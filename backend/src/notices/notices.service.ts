@@ -201,6 +201,11 @@ export class NoticesService {
     await this.db.em.nativeDelete(Announcement, { onlyUserId: userId });
   }
 
+  /** For a booking that turns out to be someone else's. */
+  async takeBack(userId: string, bookingId: string): Promise<void> {
+    await this.db.em.nativeDelete(Notice, { userId, bookingId });
+  }
+
   private mailsOf(
     { kind, text, bookingId = null, mail = {} }: OutgoingNotice,
     { email, bookingNumber, locale }: Recipient,

@@ -77,7 +77,13 @@ export class UsersService {
   findOrCreateByEmail(email: string): Promise<Readonly<User>> {
     return this.db.transaction(async (em) => {
       if (isErasedAddress(email)) throw memberErased();
-      const known = await this.findByEmail(email);
+      // The lock makes an erasure wait for the caller's work, or finish first and free the address.
+      const [known] = await readRows(
+        this.db,
+        User,
+        'where email = $1 for key share',
+        [email.toLowerCase()],
+      );
       if (known) return known;
       await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [
         email.toLowerCase(),

@@ -11,7 +11,9 @@ afterAll(() => app.close());
 function without(record: any, ...fields: string[]) {
   const { id, updatedBy, updatedAt, market, ...edit } = record;
   return JSON.parse(
-    JSON.stringify(edit, (key, value) => (fields.includes(key) ? undefined : value)),
+    JSON.stringify(edit, (key, value) =>
+      fields.includes(key) ? undefined : value,
+    ),
   );
 }
 
@@ -21,7 +23,8 @@ it('keeps the fields that an edit by the first release’s API can’t send, and
   const trip = await make.trip();
   const { product, roomPlan, outboundLeg } = trip;
   const sameRoom = await make.extraRoomPlan(trip, {});
-  const read = async (path: string) => (await agent.http.get(path).expect(200)).body;
+  const read = async (path: string) =>
+    (await agent.http.get(path).expect(200)).body;
   const save = async (path: string, edit: object) => {
     const reply = await agent.http.put(path).send(edit);
     expect([reply.status, reply.body.fields]).toEqual([200, undefined]);
@@ -41,8 +44,16 @@ it('keeps the fields that an edit by the first release’s API can’t send, and
       ['infantAgeLimit', 'infantsPerAdult', 'amountsByGuests'],
     ],
     [`/staff/legs/${outboundLeg!.id}`, { weekdays: [1, 2] }, ['weekdays']],
-    [`/staff/room-plans/${sameRoom.id}`, { sameRoomAsId: roomPlan!.id }, ['sameRoomAsId']],
-    [`/staff/accommodations/${product.accommodationId}`, { paidOnSpot: 'Bath tax' }, ['paidOnSpot']],
+    [
+      `/staff/room-plans/${sameRoom.id}`,
+      { sameRoomAsId: roomPlan!.id },
+      ['sameRoomAsId'],
+    ],
+    [
+      `/staff/accommodations/${product.accommodationId}`,
+      { paidOnSpot: 'Bath tax' },
+      ['paidOnSpot'],
+    ],
   ] as const) {
     const before = await read(path);
     const saved = await save(path, { ...without(before), ...later });

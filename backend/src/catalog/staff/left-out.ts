@@ -34,9 +34,17 @@ export const keptOfAccommodation = keeping<AccommodationInputDto>(
   'pictureIds',
 );
 
-export const keptOfRoomPlan = keeping<RoomPlanInputDto>('pictureIds', 'sameRoomAsId');
+export const keptOfRoomPlan = keeping<RoomPlanInputDto>(
+  'pictureIds',
+  'sameRoomAsId',
+);
 
-export const keptOfLeg = keeping<LegInputDto>('stops', 'firstDate', 'lastDate', 'weekdays');
+export const keptOfLeg = keeping<LegInputDto>(
+  'stops',
+  'firstDate',
+  'lastDate',
+  'weekdays',
+);
 
 const keptTerms = keeping<ProductInputDto>(
   'infantAgeLimit',
@@ -55,7 +63,9 @@ const keptTerms = keeping<ProductInputDto>(
 export const keptOfProduct: Keeper<ProductInputDto> = (sent, stored, edit) => ({
   ...keptTerms(sent, stored, edit),
   roomPlans: edit.roomPlans.map((plan, index) => {
-    const before = stored.roomPlans.find(({ roomPlanId }) => roomPlanId === plan.roomPlanId);
+    const before = stored.roomPlans.find(
+      ({ roomPlanId }) => roomPlanId === plan.roomPlanId,
+    );
     return before && !sent.roomPlans?.[index].amountsByGuests
       ? { ...plan, amountsByGuests: before.amountsByGuests }
       : plan;

@@ -56,7 +56,11 @@ interface RecordKind<
   edit: DtoClass<NoInfer<Input> & { version: number }>;
   record: Type<Saved>;
   /** For fields that stay as they are when an edit leaves them out. */
-  kept?: (sent: Partial<NoInfer<Input>>, stored: NoInfer<Saved>, edit: NoInfer<Input>) => Partial<NoInfer<Input>>;
+  kept?: (
+    sent: Partial<NoInfer<Input>>,
+    stored: NoInfer<Saved>,
+    edit: NoInfer<Input>,
+  ) => Partial<NoInfer<Input>>;
 }
 
 /** Gives a route's last parameter its class, which the compiler can't for a generic one. `DtoPipe` and OpenAPI read it. */

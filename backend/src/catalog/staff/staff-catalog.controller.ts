@@ -1,6 +1,11 @@
 import { Controller } from '@nestjs/common';
 import * as dto from '@travel-booking/contract';
-import { keptOfAccommodation, keptOfLeg, keptOfProduct, keptOfRoomPlan } from './left-out';
+import {
+  keptOfAccommodation,
+  keptOfLeg,
+  keptOfProduct,
+  keptOfRoomPlan,
+} from './left-out';
 import { datedStockRoutes, recordRoutes } from './record-routes';
 import { StaffAccommodationsService } from './staff-accommodations.service';
 import {

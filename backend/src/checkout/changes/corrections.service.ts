@@ -24,6 +24,7 @@ import type { Actor } from '../../common/access';
 import { invalidInput, notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { TripAnnouncer } from '../../itineraries/trip-announcer';
+import { NoticesService } from '../../notices/notices.service';
 import { RealtimeService } from '../../realtime/realtime.service';
 import { TicketsService } from '../../tickets/tickets.service';
 import { memberErased, UsersService } from '../../users/users.service';
@@ -95,6 +96,7 @@ export class CorrectionsService {
     private readonly users: UsersService,
     private readonly tickets: TicketsService,
     private readonly notices: BookingNotices,
+    private readonly sentNotices: NoticesService,
     private readonly announcer: TripAnnouncer,
     private readonly realtime: RealtimeService,
   ) {}
@@ -245,6 +247,7 @@ export class CorrectionsService {
     const { id: bookingId, channel, userId, status } = locked.booking;
     if (channel === 'app') throw invalidInput({ email: 'fixed' });
     await locked.handTo((await this.users.findOrCreateByEmail(email)).id);
+    await this.sentNotices.takeBack(userId, bookingId);
     await this.realtime.toUser(userId, 'itinerary.changed', { bookingId });
     if (status !== 'cancelled') await this.notices.confirmed(locked.booking);
   }
