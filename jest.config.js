@@ -5,12 +5,8 @@ const swc = JSON.parse(readFileSync(`${__dirname}/.swcrc`, 'utf8'));
 swc.module.ignoreDynamic = false;
 const transform = { '\\.ts$': ['@swc/jest', { ...swc, swcrc: false }] };
 
-const onEmbedded = { testMatch: ['**/*.spec.ts'] };
-const onServer = {
-  testMatch: ['**/*.spec.ts', '**/*.postgres.ts'],
-  // These would run no differently: one starts the embedded demo, the others decode pictures.
-  testPathIgnorePatterns: ['/test/commands', '/tickets/barcodes/'],
-};
+const testMatch = ['**/*.spec.ts'];
+if (process.env.TEST_DATABASE_URL) testMatch.push('**/*.postgres.ts');
 
 module.exports = {
   testTimeout: 120_000,
@@ -22,7 +18,7 @@ module.exports = {
       displayName: 'api',
       rootDir: 'backend',
       roots: ['src', 'test'],
-      ...(process.env.TEST_DATABASE_URL ? onServer : onEmbedded),
+      testMatch,
       transform,
       globalSetup: '<rootDir>/test/support/create-templates.js',
       testEnvironment: '<rootDir>/test/support/server-environment.js',

@@ -84,7 +84,7 @@ const SUITES: Record<string, () => Promise<Tally>> = {
   postgres: async () => {
     const postgres = await startPostgres({ fsync: 'off' });
     try {
-      return await jest(['--selectProjects=api'], {
+      return await jest([], {
         TEST_DATABASE_URL: postgres.url,
       });
     } finally {

@@ -43,6 +43,15 @@ export async function createServerDatabase(
   return new URL(`/${name}`, serverUrl).href;
 }
 
+/** A second connection asked for inside a transaction would hang the embedded database, whose pool has one. */
+function refuseSecondConnections(db: Database) {
+  const acquire = db.pool.acquireConnection.bind(db.pool);
+  db.pool.acquireConnection = async () => {
+    if (db['open']) throw new Error('This query is outside its transaction.');
+    return acquire();
+  };
+}
+
 /** The real server on a real, empty database and a free port. */
 export async function startTestApp({
   env,
@@ -85,6 +94,7 @@ export async function startTestApp({
   const server = await startServer(settings, { clock });
   const get = <Service>(service: Type<Service>) =>
     server.app.get(service, { strict: false });
+  refuseSecondConnections(get(Database));
   if (!timers) await get(Scheduler).stop();
   const url = `http://127.0.0.1:${settings.port}`;
 
