@@ -70,7 +70,7 @@ test('a risen price is announced, and what was typed survives going back, a relo
 
   await steps.enterContact();
   await steps.review();
-  await expect(page.getByText('SATO HANA')).toBeVisible();
+  await expect(page.getByText('SATO HANA', { exact: true })).toBeVisible();
 });
 
 test('leaving asks first, by the close button or the browser’s, and releases the seats; so does making room for a fourth hold', async ({
@@ -180,7 +180,7 @@ test('a payment whose reply never reached the phone still ends in the confirmati
   await steps.button('SATO HANA').click();
   await steps.field('Family name').fill('Satoh');
   await steps.button('Save').click();
-  await expect(page.getByText('SATOH HANA')).toBeVisible();
+  await expect(page.getByText('SATOH HANA', { exact: true })).toBeVisible();
 });
 
 test('a payment that is unanswered when the hold ends is checked, and its outcome shown without a reload', async ({
