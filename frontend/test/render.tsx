@@ -7,6 +7,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { configure, render } from '@testing-library/react-native';
 import { ToastHost } from '../src/components/ui';
 import { i18n } from '../src/services/i18n';
+import '../src/services/staff/console-words';
 import { useSession } from '../src/stores/session.store';
 
 // The default second is too short on a busy machine.

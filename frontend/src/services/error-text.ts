@@ -1,17 +1,16 @@
 import { parseProblem } from '@travel-booking/contract';
-import { en } from '../locales/en';
-import { currentLocale, i18n } from './i18n';
+import { currentLocale, i18n, type Words } from './i18n';
 import { RequestError } from './request-error';
 
-type Area = keyof typeof en;
-const AREAS = Object.keys(en) as Area[];
+type Area = keyof Words;
 
 function lookUp(
   table: 'errors' | 'problems',
   code: string | undefined,
   preferred?: Area,
 ): string | undefined {
-  for (const area of preferred ? [preferred, ...AREAS] : AREAS) {
+  const areas = Object.keys(i18n.getResourceBundle('en', 'translation'));
+  for (const area of preferred ? [preferred, ...areas] : areas) {
     const text: unknown = i18n.getResource(
       currentLocale(),
       'translation',

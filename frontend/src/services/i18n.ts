@@ -2,13 +2,16 @@ import type { Locale } from '@travel-booking/contract';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '../locales/en';
+import type { enConsole } from '../locales/en/console';
 import { ja } from '../locales/ja';
 import { deviceLanguage } from './device/language';
 import { secrets } from './device/secrets';
 
+export type Words = typeof en & typeof enConsole;
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Words };
   }
 }
 

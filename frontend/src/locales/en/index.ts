@@ -3,9 +3,7 @@ import { articles } from './articles';
 import { booking } from './booking';
 import { common } from './common';
 import { messages } from './messages';
-import { runs } from './runs';
 import { search } from './search';
-import { staff } from './staff';
 import { terms } from './terms';
 import { ticketing } from './ticketing';
 import { trips } from './trips';
@@ -20,6 +18,4 @@ export const en = {
   articles,
   messages,
   account,
-  staff,
-  runs,
 };

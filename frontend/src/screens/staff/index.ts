@@ -1,3 +1,5 @@
+import '../../services/staff/console-words';
+
 // One chunk for the whole console: Metro moves what two chunks share into the first load.
 export * from '../account/deletion-requests-screen';
 export * from '../articles/staff';
