@@ -21,6 +21,7 @@ import { changePaymentJson } from '../bookings/booking-sql';
 import { BookingViews } from '../bookings/booking-views';
 import { Booking } from '../bookings/booking.entity';
 import { SqlValues } from '../database/sql-values';
+import { latestStatementJson } from '../checkout/documents/statement-sql';
 import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
@@ -43,7 +44,12 @@ import { IS_LISTED, isInGroupAt, isLiveAt } from './trip-filters';
 
 type TripContent = Pick<
   TripDto,
-  'itinerary' | 'accommodations' | 'tickets' | 'withdrawnTickets' | 'contacts'
+  | 'itinerary'
+  | 'accommodations'
+  | 'tickets'
+  | 'withdrawnTickets'
+  | 'contacts'
+  | 'statement'
 >;
 
 // The ids are in a sub-select so that PostgreSQL plans this once, not for each request.
@@ -53,6 +59,7 @@ const CONTENT = `
          ${ticketsJson('booking')} as tickets,
          ${withdrawnTicketsJson('booking')} as "withdrawnTickets",
          ${contactsJson('booking.id')} as contacts,
+         ${latestStatementJson('booking.id')} as statement,
          ${changePaymentJson('booking')} as "changePayment"
   from unnest((select $1::uuid[])) with ordinality as asked (id, position)
   join booking using (id)

@@ -1,6 +1,7 @@
 import { BookingDto } from '../bookings/booking.dto';
 import { AccommodationDto } from '../catalog/accommodation.dto';
 import { ChangeDto } from '../checkout/change.dto';
+import { StatementDto } from '../checkout/statement.dto';
 import { CompanionDto } from '../common/agency.dto';
 import { PageQueryDto, type Page } from '../common/common.dto';
 import { OneOf, Optional } from '../common/fields';
@@ -30,6 +31,8 @@ export class TripDto extends BookingDto {
   companion!: CompanionDto | null;
   /** A quoted change that can still be confirmed. */
   openChange!: ChangeDto | null;
+  /** The latest. Null until it is paid, and on an unchanged booking of the first release. */
+  statement!: StatementDto | null;
 }
 
 export class TripListQueryDto extends PageQueryDto {

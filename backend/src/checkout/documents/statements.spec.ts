@@ -103,6 +103,7 @@ test('states the trip as it was held, and keeps the version that was agreed', as
     text: draft.text,
   });
   expect(Math.abs(now - Date.parse(statement.agreedAt))).toBeLessThan(60_000);
+  expect((await shop.read(member, held)).statement).toEqual(statement);
 });
 
 test('refuses a version that has changed at the same price, and warns of the lost dinner', async () => {

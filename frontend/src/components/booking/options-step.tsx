@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateBooking } from '../../hooks/booking/use-booking';
 import { useKeepTyped } from '../../hooks/booking/use-booking-draft';
 import { useChoices } from '../../hooks/booking/use-choices';
+import { useDraftStatement } from '../../hooks/booking/use-draft-statement';
 import { useDepartureOffer } from '../../hooks/search/use-catalog';
 import { useDtoForm } from '../../hooks/use-dto-form';
 import {
   type BookingDraft,
   draftOf,
 } from '../../stores/booking/booking-drafts.store';
+import { MissedWarning } from '../terms/missed-warning';
 import { AfterFirstFrame, ErrorBanner, Section } from '../ui';
 import { RequestFields, requestsOf } from './request-fields';
 import { StepFrame, type StepProps } from './step-frame';
@@ -21,6 +23,7 @@ export function OptionsStep(props: StepProps): ReactElement {
   const { booking, goTo } = props;
   const { t } = useTranslation();
   const update = useUpdateBooking(booking.id);
+  const draft = useDraftStatement(booking.id, booking);
   const offer = useDepartureOffer(
     booking.departureId,
     booking.options.returnDaysLater,
@@ -53,6 +56,7 @@ export function OptionsStep(props: StepProps): ReactElement {
       {!offer.data && (
         <ErrorBanner error={offer.error} onRetry={() => void offer.refetch()} />
       )}
+      <MissedWarning missed={draft.data?.missed} />
       <TripChoices
         booking={booking}
         offer={offer.data}

@@ -2,6 +2,9 @@ import type { PaymentDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCheckout } from '../../hooks/booking/use-checkout';
+import { useDraftStatement } from '../../hooks/booking/use-draft-statement';
+import { ConsentNote, DraftStatement } from '../terms/draft-statement';
+import { MissedWarning } from '../terms/missed-warning';
 import { Banner, Fact, Section } from '../ui';
 import { BookedTerms } from './booked-terms';
 import { BookingReview } from './booking-review';
@@ -24,10 +27,12 @@ export function PaymentStep(props: StepProps): ReactElement {
   const { booking, goTo } = props;
   const { t } = useTranslation();
   const checkout = useCheckout(booking);
+  const draft = useDraftStatement(booking.id, booking);
   const { payment } = booking;
   const setback = checkout.isPending ? null : setbackOf(payment);
   const pay = (): void => {
-    if (!checkout.isPending) checkout.mutate();
+    if (!draft.data) void draft.refetch();
+    else if (!checkout.isPending) checkout.mutate(draft.data.version);
   };
   return (
     <StepFrame
@@ -36,9 +41,10 @@ export function PaymentStep(props: StepProps): ReactElement {
       {...props}
       step="payment"
       error={checkout.error}
+      note={<ConsentNote draft={draft} action="pay" />}
       action={{
         label: t('booking.payment.pay'),
-        busy: checkout.isPending,
+        busy: checkout.isPending || draft.isLoading,
         onPress: pay,
       }}
     >
@@ -50,12 +56,14 @@ export function PaymentStep(props: StepProps): ReactElement {
         />
       )}
       <RefundLines refunds={booking.refunds} />
+      <MissedWarning missed={draft.data?.missed} />
       <BookingSummary booking={booking} />
       <BookingReview booking={booking} goTo={goTo} />
       <Section title={t('booking.price.title')}>
         <PriceBreakdown booking={booking} />
       </Section>
       <BookedTerms booking={booking} />
+      <DraftStatement draft={draft.data} />
       <Fact icon="lock-outline" text={t('booking.payment.secure')} />
     </StepFrame>
   );

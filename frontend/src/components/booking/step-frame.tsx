@@ -25,6 +25,8 @@ interface StepFrameProps extends StepProps {
   step: BookingStep;
   action: Action;
   error: unknown;
+  /** Shown just above the action. */
+  note?: ReactNode;
   children: ReactNode;
 }
 
@@ -35,6 +37,7 @@ export function StepFrame({
   step,
   action,
   error,
+  note,
   children,
 }: StepFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -71,6 +74,7 @@ export function StepFrame({
       footer={
         <>
           <RefusalBanner error={error} />
+          {note}
           <Row gap="lg" wrap style={styles.actions}>
             <TotalButton booking={booking} />
             <Button

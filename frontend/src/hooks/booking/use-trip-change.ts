@@ -8,6 +8,7 @@ import {
 import type {
   ChangeDto,
   ChangeRequestDto,
+  ConsentDto,
   TripDto,
 } from '@travel-booking/contract';
 import { checkPayment } from '../../services/booking/booking-service';
@@ -21,6 +22,7 @@ import { visitOutsidePage } from '../../services/device/outside-page';
 import { fetchTrip } from '../../services/trips/trips-service';
 import { useSession } from '../../stores/session.store';
 import { deadlineIn, pollInterval } from './use-booking';
+import { draftStatementKey } from './use-draft-statement';
 
 /** A trip and the moment, by this device's clock, at which its quote lapses. */
 export type ChangingTrip = TripDto & { changeEndsAt: number | null };
@@ -85,19 +87,26 @@ export function useQuoteChange(
 /** Makes the change, by way of the payment page when something is due. */
 export function useConfirmChange(
   bookingId: string,
-): UseMutationResult<void, Error, ChangeDto> {
+): UseMutationResult<void, Error, ChangeDto & ConsentDto> {
+  const queryClient = useQueryClient();
   const readAgain = useReadAgain(bookingId);
   return useMutation({
-    async mutationFn({ id, dueYen }) {
+    async mutationFn({ id, dueYen, statementVersion }) {
       const returnUrl = appLink(`trips/${bookingId}/change?changeId=${id}`);
       const { checkoutUrl } = await confirmChange(bookingId, id, {
         dueYen,
+        statementVersion,
         returnUrl,
       });
       if (checkoutUrl) await visitOutsidePage(checkoutUrl, returnUrl);
     },
     onSuccess: readAgain,
-    onError: () => void readAgain(),
+    onError() {
+      void readAgain();
+      void queryClient.invalidateQueries({
+        queryKey: draftStatementKey(bookingId),
+      });
+    },
   });
 }
 

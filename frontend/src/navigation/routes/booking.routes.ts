@@ -3,6 +3,7 @@ import { lazy } from 'react';
 import { BookScreen } from '../../screens/booking/book-screen';
 import { BookingScreen } from '../../screens/booking/booking-screen';
 import { CancelTripScreen } from '../../screens/booking/cancel-trip-screen';
+import { TripTermsScreen } from '../../screens/booking/trip-terms-screen';
 import { wipeBookingDrafts } from '../../stores/booking/booking-drafts.store';
 import type { OptionParams } from '../../utils/search/product-params';
 import type { Area } from '../area';
@@ -20,6 +21,7 @@ export type BookingParams = {
   };
   Booking: { bookingId: string };
   CancelTrip: { bookingId: string };
+  TripTerms: { bookingId: string };
   ChangeTrip: {
     bookingId: string;
     /** The quote on screen, to which the payment page returns. */
@@ -48,6 +50,12 @@ export const bookingArea: Area<BookingParams> = {
       path: 'booking/:bookingId',
       access: 'signed-in',
       screen: BookingScreen,
+    },
+    TripTerms: {
+      path: 'trips/:bookingId/terms',
+      access: 'signed-in',
+      uninterrupted: true,
+      screen: TripTermsScreen,
     },
     CancelTrip: {
       path: 'trips/:bookingId/cancel',

@@ -7,6 +7,7 @@ import { renderScreen } from '../../../test/render';
 import { HANA, trip } from '../../../test/trip-samples';
 import { firstOnSale } from '../../hooks/search/use-catalog';
 import * as bookings from '../../services/booking/booking-service';
+import { fetchDraftStatement } from '../../services/booking/statement-service';
 import { fetchDepartureOffer } from '../../services/search/catalog-service';
 import { RequestError } from '../../services/request-error';
 import { fetchTrip } from '../../services/trips/trips-service';
@@ -19,6 +20,7 @@ import {
 import { BookingScreen } from './booking-screen';
 
 jest.mock('../../services/booking/booking-service');
+jest.mock('../../services/booking/statement-service');
 jest.mock('../../services/search/catalog-service');
 jest.mock('../../services/trips/trips-service');
 jest.mock('expo-web-browser');
@@ -103,6 +105,9 @@ beforeEach(() => {
         ...(details.travellers && { travellers: ENTERED.travellers }),
       }),
     );
+  jest
+    .mocked(fetchDraftStatement)
+    .mockResolvedValue({ version: 'v1', text: { en: [], ja: [] }, missed: [] });
   jest.mocked(bookings.fetchPastTravellers).mockResolvedValue([]);
   jest
     .mocked(fetchDepartureOffer)
@@ -135,6 +140,7 @@ it('goes from names to the payment sheet, and says so when the card is declined'
   });
   const returnUrl = expect.stringMatching(/^tabiji:\/+booking\/kyoto$/);
   expect(bookings.openCheckout).toHaveBeenCalledWith('kyoto', {
+    statementVersion: 'v1',
     totalYen: 48_600,
     returnUrl,
   });

@@ -58,6 +58,11 @@ function BookingLinks({
           onPress: () => navigate('StaffItinerary', { bookingId }),
         },
         isTrip && {
+          label: t('terms.statement'),
+          icon: 'file-document-outline',
+          onPress: () => navigate('TripTerms', { bookingId }),
+        },
+        isTrip && {
           label: t('staff.booking.tickets'),
           icon: 'ticket-confirmation-outline',
           onPress: () => navigate('StaffTickets', { bookingId }),

@@ -140,6 +140,7 @@ function upgradeTrip(old: OldTrip): TripDto {
     tickets: old.tickets.map(upgradeTicket),
     withdrawnTickets: [],
     openChange: null,
+    statement: null,
   };
 }
 

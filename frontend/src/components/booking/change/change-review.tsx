@@ -1,6 +1,7 @@
 import type { ChangeDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDraftStatement } from '../../../hooks/booking/use-draft-statement';
 import {
   type ChangingTrip,
   useConfirmChange,
@@ -11,6 +12,8 @@ import { useGoBack } from '../../../hooks/use-navigation';
 import { useOnline } from '../../../hooks/use-online';
 import { hasErrorCode } from '../../../services/request-error';
 import { useSession } from '../../../stores/session.store';
+import { ConsentNote, DraftStatement } from '../../terms/draft-statement';
+import { MissedWarning } from '../../terms/missed-warning';
 import {
   Banner,
   Button,
@@ -88,6 +91,7 @@ export function ChangeReview({
   const isAgent = useSession((session) => session.user?.role === 'agent');
   const confirming = useConfirmChange(trip.id);
   const dropping = useDropChange(trip.id);
+  const draft = useDraftStatement(trip.id, change.after);
   const outcome = outcomeOf(change);
   const byHand = change.settledByAgent || (isAgent && outcome === 'due');
   const setback = confirming.isPending ? null : setbackOf(change.payment);
@@ -105,6 +109,9 @@ export function ChangeReview({
       footer={
         <>
           <RefusalBanner error={dropping.error ?? confirming.error} />
+          {(!isAgent || draft.isError) && (
+            <ConsentNote draft={draft} action="confirm" />
+          )}
           <Button
             label={
               isStale
@@ -115,8 +122,16 @@ export function ChangeReview({
                   )
             }
             busy={confirming.isPending}
-            disabled={!online || dropping.isPending}
-            onPress={isStale ? onEdit : () => confirming.mutate(change)}
+            disabled={!online || dropping.isPending || !draft.data}
+            onPress={
+              isStale
+                ? onEdit
+                : () =>
+                    confirming.mutate({
+                      ...change,
+                      statementVersion: draft.data?.version,
+                    })
+            }
           />
           <Button
             variant="link"
@@ -139,6 +154,7 @@ export function ChangeReview({
           )}
         />
       )}
+      <MissedWarning missed={draft.data?.missed} />
       <ChangeComparison trip={trip} after={change.after} />
       <LateReturnNote daysLater={change.after.options.returnDaysLater} />
       {change.voidedTickets > 0 && (
@@ -163,6 +179,7 @@ export function ChangeReview({
       {isAgent && change.feeYen > 0 && (
         <FeeWaiver trip={trip} change={change} onQuoted={onQuoted} />
       )}
+      <DraftStatement draft={draft.data} />
     </Screen>
   );
 }
