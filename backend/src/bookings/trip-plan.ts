@@ -53,6 +53,8 @@ export interface OpenChange {
   infantTerms: InfantTerms;
   /** The legs that become another run, or get other stations. */
   changedLegs: LegDirection[];
+  /** The booking's cancelled runs, which its price takes for granted. */
+  cancelledLegs: LegDirection[];
   /** Whether it touches more than the return leg. */
   changesOutset: boolean;
   feePercent: number;

@@ -31,21 +31,31 @@ export class RateLimits {
     );
   }
 
-  /** Counts one use, and throws 429 past the limit. A rollback would undo the count. */
-  async consume(limit: RateLimit, subject: string): Promise<void> {
+  /** Counts the uses, and says whether they are within the limit. A rollback would undo the count. */
+  async allows(
+    limit: RateLimit,
+    subject: string,
+    uses: number = 1,
+  ): Promise<boolean> {
     const [{ used }] = await this.db.query<{ used: number }>(
-      `insert into rate_window as w (key, used, ends_at) values ($1, 1, $3)
+      `insert into rate_window as w (key, used, ends_at) values ($1, $4, $3)
        on conflict (key) do update set
-         used = case when w.ends_at <= $2 then 1 else w.used + 1 end,
+         used = case when w.ends_at <= $2 then $4 else w.used + $4 end,
          ends_at = case when w.ends_at <= $2 then $3 else w.ends_at end
        returning used`,
       [
         keyOf(limit, subject),
         this.clock.now(),
         this.clock.after(limit.windowMs),
+        uses,
       ],
     );
-    if (used > limit.max)
+    return used <= limit.max;
+  }
+
+  /** Counts one use, and throws 429 past the limit. */
+  async consume(limit: RateLimit, subject: string): Promise<void> {
+    if (!(await this.allows(limit, subject)))
       throw new ApiError(
         429,
         'too_many_requests',

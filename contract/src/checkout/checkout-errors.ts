@@ -8,7 +8,11 @@ export const CHECKOUT_ERRORS = {
   ],
   too_many_requests: [
     429,
-    'Too many seats were held and left unpaid. Try again later, or ask the agency.',
+    'Too many holds were left unpaid just now. Try again in a few minutes.',
+  ],
+  too_many_unpaid: [
+    429,
+    'Too many seats were held and left unpaid today. Try again tomorrow, or ask the agency.',
   ],
   key_reused: [409, 'This Idempotency-Key was used for a different request.'],
   choice_sold_out: [

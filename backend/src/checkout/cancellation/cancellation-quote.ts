@@ -10,27 +10,31 @@ import {
 import type { Booking } from '../../bookings/booking.entity';
 import { invalidInput } from '../../common/api-error';
 
-/** Today's share of what is given up, by the terms stored on the booking. A hold, or a trip with a cancelled run, has none. */
+/** Today's share of what is given up, by the terms stored on the booking. A trip whose outbound run is cancelled has not set off. */
 export function feePercentOf(
-  { confirmedAt, outboundLeg, departureDate, terms }: Booking,
+  { outboundLeg, departureDate, terms }: Booking,
   cancelledLegs: LegDirection[],
   now: Date,
 ): number {
-  if (!confirmedAt || cancelledLegs.length > 0) return 0;
-  if (hasSetOff(outboundLeg, departureDate, now))
+  if (
+    !cancelledLegs.includes('outbound') &&
+    hasSetOff(outboundLeg, departureDate, now)
+  )
     return FEE_AFTER_START_PERCENT;
   return feePercentOn(terms.schedule, departureDate, todayInJapan(now));
 }
 
 export type CancellationCost = Omit<CancellationQuoteDto, 'refundedByAgent'>;
 
+/** Nothing for a hold, or for a trip with a cancelled run. */
 export function cancellationCost(
   booking: Booking,
   cancelledLegs: LegDirection[],
   now: Date,
 ): CancellationCost {
   const paidYen = booking.confirmedAt ? booking.totalYen : 0;
-  const feePercent = feePercentOf(booking, cancelledLegs, now);
+  const isFree = !booking.confirmedAt || cancelledLegs.length > 0;
+  const feePercent = isFree ? 0 : feePercentOf(booking, cancelledLegs, now);
   const feeYen = feeAmount(paidYen, feePercent);
   return { paidYen, feePercent, feeYen, refundYen: paidYen - feeYen };
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { CheckoutErrorCode } from '@travel-booking/contract';
+import { isDeepStrictEqual } from 'node:util';
 import type { Booking } from '../../bookings/booking.entity';
 import type { LockedBooking } from '../../bookings/locked-booking';
 import type { OpenChange } from '../../bookings/trip-plan';
@@ -30,7 +31,11 @@ export class ChangeMaker {
     change: OpenChange,
     state: TripState,
   ): Promise<CheckoutErrorCode | null> {
-    if (!(await this.stillRuns(state.booking, change))) return 'change_lapsed';
+    if (
+      !isDeepStrictEqual(change.cancelledLegs, state.cancelledLegs) ||
+      !(await this.stillRuns(state.booking, change))
+    )
+      return 'change_lapsed';
     return change.byAgent ? null : whyNotByMember(change, state);
   }
 

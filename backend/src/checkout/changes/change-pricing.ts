@@ -24,6 +24,7 @@ import {
 } from './changed-party';
 
 const CHOICES = ['outboundLeg', 'returnLeg', 'roomPlan'] as const;
+type Choice = (typeof CHOICES)[number];
 
 export interface PricedChange {
   plan: TripPlan;
@@ -77,11 +78,7 @@ function shareOf(person: Traveller, { rooms }: TripPlan): number {
 }
 
 /** What a person pays for one choice. */
-function costOf(
-  person: Traveller,
-  plan: TripPlan,
-  choice: (typeof CHOICES)[number],
-): number {
+function costOf(person: Traveller, plan: TripPlan, choice: Choice): number {
   const listed =
     choice === 'roomPlan'
       ? bedOf(person.kind, plan.roomPlan, partySize(plan.rooms[person.room]))
@@ -120,15 +117,25 @@ function differencesToday(
   );
 }
 
-/** A new choice has one price for everybody, so a difference on the old one goes. */
+function isCancelled(choice: Choice, { cancelledLegs }: ChangeFacts): boolean {
+  return cancelledLegs.some((direction) => choice === `${direction}Leg`);
+}
+
+/** A new choice has one price for everybody, so a difference on the old one goes. Nobody pays more in place of a cancelled run. */
 function differencesKept(
-  { priceDifferences }: Traveller,
-  before: TripPlan,
+  person: Traveller,
   after: TripPlan,
+  facts: ChangeFacts,
 ): PriceDifferences {
-  const kept = { ...priceDifferences };
-  for (const choice of CHOICES)
-    if (before[choice]?.id !== after[choice]?.id) delete kept[choice];
+  const { booking } = facts;
+  const kept = { ...person.priceDifferences };
+  for (const choice of CHOICES) {
+    if (booking[choice]?.id === after[choice]?.id) continue;
+    delete kept[choice];
+    const riseYen =
+      extraOf(person.kind, after[choice]) - costOf(person, booking, choice);
+    if (riseYen > 0 && isCancelled(choice, facts)) kept[choice] = -riseYen;
+  }
   return kept;
 }
 
@@ -143,27 +150,29 @@ function withDifferences(plan: TripPlan, travellers: Traveller[]): TripPlan {
 
 /**
  * The shares of those who go, and for those who stay the difference down to each cheaper choice. A bed that
- * is cheaper only because someone has joined is not given up. It is never less than the total falls by.
+ * is cheaper only because someone has joined is not given up. It is never less than the total falls by,
+ * except that a cancelled run makes leaving that run, or the trip, free.
  */
 function givenUp(
-  { booking, people }: ChangeFacts,
+  facts: ChangeFacts,
   plan: TripPlan,
   stayingAfter: Traveller[],
 ): number {
+  const { booking, people, cancelledLegs } = facts;
   const isOnlyFuller =
-    people.added.length > 0 && plan.roomPlan?.id === booking.roomPlan?.id;
-  const savings = CHOICES.filter(
-    (choice) => choice !== 'roomPlan' || !isOnlyFuller,
+    people.added.some(({ kind }) => kind !== 'infant') &&
+    plan.roomPlan?.id === booking.roomPlan?.id;
+  const savings = CHOICES.filter((choice) =>
+    choice === 'roomPlan' ? !isOnlyFuller : !isCancelled(choice, facts),
   ).map(
     (choice) =>
       sum(people.staying.map((person) => costOf(person, booking, choice))) -
       sum(stayingAfter.map((person) => costOf(person, plan, choice))),
   );
+  const savedYen = sum(savings.filter((saving) => saving > 0));
+  if (cancelledLegs.length > 0) return savedYen;
   const shares = people.leaving.map((person) => shareOf(person, booking));
-  return Math.max(
-    sum([...shares, ...savings.filter((saving) => saving > 0)]),
-    booking.totalYen - plan.totalYen,
-  );
+  return Math.max(sum(shares) + savedYen, booking.totalYen - plan.totalYen);
 }
 
 /** What is added costs today's price, what stays keeps its own, and everyone pays for their room as it is now filled. */
@@ -196,7 +205,7 @@ export function priceChange(
   const stayingAfter = staying.map((person, index) => ({
     ...person,
     room: roomOfEach[index],
-    priceDifferences: differencesKept(person, booking, listed),
+    priceDifferences: differencesKept(person, listed, facts),
   }));
   const addedAfter = added.map((newcomer, index) => {
     const room = roomOfEach[staying.length + index];

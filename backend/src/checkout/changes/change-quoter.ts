@@ -23,8 +23,10 @@ import { ApiError } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Settings } from '../../common/settings';
 import { Database } from '../../database/database';
+import { RateLimits, type RateLimit } from '../../database/rate-limits';
 import { afterWaiver, feePercentOf } from '../cancellation/cancellation-quote';
 import { checkoutError } from '../checkout-error';
+import { UNPAID_SEAT_LIMIT } from '../holding/hold-prospect';
 import { readChosenOffer } from '../planning/chosen-offer';
 import { takeMore } from '../planning/shortages';
 import { chosenIds, keepsLeg } from '../planning/trip-planning';
@@ -36,6 +38,12 @@ import { readTripTickets, voidedBy } from './trip-tickets';
 
 /** An open quote with less time left than this is made afresh. */
 const WORTH_KEEPING_MS = 10_000;
+
+/** The seats that a member's quotes hold for people who are added. */
+const QUOTED_SEAT_LIMIT: RateLimit = {
+  name: 'quoted-seats',
+  ...UNPAID_SEAT_LIMIT,
+};
 
 /** A quote without what is drawn afresh for each one. */
 function substanceOf(change: OpenChange | null): object | null {
@@ -79,6 +87,7 @@ export class ChangeQuoter {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly settings: Settings,
+    private readonly limits: RateLimits,
     private readonly rows: BookingRows,
     private readonly holds: HoldsService,
     private readonly refunds: RefundBook,
@@ -102,12 +111,18 @@ export class ChangeQuoter {
 
     const needs = stockNeeds(booking, change.plan);
     const excess = await this.holds.excessOver(booking.holdId, needs);
-    if (
-      !byAgent &&
-      excess.seats > 0 &&
-      !isOnSale(booking.departureDate, state.now)
-    )
-      throw checkoutError('sales_closed');
+    if (!byAgent && excess.seats > 0) {
+      if (!isOnSale(booking.departureDate, state.now))
+        throw checkoutError('sales_closed');
+      if (
+        !(await this.limits.allows(
+          QUOTED_SEAT_LIMIT,
+          booking.userId,
+          excess.seats,
+        ))
+      )
+        throw checkoutError('too_many_unpaid');
+    }
     // What the earlier quote holds is as good as free.
     const wanted = booking.openChange
       ? await this.holds.excessOver(booking.openChange.holdId, excess)
@@ -175,7 +190,7 @@ export class ChangeQuoter {
       id: randomUUID(),
       holdId: randomUUID(),
       ...{ plan, travellers, infantTerms, changedLegs, changesOutset },
-      ...{ feePercent, feeYen, dueYen, byAgent },
+      ...{ cancelledLegs, feePercent, feeYen, dueYen, byAgent },
       settledByAgent:
         dueYen > 0
           ? byAgent

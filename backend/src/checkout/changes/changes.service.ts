@@ -15,7 +15,7 @@ import type { LockedBooking } from '../../bookings/locked-booking';
 import { PaymentBook } from '../../bookings/payment-book';
 import { liveChange } from '../../bookings/trip-plan';
 import type { Actor } from '../../common/access';
-import { ApiError, invalidInput } from '../../common/api-error';
+import { invalidInput } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { RateLimits } from '../../database/rate-limits';
 import { requireLiveTrip } from '../booking-states';
@@ -59,7 +59,8 @@ export class ChangesService {
     if (!byAgent && request.waiveYen !== undefined)
       throw invalidInput({ waiveYen: 'unknown_field' });
     await this.hearOfPayment(actor, id);
-    if (!byAgent) await this.countQuote(actor);
+    if (!byAgent && !(await this.limits.allows(QUOTE_LIMIT, actor.id)))
+      throw checkoutError('too_many_changes');
     await this.expiry.releaseOverdue();
     return this.lock.asOwnerOrAgent(actor, id, async (locked) => {
       requireLiveTrip(locked.booking, this.clock.now());
@@ -148,15 +149,5 @@ export class ChangesService {
   private async hearOfPayment(actor: Actor, id: string): Promise<void> {
     const { openChange } = await this.access.readable(actor, id);
     if (openChange) await this.watcher.checkOpen(id);
-  }
-
-  private async countQuote(member: Actor): Promise<void> {
-    await this.limits
-      .consume(QUOTE_LIMIT, member.id)
-      .catch((error: unknown) => {
-        throw error instanceof ApiError
-          ? checkoutError('too_many_changes')
-          : error;
-      });
   }
 }

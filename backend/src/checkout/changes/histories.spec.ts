@@ -99,7 +99,7 @@ async function newWorld() {
   }
 
   async function quoteOnly(pick: number, variant: number) {
-    const { id, travellers } = await tripOf(pick);
+    const { id, travellers, cancelledLegs } = await tripOf(pick);
     const add = (daysOld: number) => ({
       addTravellers: [
         {
@@ -136,10 +136,12 @@ async function newWorld() {
       requests[variant % requests.length],
     );
     if (!quote) return;
-    // Changing first never makes cancelling cheaper.
+    // Changing first never makes cancelling cheaper. With a cancelled run, that is free anyway.
+    const isFree =
+      [...cancelledLegs, ...(await tripOf(pick)).cancelledLegs].length > 0;
     const fallYen = quote.feeYen - quote.dueYen;
     expect(quote.feeYen).toBeGreaterThanOrEqual(
-      feeAmount(fallYen, quote.feePercent),
+      isFree ? 0 : feeAmount(fallYen, quote.feePercent),
     );
     quotes.push({ path: `${path}/${quote.id}/confirm`, dueYen: quote.dueYen });
     return quotes.at(-1);

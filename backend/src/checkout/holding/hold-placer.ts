@@ -122,21 +122,20 @@ export class HoldPlacer {
       throw new OverdueHoldsInTheWay();
     if (short.length > 0) throw shortageError('sold_out', draft, short);
     if (lacksSlot) throw checkoutError('too_many_holds');
-    if (isOwnHold && this.isHoarding(prospect, partySize(draft)))
-      throw checkoutError('too_many_requests');
+    if (isOwnHold) this.refuseHoarding(prospect, partySize(draft));
     requireSeenTotal(request.totalYen, draft.totalYen);
     return draft;
   }
 
-  private isHoarding(
+  private refuseHoarding(
     { recentlyAbandoned, unpaidSeatSeconds }: HoldProspect,
     seats: number,
-  ): boolean {
+  ): void {
     const unpaidSeats = unpaidSeatSeconds / this.settings.holdSeconds + seats;
-    return (
-      recentlyAbandoned >= ABANDON_LIMIT.max ||
-      unpaidSeats > UNPAID_SEAT_LIMIT.max
-    );
+    if (recentlyAbandoned >= ABANDON_LIMIT.max)
+      throw checkoutError('too_many_requests');
+    if (unpaidSeats > UNPAID_SEAT_LIMIT.max)
+      throw checkoutError('too_many_unpaid');
   }
 }
 

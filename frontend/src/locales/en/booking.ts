@@ -351,6 +351,8 @@ export const booking = {
     sales_closed: 'This departure is no longer on sale.',
     too_many_holds:
       'You already have three bookings on hold. Finish or release one of them first.',
+    too_many_unpaid:
+      'Many places were held and left unpaid today. Try again tomorrow, or contact us.',
     key_reused:
       'That request was already used for another booking. Go back and try again.',
     choice_sold_out:

@@ -349,6 +349,8 @@ export const booking: typeof english = {
     sales_closed: 'この出発日の販売は終了しました。',
     too_many_holds:
       '仮押さえは3件までです。いずれかの予約を完了するか、解除してください。',
+    too_many_unpaid:
+      'お支払いのない仮押さえが本日の上限に達しました。明日以降にお試しいただくか、当社までご相談ください。',
     key_reused:
       '手続きを続けられませんでした。前の画面からやり直してください。',
     choice_sold_out:
