@@ -18,13 +18,6 @@ const PICTURE_USES = `
   union all select unnest(picture_ids), false from article
   union all select unnest(picture_ids), false from article_revision`;
 
-const ARTICLE_PICTURES = `array(select hero_picture_id as id where hero_picture_id is not null
-  union select (regexp_matches(body, '<img src="/pictures/([^/]+)/', 'g'))[1]::uuid order by id)`;
-
-/** During an upgrade, nodes of the first release still save articles without listing their pictures. */
-const RELIST_ARTICLE_PICTURES = `update article set picture_ids = ${ARTICLE_PICTURES}
-  where array(select unnest(picture_ids) order by 1) <> ${ARTICLE_PICTURES}`;
-
 interface Use {
   id: string;
   isPublic: boolean;
@@ -43,7 +36,6 @@ export class PictureSweeper {
 
   private async sweep(): Promise<void> {
     const unusedSince = this.clock.after(-UNUSED_PICTURE_DAYS * DAY_MS);
-    await this.db.query(RELIST_ARTICLE_PICTURES);
     await this.keep(await this.usesNotYetNoted());
     await this.keep(await this.bookedAmongUnused(unusedSince));
     await this.db.query('delete from picture where last_used_at < $1', [
