@@ -31,12 +31,15 @@ export function runStatusSql(date: string): string {
     else 'running' end`;
 }
 
+/** What is left of a run that is on sale; null when nothing limits it. */
+export function legBlockLeftSql(date: string): string {
+  return `case when leg.has_allotment then greatest(0, (
+    select total - held - sold from leg_allotment where leg_id = leg.id and date = ${date})) end`;
+}
+
 /** Null when nothing limits it. */
 export function legSeatsLeftSql(date: string): string {
-  return `case
-    when ${runStatusSql(date)} <> 'running' then 0
-    when leg.has_allotment then greatest(0, (
-      select total - held - sold from leg_allotment where leg_id = leg.id and date = ${date})) end`;
+  return `case when ${runStatusSql(date)} = 'running' then ${legBlockLeftSql(date)} else 0 end`;
 }
 
 /** Null when nothing limits it. */

@@ -1,6 +1,7 @@
 import type { SearchSort } from '@travel-booking/contract';
 import {
   baseTotalSql,
+  canBeHeldSql,
   cheapestTripSql,
   hasSeatsSql,
   leastForPlanSql,
@@ -12,49 +13,74 @@ import type { TripFilterSql } from './trip-filter-sql';
 // and its product's cheapest plan give the least that it can cost. Candidates are priced in that
 // order, until the next one could not beat the best so far. That is most often after the first.
 
+const DAY_ZERO = `date '2000-01-01'`;
+const [DAYS, YEN] = [2 ** 17, 2 ** 32];
+
 /** One number that orders trips as `sort` does. */
 function rankSql(sort: SearchSort, total: string, date: string): string {
-  const day = `(${date} - date '2000-01-01')`;
+  const day = `(${date} - ${DAY_ZERO})`;
   return sort === 'price'
-    ? `(${total})::bigint * 131072 + ${day}`
-    : `${day}::bigint * 4294967296 + ${total}`;
+    ? `(${total})::bigint * ${DAYS} + ${day}`
+    : `${day}::bigint * ${YEN} + (${total})`;
 }
 
+function dateOfRankSql(sort: SearchSort, rank: string): string {
+  const day =
+    sort === 'price'
+      ? `${rank} & ${DAYS - 1}`
+      : `(${rank} + ${YEN / 2}) / ${YEN}`;
+  return `${DAY_ZERO} + (${day})::integer`;
+}
+
+const NO_TRIP = Object.entries(TRIP_COLUMNS)
+  .map(([name, type]) => `null::${type} as ${name}`)
+  .join(', ');
+const TRIP_NAMES = Object.keys(TRIP_COLUMNS).join(', ');
+
 /**
- * The best trip of a row aliased `queue`, whose `ranks` are the best that its `candidates` could be, in order.
- * `tripOf` prices one candidate.
+ * The best trip of a row aliased `queue`, whose `ranks` are the best that its candidates could be, in order.
+ * `tripAt` prices the candidate at one position.
  */
 function bestOfQueueSql(
   queue: string,
   sort: SearchSort,
-  tripOf: (candidate: string) => string,
+  tripAt: (position: string) => string,
 ): string {
   const tried = `${queue}_tried`;
-  const nothing = Object.entries(TRIP_COLUMNS).map(
-    ([name, type]) => `null::${type} as ${name}`,
-  );
   return `with recursive ${tried} as (
-      select 1 as next, null::bigint as best, ${nothing.join(', ')}
+      select 1 as next, null::bigint as best, ${NO_TRIP}
       union all
       select next + 1, least(best, ${rankSql(sort, 'trip.total_yen', 'trip.date')}), trip.*
-      from ${tried} left join lateral (${tripOf(`${queue}.candidates[${tried}.next]`)}) trip on true
+      from ${tried} left join lateral (${tripAt(`${tried}.next`)}) trip on true
       where ${queue}.ranks[next] < coalesce(best, ${queue}.ranks[next] + 1)
     )
-    select ${Object.keys(TRIP_COLUMNS).join(', ')} from ${tried}
+    select ${TRIP_NAMES} from ${tried}
     where total_yen is not null order by ${rankSql(sort, 'total_yen', 'date')} limit 1`;
 }
 
 /** Its rows must come sorted by the group and then the rank, which spares each array a sort of its own. */
 const AS_QUEUE = 'array_agg(rank) as ranks, array_agg(candidate) as candidates';
 
-/** A `from` item of the products that match and have a plan for the party, each with `least_plan.yen`. */
-function suitedProductsSql(sql: TripFilterSql, condition: string): string {
-  return `(select * from product where ${sql.product} and ${condition} offset 0) product
-    join lateral (select ${leastForPlanSql(sql)} as yen offset 0) least_plan on least_plan.yen is not null`;
+/** The products that match and have a plan for the party, with what pricing needs of them. */
+export function suitedProductsSql(
+  sql: TripFilterSql,
+  condition: string = 'true',
+): string {
+  return `select * from (${withLeastPlanSql(sql, `${sql.product} and ${condition}`)}) product where least_for_plan is not null`;
+}
+
+function withLeastPlanSql(sql: TripFilterSql, condition: string): string {
+  return `select id, type, nights, check_in_day, ${leastForPlanSql(sql)} as least_for_plan
+    from product where ${condition} offset 0`;
 }
 
 function leastTotalSql(sql: TripFilterSql): string {
-  return `${baseTotalSql(sql)} + least_plan.yen`;
+  return `${baseTotalSql(sql)} + product.least_for_plan`;
+}
+
+/** `product`'s departures that have the seats, and might be within the budget. */
+function withinReachSql(sql: TripFilterSql): string {
+  return `${sql.departure} and ${hasSeatsSql(sql)} and ${leastTotalSql(sql)} <= ${sql.budget}`;
 }
 
 /** `product`'s cheapest trip on one date, whatever the budget. */
@@ -68,16 +94,24 @@ function bestOfProductSql(sql: TripFilterSql, sort: SearchSort): string {
   const best = bestOfQueueSql(
     'dates',
     sort,
-    (date) =>
-      `${tripOnSql(sql, date)} and trip.total_yen <= ${sql.budget} offset 0`,
+    (position) =>
+      `${tripOnSql(sql, dateOfRankSql(sort, `dates.ranks[${position}]`))} and trip.total_yen <= ${sql.budget} offset 0`,
   );
   return `select best.* from (
-      select ${AS_QUEUE} from (
-        select ${rankSql(sort, leastTotalSql(sql), 'departure.date')} as rank, departure.date as candidate
-        from departure where ${sql.departure} and ${hasSeatsSql(sql)} and ${leastTotalSql(sql)} <= ${sql.budget}
-        order by rank
-      ) ranked
+      select array(
+        select ${rankSql(sort, leastTotalSql(sql), 'departure.date')} from departure where ${withinReachSql(sql)} order by 1
+      ) as ranks offset 0
     ) dates cross join lateral (${best}) best`;
+}
+
+/** The same for the product with that id. */
+function bestOfCandidateSql(
+  sql: TripFilterSql,
+  sort: SearchSort,
+  id: string,
+): string {
+  return `select best.* from (${withLeastPlanSql(sql, `product.id = ${id}`)}) product
+    cross join lateral (${bestOfProductSql(sql, sort)}) best offset 0`;
 }
 
 /** Each matching product's best trip. */
@@ -85,7 +119,7 @@ export function bestPerProductSql(
   sql: TripFilterSql,
   sort: SearchSort,
 ): string {
-  return `select best.* from ${suitedProductsSql(sql, 'true')}
+  return `select best.* from (${suitedProductsSql(sql)}) product
     cross join lateral (${bestOfProductSql(sql, sort)}) best`;
 }
 
@@ -97,25 +131,28 @@ export function tripPerProductSql(sql: TripFilterSql): string {
     where ${sql.product} and trip.total_yen <= ${sql.budget}`;
 }
 
-/** A row for each date on which something leaves within budget, with a null `total_yen` when nothing can be held. */
-export function lowestPerDateSql(sql: TripFilterSql): string {
+/**
+ * A row for each date on which something leaves within budget, with a null `total_yen` when nothing can be held.
+ * They come in `order`, which may name `date`, and each is priced only when it is read.
+ */
+export function lowestPerDateSql(sql: TripFilterSql, order: string): string {
   const best = bestOfQueueSql(
     'day',
     'price',
     (
-      id,
+      position,
     ) => `select trip.* from product cross join lateral (${tripOnSql(sql, 'day.date')} offset 0) trip
-      where product.id = ${id} offset 0`,
+      where product.id = day.candidates[${position}] offset 0`,
   );
   return `select day.date, best.total_yen from (
       select date, ${AS_QUEUE} from (
-        select leaving.* from ${suitedProductsSql(sql, 'true')} cross join lateral (
+        select leaving.* from (${suitedProductsSql(sql)}) product cross join lateral (
           select departure.date, product.id as candidate,
             case when ${hasSeatsSql(sql)} then ${rankSql('price', leastTotalSql(sql), 'departure.date')} end as rank
           from departure where ${sql.departure} and ${leastTotalSql(sql)} <= ${sql.budget} offset 0
         ) leaving
         order by date, rank
-      ) ranked group by date
+      ) ranked group by date order by ${order} offset 0
     ) day left join lateral (${best}) best on true
     where coalesce(best.total_yen <= ${sql.budget}, true)`;
 }
@@ -124,14 +161,18 @@ export function lowestPerDateSql(sql: TripFilterSql): string {
 function bestPossibleRankSql(sql: TripFilterSql, sort: SearchSort): string {
   if (sort === 'departure')
     return `(select ${rankSql(sort, leastTotalSql(sql), 'departure.date')} from departure
-      where ${sql.departure} and ${hasSeatsSql(sql)} order by departure.date limit 1)`;
+      where ${withinReachSql(sql)} order by departure.date limit 1)`;
   const lowestChildPrice = `case when ${sql.children} = 0 then 0
     else (select min(price_per_child) from departure where product_id = product.id) end`;
-  const total = `departure.price_per_adult * ${sql.adults} + ${lowestChildPrice} * ${sql.children} + least_plan.yen`;
+  const total = `departure.price_per_adult * ${sql.adults} + ${lowestChildPrice} * ${sql.children} + product.least_for_plan`;
   // With children, a dearer adult price on an earlier date could still tie.
-  const date = `case when ${sql.children} = 0 then departure.date else date '2000-01-01' end`;
+  const date = `case when ${sql.children} = 0 then departure.date else ${DAY_ZERO} end`;
+  // Shown both ends of the dates, the planner expects one row, and would sort every departure to find it.
   return `(select ${rankSql(sort, total, date)} from (
-    select * from departure where ${sql.departure} and ${hasSeatsSql(sql)} order by price_per_adult, date limit 1) departure)`;
+      select price_per_adult, date from departure
+      where product_id = product.id and date >= ${sql.dates.from} and date + 0 <= ${sql.dates.to}
+      order by price_per_adult, date limit 1
+    ) departure where ${total} <= ${sql.budget})`;
 }
 
 /** The best trip of each type, among the matching products that also meet `condition`. */
@@ -140,19 +181,50 @@ export function bestPerTypeSql(
   sort: SearchSort,
   condition: string = 'true',
 ): string {
-  const best = bestOfQueueSql(
-    'kind',
-    sort,
-    (id) => `select best.* from product
-      cross join lateral (select ${leastForPlanSql(sql)} as yen offset 0) least_plan
-      cross join lateral (${bestOfProductSql(sql, sort)}) best
-      where product.id = ${id} offset 0`,
+  const best = bestOfQueueSql('kind', sort, (position) =>
+    bestOfCandidateSql(sql, sort, `kind.candidates[${position}]`),
   );
   return `select kind.type, best.* from (
       select type, ${AS_QUEUE} from (
         select product.type, product.id as candidate, ${bestPossibleRankSql(sql, sort)} as rank
-        from ${suitedProductsSql(sql, condition)}
+        from (${suitedProductsSql(sql, condition)}) product
         order by type, rank, candidate
       ) ranked group by type
     ) kind cross join lateral (${best}) best`;
+}
+
+/** True when a row of `suitedProductsSql` has a trip. */
+export function hasTripSql(sql: TripFilterSql): string {
+  return `(select true from departure where ${withinReachSql(sql)} and ${canBeHeldSql(sql)} limit 1)`;
+}
+
+/**
+ * The best trips of enough products to include the first `count` that meet `isWanted`, a condition on a row
+ * aliased `trip`. Each has `matches`, the number of products with a trip. `best` holds the first ranks so far.
+ */
+export function leadingTripsSql(
+  sql: TripFilterSql,
+  sort: SearchSort,
+  count: string,
+  isWanted: string,
+): string {
+  const rank = rankSql(sort, 'trip.total_yen', 'trip.date');
+  return `with suited as materialized (${suitedProductsSql(sql)})
+    select leading_trip.*, (select count(*) from suited product where ${hasTripSql(sql)}) as matches
+    from (
+      select ${AS_QUEUE} from (
+        select * from (
+          select product.id as candidate, ${bestPossibleRankSql(sql, sort)} as rank from suited product offset 0
+        ) bounded where rank is not null order by rank
+      ) ranked
+    ) queue cross join lateral (
+      with recursive tried as (
+        select 1 as next, '{}'::bigint[] as best, ${NO_TRIP}
+        union all
+        select next + 1, array(select unnest(best || (${rank})) order by 1 limit ${count}), trip.*
+        from tried left join lateral (${bestOfCandidateSql(sql, sort, 'queue.candidates[tried.next]')}) trip on ${isWanted}
+        where queue.ranks[next] <= coalesce(best[${count}], queue.ranks[next])
+      )
+      select ${TRIP_NAMES} from tried where total_yen is not null
+    ) leading_trip`;
 }

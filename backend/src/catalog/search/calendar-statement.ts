@@ -18,6 +18,6 @@ export function calendarStatement(
   const values = new SqlValues();
   const sql = tripFilterSql(filter, dates, values);
   return values.statement(
-    `select date, total_yen as "lowestTotalYen" from (${lowestPerDateSql(sql)}) lowest`,
+    `select date, total_yen as "lowestTotalYen" from (${lowestPerDateSql(sql, 'date')}) lowest`,
   );
 }

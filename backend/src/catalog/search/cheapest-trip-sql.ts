@@ -2,10 +2,11 @@ import type { LegDirection } from '@travel-booking/contract';
 import { seatsLeftSql } from '../catalog-sql';
 import {
   joinRunSql,
+  legBlockLeftSql,
   legDateSql,
-  legSeatsLeftSql,
   ROOMS_LEFT,
   RUN_TIMES,
+  runStatusSql,
 } from '../departures/stock-sql';
 import type { TripFilterSql } from './trip-filter-sql';
 
@@ -47,40 +48,64 @@ function linksSql(direction: LegDirection): string {
   return `link.product_id = product.id and link.direction = '${direction}'`;
 }
 
-/**
- * The legs that the party can take, best first, or one row of nulls where the product has none. The
- * included one is free and wins a tie, so the others are read only when it won't do.
- */
-function legsSql(
-  sql: TripFilterSql,
-  direction: LegDirection,
-  fits: string,
-): string {
-  const date = legDateSql(direction === 'return' ? sql.returnDaysLater : '0');
-  const takeable = (distance: string): string => `
-    select link.leg_id as id, link.extra_per_adult, link.extra_per_child, ${extraTotalSql(sql)} as yen,
-      ${distance} as distance, ride.seats_left, ride.arrival_date, ride.arrival_time, ride.to_zone
-    from product_leg link cross join lateral (
-      select ${legSeatsLeftSql(date)} as seats_left, ${date} as date, ${RUN_TIMES.departureTime} as departure_time, leg.from_zone,
-        ${date} + ${RUN_TIMES.arrivalDayOffset} as arrival_date, ${RUN_TIMES.arrivalTime} as arrival_time, leg.to_zone
-      from leg ${joinRunSql(date)}
-      where leg.id = link.leg_id and ${sql.leavesAt(direction, RUN_TIMES.departureTime)} offset 0
-    ) ride
-    where ${linksSql(direction)} and coalesce(ride.seats_left >= ${partySizeSql(sql)}, true) and ${fits}`;
-  const usualTime = `(select ${RUN_TIMES.departureTime}::time
-    from product_leg link join leg on leg.id = link.leg_id ${joinRunSql(date)}
-    where ${linksSql(direction)} and link.is_default)`;
-  const distance = `abs(date_part('epoch', ride.departure_time::time - coalesce(${usualTime}, '00:00')))`;
-  return `(${takeable('-1::float8')} and link.is_default)
-    union all (${takeable(distance)} and not link.is_default order by yen, distance, id)
-    union all select null, 0, 0, 0, 0, null, null, null, null
-      where not exists (select from product_leg link where ${linksSql(direction)})`;
+/** Dates decide it unless they are close, which spares nearly every trip the time zones. */
+function leavesAfterArrivingSql(date: string): string {
+  return `(outbound.id is null or ${date} > outbound.arrival_date + 2
+    or (${date} + ${RUN_TIMES.departureTime}::time) at time zone leg.from_zone
+      > (outbound.arrival_date + outbound.arrival_time::time) at time zone outbound.to_zone)`;
 }
 
-/** Dates decide it unless they are close, which spares nearly every trip the time zones. */
-const LEAVES_AFTER_ARRIVING = `(outbound.id is null or ride.date > outbound.arrival_date + 2
-  or (ride.date + ride.departure_time::time) at time zone ride.from_zone
-    > (outbound.arrival_date + outbound.arrival_time::time) at time zone outbound.to_zone)`;
+function dateOfLegSql(sql: TripFilterSql, direction: LegDirection): string {
+  return legDateSql(direction === 'return' ? sql.returnDaysLater : '0');
+}
+
+/** The legs that run, at a time that suits, whether or not they have seats. A return must follow a row aliased `outbound`. */
+function runningLegsSql(
+  sql: TripFilterSql,
+  direction: LegDirection,
+  distance: string,
+): string {
+  const date = dateOfLegSql(sql, direction);
+  return `select link.leg_id as id, link.extra_per_adult, link.extra_per_child, ${extraTotalSql(sql)} as yen, ride.*
+    from product_leg link cross join lateral (
+      select ${distance} as distance, leg.has_allotment, ${date} as date,
+        ${date} + ${RUN_TIMES.arrivalDayOffset} as arrival_date, ${RUN_TIMES.arrivalTime} as arrival_time, leg.to_zone
+      from leg ${joinRunSql(date)}
+      where leg.id = link.leg_id and ${sql.leavesAt(direction, RUN_TIMES.departureTime)} and ${runStatusSql(date)} = 'running'
+        ${direction === 'return' ? `and ${leavesAfterArrivingSql(date)}` : ''} offset 0
+    ) ride
+    where ${linksSql(direction)}`;
+}
+
+/** The same, best first. The included one is free and wins a tie, so the others are read only when it won't do. */
+function legsByPreferenceSql(
+  sql: TripFilterSql,
+  direction: LegDirection,
+): string {
+  const time = `${RUN_TIMES.departureTime}::time`;
+  const usualTime = `(select ${time}
+    from product_leg link join leg on leg.id = link.leg_id ${joinRunSql(dateOfLegSql(sql, direction))}
+    where ${linksSql(direction)} and link.is_default)`;
+  const distance = `abs(date_part('epoch', ${time} - coalesce(usual.time, '00:00')))`;
+  return `(${runningLegsSql(sql, direction, '-1::float8')} and link.is_default)
+    union all (select other.* from (select ${usualTime} as time offset 0) usual,
+      lateral (${runningLegsSql(sql, direction, distance)} and not link.is_default) other order by yen, distance, id)`;
+}
+
+/** Those of `legs` that have seats for the party, or one row of nulls where the product has no leg that way. */
+function withSeatsSql(
+  sql: TripFilterSql,
+  direction: LegDirection,
+  legs: string,
+): string {
+  return `select * from (
+      select id, extra_per_adult, extra_per_child, yen, distance, arrival_date, arrival_time, to_zone,
+        ${legBlockLeftSql('leg.date')} as seats_left
+      from (${legs} offset 0) leg offset 0
+    ) leg where coalesce(seats_left >= ${partySizeSql(sql)}, true)
+    union all select null, 0, 0, 0, null, null, null, null, null
+      where not exists (select from product_leg link where ${linksSql(direction)})`;
+}
 
 /**
  * The plans that suit the party, each with what it adds to the total. `splitParty` gives rooms of two sizes at most:
@@ -136,17 +161,22 @@ export function leastForPlanSql(sql: TripFilterSql): string {
     case when ${needsNoPlanSql(sql)} then 0 end)`;
 }
 
-function bestPlanSql(sql: TripFilterSql): string {
+/** The first plan in that order to have the rooms, or one row of nulls where the product has no stay. */
+function planWithRoomsSql(sql: TripFilterSql, order: string): string {
   const plans = plansSql(
     sql,
     (amount, price) => `greatest(coalesce(${amount}, 0), -${price})`,
   );
   return `(select * from (
       select id, extra_per_adult, extra_per_child, yen, room_count, ${ROOMS_LEFT} as rooms_left
-      from (${plans} order by yen, link.is_default desc, plan.id offset 0) plan offset 0
+      from (${plans} ${order} offset 0) plan offset 0
     ) plan where coalesce(rooms_left >= room_count, true))
     union all select null, 0, 0, 0, 0, null where ${needsNoPlanSql(sql)}
     limit 1`;
+}
+
+function sumSql(column: string): string {
+  return `outbound.${column} + back.${column} + plan.${column}`;
 }
 
 /**
@@ -154,19 +184,27 @@ function bestPlanSql(sql: TripFilterSql): string {
  * way out is best whatever the way back; with none, each way out is tried with the best way back after it.
  */
 export function cheapestTripSql(sql: TripFilterSql): string {
-  const sum = (column: string): string =>
-    `outbound.${column} + back.${column} + plan.${column}`;
-  return `select product.id as product_id, departure.date, ${baseTotalSql(sql)} + ${sum('yen')} as total_yen,
+  const legs = (direction: LegDirection): string =>
+    withSeatsSql(sql, direction, legsByPreferenceSql(sql, direction));
+  return `select product.id as product_id, departure.date, ${baseTotalSql(sql)} + ${sumSql('yen')} as total_yen,
       outbound.id as outbound_leg_id, back.id as return_leg_id, plan.id as room_plan_id, plan.room_count,
-      departure.price_per_adult + ${sum('extra_per_adult')} as price_per_adult,
-      departure.price_per_child + ${sum('extra_per_child')} as price_per_child,
+      departure.price_per_adult + ${sumSql('extra_per_adult')} as price_per_adult,
+      departure.price_per_child + ${sumSql('extra_per_child')} as price_per_child,
       least(${seatsLeftSql('departure')}, outbound.seats_left, back.seats_left) as seats_left, plan.rooms_left
-    from (${bestPlanSql(sql)}) plan
-    cross join lateral (
-      ${legsSql(sql, 'outbound', 'true')}
-      limit case when plan.id is not null then 1 end
-    ) outbound
-    cross join lateral (${legsSql(sql, 'return', LEAVES_AFTER_ARRIVING)} limit 1) back
+    from (${planWithRoomsSql(sql, 'order by yen, link.is_default desc, plan.id')}) plan
+    cross join lateral (${legs('outbound')} limit case when plan.id is not null then 1 end) outbound
+    cross join lateral (${legs('return')} limit 1) back
     order by total_yen, outbound.yen, outbound.distance, outbound.id
     limit 1`;
+}
+
+/** True when the departure has a trip within the budget. The first choices that come to hand nearly always settle it. */
+export function canBeHeldSql(sql: TripFilterSql): string {
+  const legs = (direction: LegDirection): string =>
+    withSeatsSql(sql, direction, runningLegsSql(sql, direction, '0'));
+  return `((select ${baseTotalSql(sql)} + ${sumSql('yen')} <= ${sql.budget}
+      from (${planWithRoomsSql(sql, '')}) plan
+      cross join lateral (${legs('outbound')} limit 1) outbound
+      cross join lateral (${legs('return')} limit 1) back)
+    or (select total_yen <= ${sql.budget} from (${cheapestTripSql(sql)}) trip))`;
 }

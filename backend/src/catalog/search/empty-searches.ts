@@ -9,7 +9,7 @@ import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import type { DateWindow } from '../sale-window';
 import { SqlValues } from '../../database/sql-values';
-import { bestPerTypeSql } from './best-trips-sql';
+import { hasTripSql, suitedProductsSql } from './best-trips-sql';
 import { routeSql, travellersOf, tripFilterSql } from './trip-filter-sql';
 
 interface RouteFacts {
@@ -84,12 +84,11 @@ export class EmptySearches {
     dates: DateWindow,
   ): Promise<boolean> {
     const values = new SqlValues();
-    const best = bestPerTypeSql(
-      tripFilterSql(filter, dates, values),
-      'departure',
-    );
+    const sql = tripFilterSql(filter, dates, values);
     const rows = await this.db.query(
-      ...values.statement(`select from (${best}) trip limit 1`),
+      ...values.statement(
+        `select from (select from (${suitedProductsSql(sql)}) product where ${hasTripSql(sql)} limit 1) product`,
+      ),
     );
     return rows.length > 0;
   }

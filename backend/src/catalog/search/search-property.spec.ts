@@ -2,6 +2,7 @@ import {
   addDays,
   cheapestOptions,
   DAY_PARTS,
+  daysBetween,
   firstDateOnSale,
   MARKETS,
   MEAL_PLANS,
@@ -108,14 +109,35 @@ function bestPer(
   return ranked.filter((trip) => !seen.has(key(trip)) && seen.add(key(trip)));
 }
 
+function closestDates(
+  query: Query,
+  { dateFrom, dateTo }: { dateFrom: string; dateTo: string },
+) {
+  const first = [dateFrom, firstDateOnSale(app.clock.now())].sort()[1];
+  const distance = ({ date }: { date: string }) =>
+    Math.max(daysBetween(date, first), daysBetween(dateTo, date));
+  return bestPer(({ departure }) => departure.date, query, 'departure')
+    .map(({ departure, totalYen }) => ({
+      date: departure.date,
+      lowestTotalYen: totalYen,
+    }))
+    .filter((day) => distance(day) > 0)
+    .sort((a, b) => distance(a) - distance(b))
+    .slice(0, 6)
+    .sort((a, b) => a.date.localeCompare(b.date));
+}
+
 async function allPages(query: object): Promise<SearchResultDto[]> {
   const found: SearchResultDto[] = [];
+  const totals = new Set<number>();
   let cursor: string | undefined;
   do {
     const page = await get('/products', { ...query, cursor });
     found.push(...page.items);
+    totals.add(page.total);
     cursor = page.nextCursor;
   } while (cursor);
+  expect([...totals]).toEqual([found.length]);
   return found;
 }
 
@@ -126,9 +148,10 @@ it('pages through the cheapest trips that can be held', async () => {
       filters(),
       dates,
       fc.constantFrom(...SEARCH_SORTS),
-      async (filter, range, sort) => {
+      fc.constantFrom(3, 15),
+      async (filter, range, sort, limit) => {
         const query = { ...filter, ...range };
-        const found = await allPages({ ...query, sort, limit: 15 });
+        const found = await allPages({ ...query, sort, limit });
         const expected = bestPer(({ product }) => product.id, query, sort);
         expect(
           found.map(({ departure, totalYen }) => [departure.id, totalYen]),
@@ -257,8 +280,12 @@ it('gives chips, rail beside air and suggestions the same answers', async () => 
           ),
         );
 
-        const { reason, places } = await get('/search-suggestions', query);
+        const suggested = await get('/search-suggestions', query);
+        const { reason, places } = suggested;
         expect(reason === null).toBe(byType.length > 0);
+        expect(suggested.dates).toEqual(
+          range ? closestDates({ ...party, destinationId }, range) : [],
+        );
         for (const { destination, type, date, totalYen } of places) {
           const { trips } = reference({
             ...party,

@@ -6,7 +6,11 @@ import {
 import { cursorNumber, pageSize, readCursor } from '../../common/paging';
 import { saleWindow } from '../sale-window';
 import { SqlValues, type Statement } from '../../database/sql-values';
-import { bestPerProductSql, tripPerProductSql } from './best-trips-sql';
+import {
+  bestPerProductSql,
+  leadingTripsSql,
+  tripPerProductSql,
+} from './best-trips-sql';
 import { resultSql } from './result-sql';
 import { tripFilterSql } from './trip-filter-sql';
 
@@ -27,8 +31,11 @@ export function searchStatement(
   const values = new SqlValues();
   const dates = saleWindow(query, now);
   const sql = tripFilterSql(query, dates, values);
-  const byPrice = query.sort !== 'departure';
-  const order = byPrice ? 'total_yen, date' : 'date, total_yen';
+  const { sort = 'price', destinationId, productId, inn } = query;
+  const byPrice = sort === 'price';
+  const order = byPrice
+    ? 'trip.total_yen, trip.date'
+    : 'trip.date, trip.total_yen';
   const after = readCursor<[number, string, string]>(query, [
     cursorNumber,
     dateRule,
@@ -41,19 +48,20 @@ export function searchStatement(
       values.add(after[1], 'date'),
       values.add(after[2], 'uuid'),
     ];
-    afterCursor = `(${order}, product_id) > (${byPrice ? `${total}, ${date}` : `${date}, ${total}`}, ${id})`;
+    afterCursor = `(${order}, trip.product_id) > (${byPrice ? `${total}, ${date}` : `${date}, ${total}`}, ${id})`;
   }
-  const best =
-    dates.from === dates.to
-      ? tripPerProductSql(sql)
-      : bestPerProductSql(sql, query.sort ?? 'price');
+  const count = values.addShared(pageSize(query) + 1, 'integer');
+  const isOneDay = dates.from === dates.to;
+  // Counting products apart from pricing them pays only where they are many more than a page, and have dates to rank.
+  const trips =
+    isOneDay || destinationId || productId || inn
+      ? `select *, count(*) over () as matches
+         from (${isOneDay ? tripPerProductSql(sql) : bestPerProductSql(sql, sort)}) best`
+      : leadingTripsSql(sql, sort, count, afterCursor);
   return values.statement(`
     select product_id as "productId", date, total_yen as "totalYen", matches, ${resultSql(sql)}::text as result
     from (
-      select * from (select *, count(*) over () as matches from (${best}) best) matched
-      where ${afterCursor}
-      order by ${order}, product_id
-      limit ${values.add(pageSize(query) + 1, 'integer')}
+      select * from (${trips}) trip where ${afterCursor} order by ${order}, product_id limit ${count}
     ) trip
     order by ${order}, product_id`);
 }

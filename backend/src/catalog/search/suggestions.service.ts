@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
   addDays,
-  daysBetween,
   type DatedTripFilterDto,
   type NearbyDateDto,
   type NearbyPlaceDto,
@@ -13,8 +12,7 @@ import { destinationFields } from '../catalog-sql';
 import { jsonObject } from '../../database/json-sql';
 import { saleWindow, type DateWindow } from '../sale-window';
 import { SqlValues } from '../../database/sql-values';
-import { bestPerTypeSql } from './best-trips-sql';
-import { calendarStatement, type CalendarRow } from './calendar-statement';
+import { bestPerTypeSql, lowestPerDateSql } from './best-trips-sql';
 import { EmptySearches } from './empty-searches';
 import { travellersOf, tripFilterSql } from './trip-filter-sql';
 
@@ -23,10 +21,6 @@ const MAX_DATES = 6;
 const MAX_PLACES = 4;
 
 const DESTINATION_JSON = jsonObject(destinationFields('place'));
-
-function daysOutside(date: string, { from, to }: DateWindow): number {
-  return Math.max(daysBetween(date, from), daysBetween(to, date));
-}
 
 /** Where to turn when a search finds nothing. Every suggestion can be booked by the party. */
 @Injectable()
@@ -57,25 +51,26 @@ export class SuggestionsService {
       {
         dateFrom: addDays(asked.from, -NEARBY_DAYS),
         // With no last date, every later one was asked for already.
-        dateTo: filter.dateTo ? addDays(lastAsked, NEARBY_DAYS) : asked.from,
+        dateTo: filter.dateTo
+          ? addDays(lastAsked, NEARBY_DAYS)
+          : addDays(asked.from, -1),
       },
       this.clock.now(),
     );
-    const rows = await this.db.query<CalendarRow>(
-      ...calendarStatement(filter, around),
+    if (around.to < around.from) return [];
+    const values = new SqlValues();
+    const sql = tripFilterSql(filter, around, values);
+    const daysOutside = `greatest(${values.addShared(asked.from, 'date')} - date, date - ${values.addShared(asked.to, 'date')})`;
+    const days = lowestPerDateSql(
+      { ...sql, departure: `${sql.departure} and ${daysOutside} > 0` },
+      `${daysOutside}, date`,
     );
-    return rows
-      .filter(
-        (row): row is NearbyDateDto =>
-          row.lowestTotalYen !== null && daysOutside(row.date, asked) > 0,
-      )
-      .sort(
-        (a, b) =>
-          daysOutside(a.date, asked) - daysOutside(b.date, asked) ||
-          a.date.localeCompare(b.date),
-      )
-      .slice(0, MAX_DATES)
-      .sort((a, b) => a.date.localeCompare(b.date));
+    return this.db.query(
+      ...values.statement(`
+        select date, total_yen as "lowestTotalYen"
+        from (select * from (${days}) day where total_yen is not null limit ${MAX_DATES}) closest
+        order by date`),
+    );
   }
 
   /** Other places of the region, and other ways to the same place, from the first date asked for. */

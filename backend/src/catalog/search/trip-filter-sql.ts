@@ -24,6 +24,7 @@ export interface TripFilterSql {
   rooms: string;
   returnDaysLater: string;
   budget: string;
+  dates: DateWindow;
   /** For a row aliased `product`. Its choices may still not suit. */
   product: string;
   /** For a row aliased `departure`: it is `product`'s, and inside the dates. It may be full. */
@@ -145,6 +146,8 @@ export function tripFilterSql(
     throw invalidInput({ rooms: `too_large:${adults + children}` });
   const refined = refinements(filter, values);
   const daysLater = values.addShared(returnDaysLater, 'integer');
+  const from = values.addShared(dates.from, 'date');
+  const to = values.addShared(dates.to, 'date');
   const product = [
     routeSql(filter, values, types),
     `product.infants_per_adult >= ${values.addShared(Math.ceil(infants / adults), 'integer')}`,
@@ -160,7 +163,7 @@ export function tripFilterSql(
     returnDaysLater: daysLater,
     budget: values.addShared(filter.maxTotalYen ?? NO_BUDGET, 'integer'),
     product: product.filter(Boolean).join(' and '),
-    departure: `departure.product_id = product.id
-      and departure.date between ${values.addShared(dates.from, 'date')} and ${values.addShared(dates.to, 'date')}`,
+    dates: { from, to },
+    departure: `departure.product_id = product.id and departure.date between ${from} and ${to}`,
   };
 }
