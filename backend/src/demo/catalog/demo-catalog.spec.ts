@@ -19,7 +19,7 @@ import { ROUTES } from './facts/routes';
 import { titleOf } from './product-copy';
 import { legsOf } from './timetables';
 
-const TOMORROW = '2027-02-02';
+const TODAY = '2027-02-01';
 
 let app: TestApp;
 let agent: TestPerson;
@@ -79,14 +79,14 @@ test('holds only what an agent could have typed', async () => {
   }
 });
 
-test('runs 120 days from tomorrow, dearer before a day off, with some days nearly full or sold out', async () => {
+test('runs from today for 120 days, dearer before a day off, with some days nearly full or sold out', async () => {
   const stock = await one(
     `select min(date) as first, max(date) as last, avg((seats_total = 0)::int)::float as "soldOut",
        avg((seats_total between 1 and 4)::int)::float as "nearlyFull" from departure`,
   );
   expect(stock).toMatchObject({
-    first: TOMORROW,
-    last: addDays(TOMORROW, 119),
+    first: TODAY,
+    last: addDays(TODAY, 120),
   });
   for (const share of [stock.soldOut, stock.nearlyFull]) {
     expect(share).toBeGreaterThan(0.01);
@@ -141,6 +141,32 @@ test('gives each inn its own cover, and each package blocks and amounts by guest
   expect(twin.amountsByGuests.map(({ guests }) => guests)).toEqual([1]);
 });
 
+test('has the trains and rooms for a walk-in sale of today’s departure', async () => {
+  const departureId = await app
+    .get(DemoCatalog)
+    .departureId({ destination: 'kyoto', type: 'stay_rail' }, 0);
+  const { outboundLegs }: DepartureOfferDto = (
+    await app.guest.get(`/departures/${departureId}`).expect(200)
+  ).body;
+  const { body } = await agent.http
+    .post('/staff/bookings')
+    .send({
+      email: 'walk-in@example.com',
+      channel: 'store',
+      departureId,
+      adults: 1,
+      children: 0,
+      travellers: [{ nameLatin: 'ABE TARO', birthDate: '1980-01-02' }],
+      options: {
+        outboundLegId: outboundLegs.find(
+          (leg) => leg.departureTime === '13:30',
+        )!.id,
+      },
+    })
+    .expect(201);
+  expect(body).toMatchObject({ departureDate: TODAY });
+});
+
 test('a later start adds the new days, and leaves what staff changed', async () => {
   const departureId = await app
     .get(DemoCatalog)
@@ -152,14 +178,14 @@ test('a later start adds the new days, and leaves what staff changed', async () 
   app.clock.advance(30 * DAY_MS);
   await run('topUp');
 
-  const last = addDays(TOMORROW, 149);
+  const last = addDays(TODAY, 150);
   expect(
     await one(
       'select max(date) as last, count(*) as days, count(*) filter (where date = $2) as deleted from departure where product_id = $1',
       productId,
       date,
     ),
-  ).toEqual({ last, days: 149, deleted: 0 });
+  ).toEqual({ last, days: 150, deleted: 0 });
   for (const table of ['leg_allotment', 'room_allotment'])
     expect(
       (await one(`select max(date) > $1 as covered from ${table}`, last))
