@@ -130,6 +130,8 @@ export interface TripWishes {
   meals?: readonly MealPlan[];
   timeOfDay?: readonly DayPart[];
   returnTimeOfDay?: readonly DayPart[];
+  /** The `HH:mm` that equally cheap legs should leave nearest to; the included leg's unless given. */
+  near?: Partial<Record<LegDirection, string>>;
 }
 
 function leavesIn(parts: readonly DayPart[], time: string): boolean {
@@ -143,9 +145,10 @@ function legsByPreference(
   legs: LegChoiceDto[],
   party: Party,
   parts: readonly DayPart[] = [],
+  near = chosen(legs, undefined)?.departureTime ?? '00:00',
 ): (LegChoiceDto | null)[] {
   if (legs.length + parts.length === 0) return [null];
-  const usual = minuteOfDay(chosen(legs, undefined)?.departureTime ?? '00:00');
+  const usual = minuteOfDay(near);
   const distance = (leg: LegChoiceDto): number =>
     leg.isDefault ? -1 : Math.abs(minuteOfDay(leg.departureTime) - usual);
   return legs
@@ -199,10 +202,16 @@ export function cheapestOptions(
     offer.returnLegs,
     party,
     wishes.returnTimeOfDay,
+    wishes.near?.return,
   );
   const cost = (legs: (LegChoiceDto | null)[]): number =>
     legs.reduce((sum, leg) => sum + (leg ? extraTotal(leg, party) : 0), 0);
-  const [pair] = legsByPreference(offer.outboundLegs, party, wishes.timeOfDay)
+  const [pair] = legsByPreference(
+    offer.outboundLegs,
+    party,
+    wishes.timeOfDay,
+    wishes.near?.outbound,
+  )
     .flatMap((out) => {
       const back = backs.find(
         (leg) => !out || !leg || !returnsBeforeArriving(out, leg),

@@ -52,6 +52,26 @@ it('puts a train of the same time of day in place of a full one, and says so', (
   });
 });
 
+it('among equally cheap trains takes the nearest to the full one, as search does, not the first of the day', () => {
+  const times = ['06:02', '08:17', '08:21', '12:02', '15:32', '16:00'];
+  const busy = offer({
+    outboundLegs: times.map((time) =>
+      leg(time, time, '19:00', {
+        isDefault: time === '08:21',
+        seatsLeft: ['08:21', '16:00'].includes(time) ? 0 : null,
+      }),
+    ),
+  });
+  const taken = (outboundLegId?: string) =>
+    settleTrip(busy, TWO, { outboundLegId })?.options.outboundLegId;
+  expect(cheapestOptions(busy, TWO)?.outboundLegId).toBe('08:17');
+  expect([taken(), taken('08:21'), taken('16:00')]).toEqual([
+    '08:17',
+    '08:17',
+    '15:32',
+  ]);
+});
+
 it('never moves the party to another station in silence', () => {
   const wanted = { outboundFrom: YOKOHAMA.name };
   expect(settleTrip(day(), TWO, wanted)?.options).toMatchObject({

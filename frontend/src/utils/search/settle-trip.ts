@@ -102,8 +102,15 @@ export function settleTrip(
     returnLegs: nearestLegs(offer, 'return', party, wanted),
     roomPlans: nearestPlans(offer, party, wanted),
   };
+  const timeOf = (direction: LegDirection): string | undefined =>
+    (
+      legsOf(offer, direction).find(
+        ({ id }) => id === wanted[`${direction}LegId`],
+      ) ?? chosenLeg(offer, direction, {})
+    )?.departureTime;
+  const near = { outbound: timeOf('outbound'), return: timeOf('return') };
   const options =
-    cheapestOptions(nearest, party, wishes) ??
+    cheapestOptions(nearest, party, { ...wishes, near }) ??
     cheapestOptions(offer, party, wishes);
   if (!options) return undefined;
 
