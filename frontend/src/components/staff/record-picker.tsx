@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -65,6 +65,16 @@ export function RecordSheet<Item extends { id: string }>({
   const items = (query.data?.pages ?? [])
     .flatMap((page) => page.items)
     .filter(({ id }) => !taken.includes(id));
+  const { fetchNextPage } = query;
+  // Whole pages may hold only what is taken.
+  const needsMore =
+    items.length === 0 &&
+    query.hasNextPage &&
+    !query.isFetching &&
+    !query.isError;
+  useEffect(() => {
+    if (needsMore) void fetchNextPage();
+  }, [needsMore, fetchNextPage, query.data]);
   const closing = (act: () => void) => (): void => {
     onClose();
     act();

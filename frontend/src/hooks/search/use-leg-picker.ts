@@ -4,8 +4,6 @@ import {
   DAY_PARTS,
   extraTotal,
   legHasRoom,
-  legInstants,
-  todayInJapan,
   returnsBeforeArriving,
   type ChoiceExtra,
   type DayPart,
@@ -19,6 +17,7 @@ import { useState } from 'react';
 import {
   chosenLeg,
   dayPartOf,
+  hasLeft,
   legsOf,
   type Ride,
   type Timetable,
@@ -82,14 +81,6 @@ export interface LegPicking {
   /** The present train or flight, if it can be had between these stations on this day. */
   kept: LegRowFacts | undefined;
   narrow: (changes: Narrowing) => void;
-}
-
-/** Zoned times are slow to work out, so the date is asked first. */
-function hasLeft(leg: LegChoiceDto, now: Date): boolean {
-  return (
-    leg.date <= addDays(todayInJapan(now), 1) &&
-    legInstants(leg, leg.date).start <= now
-  );
 }
 
 export function useLegPicker(question: LegQuestion): LegPicking {

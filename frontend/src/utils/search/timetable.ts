@@ -1,4 +1,5 @@
 import {
+  addDays,
   alightingStations,
   boardedLeg,
   boardingStations,
@@ -8,7 +9,9 @@ import {
   type DepartureOfferDto,
   type LegChoiceDto,
   type LegDirection,
+  legInstants,
   type LegStop,
+  todayInJapan,
   type TripOptionsDto,
 } from '@travel-booking/contract';
 
@@ -54,6 +57,14 @@ export function chosenLeg(
   return (
     leg &&
     boardedLeg(leg, options[`${direction}From`], options[`${direction}To`])
+  );
+}
+
+/** Zoned times are slow to work out, so the date is asked first. */
+export function hasLeft(leg: LegChoiceDto, now: Date): boolean {
+  return (
+    leg.date <= addDays(todayInJapan(now), 1) &&
+    legInstants(leg, leg.date).start <= now
   );
 }
 

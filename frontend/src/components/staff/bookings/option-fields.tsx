@@ -14,10 +14,12 @@ import { useTranslation } from 'react-i18next';
 import { useCatalogLabels } from '../../../hooks/staff/use-catalog-labels';
 import { useFormat } from '../../../hooks/use-format';
 import { problemText } from '../../../services/error-text';
-import { chosenLeg } from '../../../utils/search/timetable';
+import { serverNow } from '../../../services/server-clock';
+import { chosenLeg, hasLeft } from '../../../utils/search/timetable';
 import { LegButton } from '../../search/legs/leg-button';
 import { LegPicker } from '../../search/legs/leg-picker';
 import {
+  Banner,
   ChipsField,
   FieldError,
   Section,
@@ -37,6 +39,7 @@ function LegField({
   offer,
   direction,
 }: OfferProps & { direction: LegDirection }): ReactElement | null {
+  const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
   const options = useWatch({ control, name: 'options' }) ?? {};
   const leg = chosenLeg(offer, direction, options);
@@ -54,6 +57,10 @@ function LegField({
         onPress={() => setPicking(true)}
       />
       {problem && <FieldError message={problemText(problem)} />}
+      {/* Not refused, since a sale may be recorded after the train has gone. */}
+      {hasLeft(leg, new Date(serverNow())) && (
+        <Banner tone="warning" message={t('booking.errors.leg_departed')} />
+      )}
       {picking && (
         <LegPicker
           departureId={offer.departure.id}
