@@ -15,6 +15,7 @@ import {
   barcodeOf,
   deadlineOf,
   isForCancelledRun,
+  isLapInfant,
   legsOf,
   ticketlessOn,
 } from '../../utils/trips/trip-tickets';
@@ -100,10 +101,7 @@ export function LegList({ trip, now }: TripPanelProps): ReactElement {
               <TicketRow
                 key={ticket.id}
                 ticket={ticket}
-                isInfant={trip.travellers.some(
-                  ({ id, kind }) =>
-                    id === ticket.travellerId && kind === 'infant',
-                )}
+                isInfant={isLapInfant(ticket, trip)}
               />
             ))}
             {isLive &&

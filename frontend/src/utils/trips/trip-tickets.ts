@@ -15,6 +15,16 @@ const LATE_RUNNING_MS = 3 * HOUR_MS;
 /** An hour since a leg ended counts as this many until one starts, which favours a connection. */
 const PAST_WEIGHT = 4;
 
+/** The ticket of an infant who travels on someone's lap. */
+export function isLapInfant(ticket: TicketDto, trip: TripDto): boolean {
+  return (
+    !ticket.seat &&
+    trip.travellers.some(
+      ({ id, kind }) => id === ticket.travellerId && kind === 'infant',
+    )
+  );
+}
+
 /** A flight or a train with its tickets, which may be none yet. */
 export interface Leg {
   item: ItineraryItemDto;

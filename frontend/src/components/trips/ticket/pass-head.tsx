@@ -11,9 +11,11 @@ import { PassField } from './pass-parts';
 export function PassHead({
   ticket,
   item,
+  isInfant,
 }: {
   ticket: TicketDto;
   item: ItineraryItemDto;
+  isInfant: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   // A withheld pass's gate and time may be those of the flight that it was for.
@@ -39,12 +41,17 @@ export function PassHead({
       </Row>
       <Column gap="xs" style={styles.facts}>
         <Row gap="lg" align="flex-start">
-          <Column grow>
+          <Column grow gap="none">
             <PassField
               large={ticket.travellerName.length <= 16}
               label="passenger"
               value={ticket.travellerName}
             />
+            {isInfant && (
+              <Text variant="small" bold maxFontSizeMultiplier={1.5}>
+                {t('trips.ticket.infant')}
+              </Text>
+            )}
           </Column>
           <PassField large label="car" value={ticket.car} align="right" />
           <PassField large label="seat" value={ticket.seat} align="right" />

@@ -24,6 +24,7 @@ const SHORTEST_TURNED = 380;
 interface PassProps {
   ticket: TicketDto;
   item: ItineraryItemDto;
+  isInfant: boolean;
   barcode: BarcodeState;
   deadlineMinutes: number | null;
   /** How much of the pass is in view at once. */
@@ -34,6 +35,7 @@ interface PassProps {
 export function Pass({
   ticket,
   item,
+  isInfant,
   barcode,
   deadlineMinutes,
   room,
@@ -81,7 +83,7 @@ export function Pass({
       <View
         onLayout={({ nativeEvent }) => setNameHeight(nativeEvent.layout.height)}
       >
-        <PassHead ticket={ticket} item={item} />
+        <PassHead ticket={ticket} item={item} isInfant={isInfant} />
       </View>
       {fit?.turned ? (
         <Row gap="none" align="flex-start" style={styles.turned}>

@@ -24,12 +24,14 @@ const TALLEST_BARCODE = 220;
 interface SharePassProps {
   ticket: TicketDto;
   item: ItineraryItemDto;
+  isInfant: boolean;
   barcode: BarcodeState;
 }
 
 function ShareSheet({
   ticket,
   item,
+  isInfant,
   barcode,
   onClose,
 }: SharePassProps & { onClose: () => void }): ReactElement {
@@ -91,7 +93,7 @@ function ShareSheet({
           style={styles.card}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          <PassHead ticket={ticket} item={item} />
+          <PassHead ticket={ticket} item={item} isInfant={isInfant} />
           {barcode.kind === 'ready' && width > 0 && (
             <View style={styles.code}>
               <BarcodeImage

@@ -15,6 +15,7 @@ import { SharePass } from './share-pass';
 interface TicketBarProps {
   ticket: TicketDto;
   item: ItineraryItemDto;
+  isInfant: boolean;
   title: string;
   /** Above the title. */
   overline?: string;
@@ -26,6 +27,7 @@ interface TicketBarProps {
 export function TicketBar({
   ticket,
   item,
+  isInfant,
   title,
   overline,
   ink,
@@ -78,7 +80,13 @@ export function TicketBar({
           />
         )}
         {barcode.kind !== 'missing' && (
-          <SharePass ticket={ticket} item={item} barcode={barcode} ink={ink} />
+          <SharePass
+            ticket={ticket}
+            item={item}
+            isInfant={isInfant}
+            barcode={barcode}
+            ink={ink}
+          />
         )}
       </Row>
       <ExpiredBanner rounded />

@@ -24,6 +24,7 @@ import { fitBarcode, type Size } from '../../../utils/trips/barcode-fit';
 import { namesOf } from '../../../utils/trips/leg-names';
 import {
   deadlineOf,
+  isLapInfant,
   passKindOf,
   ticketOnOtherLeg,
   ticketsToShow,
@@ -90,6 +91,7 @@ export function TicketView({
         <TicketBar
           ticket={ticket}
           item={item}
+          isInfant={isLapInfant(ticket, trip)}
           title={bare ? ticket.travellerName : namesOf(item, locale).route}
           overline={bare && t(`trips.ticket.kinds.${passKindOf(ticket, item)}`)}
           ink={ink}
@@ -129,6 +131,7 @@ export function TicketView({
               <Pass
                 ticket={ticket}
                 item={item}
+                isInfant={isLapInfant(ticket, trip)}
                 barcode={barcode}
                 deadlineMinutes={deadlineOf(item, trip.tickets)}
                 room={{ width: room.width - 2 * MARGIN, height: room.height }}
