@@ -123,6 +123,9 @@ test.describe('a guest', () => {
     await expect(page.getByRole('tabpanel')).toContainText(
       `${en.yen(firstFee.feeYen)} (20%)`,
     );
+    await expect(page.getByRole('tabpanel')).toContainText(
+      /Not in the price.*travel insurance.*EscortNone/,
+    );
 
     await page.goto('/app/');
     await button(page, /^Kyoto · Stay \+ rail/).click();
@@ -338,30 +341,34 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
   });
 }
 
-test('offline, search and booking say so and wait; a broken link and a failed Home each have a way on', async ({
-  page,
-  server,
-  context,
-}) => {
-  const [{ id }] = (await findTrips(server, { type: 'escorted_tour' })).items;
-  await page.goto(`/app/products/${id}`);
-  await expect(button(page, 'Book')).toBeEnabled();
-  await appIsKeptOffline(page);
-  await context.setOffline(true);
-  await expect(button(page, 'Book')).toBeDisabled();
+test.describe(() => {
+  test.use({ readOnly: true });
 
-  await button(page, 'Back').click();
-  await button(page, /^Overseas/).click();
-  await expect(page.getByText('Search needs a connection.')).toBeVisible();
-  await expect(button(page, 'Search')).toBeDisabled();
-  await context.setOffline(false);
-  await expect(button(page, 'Search')).toBeEnabled();
+  test('offline, search and booking say so and wait; a broken link and a failed Home each have a way on', async ({
+    page,
+    server,
+    context,
+  }) => {
+    const [{ id }] = (await findTrips(server, { type: 'escorted_tour' })).items;
+    await page.goto(`/app/products/${id}`);
+    await expect(button(page, 'Book')).toBeEnabled();
+    await appIsKeptOffline(page);
+    await context.setOffline(true);
+    await expect(button(page, 'Book')).toBeDisabled();
 
-  await context.route('**/destination-offers?*', (route) => route.abort());
-  await page.goto('/app/products/half-a-link');
-  await button(page, 'Go back').click();
-  await expect(page.getByText('We couldn’t reach the server')).toBeVisible();
-  await context.unrouteAll();
-  await button(page, 'Try again').click();
-  await expect(page.getByText('Trips from Tokyo')).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, /^Overseas/).click();
+    await expect(page.getByText('Search needs a connection.')).toBeVisible();
+    await expect(button(page, 'Search')).toBeDisabled();
+    await context.setOffline(false);
+    await expect(button(page, 'Search')).toBeEnabled();
+
+    await context.route('**/destination-offers?*', (route) => route.abort());
+    await page.goto('/app/products/half-a-link');
+    await button(page, 'Go back').click();
+    await expect(page.getByText('We couldn’t reach the server')).toBeVisible();
+    await context.unrouteAll();
+    await button(page, 'Try again').click();
+    await expect(page.getByText('Trips from Tokyo')).toBeVisible();
+  });
 });

@@ -212,6 +212,16 @@ export const search = {
     priceOn: 'Price for {{date}}',
     total: 'Total',
     ageBands: 'Children and infants',
+    priceIncludes: 'Also in the price',
+    priceExcludes: 'Not in the price',
+    conditions: 'How the trip runs',
+    minimumParty: 'Minimum to go ahead',
+    escort: 'Escort',
+    escorts: {
+      none: 'None',
+      local_guide: 'A local guide',
+      escorted: 'Throughout the trip',
+    },
   },
   legs: {
     timetable: 'Timetable',

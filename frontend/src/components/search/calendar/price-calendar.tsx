@@ -166,7 +166,8 @@ export function PriceCalendar({
       )}
       {days?.map(
         ({ date, holiday }) =>
-          holiday && (
+          holiday &&
+          date >= first && (
             <Text key={date} variant="caption" color="danger">
               {`● ${format.date(date)} ${read(holiday, 'name')}`}
             </Text>

@@ -23,7 +23,7 @@ export function LegChoice({
   const [open, setOpen] = useState(false);
   const { departure, offer, party, options, chooseOptions } = choice;
   const leg = offer && chosenLeg(offer, direction, options);
-  if (!departure || !leg) return null;
+  if (!departure || !leg || leg.status === 'not_running') return null;
   return (
     <>
       {children(

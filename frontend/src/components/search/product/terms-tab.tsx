@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
-import { Section, Text } from '../../ui';
+import { DetailRow, Section, Text } from '../../ui';
 import { FeeSchedule } from '../fee-schedule';
 
 export function TermsTab({
@@ -44,11 +44,23 @@ export function TermsTab({
           </Text>
         ) : null}
       </Section>
-      {product.ageBands ? (
-        <Section title={t('search.product.ageBands')}>
-          <Text variant="small">{read(product, 'ageBands')}</Text>
-        </Section>
-      ) : null}
+      {(['priceIncludes', 'priceExcludes', 'ageBands'] as const)
+        .filter((field) => read(product, field))
+        .map((field) => (
+          <Section key={field} title={t(`search.product.${field}`)}>
+            <Text variant="small">{read(product, field)}</Text>
+          </Section>
+        ))}
+      <Section title={t('search.product.conditions')}>
+        <DetailRow
+          label={t('search.product.minimumParty')}
+          value={t('search.party.size', { people: product.minimumParty })}
+        />
+        <DetailRow
+          label={t('search.product.escort')}
+          value={t(`search.product.escorts.${product.escort}`)}
+        />
+      </Section>
     </>
   );
 }

@@ -60,7 +60,7 @@ export function NoResults({ results }: { results: Results }): ReactElement {
             })}
           </Text>
         )}
-        {isFiltered && (!reason || reason === 'filters') && (
+        {isFiltered && (suggestions.isError || reason === 'filters') && (
           <Button
             variant="secondary"
             label={t('search.empty.clearFilters')}
