@@ -2,7 +2,10 @@ import type { PaymentDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCheckout } from '../../hooks/booking/use-checkout';
-import { useDraftStatement } from '../../hooks/booking/use-draft-statement';
+import {
+  useAgree,
+  useDraftStatement,
+} from '../../hooks/booking/use-draft-statement';
 import { ConsentNote, DraftStatement } from '../terms/draft-statement';
 import { MissedWarning } from '../terms/missed-warning';
 import { Banner, Fact, Section } from '../ui';
@@ -30,10 +33,9 @@ export function PaymentStep(props: StepProps): ReactElement {
   const draft = useDraftStatement(booking.id, booking);
   const { payment } = booking;
   const setback = checkout.isPending ? null : setbackOf(payment);
-  const pay = (): void => {
-    if (!draft.data) void draft.refetch();
-    else if (!checkout.isPending) checkout.mutate(draft.data.version);
-  };
+  const pay = useAgree(draft.data, (version) => {
+    if (!checkout.isPending) checkout.mutate(version);
+  });
   return (
     <StepFrame
       // News of a payment starts the page from its top. A phone would come back still scrolled to the terms.

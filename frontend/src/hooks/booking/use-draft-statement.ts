@@ -1,4 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { BookingDto, DraftStatementDto } from '@travel-booking/contract';
 import { fetchDraftStatement } from '../../services/booking/statement-service';
 
@@ -20,4 +24,14 @@ export function useDraftStatement(
     ],
     queryFn: () => fetchDraftStatement(bookingId),
   });
+}
+
+/** Agrees to the version on show. With none, all is read again, since the hold or quote may have ended. */
+export function useAgree(
+  draft: DraftStatementDto | undefined,
+  send: (statementVersion: string) => void,
+): () => void {
+  const queryClient = useQueryClient();
+  return () =>
+    draft ? send(draft.version) : void queryClient.invalidateQueries();
 }

@@ -1,7 +1,10 @@
 import type { ChangeDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDraftStatement } from '../../../hooks/booking/use-draft-statement';
+import {
+  useAgree,
+  useDraftStatement,
+} from '../../../hooks/booking/use-draft-statement';
 import {
   type ChangingTrip,
   useConfirmChange,
@@ -92,6 +95,9 @@ export function ChangeReview({
   const confirming = useConfirmChange(trip.id);
   const dropping = useDropChange(trip.id);
   const draft = useDraftStatement(trip.id, change.after);
+  const agree = useAgree(draft.data, (statementVersion) =>
+    confirming.mutate({ ...change, statementVersion }),
+  );
   const outcome = outcomeOf(change);
   const byHand = change.settledByAgent || (isAgent && outcome === 'due');
   const setback = confirming.isPending ? null : setbackOf(change.payment);
@@ -122,16 +128,8 @@ export function ChangeReview({
                   )
             }
             busy={confirming.isPending}
-            disabled={!online || dropping.isPending || !draft.data}
-            onPress={
-              isStale
-                ? onEdit
-                : () =>
-                    confirming.mutate({
-                      ...change,
-                      statementVersion: draft.data?.version,
-                    })
-            }
+            disabled={!online || dropping.isPending || draft.isLoading}
+            onPress={isStale ? onEdit : agree}
           />
           <Button
             variant="link"
