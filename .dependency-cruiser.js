@@ -12,6 +12,7 @@ const BACKEND = [
   ['tickets', 'messages'],
   ['checkout'],
   ['trips', 'runs', 'erasure'],
+  ['sheets'],
   ['demo'],
   ['server'],
   ['cli'],

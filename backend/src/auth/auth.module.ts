@@ -39,6 +39,6 @@ import { TOKEN_CHECKS, tokenKey } from './token-key';
     StaffActionsService,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
-  exports: [SessionsService, CredentialsService, SignInPage, BearerStrategy],
+  exports: [StaffActionsService, SessionsService, CredentialsService, SignInPage, BearerStrategy],
 })
 export class AuthModule {}

@@ -2,7 +2,7 @@ import { Entity, Property } from '@mikro-orm/core';
 import { References, Row } from '../database/row';
 import { User } from '../users/user.entity';
 
-/** Who asked for which write and when, deletions included. */
+/** Who asked for which write, or list of guests, and when. */
 @Entity()
 export class StaffAction extends Row {
   @References(() => User)

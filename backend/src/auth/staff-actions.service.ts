@@ -13,11 +13,17 @@ export class StaffActionsService {
   ) {}
 
   /** Stored before the write is made, so that no write goes unrecorded. */
-  async record(
-    actor: Actor,
-    { method, path, res: response }: Request,
-  ): Promise<void> {
-    if (method === 'GET' || method === 'HEAD') return;
+  async record(actor: Actor, request: Request): Promise<void> {
+    if (request.method === 'GET' || request.method === 'HEAD') return;
+    await this.store(actor, request, request.path);
+  }
+
+  /** For a list of personal data, before it is read. Its query says whose, and must hold no names. */
+  recordRead(actor: Actor, request: Request): Promise<void> {
+    return this.store(actor, request, request.originalUrl);
+  }
+
+  private async store(actor: Actor, { method, res: response }: Request, path: string): Promise<void> {
     const id = randomUUID();
     await this.db.query(
       'insert into staff_action (id, user_id, request, requested_at) values ($1, $2, $3, $4)',

@@ -20,7 +20,7 @@ type Lodging = Pick<
 >;
 type ItemContent = Pick<ItemDraft, 'kind' | 'title'> & Partial<ItemDraft>;
 
-const MEALS: Record<MealPlan, Record<Locale, string>> = {
+export const MEALS: Record<MealPlan, Record<Locale, string>> = {
   room_only: { en: 'none', ja: 'なし' },
   breakfast: { en: 'breakfast', ja: '朝食' },
   half_board: { en: 'dinner and breakfast', ja: '夕食・朝食' },

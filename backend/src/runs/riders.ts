@@ -59,6 +59,9 @@ const bookingFields: SqlFields<RunBookingDto> = {
 
 const LIST = `select ${jsonObject(bookingFields)} as party from ${ON_RUN} order by booking.created_at, booking.id`;
 
+const PAID_UNTIL = `select ride ->> 'date' as date, ${jsonObject(bookingFields)} as party from ${ridingSql('between $3 and $4')}
+  where status <> 'held' order by date, booking.created_at, booking.id limit $5`;
+
 const CONTACTS = `select id, user_id as "userId", ${bookingFields.email} as email from ${ON_RUN}
   where status <> 'held' order by created_at, id`;
 
@@ -97,6 +100,11 @@ export class Riders {
   async list(run: RunKey): Promise<RunBookingDto[]> {
     const rows = await this.read<{ party: RunBookingDto }>(LIST, run);
     return rows.map(({ party }) => party);
+  }
+
+  /** The paid parties from one date to another, by date. */
+  paidUntil(run: RunKey, lastDate: string, limit: number): Promise<{ date: string; party: RunBookingDto }[]> {
+    return this.read(PAID_UNTIL, run, lastDate, limit);
   }
 
   async count(run: RunKey): Promise<number> {

@@ -8,14 +8,14 @@ import {
 } from '@travel-booking/contract';
 import pLimit from 'p-limit';
 import type { Actor } from '../../common/access';
-import { invalidInput, type ApiError } from '../../common/api-error';
+import { invalidInput } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import { columns } from '../../database/json-sql';
 import { SqlValues } from '../../database/sql-values';
 import { Decoder } from '../../uploads/decoder';
 import { fileRefusal } from '../file-refusal';
-import { download } from '../files/download';
+import { download, WRITE_LIMITS } from '../files/download';
 import { LAYOUTS } from '../layouts/layouts';
 import { SOURCES, type Filters } from './sheet-sources';
 import type { SheetToWrite } from './write-sheet';
@@ -23,9 +23,6 @@ import type { SheetToWrite } from './write-sheet';
 const WRITE_SHEET = { module: 'sheets/export/write-sheet', name: 'writeSheet' };
 const ROWS_PER_BATCH = 2000;
 
-function tooLarge(): ApiError {
-  return fileRefusal('sheet_export_too_large');
-}
 
 @Injectable()
 export class SheetExport {
@@ -48,11 +45,8 @@ export class SheetExport {
     return this.line(async () => {
       const batches = await this.readRows(name, filters, language);
       const sheet: SheetToWrite = { name, format, locale: language, batches };
-      const bytes = await this.decoder.run<Buffer>(WRITE_SHEET, sheet, {
-        timeoutMs: 60_000,
-        refusal: tooLarge,
-      });
-      if (bytes.length > SHEET_LIMITS.bytes) throw tooLarge();
+      const bytes = await this.decoder.run<Buffer>(WRITE_SHEET, sheet, WRITE_LIMITS);
+      if (bytes.length > SHEET_LIMITS.bytes) throw fileRefusal('sheet_export_too_large');
       return download(bytes, `${name}-${today}`, format);
     });
   }
@@ -77,7 +71,7 @@ export class SheetExport {
         `select ${listed} offset ${SHEET_LIMITS.rows} limit 1`,
       ),
     );
-    if (excess.length > 0) throw tooLarge();
+    if (excess.length > 0) throw fileRefusal('sheet_export_too_large');
 
     const fields = LAYOUTS[name].columns.map(({ field }) => field);
     const sql = { ...columns('listed', ...fields), ...source.fields?.(locale) };

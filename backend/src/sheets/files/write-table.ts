@@ -15,6 +15,7 @@ export interface WrittenColumn {
 
 export interface WrittenTable {
   format: SheetFormat;
+  /** The worksheet's name, of which Excel takes few characters. */
   title: string;
   columns: WrittenColumn[];
   rows: Iterable<WrittenCell[]>;

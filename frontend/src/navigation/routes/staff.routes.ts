@@ -38,6 +38,8 @@ export type StaffParams = {
   StaffDestination: CatalogFormParams;
   StaffAreas: undefined;
   StaffArea: CatalogFormParams;
+  StaffSheets: undefined;
+  StaffReports: undefined;
   StaffCoupons: undefined;
   StaffCoupon: CatalogFormParams;
 };
@@ -123,6 +125,8 @@ export const staffArea: Area<StaffParams> = {
     StaffDestination: route('staff/destinations/:id', 'DestinationScreen'),
     StaffAreas: route('staff/departure-areas', 'AreasScreen'),
     StaffArea: route('staff/departure-areas/:id', 'AreaScreen'),
+    StaffSheets: route('staff/sheets', 'SheetsScreen'),
+    StaffReports: route('staff/lists', 'ReportsScreen'),
     StaffCoupons: route('staff/coupons', 'CouponsScreen', 'editor'),
     StaffCoupon: route('staff/coupons/:id', 'CouponScreen', 'editor'),
   },

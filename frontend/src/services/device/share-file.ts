@@ -8,6 +8,8 @@ export interface SharedFile {
   fileName: string;
   content: string | Uint8Array<ArrayBuffer>;
   mimeType: string;
+  /** A browser downloads it even if it has a share sheet. */
+  preferDownload?: boolean;
 }
 
 /** The file outlives the sheet, because on Android the receiving app reads it later. */

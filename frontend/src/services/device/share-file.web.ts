@@ -5,9 +5,10 @@ export async function shareFile({
   fileName,
   content,
   mimeType,
+  preferDownload,
 }: SharedFile): Promise<void> {
   const file = new File([content], fileName, { type: mimeType });
-  if (navigator.canShare?.({ files: [file] })) {
+  if (!preferDownload && navigator.canShare?.({ files: [file] })) {
     return navigator.share({ files: [file] }).catch((error: Error) => {
       if (error.name !== 'AbortError') throw error;
     });

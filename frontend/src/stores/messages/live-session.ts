@@ -11,6 +11,7 @@ import { withReadMark } from '../../utils/messages/message-list';
 import { OutboxSender } from './outbox-sender';
 import { useOutbox } from './outbox.store';
 import { handleUnauthorized } from '../session.store';
+import { useSheetProgress } from '../sheet-progress.store';
 
 interface LiveSession {
   token: string;
@@ -57,6 +58,8 @@ export function startLiveSession({
         return void refreshLive('inbox');
       case 'itinerary.changed':
         return onTripsChanged();
+      case 'sheet.progress':
+        return useSheetProgress.setState({ progress: data });
       case 'notice.new':
         if (data.bookingId && data.kind !== 'agent_message') onTripsChanged();
         void pushGateway.check(data.id);
