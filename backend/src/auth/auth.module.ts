@@ -39,6 +39,12 @@ import { TOKEN_CHECKS, tokenKey } from './token-key';
     StaffActionsService,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
-  exports: [StaffActionsService, SessionsService, CredentialsService, SignInPage, BearerStrategy],
+  exports: [
+    StaffActionsService,
+    SessionsService,
+    CredentialsService,
+    SignInPage,
+    BearerStrategy,
+  ],
 })
 export class AuthModule {}

@@ -23,7 +23,11 @@ export class StaffActionsService {
     return this.store(actor, request, request.originalUrl);
   }
 
-  private async store(actor: Actor, { method, res: response }: Request, path: string): Promise<void> {
+  private async store(
+    actor: Actor,
+    { method, res: response }: Request,
+    path: string,
+  ): Promise<void> {
     const id = randomUUID();
     await this.db.query(
       'insert into staff_action (id, user_id, request, requested_at) values ($1, $2, $3, $4)',

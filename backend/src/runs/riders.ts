@@ -103,7 +103,11 @@ export class Riders {
   }
 
   /** The paid parties from one date to another, by date. */
-  paidUntil(run: RunKey, lastDate: string, limit: number): Promise<{ date: string; party: RunBookingDto }[]> {
+  paidUntil(
+    run: RunKey,
+    lastDate: string,
+    limit: number,
+  ): Promise<{ date: string; party: RunBookingDto }[]> {
     return this.read(PAID_UNTIL, run, lastDate, limit);
   }
 

@@ -13,8 +13,20 @@ import { SalesReport } from './reports/sales-report';
 import { SheetsController } from './sheets.controller';
 
 @Module({
-  imports: [AuthModule, RunsModule, StaffCatalogModule, RealtimeModule, UploadsModule],
+  imports: [
+    AuthModule,
+    RunsModule,
+    StaffCatalogModule,
+    RealtimeModule,
+    UploadsModule,
+  ],
   controllers: [SheetsController, ReportsController],
-  providers: [SheetExport, SheetImport, RoomsReport, PassengersReport, SalesReport],
+  providers: [
+    SheetExport,
+    SheetImport,
+    RoomsReport,
+    PassengersReport,
+    SalesReport,
+  ],
 })
 export class SheetsModule {}

@@ -23,7 +23,6 @@ import type { SheetToWrite } from './write-sheet';
 const WRITE_SHEET = { module: 'sheets/export/write-sheet', name: 'writeSheet' };
 const ROWS_PER_BATCH = 2000;
 
-
 @Injectable()
 export class SheetExport {
   /** One export's rows in memory at a time. */
@@ -45,8 +44,13 @@ export class SheetExport {
     return this.line(async () => {
       const batches = await this.readRows(name, filters, language);
       const sheet: SheetToWrite = { name, format, locale: language, batches };
-      const bytes = await this.decoder.run<Buffer>(WRITE_SHEET, sheet, WRITE_LIMITS);
-      if (bytes.length > SHEET_LIMITS.bytes) throw fileRefusal('sheet_export_too_large');
+      const bytes = await this.decoder.run<Buffer>(
+        WRITE_SHEET,
+        sheet,
+        WRITE_LIMITS,
+      );
+      if (bytes.length > SHEET_LIMITS.bytes)
+        throw fileRefusal('sheet_export_too_large');
       return download(bytes, `${name}-${today}`, format);
     });
   }

@@ -58,7 +58,11 @@ export class PassengersReport {
   ): Promise<ReportDto> {
     const leg = await this.db.em.findOne(Leg, legId);
     if (!leg) throw notFound('train or flight');
-    const parties = await this.riders.paidUntil({ legId, date: dateFrom }, dateTo, MAX_REPORT_ROWS + 1);
+    const parties = await this.riders.paidUntil(
+      { legId, date: dateFrom },
+      dateTo,
+      MAX_REPORT_ROWS + 1,
+    );
     const rows = parties.flatMap(({ date, party }) =>
       party.travellers.map((traveller) => ({
         date,

@@ -29,7 +29,10 @@ const WRITE_TABLE = { module: 'sheets/files/write-table', name: 'writeTable' };
 
 type Reply = Promise<ReportDto | StreamableFile>;
 
-function spanOf({ dateFrom, dateTo = dateFrom }: DatedReportQueryDto): DateSpan {
+function spanOf({
+  dateFrom,
+  dateTo = dateFrom,
+}: DatedReportQueryDto): DateSpan {
   if (dateTo < dateFrom) throw invalidInput({ dateTo: 'before_first_date' });
   return { dateFrom, dateTo };
 }
@@ -55,7 +58,11 @@ export class ReportsController {
   ): Reply {
     const { accommodationId, dateFrom, language = actor.locale } = query;
     await this.staffActions.recordRead(actor, request);
-    const report = await this.rooms.read(accommodationId, spanOf(query), language);
+    const report = await this.rooms.read(
+      accommodationId,
+      spanOf(query),
+      language,
+    );
     return this.reply(report, `rooms-${dateFrom}`, query);
   }
 
@@ -92,8 +99,17 @@ export class ReportsController {
   ): Reply {
     if (!format) return report;
     const { columns, rows, totals } = report;
-    const table = { format, title: name, columns, rows: totals ? [...rows, totals] : rows };
-    const bytes = await this.decoder.run<Buffer>(WRITE_TABLE, table, WRITE_LIMITS);
+    const table = {
+      format,
+      title: name,
+      columns,
+      rows: totals ? [...rows, totals] : rows,
+    };
+    const bytes = await this.decoder.run<Buffer>(
+      WRITE_TABLE,
+      table,
+      WRITE_LIMITS,
+    );
     return download(bytes, name, format);
   }
 }

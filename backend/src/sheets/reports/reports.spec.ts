@@ -1,7 +1,15 @@
 import { bookingFixtures } from '../../../test/support/booking-fixtures';
 import { catalogFixtures } from '../../../test/support/catalog-fixtures';
-import { csvRows, sheetClient, workbookRows } from '../../../test/support/sheet-files';
-import { startTestApp, type TestApp, type TestPerson } from '../../../test/support/test-app';
+import {
+  csvRows,
+  sheetClient,
+  workbookRows,
+} from '../../../test/support/sheet-files';
+import {
+  startTestApp,
+  type TestApp,
+  type TestPerson,
+} from '../../../test/support/test-app';
 
 const REQUEST = '=HYPERLINK("https://example.com")\nNo crab, please';
 
@@ -19,15 +27,23 @@ beforeAll(async () => {
 afterAll(() => app.close());
 
 async function report(name: string, query: object) {
-  const { columns, rows, totals } = (await agent.http.get(`/staff/reports/${name}`).query(query).expect(200)).body;
+  const { columns, rows, totals } = (
+    await agent.http.get(`/staff/reports/${name}`).query(query).expect(200)
+  ).body;
   return [...rows, ...(totals ? [totals] : [])].map((row) =>
-    Object.fromEntries(columns.map(({ key }: any, at: number) => [key, row[at]])),
+    Object.fromEntries(
+      columns.map(({ key }: any, at: number) => [key, row[at]]),
+    ),
   );
 }
 
 async function cancel(id: string) {
-  const { feeYen } = (await agent.http.get(`/bookings/${id}/cancellation`)).body;
-  await agent.http.post(`/staff/bookings/${id}/cancel`).send({ feeYen }).expect(200);
+  const { feeYen } = (await agent.http.get(`/bookings/${id}/cancellation`))
+    .body;
+  await agent.http
+    .post(`/staff/bookings/${id}/cancel`)
+    .send({ feeYen })
+    .expect(200);
   return feeYen;
 }
 
@@ -38,7 +54,9 @@ describe('the lists of guests', () => {
 
   beforeAll(async () => {
     trip = await catalog.trip({
-      accommodation: { name: "Inn's [east/west]: a name too long for a worksheet?" },
+      accommodation: {
+        name: "Inn's [east/west]: a name too long for a worksheet?",
+      },
       departure: { date: '2027-02-06', seatsTotal: 9 },
     });
     const departureId = trip.departure.id;
@@ -51,7 +69,11 @@ describe('the lists of guests', () => {
         { adults: 1, children: 0, infants: 0 },
       ],
       contact: { email: member.email, phone: '09012345678' },
-      options: { request: REQUEST, arrivalTime: '17:30', seatPreference: 'window' },
+      options: {
+        request: REQUEST,
+        arrivalTime: '17:30',
+        seatPreference: 'window',
+      },
     }));
     await bookings.holdBooking(member, { departureId });
     await cancel((await bookings.paidBooking(member, { departureId })).id);
@@ -60,12 +82,27 @@ describe('the lists of guests', () => {
 
   test("an inn's has each paid room on each night", async () => {
     const accommodationId = trip.accommodation!.id;
-    const stay = { booking: number, plan: 'Standard twin', meals: 'breakfast', request: REQUEST };
+    const stay = {
+      booking: number,
+      plan: 'Standard twin',
+      meals: 'breakfast',
+      request: REQUEST,
+    };
     const [first, second] = [
-      { ...stay, room: '1 of 2', guests: 'SATO HANA, SATO YUI', adults: 1, children: 1 },
+      {
+        ...stay,
+        room: '1 of 2',
+        guests: 'SATO HANA, SATO YUI',
+        adults: 1,
+        children: 1,
+      },
       { ...stay, room: '2 of 2', guests: 'SATO TARO', adults: 1, children: 0 },
     ];
-    const arriving = { date: '2027-02-06', night: '1 of 2', arrivalTime: '17:30' };
+    const arriving = {
+      date: '2027-02-06',
+      night: '1 of 2',
+      arrivalTime: '17:30',
+    };
     const staying = { date: '2027-02-07', night: '2 of 2', arrivalTime: null };
     expect(await report('rooms', { accommodationId, ...dates })).toMatchObject([
       { ...first, ...arriving },
@@ -73,16 +110,32 @@ describe('the lists of guests', () => {
       { ...first, ...staying },
       { ...second, ...staying },
     ]);
-    expect(await report('rooms', { accommodationId, dateFrom: '2027-02-07', language: 'ja' })).toMatchObject([
+    expect(
+      await report('rooms', {
+        accommodationId,
+        dateFrom: '2027-02-07',
+        language: 'ja',
+      }),
+    ).toMatchObject([
       { night: '2泊中2泊目', room: '2室中1室目', meals: '朝食' },
       {},
     ]);
-    expect(await report('rooms', { accommodationId, dateFrom: '2027-02-08' })).toEqual([]);
+    expect(
+      await report('rooms', { accommodationId, dateFrom: '2027-02-08' }),
+    ).toEqual([]);
   });
 
   test("a train's has each paid traveller on the day that it runs", async () => {
-    const ride = { date: '2027-02-08', booking: number, from: 'Kyoto', departureTime: '16:01', seatPreference: 'Window' };
-    expect(await report('passengers', { legId: trip.returnLeg!.id, ...dates })).toMatchObject([
+    const ride = {
+      date: '2027-02-08',
+      booking: number,
+      from: 'Kyoto',
+      departureTime: '16:01',
+      seatPreference: 'Window',
+    };
+    expect(
+      await report('passengers', { legId: trip.returnLeg!.id, ...dates }),
+    ).toMatchObject([
       { ...ride, name: 'SATO HANA', kind: 'Adult', age: 36 },
       { ...ride, name: 'SATO TARO' },
       { ...ride, name: 'SATO YUI', kind: 'Child', age: 5 },
@@ -92,13 +145,31 @@ describe('the lists of guests', () => {
   test("a member's text stays text, a telephone keeps its zero, and the export is recorded", async () => {
     const exporter = await app.signIn('agent');
     const file = (format: string) =>
-      sheetClient(exporter).download('reports/rooms', { accommodationId: trip.accommodation!.id, ...dates, format });
-    expect(csvRows(await file('csv'))[1].slice(-2)).toEqual(["'09012345678", `'${REQUEST}`]);
+      sheetClient(exporter).download('reports/rooms', {
+        accommodationId: trip.accommodation!.id,
+        ...dates,
+        format,
+      });
+    expect(csvRows(await file('csv'))[1].slice(-2)).toEqual([
+      "'09012345678",
+      `'${REQUEST}`,
+    ]);
     const [, row] = workbookRows(await file('xlsx'));
-    expect([row[0], ...row.slice(-2)]).toEqual(['2027-02-06T00:00:00.000Z', '09012345678', REQUEST]);
-    expect(await app.db.query('select request from staff_action where user_id = $1 order by request', [exporter.id])).toEqual(
+    expect([row[0], ...row.slice(-2)]).toEqual([
+      '2027-02-06T00:00:00.000Z',
+      '09012345678',
+      REQUEST,
+    ]);
+    expect(
+      await app.db.query(
+        'select request from staff_action where user_id = $1 order by request',
+        [exporter.id],
+      ),
+    ).toEqual(
       ['csv', 'xlsx'].map((format) => ({
-        request: expect.stringMatching(`^GET /staff/reports/rooms.*${trip.accommodation!.id}.*${format}`),
+        request: expect.stringMatching(
+          `^GET /staff/reports/rooms.*${trip.accommodation!.id}.*${format}`,
+        ),
       })),
     );
   });
@@ -115,23 +186,54 @@ test("a month's sales, fees and refunds add up to its payments, and a later waiv
   app.clock.set('2027-03-31T14:00:00Z');
   const pair = await bookings.paidBooking(member, { departureId, adults: 2 });
   await bookings.holdBooking(member, { departureId });
-  const store = await bookings.storeBooking(agent, member.email, { departureId });
+  const store = await bookings.storeBooking(agent, member.email, {
+    departureId,
+  });
   const cancelFee = await cancel(store.id);
   const march = await sales('2027-03');
   expect(cancelFee).toBeGreaterThan(0);
   const refund = 33_333 - cancelFee;
   expect(march).toMatchObject([
-    { channel: 'App', bookings: 1, sales: 66_666, fees: 0, refunds: 0, payments: 66_666 },
+    {
+      channel: 'App',
+      bookings: 1,
+      sales: 66_666,
+      fees: 0,
+      refunds: 0,
+      payments: 66_666,
+    },
     { channel: 'Website', bookings: 0, payments: 0 },
-    { channel: 'Store', sales: 0, fees: cancelFee, refunds: refund, payments: 33_333, refundsOwed: refund },
-    { channel: 'Total', bookings: 2, sales: 66_666, fees: cancelFee, refunds: refund, payments: 99_999 },
+    {
+      channel: 'Store',
+      sales: 0,
+      fees: cancelFee,
+      refunds: refund,
+      payments: 33_333,
+      refundsOwed: refund,
+    },
+    {
+      channel: 'Total',
+      bookings: 2,
+      sales: 66_666,
+      fees: cancelFee,
+      refunds: refund,
+      payments: 99_999,
+    },
   ]);
 
   app.clock.set('2027-03-31T15:00:00Z');
   const changes = `/bookings/${pair.id}/changes`;
-  const { body: quote } = await member.http.post(changes).send({ removeTravellerIds: [pair.travellers[1].id] });
-  await member.http.post(`${changes}/${quote.id}/confirm`).send({ dueYen: quote.dueYen }).expect(200);
-  await agent.http.post(`/staff/bookings/${store.id}/waive-fee`).send({ amountYen: 1001, feesYen: cancelFee }).expect(200);
+  const { body: quote } = await member.http
+    .post(changes)
+    .send({ removeTravellerIds: [pair.travellers[1].id] });
+  await member.http
+    .post(`${changes}/${quote.id}/confirm`)
+    .send({ dueYen: quote.dueYen })
+    .expect(200);
+  await agent.http
+    .post(`/staff/bookings/${store.id}/waive-fee`)
+    .send({ amountYen: 1001, feesYen: cancelFee })
+    .expect(200);
   expect(await sales('2027-03')).toEqual(march);
   expect(await sales('2027-04')).toMatchObject([
     { sales: -33_333, fees: quote.feeYen, refunds: -quote.dueYen, payments: 0 },

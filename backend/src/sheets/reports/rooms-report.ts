@@ -22,15 +22,15 @@ const COLUMNS = {
   booking: ['Booking', '予約番号', 'text', 11],
   night: ['Night', '泊目', 'text', 7],
   room: ['Room', '客室', 'text', 7],
-  plan: ['Plan', 'プラン', 'text', 15],
-  meals: ['Meals', '食事', 'text', 10],
-  guests: ['Guests', '宿泊者', 'text', 16],
+  plan: ['Plan', 'プラン', 'text', 12],
+  meals: ['Meals', '食事', 'text', 9],
+  guests: ['Guests', '宿泊者', 'text', 14],
   adults: ['Adults', '大人', 'number', 6],
   children: ['Children', '子ども', 'number', 8],
-  infants: ['Infants', '幼児', 'number', 6],
+  infants: ['Infants', '幼児', 'number', 7],
   arrivalTime: ['Arrival', '到着予定', 'text', 7],
-  phone: ['Telephone', '電話番号', 'text', 14],
-  request: ['Request', 'ご要望', 'text', 22],
+  phone: ['Telephone', '電話番号', 'text', 13],
+  request: ['Request', 'ご要望', 'text', 18],
 } satisfies Record<string, ReportColumn>;
 
 const ROOM_NIGHTS = `with stay as (

@@ -39,7 +39,8 @@ function inMonth(instant: string): string {
   return `${instant} >= $1 and ${instant} < $2`;
 }
 
-const ENTRIES = 'jsonb_to_recordset(history) entry (at timestamptz, "feeYen" int)';
+const ENTRIES =
+  'jsonb_to_recordset(history) entry (at timestamptz, "feeYen" int)';
 
 // A waiver lowers the booking's fees and has an entry of its own. So a cancellation's fee is taken
 // as it first was, from what the entries leave unexplained, and a closed month stays as it is.
@@ -92,6 +93,12 @@ export class SalesReport {
       ),
     );
     const totals = rowOf({ en: 'Total', ja: '合計' }[locale], sums);
-    return reportOf(FORMATS[locale].month(month), COLUMNS, locale, rows, totals);
+    return reportOf(
+      FORMATS[locale].month(month),
+      COLUMNS,
+      locale,
+      rows,
+      totals,
+    );
   }
 }

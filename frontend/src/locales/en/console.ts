@@ -1,5 +1,6 @@
 import { runs } from './runs';
+import { sheets } from './sheets';
 import { staff } from './staff';
 
 /** These load with the console's screens. */
-export const enConsole = { staff, runs };
+export const enConsole = { staff, runs, sheets };

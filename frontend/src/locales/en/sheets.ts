@@ -36,9 +36,11 @@ export const sheets = {
     updated: '{{rows}} changed',
     unchanged: '{{rows}} unchanged',
   },
-  ignored: 'These columns are not part of this sheet, and are left out: {{columns}}',
+  ignored:
+    'These columns are not part of this sheet, and are left out: {{columns}}',
   notYetStored: 'This is a preview. Nothing is stored yet.',
-  unsure: 'The rows were stored either all or not at all. It is safe to apply again.',
+  unsure:
+    'The rows were stored either all or not at all. It is safe to apply again.',
   apply_one: 'Apply {{rows}} row',
   apply_other: 'Apply {{rows}} rows',
   stored_one: '{{rows}} row was stored.',

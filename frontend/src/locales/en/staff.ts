@@ -21,8 +21,14 @@ export const staff = {
       title: 'Passengers and disruption',
       hint: 'Who is on a train or flight; write, retime or cancel',
     },
-    StaffReports: { title: 'Lists', hint: 'An inn’s rooms, passengers, and a month’s sales' },
-    StaffSheets: { title: 'Spreadsheets', hint: 'Export and import prices, services and allotments' },
+    StaffReports: {
+      title: 'Lists',
+      hint: 'An inn’s rooms, passengers, and a month’s sales',
+    },
+    StaffSheets: {
+      title: 'Spreadsheets',
+      hint: 'Export and import prices, services and allotments',
+    },
     StaffRefunds: {
       title: 'Refunds',
       hint: 'Those that are stuck or to be made by hand',

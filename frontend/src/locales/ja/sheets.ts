@@ -40,7 +40,8 @@ export const sheets: typeof english = {
   },
   ignored: '次の列はこのシートの項目ではないため、取り込みません：{{columns}}',
   notYetStored: 'プレビューです。まだ保存していません。',
-  unsure: '一部だけが保存されることはありません。もう一度反映しても問題ありません。',
+  unsure:
+    '一部だけが保存されることはありません。もう一度反映しても問題ありません。',
   apply_one: '{{rows}}行を反映',
   apply_other: '{{rows}}行を反映',
   stored_one: '{{rows}}行を保存しました。',
@@ -74,8 +75,10 @@ export const sheets: typeof english = {
     },
   },
   errors: {
-    sheet_too_large: 'ファイルが15MBを超えています。分割するか、.xlsxで保存してください。',
-    sheet_too_many_rows: '200,000行を超えています。ファイルを分割してください。',
+    sheet_too_large:
+      'ファイルが15MBを超えています。分割するか、.xlsxで保存してください。',
+    sheet_too_many_rows:
+      '200,000行を超えています。ファイルを分割してください。',
     sheet_unpacks_too_large:
       'ブックの内容が大きすぎます。ほかのワークシートを削除するか、CSVで保存してください。',
     sheet_unreadable:

@@ -21,7 +21,10 @@ export const staff: typeof english = {
       hint: '名簿、一斉連絡、時刻変更、運休・欠航',
     },
     StaffReports: { title: '帳票', hint: '宿泊者名簿、乗客名簿、月次売上' },
-    StaffSheets: { title: 'ファイルで一括登録', hint: '料金・便・在庫の書き出しと取り込み' },
+    StaffSheets: {
+      title: 'ファイルで一括登録',
+      hint: '料金・便・在庫の書き出しと取り込み',
+    },
     StaffRefunds: { title: '返金', hint: '未完了の返金と手動での返金' },
     StaffTicketDesk: {
       title: '発券デスク',

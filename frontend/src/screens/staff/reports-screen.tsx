@@ -71,7 +71,7 @@ function Report({ name, params }: ReportProps): ReactElement {
 
 function GuestReport({ name }: { name: 'rooms' | 'passengers' }): ReactElement {
   const { t } = useTranslation();
-  const today = todayInJapan(serverNow());
+  const today = todayInJapan(new Date(serverNow()));
   const [ownerId, setOwnerId] = useState<string>();
   const [dateFrom, setDateFrom] = useState(today);
   const [dateTo, setDateTo] = useState(addDays(today, 30));
@@ -82,11 +82,19 @@ function GuestReport({ name }: { name: 'rooms' | 'passengers' }): ReactElement {
       <FieldRow>
         <OwnerPicker field={field} value={ownerId} onChange={setOwnerId} />
         <FieldRow narrow>
-          <DateInput label={t('sheets.from')} value={dateFrom} onChange={setDateFrom} />
+          <DateInput
+            label={t('sheets.from')}
+            value={dateFrom}
+            onChange={setDateFrom}
+          />
           <DateInput
             label={t('sheets.to')}
             value={dateTo}
-            error={areDates && dateTo < dateFrom ? t('staff.problems.before_first_date') : undefined}
+            error={
+              areDates && dateTo < dateFrom
+                ? t('staff.problems.before_first_date')
+                : undefined
+            }
             onChange={setDateTo}
           />
         </FieldRow>
@@ -103,7 +111,7 @@ function GuestReport({ name }: { name: 'rooms' | 'passengers' }): ReactElement {
 function SalesReport(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const thisMonth = monthOf(todayInJapan(serverNow()));
+  const thisMonth = monthOf(todayInJapan(new Date(serverNow())));
   const [month, setMonth] = useState(thisMonth);
   return (
     <>
@@ -135,7 +143,11 @@ export function ReportsScreen(): ReactElement {
           label: t(`sheets.reports.${value}.name`),
         }))}
       />
-      {name === 'sales' ? <SalesReport /> : <GuestReport key={name} name={name} />}
+      {name === 'sales' ? (
+        <SalesReport />
+      ) : (
+        <GuestReport key={name} name={name} />
+      )}
     </Screen>
   );
 }

@@ -16,23 +16,40 @@ const OWNERS: Record<SheetName, OwnerField> = {
 
 export function ExportForm({ name }: { name: SheetName }): ReactElement {
   const { t } = useTranslation();
-  const today = todayInJapan(serverNow());
+  const today = todayInJapan(new Date(serverNow()));
   const [ownerId, setOwnerId] = useState<string>();
   const [dateFrom, setDateFrom] = useState(today);
   const [dateTo, setDateTo] = useState('');
   const isDated = name !== 'legs';
   return (
     <Column>
-      <OwnerPicker optional field={OWNERS[name]} value={ownerId} onChange={setOwnerId} />
+      <OwnerPicker
+        optional
+        field={OWNERS[name]}
+        value={ownerId}
+        onChange={setOwnerId}
+      />
       {isDated && (
         <FieldRow narrow>
-          <DateInput label={t('sheets.from')} value={dateFrom} onChange={setDateFrom} />
-          <DateInput label={t('sheets.toOptional')} value={dateTo} min={dateFrom} onChange={setDateTo} />
+          <DateInput
+            label={t('sheets.from')}
+            value={dateFrom}
+            onChange={setDateFrom}
+          />
+          <DateInput
+            label={t('sheets.toOptional')}
+            value={dateTo}
+            min={dateFrom}
+            onChange={setDateTo}
+          />
         </FieldRow>
       )}
       <DownloadButtons
         path={`sheets/${name}`}
-        params={{ [OWNERS[name]]: ownerId, ...(isDated && { dateFrom, dateTo }) }}
+        params={{
+          [OWNERS[name]]: ownerId,
+          ...(isDated && { dateFrom, dateTo }),
+        }}
         fileName={`${name}-${today}`}
       />
     </Column>

@@ -14,7 +14,13 @@ import { colors } from '../../../styles';
 import { Banner, Button, Column, ErrorBanner, Row, Text } from '../../ui';
 import { Changes, Counts, grouped, Problems } from './import-result';
 
-function Progress({ name, sent }: { name: SheetName; sent: number }): ReactElement {
+function Progress({
+  name,
+  sent,
+}: {
+  name: SheetName;
+  sent: number;
+}): ReactElement {
   const { t } = useTranslation();
   const progress = useSheetProgress((state) => state.progress);
   const text =
@@ -34,14 +40,24 @@ function Progress({ name, sent }: { name: SheetName; sent: number }): ReactEleme
   );
 }
 
-function Outcome({ result, job }: { result: SheetResultDto; job: SheetImport }): ReactElement {
+function Outcome({
+  result,
+  job,
+}: {
+  result: SheetResultDto;
+  job: SheetImport;
+}): ReactElement {
   const { t } = useTranslation();
   const changed = result.created + result.updated;
   const rows = grouped(changed);
   if (result.problemCount > 0)
     return (
       <>
-        <Banner tone="danger" title={t('sheets.nothingStored')} message={t('sheets.mendAndChoose')} />
+        <Banner
+          tone="danger"
+          title={t('sheets.nothingStored')}
+          message={t('sheets.mendAndChoose')}
+        />
         {!job.wasApplied && <Counts result={result} />}
         <Problems result={result} />
       </>
@@ -51,19 +67,31 @@ function Outcome({ result, job }: { result: SheetResultDto; job: SheetImport }):
       <>
         <Banner
           tone={job.wasApplied ? 'success' : 'info'}
-          message={t(result.unchanged > 0 ? 'sheets.alreadyStored' : 'sheets.noRows')}
+          message={t(
+            result.unchanged > 0 ? 'sheets.alreadyStored' : 'sheets.noRows',
+          )}
         />
         <Counts result={result} />
       </>
     );
   return (
     <>
-      {job.wasApplied && <Banner tone="success" message={t('sheets.stored', { count: changed, rows })} />}
+      {job.wasApplied && (
+        <Banner
+          tone="success"
+          message={t('sheets.stored', { count: changed, rows })}
+        />
+      )}
       <Counts result={result} />
       {!job.wasApplied && (
         <>
-          <Text color="secondaryText">{t(job.isUnsure ? 'sheets.unsure' : 'sheets.notYetStored')}</Text>
-          <Button label={t('sheets.apply', { count: changed, rows })} onPress={job.apply} />
+          <Text color="secondaryText">
+            {t(job.isUnsure ? 'sheets.unsure' : 'sheets.notYetStored')}
+          </Text>
+          <Button
+            label={t('sheets.apply', { count: changed, rows })}
+            onPress={job.apply}
+          />
         </>
       )}
       <Changes result={result} />
@@ -78,7 +106,10 @@ export function ImportPanel({ name }: { name: SheetName }): ReactElement {
   const { file, result, isBusy, preview } = job;
   const takesDrops = useIsFocused() && !isBusy;
   useEffect(
-    () => takesDrops ? watchFileDrops(([dropped]) => dropped && preview(dropped)) : undefined,
+    () =>
+      takesDrops
+        ? watchFileDrops(([dropped]) => dropped && preview(dropped))
+        : undefined,
     [takesDrops, preview],
   );
   const choose = async (): Promise<void> => {
@@ -98,7 +129,12 @@ export function ImportPanel({ name }: { name: SheetName }): ReactElement {
       {isBusy && <Progress name={name} sent={job.sent} />}
       <ErrorBanner error={job.error} />
       {!isBusy && result && result.ignoredColumns.length > 0 && (
-        <Banner tone="warning" message={t('sheets.ignored', { columns: result.ignoredColumns.join(', ') })} />
+        <Banner
+          tone="warning"
+          message={t('sheets.ignored', {
+            columns: result.ignoredColumns.join(', '),
+          })}
+        />
       )}
       {!isBusy && result && <Outcome result={result} job={job} />}
     </Column>

@@ -38,13 +38,21 @@ interface LinesProps<Line> {
   children: (line: Line) => ReactNode;
 }
 
-function Lines<Line>({ title, lines, total, children }: LinesProps<Line>): ReactElement {
+function Lines<Line>({
+  title,
+  lines,
+  total,
+  children,
+}: LinesProps<Line>): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const shown = isOpen ? lines : lines.slice(0, FIRST_SHOWN);
   const part = { shown: shown.length, rows: grouped(total) };
   return (
-    <Section title={title} hint={shown.length < total ? t('sheets.firstOf', part) : undefined}>
+    <Section
+      title={title}
+      hint={shown.length < total ? t('sheets.firstOf', part) : undefined}
+    >
       <Column gap="none">
         {shown.map((line, index) => (
           <Column key={index} gap="none" style={styles.line}>
@@ -53,7 +61,11 @@ function Lines<Line>({ title, lines, total, children }: LinesProps<Line>): React
         ))}
       </Column>
       {shown.length < lines.length && (
-        <Button variant="link" label={t('staff.list.more')} onPress={() => setOpen(true)} />
+        <Button
+          variant="link"
+          label={t('staff.list.more')}
+          onPress={() => setOpen(true)}
+        />
       )}
     </Section>
   );
@@ -62,10 +74,17 @@ function Lines<Line>({ title, lines, total, children }: LinesProps<Line>): React
 export function Problems({ result }: { result: SheetResultDto }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Lines title={t('sheets.problemsTitle')} lines={result.problems} total={result.problemCount}>
+    <Lines
+      title={t('sheets.problemsTitle')}
+      lines={result.problems}
+      total={result.problemCount}
+    >
       {({ row, column, message }: SheetProblemDto) => (
         <>
-          <Text variant="small" bold>{`${t('sheets.row', { row })} · ${column}`}</Text>
+          <Text
+            variant="small"
+            bold
+          >{`${t('sheets.row', { row })} · ${column}`}</Text>
           <Text variant="small">{message}</Text>
         </>
       )}
@@ -77,11 +96,18 @@ export function Changes({ result }: { result: SheetResultDto }): ReactElement {
   const { t } = useTranslation();
   const orEmpty = (text: string): string => text || t('sheets.emptyCell');
   return (
-    <Lines title={t('sheets.changesTitle')} lines={result.changes} total={result.created + result.updated}>
+    <Lines
+      title={t('sheets.changesTitle')}
+      lines={result.changes}
+      total={result.created + result.updated}
+    >
       {({ row, label, isNew, cells }: SheetChangeDto) => (
         <>
           <Row wrap>
-            <Text variant="small" bold>{`${t('sheets.row', { row })} · ${label}`}</Text>
+            <Text
+              variant="small"
+              bold
+            >{`${t('sheets.row', { row })} · ${label}`}</Text>
             {isNew && <Badge tone="info" label={t('sheets.isNew')} />}
           </Row>
           {cells.map(({ column, before, after }) => (

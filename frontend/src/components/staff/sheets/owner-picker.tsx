@@ -36,11 +36,19 @@ export function OwnerPicker({
   };
   if (field === 'productId')
     return (
-      <RecordPicker {...props} source={staffProductTitles} describe={labels.product} />
+      <RecordPicker
+        {...props}
+        source={staffProductTitles}
+        describe={labels.product}
+      />
     );
   if (field === 'legId')
     return <RecordPicker {...props} source={staffLegs} describe={labels.leg} />;
   return (
-    <RecordPicker {...props} source={staffAccommodations} describe={labels.accommodation} />
+    <RecordPicker
+      {...props}
+      source={staffAccommodations}
+      describe={labels.accommodation}
+    />
   );
 }
