@@ -36,6 +36,25 @@ export const BLANK_ITEM: Omit<ItemDraft, Essentials> = {
   accommodationId: null,
 };
 
+/** The fields of `after` that `before` doesn't have. Drafts are flat, and a deep comparison is slow over a whole train. */
+export function differences<Draft extends object>(
+  before: object,
+  after: Draft,
+): Partial<Draft> {
+  const changed: Partial<Draft> = {};
+  for (const field in after) {
+    const [was, is] = [(before as Draft)[field], after[field]];
+    if (was === is) continue;
+    if (!(was instanceof Date && is instanceof Date && +was === +is))
+      changed[field] = is;
+  }
+  return changed;
+}
+
+export function isSavedAs(row: object | undefined, draft: object): boolean {
+  return row !== undefined && Object.keys(differences(row, draft)).length === 0;
+}
+
 /** Orders items by instant and numbers their days by local date. */
 export function inTripOrder(
   drafts: ItemDraft[],

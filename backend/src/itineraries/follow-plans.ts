@@ -1,6 +1,5 @@
 import { dateInZone } from '@travel-booking/contract';
-import { isDeepStrictEqual } from 'node:util';
-import type { ItemDraft } from './drafts';
+import { differences, isSavedAs, type ItemDraft } from './drafts';
 
 /** What an item is in the trip, whatever its time and details. Activities may share a title, but not a day. */
 function roleOf({
@@ -28,14 +27,6 @@ function byRole(items: ItemDraft[]): Map<string, ItemDraft> {
   );
 }
 
-function differences(before: ItemDraft, after: ItemDraft): Partial<ItemDraft> {
-  return Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) => !isDeepStrictEqual(value, Reflect.get(before, field)),
-    ),
-  );
-}
-
 function isSameRide(one: ItemDraft, other: ItemDraft): boolean {
   return (['legId', 'runDate', 'fromName', 'toName'] as const).every(
     (field) => one[field] === other[field],
@@ -55,7 +46,7 @@ export function followPlans(
   const items = new Set(stored);
   for (const [role, old] of was) {
     const planned = is.get(role);
-    if (isDeepStrictEqual(old, planned)) continue;
+    if (planned && isSavedAs(old, planned)) continue;
     const item = old.legId
       ? stored.find(
           ({ legId, runDate }) =>

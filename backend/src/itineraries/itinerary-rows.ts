@@ -1,11 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import type { Actor } from '../common/access';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
 import { writeRows } from '../database/write-rows';
-import { inTripOrder, type ContactDraft, type ItemDraft } from './drafts';
+import {
+  inTripOrder,
+  isSavedAs,
+  type ContactDraft,
+  type ItemDraft,
+} from './drafts';
 import { ItineraryItem } from './itinerary-item.entity';
 import { Itinerary } from './itinerary.entity';
 import { LocalContact } from './local-contact.entity';
@@ -26,15 +30,6 @@ export interface Rewrite {
 const OF_BOOKING = 'where booking_id = $1';
 const OF_BOOKINGS = 'where booking_id = any ((select $1::uuid[])::uuid[])';
 const IN_ORDER = `${OF_BOOKING} order by position`;
-
-function isSavedAs(row: object | undefined, draft: object): boolean {
-  return (
-    row !== undefined &&
-    Object.entries(draft).every(([key, value]) =>
-      isDeepStrictEqual(Reflect.get(row, key), value),
-    )
-  );
-}
 
 function changedRows({
   bookingId,

@@ -329,7 +329,7 @@ test('what cannot be right is refused with its field, and changes nothing', asyn
       { ...DELAYED, arrivalTime: '09:00' },
       { arrivalTime: 'arrives_before_leaving' },
     ],
-    [{ ...DELAYED, arrivalTime: '21:30' }, { arrivalDayOffset: 'required' }],
+    [{ ...DELAYED, arrivalTime: '23:50' }, { arrivalDayOffset: 'required' }],
     [{ ...DELAYED, ...CANCELLED }, { status: 'not_with_times' }],
     [
       { ...CANCELLED, alsoLegIds: [sale.later] },

@@ -34,9 +34,12 @@ export function readRunTimes(
   const extra = (arrivalDayOffset: number): number =>
     legMinutes({ ...leg, departureTime, arrivalTime, arrivalDayOffset }, date) -
     usual;
+  const offsets = DAY_OFFSETS.filter(
+    (offset) => offset >= leg.arrivalDayOffset || usual + extra(offset) > 0,
+  );
   const arrivalDayOffset =
     typed.arrivalDayOffset ??
-    DAY_OFFSETS.reduce((best, offset) =>
+    offsets.reduce((best, offset) =>
       Math.abs(extra(offset)) < Math.abs(extra(best)) ? offset : best,
     );
   const times = { departureTime, arrivalTime, arrivalDayOffset };

@@ -28,6 +28,7 @@ export const runs = {
   allChosen: 'Everyone has chosen.',
   underWay: 'Bookings are still being updated. This goes on by itself.',
   showAll: 'Show all {{count}}',
+  oldTimes: 'Old times',
   notTicketed: 'No ticket yet',
   seat: 'Car {{car}}, {{seat}}',
   twins: 'Also sold as',

@@ -30,6 +30,7 @@ export const runs: typeof english = {
   allChosen: 'すべてのお客様のお手続きが済みました。',
   underWay: '予約へ反映しています。この画面を閉じても処理は続きます。',
   showAll: '{{count}}件すべて表示',
+  oldTimes: '旧時刻のまま',
   notTicketed: '未発券',
   seat: '{{car}}号車 {{seat}}',
   twins: '同じ列車・便の別設定',

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import {
   localized,
   needsTicket,
+  rideOnRun,
   type PassengerDto,
   type RunBookingDto,
   type RunDto,
@@ -34,7 +35,7 @@ export function RunBadge({
 
 function PartyRow({
   party,
-  run: { leg },
+  run,
 }: {
   party: RunBookingDto;
   run: RunDto;
@@ -45,6 +46,7 @@ function PartyRow({
   const labels = useCatalogLabels();
   const address = useMemberAddress()(party.email);
   const { id: bookingId, number, travellers, status } = party;
+  const { leg } = run;
   const seated = ({ nameLatin, car, seat }: PassengerDto): string =>
     seat
       ? `${nameLatin} (${car ? t('runs.seat', { car, seat }) : seat})`
@@ -69,6 +71,9 @@ function PartyRow({
             <Badge tone="warning" label={t('trips.status.held')} />
           ) : (
             lacksTicket && <Badge label={t('runs.notTicketed')} />
+          )}
+          {rideOnRun(party, { ...leg, ...run }) && (
+            <Badge tone="warning" label={t('runs.oldTimes')} />
           )}
           <Badge label={t(`trips.channel.${party.channel}`)} />
         </Row>
