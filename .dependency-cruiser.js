@@ -60,7 +60,7 @@ module.exports = {
     ...oneWay('frontend/src', FRONTEND),
   ],
   options: {
-    includeOnly: '^(contract|backend|frontend)/src/',
+    includeOnly: '^((contract|backend|frontend)/src|bench|faults)/',
     exclude: '\\.(spec|test)\\.tsx?$',
     tsPreCompilationDeps: true,
   },
