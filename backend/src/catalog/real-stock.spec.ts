@@ -230,6 +230,55 @@ describe('a train', () => {
         .status,
     ).toBe(200);
   });
+
+  describe('with no station named after either place', () => {
+    const between = async (home: string, away: string, awayZone?: string) => {
+      const unnamed = { fromNameJa: null, toNameJa: null };
+      const out = { fromName: home, toName: away };
+      const back = { fromName: away, toName: home };
+      return [
+        await make.leg({
+          ...unnamed,
+          ...out,
+          ...(awayZone && { toZone: awayZone }),
+        }),
+        await make.leg({
+          ...unnamed,
+          ...back,
+          ...(awayZone && { fromZone: awayZone }),
+        }),
+      ];
+    };
+    const offer = (productId: string, [out, back]: { id: string }[]) =>
+      edit('products', productId, {
+        legs: [
+          { legId: out.id, direction: 'outbound', day: 1, isDefault: true },
+          { legId: back.id, direction: 'return', day: 3, isDefault: true },
+        ],
+      });
+    const BOTH = { 'legs.0.legId': 'wrong_way', 'legs.1.legId': 'wrong_way' };
+
+    it('are told apart by the stations of other products', async () => {
+      const { product: first } = await make.trip();
+      expect(
+        (await offer(first.id, await between('Ueno', 'Maibara'))).status,
+      ).toBe(200);
+      const { product } = await make.trip({
+        product: { destinationId: first.destinationId },
+      });
+      const [out, back] = await between('Omiya', 'Maibara');
+      expect((await offer(product.id, [back, out])).body.fields).toEqual(BOTH);
+      expect((await offer(product.id, [out, back])).status).toBe(200);
+    });
+
+    it("are told apart by the destination's time zone", async () => {
+      const { id } = await make.destination({ timeZone: 'Asia/Taipei' });
+      const { product } = await make.trip({ product: { destinationId: id } });
+      const [out, back] = await between('Narita', 'Taoyuan', 'Asia/Taipei');
+      expect((await offer(product.id, [back, out])).body.fields).toEqual(BOTH);
+      expect((await offer(product.id, [out, back])).status).toBe(200);
+    });
+  });
 });
 
 it('a block that is turned on counts what is already sold', async () => {

@@ -55,10 +55,10 @@ export class DestinationOffers {
     const fromArea = departureAreaId
       ? `product.departure_area_id = ${values.add(departureAreaId, 'uuid')}`
       : 'true';
-    const chosen = `select place.id, -count(*) as position
-      from product join destination place on place.id = product.destination_id
-      where product.published and product.market = coalesce(${values.add(market, 'text')}, product.market) and ${fromArea}
-      group by place.id order by position, place.name limit ${POPULAR_COUNT}`;
+    const chosen = `select id, position from (
+        select destination_id as id, -count(*) as position from product
+        where published and market = coalesce(${values.add(market, 'text')}, market) and ${fromArea} group by destination_id
+      ) counted join destination using (id) order by position, name limit ${POPULAR_COUNT}`;
     const offers = await this.offers(chosen, fromArea, query, values);
     return offers.filter(({ cheapest }) => cheapest);
   }

@@ -2,16 +2,30 @@ import type { FieldProblems, LegDirection } from '@travel-booking/contract';
 import { searchKeysOf } from '../destinations/search-keys';
 import type { Leg } from '../entities';
 
+type Route = Pick<
+  Leg,
+  'fromName' | 'fromNameJa' | 'fromZone' | 'toName' | 'toNameJa' | 'toZone'
+>;
+
 export interface DirectedLeg {
   direction: LegDirection;
   isDefault: boolean;
-  leg: Pick<Leg, 'fromName' | 'fromNameJa' | 'toName' | 'toNameJa'>;
+  leg: Route;
 }
 
 /** Each is the search keys of a station's or a place's names. */
 interface Ends {
   home: string[];
   away: string[];
+}
+
+/** What tells a product's two ends apart. */
+export interface Bearings {
+  /** The departure area and the destination. */
+  places: Ends;
+  destinationZone?: string;
+  /** Where other products on sale leave that area from, and reach that destination. */
+  stations: Ends;
 }
 
 function endsOf({ direction, leg }: DirectedLeg): Ends {
@@ -34,17 +48,27 @@ function agreement(leg: Ends, places: Ends): number {
   );
 }
 
-/**
- * Stations are only names, so a leg is judged by those of the departure area and the destination,
- * and by the product's other legs: no station is at home for one and away for the included one.
- */
+/** Negative for a leg that points the wrong way. The first clue that says anything decides. */
+function heading(directed: DirectedLeg, bearings: Bearings): number {
+  const { direction, leg } = directed;
+  const isAway = (zone: string): number =>
+    Number(zone === bearings.destinationZone);
+  const outward = isAway(leg.toZone) - isAway(leg.fromZone);
+  return (
+    agreement(endsOf(directed), bearings.places) ||
+    (direction === 'outbound' ? outward : -outward) ||
+    agreement(endsOf(directed), bearings.stations)
+  );
+}
+
+/** A leg is also judged by the product's other legs: no station is at home for one and away for the included one. */
 export function directionProblems(
   legs: DirectedLeg[],
-  places: Ends,
+  bearings: Bearings,
 ): FieldProblems {
   const ends = legs.map(endsOf);
   const [model] = legs
-    .filter((leg) => leg.isDefault && agreement(endsOf(leg), places) >= 0)
+    .filter((leg) => leg.isDefault && heading(leg, bearings) >= 0)
     .sort((a, b) => a.direction.localeCompare(b.direction))
     .map(endsOf);
   const isReversed = ({ home, away }: Ends): boolean =>
@@ -52,7 +76,7 @@ export function directionProblems(
     (home[0] === model.away[0] || away[0] === model.home[0]);
   return Object.fromEntries(
     ends.flatMap((leg, index) =>
-      agreement(leg, places) < 0 || isReversed(leg)
+      heading(legs[index], bearings) < 0 || isReversed(leg)
         ? [[`legs.${index}.legId`, 'wrong_way']]
         : [],
     ),

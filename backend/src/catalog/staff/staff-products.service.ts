@@ -32,10 +32,11 @@ import {
 } from '../entities';
 import { textOf } from '../../database/word-search';
 import { galleryProblems } from './gallery';
-import { directionProblems } from './leg-directions';
+import { directionProblems, type Bearings } from './leg-directions';
 import { codeProblems, withoutBlankCode } from './short-codes';
 import { listRows, type Listing } from './staff-lists';
 import { StaffRecords } from './staff-records';
+import { usualStations } from './usual-stations';
 
 const CHOICE = columns('link', 'isDefault', 'extraPerAdult', 'extraPerChild');
 
@@ -53,11 +54,12 @@ interface References {
   area: DepartureArea | null;
   legs: Map<string, Leg>;
   planIds: string[];
+  stations: Bearings['stations'];
 }
 
 function referenceProblems(
   input: ProductInputDto,
-  { destination, area, legs, planIds }: References,
+  { destination, area, legs, planIds, stations }: References,
 ): FieldProblems {
   const problems: FieldProblems = {};
   if (input.published && input.legs.every(({ legId }) => legs.has(legId)))
@@ -66,8 +68,12 @@ function referenceProblems(
       directionProblems(
         input.legs.map((link) => ({ ...link, leg: legs.get(link.legId)! })),
         {
-          home: area ? searchKeysOf([area.name, area.nameJa]) : [],
-          away: destination?.searchKeys ?? [],
+          places: {
+            home: area ? searchKeysOf([area.name, area.nameJa]) : [],
+            away: destination?.searchKeys ?? [],
+          },
+          destinationZone: destination?.timeZone,
+          stations,
         },
       ),
     );
@@ -139,7 +145,7 @@ export class StaffProductsService extends StaffRecords<
     before?: Product,
   ): Promise<FieldProblems> {
     return {
-      ...referenceProblems(input, await this.referencesOf(input)),
+      ...referenceProblems(input, await this.referencesOf(input, before)),
       ...(await this.unknownReference(
         'accommodationId',
         'accommodation',
@@ -207,7 +213,10 @@ export class StaffProductsService extends StaffRecords<
   }
 
   /** Left untracked, since the transaction would look through them for changes before each statement. */
-  private async referencesOf(input: ProductInputDto): Promise<References> {
+  private async referencesOf(
+    input: ProductInputDto,
+    before?: Product,
+  ): Promise<References> {
     const { destinationId, departureAreaId, accommodationId } = input;
     const { em } = this.db;
     const untracked = { disableIdentityMap: true };
@@ -226,6 +235,12 @@ export class StaffProductsService extends StaffRecords<
         : null,
       legs: new Map(legs.map((leg) => [leg.id, leg])),
       planIds: plans.map(({ id }) => id),
+      stations: {
+        home: departureAreaId
+          ? await usualStations(em, 'fromName', { departureAreaId }, before?.id)
+          : [],
+        away: await usualStations(em, 'toName', { destinationId }, before?.id),
+      },
     };
   }
 }
