@@ -69,7 +69,7 @@ export async function randomCatalog(app: TestApp, seed: number) {
     return {
       departureTime,
       arrivalTime: inTwoHours(departureTime),
-      arrivalDayOffset: 0,
+      arrivalDayOffset: oneIn(5) ? 1 : 0,
     };
   };
 

@@ -95,7 +95,7 @@ export function referenceSearch(
         yen: adults * link.extraPerAdult + children * link.extraPerChild,
         start: instantInZone(date, leaves, leg.fromZone),
         end: instantInZone(
-          date,
+          addDays(date, run?.arrivalDayOffset ?? leg.arrivalDayOffset),
           run?.arrivalTime ?? leg.arrivalTime,
           leg.toZone,
         ),

@@ -5,61 +5,16 @@ import {
   cheapestTripSql,
   hasSeatsSql,
   leastForPlanSql,
-  TRIP_COLUMNS,
 } from './cheapest-trip-sql';
 import type { TripFilterSql } from './trip-filter-sql';
-
-// Pricing one departure takes a dozen look-ups, so no search prices them all. A departure's own price
-// and its product's cheapest plan give the least that it can cost. Candidates are priced in that
-// order, until the next one could not beat the best so far. That is most often after the first.
-
-const DAY_ZERO = `date '2000-01-01'`;
-const [DAYS, YEN] = [2 ** 17, 2 ** 32];
-
-/** One number that orders trips as `sort` does. */
-function rankSql(sort: SearchSort, total: string, date: string): string {
-  const day = `(${date} - ${DAY_ZERO})`;
-  return sort === 'price'
-    ? `(${total})::bigint * ${DAYS} + ${day}`
-    : `${day}::bigint * ${YEN} + (${total})`;
-}
-
-function dateOfRankSql(sort: SearchSort, rank: string): string {
-  const day =
-    sort === 'price'
-      ? `${rank} & ${DAYS - 1}`
-      : `(${rank} + ${YEN / 2}) / ${YEN}`;
-  return `${DAY_ZERO} + (${day})::integer`;
-}
-
-const NO_TRIP = Object.entries(TRIP_COLUMNS)
-  .map(([name, type]) => `null::${type} as ${name}`)
-  .join(', ');
-const TRIP_NAMES = Object.keys(TRIP_COLUMNS).join(', ');
-
-/**
- * The best trip of a row aliased `queue`, whose `ranks` are the best that its candidates could be, in order.
- * `tripAt` prices the candidate at one position.
- */
-function bestOfQueueSql(
-  queue: string,
-  sort: SearchSort,
-  tripAt: (position: string) => string,
-): string {
-  const tried = `${queue}_tried`;
-  return `with recursive ${tried} as (
-      select 1 as next, null::bigint as best, ${NO_TRIP}
-      union all
-      select next + 1, least(best, ${rankSql(sort, 'trip.total_yen', 'trip.date')}), trip.*
-      from ${tried} left join lateral (${tripAt(`${tried}.next`)}) trip on true
-      where ${queue}.ranks[next] < coalesce(best, ${queue}.ranks[next] + 1)
-    )
-    select ${TRIP_NAMES} from ${tried}
-    where total_yen is not null order by ${rankSql(sort, 'total_yen', 'date')} limit 1`;
-}
-
-/** Its rows must come sorted by the group and then the rank, which spares each array a sort of its own. */
-const AS_QUEUE = 'array_agg(rank) as ranks, array_agg(candidate) as candidates';
+import {
+  AS_QUEUE,
+  bestOfQueueSql,
+  dateOfRankSql,
+  DAY_ZERO,
+  leadersOfQueueSql,
+  rankSql,
+} from './trip-queue-sql';
 
 /** The products that match and have a plan for the party, with what pricing needs of them. */
 export function suitedProductsSql(
@@ -136,14 +91,10 @@ export function tripPerProductSql(sql: TripFilterSql): string {
  * They come in `order`, which may name `date`, and each is priced only when it is read.
  */
 export function lowestPerDateSql(sql: TripFilterSql, order: string): string {
-  const best = bestOfQueueSql(
-    'day',
-    'price',
-    (
-      position,
-    ) => `select trip.* from product cross join lateral (${tripOnSql(sql, 'day.date')} offset 0) trip
-      where product.id = day.candidates[${position}] offset 0`,
-  );
+  const tripAt = (position: string): string =>
+    `select trip.* from product cross join lateral (${tripOnSql(sql, 'day.date')} offset 0) trip
+      where product.id = day.candidates[${position}] offset 0`;
+  const best = bestOfQueueSql('day', 'price', tripAt);
   return `select day.date, best.total_yen from (
       select date, ${AS_QUEUE} from (
         select leaving.* from (${suitedProductsSql(sql)}) product cross join lateral (
@@ -200,7 +151,7 @@ export function hasTripSql(sql: TripFilterSql): string {
 
 /**
  * The best trips of enough products to include the first `count` that meet `isWanted`, a condition on a row
- * aliased `trip`. Each has `matches`, the number of products with a trip. `best` holds the first ranks so far.
+ * aliased `trip`. Each has `matches`, the number of products with a trip.
  */
 export function leadingTripsSql(
   sql: TripFilterSql,
@@ -208,7 +159,13 @@ export function leadingTripsSql(
   count: string,
   isWanted: string,
 ): string {
-  const rank = rankSql(sort, 'trip.total_yen', 'trip.date');
+  const leaders = leadersOfQueueSql(
+    'queue',
+    sort,
+    count,
+    (position) =>
+      `select * from (${bestOfCandidateSql(sql, sort, `queue.candidates[${position}]`)}) trip where ${isWanted}`,
+  );
   return `with suited as materialized (${suitedProductsSql(sql)})
     select leading_trip.*, (select count(*) from suited product where ${hasTripSql(sql)}) as matches
     from (
@@ -217,14 +174,5 @@ export function leadingTripsSql(
           select product.id as candidate, ${bestPossibleRankSql(sql, sort)} as rank from suited product offset 0
         ) bounded where rank is not null order by rank
       ) ranked
-    ) queue cross join lateral (
-      with recursive tried as (
-        select 1 as next, '{}'::bigint[] as best, ${NO_TRIP}
-        union all
-        select next + 1, array(select unnest(best || (${rank})) order by 1 limit ${count}), trip.*
-        from tried left join lateral (${bestOfCandidateSql(sql, sort, 'queue.candidates[tried.next]')}) trip on ${isWanted}
-        where queue.ranks[next] <= coalesce(best[${count}], queue.ranks[next])
-      )
-      select ${TRIP_NAMES} from tried where total_yen is not null
-    ) leading_trip`;
+    ) queue cross join lateral (${leaders}) leading_trip`;
 }

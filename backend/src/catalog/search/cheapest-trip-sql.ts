@@ -1,6 +1,7 @@
 import type { LegDirection } from '@travel-booking/contract';
 import { seatsLeftSql } from '../catalog-sql';
 import {
+  FIRST_NIGHT,
   joinRunSql,
   legBlockLeftSql,
   legDateSql,
@@ -175,34 +176,45 @@ function planWithRoomsSql(sql: TripFilterSql, order: string): string {
     limit 1`;
 }
 
-function sumSql(column: string): string {
-  return `outbound.${column} + back.${column} + plan.${column}`;
-}
-
 /**
- * One row of `TRIP_COLUMNS`, or none when nothing can be held. With a stay between the two legs, the best
- * way out is best whatever the way back; with none, each way out is tried with the best way back after it.
+ * The best way out and back, with a null `yen` when there is no way back. The best way out settles it if it arrives
+ * before the last night ends, since every return is later. Otherwise each is tried with the best way back after it.
  */
-export function cheapestTripSql(sql: TripFilterSql): string {
+function bestLegsSql(sql: TripFilterSql): string {
   const legs = (direction: LegDirection): string =>
     withSeatsSql(sql, direction, legsByPreferenceSql(sql, direction));
-  return `select product.id as product_id, departure.date, ${baseTotalSql(sql)} + ${sumSql('yen')} as total_yen,
-      outbound.id as outbound_leg_id, back.id as return_leg_id, plan.id as room_plan_id, plan.room_count,
-      departure.price_per_adult + ${sumSql('extra_per_adult')} as price_per_adult,
-      departure.price_per_child + ${sumSql('extra_per_child')} as price_per_child,
-      least(${seatsLeftSql('departure')}, outbound.seats_left, back.seats_left) as seats_left, plan.rooms_left
-    from (${planWithRoomsSql(sql, 'order by yen, link.is_default desc, plan.id')}) plan
-    cross join lateral (${legs('outbound')} limit case when plan.id is not null then 1 end) outbound
-    cross join lateral (${legs('return')} limit 1) back
-    order by total_yen, outbound.yen, outbound.distance, outbound.id
+  const sum = (column: string): string =>
+    `outbound.${column} + back.${column} as ${column}`;
+  return `select pair.* from (values (1), (null)) attempt (ways_out) cross join lateral (
+      select outbound.id as outbound_leg_id, back.id as return_leg_id, outbound.arrival_date,
+        ${sum('yen')}, ${sum('extra_per_adult')}, ${sum('extra_per_child')},
+        least(outbound.seats_left, back.seats_left) as seats_left
+      from (${legs('outbound')} limit attempt.ways_out) outbound
+      left join lateral (${legs('return')} limit 1) back on true
+      order by outbound.yen + back.yen, outbound.yen, outbound.distance, outbound.id limit 1
+    ) pair
+    where attempt.ways_out is null or pair.outbound_leg_id is null
+      or (plan.id is not null and pair.arrival_date < ${FIRST_NIGHT} + product.nights)
     limit 1`;
+}
+
+/** One row of `TRIP_COLUMNS`, or none when nothing can be held. */
+export function cheapestTripSql(sql: TripFilterSql): string {
+  return `select product.id as product_id, departure.date, ${baseTotalSql(sql)} + legs.yen + plan.yen as total_yen,
+      legs.outbound_leg_id, legs.return_leg_id, plan.id as room_plan_id, plan.room_count,
+      departure.price_per_adult + legs.extra_per_adult + plan.extra_per_adult as price_per_adult,
+      departure.price_per_child + legs.extra_per_child + plan.extra_per_child as price_per_child,
+      least(${seatsLeftSql('departure')}, legs.seats_left) as seats_left, plan.rooms_left
+    from (${planWithRoomsSql(sql, 'order by yen, link.is_default desc, plan.id')}) plan
+    cross join lateral (${bestLegsSql(sql)}) legs
+    where legs.yen is not null`;
 }
 
 /** True when the departure has a trip within the budget. The first choices that come to hand nearly always settle it. */
 export function canBeHeldSql(sql: TripFilterSql): string {
   const legs = (direction: LegDirection): string =>
     withSeatsSql(sql, direction, runningLegsSql(sql, direction, '0'));
-  return `((select ${baseTotalSql(sql)} + ${sumSql('yen')} <= ${sql.budget}
+  return `((select ${baseTotalSql(sql)} + plan.yen + outbound.yen + back.yen <= ${sql.budget}
       from (${planWithRoomsSql(sql, '')}) plan
       cross join lateral (${legs('outbound')} limit 1) outbound
       cross join lateral (${legs('return')} limit 1) back)

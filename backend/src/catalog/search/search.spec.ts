@@ -53,6 +53,18 @@ async function sell(
 }
 
 describe('product search', () => {
+  it('takes another way out when the included one arrives after every return', async () => {
+    const trip = await make.trip({
+      product: { destinationId, nights: 1 },
+      outboundLeg: { arrivalTime: '23:50', arrivalDayOffset: 1 },
+    });
+    const byDay = await make.extraLeg(trip, 'outbound');
+
+    expect(await search()).toMatchObject([
+      { options: { outboundLegId: byDay.id } },
+    ]);
+  });
+
   it('describes what the price includes', async () => {
     const trip = await make.trip({ product: { destinationId } });
     await make.extraLeg(trip, 'outbound', { leg: { departureTime: '06:00' } });
