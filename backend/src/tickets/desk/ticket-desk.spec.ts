@@ -7,16 +7,21 @@ import {
   passLegOf,
   walletPass,
 } from '../../../test/support/barcode-files';
-import type { TestPerson } from '../../../test/support/test-app';
+import type { TestApp, TestPerson } from '../../../test/support/test-app';
 import {
   withTicketDesk,
   type TicketFixtures,
 } from '../../../test/support/ticket-fixtures';
+import { COUNTED_LEGS } from './ticket-queue';
 
+let app: TestApp;
 let agent: TestPerson;
 let desk: TicketFixtures;
 
-withTicketDesk('2027-12-20T03:00:00Z', (ready) => ({ agent, desk } = ready));
+withTicketDesk(
+  '2027-12-20T03:00:00Z',
+  (ready) => ({ app, agent, desk } = ready),
+);
 
 const tripOn = (date: string, ...names: string[]) =>
   desk.bookedTrip(
@@ -180,4 +185,19 @@ it('issues an infant a ticket with no seat, and queues one only for a flight', a
     ['ONO MAI'],
     ['ONO MAI', 'ONO RIN'],
   ]);
+});
+
+it('counts among the soonest legs only, and still lists the rest', async () => {
+  const { trip, legs } = await tripOn('2027-12-25', 'ABE MAI');
+  await app.db.query('delete from traveller where booking_id = $1', [trip.id]);
+  await app.db.query(
+    `insert into itinerary_item
+     select (jsonb_populate_record(item, jsonb_build_object('id', gen_random_uuid(), 'position', 100 + n))).*
+     from itinerary_item item, generate_series(1, ${COUNTED_LEGS}) n where id = $1`,
+    [legs[0].id],
+  );
+
+  await agent.http.get('/staff/ticket-desk/count').expect(200, { count: 0 });
+  const { body } = await agent.http.get('/staff/ticket-desk/queue').expect(200);
+  expect(body.items).not.toEqual([]);
 });

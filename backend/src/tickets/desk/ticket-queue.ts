@@ -49,9 +49,12 @@ const PAGE = `select ${jsonObject(ENTRY)} as entry from ${PAID_LEGS}
   where item.starts_at > $1 and (item.starts_at, item.id) > ($2, $3) and exists (select from ${WAITING} offset 0)
   order by item.starts_at, item.id limit $4`;
 
+/** Every agent's menu asks each minute, so the count must not grow with the tickets that are already issued. */
+export const COUNTED_LEGS = 3000;
+
 const COUNT = `select count(*) as count from (
-  select from ${PAID_LEGS} cross join lateral (select from ${WAITING} offset 0) waiting
-  where item.starts_at > $1 order by item.starts_at limit ${MAX_QUEUE_COUNT}) needed`;
+  select from (select item.* from ${PAID_LEGS} where item.starts_at > $1 order by item.starts_at limit ${COUNTED_LEGS}) item
+  cross join lateral (select from ${WAITING} offset 0) waiting limit ${MAX_QUEUE_COUNT}) needed`;
 
 /** Who has no ticket for a leg that is still to leave, or has one whose barcode is withheld. Worked out, never stored. */
 @Injectable()
