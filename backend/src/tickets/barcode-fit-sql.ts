@@ -14,14 +14,19 @@ import {
 // read compares them with the facts of the moment. So no edit needs to know about barcodes.
 // The SQL here takes the rows `ticket`, `item` and `traveller`.
 
-const bare = (text: string): string =>
+export const bare = (text: string): string =>
   `upper(translate(coalesce(${text}, ''), ' -', ''))`;
 const SERVICE = bare('item.service_number');
 
+/** `NH51`, whether the carrier was typed in the number or beside it. */
+export function serviceOf(item: string): string {
+  const number = bare(`${item}.service_number`);
+  return `concat(case when not starts_with(${number}, ${item}.carrier_code) then ${item}.carrier_code end, ${number})`;
+}
+
 const FACTS: Record<BarcodeDoubt, string> = {
   name: bare('traveller.ticket_name'),
-  flight: `concat(
-    case when not starts_with(${SERVICE}, item.carrier_code) then item.carrier_code end, ${SERVICE},
+  flight: `concat(${serviceOf('item')},
     '/', coalesce(item.airport_iata, item.from_name), '/', coalesce(item.arrival_iata, item.to_name))`,
   date: `to_char(item.starts_at at time zone item.start_zone, 'YYYY-MM-DD')`,
   car: bare('ticket.car'),

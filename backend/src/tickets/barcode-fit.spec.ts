@@ -1,5 +1,6 @@
 import {
   addDays,
+  todayInJapan,
   toItineraryInput,
   type ItineraryItemInputDto,
   type TicketInputDto,
@@ -20,9 +21,19 @@ let desk: TicketFixtures;
 
 withTicketDesk(undefined, (ready) => ({ app, agent, desk } = ready));
 
+let tripsMade = 0;
+
 /** A trip, and the edits that can be made to its first traveller's first leg. */
 async function editableTrip(adults = 1) {
-  const { trip, legs, member } = await desk.bookedTrip({}, { adults });
+  // A day and a ticket number of its own, since bookings may share neither seats nor numbers.
+  const nth = tripsMade++;
+  const departure = {
+    date: addDays(todayInJapan(app.clock.now()), 30 + 2 * nth),
+  };
+  const { trip, legs, member } = await desk.bookedTrip(
+    { departure },
+    { adults },
+  );
   const issued = async () =>
     (await agent.http.get('/staff/tickets').query({ bookingId: trip.id })).body
       .items[0];
@@ -44,7 +55,7 @@ async function editableTrip(adults = 1) {
         version,
         barcodeId: barcode?.id,
         seat,
-        ticketNumber: '205',
+        ticketNumber: `205${nth}`,
         ...change,
       });
     },

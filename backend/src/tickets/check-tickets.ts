@@ -5,6 +5,8 @@ import {
   ticketClashes,
   type BarcodeDoubt,
   type FieldProblems,
+  type OtherHolderDto,
+  type PlacedTicket,
   type TicketInputDto,
 } from '@travel-booking/contract';
 import type { Traveller } from '../bookings/traveller.entity';
@@ -70,12 +72,14 @@ const isOfPlace = (doubt: BarcodeDoubt): boolean =>
   PASS_MISMATCHES.some((kind) => kind === doubt);
 
 /** Fills each ticket in from its boarding pass and leg, or refuses them all. */
-export function checkTickets(
+export async function checkTickets(
   inputs: TicketInputDto[],
   choices: Choices,
-): FilledTicket[] {
+  findHolders: (tickets: PlacedTicket[]) => Promise<OtherHolderDto[][]>,
+): Promise<FilledTicket[]> {
   checkChoices(inputs, choices);
   const tickets = inputs.map((input) => fillAndDoubt(input, choices));
+  const holders = await findHolders(tickets.map(({ facts }) => facts));
   const afterwards = [
     ...tickets.map(({ facts }) => facts),
     ...choices.standing.filter(
@@ -98,9 +102,11 @@ export function checkTickets(
     if (isBoardingPass && doubts.some(isOfPlace))
       mismatches[`${path}.barcodeId`] =
         `pass_mismatch:${doubts.filter(isOfPlace).join()}`;
-    if (!mismatchConfirmed)
-      for (const clash of ticketClashes(facts, afterwards))
-        clashes[`${path}.${clash}`] = 'ticket_clash';
+    if (mismatchConfirmed) continue;
+    for (const clash of ticketClashes(facts, afterwards))
+      clashes[`${path}.${clash}`] = 'ticket_clash';
+    for (const { clash, bookingNumber } of holders[index])
+      clashes[`${path}.${clash}`] = `ticket_clash:${bookingNumber}`;
   }
 
   if (Object.keys(problems).length) throw invalidInput(problems);

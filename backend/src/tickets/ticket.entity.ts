@@ -1,4 +1,4 @@
-import { Entity, Property, Unique, type Opt } from '@mikro-orm/core';
+import { Entity, Index, Property, Unique, type Opt } from '@mikro-orm/core';
 import { Booking } from '../bookings/booking.entity';
 import { Traveller } from '../bookings/traveller.entity';
 import { References, StaffRecord } from '../database/row';
@@ -7,6 +7,10 @@ import { Barcode } from './barcodes/barcode.entity';
 
 /** For each traveller and leg, one of the agency's and one of the member's own. A reissue overwrites it; a withdrawn one stays, to show who withdrew it. */
 @Entity()
+@Index({
+  name: 'ticket_by_number',
+  expression: `create index ticket_by_number on ticket (translate(ticket_number, ' -', ''))`,
+})
 @Unique({
   name: 'ticket_per_traveller_and_leg',
   properties: ['itineraryItemId', 'travellerId', 'addedByMember'],

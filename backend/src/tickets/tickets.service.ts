@@ -14,6 +14,7 @@ import { TripAnnouncer } from '../itineraries/trip-announcer';
 import { Barcode } from './barcodes/barcode.entity';
 import { BarcodesService } from './barcodes/barcodes.service';
 import { checkTickets } from './check-tickets';
+import { findOtherHolders } from './other-holders';
 import { readStandingTickets, toStaffTicket } from './standing-tickets';
 import { ISSUED, REISSUED, withdrawnNews, withheldNews } from './ticket-news';
 import { TicketRows } from './ticket-rows';
@@ -49,14 +50,17 @@ export class TicketsService {
     return this.db.transaction(async (em) => {
       const { booking } = await this.lock.lockPaid(bookingId);
       const [standing] = await readStandingTickets(this.db, [bookingId]);
-      const checked = checkTickets(inputs, {
+      const choices = {
         standing,
         items: await em.find(ItineraryItem, { bookingId }),
         travellers: await em.find(Traveller, { bookingId }),
         barcodes: await em.find(Barcode, {
           id: inputs.flatMap(({ barcodeId }) => barcodeId ?? []),
         }),
-      });
+      };
+      const checked = await checkTickets(inputs, choices, (tickets) =>
+        findOtherHolders(this.db, tickets),
+      );
       const ids = await this.rows.write(
         { bookingId, addedByMember: false },
         checked,

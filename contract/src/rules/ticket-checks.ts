@@ -88,7 +88,8 @@ export function needsTicket(
   return traveller.kind !== 'infant' || item.kind === 'flight';
 }
 
-export type TicketClash = 'seat' | 'ticketNumber';
+export const TICKET_CLASHES = ['seat', 'ticketNumber'] as const;
+export type TicketClash = (typeof TICKET_CLASHES)[number];
 export type PlacedTicket = TicketDetails & {
   itineraryItemId: string;
   travellerId: string;

@@ -1,7 +1,7 @@
 import type { Page } from '../common/common.dto';
 import { Id, ListOf } from '../common/fields';
 import type { PassMismatch } from '../rules/boarding-pass';
-import type { BarcodeDoubt } from '../rules/ticket-checks';
+import type { BarcodeDoubt, TicketClash } from '../rules/ticket-checks';
 import { BARCODE_LIMITS } from './barcode-facts';
 import { BoardingPassLegDto } from './barcode.dto';
 import { StaffTicketDto } from './ticket.dto';
@@ -36,7 +36,7 @@ export class TicketQueueDto implements Page<TicketQueueEntryDto> {
 }
 
 export class TicketQueueCountDto {
-  /** Tickets still needed, counted up to `MAX_QUEUE_COUNT`. */
+  /** Tickets still needed on the soonest legs, counted up to `MAX_QUEUE_COUNT`. */
   count!: number;
 }
 
@@ -53,11 +53,18 @@ export class MatchPassesDto {
   barcodes!: BarcodeIdDto[];
 }
 
+/** Another booking in which someone else has the same seat or ticket number. */
+export class OtherHolderDto {
+  clash!: TicketClash;
+  bookingNumber!: string;
+}
+
 /** A traveller and flight that a pass may be for. */
 export class PassCandidateDto extends DeskLegDto {
   travellerId!: string;
   travellerName!: string;
   differences!: PassMismatch[];
+  otherHolders!: OtherHolderDto[];
   /** The ticket that the pass would replace. */
   ticket!: StaffTicketDto | null;
   /** That ticket already shows this very code. */

@@ -2,8 +2,10 @@ import { Injectable } from '@nestjs/common';
 import {
   addDays,
   passDate,
+  passSeat,
   todayInJapan,
   type BoardingPassLegDto,
+  type OtherHolderDto,
   type PassCandidateDto,
   type PassFlight,
   type PassMatchListDto,
@@ -21,6 +23,7 @@ import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import { Barcode } from '../barcodes/barcode.entity';
 import { parseBoardingPass } from '../barcodes/boarding-pass';
+import { findOtherHolders } from '../other-holders';
 import {
   readStandingTickets,
   toStaffTicket,
@@ -72,6 +75,7 @@ function toDto(
   { leg, traveller, differences }: Candidate,
   payload: Buffer,
   standing: StandingTicket[],
+  otherHolders: OtherHolderDto[],
 ): PassCandidateDto {
   const ticket = standing.find(
     ({ itineraryItemId, travellerId }) =>
@@ -82,6 +86,7 @@ function toDto(
     travellerId: traveller.id,
     travellerName: traveller.nameLatin,
     differences,
+    otherHolders,
     ticket: ticket ? toStaffTicket(ticket) : null,
     isIssued: Boolean(
       ticket?.payload?.equals(payload) && ticket.barcodeWithheld.length === 0,
@@ -127,11 +132,28 @@ export class PassMatcher {
         ranked.flat().map(({ leg }) => leg.bookingId),
       )
     ).flat();
+    const candidates = ranked.flat();
+    const holders = await findOtherHolders(
+      this.db,
+      passLegs.flatMap(({ leg: passLeg }, index) =>
+        ranked[index].map(({ leg, traveller }) => ({
+          itineraryItemId: leg.itineraryItemId,
+          travellerId: traveller.id,
+          seat: passSeat(passLeg),
+          ticketNumber: passLeg.ticketNumber,
+        })),
+      ),
+    );
     return {
       items: passLegs.map(({ payload, ...match }, index) => ({
         ...match,
         candidates: ranked[index].map((candidate) =>
-          toDto(candidate, payload, standing),
+          toDto(
+            candidate,
+            payload,
+            standing,
+            holders[candidates.indexOf(candidate)],
+          ),
         ),
       })),
     };

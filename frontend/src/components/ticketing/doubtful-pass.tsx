@@ -29,10 +29,17 @@ function Candidate({
 }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { travellerName, bookingNumber, differences, ticket } = candidate;
+  const { travellerName, bookingNumber, differences, otherHolders, ticket } =
+    candidate;
   const title = `${travellerName} · ${bookingNumber}`;
   const notes = [
     ...differences.map((fact) => t(`ticketing.batch.differs.${fact}`)),
+    ...otherHolders.map(({ clash, bookingNumber }) =>
+      t('ticketing.batch.heldIn', {
+        fact: t(`ticketing.fields.${clash}`),
+        bookingNumber,
+      }),
+    ),
     ticket &&
       t('ticketing.batch.hasTicket', {
         facts:

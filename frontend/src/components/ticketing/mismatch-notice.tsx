@@ -6,11 +6,11 @@ import {
   passLegFor,
   type BarcodeDoubt,
   type BoardingPassDto,
-  type TicketClash,
 } from '@travel-booking/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/use-format';
+import type { DraftClash } from '../../utils/ticketing/draft-checks';
 import type { Slot, TicketDraft } from '../../utils/ticketing/ticket-drafts';
 import { Banner, Text } from '../ui';
 
@@ -20,7 +20,7 @@ interface MismatchNoticeProps {
   slot: Slot;
   draft: TicketDraft;
   doubts: BarcodeDoubt[];
-  clashes: TicketClash[];
+  clashes: DraftClash[];
   children?: ReactNode;
 }
 
@@ -81,12 +81,18 @@ export function MismatchNotice({
           )}
         </Text>
       ))}
-      {clashes.map((clash) => (
-        <Text key={clash} variant="small">
-          {t('ticketing.mismatch.clash', {
-            fact: t(`ticketing.fields.${clash}`),
-            value: input[clash],
-          })}
+      {clashes.map(({ clash, bookingNumber = '' }) => (
+        <Text key={clash + bookingNumber} variant="small">
+          {t(
+            bookingNumber
+              ? 'ticketing.mismatch.clashElsewhere'
+              : 'ticketing.mismatch.clash',
+            {
+              bookingNumber,
+              fact: t(`ticketing.fields.${clash}`),
+              value: input[clash],
+            },
+          )}
         </Text>
       ))}
       {children}

@@ -163,7 +163,8 @@ export function SlotRow({
       {draft && lacksNumber(input) ? (
         <FieldError message={t('ticketing.problems.ticket_or_reservation')} />
       ) : (
-        problem && <FieldError message={problem} />
+        problem &&
+        check.clashes.length === 0 && <FieldError message={problem} />
       )}
       {draft && (
         <Row wrap gap="xl">

@@ -23,6 +23,7 @@ import {
 } from '../../services/trips/pass-upload';
 import {
   checkDraft,
+  withOtherHolders,
   type DraftCheck,
 } from '../../utils/ticketing/draft-checks';
 import { fetchTrip } from '../../services/trips/trips-service';
@@ -138,7 +139,13 @@ export function useTicketDesk({ trip, tickets }: TicketedTrip): TicketDesk {
           );
           return issueTickets({ bookingId: trip.id, tickets }, headers);
         },
-      );
+      ).catch((error: unknown) => {
+        if (error instanceof RequestError && error.code === 'ticket_clash')
+          setDrafts((current) =>
+            withOtherHolders(current, drafted, error.fields),
+          );
+        throw error;
+      });
       setDrafts((current) => withoutIssued(current, sent));
       if (isEarlier) throw new RequestError('first_went_through');
     },

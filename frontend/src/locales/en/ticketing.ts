@@ -63,6 +63,8 @@ export const ticketing = {
     title: 'The barcode differs from the ticket',
     differs: '{{fact}}: {{pass}} on the pass, {{booking}} in the booking',
     changed: '{{fact}}: changed to {{booking}} since this barcode was added',
+    clashElsewhere:
+      '{{fact}} {{value}} is on another traveller’s ticket, in booking {{bookingNumber}}',
     clashTitle: 'Two travellers have the same details',
     clash: '{{fact}} {{value}} is on another traveller’s ticket too',
     withheld:
@@ -108,6 +110,7 @@ export const ticketing = {
       differs: 'No booking fits it exactly.',
       namesakes: 'Several travellers on this flight have this name.',
       twoPasses: 'Two passes are for this traveller and flight. Leave one out.',
+      otherHolder: 'Someone on another booking has this seat or ticket number.',
       sameSeat: 'Another pass has the same seat on this flight.',
       replaces: 'This would replace the pass that they have.',
     },
@@ -116,6 +119,7 @@ export const ticketing = {
       flight: 'The flight differs',
       date: 'The date differs',
     },
+    heldIn: '{{fact}}: also in booking {{bookingNumber}}',
     hasTicket: 'Has a ticket: {{facts}}',
     dismiss: 'Dismiss',
     finish: 'Back to the queue',

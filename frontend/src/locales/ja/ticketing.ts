@@ -68,6 +68,8 @@ export const ticketing: typeof english = {
     title: 'バーコードとチケットの内容が異なります',
     differs: '{{fact}}：搭乗券は {{pass}}、予約は {{booking}}',
     changed: '{{fact}}：バーコードの登録後に {{booking}} へ変更されています',
+    clashElsewhere:
+      '{{fact}} {{value}} は、予約 {{bookingNumber}} の旅行者のチケットにもあります',
     clashTitle: 'ほかの旅行者と重複しています',
     clash: '{{fact}} {{value}} は、ほかの旅行者のチケットにもあります',
     withheld:
@@ -112,6 +114,8 @@ export const ticketing: typeof english = {
       namesakes: 'この便に同じ氏名の旅行者が複数います。',
       twoPasses:
         '同じ旅行者・便の搭乗券が2枚あります。使わない方を外してください。',
+      otherHolder:
+        '座席またはチケット番号が、別の予約の旅行者と重複しています。',
       sameSeat: 'この便の同じ座席の搭乗券がほかにもあります。',
       replaces: '発券済みの搭乗券を差し替えます。',
     },
@@ -120,6 +124,7 @@ export const ticketing: typeof english = {
       flight: '便が異なります',
       date: '日付が異なります',
     },
+    heldIn: '{{fact}}が予約 {{bookingNumber}} と重複',
     hasTicket: '発券済み：{{facts}}',
     dismiss: '閉じる',
     finish: '一覧に戻る',

@@ -1,16 +1,25 @@
 import {
   barcodeDoubts,
+  parseProblem,
   PASS_MISMATCHES,
+  TICKET_CLASHES,
   ticketClashes,
   type BarcodeDoubt,
+  type FieldProblems,
   type TicketClash,
 } from '@travel-booking/contract';
 import { lacksNumber, type Drafts, type Slot } from './ticket-drafts';
 
+export interface DraftClash {
+  clash: TicketClash;
+  /** Left out when the other traveller is on this booking. */
+  bookingNumber?: string;
+}
+
 export interface DraftCheck {
   /** Unless the agent confirms, the barcode is withheld for these. */
   doubts: BarcodeDoubt[];
-  clashes: TicketClash[];
+  clashes: DraftClash[];
   /** The ticket has changed since the draft began. */
   isStale: boolean;
   /** The server would refuse it as it is. */
@@ -43,10 +52,15 @@ export function checkDraft(
   const doubts = barcode
     ? barcodeDoubts({ ...slot, pass, ticket: input, earlier })
     : [];
-  const clashes = ticketClashes(
-    input,
-    slots.flatMap((each) => bySlot[each.key]?.input ?? each.ticket ?? []),
+  const party = slots.flatMap(
+    (each) => bySlot[each.key]?.input ?? each.ticket ?? [],
   );
+  const clashes: DraftClash[] = [
+    ...ticketClashes(input, party).map((clash) => ({ clash })),
+    ...(draft.otherHolders ?? []).filter(
+      ({ clash, value }) => input[clash] === value,
+    ),
+  ];
   const isStale = input.version !== ticket?.version;
   const needsWord =
     clashes.length > 0 ||
@@ -58,4 +72,27 @@ export function checkDraft(
     isBlocked:
       isStale || lacksNumber(input) || (needsWord && !input.mismatchConfirmed),
   };
+}
+
+/** Only the server sees other bookings. What it refused for their sake is noted on each draft, for the agent to confirm. */
+export function withOtherHolders(
+  drafts: Drafts,
+  sent: Slot[],
+  problems: FieldProblems,
+): Drafts {
+  const bySlot = { ...drafts.bySlot };
+  sent.forEach(({ key }, index) => {
+    const draft = bySlot[key];
+    if (!draft) return;
+    const otherHolders = TICKET_CLASHES.flatMap((clash) => {
+      const bookingNumber = parseProblem(
+        problems[`tickets.${index}.${clash}`] ?? '',
+      ).limit;
+      return bookingNumber
+        ? { clash, bookingNumber, value: draft.input[clash] }
+        : [];
+    });
+    bySlot[key] = { ...draft, otherHolders };
+  });
+  return { ...drafts, bySlot };
 }

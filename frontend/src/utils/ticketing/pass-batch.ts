@@ -27,6 +27,7 @@ export type PassQuestion =
   | 'refused'
   | 'twoPasses'
   | 'sameSeat'
+  | 'otherHolder'
   | 'replaces';
 
 export interface PlacedPass {
@@ -114,6 +115,7 @@ export function sortBatch(passes: BatchPass[]): SortedBatch {
       return pass.candidates[0].differences.length > 0
         ? 'differs'
         : 'namesakes';
+    if (place.otherHolders.length > 0) return 'otherHolder';
     if (pass.refusal) return 'refused';
     if (inSeat(seatKey(pass)) > 1) return 'sameSeat';
     return place.ticket?.barcode && place.ticket.barcodeWithheld.length === 0

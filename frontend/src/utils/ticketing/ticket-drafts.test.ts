@@ -4,7 +4,7 @@ import type {
   StaffTicketDto,
   TravellerDto,
 } from '@travel-booking/contract';
-import { checkDraft } from './draft-checks';
+import { checkDraft, withOtherHolders } from './draft-checks';
 import {
   addBarcodes,
   draftOf,
@@ -116,9 +116,31 @@ describe('ticket drafts', () => {
     expect(placed.loose).toHaveLength(2);
     expect(checkDraft(slots[1], slots, placed)).toMatchObject({
       doubts: ['name'],
-      clashes: ['seat'],
+      clashes: [{ clash: 'seat' }],
       isBlocked: true,
     });
+  });
+
+  it('asks about a seat that another booking has, until it is confirmed or changed', () => {
+    const drafts = withOtherHolders(
+      addBarcodes(NO_DRAFTS, [pass('a', 'SATO/KEN')], trip, slots),
+      [slots[1]],
+      { 'tickets.0.seat': 'ticket_clash:K7QX2M4P' },
+    );
+    const draft = drafts.bySlot['out/ken'];
+    const checkWith = (input: object) =>
+      checkDraft(slots[1], slots, {
+        ...drafts,
+        bySlot: {
+          'out/ken': { ...draft, input: { ...draft.input, ...input } },
+        },
+      });
+    expect(checkWith({})).toMatchObject({
+      clashes: [{ clash: 'seat', bookingNumber: 'K7QX2M4P' }],
+      isBlocked: true,
+    });
+    expect(checkWith({ mismatchConfirmed: true }).isBlocked).toBe(false);
+    expect(checkWith({ seat: '30C' }).clashes).toEqual([]);
   });
 
   it("holds a draft back once a colleague has saved, and then keeps the colleague's seat", () => {

@@ -5,6 +5,7 @@ import {
   takesTickets,
   type BoardingPassLegDto,
   type ItineraryItemDto,
+  type OtherHolderDto,
   type ReadBarcodeDto,
   type StaffTicketDto,
   type TicketInputDto,
@@ -32,6 +33,8 @@ export interface TicketDraft {
   barcode: DraftBarcode | null;
   /** The ticket as it stood when the draft began. */
   base: Omit<TicketDraft, 'base'>;
+  /** What the server found in other bookings, each for the value that was sent. */
+  otherHolders?: (OtherHolderDto & { value: string | null | undefined })[];
 }
 
 /** A code, or one leg of a pass, that the agent has to place. */
