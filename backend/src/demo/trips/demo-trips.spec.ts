@@ -39,6 +39,13 @@ it('leaves the member three notices to read, tomorrow’s reminder among them', 
   expect((await member.http.get('/notices')).body.unreadCount).toBe(3);
 });
 
+it('shows the second member a delay on the flight home', async () => {
+  const { http } = await app.signIn('member', { email: 'member2@example.com' });
+  const [underWay]: TripDto[] = (await http.get('/trips')).body.trips;
+  expect(underWay.status).toBe('in_travel');
+  expect(underWay.itinerary.at(-1)?.delayStatus?.delayMinutes).toBe(25);
+});
+
 it.each([0, 1, 200])(
   'has a family flight tomorrow, a rail trip and Hawaii on a start %i days later',
   async (days) => {
