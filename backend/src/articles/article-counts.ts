@@ -12,6 +12,7 @@ import { Clock } from '../common/clock';
 import { log } from '../common/log';
 import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
+import { CountAllowance } from './count-allowance';
 
 const STORE_EVERY_MS = 10_000;
 const RECENT_DAYS = 30;
@@ -48,6 +49,7 @@ const NONE: ArticleCountsDto = { reads: 0, chipTaps: 0, bookings: 0 };
 @Injectable()
 export class ArticleCounts implements BeforeApplicationShutdown {
   private readonly waiting = new Map<string, ArticleDayDto & { id: string }>();
+  private readonly allowance = new CountAllowance();
 
   constructor(
     private readonly db: Database,
@@ -57,7 +59,9 @@ export class ArticleCounts implements BeforeApplicationShutdown {
     scheduler.every('store-article-counts', STORE_EVERY_MS, () => this.store());
   }
 
-  add(id: string, count: ArticleCount): void {
+  /** Past the address's allowance nothing is counted, and the caller is not told. */
+  add(id: string, count: ArticleCount, network: string): void {
+    if (!this.allowance.take(network, count, this.clock.now())) return;
     const date = todayInJapan(this.clock.now());
     const key = `${id} ${date}`;
     if (!this.waiting.has(key) && this.waiting.size >= MAX_WAITING) return;

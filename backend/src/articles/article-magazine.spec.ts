@@ -309,6 +309,22 @@ describe('the editor’s choices', () => {
     expect((await get(`/articles/${id}`)).productIds).toEqual(productIds);
   });
 
+  it('stops counting an address that floods it, for ten minutes', async () => {
+    const { id } = await write('Flooded');
+    const book = () =>
+      app.guest.post(`/articles/${id}/count?of=bookings`).expect(204);
+    const counted = async () =>
+      (await editor.http.get(`/staff/articles/${id}/results`)).body.total
+        .bookings;
+    for (let tries = 0; tries < 8; tries++) await book();
+    expect(await counted()).toBe(5);
+
+    app.clock.advance(DAY_MS / 144);
+    await book();
+    expect(await counted()).toBe(6);
+    await app.db.query('delete from article_day');
+  });
+
   it('counts by the day in Japan, writes nothing while people read, and stores only the sums', async () => {
     const { id } = await write('Counted');
     const draft = await write('Draft', { publishedAt: null });

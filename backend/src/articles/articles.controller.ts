@@ -1,4 +1,4 @@
-import { Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { Controller, Get, HttpCode, Ip, Post, Query } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import {
   ArticleDto,
@@ -50,8 +50,12 @@ export class ArticlesController {
   /** Adds one to today's reads, chip taps or bookings. */
   @Post(':id/count')
   @HttpCode(204)
-  count(@IdParam() id: string, @Query() query: CountArticleQueryDto): void {
-    this.counts.add(id, query.of);
+  count(
+    @IdParam() id: string,
+    @Query() query: CountArticleQueryDto,
+    @Ip() network: string,
+  ): void {
+    this.counts.add(id, query.of, network);
   }
 
   /** A published article, with the live price of each chip. */

@@ -148,7 +148,7 @@ export class ArticlesService {
   /** The article, or its translation if `choose` prefers that one's language. */
   async find(
     id: string,
-    choose: (languages: Locale[]) => string | false | undefined,
+    choose: (languages: Locale[]) => Locale | undefined,
   ): Promise<ArticleText | undefined> {
     const asWritten = await this.text(id);
     const translation = asWritten?.translation;

@@ -1,11 +1,9 @@
-import { Controller, Get, Query, Req, Res } from '@nestjs/common';
-import { ApiProduces, ApiQuery, ApiTags } from '@nestjs/swagger';
+import { Controller, Req, Res } from '@nestjs/common';
+import { ApiTags } from '@nestjs/swagger';
 import {
-  APP_SCHEME,
   escapeHtml,
   FORMATS,
   localized,
-  LOCALES,
   picturePath,
   replaceChips,
   todayInJapan,
@@ -15,7 +13,13 @@ import type { Request, Response } from 'express';
 import { join } from 'node:path';
 import { Access } from '../common/access';
 import { IdParam } from '../common/input';
-import { renderPage, template } from '../common/pages/render-page';
+import { template } from '../common/pages/render-page';
+import {
+  languageFor,
+  sendSharePage,
+  ShareRoute,
+  type SharePage,
+} from '../common/pages/share-page';
 import { Settings } from '../common/settings';
 import { ArticleCounts } from './article-counts';
 import { ArticlesService, type ArticleText } from './articles.service';
@@ -25,7 +29,6 @@ const HERO_WIDTH = 960;
 const WORDS: Record<Locale, Record<string, string>> = {
   en: {
     read: 'See trips and prices',
-    openApp: 'Open in the app',
     inThisLanguage: 'Read in English',
     gone: 'This article is not available',
     browse: 'Browse other articles',
@@ -33,13 +36,12 @@ const WORDS: Record<Locale, Record<string, string>> = {
   ja: {
     read: 'この記事の旅と料金を見る',
     inThisLanguage: '日本語で読む',
-    openApp: 'アプリで開く',
     gone: 'この記事は公開されていません',
     browse: 'ほかの記事を見る',
   },
 };
 
-const drawHead = template(join(__dirname, 'share-head.hbs'));
+const drawStyle = template(join(__dirname, 'share-style.hbs'));
 const drawContent = template(join(__dirname, 'share.hbs'));
 
 @ApiTags('articles')
@@ -53,37 +55,30 @@ export class ShareController {
   ) {}
 
   /** The page behind a shared link: the whole article with no script, in the browser's language if it has been translated. */
-  @Get(':id/share')
-  // Not a DTO, which would refuse the parameters that other apps add to a shared link.
-  @ApiQuery({ name: 'language', enum: [...LOCALES], required: false })
-  @ApiProduces('text/html')
+  @ShareRoute()
   async share(
     @IdParam() id: string,
-    @Query('language') language: unknown,
     @Req() request: Request,
     @Res() reply: Response,
   ): Promise<void> {
-    const article = await this.articles.find(
-      id,
-      (languages) =>
-        languages.find((known) => known === language) ??
-        request.acceptsLanguages(...languages),
+    const article = await this.articles.find(id, (languages) =>
+      languageFor(request, languages),
     );
-    reply.vary('Accept-Language');
-    if (article) {
-      // Link previews and crawlers don't send this, and browsers do.
-      if (request.get('Sec-Fetch-Dest') === 'document')
-        this.counts.add(article.id, 'reads');
-      reply.send(this.pageOf(article));
-      return;
-    }
-    const locale = (request.acceptsLanguages(...LOCALES) || 'en') as Locale;
-    const words = WORDS[locale];
-    const content = drawContent({ site: this.settings.agency.name, words });
-    reply.status(404).send(renderPage({ title: words.gone, locale, content }));
+    // Link previews and crawlers don't send this, and browsers do.
+    if (article && request.get('Sec-Fetch-Dest') === 'document')
+      this.counts.add(article.id, 'reads', request.ip ?? '');
+    const locale = article?.locale ?? languageFor(request);
+    const { gone, browse } = WORDS[locale];
+    sendSharePage(reply, {
+      site: this.settings.agency.name,
+      locale,
+      ...(article
+        ? this.pageOf(article)
+        : { title: gone, next: { label: browse, path: 'articles' } }),
+    });
   }
 
-  private pageOf(article: ArticleText): string {
+  private pageOf(article: ArticleText): Omit<SharePage, 'site' | 'locale'> {
     const { id, title, locale, hero, places, translation } = article;
     const chip = (destinationId: string, labelHtml: string): string =>
       `<a class="chip" href="/app/search?destinationId=${destinationId}" ping="/articles/${id}/count?of=chipTaps">${labelHtml}</a>`;
@@ -97,17 +92,30 @@ export class ShareController {
       ),
       body: replaceChips(article.body, chip),
       translated: translation && WORDS[translation.locale].inThisLanguage,
-      site: this.settings.agency.name,
-      words: WORDS[locale],
-      shareUrl: this.articles.shareUrl(id),
-      appUrl: `${APP_SCHEME}://articles/${id}`,
       heroPath: hero && picturePath(hero.id, HERO_WIDTH),
     };
-    return renderPage({
+    const { summary, publishedAt, heroImageUrl, heroAlt } = article;
+    return {
       title,
-      locale,
-      head: drawHead(data),
-      content: drawContent(data),
-    });
+      next: {
+        label: WORDS[locale].read,
+        path: `articles/${id}`,
+        language: locale,
+      },
+      shared: {
+        html: drawContent(data),
+        head: drawStyle({}),
+        preview: {
+          type: 'article',
+          url: this.articles.shareUrl(id),
+          summary,
+          publishedAt,
+          image:
+            hero && heroImageUrl
+              ? { ...hero, url: heroImageUrl, alt: heroAlt }
+              : undefined,
+        },
+      },
+    };
   }
 }
