@@ -82,46 +82,55 @@ test('chips in the text keep the reader’s party and place, and follow a rename
   ).toBeVisible();
 });
 
-test('a searched article stays readable offline, pictures included and prices left out', async ({
-  page,
-  context,
-}) => {
-  let letPicturesThrough = () => {};
-  const held = new Promise<void>((resolve) => (letPicturesThrough = resolve));
-  await page.goto('/app/articles');
-  await page.getByRole('button', { name: 'In Japanese' }).click();
-  await page.getByRole('textbox', { name: 'Search articles' }).fill('温泉');
-  await expect(
-    page.getByRole('link', { name: /朝ごはん前の京都/ }),
-  ).toBeHidden();
-  // Routing also turns the browser's own cache off, so what shows offline is the saved copy.
-  await context.route('**/pictures/**', (route) =>
-    held.then(() => route.continue()),
-  );
-  const link = page.getByRole('link', { name: /雪の小樽へ/ });
-  await link.click();
+test.describe('a guest', () => {
+  test.use({ readOnly: true });
 
-  const height = () => articleText(page).evaluate((text) => text.clientHeight);
-  const pictureWidth = () =>
-    articleText(page)
-      .locator('img')
-      .evaluate((image: HTMLImageElement) => image.naturalWidth);
-  await expect(articleText(page)).toContainText('¥');
-  const heightBefore = await height();
-  expect(await pictureWidth()).toBeLessThan(50);
-  letPicturesThrough();
-  await expect.poll(pictureWidth).toBe(640);
-  expect(await height()).toBe(heightBefore);
+  test('a searched article stays readable offline, pictures included and prices left out', async ({
+    page,
+    context,
+  }) => {
+    let letPicturesThrough = () => {};
+    const held = new Promise<void>((resolve) => (letPicturesThrough = resolve));
+    await page.goto('/app/articles');
+    await page.getByRole('button', { name: 'In Japanese' }).click();
+    const search = page.getByRole('textbox', { name: 'Search articles' });
+    await search.fill('ONSEN');
+    await expect(page.getByText('These are in English')).toBeVisible();
+    await expect(page.getByRole('link', { name: /at an onsen inn/ })).toBeVisible();
+    await search.fill('温泉');
+    await expect(
+      page.getByRole('link', { name: /朝ごはん前の京都/ }),
+    ).toBeHidden();
+    // Routing also turns the browser's own cache off, so what shows offline is the saved copy.
+    await context.route('**/pictures/**', (route) =>
+      held.then(() => route.continue()),
+    );
+    const link = page.getByRole('link', { name: /雪の小樽へ/ });
+    await link.click();
 
-  await back(page);
-  await context.setOffline(true);
-  await expect(page.getByText('Saved on this device')).toBeVisible();
-  await link.click();
+    const height = () =>
+      articleText(page).evaluate((text) => text.clientHeight);
+    const pictureWidth = () =>
+      articleText(page)
+        .locator('img')
+        .evaluate((image: HTMLImageElement) => image.naturalWidth);
+    await expect(articleText(page)).toContainText('¥');
+    const heightBefore = await height();
+    expect(await pictureWidth()).toBeLessThan(50);
+    letPicturesThrough();
+    await expect.poll(pictureWidth).toBe(640);
+    expect(await height()).toBe(heightBefore);
 
-  await expect(page.getByText('This is your saved copy')).toBeVisible();
-  await expect(articleText(page)).toContainText('転ばないための三か条');
-  await expect(articleText(page)).not.toContainText('¥');
-  await expect.poll(pictureWidth).toBe(640);
+    await back(page);
+    await context.setOffline(true);
+    await expect(page.getByText('Saved on this device')).toBeVisible();
+    await link.click();
+
+    await expect(page.getByText('This is your saved copy')).toBeVisible();
+    await expect(articleText(page)).toContainText('転ばないための三か条');
+    await expect(articleText(page)).not.toContainText('¥');
+    await expect.poll(pictureWidth).toBe(640);
+  });
 });
 
 test('a shared link leads to the article, until it is unpublished', async ({

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
+import sharp from 'sharp';
 import { articleText, chipFor, destinationField } from './support/articles';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -8,7 +8,6 @@ import { openAs } from './support/sign-in';
 import { submitPassword } from './support/sign-in-page';
 
 const EDITOR = 'editor@example.com';
-const PHOTO = join(__dirname, '../frontend/assets/icon.png');
 
 const button = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true });
@@ -23,6 +22,15 @@ async function startArticle(page: Page, title: string) {
   await button(page, 'New article').first().click();
   await field(page, 'Title').fill(title);
   await textArea(page).click();
+}
+
+async function tallPhoto() {
+  const buffer = await sharp({
+    create: { width: 600, height: 1800, channels: 3, background: 'teal' },
+  })
+    .png()
+    .toBuffer();
+  return { name: 'falls.png', mimeType: 'image/png', buffer };
 }
 
 async function choosePicture(
@@ -59,7 +67,14 @@ test('an editor publishes an article with a picture and a chip, and a guest goes
     buffer: Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'),
   });
   await expect(page.getByText('HEIC pictures can’t be uploaded')).toBeVisible();
-  await choosePicture(page, PHOTO);
+  let finishUpload = () => {};
+  const uploading = new Promise<void>((resolve) => (finishUpload = resolve));
+  await page.route('**/staff/pictures', (route) =>
+    uploading.then(() => route.continue()),
+  );
+  await choosePicture(page, await tallPhoto());
+  await expect(button(page, 'Insert')).toBeDisabled();
+  finishUpload();
   await expect(button(page, 'Picture: Replace')).toBeVisible();
   await field(page, 'Alt text').fill('A road to a mountain');
   await field(page, 'Caption (optional)').fill('Nearly <there> & back');
@@ -101,9 +116,10 @@ test('an editor publishes an article with a picture and a chip, and a guest goes
   const guest = await newWindow();
   await guest.goto('/app/');
   await guest.getByRole('link', { name: /Gold leaf and rain/ }).click();
-  await expect(
-    guest.getByRole('img', { name: 'A road to a mountain' }),
-  ).toBeVisible();
+  const picture = guest.getByRole('img', { name: 'A road to a mountain' });
+  await expect(picture).toBeVisible();
+  const { width, height } = (await picture.boundingBox())!;
+  expect(height / width).toBeCloseTo(3, 1);
   await articleText(guest).getByRole('button', chipFor('Kanazawa')).click();
   await expect(destinationField(guest, 'Kanazawa')).toBeVisible();
   await button(guest, 'Search').click();

@@ -26,6 +26,8 @@ const PREVIEW_WIDTH = 360;
 interface PictureFieldProps extends FieldFrameProps {
   /** A picture or its id. */
   value: PictureProps['picture'];
+  /** For a picture that readers see uncropped. */
+  whole?: boolean;
   /** Called once the upload has been stored, and with null on removal. */
   onChange: (picture: PictureDto | null) => void;
 }
@@ -33,6 +35,7 @@ interface PictureFieldProps extends FieldFrameProps {
 /** Picks a photo, uploads it and shows it. For a list of pictures, add one with no value at its end. */
 export function PictureField({
   value,
+  whole,
   onChange,
   error,
   ...frame
@@ -60,6 +63,7 @@ export function PictureField({
         <>
           <Picture
             rounded
+            whole={whole}
             picture={value}
             width={PREVIEW_WIDTH}
             aspectRatio={3 / 2}

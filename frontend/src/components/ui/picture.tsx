@@ -21,6 +21,8 @@ export interface PictureProps {
   width?: number;
   aspectRatio?: number;
   rounded?: boolean;
+  /** Fits inside the frame instead of filling it. */
+  whole?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,12 +33,14 @@ export const Picture = memo(function Picture({
   width,
   aspectRatio,
   rounded,
+  whole,
   style,
 }: PictureProps): ReactElement {
   const screenWidth = Math.min(
     useWindowDimensions().width,
     sizes.readableWidth,
   );
+  const fit = whole ? 'contain' : 'cover';
   const [failedId, setFailedId] = useState<string>();
   const { id, placeholder }: Partial<PictureDto> =
     typeof picture === 'string' ? { id: picture } : (picture ?? {});
@@ -52,7 +56,8 @@ export const Picture = memo(function Picture({
         <Image
           source={pictureUrl(id, width ?? screenWidth)}
           placeholder={placeholder && { uri: placeholder }}
-          placeholderContentFit="cover"
+          contentFit={fit}
+          placeholderContentFit={fit}
           recyclingKey={id}
           accessibilityLabel={alt}
           transition={150}

@@ -46,6 +46,7 @@ async function fetchPage(query: ArticleQueryDto): Promise<ArticlePageDto> {
 /** Asked for again whenever it comes into view, since articles come and go by the clock. */
 export function useArticles(
   filter: Omit<ArticleQueryDto, 'cursor'>,
+  enabled = true,
 ): UseInfiniteQueryResult<InfiniteData<ArticlePageDto>> {
   return useRefetchOnReturn(
     useInfiniteQuery({
@@ -54,6 +55,7 @@ export function useArticles(
       queryFn: ({ pageParam }) => fetchPage({ ...filter, cursor: pageParam }),
       placeholderData: keepPreviousData,
       staleTime: 0,
+      enabled,
     }),
   );
 }

@@ -8,7 +8,7 @@ export const articles = {
   filterLabel: 'Filter by destination',
   allPlaces: 'All',
   noMatches: 'No articles match',
-  noMatchesHint: 'Try fewer words, another destination or the other language.',
+  noMatchesHint: 'Try fewer words or another destination.',
   clearFilters: 'Show all articles',
   none: 'No articles yet',
   noneHint:
@@ -31,6 +31,10 @@ export const articles = {
     '{{count}} articles have changes that are only on this device. Signing out deletes them.',
   languages: { en: 'English', ja: 'Japanese' },
   inLanguage: { en: 'In English', ja: 'In Japanese' },
+  onlyIn: {
+    en: 'Nothing in Japanese matches. These are in English.',
+    ja: 'Nothing in English matches. These are in Japanese.',
+  },
   readInThis: 'Read in English',
   picture: {
     choose: 'Choose a picture',

@@ -10,7 +10,7 @@ export const articles: typeof english = {
   filterLabel: '目的地で絞り込む',
   allPlaces: 'すべて',
   noMatches: '該当する記事がありません',
-  noMatchesHint: 'キーワードを減らすか、目的地や言語を変えてお試しください。',
+  noMatchesHint: 'キーワードを減らすか、目的地を変えてお試しください。',
   clearFilters: 'すべての記事を見る',
   none: '記事はまだありません',
   noneHint: '言語を切り替えるか、まずは行き先を探してみませんか。',
@@ -32,6 +32,10 @@ export const articles: typeof english = {
     '未送信の変更がある記事が{{count}}件あります。ログアウトすると、その変更は削除されます。',
   languages: { en: '英語', ja: '日本語' },
   inLanguage: { en: '英語の記事', ja: '日本語の記事' },
+  onlyIn: {
+    en: '日本語の記事は見つかりませんでした。英語の記事を表示しています。',
+    ja: '英語の記事は見つかりませんでした。日本語の記事を表示しています。',
+  },
   readInThis: '日本語で読む',
   picture: {
     choose: '写真を選ぶ',

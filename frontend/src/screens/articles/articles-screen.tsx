@@ -20,6 +20,7 @@ import {
   Row,
   Screen,
   Section,
+  Text,
 } from '../../components/ui';
 import {
   useArticlePlaces,
@@ -45,11 +46,19 @@ export function ArticlesScreen(): ReactElement {
   const q = useDebounced(text.trim()) || undefined;
   const [isOtherLanguage, setOtherLanguage] = useState(false);
   const language = isOtherLanguage ? OTHER[locale] : locale;
-  const articles = useArticles({
-    q,
-    language,
-    destinationId: placeId || undefined,
-  });
+  const filter = { q, destinationId: placeId || undefined };
+  const inLanguage = useArticles({ ...filter, language });
+  const isFruitless =
+    Boolean(q) && inLanguage.data?.pages[0].items.length === 0;
+  const inOther = useArticles(
+    { ...filter, language: OTHER[language] },
+    isFruitless,
+  );
+  const showsOther =
+    isFruitless &&
+    !inOther.isPlaceholderData &&
+    Boolean(inOther.data?.pages[0].items.length);
+  const articles = showsOther ? inOther : inLanguage;
   const places = useArticlePlaces(language);
   const online = useOnline();
   const isUnreachable = !online || articles.isLoadingError;
@@ -157,6 +166,13 @@ export function ArticlesScreen(): ReactElement {
         query={articles}
         keyOf={(article) => article.id}
         empty={empty}
+        header={
+          showsOther ? (
+            <Text variant="small" color="secondaryText">
+              {t(`articles.onlyIn.${OTHER[language]}`)}
+            </Text>
+          ) : undefined
+        }
         renderItem={(article, index) =>
           !q && index % POST_EVERY === 0 ? (
             <ArticlePost article={article} lead={index === 0} />

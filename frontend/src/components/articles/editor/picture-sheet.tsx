@@ -73,6 +73,7 @@ export function PictureSheet({
       <Column>
         <PictureField
           hideLabel
+          whole
           label={t('articles.editor.picture')}
           value={pictureId}
           onChange={(picture) => setPictureId(picture?.id)}
