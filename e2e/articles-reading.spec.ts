@@ -96,7 +96,9 @@ test.describe('a guest', () => {
     const search = page.getByRole('textbox', { name: 'Search articles' });
     await search.fill('ONSEN');
     await expect(page.getByText('These are in English')).toBeVisible();
-    await expect(page.getByRole('link', { name: /at an onsen inn/ })).toBeVisible();
+    await expect(
+      page.getByRole('link', { name: /at an onsen inn/ }),
+    ).toBeVisible();
     await search.fill('温泉');
     await expect(
       page.getByRole('link', { name: /朝ごはん前の京都/ }),

@@ -125,9 +125,12 @@ export function LegList({ trip, now }: TripPanelProps): ReactElement {
               </Text>
             )}
           {isLive && <CheckIn leg={leg} />}
-          {isLive && isOwn && leg.item.kind === 'flight' && (
-            <AddPass trip={trip} itineraryItemId={leg.item.id} />
-          )}
+          {isLive &&
+            isOwn &&
+            leg.item.kind === 'flight' &&
+            !leg.tickets.some(isForCancelledRun) && (
+              <AddPass trip={trip} itineraryItemId={leg.item.id} />
+            )}
         </Card>
       ))}
       {isLive && isOwn && (

@@ -103,6 +103,23 @@ beforeEach(async () => {
   });
 });
 
+it('offers to add a pass on every flight but a cancelled one', async () => {
+  const cancelled = {
+    barcode: null,
+    barcodeImageUrl: null,
+    barcodeWithheld: ['cancelled'],
+  };
+  network.trips = [
+    trip('hawaii', {
+      itinerary: [flight, flightHome],
+      tickets: [{ ...ticket('hana', 'hana'), ...cancelled }],
+    }),
+  ];
+  await show(<TripScreen />, { bookingId: 'hawaii', tab: 'tickets' });
+  expect(await screen.findByText('This service is cancelled')).toBeTruthy();
+  expect(screen.getAllByText('Add your boarding pass')).toHaveLength(1);
+});
+
 describe('scan mode', () => {
   const expectDisplay = (level, awake) =>
     waitFor(() =>
