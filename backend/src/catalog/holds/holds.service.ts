@@ -21,7 +21,7 @@ export class StockShortage extends Error {
 }
 
 /**
- * The only writer of the held and sold counters. Call it in a transaction, once if you can and late:
+ * Every sale moves the held and sold counters here. Call it in a transaction, once if you can and late:
  * the counters' rows stay locked until the commit.
  */
 @Injectable()
