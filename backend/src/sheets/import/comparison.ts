@@ -10,7 +10,7 @@ import type {
   StoredRow,
   Values,
 } from '../../catalog/staff/bulk/bulk-table';
-import { shown } from '../layouts/cell-kinds';
+import { asTyped, shown } from '../layouts/cell-kinds';
 import { VERSION, type Column, type Layout } from '../layouts/layout';
 import { note, type FoundProblem, type FoundProblems } from './found-problems';
 
@@ -28,6 +28,13 @@ interface Comparing {
   now: Date;
   /** That of the preview which this must repeat. */
   previewToken?: string;
+}
+
+function isSame(before: unknown, after: unknown): boolean {
+  return (
+    isDeepStrictEqual(before, after) ||
+    (typeof before === 'string' && asTyped(before) === after)
+  );
 }
 
 /** What a file's rows would do to the records as they are now. */
@@ -70,7 +77,7 @@ export class Comparison {
       this.rowsByKey.set(key, row);
     }
     const changed = this.compared.filter(({ field }) =>
-      before ? !isDeepStrictEqual(before[field], after[field]) : true,
+      before ? !isSame(before[field], after[field]) : true,
     );
     if (before && changed.length === 0) {
       this.unchanged += 1;

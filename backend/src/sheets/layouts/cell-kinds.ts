@@ -38,6 +38,7 @@ export function folded(text: string): string {
 function amount(cell: FilledCell): unknown {
   if (typeof cell === 'number') return Number(cell.toPrecision(15));
   if (typeof cell !== 'string') return String(cell);
+  if (/^[\d.]+E\+\d+$/i.test(cell)) return new Unreadable('rounded_number');
   return plainWidth(cell)
     .replace(/(\d) (?=\d{3}\b)/g, '$1')
     .replace(/(\d)\.00?(?!\d)/, '$1')
@@ -47,10 +48,17 @@ function amount(cell: FilledCell): unknown {
 export const numberCell: CellKind = { type: 'number', read: amount };
 export const yenCell: CellKind = { type: 'yen', read: amount };
 
+/** Pasting brings no-break spaces, and a Mac writes が as two characters. Neither shows. */
+export function asTyped(text: string): string {
+  return text
+    .replace(/\u00a0/g, ' ')
+    .replace(/\P{M}\p{M}+/gu, (letter) => letter.normalize());
+}
+
 export const textCell: CellKind = {
   type: 'text',
   read: (cell) =>
-    cell instanceof Date ? new Unreadable('became_date') : String(cell),
+    cell instanceof Date ? new Unreadable('became_date') : asTyped(String(cell)),
 };
 
 const YEAR_BEFORE_REIWA = 2018;

@@ -14,12 +14,12 @@ import type { Words } from '../layouts/cell-kinds';
 import { reportOf, type ReportColumn, type ReportRow } from './report';
 
 const COLUMNS = {
-  channel: ['Channel', '販売チャネル', 'text', 12],
-  bookings: ['Bookings', '予約件数', 'number', 9],
-  sales: ['Sales', '売上', 'yen', 14],
-  fees: ['Fees', '手数料', 'yen', 14],
-  refunds: ['Refunds', '返金', 'yen', 14],
-  payments: ['Payments', '入金', 'yen', 14],
+  channel: ['Channel', '販売チャネル', 'text', 11],
+  bookings: ['Bookings', '予約件数', 'number', 8],
+  sales: ['Sales', '売上', 'yen', 12],
+  fees: ['Fees', '手数料', 'yen', 12],
+  refunds: ['Refunds', '返金', 'yen', 12],
+  payments: ['Payments', '入金', 'yen', 12],
   refundsOwed: ['Refunds still owed', '返金のうち未完了', 'yen', 17],
 } satisfies Record<string, ReportColumn>;
 

@@ -4,7 +4,6 @@ import {
   todayInJapan,
   type FieldProblems,
 } from '@travel-booking/contract';
-import { randomUUID } from 'node:crypto';
 import type { Actor } from '../../../common/access';
 import { editConflict } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
@@ -22,6 +21,7 @@ import {
 } from './bulk-table';
 
 const ROWS_PER_STATEMENT = 2000;
+const NEW_LEG = new LegInputDto();
 
 /** A row with no code is the leg that has the same of these, if there is one. So a file can be applied twice. */
 const IDENTITY = [
@@ -77,7 +77,7 @@ export class BulkLegs implements BulkTable {
       const name = (row.code as string | undefined) ?? identityOf(row);
       const before = known.get(name);
       const after = {
-        ...(before ?? { ...new LegInputDto(), id: randomUUID() }),
+        ...(before ?? NEW_LEG),
         ...row,
         version: (before?.version ?? 0) + 1,
       };
@@ -97,20 +97,20 @@ export class BulkLegs implements BulkTable {
 
   write(actor: Actor, legs: Values[]): Promise<void> {
     const table = tableOf(this.db, Leg);
-    const columns = Object.values(table.columns).filter(
-      (column) => column !== 'code',
-    );
     // Setting a unique column, even to itself, would lock out the sales that refer to the leg.
-    const replaced = columns.filter((column) => column !== 'id');
-    const upsert = `insert into leg (code, ${columnList(columns)})
-      select coalesce(code, next_leg_code()), ${columnList(columns)} from json_populate_recordset(null::leg, $1) given
+    const replaced = Object.values(table.columns).filter(
+      (column) => column !== 'id' && column !== 'code',
+    );
+    const upsert = `insert into leg (id, code, ${columnList(replaced)})
+      select coalesce(id, gen_random_uuid()), coalesce(code, next_leg_code()), ${columnList(replaced)}
+      from json_populate_recordset(null::leg, $1) given
       where version > 1 or not exists (select from leg where code = given.code)
       on conflict (id) do update set ${replaced.map((column) => `"${column}" = excluded."${column}"`)}
       where leg.version + 1 = excluded.version returning id`;
     const stamp = { updatedBy: actor.email, updatedAt: this.clock.now() };
     // Codes that the file chose are taken before any is given out, and two writes lock in one order.
     const ordered = [
-      legs.filter(({ code }) => code).sort((a, b) => (a.id! < b.id! ? -1 : 1)),
+      legs.filter(({ code }) => code).sort((a, b) => (a.code! < b.code! ? -1 : 1)),
       legs.filter(({ code }) => !code),
     ];
     return this.db.transaction(async () => {
