@@ -509,11 +509,16 @@ test("trains and flights pass the form's rules, and a file with no codes can be 
 });
 
 test('pasted text that looks the same is unchanged, and a rounded number is a problem', async () => {
-  const { code } = await catalog.leg({ code: 'PASTED', serviceNumberJa: 'のぞみ 21号' });
+  const { code } = await catalog.leg({
+    code: 'PASTED',
+    serviceNumberJa: 'のぞみ 21号',
+  });
   const pasted = `便コード,便名（日本語）\n${code},${'のぞみ\u00a021号'.normalize('NFD')}`;
   expect(counts(await sheets.preview('legs', pasted))).toEqual([[0, 0, 1], []]);
   const rounded = `便コード,運行日,席数\n${code},${DATE},1.2E+02`;
-  expect(counts(await sheets.preview('leg-allotments', rounded))[1]).toEqual(['2 席数 rounded_number']);
+  expect(counts(await sheets.preview('leg-allotments', rounded))[1]).toEqual([
+    '2 席数 rounded_number',
+  ]);
 });
 
 test('sales go on while blocks are applied, with no deadlock', async () => {

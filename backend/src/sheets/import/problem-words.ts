@@ -62,7 +62,10 @@ const WORDS: Record<string, [en: string, ja: string]> = {
     'This is a number. Format the column as dates, and save again.',
     '数値になっています。列の表示形式を日付にして保存し直してください。',
   ],
-  rounded_number: ['Digits may have been rounded away. Format the column as numbers, and save again.', '桁が丸められている可能性があります。列の表示形式を数値にして保存し直してください。'],
+  rounded_number: [
+    'Digits may have been rounded away. Format the column as numbers, and save again.',
+    '桁が丸められている可能性があります。列の表示形式を数値にして保存し直してください。',
+  ],
   became_date: [
     'The spreadsheet turned this into a date. Format the cell as text, and type it again.',
     '日付に変換されています。表示形式を文字列にして入力し直してください。',

@@ -58,7 +58,9 @@ export function asTyped(text: string): string {
 export const textCell: CellKind = {
   type: 'text',
   read: (cell) =>
-    cell instanceof Date ? new Unreadable('became_date') : asTyped(String(cell)),
+    cell instanceof Date
+      ? new Unreadable('became_date')
+      : asTyped(String(cell)),
 };
 
 const YEAR_BEFORE_REIWA = 2018;

@@ -110,7 +110,9 @@ export class BulkLegs implements BulkTable {
     const stamp = { updatedBy: actor.email, updatedAt: this.clock.now() };
     // Codes that the file chose are taken before any is given out, and two writes lock in one order.
     const ordered = [
-      legs.filter(({ code }) => code).sort((a, b) => (a.code! < b.code! ? -1 : 1)),
+      legs
+        .filter(({ code }) => code)
+        .sort((a, b) => (a.code! < b.code! ? -1 : 1)),
       legs.filter(({ code }) => !code),
     ];
     return this.db.transaction(async () => {
