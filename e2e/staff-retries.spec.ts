@@ -2,6 +2,7 @@ import { FORMATS } from '@travel-booking/contract';
 import { consoleSteps, DESK } from './support/console-steps';
 import { expect, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
+import { submitPassword } from './support/sign-in-page';
 import { bookTrip } from './support/trip-scenes';
 
 test.use({ viewport: DESK });
@@ -10,7 +11,7 @@ test('after lost replies and a colleague’s edits, the console stores each thin
   page,
   server,
 }) => {
-  const agent = await server.as('agent@example.com');
+  let agent = await server.as('agent@example.com');
   const colleague = await server.addAccount('colleague@example.com', 'agent');
   const {
     field,
@@ -51,7 +52,7 @@ test('after lost replies and a colleague’s edits, the console stores each thin
     await found('products?q=kyoto&published=true')
   ).filter(({ type }: any) => type === 'stay_rail');
 
-  await test.step('a store booking, changed before the retry', async () => {
+  await test.step('a store booking, changed and signed in again before the retry', async () => {
     await page.goto('/app/staff/new-booking');
     await fill({ 'Member’s e-mail': 'abe@example.com' });
     await pick(/^Product:/, title, title);
@@ -65,6 +66,25 @@ test('after lost replies and a colleague’s edits, the console stores each thin
     });
     await loseReplyTo('Confirm booking');
     await fill({ 'Name in Latin letters': 'ABE JIRO' });
+    await page.route(
+      '**/staff/bookings',
+      async (route) => {
+        await server
+          .get('database/database', 'Database')
+          .query('update session set expires_at = $2 where user_id = $1', [
+            agent.user.id,
+            server.clock.now(),
+          ]);
+        await route.fallback();
+      },
+      { times: 1 },
+    );
+    await button('Confirm booking').click();
+    const popup = page.waitForEvent('popup');
+    await button('Sign in').click();
+    await submitPassword(await popup, 'agent@example.com');
+    agent = await server.as('agent@example.com');
+    await expect(field('Name in Latin letters')).toHaveValue('ABE JIRO');
     await button('Confirm booking').click();
     await expect(text(/was confirmed for ABE TARO/)).toBeVisible();
     await button('Open that booking').click();

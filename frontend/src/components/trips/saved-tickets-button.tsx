@@ -8,15 +8,13 @@ import { firstTicketOf, nextTicketedLeg } from '../../utils/trips/trip-tickets';
 import { Button } from '../ui';
 
 /** The way past sign-in after a session expires: to the next ticket, or to the saved trips if none is ahead. */
-export function SavedTicketsButton(): ReactElement {
+export function SavedTicketsButton(): ReactElement | null {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const openTicket = useOpenTicket();
-  const leg = nextTicketedLeg(
-    useSavedTrips((state) => state.trips),
-    useNow(),
-    Infinity,
-  );
+  const trips = useSavedTrips((state) => state.trips);
+  const leg = nextTicketedLeg(trips, useNow(), Infinity);
+  if (trips.length === 0) return null;
   return (
     <Button
       variant="secondary"

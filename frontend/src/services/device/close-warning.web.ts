@@ -1,8 +1,18 @@
+const guards = new Set<() => boolean>();
+
+export function hasUnsavedWork(): boolean {
+  return [...guards].some((shouldWarn) => shouldWarn());
+}
+
 /** Has the browser ask before the page is closed or reloaded. Returns the way to stop. */
 export function warnBeforeClosing(shouldWarn: () => boolean): () => void {
   const warn = (event: BeforeUnloadEvent): void => {
     if (shouldWarn()) event.preventDefault();
   };
+  guards.add(shouldWarn);
   window.addEventListener('beforeunload', warn);
-  return () => window.removeEventListener('beforeunload', warn);
+  return () => {
+    guards.delete(shouldWarn);
+    window.removeEventListener('beforeunload', warn);
+  };
 }
