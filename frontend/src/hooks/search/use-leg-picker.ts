@@ -122,7 +122,7 @@ export function useLegPicker(question: LegQuestion): LegPicking {
   };
   const factsOf = (leg: LegChoiceDto): LegRowFacts => ({
     leg,
-    isChosen: leg.id === current?.id,
+    isChosen: leg.id === current?.id && leg.status !== 'cancelled',
     differenceYen: Math.min(
       extraTotal(leg, party) - (baseline ? extraTotal(baseline, party) : 0),
       question.neverDearer ? 0 : Infinity,
@@ -139,11 +139,14 @@ export function useLegPicker(question: LegQuestion): LegPicking {
   const classes = [
     ...new Map(day.map((leg) => [leg.travelClass, leg])).values(),
   ].sort((a, b) => a.extraPerAdult - b.extraPerAdult);
-  const travelClass = (
-    classes.find(
-      (leg) => leg.travelClass === (asked.travelClass ?? current?.travelClass),
-    ) ?? classes[0]
-  )?.travelClass;
+  const names = classes.map((leg) => leg.travelClass);
+  // The list opens on a class in which something can be chosen.
+  const travelClass =
+    names.find((name) => name === asked.travelClass) ??
+    [current?.travelClass, ...names].find((name) =>
+      day.some((leg) => leg.travelClass === name && !obstacleTo(leg)),
+    ) ??
+    names[0];
   const inClass = day.filter((leg) => leg.travelClass === travelClass);
   const partOf = (leg: LegChoiceDto): DayPart => dayPartOf(leg.departureTime);
   const parts =
