@@ -17,6 +17,7 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
   const again = useHoldAgain(booking);
   const { productId, adults, children, infants, cancellation, payment } =
     booking;
+  const rooms = booking.rooms.length;
   const wasCharged = booking.refunds.length > 0;
   const ending =
     !cancellation || cancellation.reason === 'expired' ? 'expired' : 'released';
@@ -46,6 +47,7 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
                   adults,
                   children,
                   infants,
+                  rooms: rooms > 1 ? rooms : undefined,
                   open: 'calendar',
                 }),
               )
