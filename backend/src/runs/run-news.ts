@@ -16,7 +16,7 @@ const VEHICLE = {
 function runName(leg: BookedLegDto, locale: Locale): string {
   const service = localized(leg, 'serviceNumber', locale);
   const date = FORMATS[locale].date(leg.date);
-  return locale === 'ja' ? `${date}の${service}` : `${service} on ${date}`;
+  return locale === 'ja' ? `${date} ${service}` : `${service} on ${date}`;
 }
 
 export function retimedNews(was: BookedLegDto, is: BookedLegDto): TripNews {
@@ -64,7 +64,7 @@ export function cancelledNews(leg: BookedLegDto, isHold: boolean): TripNews {
           trip,
           legWords(leg, 'ja'),
           isHold
-            ? `お取り置きを解除しました。お手数ですが、別の${ja}であらためてご予約ください。`
+            ? `仮押さえを解除しました。お手数ですが、別の${ja}であらためてご予約ください。`
             : `アプリの旅行ページから、別の${ja}への変更（無料）または取消（全額返金）をお選びください。`,
         ),
       }),
