@@ -37,6 +37,8 @@ function BookingLinks({
 }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  // Erasure takes the itinerary, tickets and messages with it.
+  const hasMember = !isErasedAddress(member.email);
   const isTrip = status !== 'held' && status !== 'cancelled';
   return (
     <Links
@@ -47,39 +49,41 @@ function BookingLinks({
           onPress: () => navigate('StaffRefunds', { q: number }),
         },
         isLiveStatus(status) &&
-          !isErasedAddress(member.email) && {
+          hasMember && {
             label: t('booking.change.title'),
             icon: 'swap-horizontal',
             onPress: () => navigate('ChangeTrip', { bookingId }),
           },
-        isTrip && {
-          label: t('staff.booking.itinerary'),
-          icon: 'timeline-text-outline',
-          onPress: () => navigate('StaffItinerary', { bookingId }),
-        },
+        isTrip &&
+          hasMember && {
+            label: t('staff.booking.itinerary'),
+            icon: 'timeline-text-outline',
+            onPress: () => navigate('StaffItinerary', { bookingId }),
+          },
         isTrip && {
           label: t('terms.statement'),
           icon: 'file-document-outline',
           onPress: () => navigate('TripTerms', { bookingId }),
         },
-        isTrip && {
-          label: t('staff.booking.tickets'),
-          icon: 'ticket-confirmation-outline',
-          onPress: () => navigate('StaffTickets', { bookingId }),
-        },
+        isTrip &&
+          hasMember && {
+            label: t('staff.booking.tickets'),
+            icon: 'ticket-confirmation-outline',
+            onPress: () => navigate('StaffTickets', { bookingId }),
+          },
         status !== 'held' &&
           !cancellation?.neverPaid &&
-          !isErasedAddress(member.email) && {
+          hasMember && {
             label: t('staff.correction.title'),
             icon: 'account-edit-outline',
             onPress: () => navigate('StaffBookingDetails', { bookingId }),
           },
-        {
+        hasMember && {
           label: t('staff.booking.thread'),
           icon: 'message-text-outline',
           onPress: () => navigate('StaffThread', { bookingId }),
         },
-        !isErasedAddress(member.email) && {
+        hasMember && {
           label: t('staff.menu.StaffNotice.title'),
           icon: 'bullhorn-outline',
           onPress: () => navigate('StaffNotice', { bookingNumber: number }),
