@@ -44,6 +44,7 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
               navigation.dispatch(
                 StackActions.popTo('Product', {
                   productId,
+                  departureId: booking.departureId,
                   adults,
                   children,
                   infants,
