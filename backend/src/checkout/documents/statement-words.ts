@@ -64,7 +64,7 @@ const english = {
     store: 'Paid in full at our store.',
     web: 'Paid in full on our website.',
   },
-  includesListed: 'The transport, accommodation and meals listed above.',
+  includesListed: 'What is listed above as booked for you.',
   excludesOthers: 'Anything not listed above, and personal spending.',
   paidOnSpot: (charges: string) => `Paid at the inn or hotel: ${charges}`,
   minimumParty: (count: number) =>
@@ -171,7 +171,7 @@ const japanese: StatementWords = {
     store: '店舗で全額をお支払いいただきます。',
     web: '当社ウェブサイトで全額をお支払いいただきます。',
   },
-  includesListed: '上記の運送、宿泊、お食事の費用。',
+  includesListed: '上記に記載した、当社が手配するサービスの費用。',
   excludesOthers: '上記に記載のない費用、および個人的な費用。',
   paidOnSpot: (charges) => `宿泊施設でのお支払い：${charges}`,
   minimumParty: (count) =>

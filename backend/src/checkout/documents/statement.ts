@@ -10,6 +10,7 @@ import {
   MEALS_OF_PLAN,
   missedOn,
   needsOwnFeeSchedule,
+  todayInJapan,
   type BookedLegDto,
   type Format,
   type Locale,
@@ -142,15 +143,17 @@ function price({ booking, words, format, locale, isPackage }: Writer): Lines {
 
 function cancellation({ booking, words, format, locale }: Writer): Lines {
   const { terms, departureDate, totalYen } = booking;
+  const heldOn = todayInJapan(booking.createdAt);
   return [
-    ...feePeriods(terms.schedule, departureDate, totalYen).map(
-      ({ from, to, percent, feeYen }) =>
+    ...feePeriods(terms.schedule, departureDate, totalYen)
+      .filter(({ to }) => to >= heldOn)
+      .map(({ from, to, percent, feeYen }) =>
         words.fee(
           from ? format.dateRange(from, to) : words.until(format.date(to)),
           percent,
           format.yen(feeYen),
         ),
-    ),
+      ),
     words.afterStart,
     localized(terms, 'text', locale),
     words.changes,
