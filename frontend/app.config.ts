@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   name: 'Tabiji',
   slug: 'tabiji',
   scheme: 'tabiji',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
