@@ -1,8 +1,11 @@
+import { addDays, SHEET_LIMITS } from '@travel-booking/contract';
+import AdmZip from 'adm-zip';
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import sharp, { type Sharp } from 'sharp';
 import { drawCode, pdfOf } from '../../backend/test/support/barcode-files';
+import { writeTable } from '../../backend/src/sheets/files/write-table';
 import type { Drill } from '../frame/drill';
 
 const MAX_MEGABYTES = 512;
@@ -51,6 +54,58 @@ async function largePhoto(code: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
+const PRICE_HEADERS = [
+  '商品コード',
+  '商品名',
+  '出発日',
+  '大人料金',
+  '子ども料金',
+  '席数',
+];
+
+function prices(
+  codes: string[],
+  from: string,
+  format: 'csv' | 'xlsx',
+  length: number,
+): Promise<Buffer> {
+  return writeTable({
+    format,
+    title: 'Prices',
+    columns: PRICE_HEADERS.map((header) => ({
+      header,
+      type: header === '出発日' ? 'date' : 'text',
+    })),
+    rows: Array.from({ length }, (_, row) => [
+      codes[row % codes.length],
+      '京都の寺めぐりと温泉二泊',
+      addDays(from, Math.floor(row / codes.length)),
+      (format === 'csv' ? 30_000 : 40_000) + row,
+      20_000,
+      20,
+    ]),
+  });
+}
+
+function timetable(length: number): Buffer {
+  const rows = Array.from(
+    { length },
+    (_, row) =>
+      `T${row},列車,JR,Nozomi ${row},Reserved,Tokyo,9:30,Kyoto,11:44\n`,
+  );
+  return Buffer.from(
+    `便コード,種別,運行会社,便名,クラス,出発地,出発時刻,到着地,到着時刻\n${rows.join('')}`,
+  );
+}
+
+/** A small workbook whose texts, which are read whole, unpack to 100 MB. */
+function swollen(workbook: Buffer): Buffer {
+  const zip = new AdmZip(workbook);
+  const texts = '<si><t>a</t></si>'.repeat(6_000_000);
+  zip.updateFile('xl/sharedStrings.xml', Buffer.from(`<sst>${texts}</sst>`));
+  return zip.toBuffer();
+}
+
 async function send(url: string, upload: Upload): Promise<void> {
   const body = new FormData();
   body.set('file', new Blob([new Uint8Array(upload.file)]), 'upload');
@@ -59,7 +114,11 @@ async function send(url: string, upload: Upload): Promise<void> {
     headers: { Authorization: `Bearer ${upload.token}` },
     body,
   });
-  const { code = 'stored' } = (await reply.json()) as { code?: string };
+  const { code = 'stored', problems = [] } = (await reply.json()) as {
+    code?: string;
+    problems?: object[];
+  };
+  assert.deepEqual(problems, []);
   // Refused unread, after a long wait on a slow machine.
   if (code === 'uploads_busy') return send(url, upload);
   assert.equal(code, upload.expected, upload.path);
@@ -87,6 +146,11 @@ export const drill: Drill = {
         .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
         .toBuffer(),
     ]);
+    const rows = SHEET_LIMITS.rows / (isShort ? 20 : 1);
+    const codes = Array.from({ length: 200 }, (_, n) => `SHEET-${n}`);
+    for (const code of codes) await agency.make.product({ code });
+    const workbook = await prices(codes, departure.date, 'xlsx', rows);
+    const csv = await prices(codes, departure.date, 'csv', rows);
     const copies = isShort ? 2 : 20;
     const to =
       (path: string, token: string) =>
@@ -95,7 +159,17 @@ export const drill: Drill = {
     const pictures = to('/staff/pictures', agent.token);
     const barcodes = to('/staff/barcodes', agent.token);
     const passes = to(`/bookings/${trip!.id}/passes`, member.token);
+    const sheet = (path: string): ReturnType<typeof to> =>
+      to(`/staff/sheets/${path}`, agent.token);
     const uploads = [
+      sheet('departures?apply=true')(workbook, 'stored', 1),
+      sheet('departures?apply=true')(csv, 'stored', 1),
+      sheet('departures')(swollen(workbook), 'sheet_unpacks_too_large', 1),
+      sheet('legs?apply=true')(
+        timetable(Math.min(rows, SHEET_LIMITS.legRows)),
+        'stored',
+        1,
+      ),
       pictures(photo, 'stored', copies),
       pictures(huge, 'stored'),
       pictures(hugeProgressive, 'picture_too_heavy'),
@@ -112,11 +186,19 @@ export const drill: Drill = {
       () => (peak = Math.max(peak, megabytesOf(pid))),
       SAMPLE_MS,
     );
-    await Promise.all(uploads.map((upload) => send(url, upload))).finally(() =>
-      clearInterval(sampler),
-    );
+    try {
+      await Promise.all(uploads.map((upload) => send(url, upload)));
+      const lastDate = addDays(departure.date, rows / codes.length - 2);
+      const exported = await fetch(
+        `${url}/staff/sheets/departures?format=xlsx&dateFrom=${departure.date}&dateTo=${lastDate}`,
+        { headers: { Authorization: `Bearer ${agent.token}` } },
+      );
+      assert.equal(exported.status, 200, await exported.text());
+    } finally {
+      clearInterval(sampler);
+    }
     assert.ok(atRest > 0, 'The memory could not be read.');
     assert.ok(peak < MAX_MEGABYTES, `The node took ${peak} MB.`);
-    return `${uploads.length} files of up to ${(photo.length / 2 ** 20).toFixed(1)} MB took a node from ${atRest} MB to ${peak} MB`;
+    return `${uploads.length} files and an export took a node from ${atRest} MB to ${peak} MB`;
   },
 };

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { ApiError } from '../common/api-error';
+import { collectGarbage } from './collect-garbage';
 import type { DecoderJob, DecoderReply, DecoderTask } from './decoder-protocol';
 
 // The process runs built code, also when this file is run from source.
@@ -48,6 +49,14 @@ export class Decoder implements OnApplicationShutdown {
     if ('failure' in outcome) throw outcome.failure;
     const { statusCode, code, message, fields } = outcome.refusal;
     throw new ApiError(statusCode, code, message, fields);
+  }
+
+  /** For the node's own work on a large file, which needs the memory that the decoder would take. */
+  inItsPlace<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.line(async () => {
+      await this.stop();
+      return work().finally(collectGarbage);
+    });
   }
 
   onApplicationShutdown(): Promise<void> {

@@ -22,6 +22,8 @@ import type { SheetToWrite } from './write-sheet';
 
 const WRITE_SHEET = { module: 'sheets/export/write-sheet', name: 'writeSheet' };
 const ROWS_PER_BATCH = 2000;
+/** Up to this many fit in memory beside a busy decoder. */
+const FEW_ROWS = 10_000;
 
 @Injectable()
 export class SheetExport {
@@ -70,21 +72,24 @@ export class SheetExport {
         return filter(value, values);
       });
     const listed = `from ${source.from} where ${[source.where ?? 'true', ...conditions].join(' and ')}`;
-    const excess = await this.db.query(
+    const [{ count }] = await this.db.query<{ count: number }>(
       ...values.statement(
-        `select ${listed} offset ${SHEET_LIMITS.rows} limit 1`,
+        `select count(*) from (select ${listed} limit ${SHEET_LIMITS.rows + 1}) counted`,
       ),
     );
-    if (excess.length > 0) throw fileRefusal('sheet_export_too_large');
+    if (count > SHEET_LIMITS.rows) throw fileRefusal('sheet_export_too_large');
 
     const fields = LAYOUTS[name].columns.map(({ field }) => field);
     const sql = { ...columns('listed', ...fields), ...source.fields?.(locale) };
-    const batches = await this.db.query<{ rows: string }>(
-      ...values.statement(`select json_agg(cells order by position)::text as rows
+    const read = async (): Promise<Buffer[]> => {
+      const batches = await this.db.query<{ rows: string }>(
+        ...values.statement(`select json_agg(cells order by position)::text as rows
         from (select json_build_array(${fields.map((field) => sql[field])}) as cells,
           row_number() over (order by ${source.order}) as position ${listed}) numbered
         group by position / ${ROWS_PER_BATCH} order by position / ${ROWS_PER_BATCH}`),
-    );
-    return batches.map(({ rows }) => Buffer.from(rows));
+      );
+      return batches.map(({ rows }) => Buffer.from(rows));
+    };
+    return count > FEW_ROWS ? this.decoder.inItsPlace(read) : read();
   }
 }

@@ -31,6 +31,8 @@ const READ_LIMITS = {
   refusal: (): ApiError => fileRefusal('sheet_unpacks_too_large'),
 };
 const MAX_TRIES = 3;
+/** Up to this many fit in memory beside a busy decoder. */
+const FEW_BATCHES = 4;
 
 interface Import extends SheetImportQueryDto {
   actor: Actor;
@@ -69,24 +71,30 @@ export class SheetImport {
         { name: job.name, bytes },
         READ_LIMITS,
       );
-      // Rows are compared with no lock held. If an edit or a sale gets in before the write, comparing again names it.
-      let { previewToken } = job;
-      for (let tries = 1; ; tries++) {
-        const comparison = await this.compare({ ...job, previewToken }, read);
-        const result = this.resultOf(job, read, comparison);
-        if (!job.apply) return result;
-        if (result.problemCount > 0)
-          return { ...result, created: 0, updated: 0 };
-        try {
-          await this.store(job, comparison);
-          return { ...result, applied: true };
-        } catch (error) {
-          const isOvertaken = (error as ApiError).code === 'edit_conflict';
-          if (!isOvertaken || tries === MAX_TRIES) throw error;
-          previewToken = result.previewToken;
-        }
-      }
+      const settle = (): Promise<SheetResultDto> => this.settle(job, read);
+      return read.batches.length > FEW_BATCHES
+        ? this.decoder.inItsPlace(settle)
+        : settle();
     });
+  }
+
+  private async settle(job: Import, read: ReadSheet): Promise<SheetResultDto> {
+    // Rows are compared with no lock held. If an edit or a sale gets in before the write, comparing again names it.
+    let { previewToken } = job;
+    for (let tries = 1; ; tries++) {
+      const comparison = await this.compare({ ...job, previewToken }, read);
+      const result = this.resultOf(job, read, comparison);
+      if (!job.apply) return result;
+      if (result.problemCount > 0) return { ...result, created: 0, updated: 0 };
+      try {
+        await this.store(job, comparison);
+        return { ...result, applied: true };
+      } catch (error) {
+        const isOvertaken = (error as ApiError).code === 'edit_conflict';
+        if (!isOvertaken || tries === MAX_TRIES) throw error;
+        previewToken = result.previewToken;
+      }
+    }
   }
 
   private async compare(job: Import, read: ReadSheet): Promise<Comparison> {
