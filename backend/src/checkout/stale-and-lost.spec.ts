@@ -79,6 +79,21 @@ describe('money is never lost track of', () => {
     });
   });
 
+  it('does not take a maintenance page for a refund made', async () => {
+    const booking = await shop.book.paidBooking(member, {
+      departureId: await departureIn(10),
+    });
+    shop.gateway.onCall = () => 'nonsense';
+    expect((await post(booking, 'cancel')).body.refunds).toMatchObject([
+      { status: 'pending' },
+    ]);
+    shop.gateway.recover();
+    await shop.wait(10_000);
+    expect(
+      (await member.http.get(`/bookings/${booking.id}`)).body.refunds,
+    ).toMatchObject([{ status: 'succeeded' }]);
+  });
+
   it('voids a checkout for another amount instead of handing it over', async () => {
     const held = await shop.book.holdBooking(member);
     shop.gateway.onCall = () => 'other-amount';

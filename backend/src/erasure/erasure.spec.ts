@@ -98,13 +98,11 @@ test('erasure waits for the trip to end, then leaves sales figures and nothing t
     .post(`/bookings/${booking.id}/messages`)
     .send({ body: 'Goodbye, Mr Zenigata', clientId: '2' });
   expect([reply.status, reply.body.code]).toEqual([409, 'member_erased']);
-  const notice = await agent.http
-    .post('/staff/notices')
-    .send({
-      bookingNumber: booking.number,
-      title: 'Mr Zenigata',
-      body: 'Hello',
-    });
+  const notice = await agent.http.post('/staff/notices').send({
+    bookingNumber: booking.number,
+    title: 'Mr Zenigata',
+    body: 'Hello',
+  });
   expect(notice.body.fields).toEqual({ bookingNumber: 'member_erased' });
   const text = { title: 'Mr Zenigata', body: 'Refunded' };
   await app.get(NoticesService).send({

@@ -29,14 +29,12 @@ async function trip() {
     mails: async (words: string) =>
       (await app.mailTo(contact)).filter(({ text }) => text.includes(words)),
     announce: (body: string, fields = {}) =>
-      agent.http
-        .post('/staff/notices')
-        .send({
-          bookingNumber: booking.number,
-          title: 'News',
-          body,
-          ...fields,
-        }),
+      agent.http.post('/staff/notices').send({
+        bookingNumber: booking.number,
+        title: 'News',
+        body,
+        ...fields,
+      }),
     reply: (body: string) =>
       agent.http
         .post(`/bookings/${booking.id}/messages`)

@@ -13,6 +13,9 @@ import { checkoutError } from '../checkout-error';
 /** Well inside the 15 seconds that the app waits. */
 const TIMEOUT_MS = 8000;
 
+/** A proxy's maintenance page can come with 200. The content type won't tell: many servers call a plain `OK` HTML. */
+const WEB_PAGE = /<(!doctype html|html|head|title|body|div|h\d|p)[\s>]/i;
+
 /** Null when it does not follow the protocol. A payment service may add fields of its own. */
 export function readGatewayPayment(message: unknown): GatewayPaymentDto | null {
   const { id, ref, status, amountYen, checkoutUrl } = Object(message) as Record<
@@ -63,7 +66,7 @@ export class GatewayClient {
     refundId: string,
     refund: GatewayRefundDto,
   ): Promise<void> {
-    const { status } = await this.call(
+    const { status, text } = await this.call(
       paymentId,
       'PUT',
       `/refunds/${refundId}`,
@@ -71,6 +74,8 @@ export class GatewayClient {
     );
     if (status !== 200)
       throw gatewayFailure(paymentId, `refund answered ${status}`);
+    if (WEB_PAGE.test(text))
+      throw gatewayFailure(paymentId, 'refund answered with a web page');
   }
 
   private async askAbout(

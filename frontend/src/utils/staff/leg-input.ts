@@ -43,13 +43,11 @@ export function theWayBack(leg: LegInputDto): Partial<LegInputDto> {
   return {
     ...Object.fromEntries(ends),
     code: null,
-    stops: [...leg.stops]
-      .reverse()
-      .map((stop) => ({
-        ...stop,
-        time: '',
-        use: stop.use === 'board' ? 'alight' : 'board',
-      })),
+    stops: [...leg.stops].reverse().map((stop) => ({
+      ...stop,
+      time: '',
+      use: stop.use === 'board' ? 'alight' : 'board',
+    })),
     serviceNumber: '',
     serviceNumberJa: null,
     departureTime: '',
