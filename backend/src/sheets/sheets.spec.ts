@@ -329,6 +329,40 @@ test("Excel's own dates and times are read as shown, in both date systems, witho
     ]);
 });
 
+test.each([
+  ['25:10', 1.04861111],
+  ['a date', 46424],
+])('%s in a workbook is not taken for a time of day', async (_what, serial) => {
+  await trip();
+  const file = await workbook(
+    `<row r="4"><c r="B4" t="s"><v>3</v></c><c r="C4" s="1"><v>${serial}</v></c></row>`,
+  );
+  expect(counts(await sheets.preview('legs', file))[1]).toEqual([
+    '4 出発時刻 time_with_date',
+  ]);
+});
+
+test("a formula's error is not stored as a name", async () => {
+  const { outboundLeg } = await trip();
+  const file = `Code,Carrier,Class\n${outboundLeg!.code},#N/A,#1 class`;
+  expect(counts(await sheets.apply('legs', file))[1]).toEqual([
+    '2 Carrier formula_error',
+  ]);
+});
+
+test('an unquoted 48,600 before an empty column is not read as 48', async () => {
+  const { code } = await trip();
+  const preview = async (cells: string) =>
+    counts(
+      await sheets.preview(
+        'departures',
+        `Code,Date,Adult price,Note\n${code},${DATE},${cells}`,
+      ),
+    );
+  expect((await preview('48,600,'))[1]).toEqual(['2 Adult price extra_cells']);
+  expect(await preview('48600,600,')).toEqual([[0, 0, 1], []]);
+});
+
 test('files past the limits, and those that are no sheet, are refused', async () => {
   const refusal = async (file: string | Buffer) =>
     (await sheets.send('departures', file)).body.code;

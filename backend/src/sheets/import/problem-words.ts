@@ -29,6 +29,14 @@ const WORDS: Record<string, [en: string, ja: string]> = {
     'This row has more cells than the header. Give each column a header, and in CSV put an amount with a comma in quotes ("48,600").',
     '見出しよりセルが多い行です。すべての列に見出しを付け、CSVではカンマを含む金額を引用符で囲んでください（"48,600"）。',
   ],
+  formula_error: [
+    'This is the error of a formula. Mend the formula, or type the value.',
+    '数式がエラーになっています。数式を直すか、値を入力してください。',
+  ],
+  time_with_date: [
+    'This cell holds a date, or a time from 24:00 on. Write a time of day, such as 01:10.',
+    '日付か、24:00以降の時刻が入っています。0:00〜23:59の時刻を入力してください（例：01:10）。',
+  ],
   row_twice: [
     'Row # is for the same record and date. Keep one of them.',
     '#行目と同じ対象・日付です。どちらか一方にしてください。',

@@ -18,6 +18,8 @@ const MAX_QUOTED = 40;
 const MAX_IGNORED = 20;
 const MAX_REMEMBERED = 2000;
 const UNIT = /\((円|yen|jpy|¥|税込|席|室)\)$/;
+const FORMULA_ERROR =
+  /^#(N\/A|NAME\?|DIV\/0!|(REF|VALUE|NUM|NULL|SPILL|CALC|スピル)!)$/;
 
 export interface ReadSheet {
   /** The file's own header for each field that it has. */
@@ -44,6 +46,8 @@ function quoted(cell: Cell): string {
 }
 
 function cleaned({ kind, rule }: Column, cell: FilledCell): unknown {
+  if (typeof cell === 'string' && FORMULA_ERROR.test(cell))
+    return new Unreadable('formula_error');
   const read = kind.read(cell);
   if (read instanceof Unreadable) return read;
   const value = rule!.clean ? rule!.clean(read) : read;
@@ -61,6 +65,16 @@ function valueOf(column: PlacedColumn, cell: Cell): unknown {
   const value = cleaned(column, cell!);
   if (remembered.size < MAX_REMEMBERED) remembered.set(cell, value);
   return value;
+}
+
+/** Whether the column's cell and the next read as one amount, such as 48 and 600. */
+function isSplitAmount({ kind, index }: PlacedColumn, cells: Cell[]): boolean {
+  const [head, tail] = cells.slice(index, index + 2);
+  return (
+    kind.type === 'yen' &&
+    typeof head === 'string' &&
+    /^\D*[1-9]\d{0,2},\d{3}\D*$/.test(`${head},${tail}`)
+  );
 }
 
 class SheetReader implements TableReader {
@@ -136,11 +150,12 @@ class SheetReader implements TableReader {
     if (this.layout === LAYOUTS.legs && this.filledRows > SHEET_LIMITS.legRows)
       throw fileRefusal('sheet_too_many_legs');
     // An unquoted 48,600 has pushed every later cell one column to the right.
-    if (
-      cells.length > header.length &&
-      !cells.slice(header.length).every(isBlank)
-    )
-      return refuse(placed.at(-1)!.field, 'extra_cells');
+    if (cells.length > header.length) {
+      if (!cells.slice(header.length).every(isBlank))
+        return refuse(placed.at(-1)!.field, 'extra_cells');
+      const split = placed.find((column) => isSplitAmount(column, cells));
+      if (split) return refuse(split.field, 'extra_cells');
+    }
 
     const values: Record<string, unknown> = { row };
     let passes = true;

@@ -102,17 +102,25 @@ export const dateCell: CellKind = {
 };
 
 const MINUTE_MS = 60_000;
+/** A time alone falls on the first day of either of Excel's date systems. */
+const FIRST_DAY = /^(1899-|1904-01-01)/;
+
+function workbookTime(cell: Date): string | Unreadable {
+  // A time is kept as a fraction of a day, which can fall just short of its minute.
+  const rounded = new Date(Math.round(cell.getTime() / MINUTE_MS) * MINUTE_MS);
+  const text = rounded.toJSON() ?? '?';
+  const time = text.slice(11, 16);
+  if (FIRST_DAY.test(text)) return time;
+  // A timetable's 25:10 falls on the second day, and a date alone is its midnight.
+  return rounded.getUTCFullYear() <= 1904 || time === '00:00'
+    ? new Unreadable('time_with_date')
+    : time;
+}
 
 export const timeCell: CellKind = {
   type: 'text',
   read(cell) {
-    // A time is kept as a fraction of a day, which can fall just short of its minute.
-    if (cell instanceof Date)
-      return (
-        new Date(Math.round(cell.getTime() / MINUTE_MS) * MINUTE_MS)
-          .toJSON()
-          ?.slice(11, 16) ?? '?'
-      );
+    if (cell instanceof Date) return workbookTime(cell);
     // As a number, 9.3 may be 9:30, 9:03 or 9:18.
     if (typeof cell === 'number' && !Number.isInteger(cell))
       return new Unreadable('time');
