@@ -13,6 +13,7 @@ import {
 } from '@travel-booking/contract';
 import { Access } from '../common/access';
 import { IdParam } from '../common/input';
+import { PublicReads } from '../database/public-reads';
 import { ArticleCounts } from './article-counts';
 import { ArticlesService } from './articles.service';
 
@@ -23,12 +24,15 @@ export class ArticlesController {
   constructor(
     private readonly articles: ArticlesService,
     private readonly counts: ArticleCounts,
+    private readonly reads: PublicReads,
   ) {}
 
   /** Published articles, the lead story and then the newest first. `q` puts those about its words before those that mention them. */
   @Get()
   list(@Query() query: ArticleQueryDto): Promise<ArticlePageDto> {
-    return this.articles.list(query);
+    return this.reads[query.q ? 'long' : 'short'](() =>
+      this.articles.list(query),
+    );
   }
 
   /** The destinations that published articles are about. */
@@ -36,7 +40,8 @@ export class ArticlesController {
   async places(
     @Query() { language }: ArticleLanguageQueryDto,
   ): Promise<ArticlePlaceListDto> {
-    return { items: await this.articles.places(language), nextCursor: null };
+    const items = await this.reads.long(() => this.articles.places(language));
+    return { items, nextCursor: null };
   }
 
   /** Those of the given articles that are still published. */
@@ -44,7 +49,9 @@ export class ArticlesController {
   async published(
     @Query() { ids }: ArticleIdsQueryDto,
   ): Promise<ArticleIdsDto> {
-    return { ids: await this.articles.visibleAmong(ids) };
+    return {
+      ids: await this.reads.short(() => this.articles.visibleAmong(ids)),
+    };
   }
 
   /** Adds one to today's reads, chip taps or bookings. */

@@ -26,6 +26,7 @@ import {
 } from '../common/paging';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
+import { PublicReads } from '../database/public-reads';
 import { PicturesService } from '../media/pictures.service';
 import type { ComposedArticle } from './article-composer';
 import { ArticleSearch, type Condition } from './article-search';
@@ -79,6 +80,7 @@ export class ArticlesService {
     private readonly destinations: DestinationsService,
     private readonly pictures: PicturesService,
     private readonly search: ArticleSearch,
+    private readonly reads: PublicReads,
   ) {}
 
   /** Rank by rank, and newest first within each, which lets every statement use an index. */
@@ -150,11 +152,11 @@ export class ArticlesService {
     id: string,
     choose: (languages: Locale[]) => Locale | undefined,
   ): Promise<ArticleText | undefined> {
-    const asWritten = await this.text(id);
+    const asWritten = await this.reads.short(() => this.text(id));
     const translation = asWritten?.translation;
     return translation &&
       choose([asWritten.locale, translation.locale]) === translation.locale
-      ? this.text(translation.id)
+      ? this.reads.short(() => this.text(translation.id))
       : asWritten;
   }
 
@@ -221,13 +223,17 @@ export class ArticlesService {
     pricing: DatedTravellerFilterDto,
   ): Promise<ArticleDto> {
     const [pictures, chips, related] = await Promise.all([
-      this.pictures.findMany(pictureIdsIn(article.body)),
+      this.reads.short(() =>
+        this.pictures.findMany(pictureIdsIn(article.body)),
+      ),
       this.destinations.offers(linkedDestinationIds, pricing),
-      this.related(
-        article,
-        article.destinationIds.length > 0
-          ? article.destinationIds
-          : linkedDestinationIds,
+      this.reads.short(() =>
+        this.related(
+          article,
+          article.destinationIds.length > 0
+            ? article.destinationIds
+            : linkedDestinationIds,
+        ),
       ),
     ]);
     return {

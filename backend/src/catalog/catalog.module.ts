@@ -11,7 +11,6 @@ import { EmptySearches } from './search/empty-searches';
 import { SearchController } from './search/search.controller';
 import { SearchService } from './search/search.service';
 import { SuggestionsService } from './search/suggestions.service';
-import { PublicReads } from './public-reads';
 import { DestinationOffers } from './search/destination-offers';
 
 @Module({
@@ -28,16 +27,10 @@ import { DestinationOffers } from './search/destination-offers';
     DestinationOffers,
     PriceCalendarService,
     SuggestionsService,
-    PublicReads,
     DestinationsService,
     ProductsService,
     DeparturesService,
   ],
-  exports: [
-    PublicReads,
-    DestinationsService,
-    ProductsService,
-    DeparturesService,
-  ],
+  exports: [DestinationsService, ProductsService, DeparturesService],
 })
 export class CatalogModule {}

@@ -7,6 +7,7 @@ import { Database } from './database';
 import { DueWork } from './due-work';
 import { Heartbeat } from './heartbeat';
 import { Once } from './once';
+import { PublicReads } from './public-reads';
 import { RateLimits } from './rate-limits';
 
 export interface Core {
@@ -31,6 +32,7 @@ export class CoreModule {
         Broadcast,
         Heartbeat,
         Once,
+        PublicReads,
         RateLimits,
       ],
       exports: [
@@ -42,6 +44,7 @@ export class CoreModule {
         Broadcast,
         Heartbeat,
         Once,
+        PublicReads,
         RateLimits,
       ],
     };

@@ -2,6 +2,7 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { PublicReads } from '../database/public-reads';
 import { keepPictures } from './keep-pictures';
 import { resizePicture } from './picture-processing';
 
@@ -23,6 +24,7 @@ export class PictureFiles implements OnApplicationShutdown {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly reads: PublicReads,
   ) {}
 
   /** WebP at `width`, or with none the stored JPEG. `isStaff` is asked only about a picture that isn't public. */
@@ -32,14 +34,16 @@ export class PictureFiles implements OnApplicationShutdown {
     isStaff: () => Promise<boolean>,
   ): Promise<PictureFile> {
     const now = this.clock.now();
-    const found = await this.db.queryOne<{
-      bytes: Buffer | null;
-      isPublic: boolean;
-    }>(
-      `select ${IS_PUBLIC}, case when $3::int is null then jpeg
+    const found = await this.reads.short(() =>
+      this.db.queryOne<{
+        bytes: Buffer | null;
+        isPublic: boolean;
+      }>(
+        `select ${IS_PUBLIC}, case when $3::int is null then jpeg
          else (select webp from picture_copy where picture_id = $1 and width = $3) end as bytes
        from picture where id = $1`,
-      [id, now, width],
+        [id, now, width],
+      ),
     );
     if (!found) throw notFound('picture');
     const { bytes, isPublic } = found;

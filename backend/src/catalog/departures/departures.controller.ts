@@ -7,7 +7,7 @@ import {
 } from '@travel-booking/contract';
 import { Access } from '../../common/access';
 import { IdParam } from '../../common/input';
-import { PublicReads } from '../public-reads';
+import { PublicReads } from '../../database/public-reads';
 import { DeparturesService } from './departures.service';
 
 @Controller('departures')

@@ -9,7 +9,7 @@ import {
 } from '@travel-booking/contract';
 import { Access } from '../../common/access';
 import { IdParam } from '../../common/input';
-import { PublicReads } from '../public-reads';
+import { PublicReads } from '../../database/public-reads';
 import { DestinationOffers } from '../search/destination-offers';
 import { DestinationsService } from './destinations.service';
 

@@ -17,7 +17,7 @@ import {
   type SharePage,
 } from '../../common/pages/share-page';
 import { Settings } from '../../common/settings';
-import { PublicReads } from '../public-reads';
+import { PublicReads } from '../../database/public-reads';
 import { ProductsService } from './products.service';
 
 const COVER_WIDTH = 960;

@@ -3,7 +3,7 @@ import { ProductDto } from '@travel-booking/contract';
 import { Access } from '../../common/access';
 import { notFound } from '../../common/api-error';
 import { IdParam } from '../../common/input';
-import { PublicReads } from '../public-reads';
+import { PublicReads } from '../../database/public-reads';
 import { ProductsService } from './products.service';
 
 @Controller('products')

@@ -9,7 +9,7 @@ import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import { destinationFields, placesWithinSql } from '../catalog-sql';
 import { columns, jsonObject, type SqlFields } from '../../database/json-sql';
-import { PublicReads } from '../public-reads';
+import { PublicReads } from '../../database/public-reads';
 import { saleWindow } from '../sale-window';
 import { SqlValues } from '../../database/sql-values';
 import { bestPerTypeSql } from './best-trips-sql';

@@ -11,7 +11,7 @@ import {
 } from '@travel-booking/contract';
 import type { Response } from 'express';
 import { Access } from '../../common/access';
-import { PublicReads } from '../public-reads';
+import { PublicReads } from '../../database/public-reads';
 import { PriceCalendarService } from './price-calendar.service';
 import { SearchService } from './search.service';
 import { SuggestionsService } from './suggestions.service';

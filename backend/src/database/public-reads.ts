@@ -13,14 +13,15 @@ function turnsOf(atOnce: number): Turns {
       new ApiError(
         429,
         'too_many_requests',
-        'Many searches are waiting. Try again in a moment.',
+        'Many requests are waiting. Try again in a moment.',
       ),
   });
 }
 
 /**
- * Anyone may read the catalog. Long reads take turns on a third of the node's connections and short ones
- * on another, so that a sale or a ticket never waits behind either, nor a booking's choices behind a search.
+ * Anyone may read the catalog, articles and pictures. Long reads take turns on a third of the node's
+ * connections and short ones on another, so that a sale or a ticket never waits behind either, nor a
+ * booking's choices behind a search.
  */
 @Injectable()
 export class PublicReads {
@@ -34,7 +35,7 @@ export class PublicReads {
     this.wideTurns = turnsOf(databasePoolSize / 9);
   }
 
-  /** For one product, departure or place. */
+  /** For one product, departure, place, article or picture. */
   short<Answer>(read: () => Promise<Answer>): Promise<Answer> {
     return this.shortTurns.take(read);
   }

@@ -1,16 +1,38 @@
+import sharp from 'sharp';
 import {
   catalogFixtures,
   type TripFixture,
 } from '../../test/support/catalog-fixtures';
 import { startTestApp, type TestApp } from '../../test/support/test-app';
+import { PicturesService } from '../media/pictures.service';
 import { PublicReads } from './public-reads';
 
 let app: TestApp;
 let trip: TripFixture;
+let articleId: string;
+let pictureId: string;
 
 beforeAll(async () => {
   app = await startTestApp();
   trip = await catalogFixtures(app).trip({ departure: { seatsTotal: 20 } });
+  const editor = await app.signIn('editor');
+  const photo = await sharp({
+    create: { width: 60, height: 40, channels: 3, background: 'red' },
+  })
+    .png()
+    .toBuffer();
+  pictureId = (await app.get(PicturesService).store(photo, editor.id)).id;
+  const { body } = await editor.http
+    .post('/staff/articles')
+    .send({
+      title: 'A walk',
+      body: '<p>Along the river.</p>',
+      heroPictureId: pictureId,
+      heroAlt: 'A red wall',
+      publishedAt: '2020-01-01T00:00:00Z',
+    })
+    .expect(201);
+  articleId = body.id;
 });
 afterAll(() => app.close());
 
@@ -29,6 +51,8 @@ function routes() {
       ...searches(place),
       '/destination-offers',
       `/destination-offers?ids=${product.destinationId}`,
+      '/articles?q=river',
+      '/articles/destinations',
     ],
     short: [
       `/products/${product.id}`,
@@ -38,6 +62,12 @@ function routes() {
       '/destinations?q=kyo',
       `/destinations/${product.destinationId}`,
       '/departure-areas',
+      '/articles',
+      `/articles/published?ids=${articleId}`,
+      `/articles/${articleId}`,
+      `/articles/${articleId}/share`,
+      `/pictures/${pictureId}`,
+      `/pictures/${pictureId}/320`,
     ],
   };
 }
