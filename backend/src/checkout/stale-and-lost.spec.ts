@@ -88,7 +88,7 @@ describe('money is never lost track of', () => {
       { status: 'pending' },
     ]);
     shop.gateway.recover();
-    await shop.wait(10_000);
+    await shop.wait(1);
     expect(
       (await member.http.get(`/bookings/${booking.id}`)).body.refunds,
     ).toMatchObject([{ status: 'succeeded' }]);
