@@ -165,11 +165,7 @@ export const drill: Drill = {
       sheet('departures?apply=true')(workbook, 'stored', 1),
       sheet('departures?apply=true')(csv, 'stored', 1),
       sheet('departures')(swollen(workbook), 'sheet_unpacks_too_large', 1),
-      sheet('legs?apply=true')(
-        timetable(Math.min(rows, SHEET_LIMITS.legRows)),
-        'stored',
-        1,
-      ),
+      sheet('legs?apply=true')(timetable(rows), 'stored', 1),
       pictures(photo, 'stored', copies),
       pictures(huge, 'stored'),
       pictures(hugeProgressive, 'picture_too_heavy'),

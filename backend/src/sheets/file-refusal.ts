@@ -9,10 +9,6 @@ const REFUSALS = {
     'The file cannot be read. Save it as .xlsx with no password, or as CSV in UTF-8 or Shift_JIS.',
   ],
   sheet_too_many_rows: [413, `The file has more than ${ROWS} rows. Split it.`],
-  sheet_too_many_legs: [
-    413,
-    `The file has more than ${SHEET_LIMITS.legRows.toLocaleString('en')} trains and flights. Split it.`,
-  ],
   sheet_unpacks_too_large: [
     413,
     'The workbook holds too much once unpacked. Remove other worksheets, or save it as CSV.',

@@ -373,10 +373,6 @@ test('files past the limits, and those that are no sheet, are refused', async ()
   expect(
     await refusal(`${HEADER}\n${'A,2027/2/6,1,1,1\n'.repeat(200_001)}`),
   ).toBe('sheet_too_many_rows');
-  const legs = `便コード,便名\n${'T1,Nozomi 1\n'.repeat(20_001)}`;
-  expect((await sheets.send('legs', legs)).body.code).toBe(
-    'sheet_too_many_legs',
-  );
   expect(await refusal(Buffer.alloc(15 * 1024 * 1024 + 1, 'a'))).toBe(
     'too_large',
   );

@@ -22,8 +22,6 @@ export type SheetFormat = (typeof SHEET_FORMATS)[number];
 
 export const SHEET_LIMITS = {
   rows: 200_000,
-  /** A train or flight takes ten times the memory of a price while it is compared. */
-  legRows: 20_000,
   bytes: 15 * 1024 * 1024,
   unpackedBytes: 200 * 1024 * 1024,
   /** Of each of a reply's two lists. */

@@ -63,7 +63,8 @@ export class Comparison {
     );
   }
 
-  add(given: SheetRow, { key, before, after, problems }: PlannedRow): void {
+  add(given: SheetRow, planned: PlannedRow): void {
+    const { key, before, after, edit = after, problems } = planned;
     const { row } = given;
     const keyField = this.comparing.layout.key.at(-1)!;
     const refuse = (field: string, problem: string): void => {
@@ -92,7 +93,7 @@ export class Comparison {
     }
 
     this[before ? 'updated' : 'created'] += 1;
-    this.writes.push(after);
+    this.writes.push(edit);
     this.digest.update(`${row}:${before?.version} `);
     if (this.changes.length < SHEET_LIMITS.listed)
       this.changes.push(this.describe(given, before, after, changed));

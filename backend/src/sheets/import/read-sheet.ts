@@ -147,8 +147,6 @@ class SheetReader implements TableReader {
       return;
     if (++this.filledRows > SHEET_LIMITS.rows)
       throw fileRefusal('sheet_too_many_rows');
-    if (this.layout === LAYOUTS.legs && this.filledRows > SHEET_LIMITS.legRows)
-      throw fileRefusal('sheet_too_many_legs');
     // An unquoted 48,600 has pushed every later cell one column to the right.
     if (cells.length > header.length) {
       if (!cells.slice(header.length).every(isBlank))

@@ -76,8 +76,6 @@ export const sheets = {
   errors: {
     sheet_too_large: 'That file is over 15 MB. Split it, or save it as .xlsx.',
     sheet_too_many_rows: 'That file has more than 200,000 rows. Split it.',
-    sheet_too_many_legs:
-      'That file has more than 20,000 trains and flights. Split it.',
     sheet_unpacks_too_large:
       'That workbook holds too much. Remove its other worksheets, or save it as CSV.',
     sheet_unreadable:

@@ -79,8 +79,6 @@ export const sheets: typeof english = {
       'ファイルが15MBを超えています。分割するか、.xlsxで保存してください。',
     sheet_too_many_rows:
       '200,000行を超えています。ファイルを分割してください。',
-    sheet_too_many_legs:
-      '列車・航空便が20,000行を超えています。ファイルを分割してください。',
     sheet_unpacks_too_large:
       'ブックの内容が大きすぎます。ほかのワークシートを削除するか、CSVで保存してください。',
     sheet_unreadable:

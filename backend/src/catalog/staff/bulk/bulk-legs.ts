@@ -8,6 +8,7 @@ import type { Actor } from '../../../common/access';
 import { editConflict } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { Database } from '../../../database/database';
+import { readRows } from '../../../database/read-rows';
 import { columnList, tableOf } from '../../../database/table';
 import { byColumn } from '../../../database/write-rows';
 import { Leg } from '../../entities';
@@ -76,11 +77,12 @@ export class BulkLegs implements BulkTable {
     return rows.map((row) => {
       const name = (row.code as string | undefined) ?? identityOf(row);
       const before = known.get(name);
-      const after = {
-        ...(before ?? NEW_LEG),
-        ...row,
+      const edit = Object.assign({}, row, {
+        id: before?.id,
+        code: before?.code ?? row.code,
         version: (before?.version ?? 0) + 1,
-      };
+      });
+      const after = { ...(before ?? NEW_LEG), ...edit };
       const missing = NEEDED.filter((field) => !(after as Values)[field]);
       const problems: FieldProblems =
         missing.length > 0
@@ -90,12 +92,13 @@ export class BulkLegs implements BulkTable {
         key: before?.id ?? name,
         before: before ?? null,
         after,
+        edit,
         problems,
       };
     });
   }
 
-  write(actor: Actor, legs: Values[]): Promise<void> {
+  write(actor: Actor, edits: Values[]): Promise<void> {
     const table = tableOf(this.db, Leg);
     // Setting a unique column, even to itself, would lock out the sales that refer to the leg.
     const replaced = Object.values(table.columns).filter(
@@ -110,20 +113,34 @@ export class BulkLegs implements BulkTable {
     const stamp = { updatedBy: actor.email, updatedAt: this.clock.now() };
     // Codes that the file chose are taken before any is given out, and two writes lock in one order.
     const ordered = [
-      legs
+      edits
         .filter(({ code }) => code)
         .sort((a, b) => (a.code! < b.code! ? -1 : 1)),
-      legs.filter(({ code }) => !code),
+      edits.filter(({ code }) => !code),
     ];
     return this.db.transaction(async () => {
       for (const group of ordered)
         for (let at = 0; at < group.length; at += ROWS_PER_STATEMENT) {
-          const part = group
-            .slice(at, at + ROWS_PER_STATEMENT)
-            .map((leg) => byColumn(table, { ...leg, ...stamp }));
+          const legs = await this.edited(
+            group.slice(at, at + ROWS_PER_STATEMENT),
+          );
+          const part = legs.map((leg) => byColumn(table, { ...leg, ...stamp }));
           const saved = await this.db.query(upsert, [JSON.stringify(part)]);
           if (saved.length < part.length) throw editConflict();
         }
+    });
+  }
+
+  /** The whole legs. One that was saved again since the plan is refused later, by its version. */
+  private async edited(edits: Values[]): Promise<Values[]> {
+    const stored = await readRows(this.db, Leg, 'where id = any ($1)', [
+      edits.flatMap(({ id }) => id ?? []),
+    ]);
+    const byId = new Map<unknown, Leg>(stored.map((leg) => [leg.id, leg]));
+    return edits.map((edit) => {
+      const before = edit.id ? byId.get(edit.id) : NEW_LEG;
+      if (!before) throw editConflict();
+      return { ...before, ...edit };
     });
   }
 }

@@ -15,8 +15,9 @@ export interface PlannedRow {
   key: string | null;
   /** Null for a new record. */
   before: StoredRow | null;
-  /** What `write` takes. */
   after: Values;
+  /** What `write` takes, where that is less than `after`. Every row's stays in memory until then. */
+  edit?: Values;
   /** What a form would be told on saving it. */
   problems: FieldProblems;
 }
