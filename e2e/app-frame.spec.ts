@@ -89,8 +89,11 @@ test('refusals, a lost connection and an expired token each lead somewhere', asy
   ).toBeDisabled();
   await context.setOffline(false);
 
+  // Closed meanwhile, or a request still under way might be the one to learn of the expiry.
+  const address = page.url();
+  await page.goto('about:blank');
   server.clock.advance(100 * DAY_MS);
-  await page.reload();
+  await page.goto(address);
   await expect(heading('Please sign in again')).toBeVisible();
   await page.getByRole('button', { name: 'Sign in' }).click();
   await submitPassword(page, 'traveller@example.com');

@@ -18,7 +18,7 @@ import { openAs } from './support/sign-in';
 const PARTY = { adults: 2, children: 0 };
 const { yen } = FORMATS.en;
 
-/** A departure with another train or flight open each way, and a dearer room that has an allotment. */
+/** A departure with another train or flight open each way, and a dearer room that has an allotment of its own. */
 async function tripWithUpgrades(
   server: DemoServer,
   type: 'stay_rail' | 'stay_flight',
@@ -44,7 +44,10 @@ async function tripWithUpgrades(
       },
     );
     const room = offer.roomPlans.find(
-      (plan) => plan.extraPerAdult > 0 && (plan.roomsLeft ?? 0) >= 2,
+      (plan) =>
+        plan.extraPerAdult > 0 &&
+        plan.blockId !== offer.roomPlans[0].blockId &&
+        (plan.roomsLeft ?? 0) >= 2,
     );
     if (outbound && back && room) return { trip, offer, outbound, back, room };
   }

@@ -1,4 +1,4 @@
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest from 'supertest';
@@ -47,9 +47,6 @@ test('the demo keeps its data, and a busy port or folder gets one line', async (
     PORT: String(await freePort()),
     DATA_DIR: mkdtempSync(join(tmpdir(), 'travel-booking-demo-')),
   };
-  cpSync(process.env.BLANK_DATABASE!, join(env.DATA_DIR, 'postgres'), {
-    recursive: true,
-  });
   const http = supertest(`http://127.0.0.1:${env.PORT}`);
   let demo = command(['demo', '--empty'], env);
   try {

@@ -5,7 +5,7 @@ import axios, {
   CanceledError,
   isAxiosError,
 } from 'axios';
-import { noteReply, noteSilence } from './connection';
+import { noteReply, noteRequest, noteSilence } from './connection';
 import { serverUrl } from './device/server-address';
 import { currentLocale } from './i18n';
 import { RequestError } from './request-error';
@@ -69,7 +69,7 @@ function toRequestError({ response, code }: AxiosError): RequestError {
   const body = errorBody(response);
   // Without a code the reply came from something in between, so its status means nothing.
   if (typeof body?.code !== 'string') return new RequestError('network');
-  noteReply();
+  noteReply(response.config);
   if (
     response.status === 401 &&
     response.config.headers.Authorization &&
@@ -83,6 +83,7 @@ function toRequestError({ response, code }: AxiosError): RequestError {
 apiClient.interceptors.request.use((config) => {
   config.headers.Authorization ??= bearer();
   config.headers['Accept-Language'] = currentLocale();
+  noteRequest(config);
   return config;
 });
 
@@ -101,7 +102,7 @@ apiClient.interceptors.response.use(
       throw new RequestError('network');
     // One that may have come from a cache says nothing of the network or the time.
     if (!/max-age=[1-9]/.test(String(caching))) {
-      noteReply();
+      noteReply(response.config);
       if (date) noteServerDate(String(date));
     }
     // A reply that outlives its session must not be stored under the next one.

@@ -4,6 +4,7 @@ import { watchConnectivity } from './device/connectivity';
 // iOS reports no change that happens in the background, and NetInfo's `refresh` only repeats
 // the last report. So the device's "offline" stands only until the server answers.
 let deviceSaysOffline = false;
+const sentSinceOffline = new WeakSet<object>();
 
 export function followConnectivity(): void {
   onlineManager.setEventListener((setOnline) =>
@@ -14,8 +15,13 @@ export function followConnectivity(): void {
   );
 }
 
-export function noteReply(): void {
-  onlineManager.setOnline(true);
+export function noteRequest(request: object): void {
+  if (deviceSaysOffline) sentSinceOffline.add(request);
+}
+
+/** A reply that was already on its way when the signal went says nothing of now. */
+export function noteReply(request: object): void {
+  if (sentSinceOffline.has(request)) onlineManager.setOnline(true);
 }
 
 export function noteSilence(): void {

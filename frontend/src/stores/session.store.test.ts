@@ -191,6 +191,18 @@ test('the device’s “offline” stands only until the server answers', async 
   expect(onlineManager.isOnline()).toBe(false);
 });
 
+test('a reply that was on its way when the signal went leaves the app offline', async () => {
+  followConnectivity();
+  const report = NetInfo.addEventListener.mock.lastCall[0];
+  report({ isConnected: true });
+  apiClient.defaults.adapter = async (config) => {
+    report({ isConnected: false });
+    return { status: 200, data: {}, headers: {}, config };
+  };
+  await apiClient.get('/agency');
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
 test('the clock follows the server, but not a reply from a cache', async () => {
   const serverTime = Date.parse('2030-01-01T00:00:00Z');
   serverAnswers(200, {}, { date: new Date(serverTime).toUTCString() });
