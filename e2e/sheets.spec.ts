@@ -97,7 +97,7 @@ test('six months of prices for 200 products go out, are edited, come back and sh
   await choose(page, 'spring.csv', saved(rows));
   // Looked for on every frame, since it may show for under a second.
   await page.waitForFunction(
-    '/Checking rows… [0-9,]+ of 36,600/.test(document.body.textContent)',
+    () => /Checking rows… [0-9,]+ of 36,600/.test(document.body.textContent!),
     null,
     LONG,
   );

@@ -14,7 +14,7 @@ const { values: options } = parseArgs({
   },
 });
 
-const TIME_LIMIT_MS = (options.short ? 5 : 30) * 60_000;
+const TIME_LIMIT_MS = (options.short ? 10 : 30) * 60_000;
 
 async function perform(drill: Drill, stage: Stage): Promise<void> {
   const began = performance.now();

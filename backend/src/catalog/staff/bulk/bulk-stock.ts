@@ -27,6 +27,25 @@ interface StoredDay extends StoredRow {
   taken: number | null;
 }
 
+/** Few enough for one statement to end well within its time limit. */
+const ROWS_PER_STATEMENT = 20_000;
+
+/** Whole owners at a time, in the order of their ids. */
+function inParts(days: Values[]): Values[][] {
+  const sizes = new Map<unknown, number>();
+  for (const { ownerId } of days)
+    sizes.set(ownerId, (sizes.get(ownerId) ?? 0) + 1);
+  const partOf = new Map<unknown, number>();
+  let before = 0;
+  for (const ownerId of [...sizes.keys()].sort()) {
+    partOf.set(ownerId, Math.floor(before / ROWS_PER_STATEMENT));
+    before += sizes.get(ownerId)!;
+  }
+  return [...new Set(partOf.values())].map((part) =>
+    days.filter(({ ownerId }) => partOf.get(ownerId) === part),
+  );
+}
+
 /** Days of stock, each named by its owner's `code` and its `date`. */
 @Injectable()
 abstract class BulkStock<Input> implements BulkTable {
@@ -72,10 +91,6 @@ abstract class BulkStock<Input> implements BulkTable {
     ];
     const columns = given.map(([column]) => column);
     const replaced = [...columns.slice(2), 'updated_by', 'updated_at'];
-    // Ids, dates, numbers and flags need no quoting, and the driver is slow over long arrays.
-    const lists = given.map(
-      ([, field]) => `{${days.map((day) => day[field]).join()}}`,
-    );
     const ownerIds = [...new Set(days.map(({ ownerId }) => ownerId))];
     // Owners first and then days by owner and date, which is the order in which a sale locks them.
     return this.db.transaction(async () => {
@@ -84,8 +99,13 @@ abstract class BulkStock<Input> implements BulkTable {
         [ownerIds],
       );
       if (owners.length < ownerIds.length) throw editConflict();
-      const [{ count }] = await this.db.query<{ count: number }>(
-        `with saved as (
+      for (const part of inParts(days)) {
+        // Ids, dates, numbers and flags need no quoting, and the driver is slow over long arrays.
+        const lists = given.map(
+          ([, field]) => `{${part.map((day) => day[field]).join()}}`,
+        );
+        const [{ count }] = await this.db.query<{ count: number }>(
+          `with saved as (
            insert into ${name} as day (id, updated_by, updated_at, ${columns})
            select gen_random_uuid(), $1, $2, *
            from unnest(${given.map(([, , type], index) => `$${index + 3}::${type}[]`)}) given (${columns})
@@ -96,9 +116,10 @@ abstract class BulkStock<Input> implements BulkTable {
              and ${taken.replace(/\w+/g, 'day.$&')} <= excluded.${total[0]}
            returning 1)
          select count(*) from saved`,
-        [actor.email, this.clock.now(), ...lists],
-      );
-      if (count < days.length) throw editConflict();
+          [actor.email, this.clock.now(), ...lists],
+        );
+        if (count < part.length) throw editConflict();
+      }
     });
   }
 
