@@ -46,6 +46,8 @@ export function consoleSteps(page: Page) {
 
   /** Presses the button; the server takes the write, and its reply is lost. */
   async function loseReplyTo(label: string | RegExp) {
+    // What brings the button up, such as a preview, must get its own reply.
+    await button(label).waitFor();
     await page.route(
       (url) => !url.pathname.startsWith('/app/'),
       async (route) => {
