@@ -7,6 +7,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { configure, render } from '@testing-library/react-native';
 import { ToastHost } from '../src/components/ui';
 import { i18n } from '../src/services/i18n';
+import { queryClient as appQueryClient } from '../src/services/query-client';
 import '../src/services/staff/console-words';
 import { useSession } from '../src/stores/session.store';
 
@@ -31,10 +32,11 @@ export function renderScreen(
     status: user ? 'signed-in' : 'guest',
   });
   const navigation = createNavigationContainerRef();
+  const { queries, mutations } = appQueryClient.getDefaultOptions();
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { retry: false, gcTime: Infinity },
-      mutations: { gcTime: Infinity },
+      queries: { ...queries, gcTime: Infinity },
+      mutations: { ...mutations, gcTime: Infinity },
     },
   });
   const view = render(
