@@ -127,15 +127,17 @@ async function send(url: string, upload: Upload): Promise<void> {
 export const drill: Drill = {
   name: 'uploads of every kind at once',
   async run({ agency, isShort }) {
-    const [agent] = await agency.signIn(1, 'agent');
-    const [member] = await agency.signIn(1);
+    // Several of each, since one account never gets all the turns.
+    const agents = await agency.signIn(3, 'agent');
+    const members = await agency.signIn(2);
     const { departure } = await agency.make.trip({
       product: { type: 'stay_flight' },
     });
-    const trip = await agency.buyers.buy({
-      token: member.token,
-      departureId: departure.id,
-    });
+    const trips = await Promise.all(
+      members.map(({ token }) =>
+        agency.buyers.buy({ token, departureId: departure.id }),
+      ),
+    );
     const code = await drawCode('QR', 'KIOSK 1');
     const [photo, pdf, huge, hugeProgressive, progressive] = await Promise.all([
       largePhoto(code),
@@ -156,11 +158,13 @@ export const drill: Drill = {
       (path: string, token: string) =>
       (file: Buffer, expected: string, count: number = 2): Upload[] =>
         Array(count).fill({ path, token, file, expected });
-    const pictures = to('/staff/pictures', agent.token);
-    const barcodes = to('/staff/barcodes', agent.token);
-    const passes = to(`/bookings/${trip!.id}/passes`, member.token);
+    const pictures = to('/staff/pictures', agents[0].token);
+    const barcodes = to('/staff/barcodes', agents[1].token);
+    const passes = members.map(({ token }, index) =>
+      to(`/bookings/${trips[index]!.id}/passes`, token),
+    );
     const sheet = (path: string): ReturnType<typeof to> =>
-      to(`/staff/sheets/${path}`, agent.token);
+      to(`/staff/sheets/${path}`, agents[2].token);
     const uploads = [
       sheet('departures?apply=true')(workbook, 'stored', 1),
       sheet('departures?apply=true')(csv, 'stored', 1),
@@ -172,7 +176,7 @@ export const drill: Drill = {
       barcodes(photo, 'stored', Math.ceil(copies / 2)),
       barcodes(pdf, 'stored'),
       barcodes(progressive, 'file_too_heavy'),
-      passes(photo, 'pass_unnamed'),
+      passes.flatMap((ofMember) => ofMember(photo, 'pass_unnamed')),
     ].flat();
 
     const [{ url, pid }] = agency.nodes;
@@ -187,7 +191,7 @@ export const drill: Drill = {
       const lastDate = addDays(departure.date, rows / codes.length - 2);
       const exported = await fetch(
         `${url}/staff/sheets/departures?format=xlsx&dateFrom=${departure.date}&dateTo=${lastDate}`,
-        { headers: { Authorization: `Bearer ${agent.token}` } },
+        { headers: { Authorization: `Bearer ${agents[2].token}` } },
       );
       assert.equal(exported.status, 200, await exported.text());
     } finally {

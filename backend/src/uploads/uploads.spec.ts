@@ -19,8 +19,8 @@ afterAll(() => app.close());
 
 const plain = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: '#88aacc' } });
-const upload = (file: Buffer) =>
-  editor.http.post('/staff/pictures').attach('file', file, 'photo.jpg');
+const upload = (file: Buffer, sender = editor) =>
+  sender.http.post('/staff/pictures').attach('file', file, 'photo.jpg');
 
 test('a small file that unpacks beyond the limit is refused with the reason, and the next is read', async () => {
   const progressive = (width: number, height: number) =>
@@ -55,7 +55,7 @@ test('a job that takes too long is stopped, and the next gets a new process', as
   await expect(next).resolves.toMatchObject({ width: 1920 });
 });
 
-test('senders who hang up, while being read or while waiting, give their turns back', async () => {
+test('a slow sender holds up nobody else, and one who hangs up, while being read or while waiting, gives the turn back', async () => {
   const halfSent = Array.from({ length: 3 }, () => {
     const sending = request(`${app.url}/staff/pictures`, {
       method: 'POST',
@@ -72,11 +72,13 @@ test('senders who hang up, while being read or while waiting, give their turns b
   });
   // A small file has a line of its own.
   await upload(await plain(40, 30).png().toBuffer()).expect(201);
+  const large = await plain(900, 600).png({ compressionLevel: 0 }).toBuffer();
+  expect(large.length).toBeGreaterThan(1024 * 1024);
+  await upload(large, await app.signIn('editor')).expect(201);
+  expect(halfSent.filter((sending) => sending.destroyed)).toEqual([]);
+
   await Promise.all(
     halfSent.map((sending) => once(sending.destroy(), 'error')),
   );
-
-  const large = await plain(900, 600).png({ compressionLevel: 0 }).toBuffer();
-  expect(large.length).toBeGreaterThan(1024 * 1024);
   await upload(large).expect(201);
 });
