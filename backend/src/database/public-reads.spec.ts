@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import {
   catalogFixtures,
@@ -112,3 +113,31 @@ it.each([
     expect(answered).toHaveLength(waiting.length);
   },
 );
+
+test('an article opens, with its chips priced, ahead of a flood of searches', async () => {
+  const editor = await app.signIn('editor');
+  const { body: article } = await editor.http
+    .post('/staff/articles')
+    .send({
+      title: 'A temple',
+      body: '<p>Up the hill.</p>',
+      destinationIds: [trip.product.destinationId],
+      publishedAt: '2020-01-01T00:00:00Z',
+    })
+    .expect(201);
+  const reads = app.get(PublicReads);
+  let isFlooded = true;
+  // More than can be served before the last is refused.
+  const flood = Array.from({ length: 1000 }, () =>
+    reads.long(async () => isFlooded && sleep(50)),
+  );
+
+  const { status, body } = await app.guest.get(`/articles/${article.id}`);
+  isFlooded = false;
+  await Promise.allSettled(flood);
+
+  expect(status).toBe(200);
+  expect(body.chips).toMatchObject([
+    { cheapest: { productId: trip.product.id } },
+  ]);
+});

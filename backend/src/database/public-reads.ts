@@ -27,11 +27,13 @@ function turnsOf(atOnce: number): Turns {
 export class PublicReads {
   private readonly shortTurns: Turns;
   private readonly longTurns: Turns;
+  private readonly searchTurns: Turns;
   private readonly wideTurns: Turns;
 
   constructor({ databasePoolSize }: Settings) {
     this.shortTurns = turnsOf(databasePoolSize / 3);
     this.longTurns = turnsOf(databasePoolSize / 3);
+    this.searchTurns = turnsOf(databasePoolSize / 3);
     this.wideTurns = turnsOf(databasePoolSize / 9);
   }
 
@@ -41,6 +43,11 @@ export class PublicReads {
   }
 
   long<Answer>(read: () => Promise<Answer>): Promise<Answer> {
+    return this.searchTurns.take(() => this.longTurns.take(read));
+  }
+
+  /** Takes the next long turn, ahead of the searches that wait, so that an article opens however many there are. */
+  chips<Answer>(read: () => Promise<Answer>): Promise<Answer> {
     return this.longTurns.take(read);
   }
 

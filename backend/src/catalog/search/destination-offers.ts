@@ -43,7 +43,7 @@ export class DestinationOffers {
     if (ids.length === 0) return [];
     const values = new SqlValues();
     const chosen = `select * from unnest(${values.add(ids, 'uuid[]')}) with ordinality asked (id, position)`;
-    return this.offers(chosen, 'true', filter, values);
+    return this.reads.chips(() => this.offers(chosen, 'true', filter, values));
   }
 
   /** The places with most products. A room alone would undercut every trip, and is no trip from the area. */
@@ -59,7 +59,7 @@ export class DestinationOffers {
         select destination_id as id, -count(*) as position from product
         where published and market = coalesce(${values.add(market, 'text')}, market) and ${fromArea} group by destination_id
       ) counted join destination using (id) order by position, name limit ${POPULAR_COUNT}`;
-    const offers = await this.offers(chosen, fromArea, query, values);
+    const offers = await this.reads.long(() => this.offers(chosen, fromArea, query, values));
     return offers.filter(({ cheapest }) => cheapest);
   }
 
@@ -86,6 +86,6 @@ export class DestinationOffers {
         from (${bestPerTypeSql(sql, 'price', `${AT_PLACE} and ${condition}`)}) trip
       ) offer
       order by chosen.position, place.name`);
-    return this.reads.long(() => this.db.query(...statement));
+    return this.db.query(...statement);
   }
 }
