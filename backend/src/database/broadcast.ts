@@ -25,10 +25,6 @@ export class Broadcast
 
   constructor(private readonly db: Database) {}
 
-  get isListening(): boolean {
-    return this.listener !== undefined;
-  }
-
   /** Inside a transaction it is delivered on commit only. At most 8 kB. */
   publish(topic: string, payload: object): Promise<void> {
     return this.publishAll(topic, [payload]);

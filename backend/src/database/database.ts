@@ -119,6 +119,11 @@ export class Database {
     return (await this.query<ResultRow>(text, values))[0];
   }
 
+  /** Makes every other transaction that locks `name` wait until the open one ends. For what has no row to lock. */
+  async lockName(name: string): Promise<void> {
+    await this.query('select pg_advisory_xact_lock(hashtext($1))', [name]);
+  }
+
   /** Nodes that start together take turns, so each migration runs once. */
   async migrate(): Promise<string[]> {
     const turn: Client = await this.pool.acquireConnection();

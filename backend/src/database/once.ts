@@ -36,9 +36,7 @@ export class Once {
     const { userId, key, fingerprint } = attempt;
     return this.db.transaction(async (em) => {
       // A repeat that overtakes the first waits here for its outcome.
-      await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [
-        userId + key,
-      ]);
+      await this.db.lockName(userId + key);
       const first = await em.findOne(AnsweredRequest, { userId, key });
       if (first?.fingerprint === fingerprint)
         return first.result.value as Result;

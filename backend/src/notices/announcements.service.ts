@@ -74,7 +74,7 @@ export class AnnouncementsService {
   send(actor: Actor, request: SendAnnouncementDto): Promise<AnnouncementDto> {
     const { id = randomUUID(), title, body, count } = request;
     return this.db.transaction(async (em) => {
-      await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [id]);
+      await this.db.lockName(id);
       const repeated = await this.find(id);
       if (repeated && isSameRequest(repeated, request)) return repeated;
       if (repeated)

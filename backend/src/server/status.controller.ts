@@ -26,7 +26,7 @@ export class StatusController {
   async ready(): Promise<HealthDto> {
     if (!(await this.heartbeat.canWrite()))
       throw unavailable('The database is read-only.');
-    if (!this.broadcast.isListening)
+    if (!this.broadcast.listener)
       throw unavailable('This node is reconnecting.');
     return { status: 'ok' };
   }

@@ -85,9 +85,7 @@ export class UsersService {
         [email.toLowerCase()],
       );
       if (known) return known;
-      await this.db.query('select pg_advisory_xact_lock(hashtext($1))', [
-        email.toLowerCase(),
-      ]);
+      await this.db.lockName(email.toLowerCase());
       return (
         (await this.findByEmail(email)) ??
         em.create(User, {

@@ -53,9 +53,7 @@ export class ArticlePlacement {
     work: (article: StaffArticleDto) => Promise<void>,
   ): Promise<StaffArticleDto> {
     return this.db.transaction(async () => {
-      await this.db.query(
-        `select pg_advisory_xact_lock(hashtext('article-placement'))`,
-      );
+      await this.db.lockName('article-placement');
       await work(await this.views.get(id));
       return this.views.get(id);
     });

@@ -298,10 +298,7 @@ export class StaffArticlesService {
     work: (article: Article | null) => Promise<Result>,
   ): Promise<Result> {
     return this.db.transaction(async (em) => {
-      await this.db.query(
-        `select pg_advisory_xact_lock(hashtext('article'), hashtext($1))`,
-        [id],
-      );
+      await this.db.lockName(`article ${id}`);
       return work(await em.findOne(Article, id));
     });
   }

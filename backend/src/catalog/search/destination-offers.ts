@@ -59,7 +59,9 @@ export class DestinationOffers {
         select destination_id as id, -count(*) as position from product
         where published and market = coalesce(${values.add(market, 'text')}, market) and ${fromArea} group by destination_id
       ) counted join destination using (id) order by position, name limit ${POPULAR_COUNT}`;
-    const offers = await this.reads.long(() => this.offers(chosen, fromArea, query, values));
+    const offers = await this.reads.long(() =>
+      this.offers(chosen, fromArea, query, values),
+    );
     return offers.filter(({ cheapest }) => cheapest);
   }
 
