@@ -1,9 +1,9 @@
 import {
   dateInZone,
-  dateOfTripDay,
   daysBetween,
   FORMATS,
   type BookedLegDto,
+  type BookedProductDto,
 } from '@travel-booking/contract';
 import type { Booking } from '../bookings/booking.entity';
 import type { Arrangement } from '../bookings/trip-plan';
@@ -65,12 +65,40 @@ function followLeg(
   return { ...ride, day: daysBetween(departureDate, ride.date) + 1 };
 }
 
-/** By how many days the check-in moved. A late arrival may have put it after midnight, so its own date says less. */
-function stayShift({ stored, drafts }: Edit): number {
-  const [was, is] = [stored, drafts].map((items) =>
-    inTripOrder(items).find(({ kind }) => kind === 'stay'),
+/** The days of checking in and out at the booked inn, where the items say. */
+function stayDates(
+  items: ItemDraft[],
+  { booking, stored }: Edit,
+): [checkIn?: string, checkOut?: string] {
+  const isAtInn = ({ accommodationId }: ItemDraft): boolean =>
+    accommodationId === booking.product.accommodationId;
+  const innItemIds = stored.filter(isAtInn).map(({ id }) => id);
+  const dates = inTripOrder(items)
+    .filter(({ kind }) => kind === 'stay')
+    .filter((item) => isAtInn(item) || innItemIds.includes(item.id))
+    .flatMap((item) => [
+      dateOf(item),
+      ...(item.end ? [dateInZone(item.end, item.endZone ?? item.startZone)] : []),
+    ]);
+  return [dates[0], dates.slice(1).at(-1)];
+}
+
+/** Each end moves by as many days as its item did. A late arrival may have put the check-in after midnight, so its own date says less. */
+function followStay(
+  edit: Edit,
+  departureDate: string,
+): Pick<BookedProductDto, 'checkInDay' | 'nights'> {
+  const { booking, stored, drafts } = edit;
+  const { checkInDay, nights } = booking.product;
+  const [[inWas, outWas], [inIs, outIs]] = [stored, drafts].map((items) =>
+    stayDates(items, edit),
   );
-  return was && is ? daysBetween(dateOf(was), dateOf(is)) : 0;
+  const tripShift = daysBetween(booking.departureDate, departureDate);
+  const inShift = inWas && inIs ? daysBetween(inWas, inIs) : 0;
+  const firstDay = Math.max(1, checkInDay + inShift - tripShift);
+  if (!outWas || !outIs || nights === 0) return { checkInDay: firstDay, nights };
+  const lastDay = checkInDay + nights + daysBetween(outWas, outIs) - tripShift;
+  return { checkInDay: firstDay, nights: Math.max(1, lastDay - firstDay) };
 }
 
 /** The booking's dates and legs as an edited itinerary has them, so that a trip has one date. */
@@ -80,14 +108,9 @@ export function followEdits(edit: Edit): Arrangement {
     dateOf(inTripOrder(items)[0] ?? drafts[0]),
   );
   const departureDate = firstIs === firstWas ? booking.departureDate : firstIs;
-  const checkInDate = dateOfTripDay(
-    booking.departureDate,
-    booking.product.checkInDay + stayShift(edit),
-  );
-  const checkInDay = Math.max(1, daysBetween(departureDate, checkInDate) + 1);
   return {
     departureDate,
-    product: { ...booking.product, checkInDay },
+    product: { ...booking.product, ...followStay(edit, departureDate) },
     outboundLeg: followLeg(booking.outboundLeg, departureDate, edit),
     returnLeg: followLeg(booking.returnLeg, departureDate, edit),
   };

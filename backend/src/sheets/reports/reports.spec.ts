@@ -1,3 +1,4 @@
+import { toItineraryInput } from '@travel-booking/contract';
 import { bookingFixtures } from '../../../test/support/booking-fixtures';
 import { catalogFixtures } from '../../../test/support/catalog-fixtures';
 import {
@@ -10,6 +11,7 @@ import {
   type TestApp,
   type TestPerson,
 } from '../../../test/support/test-app';
+import { RoomAllotment } from '../../catalog/entities';
 
 const REQUEST = '=HYPERLINK("https://example.com")\nNo crab, please';
 
@@ -173,6 +175,52 @@ describe('the lists of guests', () => {
       })),
     );
   });
+});
+
+test("an inn's list and its block follow a check-in or check-out that an agent moves", async () => {
+  const { departure, accommodation, roomPlan } = await catalog.trip({
+    departure: { date: '2027-03-06' },
+  });
+  const { id } = await bookings.paidBooking(member, {
+    departureId: departure.id,
+  });
+  const nightsAfterMoving = async (title: string, startDate: string) => {
+    const path = `/staff/itineraries/${id}`;
+    const { body } = await agent.http.get(path);
+    const { items, contacts } = toItineraryInput(body);
+    items.find((item) => item.title.startsWith(title))!.startDate = startDate;
+    await agent.http
+      .put(path)
+      .send({ items, contacts, version: body.version })
+      .expect(200);
+    const listed = await report('rooms', {
+      accommodationId: accommodation!.id,
+      dateFrom: '2027-03-01',
+      dateTo: '2027-03-31',
+    });
+    const taken = await app.db.em.find(
+      RoomAllotment,
+      { roomPlanId: roomPlan!.id, sold: 1 },
+      { orderBy: { date: 'asc' } },
+    );
+    expect(taken.map(({ date }) => date)).toEqual(
+      listed.map(({ date }) => date),
+    );
+    return listed.map(({ date, night }) => `${date.slice(-2)}: ${night}`);
+  };
+
+  expect(await nightsAfterMoving('Check out', '2027-03-09')).toEqual([
+    '06: 1 of 3',
+    '07: 2 of 3',
+    '08: 3 of 3',
+  ]);
+  expect(await nightsAfterMoving('Check in', '2027-03-07')).toEqual([
+    '07: 1 of 2',
+    '08: 2 of 2',
+  ]);
+  expect(await nightsAfterMoving('Check out', '2027-03-08')).toEqual([
+    '07: 1 of 1',
+  ]);
 });
 
 test("a month's sales, fees and refunds add up to its payments, and a later waiver leaves it alone", async () => {
