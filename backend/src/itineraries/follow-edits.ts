@@ -78,7 +78,9 @@ function stayDates(
     .filter((item) => isAtInn(item) || innItemIds.includes(item.id))
     .flatMap((item) => [
       dateOf(item),
-      ...(item.end ? [dateInZone(item.end, item.endZone ?? item.startZone)] : []),
+      ...(item.end
+        ? [dateInZone(item.end, item.endZone ?? item.startZone)]
+        : []),
     ]);
   return [dates[0], dates.slice(1).at(-1)];
 }
@@ -96,7 +98,8 @@ function followStay(
   const tripShift = daysBetween(booking.departureDate, departureDate);
   const inShift = inWas && inIs ? daysBetween(inWas, inIs) : 0;
   const firstDay = Math.max(1, checkInDay + inShift - tripShift);
-  if (!outWas || !outIs || nights === 0) return { checkInDay: firstDay, nights };
+  if (!outWas || !outIs || nights === 0)
+    return { checkInDay: firstDay, nights };
   const lastDay = checkInDay + nights + daysBetween(outWas, outIs) - tripShift;
   return { checkInDay: firstDay, nights: Math.max(1, lastDay - firstDay) };
 }

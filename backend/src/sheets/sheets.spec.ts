@@ -350,17 +350,45 @@ test("a formula's error is not stored as a name", async () => {
   ]);
 });
 
-test('an unquoted 48,600 before an empty column is not read as 48', async () => {
-  const { code } = await trip();
-  const preview = async (cells: string) =>
-    counts(
-      await sheets.preview(
-        'departures',
-        `Code,Date,Adult price,Note\n${code},${DATE},${cells}`,
-      ),
-    );
-  expect((await preview('48,600,'))[1]).toEqual(['2 Adult price extra_cells']);
-  expect(await preview('48600,600,')).toEqual([[0, 0, 1], []]);
+describe('an unquoted 48,600 is never read as 48', () => {
+  const problems = async (header: string, cells: string, separator = ',') => {
+    const { code } = await trip();
+    const file = `Code,Date,${header}\n${code},${DATE},${cells}`;
+    return (await sheets.apply('departures', file.replaceAll(',', separator)))
+      .problems;
+  };
+
+  test.each([
+    ['Adult price,Note', '48,600,', 'Adult price'],
+    ['Adult price,Note', '48,600', 'Adult price'],
+    ['Adult price,Note,By', '¥４８,６００', 'Adult price'],
+    ['Adult price,Note,By', '1,048,600', 'Adult price'],
+    ['Adult price,Child price', '48,600', 'Adult price'],
+    ['Adult price,Child price,Seats,Note', '48,600,30000,5', 'Adult price'],
+    ['Adult price,Child price,Seats,Note,By', '48,600,30,000,5', 'Adult price'],
+    ['Adult price,Child price,Note', '48600,30,000', 'Child price'],
+    ['Seats,Note', '1,200', 'Seats'],
+  ])('under %s, %s is refused', async (header, cells, column) => {
+    expect(await problems(header, cells)).toMatchObject([
+      {
+        column,
+        code: 'split_amount',
+        message: expect.stringContaining('one amount or two cells'),
+      },
+    ]);
+  });
+
+  test.each([
+    ['Adult price,Note', '48600,600,', ','],
+    ['Adult price,Note', '"48,600"', ','],
+    ['Adult price,Child price,Seats', '48600,0,120', ','],
+    ['Adult price,Child price,Seats,Off sale', '900,450,120,No', ','],
+    ['Adult price,Child price,Seats', '"48,600","30,000",120', ','],
+    ['Seats,Held and sold', '200,150', ','],
+    ['Adult price,Child price', '900,450', ';'],
+  ])('under %s, %s has one reading with "%s"', async (...file) => {
+    expect(await problems(...file)).toEqual([]);
+  });
 });
 
 test('files past the limits, and those that are no sheet, are refused', async () => {

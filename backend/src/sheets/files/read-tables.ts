@@ -17,7 +17,7 @@ export const MAX_HEADER_ROW = 50;
 export interface TableReader {
   isHeader(cells: Cell[]): boolean;
   /** Once for each worksheet that has one. Rows are numbered as a spreadsheet shows them. */
-  header(cells: Cell[], row: number): void;
+  header(cells: Cell[], row: number, isCommaSeparated?: boolean): void;
   /** `isMalformed` is for a CSV row whose quotes don't pair up. */
   row(cells: Cell[], row: number, isMalformed?: boolean): void;
 }
@@ -74,16 +74,18 @@ function readCsv(bytes: Buffer, reader: TableReader): void {
     .map((line) => Papa.parse<string[]>(line, { preview: 1 }))
     .find(({ data }) => reader.isHeader(data[0] ?? []));
   if (!header) return;
+  const { delimiter } = header.meta;
   let row = 0;
   let hasHeader = false;
   Papa.parse<string[]>(text, {
-    delimiter: header.meta.delimiter,
+    delimiter,
     newline: '\n',
     fastMode: false,
     step: ({ data, errors }) => {
       row += 1;
       if (hasHeader) reader.row(data.map(unescaped), row, errors.length > 0);
-      else if ((hasHeader = reader.isHeader(data))) reader.header(data, row);
+      else if ((hasHeader = reader.isHeader(data)))
+        reader.header(data, row, delimiter === ',');
     },
   });
 }

@@ -29,6 +29,10 @@ const WORDS: Record<string, [en: string, ja: string]> = {
     'This row has more cells than the header. Give each column a header, and in CSV put an amount with a comma in quotes ("48,600").',
     '見出しよりセルが多い行です。すべての列に見出しを付け、CSVではカンマを含む金額を引用符で囲んでください（"48,600"）。',
   ],
+  split_amount: [
+    'This could be one amount or two cells. Write one amount with no comma (48600). If they are two, save the file as .xlsx.',
+    '1つの数値か、2つのセルかを判断できません。1つの数値ならカンマなしで入力し（48600）、2つのセルなら.xlsx形式で保存してください。',
+  ],
   formula_error: [
     'This is the error of a formula. Mend the formula, or type the value.',
     '数式がエラーになっています。数式を直すか、値を入力してください。',

@@ -11,6 +11,7 @@ import { folded, Unreadable, type FilledCell } from '../layouts/cell-kinds';
 import { VERSION, type Column, type Layout } from '../layouts/layout';
 import { LAYOUTS } from '../layouts/layouts';
 import { note, type FoundProblems } from './found-problems';
+import { findSplitAmount, type RowColumn } from './split-amounts';
 
 /** Few enough for the request thread to compare between two other requests. */
 const CELLS_PER_BATCH = 15_000;
@@ -31,8 +32,7 @@ export interface ReadSheet {
   problems: FoundProblems;
 }
 
-interface PlacedColumn extends Column {
-  index: number;
+interface PlacedColumn extends Column, RowColumn {
   /** A sheet repeats the same few codes, dates and amounts. */
   remembered: Map<unknown, unknown>;
 }
@@ -67,14 +67,10 @@ function valueOf(column: PlacedColumn, cell: Cell): unknown {
   return value;
 }
 
-/** Whether the column's cell and the next read as one amount, such as 48 and 600. */
-function isSplitAmount({ kind, index }: PlacedColumn, cells: Cell[]): boolean {
-  const [head, tail] = cells.slice(index, index + 2);
-  return (
-    kind.type === 'yen' &&
-    typeof head === 'string' &&
-    /^\D*[1-9]\d{0,2},\d{3}\D*$/.test(`${head},${tail}`)
-  );
+/** An export puts two counts side by side, 200 seats and 150 sold, and must come back as it is. */
+function mayBeSplit({ field, kind }: Column, next?: Column): boolean {
+  if (kind.type !== 'number') return kind.type === 'yen';
+  return field !== VERSION.field && next?.kind.type !== 'number';
 }
 
 class SheetReader implements TableReader {
@@ -107,7 +103,7 @@ class SheetReader implements TableReader {
     return columns.some(isKey) && new Set(columns.filter(Boolean)).size > 1;
   }
 
-  header(cells: Cell[], row: number): void {
+  header(cells: Cell[], row: number, isCommaSeparated: boolean = false): void {
     const { key } = this.layout;
     const { headers, ignoredColumns } = this.read;
     const refuse = (field: string, problem: string): void => {
@@ -123,7 +119,16 @@ class SheetReader implements TableReader {
       if (!column?.rule) continue;
       if (headers[column.field]) refuse(column.field, 'column_twice');
       headers[column.field] = quoted(cell);
-      this.placed.push({ ...column, index, remembered: new Map() });
+      const placed: PlacedColumn = {
+        ...column,
+        index,
+        remembered: new Map(),
+        mayBeSplit:
+          isCommaSeparated &&
+          mayBeSplit(column, this.columnOf(cells[index + 1])),
+        accepts: (given) => !(valueOf(placed, given) instanceof Unreadable),
+      };
+      this.placed.push(placed);
     }
     for (const field of key)
       if (!headers[field]) refuse(field, 'column_missing');
@@ -148,11 +153,12 @@ class SheetReader implements TableReader {
     if (++this.filledRows > SHEET_LIMITS.rows)
       throw fileRefusal('sheet_too_many_rows');
     // An unquoted 48,600 has pushed every later cell one column to the right.
-    if (cells.length > header.length) {
-      if (!cells.slice(header.length).every(isBlank))
-        return refuse(placed.at(-1)!.field, 'extra_cells');
-      const split = placed.find((column) => isSplitAmount(column, cells));
-      if (split) return refuse(split.field, 'extra_cells');
+    if (!cells.slice(header.length).every(isBlank))
+      return refuse(placed.at(-1)!.field, 'extra_cells');
+    const split = findSplitAmount(placed, cells);
+    if (split) {
+      const both = cells.slice(split.index, split.index + 2).join();
+      return refuse(split.field, 'split_amount', both);
     }
 
     const values: Record<string, unknown> = { row };
