@@ -1,10 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { UpdateProfileDto } from '@travel-booking/contract';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { renderScreen } from '../../../test/render';
 import { useDtoForm } from '../../hooks/use-dto-form';
+import { apiClient } from '../../services/api-client';
 import { RequestError } from '../../services/request-error';
 import {
   Button,
@@ -75,6 +77,16 @@ test('a time-out offers a retry', () => {
   renderScreen(<QueryState query={timedOut} />);
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(timedOut.refetch).toHaveBeenCalled();
+});
+
+test('offline, a retry asks the server whether that is still so', () => {
+  const get = jest.spyOn(apiClient, 'get').mockResolvedValue({});
+  onlineManager.setOnline(false);
+  renderScreen(<QueryState query={query({ fetchStatus: 'paused' })} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(get).toHaveBeenCalledWith('/health');
+  act(() => onlineManager.setOnline(true));
+  get.mockRestore();
 });
 
 /** Returns what the system's picker was opened with. */

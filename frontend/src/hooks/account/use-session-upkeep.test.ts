@@ -2,14 +2,15 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { Linking } from 'react-native';
 import { apiClient } from '../../services/api-client';
 import { followConnectivity } from '../../services/connection';
+import { jsonSecret } from '../../services/session-storage';
 import { useSessionUpkeep } from './use-session-upkeep';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
-  getInitialURL: async () => null,
-  addEventListener: () => ({ remove: () => {} }),
+  getLinkingURL: () => 'tabiji://signed-in?code=abc&state=left',
 }));
 
 let hasSignal;
@@ -18,6 +19,7 @@ const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.mocked(Linking.addEventListener).mockReturnValue({ remove() {} });
   hasSignal = false;
   asked = [];
   apiClient.defaults.adapter = async (config) => {
@@ -53,4 +55,11 @@ test('in front and offline, it asks every half minute until the server answers',
   expect(onlineManager.isOnline()).toBe(true);
   await pass(120_000);
   expect(asked).toEqual(['/health', '/health', '/health']);
+});
+
+test('a sign-in that was finished after the app was killed is redeemed at launch', async () => {
+  jsonSecret('pending-sign-ins').write([{ state: 'left', codeVerifier: 'v' }]);
+  renderHook(useSessionUpkeep);
+  await pass(0);
+  expect(asked).toEqual(['/auth/session']);
 });

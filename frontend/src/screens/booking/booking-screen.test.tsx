@@ -151,6 +151,23 @@ it('goes from names to the payment sheet, and says so when the card is declined'
   );
 });
 
+it('finds a payment that was made after Android had ended the wait for its page', async () => {
+  jest.useFakeTimers();
+  change({ ...ENTERED, payment: { status: 'pending' } });
+  open();
+  await waitFor(() => expect(bookings.checkPayment).toHaveBeenCalled());
+  expect(screen.queryByRole('button', { name: 'View trip' })).toBeNull();
+
+  change({
+    status: 'confirmed',
+    holdSecondsLeft: null,
+    payment: { status: 'paid' },
+  });
+  await act(() => jest.advanceTimersByTimeAsync(3100));
+  expect(screen.getByRole('button', { name: 'View trip' })).toBeTruthy();
+  jest.useRealTimers();
+});
+
 it('on a slow connection, takes a second choice and still shows the refusal of the first', async () => {
   let refuse;
   jest

@@ -1,9 +1,14 @@
 import { createHash } from 'node:crypto';
+import { getLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { requestGrant, watchGrants } from './sign-in-page';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomValues: (bytes) => require('node:crypto').getRandomValues(bytes),
@@ -64,7 +69,9 @@ describe('when Android ends the wait while the page is still open', () => {
 
   async function watch(launchLink) {
     const challenges = [];
-    jest.mocked(Linking.getInitialURL).mockResolvedValue(launchLink);
+    // Android revives a killed task with its first intent, and the link follows before React can hear it.
+    jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+    jest.mocked(getLinkingURL).mockReturnValue(launchLink);
     watchGrants(({ codeVerifier }) =>
       challenges.push(
         createHash('sha256').update(codeVerifier).digest('base64url'),

@@ -7,6 +7,7 @@ import {
   prepareSignIn,
 } from '../authorization';
 import { jsonSecret } from '../session-storage';
+import { launchLink } from './app-links';
 
 /** Someone who taps Sign in again may still finish in an earlier tab. */
 const TABS_REMEMBERED = 3;
@@ -38,12 +39,12 @@ export function watchGrants(onGrant: (grant: Grant) => void): () => void {
     const grant = takeGrant(url);
     if (grant) onGrant(grant);
   };
-  void Linking.getInitialURL().then(open);
+  open(launchLink());
   const subscription = Linking.addEventListener('url', ({ url }) => open(url));
   return () => subscription.remove();
 }
 
-/** A phone learns its launch link only after the first frame. */
+/** On a phone `watchGrants` takes it, after the first frame. */
 export function takeGrantFromLaunch(): Grant | null {
   return null;
 }
