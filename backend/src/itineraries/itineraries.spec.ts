@@ -229,11 +229,14 @@ describe('editing', () => {
         })
       ).body;
     };
-    expect(
-      (await saveFlight({ airportIata: 'SAI', startZone: null })).fields,
-    ).toEqual({ 'items.0.airportIata': 'unknown_airport' });
+    // The form sends the earlier airport's zone back unless the agent clears it.
+    for (const zone of [{ startZone: null }, {}])
+      expect((await saveFlight({ airportIata: 'SAI', ...zone })).fields).toEqual({ 'items.0.airportIata': 'unknown_airport' });
     for (const [change, startZone] of [
       [{ airportIata: 'SAI', startZone: 'Asia/Phnom_Penh' }, 'Asia/Phnom_Penh'],
+      [{ airportIata: 'PNH' }, 'Asia/Phnom_Penh'],
+      [{ airportIata: 'SAI' }, 'Asia/Phnom_Penh'],
+      [{ airportIata: 'KMG' }, 'Asia/Shanghai'],
       [{ airportIata: 'JFK' }, 'America/New_York'],
       [{ startZone: 'America/Chicago' }, 'America/Chicago'],
       [{ title: 'Renamed' }, 'America/Chicago'],

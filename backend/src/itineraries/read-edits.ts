@@ -8,7 +8,7 @@ import {
   type OutlineKind,
 } from '@travel-booking/contract';
 import type { Booking } from '../bookings/booking.entity';
-import { findAirport } from './airports';
+import { findAirport, zoneAfterMove } from './airports';
 import { BLANK_ITEM, type ContactDraft, type ItemDraft } from './drafts';
 import { withoutLeftOvers } from './left-over-words';
 
@@ -61,10 +61,9 @@ export function readItem(
     // A typed zone wins, but the one that an earlier airport left in the form was not typed.
     const isLeftOver =
       typedZone === storedZone && input[field] !== stored?.[field];
-    const ofAirport = findAirport(input[field])?.zone;
-    const zone =
-      (isLeftOver ? (ofAirport ?? typedZone) : (typedZone ?? ofAirport)) ??
-      undefined;
+    const zone = isLeftOver
+      ? zoneAfterMove(input[field], typedZone)
+      : (typedZone ?? findAirport(input[field])?.zone);
     if (input[field] && !zone) problems[field] = 'unknown_airport';
     return zone;
   };
