@@ -26,11 +26,14 @@ export const drill: Drill = {
     };
     return agency.withNode(fastClock, async ({ url }) => {
       await sleep(TWO_SWEEPS_MS);
-      const { status, holdSecondsLeft } = await new Buyers(
-        () => url,
-      ).call<BookingDto>({ path: `/bookings/${id}`, token });
+      const buyers = new Buyers(() => url);
+      const { status, holdSecondsLeft } = await buyers.call<BookingDto>({
+        path: `/bookings/${id}`,
+        token,
+      });
       assert.equal(status, 'held');
-      return `20 minutes fast, it left a hold alone and gave it ${holdSecondsLeft} s`;
+      assert.ok(await buyers.buy({ token, departureId: departure.id }));
+      return `20 minutes fast, it left a hold alone, gave it ${holdSecondsLeft} s, and sold a trip`;
     });
   },
 };

@@ -231,7 +231,9 @@ describe('editing', () => {
     };
     // The form sends the earlier airport's zone back unless the agent clears it.
     for (const zone of [{ startZone: null }, {}])
-      expect((await saveFlight({ airportIata: 'SAI', ...zone })).fields).toEqual({ 'items.0.airportIata': 'unknown_airport' });
+      expect(
+        (await saveFlight({ airportIata: 'SAI', ...zone })).fields,
+      ).toEqual({ 'items.0.airportIata': 'unknown_airport' });
     for (const [change, startZone] of [
       [{ airportIata: 'SAI', startZone: 'Asia/Phnom_Penh' }, 'Asia/Phnom_Penh'],
       [{ airportIata: 'PNH' }, 'Asia/Phnom_Penh'],

@@ -136,6 +136,14 @@ test('recipients that hang delay nobody else, and are not sent twice', async () 
   expect([asked.length, received.length]).toEqual([16, 16]);
 });
 
+test('a sign-in code goes ahead of a backlog', async () => {
+  for (let n = 0; n < 30; n++) await queue({ to: `member${n}@example.com` });
+  await mailCode('saburo@example.com');
+  await app.runJobs();
+  expect(asked).toHaveLength(31);
+  expect(asked.slice(0, 20)).toContain('saburo@example.com');
+});
+
 test('a 550 is not retried', async () => {
   await queue({ to: 'unknown@example.com' });
   await app.runJobs();
