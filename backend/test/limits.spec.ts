@@ -6,27 +6,29 @@ import {
 
 let app: TestApp;
 let member: TestPerson;
+let editor: TestPerson;
 beforeAll(async () => {
   app = await startTestApp();
   member = await app.signIn();
+  editor = await app.signIn('editor');
 });
 afterAll(() => app.close());
 
-const patch = (body: string) =>
-  member.http.patch('/me').type('json').send(body);
+const post = (sender: TestPerson, body: string) =>
+  sender.http.post('/staff/coupons').type('json').send(body);
 
 test.each([
   [
     'a body over 2 MB',
-    `{"nameLocal":"${'x'.repeat(2_100_000)}"}`,
+    `{"title":"${'x'.repeat(2_100_000)}"}`,
     413,
     'too_large',
   ],
-  ['broken JSON', '{"nameLocal":', 400, 'bad_request'],
+  ['broken JSON', '{"title":', 400, 'bad_request'],
   ['a list for a body', '[]', 400, 'invalid_input'],
   [
     'nesting 200,000 deep',
-    `{"nameLocal":${'['.repeat(200_000)}${']'.repeat(200_000)}}`,
+    `{"title":${'['.repeat(200_000)}${']'.repeat(200_000)}}`,
     400,
     'invalid_input',
   ],
@@ -41,7 +43,14 @@ test.each([
     'invalid_input',
   ],
 ])('%s is refused', async (_name, body, statusCode, code) => {
-  expect((await patch(body)).body).toMatchObject({ statusCode, code });
+  expect((await post(editor, body)).body).toMatchObject({ statusCode, code });
+});
+
+test('a large body is read only from staff', async () => {
+  const broken = `{"title":"${'x'.repeat(110_000)}`;
+  await post(editor, broken).expect(400);
+  await post(member, broken).expect(403);
+  await member.http.patch('/me').type('json').send(broken).expect(413);
 });
 
 test('a page holds at most 100', async () => {

@@ -10,12 +10,11 @@ import type { Settings } from '../common/settings';
 import type { Core } from '../database/core.module';
 import { ErrorFilter } from './error.filter';
 import { HttpAdapter } from './http-adapter';
+import { readJsonBodies } from './json-bodies';
 import { serveApiDocs } from './openapi';
 import { requestLog } from './request-log';
 import { securityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
-
-const MAX_BODY = '2mb';
 
 function defaultHeaders(clock: Clock): RequestHandler {
   return (_request, response, next) => {
@@ -50,7 +49,7 @@ export async function createApp(core: Core): Promise<NestExpressApplication> {
   );
   serveWebApp(app);
   serveApiDocs(app);
-  app.useBodyParser('json', { limit: MAX_BODY });
+  readJsonBodies(app);
   app.useBodyParser('urlencoded', { limit: '20kb', extended: false });
   app.useGlobalPipes(new DtoPipe()).useGlobalFilters(new ErrorFilter());
   return app;
