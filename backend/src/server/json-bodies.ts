@@ -15,7 +15,9 @@ const staffBodyReader: CanActivate = {
   canActivate(context: ExecutionContext): true | Promise<true> {
     const http = context.switchToHttp();
     if (!isForStaff(http.getRequest())) return true;
-    return readStaffBody(http.getRequest(), http.getResponse()).then(() => true);
+    return readStaffBody(http.getRequest(), http.getResponse()).then(
+      () => true,
+    );
   },
 };
 
