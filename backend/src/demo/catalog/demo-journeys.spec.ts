@@ -163,3 +163,14 @@ test('Paris checks in after its coach, and reaching Kanazawa at 18:56 costs the 
     { kind: 'dinner', date: '2027-03-05', title: 'Dinner', titleJa: '夕食' },
   ]);
 });
+
+test('a flight to Osaka can come home from either of its airports', () => {
+  const osaka = OFFERS.find(
+    ({ destination, route }) =>
+      destination === 'osaka' && route?.to.airport === 'ITM',
+  )!;
+  const waysHome = offeredLegs(osaka)
+    .filter(({ direction }) => direction === 'return')
+    .map(({ input }) => `${input.fromAirport}-${input.toAirport}`);
+  expect(new Set(waysHome)).toEqual(new Set(['ITM-HND', 'KIX-HND']));
+});
