@@ -152,6 +152,12 @@ test.describe('on a small phone, in Japanese', () => {
     await train.click();
     await expect(total(page)).toHaveText(ja.yen(best.totalYen + difference));
 
+    await test.step('the timetable opens again at that train', async () => {
+      await button(page, /^行き/).click();
+      await expect(train).toBeInViewport({ ratio: 1 });
+      await train.click();
+    });
+
     const later = addDays(date, best.nights + 1);
     await button(page, /^帰り/).click();
     await radio(page, ja.date(later)).click();

@@ -80,6 +80,13 @@ test('after lost replies and a colleague’s edits, the console stores each thin
       { times: 1 },
     );
     await button('Confirm booking').click();
+    // The browser blocks the first sign-in window.
+    await page.evaluate(() => {
+      const { open } = window;
+      window.open = () => ((window.open = open), null);
+    });
+    await button('Sign in').click();
+    await expect(text(/blocked the sign-in window/)).toBeVisible();
     const popup = page.waitForEvent('popup');
     await button('Sign in').click();
     await submitPassword(await popup, 'agent@example.com');

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, type RefObject, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -9,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { keepPageOpen } from '../../services/device/close-warning';
 import { colors, radius, sizes, spacing } from '../../styles';
 import { isSecondTap } from './double-tap';
 import { IconButton } from './icon-button';
@@ -23,9 +25,62 @@ interface SheetProps {
   footer?: ReactNode;
   /** Full height whatever it holds, so that it doesn't jump as a list is filtered. */
   tall?: boolean;
+  /** A part of the content that is scrolled into view when it is first drawn. */
+  opensAt?: RefObject<View | null>;
 }
 
-/** Sits at the foot of a phone, and in the middle of a wide window. */
+function Content({
+  opensAt,
+  children,
+}: Pick<SheetProps, 'opensAt' | 'children'>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const hasOpened = useRef(false);
+  function reveal(): void {
+    const part = opensAt?.current;
+    if (!part || hasOpened.current) return;
+    hasOpened.current = true;
+    scroller.current?.getNativeScrollRef()?.measureInWindow((_x, top, _w, room) =>
+      part.measureInWindow((_left, partTop, _width, height) => {
+        const below = partTop + height - top - room;
+        if (below > 0)
+          scroller.current?.scrollTo({ y: below + room / 3, animated: false });
+      }),
+    );
+  }
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onContentSizeChange={opensAt && reveal}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Whether another screen has opened over the one that this sheet was opened on. */
+function useIsCovered(isOpen: boolean): boolean {
+  const navigation = useContext(NavigationContext);
+  const [isCovered, setCovered] = useState(false);
+  useEffect(() => {
+    if (!isOpen || !navigation) return;
+    const stops = [
+      navigation.addListener('blur', () => setCovered(true)),
+      navigation.addListener('focus', () => setCovered(false)),
+    ];
+    return () => {
+      stops.forEach((stop) => stop());
+      setCovered(false);
+    };
+  }, [isOpen, navigation]);
+  return isCovered;
+}
+
+/**
+ * Sits at the foot of a phone, and in the middle of a wide window. It steps aside for a screen
+ * that opens meanwhile, such as sign-in, and comes back with what its owner has kept.
+ */
 export function Sheet({
   visible,
   title,
@@ -33,11 +88,14 @@ export function Sheet({
   children,
   footer,
   tall,
+  opensAt,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const centred = useWindowDimensions().width > sizes.readableWidth;
-  if (!visible) return null;
+  const isCovered = useIsCovered(visible);
+  useEffect(() => (visible ? keepPageOpen() : undefined), [visible]);
+  if (!visible || isCovered) return null;
   return (
     <Modal
       transparent
@@ -85,12 +143,7 @@ export function Sheet({
               onPress={onClose}
             />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <Content opensAt={opensAt}>{children}</Content>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

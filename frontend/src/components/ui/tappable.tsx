@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { isSecondTap } from './double-tap';
@@ -17,6 +18,7 @@ export interface TappableProps extends Omit<
   once?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  ref?: Ref<View>;
 }
 
 /** The base of everything that can be tapped: a button by default, dimmed while pressed. */

@@ -14,6 +14,7 @@ import {
   DateInput,
   QueryState,
   Screen,
+  Sheet,
   TextField,
 } from '.';
 
@@ -121,4 +122,25 @@ test('a birth date is typed or picked, and the picker opens at noon on what was 
   expect(picker.value).toEqual(new Date(1950, 6, 23, 12));
   expect(picker.minimumDate.getFullYear()).toBe(1900);
   expect(screen.getByDisplayValue('1950-07-24')).toBeTruthy();
+});
+
+test('an open sheet steps aside for sign-in, and comes back with its text', () => {
+  function PhoneSheet() {
+    const { control } = useForm({ defaultValues: { phone: '' } });
+    return (
+      <Sheet visible title="Contact" onClose={jest.fn()}>
+        <TextField control={control} name="phone" label="Phone" />
+      </Sheet>
+    );
+  }
+  const { navigation } = renderScreen(<PhoneSheet />, {
+    otherRoutes: ['SignIn'],
+  });
+  fireEvent.changeText(screen.getByLabelText('Phone'), '090');
+  act(() => navigation.navigate('SignIn'));
+  expect(
+    screen.queryByText('Contact', { includeHiddenElements: true }),
+  ).toBeNull();
+  act(() => navigation.goBack());
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('090');
 });

@@ -94,6 +94,8 @@ export const account = {
     message: 'Your bookings and saved tickets are safe.',
   },
   errors: {
+    window_blocked:
+      'Your browser blocked the sign-in window. Allow pop-ups for this site and try again. What you entered is still here.',
     member_erased:
       'This member’s data was erased, so they can’t be written to.',
     trip_ahead: 'This member still has a trip ahead, so the data must stay.',

@@ -93,7 +93,7 @@ export const common = {
       'That file unpacks to more than we can read. Send a screenshot of the pass.',
     uploads_busy: 'Many files are being read. Try again in a moment.',
     sign_in_required: 'Sign in to continue.',
-    token_expired: 'Your session has ended. Please sign in again.',
+    token_expired: 'Your session had ended. Try again once you’re signed in.',
     session_revoked: 'You have been signed out. Please sign in again.',
     wrong_credentials: 'Sign-in didn’t finish. Please try again.',
     edit_conflict:

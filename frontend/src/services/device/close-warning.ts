@@ -2,3 +2,8 @@
 export function warnBeforeClosing(_shouldWarn: () => boolean): () => void {
   return () => undefined;
 }
+
+/** Signing in on a phone never leaves the app's screens. */
+export function keepPageOpen(): () => void {
+  return () => undefined;
+}

@@ -4,6 +4,7 @@ import {
   type PendingSignIn,
   prepareSignIn,
 } from '../authorization';
+import { RequestError } from '../request-error';
 import { hasUnsavedWork } from './close-warning.web';
 import { visitOutsidePage } from './outside-page';
 
@@ -29,7 +30,8 @@ export async function requestGrant(email?: string): Promise<Grant | null> {
     remember(true);
     ownWindow?.close();
     ownWindow = window.open(url, '_blank', 'popup,width=480,height=720');
-    if (ownWindow) return null;
+    if (!ownWindow) throw new RequestError('window_blocked');
+    return null;
   }
   remember(false);
   await visitOutsidePage(url, pending.redirectUri);

@@ -1,5 +1,5 @@
 import type { LegStop, TripOptionsDto } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -115,6 +115,7 @@ export function LegPicker({
   const format = useFormat();
   const { read } = useCatalogText();
   const picking = useLegPicker(question);
+  const chosenRow = useRef<View>(null);
   const { rows, parts, part, kept } = picking;
   const first = rows[0]?.leg;
   const date = (first ?? picking.current)?.date;
@@ -127,6 +128,7 @@ export function LegPicker({
     <Sheet
       visible
       tall
+      opensAt={chosenRow}
       title={title.filter(Boolean).join(' · ')}
       onClose={onClose}
       footer={
@@ -179,6 +181,7 @@ export function LegPicker({
                     {rows.map((row) => (
                       <LegRow
                         key={row.leg.id}
+                        ref={row.isChosen ? chosenRow : undefined}
                         {...row}
                         onPress={() => onChoose(row.options)}
                       />

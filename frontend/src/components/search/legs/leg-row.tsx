@@ -1,7 +1,7 @@
 import { legMinutes } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import type { LegRowFacts } from '../../../hooks/search/use-leg-picker';
 import { useCatalogText } from '../../../hooks/use-catalog-text';
 import { useFormat } from '../../../hooks/use-format';
@@ -18,12 +18,14 @@ export function LegRow({
   differenceYen,
   obstacle,
   onPress,
-}: LegRowFacts & { onPress: () => void }): ReactElement {
+  ref,
+}: LegRowFacts & { onPress: () => void; ref?: Ref<View> }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { read } = useCatalogText();
   return (
     <Tappable
+      ref={ref}
       role="radio"
       aria-checked={isChosen}
       disabled={Boolean(obstacle)}
