@@ -50,7 +50,7 @@ function priceLines(room: BookedRoomDto): PriceLine[] {
   const people = [
     ['大人', 'Adult', adults, room.pricePerAdult],
     ['子ども', 'Child', children, room.pricePerChild],
-    ['乳幼児', 'Infant', infants, 0],
+    ['幼児', 'Infant', infants, 0],
   ] as const;
   const lines: PriceLine[] = people
     .filter(([, , count]) => count > 0)

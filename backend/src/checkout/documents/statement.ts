@@ -127,7 +127,8 @@ function price({ booking, words, format, locale, isPackage }: Writer): Lines {
     words.total(format.yen(totalYen)),
     ...rooms.map((room, index) => {
       const shares = [
-        `${format.party(room.adults, 0)} × ${format.yen(room.pricePerAdult)}`,
+        room.adults &&
+          `${format.party(room.adults, 0)} × ${format.yen(room.pricePerAdult)}`,
         room.children &&
           `${format.party(0, room.children)} × ${format.yen(room.pricePerChild)}`,
         room.adjustmentYen && format.yenDifference(room.adjustmentYen),

@@ -106,6 +106,21 @@ test('states the trip as it was held, and keeps the version that was agreed', as
   expect((await shop.read(member, held)).statement).toEqual(statement);
 });
 
+test('prices a room of children without an adult’s share', async () => {
+  const { order } = await ryokan();
+  const held = await shop.book.holdBooking(member, {
+    ...order,
+    children: 2,
+    rooms: [
+      { adults: 2, children: 0, infants: 0 },
+      { adults: 0, children: 2, infants: 0 },
+    ],
+  });
+  expect(words(await draftOf(held), 'en')).toMatch(
+    /Room 2: 2 children × ¥[\d,]+ \|/,
+  );
+});
+
 test('refuses a version that has changed at the same price, and warns of the lost dinner', async () => {
   const { order, options } = await ryokan();
   const held = await shop.book.holdBooking(member, order);

@@ -11,11 +11,7 @@ export function partyWords(
   { adults, children, infants }: RoomParty,
   locale: Locale,
 ): string {
-  const seated = FORMATS[locale].party(adults, children);
-  if (infants === 0) return seated;
-  return locale === 'ja'
-    ? `${seated}・乳幼児${infants}名`
-    : `${seated}, ${infants} ${infants === 1 ? 'infant' : 'infants'}`;
+  return FORMATS[locale].party(adults, children, infants);
 }
 
 export function legWords(leg: BookedLegDto, locale: Locale): string {

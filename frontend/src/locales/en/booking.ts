@@ -261,6 +261,7 @@ export const booking = {
     needsSeat: 'Needs a seat, bed or meals (child price)',
     review: 'See the price',
     waiting: 'A change has been priced, and is waiting to be confirmed.',
+    overtaken: 'This trip has just been changed elsewhere. Check it as it is now, and choose again.',
     openWaiting: 'Open it',
     reviewTitle: 'Review the change',
     before: 'Now',
@@ -277,7 +278,7 @@ export const booking = {
         byHand: 'Staff take this payment by hand.',
       },
       returned: {
-        gateway: 'It goes back the way it was paid.',
+        gateway: 'The refund goes back the way you paid.',
         byHand: 'Staff make this refund by hand.',
       },
     },

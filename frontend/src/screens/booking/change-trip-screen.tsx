@@ -26,10 +26,20 @@ function ChangeFlow({ trip }: { trip: ChangingTrip }): ReactElement {
       changeId && openChange?.id === changeId ? openChange.after : trip,
     ),
   );
+  // A draft is of one version of the trip.
+  const [version, setVersion] = useState(history.length);
+  const [isOvertaken, setOvertaken] = useState(false);
+  if (version !== history.length) {
+    setVersion(history.length);
+    setOvertaken(true);
+    setDraft(draftFrom(trip));
+  }
   const timeIsUp = useHasPassed(trip.changeEndsAt);
   const open = timeIsUp ? null : openChange;
-  const show = (id: string | undefined): void =>
+  const show = (id: string | undefined): void => {
+    setOvertaken(false);
     navigation.setParams({ changeId: id, leg: undefined } as never);
+  };
 
   const made = history.find(({ id }) => id === changeId);
   if (made) return <ChangeDone trip={trip} entry={made} />;
@@ -54,9 +64,11 @@ function ChangeFlow({ trip }: { trip: ChangingTrip }): ReactElement {
     );
   return (
     <ChangeEditor
+      key={version}
       trip={trip}
       draft={draft}
-      firstPick={leg}
+      firstPick={isOvertaken ? undefined : leg}
+      isOvertaken={isOvertaken}
       hasLapsed={Boolean(changeId)}
       waitingId={open?.id}
       onDraft={setDraft}
@@ -68,9 +80,7 @@ function ChangeFlow({ trip }: { trip: ChangingTrip }): ReactElement {
 export function ChangeTripScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useChangingTrip(useParams<'ChangeTrip'>().bookingId);
-  // A draft is of one version of the trip.
-  if (query.data)
-    return <ChangeFlow key={query.data.history.length} trip={query.data} />;
+  if (query.data) return <ChangeFlow trip={query.data} />;
   return (
     <Screen title={t('booking.change.title')}>
       <QueryState query={query} skeleton={<RowSkeletons />} />

@@ -1,7 +1,7 @@
 import { partyOfRooms, roomProblems } from '@travel-booking/contract';
 import fc from 'fast-check';
 import { leg, plan } from '../../../test/offers';
-import { draftFrom, lodged, requestFor, withGuest } from './change-draft';
+import { draftFrom, requestFor, withGuest, withoutGuest } from './change-draft';
 import { roomsOfGuests } from './trip-picks';
 
 const person = (id, kind, room) => ({
@@ -42,7 +42,7 @@ test('an untouched draft asks for nothing, and another station for that way alon
 test('dropping the only guest of a room gives that room up', () => {
   const draft = draftFrom(TRIP);
   expect(
-    requestFor(TRIP, { ...draft, guests: lodged(draft.guests.slice(1), 2) }),
+    requestFor(TRIP, { ...draft, guests: withoutGuest(draft.guests, draft.guests[0], 2) }),
   ).toMatchObject({
     removeTravellerIds: ['HANA'],
     rooms: [{ adults: 1, children: 1, infants: 0 }],
@@ -51,6 +51,14 @@ test('dropping the only guest of a room gives that room up', () => {
       { id: 'MIO', room: 0 },
     ],
   });
+});
+
+test('a child whose room-mate drops out is not left alone', () => {
+  const guests = [person('AKI', 'adult', 0), ...TRIP.travellers];
+  expect(roomsOfGuests(withoutGuest(guests, guests[2], 2))).toEqual([
+    { adults: 1, children: 1, infants: 0 },
+    { adults: 1, children: 0, infants: 0 },
+  ]);
 });
 
 test('whoever comes and goes, the rooms can be booked', () => {
@@ -62,13 +70,12 @@ test('whoever comes and goes, the rooms can be booked', () => {
       (steps, sleeps) => {
         let guests = [person('HANA', 'adult', 0)];
         for (const next of steps) {
-          const staying = guests.filter(
-            (_, index) => index !== Number(next) % guests.length,
-          );
+          const leaver = guests[Number(next) % guests.length];
+          const staying = guests.filter((guest) => guest !== leaver);
           if (typeof next === 'string')
             guests = withGuest(guests, person('NEW', next, 0), sleeps);
           else if (staying.some(({ kind }) => kind === 'adult'))
-            guests = lodged(staying, sleeps);
+            guests = withoutGuest(guests, leaver, sleeps);
           const rooms = roomsOfGuests(guests);
           expect(guests.every(({ room }) => room >= 0)).toBe(true);
           expect(roomProblems(rooms, partyOfRooms(rooms), sleeps)).toEqual({});

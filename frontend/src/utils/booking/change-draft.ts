@@ -6,11 +6,13 @@ import {
   LEG_DIRECTIONS,
   type LegDirection,
   partySize,
+  type RoomParty,
+  splitParty,
   type TravellerInputDto,
   type TripOptionsDto,
 } from '@travel-booking/contract';
 import { roomsThatFit } from './room-prices';
-import { type Guest, legOptions, optionsOf, roomsOfGuests } from './trip-picks';
+import { type Guest, legOptions, optionsOf, partyOf, roomsOfGuests } from './trip-picks';
 
 /** Someone who is being added has no id yet. */
 export interface DraftGuest extends Guest, Omit<TravellerInputDto, 'room'> {
@@ -41,6 +43,14 @@ export function draftFrom(
   };
 }
 
+function placedIn(
+  guests: DraftGuest[],
+  rooms: readonly RoomParty[],
+): DraftGuest[] {
+  const places = assignRooms(guests, rooms);
+  return guests.map((guest, index) => ({ ...guest, room: places[index] }));
+}
+
 /** Closes the rooms left empty. People move only if the rooms can't stay as they are filled. */
 export function lodged(
   guests: DraftGuest[],
@@ -54,11 +64,25 @@ export function lodged(
     room: inUse.indexOf(guest.room),
   }));
   if (!guests.some(({ kind }) => kind === 'adult')) return closed;
-  const places = assignRooms(
-    closed,
-    roomsThatFit(roomsOfGuests(closed), sleeps),
-  );
-  return closed.map((guest, index) => ({ ...guest, room: places[index] }));
+  return placedIn(closed, roomsThatFit(roomsOfGuests(closed), sleeps));
+}
+
+/** If that leaves children with no adult in their room, the rooms are shared out afresh. */
+export function withoutGuest(
+  guests: DraftGuest[],
+  leaver: DraftGuest,
+  sleeps: number | undefined,
+): DraftGuest[] {
+  const others = guests.filter((guest) => guest !== leaver);
+  const roommates = others.filter(({ room }) => room === leaver.room);
+  const staying = lodged(others, sleeps);
+  const leavesChildren =
+    leaver.kind === 'adult' &&
+    roommates.length > 0 &&
+    partyOf(roommates).adults === 0;
+  if (!leavesChildren) return staying;
+  const count = roomsOfGuests(staying).length;
+  return placedIn(staying, splitParty(partyOf(staying), count));
 }
 
 /** The newcomer takes a free bed, if there is one. */

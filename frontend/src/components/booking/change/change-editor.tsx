@@ -37,6 +37,8 @@ interface ChangeEditorProps {
   firstPick: LegDirection | undefined;
   /** The quote that was on screen has ended. */
   hasLapsed: boolean;
+  /** Someone else changed the trip while this screen was open. */
+  isOvertaken: boolean;
   /** A quote that is still open. */
   waitingId: string | undefined;
   onDraft: (draft: ChangeDraft) => void;
@@ -48,6 +50,7 @@ export function ChangeEditor({
   draft,
   firstPick,
   hasLapsed,
+  isOvertaken,
   waitingId,
   onDraft,
   onQuoted,
@@ -96,8 +99,8 @@ export function ChangeEditor({
         </>
       }
     >
-      {hasLapsed && (
-        <Banner tone="warning" message={t('booking.errors.change_lapsed')} />
+      {(isOvertaken || hasLapsed) && (
+        <Banner tone="warning" message={t(isOvertaken ? 'booking.change.overtaken' : 'booking.errors.change_lapsed')} />
       )}
       {hasLapsed && (
         <RefundLines

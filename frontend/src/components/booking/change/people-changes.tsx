@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   type DraftGuest,
-  lodged,
   withGuest,
+  withoutGuest,
 } from '../../../utils/booking/change-draft';
 import { partyOf } from '../../../utils/booking/trip-picks';
 import { Button, ListRow, Section } from '../../ui';
@@ -45,10 +45,7 @@ export function PeopleChanges({
     const toggle = (): void =>
       onChange(
         going
-          ? lodged(
-              guests.filter((guest) => guest !== going),
-              sleeps,
-            )
+          ? withoutGuest(guests, going, sleeps)
           : withGuest(guests, person, sleeps),
       );
     return (
