@@ -9,6 +9,7 @@ import {
   pickPassFile,
   type FilePicker,
 } from '../../services/trips/pass-upload';
+import { useSavedTrips } from '../../stores/trips/saved-trips.store';
 import { syncTrips } from '../../stores/trips/trip-sync';
 
 export interface PassAdder {
@@ -49,9 +50,20 @@ export function usePassAdder(
   };
 }
 
+function isStillSaved({ id, bookingId }: TicketDto): boolean {
+  const { trips } = useSavedTrips.getState();
+  const trip = trips.find((saved) => saved.id === bookingId);
+  return trip?.tickets.some((ticket) => ticket.id === id) ?? true;
+}
+
 export function usePassRemoval(): UseMutationResult<void, Error, TicketDto> {
   return useMutation({
-    mutationFn: removeOwnPass,
-    onSettled: () => void syncTrips(),
+    mutationFn: (ticket) =>
+      removeOwnPass(ticket).catch(async (failure: unknown) => {
+        // Only the reply may have been lost.
+        await syncTrips();
+        if (isStillSaved(ticket)) throw failure;
+      }),
+    onSuccess: () => void syncTrips(),
   });
 }

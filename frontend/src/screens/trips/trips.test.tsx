@@ -6,7 +6,7 @@ import { File } from 'expo-file-system';
 import { notificationAsync } from 'expo-haptics';
 import { canOpenURL, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Platform } from 'react-native';
+import { Alert, AppState, Platform } from 'react-native';
 import { renderScreen } from '../../../test/render';
 import {
   flight,
@@ -67,7 +67,7 @@ async function saveThenGoOffline(...trips) {
 }
 
 async function show(ui, params, user = HANA) {
-  const view = renderScreen(ui, { params, user, otherRoutes: ['Ticket'] });
+  const view = renderScreen(ui, { params, user, otherRoutes: ['Ticket', 'Trip'] });
   await act(syncTrips);
   return view;
 }
@@ -101,6 +101,25 @@ beforeEach(async () => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+});
+
+it('says that a member’s own pass is removed when only the reply was lost', async () => {
+  const tickets = [ticket('hana', 'hana', { addedByMember: true })];
+  network.trips = [trip('hawaii', { tickets })];
+  network.intercept = (config) => {
+    if (config.method !== 'delete') return;
+    network.trips = [trip('hawaii')];
+    dropConnection(config);
+  };
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, answers) =>
+      answers.find(({ style }) => style === 'destructive').onPress(),
+    );
+  const { navigation } = await showTicket();
+  fireEvent.press(screen.getByRole('button', { name: 'Remove this pass' }));
+  expect(await screen.findByText('Pass removed')).toBeVisible();
+  expect(navigation.getCurrentRoute().name).toBe('Trip');
 });
 
 it('offers to add a pass on every flight but a cancelled one', async () => {
