@@ -81,7 +81,11 @@ function SettleButton({ refund, onAlreadyMade }: RefundProps): ReactElement {
         busy={settle.isPending}
         onPress={() => void ask()}
       />
-      <ErrorBanner error={settle.error} />
+      {settle.error && (
+        <Column style={styles.wholeLine}>
+          <ErrorBanner error={settle.error} />
+        </Column>
+      )}
     </>
   );
 }
@@ -211,4 +215,5 @@ export function RefundsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { marginBottom: spacing.md } });
+const styles = StyleSheet.create({
+ card: { marginBottom: spacing.md }, wholeLine: { width: '100%' } });
