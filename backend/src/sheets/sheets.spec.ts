@@ -211,7 +211,7 @@ test('each problem names its row, column and cause, and one problem stores nothi
   ]);
   expect(result.applied).toBe(false);
   expect(result.problems[0].message).toBe(
-    '“2/6”: This date has no year. Write it as 2027/2/6.',
+    '“2/6”: This date has no year. Put the year first, as in 2027/2/6.',
   );
   expect(result.problems[1].message).toContain('Row 4');
   expect(

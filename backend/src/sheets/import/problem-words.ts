@@ -63,7 +63,7 @@ const WORDS: Record<string, [en: string, ja: string]> = {
     'プレビューの時点から内容が変わっています。もう一度プレビューしてください。',
   ],
   date_without_year: [
-    'This date has no year. Write it as 2027/2/6.',
+    'This date has no year. Put the year first, as in 2027/2/6.',
     '年がありません。2027/2/6のように入力してください。',
   ],
   date_order: [

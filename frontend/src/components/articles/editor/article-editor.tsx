@@ -180,7 +180,7 @@ export function ArticleEditor({
 
 const styles = StyleSheet.create({
   actions: { paddingRight: spacing.sm },
-  notices: { padding: spacing.lg, paddingBottom: 0 },
+  notices: { padding: spacing.lg, paddingBottom: spacing.sm },
   pane: { flex: 1 },
   hidden: { display: 'none' },
 });
