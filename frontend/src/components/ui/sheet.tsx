@@ -1,5 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, type RefObject, useContext, useEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -39,13 +47,18 @@ function Content({
     const part = opensAt?.current;
     if (!part || hasOpened.current) return;
     hasOpened.current = true;
-    scroller.current?.getNativeScrollRef()?.measureInWindow((_x, top, _w, room) =>
-      part.measureInWindow((_left, partTop, _width, height) => {
-        const below = partTop + height - top - room;
-        if (below > 0)
-          scroller.current?.scrollTo({ y: below + room / 3, animated: false });
-      }),
-    );
+    scroller.current
+      ?.getNativeScrollRef()
+      ?.measureInWindow((_x, top, _w, room) =>
+        part.measureInWindow((_left, partTop, _width, height) => {
+          const below = partTop + height - top - room;
+          if (below > 0)
+            scroller.current?.scrollTo({
+              y: below + room / 3,
+              animated: false,
+            });
+        }),
+      );
   }
   return (
     <ScrollView

@@ -261,7 +261,8 @@ export const booking = {
     needsSeat: 'Needs a seat, bed or meals (child price)',
     review: 'See the price',
     waiting: 'A change has been priced, and is waiting to be confirmed.',
-    overtaken: 'This trip has just been changed elsewhere. Check it as it is now, and choose again.',
+    overtaken:
+      'This trip has just been changed elsewhere. Check it as it is now, and choose again.',
     openWaiting: 'Open it',
     reviewTitle: 'Review the change',
     before: 'Now',

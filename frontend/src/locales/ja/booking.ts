@@ -258,7 +258,8 @@ export const booking: typeof english = {
     needsSeat: '座席・寝具・お食事が必要（子ども料金）',
     review: '料金を確認する',
     waiting: '確定していない変更のお見積もりがあります。',
-    overtaken: 'ご予約内容がほかの操作で更新されました。最新の内容をご確認のうえ、もう一度お選びください。',
+    overtaken:
+      'ご予約内容がほかの操作で更新されました。最新の内容をご確認のうえ、もう一度お選びください。',
     openWaiting: '内容を見る',
     reviewTitle: '変更内容の確認',
     before: '現在',

@@ -216,4 +216,6 @@ export function RefundsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
- card: { marginBottom: spacing.md }, wholeLine: { width: '100%' } });
+  card: { marginBottom: spacing.md },
+  wholeLine: { width: '100%' },
+});

@@ -67,7 +67,11 @@ async function saveThenGoOffline(...trips) {
 }
 
 async function show(ui, params, user = HANA) {
-  const view = renderScreen(ui, { params, user, otherRoutes: ['Ticket', 'Trip'] });
+  const view = renderScreen(ui, {
+    params,
+    user,
+    otherRoutes: ['Ticket', 'Trip'],
+  });
   await act(syncTrips);
   return view;
 }

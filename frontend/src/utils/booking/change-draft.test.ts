@@ -42,7 +42,10 @@ test('an untouched draft asks for nothing, and another station for that way alon
 test('dropping the only guest of a room gives that room up', () => {
   const draft = draftFrom(TRIP);
   expect(
-    requestFor(TRIP, { ...draft, guests: withoutGuest(draft.guests, draft.guests[0], 2) }),
+    requestFor(TRIP, {
+      ...draft,
+      guests: withoutGuest(draft.guests, draft.guests[0], 2),
+    }),
   ).toMatchObject({
     removeTravellerIds: ['HANA'],
     rooms: [{ adults: 1, children: 1, infants: 0 }],

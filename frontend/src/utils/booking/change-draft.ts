@@ -12,7 +12,13 @@ import {
   type TripOptionsDto,
 } from '@travel-booking/contract';
 import { roomsThatFit } from './room-prices';
-import { type Guest, legOptions, optionsOf, partyOf, roomsOfGuests } from './trip-picks';
+import {
+  type Guest,
+  legOptions,
+  optionsOf,
+  partyOf,
+  roomsOfGuests,
+} from './trip-picks';
 
 /** Someone who is being added has no id yet. */
 export interface DraftGuest extends Guest, Omit<TravellerInputDto, 'room'> {

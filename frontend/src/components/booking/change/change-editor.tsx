@@ -100,7 +100,14 @@ export function ChangeEditor({
       }
     >
       {(isOvertaken || hasLapsed) && (
-        <Banner tone="warning" message={t(isOvertaken ? 'booking.change.overtaken' : 'booking.errors.change_lapsed')} />
+        <Banner
+          tone="warning"
+          message={t(
+            isOvertaken
+              ? 'booking.change.overtaken'
+              : 'booking.errors.change_lapsed',
+          )}
+        />
       )}
       {hasLapsed && (
         <RefundLines
