@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { join } from 'node:path';
 import { ja } from '../frontend/src/locales/ja';
+import { articleEditor } from '../frontend/src/locales/ja/article-editor';
 import { articleText } from './support/articles';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
 
 const { articles, common, search } = ja;
-const { editor: words, fields, publishing } = articles;
+const { editor: words, fields, publishing } = articleEditor;
 const TITLE = '奈良、鹿より早起き';
 const PHOTO = join(__dirname, '../frontend/assets/icon.png');
 
@@ -31,7 +32,7 @@ test('an article written in Japanese is read the same online and off, and leads 
 }) => {
   const editor = await server.as('editor@example.com');
   await openAs(page, editor, 'staff/articles');
-  await button(page, articles.desk.new).first().click();
+  await button(page, articleEditor.desk.new).first().click();
   const text = field(page, fields.body);
   const sheet = page.getByRole('dialog');
   await field(page, fields.title).fill(TITLE);
@@ -70,7 +71,7 @@ test('an article written in Japanese is read the same online and off, and leads 
   );
   const choosePhoto = async (label: string) => {
     const chooser = page.waitForEvent('filechooser');
-    await button(page, `${label}: ${articles.picture.choose}`).click();
+    await button(page, `${label}: ${articleEditor.picture.choose}`).click();
     await (await chooser).setFiles(PHOTO);
   };
   await page.getByRole('tab', { name: words.tabs.details }).click();

@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { contractFileOf } = require('./contract-imports');
 const { buildEditorPage } = require('./editor-page/build');
 
 const config = getDefaultConfig(__dirname);
@@ -23,8 +24,17 @@ config.resolver.resolveRequest = (context, name, platform) => {
 
   const alias = name.endsWith('/editor-page/page-html')
     ? EDITOR_PAGE
-    : ALIASES[name];
+    : (ALIASES[name] ?? contractFileOf(name));
   return context.resolveRequest(context, alias ?? name, platform);
 };
+
+// In a browser a module runs when it is first used, and not at launch. One that is imported for
+// its effects still runs at once. Phones keep Expo's order, on which native modules may rely.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web',
+  },
+});
 
 module.exports = config;

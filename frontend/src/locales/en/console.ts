@@ -1,6 +1,16 @@
+import { articleEditor } from './article-editor';
+import { noticeComposer } from './notice-composer';
 import { runs } from './runs';
 import { sheets } from './sheets';
 import { staff } from './staff';
+import { ticketDesk } from './ticket-desk';
 
-/** These load with the console's screens. */
-export const enConsole = { staff, runs, sheets };
+/** These load with the console's screens, and join the words that their areas already have. */
+export const enConsole = {
+  staff,
+  runs,
+  sheets,
+  articles: articleEditor,
+  messages: noticeComposer,
+  ticketing: ticketDesk,
+};

@@ -1,0 +1,33 @@
+export const noticeComposer = {
+  composer: {
+    title: 'Send a notice',
+    history: 'Sent notices',
+    new: 'New notice',
+    search: 'Title or text',
+    empty: 'No notices sent yet',
+    emptyHint: 'Write to one booking, one member or everyone on a departure.',
+    to: 'Send to',
+    audiences: {
+      bookingNumber: 'Booking',
+      email: 'Member',
+      departureId: 'Departure',
+    },
+    bookingNumber: 'Booking number',
+    email: 'Member’s e-mail',
+    departure: 'Everyone travelling on',
+    noDepartures: 'No coming departure with travellers matches.',
+    subject: 'Title',
+    body: 'Text',
+    bodyHint: 'Sent as written, whatever the member’s language.',
+    review: 'Review and send',
+    recipients_one: '{{count}} member',
+    recipients_other: '{{count}} members',
+    confirm: 'Send to {{recipients}}?',
+    confirmHint:
+      'It appears in the app and is e-mailed, unless the member has switched that off. It can’t be taken back.',
+    send: 'Send',
+    sent: 'Sent to {{recipients}}',
+    sentTo: 'To: {{audience}}',
+    sentBy: 'Sent by {{who}}, {{when}}',
+  },
+};
