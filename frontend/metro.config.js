@@ -28,13 +28,4 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, alias ?? name, platform);
 };
 
-// In a browser a module runs when it is first used, and not at launch. One that is imported for
-// its effects still runs at once. Phones keep Expo's order, on which native modules may rely.
-config.transformer.getTransformOptions = async (_entries, { platform }) => ({
-  transform: {
-    experimentalImportSupport: true,
-    inlineRequires: platform === 'web',
-  },
-});
-
 module.exports = config;

@@ -16,7 +16,6 @@ import { followConnectivity } from './services/connection';
 import { startCrashReports } from './services/device/crash-reports';
 import { setPageLanguage } from './services/device/page';
 import { takeGrantFromLaunch } from './services/device/sign-in-page';
-import './services/i18n';
 import { persistOptions, queryClient } from './services/query-client';
 import { openSavedTrips } from './stores/trips/saved-trips.store';
 import { registerUnsentWork, registerWipe } from './stores/session.store';

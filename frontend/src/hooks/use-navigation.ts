@@ -15,11 +15,14 @@ type Routes = ReactNavigation.RootParamList;
 
 export type TabName = 'Home' | 'Trips' | 'Messages' | 'Articles' | 'Account';
 
+// One object, so that what is worked out from it is not worked out again at each drawing.
+const NO_PARAMS = {};
+
 /** The current screen's params, typed by its route name: `useParams<'Trip'>()`. */
 export function useParams<Name extends keyof Routes>(): NonNullable<
   Routes[Name]
 > {
-  return (useRoute().params ?? {}) as NonNullable<Routes[Name]>;
+  return (useRoute().params ?? NO_PARAMS) as NonNullable<Routes[Name]>;
 }
 
 /** Opens a tab from anywhere, closing the screens above the tabs. */

@@ -3,7 +3,6 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ExpiredBanner } from '../components/sign-in/expired-banner';
 import { AfterFirstFrame, SessionBannerContext } from '../components/ui';
@@ -14,11 +13,9 @@ import { useSession } from '../stores/session.store';
 import { colors } from '../styles';
 import { Gate } from './gate';
 import { linking } from './linking';
-import { DETACH_COVERED_SCREENS, pageLayout } from './page';
+import { Stack } from './navigators';
 import { AREAS, type RootParams, ROUTES } from './routes';
 import { Tabs } from './tabs';
-
-const Stack = createStackNavigator();
 
 const THEME = {
   ...DefaultTheme,
@@ -30,12 +27,7 @@ const THEME = {
   },
 };
 
-const SCREEN_OPTIONS = {
-  headerShown: false,
-  detachPreviousScreen: DETACH_COVERED_SCREENS,
-  // Without `flex` a screen on the web grows with its content instead of scrolling.
-  cardStyle: { flex: 1 },
-};
+const SCREEN_OPTIONS = { headerShown: false };
 
 // Made once, since a screen is drawn again whenever its function changes.
 const SCREENS = Object.entries(ROUTES).map(
@@ -102,7 +94,6 @@ export function RootNavigator(): ReactElement {
       <SessionBannerContext value={SESSION_BANNER}>
         <Stack.Navigator
           screenOptions={SCREEN_OPTIONS}
-          screenLayout={pageLayout}
         >
           <Stack.Screen name="Tabs" component={Tabs} />
           {SCREENS}

@@ -1,15 +1,11 @@
-import {
-  type BottomTabBarProps,
-  createBottomTabNavigator,
-} from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName, Tappable, Text } from '../components/ui';
+import { Icon, type IconName, InTabContext, Tappable, Text } from '../components/ui';
 import type { TabName } from '../hooks/use-navigation';
 import { colors, radius, readable, spacing } from '../styles';
 import type { Tab } from './area';
-import { pageLayout } from './page';
+import { BottomTabs, type TabBarProps } from './navigators';
 import { accountTab } from './routes/account.routes';
 import { articlesTab } from './routes/articles.routes';
 import { messagesTab } from './routes/messages.routes';
@@ -41,7 +37,6 @@ const TABS: Record<TabName, Tab & { icon: IconName; activeIcon: IconName }> = {
 };
 export const TAB_NAMES = Object.keys(TABS) as TabName[];
 
-const Navigator = createBottomTabNavigator();
 const useNoBadge = (): number => 0;
 
 const TabButton = memo(function TabButton({
@@ -103,7 +98,7 @@ function TabBar({
   state,
   navigation,
   insets,
-}: BottomTabBarProps): ReactElement {
+}: TabBarProps): ReactElement {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -122,19 +117,20 @@ function TabBar({
 
 export function Tabs(): ReactElement {
   return (
-    <Navigator.Navigator
+    <InTabContext value>
+<BottomTabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={pageLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_NAMES.map((name) => (
-        <Navigator.Screen
+        <BottomTabs.Screen
           key={name}
           name={name}
           component={TABS[name].screen}
         />
       ))}
-    </Navigator.Navigator>
+    </BottomTabs.Navigator>
+</InTabContext>
   );
 }
 

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
   createContext,
   type ReactElement,
@@ -23,6 +22,9 @@ import { PinningContext, usePinnedBar } from './pinned-bar';
 
 /** What the frame has every screen show about the session. */
 export const SessionBannerContext = createContext<ReactNode>(null);
+
+/** Whether the screen is the root of a tab, with the tab bar below it. */
+export const InTabContext = createContext(false);
 
 export interface ScreenProps extends Omit<HeaderProps, 'variant'> {
   children: ReactNode;
@@ -63,7 +65,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const inTab = useContext(InTabContext);
   const sessionBanner = useContext(SessionBannerContext);
   const refresh = usePullToRefresh(onRefresh);
   const { pinning, scrollProps, bar } = usePinnedBar();

@@ -31,6 +31,7 @@ import { useCallback, useRef } from 'react';
 import * as catalog from '../../services/search/catalog-service';
 import { BY_CURSOR } from '../../services/query-client';
 import { serverNow } from '../../services/server-clock';
+import { afterNextFrame } from '../use-after-focus';
 
 export const RESULTS_KEY = 'search-results';
 
@@ -49,9 +50,11 @@ export function useRefetchOnReturn<
   const hasLeft = useRef(false);
   useFocusEffect(
     useCallback(() => {
-      if (hasLeft.current && isEnabled) refetch();
+      const cancel =
+ hasLeft.current && isEnabled ? afterNextFrame(refetch) : undefined;
       hasLeft.current = false;
       return () => {
+        cancel?.();
         hasLeft.current = isEnabled;
       };
     }, [refetch, isEnabled]),

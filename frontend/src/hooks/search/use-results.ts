@@ -28,6 +28,7 @@ import {
 } from './use-catalog';
 import { useOwnHolds } from './use-own-holds';
 import type { TimedBooking } from '../booking/use-booking';
+import { afterNextFrame } from '../use-after-focus';
 import { useParams } from '../use-navigation';
 
 export type ResultsParams = Partial<TripSearch> &
@@ -88,7 +89,7 @@ export function useResults(): Results {
     if (search.destinationId && !destination) return;
     const { departureAreaId, ...rest } = search;
     // These redraw the form and Home underneath, which the tap should not wait for.
-    const timer = setTimeout(() => {
+    return afterNextFrame(() => {
       editDraft({
         ...rest,
         ...(departureAreaId && { departureAreaId }),
@@ -96,7 +97,6 @@ export function useResults(): Results {
       });
       rememberSearch({ search, destination: destination ?? null });
     });
-    return () => clearTimeout(timer);
   }, [search, destination]);
 
   return {

@@ -57,9 +57,10 @@ export interface SearchForm {
 
 /** The reader's last departure area, or the agency's first. */
 export function useDepartureArea(): DepartureAreaDto | undefined {
-  const chosenId = useSearchStore(({ draft }) => draft.departureAreaId);
   const areas = useDepartureAreas().data;
-  return areas?.find(({ id }) => id === chosenId) ?? areas?.[0];
+  return useSearchStore(
+    ({ draft }) => areas?.find(({ id }) => id === draft.departureAreaId) ?? areas?.[0],
+  );
 }
 
 /** The places with most on sale from the reader's area. */

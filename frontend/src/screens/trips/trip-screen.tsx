@@ -1,6 +1,6 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { localized, type TripDto } from '@travel-booking/contract';
-import { type ReactElement, useCallback, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CouponList } from '../../components/trips/coupon-list';
@@ -19,6 +19,7 @@ import {
   Screen,
   TextTabs,
 } from '../../components/ui';
+import { useAfterFocus } from '../../hooks/use-after-focus';
 import { useFormat, useLocale } from '../../hooks/use-format';
 import { useParams } from '../../hooks/use-navigation';
 import { useNow } from '../../hooks/use-now';
@@ -96,7 +97,7 @@ export function TripScreen(): ReactElement {
   const { t } = useTranslation();
   const trip = useTrip(useParams<'Trip'>().bookingId);
   const offlineMessage = useOfflineMessage();
-  useFocusEffect(useCallback(() => void syncTrips(), []));
+  useAfterFocus(syncTrips);
   return (
     <Screen
       title={t('trips.trip')}

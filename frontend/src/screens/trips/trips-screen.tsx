@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { tripGroupAt } from '@travel-booking/contract';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInPrompt } from '../../components/sign-in/sign-in-prompt';
 import { NextTicketCard } from '../../components/trips/next-ticket-card';
@@ -11,6 +10,7 @@ import {
   LiveTrips,
 } from '../../components/trips/trip-lists';
 import { Screen, TextTabs } from '../../components/ui';
+import { useAfterFocus } from '../../hooks/use-after-focus';
 import { useNow } from '../../hooks/use-now';
 import { useSavedTrips } from '../../stores/trips/saved-trips.store';
 import { useSession } from '../../stores/session.store';
@@ -24,7 +24,7 @@ function MemberTrips(): ReactElement {
   const offlineMessage = useOfflineMessage();
   const trips = useSavedTrips((state) => state.trips);
   const [chosen, setChosen] = useState<ListedGroup>();
-  useFocusEffect(useCallback(() => void syncTrips(), []));
+  useAfterFocus(syncTrips);
 
   const countOf = (group: ListedGroup): number =>
     trips.filter((trip) => tripGroupAt(trip, now) === group).length;
