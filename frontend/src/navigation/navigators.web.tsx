@@ -44,11 +44,7 @@ interface PageProps {
 }
 
 /** A covered screen keeps its layout, but is neither painted nor reached by keyboard. */
-function Page({
-  screen,
-  inFront,
-  lazy,
-}: PageProps): ReactElement | null {
+function Page({ screen, inFront, lazy }: PageProps): ReactElement | null {
   const [drawn, setDrawn] = useState(!lazy);
   if (inFront && !drawn) setDrawn(true);
   if (!drawn) return null;

@@ -92,9 +92,7 @@ export function RootNavigator(): ReactElement {
       }}
     >
       <SessionBannerContext value={SESSION_BANNER}>
-        <Stack.Navigator
-          screenOptions={SCREEN_OPTIONS}
-        >
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {SCREENS}
         </Stack.Navigator>

@@ -1,7 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName, InTabContext, Tappable, Text } from '../components/ui';
+import {
+  Icon,
+  type IconName,
+  InTabContext,
+  Tappable,
+  Text,
+} from '../components/ui';
 import type { TabName } from '../hooks/use-navigation';
 import { colors, radius, readable, spacing } from '../styles';
 import type { Tab } from './area';
@@ -94,11 +100,7 @@ const TabButton = memo(function TabButton({
   );
 });
 
-function TabBar({
-  state,
-  navigation,
-  insets,
-}: TabBarProps): ReactElement {
+function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -118,19 +120,19 @@ function TabBar({
 export function Tabs(): ReactElement {
   return (
     <InTabContext value>
-<BottomTabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {TAB_NAMES.map((name) => (
-        <BottomTabs.Screen
-          key={name}
-          name={name}
-          component={TABS[name].screen}
-        />
-      ))}
-    </BottomTabs.Navigator>
-</InTabContext>
+      <BottomTabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {TAB_NAMES.map((name) => (
+          <BottomTabs.Screen
+            key={name}
+            name={name}
+            component={TABS[name].screen}
+          />
+        ))}
+      </BottomTabs.Navigator>
+    </InTabContext>
   );
 }
 

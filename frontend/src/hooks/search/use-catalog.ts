@@ -51,7 +51,7 @@ export function useRefetchOnReturn<
   useFocusEffect(
     useCallback(() => {
       const cancel =
- hasLeft.current && isEnabled ? afterNextFrame(refetch) : undefined;
+        hasLeft.current && isEnabled ? afterNextFrame(refetch) : undefined;
       hasLeft.current = false;
       return () => {
         cancel?.();

@@ -59,7 +59,8 @@ export interface SearchForm {
 export function useDepartureArea(): DepartureAreaDto | undefined {
   const areas = useDepartureAreas().data;
   return useSearchStore(
-    ({ draft }) => areas?.find(({ id }) => id === draft.departureAreaId) ?? areas?.[0],
+    ({ draft }) =>
+      areas?.find(({ id }) => id === draft.departureAreaId) ?? areas?.[0],
   );
 }
 

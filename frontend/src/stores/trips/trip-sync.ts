@@ -107,9 +107,10 @@ async function saveTrips(
   const unsavedIds = toWrite
     .filter((_, index) => !written[index])
     .map(({ id }) => id);
+  // Before a trip says "Saved for offline", at which the app may be closed.
+  if (unsavedIds.length === 0) await archive.write('synced-at', syncedAt);
   updateSavedTrips(archive, () => ({ unsavedIds }));
   for (const trip of ended) await fileEndedTrip(archive, trip);
-  if (unsavedIds.length === 0) await archive.write('synced-at', syncedAt);
   if (changed) void queryClient.invalidateQueries({ queryKey: ['trips'] });
 }
 
