@@ -155,6 +155,7 @@ test.describe('on a small phone, in Japanese', () => {
     await test.step('the timetable opens again at that train', async () => {
       await button(page, /^行き/).click();
       await expect(train).toBeInViewport({ ratio: 1 });
+      await expect(radio(page, '新横浜')).toBeInViewport();
       await train.click();
     });
 

@@ -385,6 +385,13 @@ describe('an agent', () => {
   const correct = (request: object) =>
     agent.http.patch(`/staff/bookings/${booking.id}`).send(request);
 
+  it('takes a card booking’s difference by hand, and the receipt names both ways', async () => {
+    await change(toGreen(), agent);
+    expect(
+      (await member.http.get(`/bookings/${booking.id}/receipt`)).body.content,
+    ).toMatch(/Online payment.*Paid in store/);
+  });
+
   it('takes and returns a store booking’s difference by hand, waiving part of the fee', async () => {
     booking = await shop.book.storeBooking(agent, member.email, {
       departureId: sale.departureId,

@@ -4,6 +4,7 @@ import { BookingAccess } from '../../bookings/booking-access';
 import { isoInstant } from '../../bookings/booking-sql';
 import { BookingViews } from '../../bookings/booking-views';
 import type { Booking } from '../../bookings/booking.entity';
+import { Payment } from '../../bookings/payment.entity';
 import type { Actor } from '../../common/access';
 import { Clock } from '../../common/clock';
 import { Settings } from '../../common/settings';
@@ -38,6 +39,8 @@ export class DocumentsService {
     if (!stored.confirmedAt) throw checkoutError('not_confirmed');
     const booking = await this.views.of(stored);
     const member = await this.users.get(booking.userId);
+    const payments = await this.db.em.find(
+ Payment, { bookingId: id, accepted: true }, { orderBy: { createdAt: 'asc' } });
     const content = receiptPage({
       booking,
       addressee:
@@ -48,6 +51,7 @@ export class DocumentsService {
         '',
       agency: this.settings.agency,
       paidAt: stored.confirmedAt,
+      paidBy: payments.map(({ method }) => method),
       now: this.clock.now(),
     });
     return {

@@ -4,6 +4,7 @@ import {
   todayInJapan,
   type BookedRoomDto,
   type BookingDto,
+  type PaymentMethod,
   type RefundDto,
 } from '@travel-booking/contract';
 import { join } from 'node:path';
@@ -27,6 +28,8 @@ export interface ReceiptFacts {
   addressee: string;
   agency: Settings['agency'];
   paidAt: Date;
+  /** Of each payment that was accepted. A change may be paid another way than the booking. */
+  paidBy: PaymentMethod[];
   now: Date;
 }
 
@@ -90,6 +93,7 @@ export function receiptPage({
   addressee,
   agency,
   paidAt,
+  paidBy,
   now,
 }: ReceiptFacts): string {
   const { product, options, cancellation, totalYen, feesYen } = booking;
@@ -99,6 +103,7 @@ export function receiptPage({
   const travelYen = cancellation ? 0 : totalYen;
   const receivedYen = travelYen + feesYen + owedYen;
   const taxedYen = product.market === 'domestic' ? travelYen : 0;
+  const elsewhere = METHODS[booking.channel === 'web' ? 'web' : 'store'];
   return page({
     agency,
     addressee,
@@ -112,8 +117,9 @@ export function receiptPage({
       inn: innName(product, 'ja'),
       plan: localized(options.roomPlan, 'name', 'ja'),
     },
-    method: METHODS[booking.channel],
-    isPaidElsewhere: booking.channel !== 'app',
+    methods: [...new Set(paidBy)].map((method) =>
+ method === 'gateway' ? METHODS.app : elsewhere),
+    isPaidElsewhere: paidBy.includes('elsewhere'),
     rooms: booking.rooms.map((room, index) => ({
       number: options.roomPlan && index + 1,
       names: namesInRoom(booking.travellers, index),

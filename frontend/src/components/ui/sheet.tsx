@@ -33,6 +33,10 @@ interface SheetProps {
   footer?: ReactNode;
   /** Full height whatever it holds, so that it doesn't jump as a list is filtered. */
   tall?: boolean;
+  /** Controls that stay above the content as it scrolls. They take at most half the sheet. */
+  controls?: ReactNode;
+  /** When this changes, the content starts afresh from its top. */
+  page?: string;
   /** A part of the content that is scrolled into view when it is first drawn. */
   opensAt?: RefObject<View | null>;
 }
@@ -101,6 +105,8 @@ export function Sheet({
   children,
   footer,
   tall,
+  controls,
+  page,
   opensAt,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -156,7 +162,9 @@ export function Sheet({
               onPress={onClose}
             />
           </Row>
-          <Content opensAt={opensAt}>{children}</Content>
+          {controls ? (
+<ScrollView style={styles.controls}>{controls}</ScrollView>) : null}
+          <Content key={page} opensAt={opensAt}>{children}</Content>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
@@ -190,6 +198,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   title: { paddingVertical: spacing.sm },
+  controls: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   content: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.lg },
   footer: {
     paddingHorizontal: spacing.lg,

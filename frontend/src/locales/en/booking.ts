@@ -242,7 +242,7 @@ export const booking = {
   },
   change: {
     title: 'Change trip',
-    row: 'Change trains, rooms or travellers',
+    row: 'Change transport, rooms or travellers',
     intro:
       'You’ll see the price before anything changes. What you add costs today’s price, and what you give up carries today’s cancellation fee. For other dates, cancel and book again.',
     underWay:
@@ -339,7 +339,7 @@ export const booking = {
     gateway:
       'Refunds go back to the way you paid, and can take a few days to show.',
     elsewhere:
-      'You paid in a store or on the website, so our staff handle the refund.',
+      'Our staff refund what you paid in a store or on the website.',
     change: 'This is the difference after a change to the trip.',
     waiver: 'We have waived this much of the fee.',
     late: 'This payment arrived after the booking had ended.',

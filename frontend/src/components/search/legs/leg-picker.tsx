@@ -128,6 +128,22 @@ export function LegPicker({
     <Sheet
       visible
       tall
+      controls={<Column gap="none" style={styles.controls}>
+        <Narrowings picking={picking} />
+        {part && (
+          <View style={styles.bleed}>
+            <TextTabs
+              tabs={parts.map((value) => ({
+                value,
+                label: t(`search.legs.parts.${value}`),
+              }))}
+              value={part}
+              onChange={(chosen) => picking.narrow({ part: chosen })}
+            />
+          </View>
+        )}
+</Column>}
+      page={part}
       opensAt={chosenRow}
       title={title.filter(Boolean).join(' · ')}
       onClose={onClose}
@@ -145,19 +161,6 @@ export function LegPicker({
       }
     >
       <Column gap="none">
-        <Narrowings picking={picking} />
-        {part && (
-          <View style={styles.bleed}>
-            <TextTabs
-              tabs={parts.map((value) => ({
-                value,
-                label: t(`search.legs.parts.${value}`),
-              }))}
-              value={part}
-              onChange={(chosen) => picking.narrow({ part: chosen })}
-            />
-          </View>
-        )}
         <QueryState query={picking.offer} skeleton={<RowSkeletons />}>
           {() =>
             first ? (
@@ -202,9 +205,10 @@ export function LegPicker({
 }
 
 const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.lg },
   narrowing: { marginRight: -spacing.lg },
   label: { minWidth: 40, flexShrink: 0, paddingTop: 14 },
   note: { paddingBottom: spacing.xs },
   bleed: { marginHorizontal: -spacing.lg },
-  heading: { rowGap: 0, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  heading: { rowGap: 0, paddingBottom: spacing.sm },
 });
