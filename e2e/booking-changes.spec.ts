@@ -5,6 +5,7 @@ import type { DemoServer } from './support/demo-server';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { kyotoAtRoundPrices } from './support/priced-trip';
 import { openAs } from './support/sign-in';
+import { submitPassword } from './support/sign-in-page';
 
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
@@ -62,6 +63,19 @@ test('a paid trip changes: one fewer with a lost reply, a lapsed quote, a Green 
   await button('Change trip').click();
   await button('Remove: ITO YOSHIKO').click();
   await expectAccessible(page);
+  await test.step('the unpriced change outlives an expired sign-in', async () => {
+    await page.route(
+      '**/changes',
+      (route) =>
+        route.fulfill({ status: 401, json: { code: 'token_expired' } }),
+      { times: 1 },
+    );
+    await button('See the price').click();
+    const popup = page.waitForEvent('popup');
+    await button('Sign in').click();
+    await submitPassword(await popup, 'traveller@example.com');
+    await expect(button('Keep: ITO YOSHIKO')).toBeVisible();
+  });
   await button('See the price').click();
   await expect(page.getByRole('group', { name: 'Now' }).first()).toContainText(
     'ITO YOSHIKO',

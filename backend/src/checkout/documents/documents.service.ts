@@ -40,7 +40,10 @@ export class DocumentsService {
     const booking = await this.views.of(stored);
     const member = await this.users.get(booking.userId);
     const payments = await this.db.em.find(
- Payment, { bookingId: id, accepted: true }, { orderBy: { createdAt: 'asc' } });
+      Payment,
+      { bookingId: id, accepted: true },
+      { orderBy: { createdAt: 'asc' } },
+    );
     const content = receiptPage({
       booking,
       addressee:

@@ -118,7 +118,8 @@ export function receiptPage({
       plan: localized(options.roomPlan, 'name', 'ja'),
     },
     methods: [...new Set(paidBy)].map((method) =>
- method === 'gateway' ? METHODS.app : elsewhere),
+      method === 'gateway' ? METHODS.app : elsewhere,
+    ),
     isPaidElsewhere: paidBy.includes('elsewhere'),
     rooms: booking.rooms.map((room, index) => ({
       number: options.roomPlan && index + 1,

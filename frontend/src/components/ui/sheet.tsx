@@ -163,8 +163,11 @@ export function Sheet({
             />
           </Row>
           {controls ? (
-<ScrollView style={styles.controls}>{controls}</ScrollView>) : null}
-          <Content key={page} opensAt={opensAt}>{children}</Content>
+            <ScrollView style={styles.controls}>{controls}</ScrollView>
+          ) : null}
+          <Content key={page} opensAt={opensAt}>
+            {children}
+          </Content>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

@@ -338,8 +338,7 @@ export const booking = {
     succeeded: '{{amount}} refunded',
     gateway:
       'Refunds go back to the way you paid, and can take a few days to show.',
-    elsewhere:
-      'Our staff refund what you paid in a store or on the website.',
+    elsewhere: 'Our staff refund what you paid in a store or on the website.',
     change: 'This is the difference after a change to the trip.',
     waiver: 'We have waived this much of the fee.',
     late: 'This payment arrived after the booking had ended.',

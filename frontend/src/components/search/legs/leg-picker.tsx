@@ -128,21 +128,23 @@ export function LegPicker({
     <Sheet
       visible
       tall
-      controls={<Column gap="none" style={styles.controls}>
-        <Narrowings picking={picking} />
-        {part && (
-          <View style={styles.bleed}>
-            <TextTabs
-              tabs={parts.map((value) => ({
-                value,
-                label: t(`search.legs.parts.${value}`),
-              }))}
-              value={part}
-              onChange={(chosen) => picking.narrow({ part: chosen })}
-            />
-          </View>
-        )}
-</Column>}
+      controls={
+        <Column gap="none" style={styles.controls}>
+          <Narrowings picking={picking} />
+          {part && (
+            <View style={styles.bleed}>
+              <TextTabs
+                tabs={parts.map((value) => ({
+                  value,
+                  label: t(`search.legs.parts.${value}`),
+                }))}
+                value={part}
+                onChange={(chosen) => picking.narrow({ part: chosen })}
+              />
+            </View>
+          )}
+        </Column>
+      }
       page={part}
       opensAt={chosenRow}
       title={title.filter(Boolean).join(' · ')}
