@@ -185,6 +185,37 @@ describe('searching', () => {
     expect(await found('うずまさ')).toEqual(['駅弁の話']);
   });
 
+  it('takes as many statements for a long page as for a short one, and pages from one rank into the next', async () => {
+    for (const title of ['Soba 1', 'Soba 2']) await write(title);
+    for (const title of ['Lunch 1', 'Lunch 2'])
+      await write(title, { body: '<p>Cold soba.</p>' });
+    const page = async (query: object) => {
+      const statements = jest.spyOn(app.db, 'query');
+      const { body } = await app.guest
+        .get('/articles')
+        .query({ q: 'soba', ...query })
+        .expect(200);
+      const count = statements.mock.calls.length;
+      statements.mockRestore();
+      const kinds = body.items.map(({ title }) => title.split(' ')[0]);
+      return { count, kinds, cursor: body.nextCursor };
+    };
+
+    const first = await page({ limit: 1 });
+    expect(await page({ limit: 100 })).toEqual({
+      count: first.count,
+      kinds: ['Soba', 'Soba', 'Lunch', 'Lunch'],
+      cursor: null,
+    });
+    const second = await page({ limit: 2, cursor: first.cursor });
+    const third = await page({ limit: 2, cursor: second.cursor });
+    expect([first.kinds, second.kinds, third.kinds]).toEqual([
+      ['Soba'],
+      ['Soba', 'Lunch'],
+      ['Lunch'],
+    ]);
+  });
+
   it('ranks the articles of the first release once they have been indexed again', async () => {
     await write('Tea');
     await write('Cake', { body: '<p>With tea.</p>' });

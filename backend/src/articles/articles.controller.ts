@@ -15,6 +15,7 @@ import { Access } from '../common/access';
 import { IdParam } from '../common/input';
 import { PublicReads } from '../database/public-reads';
 import { ArticleCounts } from './article-counts';
+import { ArticleLists } from './article-lists';
 import { ArticlesService } from './articles.service';
 
 @ApiTags('articles')
@@ -23,6 +24,7 @@ import { ArticlesService } from './articles.service';
 export class ArticlesController {
   constructor(
     private readonly articles: ArticlesService,
+    private readonly lists: ArticleLists,
     private readonly counts: ArticleCounts,
     private readonly reads: PublicReads,
   ) {}
@@ -30,9 +32,7 @@ export class ArticlesController {
   /** Published articles, the lead story and then the newest first. `q` puts those about its words before those that mention them. */
   @Get()
   list(@Query() query: ArticleQueryDto): Promise<ArticlePageDto> {
-    return this.reads[query.q ? 'long' : 'short'](() =>
-      this.articles.list(query),
-    );
+    return this.reads[query.q ? 'long' : 'short'](() => this.lists.list(query));
   }
 
   /** The destinations that published articles are about. */
@@ -40,7 +40,7 @@ export class ArticlesController {
   async places(
     @Query() { language }: ArticleLanguageQueryDto,
   ): Promise<ArticlePlaceListDto> {
-    const items = await this.reads.long(() => this.articles.places(language));
+    const items = await this.reads.long(() => this.lists.places(language));
     return { items, nextCursor: null };
   }
 
@@ -50,7 +50,7 @@ export class ArticlesController {
     @Query() { ids }: ArticleIdsQueryDto,
   ): Promise<ArticleIdsDto> {
     return {
-      ids: await this.reads.short(() => this.articles.visibleAmong(ids)),
+      ids: await this.reads.short(() => this.lists.visibleAmong(ids)),
     };
   }
 

@@ -5,6 +5,7 @@ import { MediaModule } from '../media/media.module';
 import { ArticleComposer } from './article-composer';
 import { ArticleCounts } from './article-counts';
 import { ArticleIndexer } from './article-indexer';
+import { ArticleLists } from './article-lists';
 import { ArticleSearch } from './article-search';
 import { ArticlesController } from './articles.controller';
 import { ArticlesService } from './articles.service';
@@ -23,6 +24,7 @@ import { StaffArticlesService } from './staff/staff-articles.service';
     ArticleCounts,
     ArticleHistory,
     ArticleIndexer,
+    ArticleLists,
     ArticlePlacement,
     ArticleSearch,
     ArticlesService,

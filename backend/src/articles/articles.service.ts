@@ -1,48 +1,30 @@
 import { Injectable } from '@nestjs/common';
 import {
-  idRule,
   pictureIdsIn,
   type ArticleCardDto,
   type ArticleDto,
-  type ArticlePageDto,
-  type ArticleQueryDto,
   type DatedTravellerFilterDto,
   type Locale,
-  type NamedPlaceDto,
   type ReadArticleQueryDto,
   type TranslationDto,
 } from '@travel-booking/contract';
 import { randomUUID } from 'node:crypto';
-import { placesWithinSql } from '../catalog/catalog-sql';
 import { DestinationsService } from '../catalog/destinations/destinations.service';
 import { notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
-import {
-  cursorInstant,
-  cursorNumber,
-  pageSize,
-  readCursor,
-  toPage,
-} from '../common/paging';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { PublicReads } from '../database/public-reads';
 import { PicturesService } from '../media/pictures.service';
+import { toCard, type CardRow } from './article-card';
 import type { ComposedArticle } from './article-composer';
-import { ArticleSearch, type Condition } from './article-search';
 import {
   CARD_COLUMNS,
   IS_VISIBLE,
   isAboutSql,
   NEWEST_FIRST,
-  Parameters,
   translationJson,
 } from './article-sql';
-
-type CardRow = Omit<
-  ArticleCardDto,
-  'heroImageUrl' | 'destinationIds' | 'publishedAt'
-> & { publishedAt: Date };
 
 interface Text {
   body: string;
@@ -55,22 +37,7 @@ export type ArticleText = ArticleCardDto & Text;
 
 const RELATED_COUNT = 3;
 
-const LEAD_FIRST: Condition[] = [() => 'a.is_lead', () => 'true'];
-
-function filtersOf(
-  { language, destinationId }: ArticleQueryDto,
-  parameters: Parameters,
-): string[] {
-  const conditions = [IS_VISIBLE];
-  if (language) conditions.push(`a.locale = ${parameters.add(language)}`);
-  if (destinationId)
-    conditions.push(
-      isAboutSql(placesWithinSql(`${parameters.add(destinationId)}::uuid`)),
-    );
-  return conditions;
-}
-
-/** What readers see. Nothing here returns a draft or a scheduled article. */
+/** One article as readers see it. Nothing here returns a draft or a scheduled article. */
 @Injectable()
 export class ArticlesService {
   constructor(
@@ -79,73 +46,8 @@ export class ArticlesService {
     private readonly settings: Settings,
     private readonly destinations: DestinationsService,
     private readonly pictures: PicturesService,
-    private readonly search: ArticleSearch,
     private readonly reads: PublicReads,
   ) {}
-
-  /** Rank by rank, and newest first within each, which lets every statement use an index. */
-  async list(query: ArticleQueryDto): Promise<ArticlePageDto> {
-    const ranks = query.q ? await this.search.ranks(query.q) : LEAD_FIRST;
-    const [firstRank, ...after] = readCursor<[number, string, string]>(query, [
-      cursorNumber,
-      cursorInstant,
-      idRule,
-    ]) ?? [0];
-    const found: { rank: number; card: ArticleCardDto }[] = [];
-    for (const [rank, isInRank] of ranks.entries()) {
-      const wanted = pageSize(query) + 1 - found.length;
-      if (rank < firstRank || wanted === 0) continue;
-      const parameters = new Parameters();
-      parameters.add(this.clock.now());
-      const conditions = [
-        ...filtersOf(query, parameters),
-        isInRank(parameters),
-        ...ranks
-          .slice(0, rank)
-          .map((isBetter) => `(${isBetter(parameters)}) is not true`),
-      ];
-      if (rank === firstRank && after.length > 0)
-        conditions.push(
-          `(a.published_at, a.id) < (${parameters.add(after[0])}, ${parameters.add(after[1])})`,
-        );
-      const rows = await this.db.query<CardRow>(
-        `select ${CARD_COLUMNS} from article a where ${conditions.join(' and ')}
-         ${NEWEST_FIRST} limit ${parameters.add(wanted)}`,
-        parameters.values,
-      );
-      found.push(...rows.map((row) => ({ rank, card: this.toCard(row) })));
-    }
-    const page = toPage(found, query, ({ rank, card }) => [
-      rank,
-      card.publishedAt,
-      card.id,
-    ]);
-    return { ...page, items: page.items.map(({ card }) => card) };
-  }
-
-  /** The destinations that have something to read, for the list's filter. */
-  async places(language?: Locale): Promise<NamedPlaceDto[]> {
-    const parameters = new Parameters();
-    parameters.add(this.clock.now());
-    const conditions = [
-      ...filtersOf({ language }, parameters),
-      isAboutSql('array[d.id]'),
-    ];
-    return this.db.query<NamedPlaceDto>(
-      `select d.id, d.name, d.name_ja as "nameJa" from destination d
-       where exists (select from article a where ${conditions.join(' and ')})
-       order by d.country <> 'JP', d.name`,
-      parameters.values,
-    );
-  }
-
-  async visibleAmong(ids: string[]): Promise<string[]> {
-    const rows = await this.db.query<{ id: string }>(
-      `select id from article a where ${IS_VISIBLE} and a.id = any($2)`,
-      [this.clock.now(), ids],
-    );
-    return rows.map(({ id }) => id);
-  }
 
   /** The article, or its translation if `choose` prefers that one's language. */
   async find(
@@ -194,7 +96,7 @@ export class ArticlesService {
     );
     return this.toArticle(
       {
-        ...this.toCard(row),
+        ...toCard(row, this.settings),
         body,
         linkedDestinationIds,
         productIds,
@@ -215,7 +117,7 @@ export class ArticlesService {
        from article a where ${IS_VISIBLE} and a.id = $2`,
       [this.clock.now(), id],
     );
-    return row && { ...row, ...this.toCard(row) };
+    return row && { ...row, ...toCard(row, this.settings) };
   }
 
   private async toArticle(
@@ -263,16 +165,6 @@ export class ArticlesService {
        order by best.rank, a.published_at desc limit ${RELATED_COUNT}`,
       [this.clock.now(), id, destinationIds, locale],
     );
-    return rows.map((row) => this.toCard(row));
-  }
-
-  private toCard(row: CardRow): ArticleCardDto {
-    return {
-      ...row,
-      heroImageUrl:
-        row.hero && `${this.settings.publicUrl}/pictures/${row.hero.id}`,
-      destinationIds: row.places.map(({ id }) => id),
-      publishedAt: row.publishedAt.toISOString(),
-    };
+    return rows.map((row) => toCard(row, this.settings));
   }
 }
