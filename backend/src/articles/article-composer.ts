@@ -10,6 +10,7 @@ import {
   replaceChips,
   type NamedPlaceDto,
 } from '@travel-booking/contract';
+import { Product } from '../catalog/entities';
 import { invalidInput } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
@@ -123,11 +124,17 @@ export class ArticleComposer {
 
   private async storedProducts(ids: string[]): Promise<string[]> {
     if (ids.length === 0) return [];
-    const stored = await this.db.query<{ id: string }>(
-      'select id from product where id = any($1) order by array_position($1, id)',
-      [ids],
+    const stored = await this.db.em.find(
+      Product,
+      { id: { $in: ids } },
+      {
+        fields: ['id'],
+        disableIdentityMap: true,
+      },
     );
-    return stored.map(({ id }) => id);
+    return [...new Set(ids)].filter((id) =>
+      stored.some((product) => product.id === id),
+    );
   }
 
   private async keepStoredPictures(ids: string[]): Promise<Set<string>> {

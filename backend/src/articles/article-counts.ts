@@ -12,6 +12,7 @@ import { Clock } from '../common/clock';
 import { log } from '../common/log';
 import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
+import { ArticleDay } from './article-day.entity';
 import { CountAllowance } from './count-allowance';
 
 const STORE_EVERY_MS = 10_000;
@@ -45,6 +46,16 @@ const ADD = `
 
 const NONE: ArticleCountsDto = { reads: 0, chipTaps: 0, bookings: 0 };
 
+function sumOf(days: ArticleDay[]): ArticleCountsDto {
+  const sum = (count: ArticleCount): number =>
+    days.reduce((total, day) => total + day[count], 0);
+  return {
+    reads: sum('reads'),
+    chipTaps: sum('chipTaps'),
+    bookings: sum('bookings'),
+  };
+}
+
 /** Counts in memory and stores the sums now and then, so that reading never waits for a write. */
 @Injectable()
 export class ArticleCounts implements BeforeApplicationShutdown {
@@ -73,20 +84,12 @@ export class ArticleCounts implements BeforeApplicationShutdown {
   async results(id: string): Promise<ArticleResultsDto> {
     await this.store();
     const since = firstRecentDay(this.clock.now());
-    const [{ total }] = await this.db.query<{ total: ArticleCountsDto }>(
-      `select ${countsJson('$1', `'-infinity'`)} as total`,
-      [id],
-    );
-    const stored = await this.db.query<ArticleDayDto>(
-      `select date, reads, chip_taps as "chipTaps", bookings
-       from article_day where article_id = $1 and date >= $2`,
-      [id, since],
-    );
+    const stored = await this.db.em.find(ArticleDay, { articleId: id });
     const days = Array.from({ length: RECENT_DAYS }, (_none, index) => {
       const date = addDays(since, index);
-      return stored.find((day) => day.date === date) ?? { date, ...NONE };
+      return { date, ...sumOf(stored.filter((day) => day.date === date)) };
     });
-    return { total, days };
+    return { total: sumOf(stored), days };
   }
 
   async beforeApplicationShutdown(): Promise<void> {

@@ -4,13 +4,8 @@ import { StaffDestinationsService } from '../catalog/staff/staff-destinations.se
 import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
 import { findPlaces, namesById, wordsOf } from './article-words';
-import type { Article } from './article.entity';
+import { Article } from './article.entity';
 import { labelChips } from './clean-body';
-
-type LinkedArticle = Pick<
-  Article,
-  'title' | 'summary' | 'body' | 'locale' | 'linkedDestinationIds'
->;
 
 /**
  * Rewrites what articles store of a destination that is renamed or deleted, and
@@ -49,29 +44,21 @@ export class ArticleIndexer {
   }
 
   private async rewrite(id: string): Promise<void> {
-    const [article] = await this.db.query<LinkedArticle>(
-      `select title, summary, body, locale, linked_destination_ids as "linkedDestinationIds"
-       from article where id = $1`,
-      [id],
-    );
+    const article = await this.db.em.findOneOrFail(Article, id, {
+      disableIdentityMap: true,
+    });
     const places = await findPlaces(this.db, article.linkedDestinationIds);
     const body = labelChips(article.body, namesById(places, article.locale));
-    const { teaser, searchTerms, headlineTerms } = wordsOf(
-      { ...article, body },
-      places,
-    );
-    await this.db.query(
-      `update article set body = $2, teaser = $3, search_terms = $4, linked_destination_ids = $5, headline_terms = $6,
-         destination_ids = array(select kept from unnest(destination_ids) kept where kept = any($5))
-       where id = $1`,
-      [
-        id,
-        body,
-        teaser,
-        searchTerms,
-        places.map((place) => place.id),
-        headlineTerms,
-      ],
-    );
+    const placeIds = places.map((place) => place.id);
+    await this.db.em.nativeUpdate(Article, id, {
+      body,
+      ...wordsOf({ ...article, body }, places),
+      linkedDestinationIds: placeIds,
+      destinationIds: article.destinationIds.filter((kept) =>
+        placeIds.includes(kept),
+      ),
+      // Left out, it would be raised.
+      version: article.version,
+    });
   }
 }

@@ -3,7 +3,7 @@ import { columns, jsonArray, jsonObject } from '../database/json-sql';
 import { pictureJson } from '../media/picture-sql';
 
 /** A sub-select giving the `NamedPlaceDto[]` of an id array expression, in its order. */
-export function placesJson(idsExpression: string): string {
+function placesJson(idsExpression: string): string {
   return `(select ${jsonArray(jsonObject(placeFields('d')), 'wanted.position')}
     from unnest(${idsExpression}::uuid[]) with ordinality wanted(id, position)
     join destination d on d.id = wanted.id)`;

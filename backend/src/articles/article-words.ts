@@ -6,8 +6,8 @@ import {
   type Locale,
   type NamedPlaceDto,
 } from '@travel-booking/contract';
+import { Destination } from '../catalog/entities';
 import type { Database } from '../database/database';
-import { placesJson } from './article-sql';
 import type { Article } from './article.entity';
 import { toSearchVector } from './search-terms';
 
@@ -18,11 +18,15 @@ export async function findPlaces(
   db: Database,
   ids: string[],
 ): Promise<NamedPlaceDto[]> {
-  const [{ places }] = await db.query<{ places: NamedPlaceDto[] }>(
-    `select ${placesJson('$1')} as places`,
-    [ids],
+  const places = await db.em.find(
+    Destination,
+    { id: { $in: ids } },
+    {
+      fields: ['name', 'nameJa'],
+      disableIdentityMap: true,
+    },
   );
-  return places;
+  return ids.flatMap((id) => places.filter((place) => place.id === id));
 }
 
 export function namesById(

@@ -1,3 +1,4 @@
+import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import {
   DAY_MS,
@@ -14,7 +15,7 @@ import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { RateLimits, type RateLimit } from '../database/rate-limits';
 import { AHEAD_OF_THE_QUEUE, MailService } from '../mail/mail.service';
-import type { User } from '../users/user.entity';
+import { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 import {
   AuthorizationCodesService,
@@ -189,12 +190,12 @@ export class CredentialsService {
     { id, passwordHash }: Proof,
     grant: () => Promise<Grant>,
   ): Promise<Grant> {
-    return this.db.transaction(async () => {
-      const stands = await this.db.queryOne(
-        'select id from account where id = $1 and password_hash = $2 for share',
-        [id, passwordHash],
-      );
-      if (!stands) throw signedOut('wrong_credentials');
+    return this.db.transaction(async (em) => {
+      const user = await em.findOne(User, id, {
+        lockMode: LockMode.PESSIMISTIC_READ,
+      });
+      if (!passwordHash || user?.passwordHash !== passwordHash)
+        throw signedOut('wrong_credentials');
       return grant();
     });
   }

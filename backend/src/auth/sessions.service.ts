@@ -13,7 +13,6 @@ import { Scheduler } from '../common/scheduler';
 import { Settings } from '../common/settings';
 import { Broadcast } from '../database/broadcast';
 import { Database } from '../database/database';
-import { writeRows } from '../database/write-rows';
 import type { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 import { Session } from './session.entity';
@@ -83,7 +82,7 @@ export class SessionsService {
       expiresAt,
       revoked: false,
     };
-    await writeRows(this.db, Session, [session]);
+    await this.db.em.insert(Session, session);
     return this.jwt.sign({
       sub: user.authId,
       sid: session.id,

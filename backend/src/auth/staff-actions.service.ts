@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { StaffAction } from './staff-action.entity';
 
 @Injectable()
 export class StaffActionsService {
@@ -29,16 +30,17 @@ export class StaffActionsService {
     path: string,
   ): Promise<void> {
     const id = randomUUID();
-    await this.db.query(
-      'insert into staff_action (id, user_id, request, requested_at) values ($1, $2, $3, $4)',
-      [id, actor.id, `${method} ${path}`, this.clock.now()],
-    );
+    await this.db.em.insert(StaffAction, {
+      id,
+      userId: actor.id,
+      request: `${method} ${path}`,
+      requestedAt: this.clock.now(),
+    });
     response?.once('finish', () =>
       this.db.afterCommit(() =>
-        this.db.query('update staff_action set status = $2 where id = $1', [
-          id,
-          response.statusCode,
-        ]),
+        this.db.em.nativeUpdate(StaffAction, id, {
+          status: response.statusCode,
+        }),
       ),
     );
   }

@@ -8,6 +8,7 @@ import {
   type StaffCouponDto,
   type StaffCouponPageDto,
 } from '@travel-booking/contract';
+import { Destination } from '../catalog/entities';
 import { SqlValues } from '../database/sql-values';
 import { StaffRecords } from '../catalog/staff/staff-records';
 import { holdsEveryWord, textOf } from '../database/word-search';
@@ -79,7 +80,7 @@ export class StaffCouponsService extends StaffRecords<
     validTo,
   }: CreateCouponDto): Promise<FieldProblems> {
     if (validTo < validFrom) return { validTo: 'coupon_period' };
-    return (await this.exists('destination where id = $1', destinationId))
+    return (await this.db.em.count(Destination, { id: destinationId }))
       ? {}
       : { destinationId: 'choice' };
   }

@@ -1,3 +1,4 @@
+import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import {
   idRule,
@@ -23,6 +24,7 @@ import { MailService } from '../mail/mail.service';
 import { MessagesService } from '../messages/messages.service';
 import { NoticesService } from '../notices/notices.service';
 import { TicketsService } from '../tickets/tickets.service';
+import { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 
 type RequestRow = Omit<DeletionRequestDto, 'requestedAt'> & {
@@ -73,11 +75,12 @@ export class ErasureService {
     return this.db.transaction(async (em) => {
       await this.bookings.lockAll(userId);
       // A new booking refers to this row, so none can slip in after the check.
-      await this.db.query('select from account where id = $1 for update', [
-        userId,
-      ]);
+      const member = await em.findOne(User, userId, {
+        lockMode: LockMode.PESSIMISTIC_WRITE,
+      });
+      if (!member) throw notFound('account');
       // A retry, or a second agent.
-      if (isErasedAddress((await this.users.get(userId)).email)) return;
+      if (isErasedAddress(member.email)) return;
       const request = await this.db.queryOne<RequestRow>(
         `${REQUESTS} and a.id = $1`,
         [userId],
@@ -104,7 +107,7 @@ export class ErasureService {
       ]);
       await this.tickets.eraseFor(bookingIds);
       await this.itineraries.eraseFor(bookingIds);
-      await this.messages.eraseFor(userId);
+      await this.messages.eraseFor(bookingIds);
       await this.notices.eraseFor(userId);
       await this.bookings.eraseFor(userId);
       await this.credentials.eraseFor(request);

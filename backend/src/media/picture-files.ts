@@ -5,6 +5,7 @@ import { Database } from '../database/database';
 import { PublicReads } from '../database/public-reads';
 import { keepPictures } from './keep-pictures';
 import { resizePicture } from './picture-processing';
+import { Picture } from './picture.entity';
 
 export interface PictureFile {
   bytes: Buffer;
@@ -70,10 +71,7 @@ export class PictureFiles implements OnApplicationShutdown {
   }
 
   private async makeCopy(id: string, width: number): Promise<Buffer> {
-    const picture = await this.db.queryOne<{ jpeg: Buffer }>(
-      'select jpeg from picture where id = $1',
-      [id],
-    );
+    const picture = await this.db.em.findOne(Picture, id, { fields: ['jpeg'] });
     if (!picture) throw notFound('picture');
     const webp = await resizePicture(picture.jpeg, width);
     await this.db.query(

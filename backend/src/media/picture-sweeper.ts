@@ -4,6 +4,7 @@ import { Clock } from '../common/clock';
 import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
 import { keepPictures } from './keep-pictures';
+import { Picture } from './picture.entity';
 
 /** Long, because a form that was never sent to the server may still hold the picture. */
 export const UNUSED_PICTURE_DAYS = 90;
@@ -38,9 +39,9 @@ export class PictureSweeper {
     const unusedSince = this.clock.after(-UNUSED_PICTURE_DAYS * DAY_MS);
     await this.keep(await this.usesNotYetNoted());
     await this.keep(await this.bookedAmongUnused(unusedSince));
-    await this.db.query('delete from picture where last_used_at < $1', [
-      unusedSince,
-    ]);
+    await this.db.em.nativeDelete(Picture, {
+      lastUsedAt: { $lt: unusedSince },
+    });
   }
 
   private usesNotYetNoted(): Promise<Use[]> {
@@ -54,9 +55,10 @@ export class PictureSweeper {
 
   /** Bookings are many and have no index for this, so they are read only when a picture is about to go. */
   private async bookedAmongUnused(unusedSince: Date): Promise<Use[]> {
-    const unused = await this.db.query<{ id: string }>(
-      'select id from picture where last_used_at < $1',
-      [unusedSince],
+    const unused = await this.db.em.find(
+      Picture,
+      { lastUsedAt: { $lt: unusedSince } },
+      { fields: ['id'] },
     );
     if (unused.length === 0) return [];
     return this.db.query(

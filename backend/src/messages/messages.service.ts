@@ -1,3 +1,4 @@
+import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import {
   isErasedAddress,
@@ -20,8 +21,9 @@ import { MailService } from '../mail/mail.service';
 import { NoticesService } from '../notices/notices.service';
 import { RealtimeService } from '../realtime/realtime.service';
 import { memberErased } from '../users/users.service';
-import { SENT_ONCE, type Message } from './message.entity';
+import { SENT_ONCE, Message } from './message.entity';
 import { replyNotice, replyTopic } from './reply-notice';
+import { Thread } from './thread.entity';
 
 const MAILED_IF_UNREAD_MS = 5 * MINUTE_MS;
 
@@ -91,13 +93,14 @@ export class MessagesService {
     const [lastSeen] = readCursor<[number]>(query, [cursorNumber]) ?? [
       query.after ?? 2 ** 31 - 1,
     ];
-    const range =
-      query.after === undefined
-        ? 'seq < $2 order by seq desc'
-        : 'seq > $2 order by seq';
-    const messages = await this.db.query<Message>(
-      `select ${COLUMNS} from message where booking_id = $1 and ${range} limit $3`,
-      [bookingId, lastSeen, pageSize(query) + 1],
+    const isNewestFirst = query.after === undefined;
+    const messages = await this.db.em.find(
+      Message,
+      { bookingId, seq: isNewestFirst ? { $lt: lastSeen } : { $gt: lastSeen } },
+      {
+        orderBy: { seq: isNewestFirst ? 'desc' : 'asc' },
+        limit: pageSize(query) + 1,
+      },
     );
     return toPage(messages.map(toMessageDto), query, (last) => [last.seq]);
   }
@@ -107,10 +110,11 @@ export class MessagesService {
     const booking = await this.access.readable(actor, bookingId);
     const by = sideOf(actor, booking);
     const now = this.clock.now();
-    await this.db.transaction(async () => {
-      await this.db.query(
-        'select from thread where booking_id = $1 for update',
-        [bookingId],
+    await this.db.transaction(async (em) => {
+      await em.findOne(
+        Thread,
+        { bookingId },
+        { lockMode: LockMode.PESSIMISTIC_WRITE },
       );
       const changed = await this.db.queryOne<{
         unread: number;
@@ -140,14 +144,10 @@ export class MessagesService {
     });
   }
 
-  /** Deletes both sides of every thread of the member's. */
-  async eraseFor(userId: string): Promise<void> {
-    await this.db.query(
-      `with theirs as (select id from booking where user_id = $1),
-            threads as (delete from thread where booking_id in (select id from theirs))
-       delete from message where booking_id in (select id from theirs)`,
-      [userId],
-    );
+  /** Deletes both sides of the bookings' threads. */
+  async eraseFor(bookingIds: string[]): Promise<void> {
+    await this.db.em.nativeDelete(Thread, { bookingId: { $in: bookingIds } });
+    await this.db.em.nativeDelete(Message, { bookingId: { $in: bookingIds } });
   }
 
   /** The locks make an erasure wait for this message and take it too, or finish first. */
@@ -197,10 +197,12 @@ export class MessagesService {
     actor: Actor,
     { bookingId, clientId, body }: SendMessageDto,
   ): Promise<MessageDto> {
-    const stored = await this.db.queryOne<Message>(
-      `select ${COLUMNS} from message where sender_id = $1 and client_id = $2 and booking_id = $3 and body = $4`,
-      [actor.id, clientId, bookingId, body],
-    );
+    const stored = await this.db.em.findOne(Message, {
+      senderId: actor.id,
+      clientId,
+      bookingId,
+      body,
+    });
     if (!stored)
       throw new ApiError(
         409,

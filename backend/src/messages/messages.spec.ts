@@ -342,7 +342,8 @@ describe('the inbox', () => {
 it('erases both sides of a member’s threads, and nobody else’s', async () => {
   const [hana, ken] = [await traveller(), await traveller()];
   for (const person of [hana, ken]) await person.write('Dear Sato-sama', agent);
-  await app.get(MessagesService).eraseFor(hana.id);
+  await app.get(MessagesService).eraseFor([]);
+  await app.get(MessagesService).eraseFor([hana.bookingId]);
   expect([(await hana.thread()).length, (await ken.thread()).length]).toEqual([
     0, 1,
   ]);

@@ -20,6 +20,7 @@ import { cursorInstant, pageSize, readCursor, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { RealtimeService } from '../realtime/realtime.service';
 import { EXCERPT_LENGTH } from './reply-notice';
+import { Thread } from './thread.entity';
 
 type ThreadRow = Omit<ThreadDto, 'lastMessage'> & {
   side: ThreadSide | null;
@@ -173,13 +174,17 @@ export class ThreadsService {
   /** Takes a thread that needs no answer off the top of the inbox, unless a message came after `seq`. */
   async close(actor: Actor, bookingId: string, seq: number): Promise<void> {
     const booking = await this.access.readable(actor, bookingId);
-    await this.db.transaction(async () => {
-      const closed = await this.db.queryOne(
-        `update thread set waiting_since = null, closed_by = $3, closed_at = $4
-         where booking_id = $1 and last_seq = $2 returning booking_id`,
-        [bookingId, seq, actor.email, this.clock.now()],
+    await this.db.transaction(async (em) => {
+      const closed = await em.nativeUpdate(
+        Thread,
+        { bookingId, lastSeq: seq },
+        {
+          waitingSince: null,
+          closedBy: actor.email,
+          closedAt: this.clock.now(),
+        },
       );
-      if (!closed)
+      if (closed === 0)
         throw new ApiError(
           409,
           'thread_moved',

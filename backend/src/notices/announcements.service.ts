@@ -93,14 +93,15 @@ export class AnnouncementsService {
         );
       }
       const text = { en: { title, body }, ja: { title, body } };
-      for (const { userId, bookingId, contacts } of recipients)
-        await this.notices.send({
+      await this.notices.sendAll(
+        recipients.map(({ userId, bookingId, contacts }) => ({
           userId,
           bookingId,
           kind: 'announcement',
           text,
           mail: { alsoTo: contacts },
-        });
+        })),
+      );
 
       const { bookingNumber = null, departureId = null } = request;
       em.create(Announcement, {

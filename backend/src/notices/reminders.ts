@@ -1,3 +1,4 @@
+import { LockMode } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import {
   departureDueAReminder,
@@ -8,6 +9,7 @@ import {
   reminderText,
   type ReminderDays,
 } from '@travel-booking/contract';
+import { Booking } from '../bookings/booking.entity';
 import { Clock } from '../common/clock';
 import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
@@ -54,10 +56,11 @@ export class Reminders {
     dedupeKey: string,
   ): Promise<void> {
     const { bookingId, userId } = trip;
-    return this.db.transaction(async () => {
-      const isStillOn = await this.db.queryOne(
-        `select id from booking where id = $1 and status = 'confirmed' for share`,
-        [bookingId],
+    return this.db.transaction(async (em) => {
+      const isStillOn = await em.findOne(
+        Booking,
+        { id: bookingId, status: 'confirmed' },
+        { fields: ['id'], lockMode: LockMode.PESSIMISTIC_READ },
       );
       if (!isStillOn) return;
       await this.notices.send({

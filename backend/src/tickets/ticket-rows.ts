@@ -1,3 +1,4 @@
+import type { FilterQuery } from '@mikro-orm/core';
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
@@ -44,12 +45,11 @@ export class TicketRows {
     });
   }
 
-  /** Deletes the tickets that meet a SQL condition, and gives how many. */
-  async remove(condition: string, values: unknown[]): Promise<number> {
-    const removed = await this.db.query<{ barcodeId: string | null }>(
-      `delete from ticket where ${condition} returning barcode_id as "barcodeId"`,
-      values,
-    );
+  /** Gives how many were deleted. */
+  async remove(which: FilterQuery<Ticket>): Promise<number> {
+    const { em } = this.db;
+    const removed = await em.find(Ticket, which);
+    await em.removeAndFlush(removed);
     await this.barcodes.discard(
       removed.flatMap(({ barcodeId }) => barcodeId ?? []),
     );

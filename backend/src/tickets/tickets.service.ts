@@ -125,14 +125,18 @@ export class TicketsService {
     bookingId: string,
     { travellerIds = [], itemIds = [] }: VoidedPlaces,
   ): Promise<number> {
-    return this.rows.remove(
-      'booking_id = $1 and withdrawn_at is null and (traveller_id = any($2) or itinerary_item_id = any($3))',
-      [bookingId, travellerIds, itemIds],
-    );
+    return this.rows.remove({
+      bookingId,
+      withdrawnAt: null,
+      $or: [
+        { travellerId: { $in: travellerIds } },
+        { itineraryItemId: { $in: itemIds } },
+      ],
+    });
   }
 
   /** Deletes the tickets and their barcodes, which hold names. Call before the travellers or items go. */
   async eraseFor(bookingIds: string[]): Promise<void> {
-    await this.rows.remove('booking_id = any($1)', [bookingIds]);
+    await this.rows.remove({ bookingId: { $in: bookingIds } });
   }
 }

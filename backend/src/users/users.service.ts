@@ -66,11 +66,8 @@ export class UsersService {
     return user;
   }
 
-  async findByEmail(email: string): Promise<Readonly<User> | null> {
-    const [user = null] = await readRows(this.db, User, 'where email = $1', [
-      email.toLowerCase(),
-    ]);
-    return user;
+  findByEmail(email: string): Promise<Readonly<User> | null> {
+    return this.db.em.findOne(User, { email: email.toLowerCase() });
   }
 
   /** A new account has no password: nobody can enter it until the address is proved. */
@@ -140,10 +137,17 @@ export class UsersService {
 
   /** Drops the push token, unless the session that gave it is among `liveSessionIds`. */
   async dropPushToken(id: string, liveSessionIds: string[]): Promise<void> {
-    await this.db.query(
-      `update account set push_token = null, push_session_id = null
-       where id = $1 and push_token is not null and (push_session_id = any($2)) is not true`,
-      [id, liveSessionIds],
+    await this.db.em.nativeUpdate(
+      User,
+      {
+        id,
+        pushToken: { $ne: null },
+        $or: [
+          { pushSessionId: null },
+          { pushSessionId: { $nin: liveSessionIds } },
+        ],
+      },
+      NO_PUSH,
     );
   }
 

@@ -77,11 +77,12 @@ export class ArticleHistory {
         position,
         startedAt: now,
       });
-      await this.db.query(
-        `delete from article_revision where id in (select id from article_revision
-           where article_id = $1 and kind = $2 order by position desc offset ${KEPT_REVISIONS})`,
-        [articleId, kind],
+      const pushedOut = await em.find(
+        ArticleRevision,
+        { articleId, kind },
+        { orderBy: { position: 'desc' }, offset: KEPT_REVISIONS },
       );
+      em.remove(pushedOut);
     });
   }
 

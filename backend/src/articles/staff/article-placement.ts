@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { StaffArticleDto } from '@travel-booking/contract';
 import { ApiError, invalidInput } from '../../common/api-error';
 import { Database } from '../../database/database';
+import { Article } from '../article.entity';
 import { StaffArticleViews } from './staff-article-views';
 
 /** How articles stand to one another. No content changes, so no version does. */
@@ -34,11 +35,12 @@ export class ArticlePlacement {
     translationId: string | null,
   ): Promise<StaffArticleDto> {
     return this.rearrange(id, async () => {
-      const isOther = await this.db.queryOne(
-        'select from article where id = $2 and id <> $1',
-        [id, translationId],
-      );
-      if (translationId && !isOther)
+      if (
+        translationId &&
+        !(await this.db.em.count(Article, {
+          id: { $eq: translationId, $ne: id },
+        }))
+      )
         throw invalidInput({ translationId: 'choice' });
       await this.db.query(
         `update article set translation_id = case id when $1 then $2::uuid when $2 then $1::uuid end

@@ -1,3 +1,4 @@
+import type { EntityClass } from '@mikro-orm/core';
 import {
   dateRule,
   datesInRange,
@@ -11,7 +12,7 @@ import {
 } from '@travel-booking/contract';
 import type { Actor } from '../../common/access';
 import { pageSize, readCursor, toPage } from '../../common/paging';
-import type { StaffRecord } from '../../database/row';
+import type { Row, StaffRecord } from '../../database/row';
 import { jsonObject } from '../../database/json-sql';
 import { refuseProblems, StaffRecords } from './staff-records';
 
@@ -20,7 +21,7 @@ type Column<Input> = [column: string, field: keyof Input & string];
 
 export interface StockTable<Input> {
   name: string;
-  ownerTable: string;
+  ownerEntity: EntityClass<Row>;
   owner: Column<Input>;
   total: Column<Input>;
   prices: Column<Input>[];
@@ -59,13 +60,13 @@ export abstract class DatedStock<
     actor: Actor,
     range: DateRangeDto & Partial<Omit<Input, 'date'>>,
   ): Promise<RangeResultDto> {
-    const { ownerTable, owner, total, prices } = this.table;
+    const { ownerEntity, owner, total, prices } = this.table;
     return this.db.transaction(async () => {
       refuseProblems(rangeProblems(range, todayInJapan(this.clock.now())));
       const sale = await this.forOwner(range as unknown as Input);
       const ownerId = sale[owner[1]] as string;
       refuseProblems(
-        await this.unknownReference(owner[1], ownerTable, ownerId),
+        await this.unknownReference(owner[1], ownerEntity, ownerId),
       );
       const asked = datesInRange(range);
       const stored = await this.lockDays(ownerId, asked);
@@ -186,7 +187,7 @@ export abstract class DatedStock<
     input: Input,
     before?: Saved,
   ): Promise<FieldProblems> {
-    const { name, ownerTable, owner, total, taken } = this.table;
+    const { name, ownerEntity, owner, total, taken } = this.table;
     const ownerId = (await this.forOwner(input))[owner[1]] as string;
     if (before) {
       const [row] = await this.db.query<{ ownerId: string; taken: number }>(
@@ -204,7 +205,7 @@ export abstract class DatedStock<
     if (day?.isSetUp) return { date: 'date_taken' };
     return {
       ...floorProblem(total[1], input[total[1]], day?.taken ?? 0),
-      ...(await this.unknownReference(owner[1], ownerTable, ownerId)),
+      ...(await this.unknownReference(owner[1], ownerEntity, ownerId)),
     };
   }
 

@@ -8,6 +8,7 @@ import type {
 import type { Actor } from '../../common/access';
 import { readRows } from '../../database/read-rows';
 import type { PictureUse } from '../../media/keep-pictures';
+import { Picture } from '../../media/picture.entity';
 import { Accommodation } from '../entities';
 import { textOf } from '../../database/word-search';
 import { galleryProblems } from './gallery';
@@ -65,7 +66,7 @@ export class StaffAccommodationsService extends NamedRecords<
     pictureIds,
   }: AccommodationInputDto): Promise<FieldProblems> {
     return {
-      ...(await this.unknownReference('pictureId', 'picture', pictureId)),
+      ...(await this.unknownReference('pictureId', Picture, pictureId)),
       ...(await galleryProblems(this.db, pictureIds)),
     };
   }
@@ -83,6 +84,6 @@ export class StaffAccommodationsService extends NamedRecords<
   }
 
   protected override isBooked({ id }: Accommodation): Promise<boolean> {
-    return this.exists(`booking where product ->> 'accommodationId' = $1`, id);
+    return this.hasBookingWhere(`product ->> 'accommodationId' = $1`, id);
   }
 }

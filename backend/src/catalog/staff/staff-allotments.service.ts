@@ -6,6 +6,7 @@ import type {
   StaffAllotmentDto,
 } from '@travel-booking/contract';
 import {
+  Leg,
   LegAllotment,
   RoomAllotment,
   RoomPlan,
@@ -16,22 +17,28 @@ import { DatedStock, type StockTable } from './dated-stock';
 type OwnerField = 'legId' | 'roomPlanId';
 type AnyAllotment = Allotment & Partial<Record<OwnerField, string>>;
 
-function allotmentTable(
-  name: string,
-  ownerTable: string,
-): StockTable<AllotmentInputDto> {
-  return {
-    name,
-    ownerTable,
-    owner: [`${ownerTable}_id`, 'ownerId'],
-    total: ['total', 'total'],
-    prices: [],
-    taken: 'held + sold',
-  };
-}
+const COUNTS: Omit<
+  StockTable<AllotmentInputDto>,
+  'name' | 'ownerEntity' | 'owner'
+> = {
+  total: ['total', 'total'],
+  prices: [],
+  taken: 'held + sold',
+};
 
-export const LEG_ALLOTMENTS = allotmentTable('leg_allotment', 'leg');
-export const ROOM_ALLOTMENTS = allotmentTable('room_allotment', 'room_plan');
+export const LEG_ALLOTMENTS: StockTable<AllotmentInputDto> = {
+  name: 'leg_allotment',
+  ownerEntity: Leg,
+  owner: ['leg_id', 'ownerId'],
+  ...COUNTS,
+};
+
+export const ROOM_ALLOTMENTS: StockTable<AllotmentInputDto> = {
+  name: 'room_allotment',
+  ownerEntity: RoomPlan,
+  owner: ['room_plan_id', 'ownerId'],
+  ...COUNTS,
+};
 
 export abstract class StaffAllotmentsService extends DatedStock<
   AnyAllotment,

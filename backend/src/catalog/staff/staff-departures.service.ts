@@ -7,12 +7,12 @@ import {
   type StaffDepartureDto,
   type StaffDepartureQueryDto,
 } from '@travel-booking/contract';
-import { Departure } from '../entities';
+import { Departure, Product } from '../entities';
 import { DatedStock, type StockTable } from './dated-stock';
 
 export const DEPARTURES: StockTable<DepartureInputDto> = {
   name: 'departure',
-  ownerTable: 'product',
+  ownerEntity: Product,
   owner: ['product_id', 'productId'],
   total: ['seats_total', 'seatsTotal'],
   prices: [
@@ -52,8 +52,8 @@ export class StaffDeparturesService extends DatedStock<
   }
 
   protected override isBooked({ id }: Departure): Promise<boolean> {
-    return this.exists(
-      `booking where departure_id = $1 and (status = 'held' or confirmed_at is not null)`,
+    return this.hasBookingWhere(
+      `departure_id = $1 and (status = 'held' or confirmed_at is not null)`,
       id,
     );
   }

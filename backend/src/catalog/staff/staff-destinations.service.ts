@@ -7,8 +7,9 @@ import {
 } from '@travel-booking/contract';
 import type { Actor } from '../../common/access';
 import type { PictureUse } from '../../media/keep-pictures';
+import { Picture } from '../../media/picture.entity';
 import { placesWithinSql } from '../catalog-sql';
-import { Destination } from '../entities';
+import { Destination, Product } from '../entities';
 import { textOf } from '../../database/word-search';
 import { asStored, NamedRecords } from './named-records';
 import type { Listing } from './staff-lists';
@@ -35,14 +36,14 @@ export class StaffDestinationsService extends NamedRecords<
     id: string,
     edit: DestinationInputDto & { version: number },
   ): Promise<StaffDestinationDto> {
-    return this.db.transaction(async () => {
-      const keepsNames = await this.exists(
-        'destination where (id, version, name) = ($1, $2, $3) and name_ja is not distinct from $4',
+    return this.db.transaction(async (em) => {
+      const { version, name, nameJa } = edit;
+      const keepsNames = await em.count(Destination, {
         id,
-        edit.version,
-        edit.name,
-        edit.nameJa,
-      );
+        version,
+        name,
+        nameJa,
+      });
       const saved = await super.update(actor, id, edit);
       if (!keepsNames) await this.announceNameChange(id);
       return saved;
@@ -80,28 +81,22 @@ export class StaffDestinationsService extends NamedRecords<
     before?: Destination,
   ): Promise<FieldProblems> {
     const problems = {
-      ...(await this.unknownReference(
-        'parentId',
-        'destination',
-        input.parentId,
-      )),
-      ...(await this.unknownReference('pictureId', 'picture', input.pictureId)),
+      ...(await this.unknownReference('parentId', Destination, input.parentId)),
+      ...(await this.unknownReference('pictureId', Picture, input.pictureId)),
     };
     if (!before) return problems;
     if (
-      await this.exists(
-        `destination where id = $2 and id = any(${placesWithinSql('$1::uuid')})`,
-        before.id,
-        input.parentId,
+      await this.db.queryOne(
+        `select where $2::uuid = any(${placesWithinSql('$1::uuid')})`,
+        [before.id, input.parentId],
       )
     )
       problems.parentId = 'inside_itself';
     if (
-      await this.exists(
-        'product where destination_id = $1 and market <> $2',
-        before.id,
-        marketOfCountry(input.country),
-      )
+      await this.db.em.count(Product, {
+        destinationId: before.id,
+        market: { $ne: marketOfCountry(input.country) },
+      })
     )
       problems.country = 'fixed_by_products';
     return problems;

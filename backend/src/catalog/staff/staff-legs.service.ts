@@ -81,8 +81,8 @@ export class StaffLegsService extends NamedRecords<
   }
 
   protected override isBooked({ id }: Leg): Promise<boolean> {
-    return this.exists(
-      `booking where $1 in (outbound_leg ->> 'id', return_leg ->> 'id')`,
+    return this.hasBookingWhere(
+      `$1 in (outbound_leg ->> 'id', return_leg ->> 'id')`,
       id,
     );
   }

@@ -22,6 +22,7 @@ import { columns, jsonArray, jsonObject } from '../../database/json-sql';
 import type { SqlValues } from '../../database/sql-values';
 import { searchKeysOf } from '../destinations/search-keys';
 import {
+  Accommodation,
   DepartureArea,
   Destination,
   Leg,
@@ -148,7 +149,7 @@ export class StaffProductsService extends StaffRecords<
       ...referenceProblems(input, await this.referencesOf(input, before)),
       ...(await this.unknownReference(
         'accommodationId',
-        'accommodation',
+        Accommodation,
         input.accommodationId,
       )),
       ...(await galleryProblems(this.db, input.pictureIds)),
@@ -206,8 +207,8 @@ export class StaffProductsService extends StaffRecords<
   }
 
   protected override isBooked({ id }: Product): Promise<boolean> {
-    return this.exists(
-      `booking where product_id = $1 and (status = 'held' or confirmed_at is not null)`,
+    return this.hasBookingWhere(
+      `product_id = $1 and (status = 'held' or confirmed_at is not null)`,
       id,
     );
   }

@@ -16,7 +16,7 @@ import {
 } from '../../common/api-error';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import type { StaffRecord } from '../../database/row';
+import type { Row, StaffRecord } from '../../database/row';
 import { keepPictures, type PictureUse } from '../../media/keep-pictures';
 
 export function refuseProblems(problems: FieldProblems): void {
@@ -125,23 +125,25 @@ export abstract class StaffRecords<
     return false;
   }
 
-  protected async exists(
-    fromWhere: string,
-    ...values: unknown[]
+  /** `condition` is SQL with the id as $1: bookings are a layer above, so their entity is out of reach. */
+  protected async hasBookingWhere(
+    condition: string,
+    id: string,
   ): Promise<boolean> {
-    return (
-      (await this.db.query(`select from ${fromWhere} limit 1`, values)).length >
-      0
+    const booking = await this.db.queryOne(
+      `select from booking where ${condition} limit 1`,
+      [id],
     );
+    return booking !== undefined;
   }
 
-  /** The problem `gone` at `path` when an id was given and `table` has no such row. */
+  /** The problem `gone` at `path` when an id was given and there is no such row. */
   protected async unknownReference(
     path: string,
-    table: string,
+    entity: EntityClass<Row>,
     id: string | null,
   ): Promise<FieldProblems> {
-    return id === null || (await this.exists(`${table} where id = $1`, id))
+    return id === null || (await this.db.em.count(entity, { id })) > 0
       ? {}
       : { [path]: 'gone' };
   }

@@ -10,7 +10,7 @@ import type {
 import type { Actor } from '../../common/access';
 import { invalidInput } from '../../common/api-error';
 import type { PictureUse } from '../../media/keep-pictures';
-import { RoomPlan } from '../entities';
+import { Accommodation, RoomPlan } from '../entities';
 import { textOf } from '../../database/word-search';
 import { galleryProblems } from './gallery';
 import { asStored, NamedRecords } from './named-records';
@@ -83,7 +83,7 @@ export class StaffRoomPlansService extends NamedRecords<
     return {
       ...(await this.unknownReference(
         'accommodationId',
-        'accommodation',
+        Accommodation,
         accommodationId,
       )),
       ...(await galleryProblems(this.db, input.pictureIds)),
@@ -104,7 +104,7 @@ export class StaffRoomPlansService extends NamedRecords<
   }
 
   protected override isBooked({ id }: RoomPlan): Promise<boolean> {
-    return this.exists(`booking where room_plan ->> 'id' = $1`, id);
+    return this.hasBookingWhere(`room_plan ->> 'id' = $1`, id);
   }
 
   /** Points a plan at the one that keeps the allotment, which stays as it is until the commit. */

@@ -121,10 +121,7 @@ export class OwnPassesService {
           'issued_by_agency',
           'Only the agency can withdraw a ticket that it issued.',
         );
-      await this.rows.remove('id = $1 and booking_id = $2', [
-        ticketId,
-        bookingId,
-      ]);
+      await this.rows.remove({ id: ticketId, bookingId });
       await this.realtime.toUser(member.id, 'itinerary.changed', { bookingId });
     });
   }

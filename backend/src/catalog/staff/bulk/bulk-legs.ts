@@ -20,6 +20,7 @@ import {
   type StoredRow,
   type Values,
 } from './bulk-table';
+import { inParts } from './in-parts';
 
 const ROWS_PER_STATEMENT = 2000;
 const NEW_LEG = new LegInputDto();
@@ -111,23 +112,20 @@ export class BulkLegs implements BulkTable {
       on conflict (id) do update set ${replaced.map((column) => `"${column}" = excluded."${column}"`)}
       where leg.version + 1 = excluded.version returning id`;
     const stamp = { updatedBy: actor.email, updatedAt: this.clock.now() };
-    // Codes that the file chose are taken before any is given out, and two writes lock in one order.
-    const ordered = [
-      edits
-        .filter(({ code }) => code)
-        .sort((a, b) => (a.code! < b.code! ? -1 : 1)),
-      edits.filter(({ code }) => !code),
+    // Codes that the file chose are taken before any is given out.
+    const coded = edits.filter(({ code }) => code);
+    const uncoded = edits.filter(({ code }) => !code);
+    const parts = [
+      ...inParts(coded, ROWS_PER_STATEMENT, ({ code }) => code as string),
+      ...inParts(uncoded, ROWS_PER_STATEMENT, (_leg, index) => index),
     ];
     return this.db.transaction(async () => {
-      for (const group of ordered)
-        for (let at = 0; at < group.length; at += ROWS_PER_STATEMENT) {
-          const legs = await this.edited(
-            group.slice(at, at + ROWS_PER_STATEMENT),
-          );
-          const part = legs.map((leg) => byColumn(table, { ...leg, ...stamp }));
-          const saved = await this.db.query(upsert, [JSON.stringify(part)]);
-          if (saved.length < part.length) throw editConflict();
-        }
+      for (const part of parts) {
+        const legs = await this.edited(part);
+        const rows = legs.map((leg) => byColumn(table, { ...leg, ...stamp }));
+        const saved = await this.db.query(upsert, [JSON.stringify(rows)]);
+        if (saved.length < part.length) throw editConflict();
+      }
     });
   }
 

@@ -9,6 +9,7 @@ import type { Actor } from '../../../common/access';
 import { editConflict } from '../../../common/api-error';
 import { Clock } from '../../../common/clock';
 import { Database } from '../../../database/database';
+import { tableOf } from '../../../database/table';
 import { floorProblem, type StockTable } from '../dated-stock';
 import { LEG_ALLOTMENTS, ROOM_ALLOTMENTS } from '../staff-allotments.service';
 import { DEPARTURES } from '../staff-departures.service';
@@ -19,6 +20,7 @@ import {
   type StoredRow,
   type Values,
 } from './bulk-table';
+import { inParts } from './in-parts';
 
 type Written = [column: string, field: string, type: string];
 
@@ -27,24 +29,7 @@ interface StoredDay extends StoredRow {
   taken: number | null;
 }
 
-/** Few enough for one statement to end well within its time limit. */
 const ROWS_PER_STATEMENT = 20_000;
-
-/** Whole owners at a time, in the order of their ids. */
-function inParts(days: Values[]): Values[][] {
-  const sizes = new Map<unknown, number>();
-  for (const { ownerId } of days)
-    sizes.set(ownerId, (sizes.get(ownerId) ?? 0) + 1);
-  const partOf = new Map<unknown, number>();
-  let before = 0;
-  for (const ownerId of [...sizes.keys()].sort()) {
-    partOf.set(ownerId, Math.floor(before / ROWS_PER_STATEMENT));
-    before += sizes.get(ownerId)!;
-  }
-  return [...new Set(partOf.values())].map((part) =>
-    days.filter(({ ownerId }) => partOf.get(ownerId) === part),
-  );
-}
 
 /** Days of stock, each named by its owner's `code` and its `date`. */
 @Injectable()
@@ -61,13 +46,13 @@ abstract class BulkStock<Input> implements BulkTable {
   ) {}
 
   async plan(rows: Values[]): Promise<PlannedRow[]> {
-    const { name, ownerTable, owner, taken } = this.table;
+    const { name, owner, taken } = this.table;
     const written = this.written();
     // The limits keep both look-ups on their indexes, however large the tables are.
     const days = await this.db.query<StoredDay>(
       `select found.id as "ownerId", day.*
        from unnest($1::text[], $2::date[]) with ordinality asked (code, date, position)
-       left join lateral (select ${this.keeper} as id from ${ownerTable} owner where owner.code = asked.code limit 1) found on true
+       left join lateral (select ${this.keeper} as id from ${this.ownerTable} owner where owner.code = asked.code limit 1) found on true
        left join lateral (
          select ${STAMP_COLUMNS}, ${taken} as taken, ${written.map(([column, field]) => `${column} as "${field}"`)}
          from ${name} where ${owner[0]} = found.id and date = asked.date limit 1) day on true
@@ -81,7 +66,7 @@ abstract class BulkStock<Input> implements BulkTable {
   }
 
   write(actor: Actor, days: Values[]): Promise<void> {
-    const { name, ownerTable, owner, total, taken } = this.table;
+    const { name, owner, total, taken } = this.table;
     const written = this.written();
     const given: Written[] = [
       [owner[0], 'ownerId', 'uuid'],
@@ -95,11 +80,15 @@ abstract class BulkStock<Input> implements BulkTable {
     // Owners first and then days by owner and date, which is the order in which a sale locks them.
     return this.db.transaction(async () => {
       const owners = await this.db.query(
-        `select from ${ownerTable} owner where id = any ($1) and id = ${this.keeper} order by id for key share`,
+        `select from ${this.ownerTable} owner where id = any ($1) and id = ${this.keeper} order by id for key share`,
         [ownerIds],
       );
       if (owners.length < ownerIds.length) throw editConflict();
-      for (const part of inParts(days)) {
+      for (const part of inParts(
+        days,
+        ROWS_PER_STATEMENT,
+        ({ ownerId }) => ownerId as string,
+      )) {
         // Ids, dates, numbers and flags need no quoting, and the driver is slow over long arrays.
         const lists = given.map(
           ([, field]) => `{${part.map((day) => day[field]).join()}}`,
@@ -121,6 +110,10 @@ abstract class BulkStock<Input> implements BulkTable {
         if (count < part.length) throw editConflict();
       }
     });
+  }
+
+  private get ownerTable(): string {
+    return tableOf(this.db, this.table.ownerEntity).name;
   }
 
   private written(): Written[] {
