@@ -11,11 +11,17 @@ import { startTestApp } from './support/test-app';
 
 const FIXTURES = join(__dirname, 'fixtures');
 
-test.each(readdirSync(FIXTURES))('%s opens whole', async (name) => {
+async function openStored(name: string) {
   const read = (file: string) =>
     readFileSync(join(FIXTURES, name, file), 'utf8');
-  const { now, password, replies, files } = JSON.parse(read('answers.json'));
+  const { now, ...answers } = JSON.parse(read('answers.json'));
   const app = await startTestApp({ now, dump: read('dump.sql') });
+  const audit = () => auditStock((sql, values) => app.db.query(sql, values));
+  return { ...answers, app, audit };
+}
+
+test.each(readdirSync(FIXTURES))('%s opens whole', async (name) => {
+  const { app, password, replies, files } = await openStored(name);
   try {
     const get = async (email: string, path: string) => {
       const session = await app.guest
@@ -58,11 +64,7 @@ test.each(readdirSync(FIXTURES))('%s opens whole', async (name) => {
 });
 
 test('the first release’s sales keep what was left of each block, and go on', async () => {
-  const read = (file: string) =>
-    readFileSync(join(FIXTURES, 'database-v1-sales', file), 'utf8');
-  const { now, replies } = JSON.parse(read('answers.json'));
-  const app = await startTestApp({ now, dump: read('dump.sql') });
-  const audit = () => auditStock((sql, values) => app.db.query(sql, values));
+  const { app, audit, replies } = await openStored('database-v1-sales');
   try {
     expect(await audit()).toEqual([]);
     // The included train had 3 of 3 left, the dearer one 3 of 9, and the suite none of 5 on both nights.
@@ -111,6 +113,70 @@ test('the first release’s sales keep what was left of each block, and go on', 
     expect(
       await app.db.query('select from leg_allotment where held > 0'),
     ).toEqual([]);
+    expect(await audit()).toEqual([]);
+  } finally {
+    await app.close();
+  }
+});
+
+test('the second release’s rooms, money, quote and passes keep their meaning, and go on', async () => {
+  const { app, audit, replies } = await openStored('database-v2');
+  try {
+    expect(await audit()).toEqual([]);
+    const agent = await app.signIn('agent');
+    const get = async (path: string) =>
+      (await agent.http.get(path).expect(200)).body;
+    const pathOf = (fits: (body: any) => boolean) =>
+      replies.find(({ body }: any) => fits(body)).path;
+
+    // Paid 178,200, then 20,000 for a Green Car that was retimed; one adult then left, at a 20% fee.
+    const family = pathOf(({ infants }) => infants === 1);
+    expect(await get(family)).toMatchObject({
+      totalYen: 153_600,
+      rooms: [
+        { adults: 1, children: 1, infants: 1, totalYen: 91_000 },
+        { adults: 1, children: 0, infants: 0, totalYen: 62_600 },
+      ],
+      history: [{ dueYen: 20_000 }, { dueYen: -33_880, feeYen: 10_720 }],
+      refunds: expect.arrayContaining(
+        [20_000, 13_880].map((amountYen) =>
+          expect.objectContaining({ amountYen }),
+        ),
+      ),
+    });
+    expect((await get(family)).itinerary[0].start).toBe(
+      '2027-01-17T04:45:00.000Z',
+    );
+    expect(await get(`${family}/cancellation`)).toMatchObject({
+      feeYen: 30_720,
+      refundYen: 122_880,
+    });
+
+    const flight = await get(pathOf(({ tickets }) => tickets?.length > 0));
+    expect(flight.tickets).toMatchObject([
+      { seat: '23A', barcodeWithheld: [], barcode: { format: 'Aztec' } },
+      { seat: '30C', barcodeWithheld: ['seat'], barcode: null },
+      { seat: '8K', barcodeWithheld: [], barcode: { format: 'Aztec' } },
+    ]);
+
+    for (const [language, title] of [
+      ['en', 'Kyoto in winter'],
+      ['ja', '冬の京都を歩く'],
+    ])
+      expect((await get(`/articles?language=${language}`)).items).toMatchObject(
+        [{ title }],
+      );
+
+    const quoted = pathOf(({ openChange }) => openChange);
+    const { openChange } = await get(quoted);
+    await agent.http
+      .post(`${quoted}/changes/${openChange.id}/confirm`)
+      .send({ dueYen: 5000 })
+      .expect(200);
+    expect((await get(quoted)).itinerary[0]).toMatchObject({
+      serviceNumber: 'Nozomi 33',
+      start: '2027-01-17T04:45:00.000Z',
+    });
     expect(await audit()).toEqual([]);
   } finally {
     await app.close();
