@@ -2,6 +2,7 @@ import { addDays, DAY_MS, MINUTE_MS } from '@travel-booking/contract';
 import { atOnce, startShop, type Shop } from '../../test/support/shop';
 import type { TestPerson } from '../../test/support/test-app';
 import { UNPAID_LIFETIME_MS } from '../bookings/hold-expiry';
+import { DeparturesService } from '../catalog/departures/departures.service';
 import { Leg, ProductRoomPlan } from '../catalog/entities';
 import { UNPAID_SEAT_LIMIT } from './holding/hold-prospect';
 
@@ -402,6 +403,28 @@ describe('a repeated request', () => {
     expect(
       replies.filter(({ body }) => body.lostChoices.length === 0),
     ).toHaveLength(1);
+  });
+
+  it('to hold again gives up a choice whose last seat goes just after it was seen free', async () => {
+    const sale = await shop.make.trip();
+    const green = await shop.make.extraLeg(sale, 'outbound', { seats: 1 });
+    const order = {
+      departureId: sale.departure.id,
+      options: { outboundLegId: green.id },
+    };
+    const ended = await shop.book.holdBooking(member, order);
+    await post(ended, 'release').expect(200);
+    const rival = await shop.app.signIn();
+    const departures = shop.app.get(DeparturesService);
+    const read = departures.offer.bind(departures);
+    jest.spyOn(departures, 'offer').mockImplementationOnce(async (...given) => {
+      const offer = await read(...given);
+      await hold(order, rival).expect(201);
+      return offer;
+    });
+
+    const { body } = await post(ended, 'hold-again').expect(201);
+    expect(body.lostChoices).toEqual(['outboundLegId']);
   });
 });
 

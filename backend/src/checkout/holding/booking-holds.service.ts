@@ -5,6 +5,7 @@ import {
   type HeldAgainDto,
   type HoldSeatsDto,
 } from '@travel-booking/contract';
+import { isDeepStrictEqual } from 'node:util';
 import { BookingAccess } from '../../bookings/booking-access';
 import { toBookingDto } from '../../bookings/booking-dto';
 import { BookingRows } from '../../bookings/booking-rows';
@@ -13,7 +14,9 @@ import { Booking } from '../../bookings/booking.entity';
 import { HoldExpiry } from '../../bookings/hold-expiry';
 import type { LockedBooking } from '../../bookings/locked-booking';
 import { DeparturesService } from '../../catalog/departures/departures.service';
+import { StockShortage } from '../../catalog/holds/holds.service';
 import type { Actor } from '../../common/access';
+import { ApiError } from '../../common/api-error';
 import type { KeyedAttempt } from '../../common/attempt';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
@@ -79,22 +82,36 @@ export class BookingHoldsService {
     await this.expiry.releaseOverdue({ wait: true });
     const { departureId, adults, children, infants, returnDaysLater } = old;
     const { seatPreference, request, arrivalTime } = old;
-    return this.placer.inRounds(departureId, async () => {
-      const offer = await this.departures.offer(departureId, {
-        returnDaysLater,
-      });
-      const { options, gone } = choicesLeft(old, offer);
-      const { booking } = await this.placer.place(
-        {
-          ...inTheApp(member),
-          ...{ departureId, adults, children, infants },
-          rooms: gone.includes('roomPlanId') ? undefined : old.rooms,
-          options: { ...options, seatPreference, request, arrivalTime },
-          firstTryId: old.firstTryId ?? old.id,
-        },
-        this.clock.now(),
-        (locked) => this.carryOver(old, locked),
+    const readChoices = async (): Promise<ReturnType<typeof choicesLeft>> =>
+      choicesLeft(
+        old,
+        await this.departures.offer(departureId, { returnDaysLater }),
       );
+    return this.placer.inRounds(departureId, async () => {
+      const { options, gone } = await readChoices();
+      const { booking } = await this.placer
+        .place(
+          {
+            ...inTheApp(member),
+            ...{ departureId, adults, children, infants },
+            rooms: gone.includes('roomPlanId') ? undefined : old.rooms,
+            options: { ...options, seatPreference, request, arrivalTime },
+            firstTryId: old.firstTryId ?? old.id,
+          },
+          this.clock.now(),
+          (locked) => this.carryOver(old, locked),
+        )
+        .catch(async (error: unknown) => {
+          // A choice may have sold out since it was read. The next round does without it.
+          const isSoldOut =
+            error instanceof ApiError && error.code === 'sold_out';
+          if (
+            isSoldOut &&
+            !isDeepStrictEqual((await readChoices()).options, options)
+          )
+            throw new StockShortage([]);
+          throw error;
+        });
       const lostChoices = gone.filter(
         (field) => chosenIds(booking)[field] !== chosenIds(old)[field],
       );
