@@ -5,7 +5,7 @@ const swc = JSON.parse(readFileSync(`${__dirname}/.swcrc`, 'utf8'));
 swc.module.ignoreDynamic = false;
 const transform = { '\\.ts$': ['@swc/jest', { ...swc, swcrc: false }] };
 
-const testMatch = ['**/*.spec.ts'];
+const testMatch = [process.env.IN_BATCHES ? '**/*.batch.ts' : '**/*.spec.ts'];
 if (process.env.TEST_DATABASE_URL) testMatch.push('**/*.postgres.ts');
 
 module.exports = {

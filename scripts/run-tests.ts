@@ -4,6 +4,7 @@ import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startPostgres } from './postgres';
+import { WORKERS } from './workers';
 
 // Runs the named suites and ends with one line of totals. Other arguments go to the runner.
 
@@ -13,6 +14,8 @@ interface Tally {
 }
 
 const reports = mkdtempSync(join(tmpdir(), 'travel-booking-reports-'));
+// Tests make short-lived objects in bulk, which a larger nursery collects less often.
+const NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
 const words = process.argv.slice(2);
 
 async function runNode(
@@ -21,7 +24,7 @@ async function runNode(
 ): Promise<boolean> {
   const child = spawn(process.execPath, args, {
     stdio: 'inherit',
-    env: { ...process.env, ...env },
+    env: { ...process.env, NODE_OPTIONS, ...env },
   });
   return (await once(child, 'exit'))[0] === 0;
 }
@@ -46,7 +49,7 @@ async function jest(
   const args = [
     require.resolve('jest/bin/jest'),
     ...passedOn,
-    '--maxWorkers=2',
+    `--maxWorkers=${WORKERS}`,
     '--json',
     `--outputFile=${file}`,
     ...options,
@@ -58,8 +61,12 @@ async function jest(
   }));
 }
 
+/** A pattern picks among the files, so only a whole run goes in batches. */
+const serverJest = (env: Record<string, string> = {}): Promise<Tally> =>
+  jest([], passedOn.length === 0 ? { ...env, IN_BATCHES: '1' } : env);
+
 const SUITES: Record<string, () => Promise<Tally>> = {
-  server: () => jest([]),
+  server: () => serverJest(),
   app: () => jest(['--config=frontend/jest.config.js']),
   browser: async () => {
     const file = join(reports, 'playwright.json');
@@ -84,9 +91,7 @@ const SUITES: Record<string, () => Promise<Tally>> = {
   postgres: async () => {
     const postgres = await startPostgres({ fsync: 'off' });
     try {
-      return await jest([], {
-        TEST_DATABASE_URL: postgres.url,
-      });
+      return await serverJest({ TEST_DATABASE_URL: postgres.url });
     } finally {
       await postgres.stop();
     }

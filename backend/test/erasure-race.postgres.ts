@@ -15,6 +15,13 @@ beforeAll(async () => {
 afterEach(() => jest.restoreAllMocks());
 afterAll(() => shop.close());
 
+/** Called inside a transaction, it waits until another one waits for its locks. */
+async function untilHoldingUpAnother() {
+  const heldUp =
+    'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
+  while ((await shop.app.db.query(heldUp)).length === 0) await sleep(20);
+}
+
 /** The erasure starts when the webhook has locked the booking, and before it writes the member's notice. */
 async function eraseBesideLateWebhook() {
   const { app, book, gateway } = shop;
@@ -35,6 +42,7 @@ async function eraseBesideLateWebhook() {
     .spyOn(notices, 'strayPayment')
     .mockImplementationOnce(async (...told) => {
       reach();
+      await untilHoldingUpAnother();
       await sleep(PAUSE_MS);
       return tell(...told);
     });
@@ -77,7 +85,7 @@ describe('a store sale during the erasure of its address', () => {
     const reached = new Promise<void>((resolve) => (reach = resolve));
     jest.spyOn(users, 'anonymise').mockImplementationOnce(async (id) => {
       reach();
-      await sleep(PAUSE_MS / 2);
+      await untilHoldingUpAnother();
       return anonymise(id);
     });
     const [sale] = await Promise.all([

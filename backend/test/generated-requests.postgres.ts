@@ -1,4 +1,5 @@
 import { DemoSeeder } from '../src/demo/demo-seeder';
+import { usePlainPictures } from './support/plain-pictures';
 import {
   OPERATIONS,
   RequestGenerator,
@@ -15,6 +16,7 @@ const generate = new RequestGenerator(SEED);
 
 beforeAll(async () => {
   app = await startTestApp();
+  await usePlainPictures(app);
   await app.get(DemoSeeder).run({});
   for (const role of ['member', 'agent', 'editor'] as const) {
     tokens[role] = (

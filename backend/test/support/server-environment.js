@@ -17,8 +17,10 @@ module.exports = class ServerEnvironment extends TestEnvironment {
     this.openBefore = openHandles().length;
   }
 
-  async handleTestEvent({ name }, state) {
-    if (name !== 'run_finish') return;
+  async handleTestEvent({ name, describeBlock }, state) {
+    const endsSpecOfBatch =
+      name === 'run_describe_finish' && describeBlock.name.endsWith('.spec.ts');
+    if (name !== 'run_finish' && !endsSpecOfBatch) return;
     const giveUpAt = Date.now() + CLOSING_LIMIT_MS;
     const isLeaking = () => openHandles().length > this.openBefore;
     do {
@@ -26,7 +28,11 @@ module.exports = class ServerEnvironment extends TestEnvironment {
       // A timer counts as open until its callback's turn is over.
       await new Promise((resolve) => setImmediate(resolve));
     } while (isLeaking() && Date.now() < giveUpAt);
-    if (isLeaking())
-      state.unhandledErrors.push(new Error(`Left open: ${openHandles()}`));
+    if (!isLeaking()) return;
+    const culprit = describeBlock?.name ?? 'This file';
+    state.unhandledErrors.push(
+      new Error(`${culprit} left open: ${openHandles()}`),
+    );
+    this.openBefore = openHandles().length;
   }
 };

@@ -19,6 +19,9 @@ import { startServer } from '../../src/server/start-server';
 import { UsersService } from '../../src/users/users.service';
 import { TestClock } from './test-clock';
 
+/** A Wednesday morning in Japan, so that no test depends on when it is run. */
+const USUAL_START = '2026-12-02T10:00:00+09:00';
+
 export interface TestAppOptions {
   env?: Record<string, string>;
   mode?: Mode;
@@ -56,7 +59,7 @@ function refuseSecondConnections(db: Database) {
 export async function startTestApp({
   env,
   mode = 'demo',
-  now,
+  now = USUAL_START,
   timers,
   dump,
 }: TestAppOptions = {}) {
@@ -89,8 +92,7 @@ export async function startTestApp({
     await stored.pool.releaseConnection(connection);
     await stored.close();
   }
-  const clock = new TestClock();
-  if (now) clock.set(now);
+  const clock = new TestClock(now);
   const server = await startServer(settings, { clock });
   const get = <Service>(service: Type<Service>) =>
     server.app.get(service, { strict: false });

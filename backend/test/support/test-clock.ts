@@ -2,6 +2,11 @@
 export class TestClock {
   private offsetMs = 0;
 
+  /** With no `start`, it tells the real time. */
+  constructor(private readonly start?: string) {
+    this.reset();
+  }
+
   now() {
     return new Date(Date.now() + this.offsetMs);
   }
@@ -19,6 +24,6 @@ export class TestClock {
   }
 
   reset() {
-    this.offsetMs = 0;
+    this.set(this.start ?? new Date());
   }
 }

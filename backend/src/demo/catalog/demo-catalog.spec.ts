@@ -7,6 +7,7 @@ import {
   PRODUCT_TYPES,
   ProductInputDto,
 } from '@travel-booking/contract';
+import { usePlainPictures } from '../../../test/support/plain-pictures';
 import {
   startTestApp,
   type TestApp,
@@ -40,6 +41,7 @@ const search = async (query: object) =>
 beforeAll(async () => {
   app = await startTestApp({ now: '2027-02-01T03:00:00Z' });
   agent = await app.signIn('agent');
+  await usePlainPictures(app);
   await run('seed');
 });
 afterAll(() => app.close());

@@ -5,6 +5,7 @@ import {
   type BookingDto,
   type TripDto,
 } from '@travel-booking/contract';
+import { usePlainPictures } from '../../../test/support/plain-pictures';
 import {
   startTestApp,
   type TestApp,
@@ -17,6 +18,7 @@ let member: TestPerson;
 
 beforeAll(async () => {
   app = await startTestApp({ now: '2027-12-29T03:00:00Z' });
+  await usePlainPictures(app);
   await app.get(DemoSeeder).run({});
   member = await app.signIn('member', { email: 'member@example.com' });
 }, 300_000);

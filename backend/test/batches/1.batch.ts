@@ -1,0 +1,3 @@
+import { runBatch } from './batch';
+
+runBatch(__filename);
