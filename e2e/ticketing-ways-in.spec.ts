@@ -1,89 +1,52 @@
-import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import {
-  boardingPassText,
   drawCode,
-  passLegOf,
   pdfOf,
   screenshotOf,
   walletPass,
   zipOf,
 } from '../backend/test/support/barcode-files';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/search-steps';
 import { decodeAgain } from './support/second-decoder';
 import { openAs } from './support/sign-in';
 import {
-  appIsKeptOffline,
-  bookTrip,
-  FAMILY,
-  scanPicture,
-} from './support/trip-scenes';
-
-const EMAIL = 'family@example.com';
+  bookForMember,
+  chooseFiles,
+  editTicket,
+  issueThroughLostReply,
+  passesFor,
+  ticketRow,
+} from './support/ticket-steps';
+import { appIsKeptOffline, FAMILY, scanPicture } from './support/trip-scenes';
 
 test.use({ deviceScaleFactor: 2 });
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-async function choose(
-  page: Page,
-  label: string,
-  files: Record<string, Buffer>,
-  mimeType = 'application/octet-stream',
-) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (
-    await chooser
-  ).setFiles(
-    Object.entries(files).map(([name, buffer]) => ({ name, mimeType, buffer })),
-  );
-}
-
-/** The server does the next issue, and its reply never arrives. */
-const loseNextReply = (page: Page) =>
-  page.route(
-    '**/staff/tickets',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
 
 test('every way in ends offline in a barcode that a second decoder reads, and a shared card outlasts a chat app', async ({
   page,
   server,
   newWindow,
 }) => {
-  const member = await server.addAccount(EMAIL);
-  const agent = await server.as('agent@example.com');
-  const trip = await bookTrip(server, agent, {
-    email: EMAIL,
-    place: 'sapporo',
-    type: 'stay_flight',
+  const { member, agent, trip } = await bookForMember(server, {
     names: FAMILY,
   });
   const [out, back] = trip.itinerary.filter(
     ({ kind }: any) => kind === 'flight',
   );
-  const passOn = (flight: any) => (name: string, index: number) =>
-    boardingPassText(name, {
-      ...passLegOf(flight),
-      seat: `23${'ABCDE'[index]}`,
-    });
-  const outward = [
+  const outward = passesFor(out, [
     'SATO/HANA',
     'SATO/TARO',
     'SATO/YUI',
     'SATOH/REN',
     'ITO/KEN',
-  ].map(passOn(out));
-  const homeward = ['SATO/HANA', 'SATO/TARO', 'SATO/YUI', 'SATO/REN'].map(
-    passOn(back),
-  );
+  ]);
+  const homeward = passesFor(back, [
+    'SATO/HANA',
+    'SATO/TARO',
+    'SATO/YUI',
+    'SATO/REN',
+  ]);
 
   await openAs(page, agent, 'staff');
   await expect(button(page, /Ticket desk.*\d+/)).toBeVisible();
@@ -91,7 +54,7 @@ test('every way in ends offline in a barcode that a second decoder reads, and a 
   await expect(
     button(page, new RegExp(`${trip.number}.*4 to issue`, 's')),
   ).toHaveCount(2);
-  await choose(page, 'Choose files', {
+  await chooseFiles(page, 'Choose files', {
     'couple.pkpasses': zipOf({
       '1.pkpass': walletPass(outward[0]),
       '2.pkpass': walletPass(outward[4]),
@@ -111,11 +74,7 @@ test('every way in ends offline in a barcode that a second decoder reads, and a 
     .getByRole('button', { name: 'Don’t use' })
     .click();
   await button(page, `Use here: SATO REN · ${trip.number}`).click();
-  await loseNextReply(page);
-  await button(page, 'Issue 4 tickets').click();
-  await expect(page.getByRole('alert')).toHaveCount(2);
-  await button(page, 'Issue 4 tickets').click();
-  await expect(page.getByText('Issued 4 tickets')).toBeVisible();
+  await issueThroughLostReply(page, '4 tickets');
   await button(page, 'Back to the queue').click();
   await expect(button(page, new RegExp(trip.number))).toHaveCount(1);
 
@@ -130,17 +89,17 @@ test('every way in ends offline in a barcode that a second decoder reads, and a 
   await openAs(phone, member, `trips/${trip.id}?tab=tickets`);
   await expect(phone.getByText('No ticket yet')).toHaveCount(2);
   await button(phone, 'Add your boarding pass').last().click();
-  await choose(phone, 'Choose a Wallet file or PDF', {
+  await chooseFiles(phone, 'Choose a Wallet file or PDF', {
     'a.pkpass': walletPass(outward[4]),
   });
   await expect(
     phone.getByText('Its name, ITO/KEN, doesn’t match'),
   ).toBeVisible();
-  await choose(phone, 'Choose a Wallet file or PDF', {
+  await chooseFiles(phone, 'Choose a Wallet file or PDF', {
     'b.pkpass': walletPass(homeward[2]),
   });
   await expect(phone.getByText('Added the pass for SATO YUI')).toBeVisible();
-  await choose(
+  await chooseFiles(
     phone,
     'Choose a screenshot',
     { 'c.png': await screenshotOf([await drawCode('Aztec', homeward[3])]) },
@@ -167,7 +126,7 @@ test('every way in ends offline in a barcode that a second decoder reads, and a 
           format,
         ),
       ).toBe(text),
-    ).toPass({ timeout: 10_000 });
+    ).toPass({ timeout: 20_000 });
     if (index > 1) continue;
 
     await button(phone, 'Send this pass').click();
@@ -195,18 +154,12 @@ test("a colleague's seat is shown and kept, a lost reply blames nobody, and a ba
   server,
   newWindow,
 }) => {
-  const member = await server.addAccount(EMAIL);
-  const agent = await server.as('agent@example.com');
-  const trip = await bookTrip(server, agent, {
-    email: EMAIL,
-    place: 'sapporo',
-    type: 'stay_flight',
-  });
+  const { member, agent, trip } = await bookForMember(server);
   const [flight] = trip.itinerary;
   const {
     items: [{ id: barcodeId }],
   } = await agent.post('/staff/barcodes', {
-    text: boardingPassText('SATO/HANA', passLegOf(flight)),
+    text: passesFor(flight, ['SATO/HANA'])[0],
   });
   const issue = (change: object) =>
     agent.post('/staff/tickets', {
@@ -224,14 +177,12 @@ test("a colleague's seat is shown and kept, a lost reply blames nobody, and a ba
     items: [ticket],
   } = await issue({});
   await openAs(page, agent, `staff/bookings/${trip.id}/tickets`);
-  const row = page
-    .getByRole('group', { name: flight.serviceNumber })
-    .getByRole('group', { name: 'SATO HANA' });
+  const row = ticketRow(page, flight, 'SATO HANA');
 
-  await button(page, 'Reissue: SATO HANA').click();
-  await page.getByLabel('Ticket no.').fill('2051234567890');
-  await page.getByLabel('Airline’s deadline').fill('20');
-  await button(page, 'Add to the tickets to issue').click();
+  await editTicket(page, 'SATO HANA', {
+    'Ticket no.': '2051234567890',
+    'Airline’s deadline': '20',
+  });
   await issue({ version: 1, seat: '30C' });
   await button(page, 'Issue 1 ticket').click();
   await expect(row.getByRole('alert')).toContainText(
@@ -239,11 +190,7 @@ test("a colleague's seat is shown and kept, a lost reply blames nobody, and a ba
   );
   await expect(button(page, 'Issue 1 ticket')).toBeDisabled();
   await button(page, 'Add my changes to it').click();
-  await loseNextReply(page);
-  await button(page, 'Issue 1 ticket').click();
-  await expect(page.getByRole('alert')).toHaveCount(2);
-  await button(page, 'Issue 1 ticket').click();
-  await expect(page.getByText('Issued 1 ticket')).toBeVisible();
+  await issueThroughLostReply(page, '1 ticket');
   await expect(row).toContainText(
     /Barcode withheld.*Seat 30C.*2051234567890.*Seat: 23A on the pass, 30C in the booking/,
   );

@@ -1,73 +1,49 @@
-import type { Page } from '@playwright/test';
-import {
-  boardingPassText,
-  drawCode,
-  passLegOf,
-  pdfOf,
-} from '../backend/test/support/barcode-files';
+import { drawCode, pdfOf } from '../backend/test/support/barcode-files';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { loseNextReply } from './support/lose-reply';
+import { button } from './support/search-steps';
 import { openAs } from './support/sign-in';
-import { bookTrip, FAMILY, scanScreen } from './support/trip-scenes';
-
-const EMAIL = 'family@example.com';
-
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
-
-async function chooseFile(
-  page: Page,
-  name: string,
-  mimeType: string,
-  buffer: Buffer,
-) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
+import {
+  bookForMember,
+  chooseFiles,
+  editTicket,
+  passesFor,
+  ticketRow,
+} from './support/ticket-steps';
+import { FAMILY, scanScreen } from './support/trip-scenes';
 
 test("An agent issues a family's tickets from the airline's PDF, and the member's screen scans to the same bytes", async ({
   page,
   server,
   newWindow,
 }) => {
-  const member = await server.addAccount(EMAIL);
-  const agent = await server.as('agent@example.com');
-  const trip = await bookTrip(server, agent, {
-    email: EMAIL,
-    place: 'sapporo',
-    type: 'stay_flight',
+  const { member, agent, trip } = await bookForMember(server, {
     names: FAMILY,
   });
   const [flight] = trip.itinerary;
-  const passes = [
+  const passes = passesFor(flight, [
     'SATO/HANAMS',
     'SATO/TAROMR',
     'SATO/YUIMISS',
     'SATOH/RENMSTR',
-  ].map((name, index) =>
-    boardingPassText(name, {
-      ...passLegOf(flight),
-      seat: `23${'ABCD'[index]}`,
-    }),
-  );
+  ]);
   const codes = await Promise.all(
     passes.map((pass) => drawCode('PDF417', pass)),
   );
   await openAs(page, agent, `staff/bookings/${trip.id}/tickets`);
-  const row = (name: string) =>
-    page
-      .getByRole('group', { name: flight.serviceNumber })
-      .getByRole('group', { name });
+  const row = (name: string) => ticketRow(page, flight, name);
+  const choosePdf = (pdf: Buffer) =>
+    chooseFiles(
+      page,
+      'Choose a file',
+      { 'airline.pdf': pdf },
+      'application/pdf',
+    );
 
-  await chooseFile(page, 'terms.pdf', 'application/pdf', await pdfOf([[]]));
+  await choosePdf(await pdfOf([[]]));
   await expect(page.getByText('No readable barcode was found.')).toBeVisible();
 
-  await chooseFile(
-    page,
-    'passes.pdf',
-    'application/pdf',
-    await pdfOf([codes.slice(2), codes.slice(0, 2)]),
-  );
+  await choosePdf(await pdfOf([codes.slice(2), codes.slice(0, 2)]));
   await expect(row('SATO TARO')).toContainText(/Ready to issue.*Seat 23B/);
   const misspelt = page.getByRole('group', { name: 'SATOH/RENMSTR' });
   await misspelt.getByRole('button', { name: /Traveller/ }).click();
@@ -89,16 +65,18 @@ test("An agent issues a family's tickets from the airline's PDF, and the member'
     .poll(() => scanScreen(phone))
     .toEqual([{ format: 'PDF417', bytes: Buffer.from(passes[1]) }]);
 
-  await button(page, 'Reissue: SATO HANA').click();
-  await page.getByLabel('Ticket no.').fill('２０５１２３４５６７８９０');
-  await button(page, 'Add to the tickets to issue').click();
+  await editTicket(page, 'SATO HANA', {
+    'Ticket no.': '２０５１２３４５６７８９０',
+  });
   await button(page, 'Issue 1 ticket').click();
   await expect(row('SATO HANA')).toContainText(/Issued.*2051234567890/);
   await button(page, 'Withdraw: SATO YUI').click();
   await button(page, 'Withdraw').click();
   await expect(row('SATO YUI')).toContainText('Not issued');
   expect(
-    (await server.mailTo(EMAIL)).slice(0, 3).map(({ subject }) => subject),
+    (await server.mailTo(member.user.email))
+      .slice(0, 3)
+      .map(({ subject }) => subject),
   ).toEqual([
     'A ticket has been withdrawn',
     'A ticket has changed',
@@ -110,10 +88,7 @@ test('An agent edits an itinerary, its contacts and an airport’s status', asyn
   page,
   server,
 }) => {
-  const member = await server.addAccount(EMAIL);
-  const agent = await server.as('agent@example.com');
-  const trip = await bookTrip(server, agent, {
-    email: EMAIL,
+  const { member, agent, trip } = await bookForMember(server, {
     place: 'honolulu',
     type: 'flight_hotel',
   });
@@ -132,11 +107,7 @@ test('An agent edits an itinerary, its contacts and an airport’s status', asyn
   await expectAccessible(page);
   await page.getByLabel('End time', { exact: true }).fill('19:00');
   // The reply is lost, and the retry neither adds the item twice nor blames anyone.
-  await page.route(
-    '**/staff/itineraries/*',
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await loseNextReply(page, '**/staff/itineraries/*');
   const lost = page.waitForEvent('requestfailed');
   await button(page, 'Save').click();
   await lost;
@@ -154,11 +125,7 @@ test('An agent edits an itinerary, its contacts and an airport’s status', asyn
   await expect(page.getByRole('alert').first()).toContainText(
     /HNL as it now stands.*Closed/,
   );
-  await page.route(
-    '**/staff/airport-delays',
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await loseNextReply(page, '**/staff/airport-delays');
   await button(page, 'Save').click();
   await expect(page.getByText('changed after you opened it')).toBeHidden();
   await expect(page.getByRole('alert')).toHaveCount(2);
