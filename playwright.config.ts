@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './scripts/chromium';
+import { WORKERS } from './scripts/workers';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/seed-once.ts',
   build: { external: ['**/dist/**'] },
   fullyParallel: true,
-  workers: 2,
+  workers: WORKERS,
   forbidOnly: true,
   timeout: 180_000,
   expect: { timeout: 20_000 },

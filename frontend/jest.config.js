@@ -1,3 +1,5 @@
+const { START_MS } = require('./test/start-time');
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -15,6 +17,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  fakeTimers: { now: START_MS },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
   ],

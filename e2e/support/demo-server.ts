@@ -20,14 +20,16 @@ export const DEMO_PASSWORD = 'demo-travel-1';
 export async function startDemoServer({
   copyOf,
   empty,
+  now,
 }: {
   copyOf?: string;
   empty?: boolean;
+  now?: string;
 }) {
   const dataDir = await mkdtemp(join(tmpdir(), 'travel-booking-e2e-'));
   if (copyOf) cpSync(copyOf, dataDir, { recursive: true });
   await keepEngineCompiled();
-  const clock = new TestClock();
+  const clock = new TestClock(now);
   const env = {
     PORT: String(await freePort()),
     DATA_DIR: dataDir,

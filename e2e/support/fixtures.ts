@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import { shiftDate } from '../../scripts/shift-date';
 import { startDemoServer, type DemoServer } from './demo-server';
+import { JOURNEYS_START_AT } from './journey-date';
 
 interface Fixtures {
   /** `test.use({ emptyAgency: true })` starts from only the accounts. */
@@ -35,8 +37,16 @@ async function discard(server: DemoServer) {
 
 export const test = base.extend<
   Fixtures & { pageFaults: string[] },
-  { sharedServer: () => Promise<DemoServer> }
+  { dateShiftMs: number; sharedServer: () => Promise<DemoServer> }
 >({
+  dateShiftMs: [
+    async ({ browserName: _browserName }, use) => {
+      const byMs = Date.parse(JOURNEYS_START_AT) - Date.now();
+      shiftDate(byMs);
+      await use(byMs);
+    },
+    { scope: 'worker', auto: true },
+  ],
   sharedServer: [
     async ({ browserName: _browserName }, use) => {
       let server: DemoServer | undefined;
@@ -67,11 +77,16 @@ export const test = base.extend<
     await use(faults);
     expect(faults, 'errors in the browser console').toEqual([]);
   },
+  context: async ({ context, dateShiftMs }, use) => {
+    await context.addInitScript(shiftDate, dateShiftMs);
+    await use(context);
+  },
   page: ({ page, pageFaults }, use) => use(collectFaults(page, pageFaults)),
-  newWindow: async ({ browser, pageFaults }, use) => {
+  newWindow: async ({ browser, pageFaults, dateShiftMs }, use) => {
     const pages: Page[] = [];
     await use(async () => {
       const context = await browser.newContext();
+      await context.addInitScript(shiftDate, dateShiftMs);
       pages.push(collectFaults(await context.newPage(), pageFaults));
       return pages.at(-1)!;
     });
@@ -80,7 +95,11 @@ export const test = base.extend<
 });
 
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The usual mode opens a second page to join the results of frames, and the app's screens have none.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(

@@ -1,4 +1,5 @@
 import { startDemoServer, type DemoServer } from './demo-server';
+import { SEEDED_AT } from './journey-date';
 
 /** Otherwise each test's server would resize the same pictures again. */
 async function makePictureCopies(server: DemoServer) {
@@ -17,7 +18,7 @@ async function makePictureCopies(server: DemoServer) {
 /** Seeds the demo once; each test then gets its own copy. */
 export default async function seedOnce() {
   if (process.env.SEEDED_DATA_DIR) return;
-  const server = await startDemoServer({});
+  const server = await startDemoServer({ now: SEEDED_AT });
   await makePictureCopies(server);
   await server.stop();
   process.env.SEEDED_DATA_DIR = server.dataDir;

@@ -1,4 +1,8 @@
 import 'reflect-metadata';
+import { shiftDate } from '../../scripts/shift-date';
+import { START_MS } from './start-time';
+
+shiftDate(START_MS - Date.now());
 
 jest.mock(
   'react-native-safe-area-context',
