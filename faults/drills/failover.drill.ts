@@ -10,7 +10,7 @@ const MAX_RECOVERY_SECONDS = 30;
 
 export const drill: Drill = {
   name: 'database failover',
-  async run({ agency, postgres }) {
+  async run({ agency, postgres, isShort }) {
     const relay = await startRelay(Number(new URL(postgres.url).port));
     const DATABASE_URL = agency.databaseUrlVia(relay.port);
     const { departure } = await agency.make.trip();
@@ -36,16 +36,28 @@ export const drill: Drill = {
             ),
           );
 
-        await fillPool();
-        const oldSocket = await signedInSocket(url, token);
-        relay.silence();
-        const recovery = await secondsTaken(async () => {
+        const recoverFrom = async (fault: () => void): Promise<number> => {
           await fillPool();
-          await readiness(200);
-          // Its app reconnects, and fetches the events that it has missed.
-          await oldSocket.closed;
-        });
-        assert.ok(recovery < MAX_RECOVERY_SECONDS, `It took ${recovery} s.`);
+          const oldSocket = await signedInSocket(url, token);
+          fault();
+          const seconds = await secondsTaken(async () => {
+            await fillPool();
+            await readiness(200);
+            // Its app reconnects, and fetches the events that it has missed.
+            await oldSocket.closed;
+          });
+          assert.ok(seconds < MAX_RECOVERY_SECONDS, `It took ${seconds} s.`);
+          return seconds;
+        };
+
+        let recovery = await recoverFrom(relay.silence);
+        if (!isShort) {
+          const withoutListener = await recoverFrom(() => {
+            relay.silence();
+            relay.cutListeners();
+          });
+          recovery = Math.max(recovery, withoutListener);
+        }
 
         await setReadOnly(true);
         await readiness(503).finally(() => setReadOnly(false));

@@ -74,10 +74,10 @@ export class Broadcast
       const [topic, event] = JSON.parse(payload) as [string, never];
       this.deliver(this.handlers.get(topic) ?? [], event);
     });
-    connection.once(
-      'end',
-      () => void this.release().then(() => this.listenAgain()),
-    );
+    connection.once('end', () => {
+      this.db.server?.doubtAll();
+      void this.release().then(() => this.listenAgain());
+    });
     // The embedded database has one connection, which also has to serve queries.
     if (this.db.isEmbedded) await this.db.pool.releaseConnection(connection);
     if (this.isStopped) await this.release();

@@ -16,6 +16,8 @@ const TIME_LIMITS = `set lock_timeout = '7s';
 
 /** Longer than any statement, and than the 30 s for which the pool keeps an idle connection. */
 const MAX_SILENCE_MS = 35_000;
+/** Longer than a wait for a lock. */
+const MAX_DOUBTED_SILENCE_MS = 8000;
 
 /** A node's connections to a PostgreSQL server. */
 export class ServerConnections {
@@ -61,6 +63,13 @@ export class ServerConnections {
   /** Lets each connection finish its work, and never uses it again. */
   retireAll(): void {
     this.current.clear();
+  }
+
+  /** For when one connection is lost: the others may have gone silent with it. */
+  doubtAll(): void {
+    this.retireAll();
+    for (const socket of this.sockets)
+      socket.setTimeout(MAX_DOUBTED_SILENCE_MS);
   }
 
   /** Fails whatever is under way on them. */
