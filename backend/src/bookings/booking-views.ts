@@ -21,10 +21,11 @@ const TRAVELLER_JSON = jsonObject(
 );
 
 // The ids are in a sub-select so that PostgreSQL plans this once, not for each request.
+// `offset 0` keeps it from reading every payment that is being checked.
 const PARTS = `select
     (select ${jsonArray(TRAVELLER_JSON, 'traveller.position')} from traveller where booking_id = asked.id) as travellers,
     (select ${PAYMENT_JSON} from payment where booking_id = asked.id order by accepted and change_id is null desc, created_at desc limit 1) as payment,
-    exists (select from payment where booking_id = asked.id and next_check_at is not null and gateway_ref is not null) as "checkingPayment",
+    exists (select from payment where booking_id = asked.id and next_check_at is not null and gateway_ref is not null offset 0) as "checkingPayment",
     (select ${jsonArray(jsonObject(refundFields), 'refund.created_at, refund.id')} from refund where booking_id = asked.id) as refunds,
     ${cancelledLegsSql('asked.id')} as "cancelledLegs"
   from unnest((select $1::uuid[])) with ordinality as asked (id, turn)

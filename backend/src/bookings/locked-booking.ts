@@ -17,7 +17,7 @@ import type { Actor } from '../common/access';
 import type { Clock } from '../common/clock';
 import type { Database } from '../database/database';
 import { columnList, tableOf } from '../database/table';
-import { byColumn } from '../database/write-rows';
+import { byColumn, upsertOf } from '../database/write-rows';
 import { Booking } from './booking.entity';
 import type { PaymentBook } from './payment-book';
 import type { RefundBook } from './refund-book';
@@ -39,11 +39,13 @@ export interface Books {
 
 export type Details = RequestsInputDto & { contact?: ContactDto };
 
+type NewEntry = Omit<HistoryEntryDto, 'at' | 'totalYen'>;
+
 const NO_CHANGE = { openChange: null, changeExpiresAt: null };
 
 /**
  * A booking that nothing else can change until the transaction ends, with all that can be done to it.
- * Each operation writes at once, and keeps the stock and the money in step. Whether it is allowed is for `checkout` to say.
+ * Each operation keeps the stock and the money in step. Whether it is allowed is for `checkout` to say.
  */
 export class LockedBooking {
   constructor(
@@ -74,14 +76,10 @@ export class LockedBooking {
   /** The whole party: anyone who is not listed goes. */
   async setTravellers(travellers: Traveller[]): Promise<void> {
     const table = tableOf(this.books.db, Traveller);
-    await this.books.db.query(
-      `with gone as (delete from traveller where booking_id = $2 and id <> all ($3)) ${table.upsert}`,
-      [
-        JSON.stringify(travellers.map((one) => byColumn(table, one))),
-        this.row.id,
-        travellers.map(({ id }) => id),
-      ],
-    );
+    await this.books.db.write(table.name, upsertOf(table, travellers), [
+      'delete from traveller where booking_id = $1 and id <> all ($2)',
+      [this.row.id, travellers.map(({ id }) => id)],
+    ]);
   }
 
   /** Of a held booking. Throws `StockShortage`. */
@@ -90,7 +88,7 @@ export class LockedBooking {
     await this.save(plan);
     await this.books.payments.closeOpen([id], 'voided');
     const needs = stockNeeds(this.row, plan);
-    await this.books.holds.take(holdId, needs, 'held', [holdId]);
+    await this.books.holds.take(holdId, needs, 'held');
   }
 
   /** Call it last: it locks the counters. */
@@ -121,7 +119,7 @@ export class LockedBooking {
     const needs = stockNeeds(this.row, this.row);
     await db.query('savepoint rearranging');
     try {
-      await holds.take(before.holdId, needs, 'sold', [before.holdId]);
+      await holds.take(before.holdId, needs, 'sold');
     } catch (error) {
       if (!(error instanceof StockShortage)) throw error;
       await db.query('rollback to savepoint rearranging');
@@ -174,12 +172,14 @@ export class LockedBooking {
       ...spanning(span, this.books.clock.now()),
       product: { ...product, ...change.infantTerms },
       changeFeesYen: changeFeesYen + feeYen,
+      history: this.historyWith(
+        { id, kind: 'change', byAgent, feeYen, dueYen, lines },
+        plan.totalYen,
+      ),
     });
-    await this.record({ id, kind: 'change', byAgent, feeYen, dueYen, lines });
     await this.setTravellers(change.travellers);
     await this.refund(-dueYen, 'change');
     await this.books.holds.take(holdId, stockNeeds(this.row, plan), 'sold', [
-      holdId,
       change.holdId,
     ]);
   }
@@ -199,16 +199,19 @@ export class LockedBooking {
     return this.save({ userId });
   }
 
-  record(entry: Omit<HistoryEntryDto, 'at' | 'totalYen'>): Promise<void> {
-    const { history, totalYen } = this.row;
-    const at = this.books.clock.now().toISOString();
-    return this.save({ history: [...history, { ...entry, at, totalYen }] });
+  record(entry: NewEntry): Promise<void> {
+    return this.save({ history: this.historyWith(entry, this.row.totalYen) });
   }
 
   /** Notes who changed it last, if that is an agent. */
   async stamp({ role, email }: Actor): Promise<void> {
     if (role === 'agent')
       await this.save({ updatedBy: email, updatedAt: this.books.clock.now() });
+  }
+
+  private historyWith(entry: NewEntry, totalYen: number): HistoryEntryDto[] {
+    const at = this.books.clock.now().toISOString();
+    return [...this.row.history, { ...entry, at, totalYen }];
   }
 
   private async refund(amountYen: number, reason: RefundReason): Promise<void> {
@@ -224,10 +227,10 @@ export class LockedBooking {
     const values = byColumn(tableOf(this.books.db, Booking), changes);
     const names = columnList(Object.keys(values));
     if (!names) return;
-    await this.books.db.query(
+    await this.books.db.write('booking', [
       `update booking set (${names}) = (select ${names} from json_populate_record(null::booking, $2)) where id = $1`,
       [this.row.id, JSON.stringify(values)],
-    );
+    ]);
     this.row = { ...this.row, ...changes };
   }
 }

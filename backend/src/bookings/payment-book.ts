@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type {
   GatewayPaymentDto,
+  LegDirection,
   PaymentDto,
   PaymentFailure,
 } from '@travel-booking/contract';
@@ -9,7 +10,7 @@ import { Clock } from '../common/clock';
 import { Scheduler } from '../common/scheduler';
 import { Database } from '../database/database';
 import { writeRows } from '../database/write-rows';
-import { PAYMENT_JSON } from './booking-sql';
+import { cancelledLegsSql, PAYMENT_JSON } from './booking-sql';
 import { Payment } from './payment.entity';
 
 export const WATCH_PAYMENTS_JOB = 'watch-payments';
@@ -19,6 +20,12 @@ export const CHECK_EVERY_MS = 10_000;
 
 /** What a payment is for. */
 export type Bill = Pick<Payment, 'bookingId' | 'changeId' | 'amountYen'>;
+
+/** Money that has just arrived, with what decides its fate beside the booking's own row. */
+export interface Received extends Pick<Payment, 'changeId'> {
+  isAnotherOpen: boolean;
+  cancelledLegs: LegDirection[];
+}
 
 /** Gives the open attempt if there is one, and nothing while names are missing. */
 const OPEN_ATTEMPT = `insert into payment (id, booking_id, change_id, amount_yen, status, method, next_check_at, created_at)
@@ -35,9 +42,9 @@ const NOTE_UNPAID = `update payment set gateway_ref = $2,
 
 /** A voided attempt can be paid too, while a later one is open. */
 const RECEIVE = `update payment
-  set status = 'paid', failure = null, next_check_at = null, gateway_ref = $2, amount_yen = $3, paid_at = $4, accepted = $5
-  where id = $1
-  returning exists (
+  set status = 'paid', failure = null, next_check_at = null, gateway_ref = $2, amount_yen = $3, paid_at = $4, accepted = true
+  where id = $1 and paid_at is null
+  returning change_id as "changeId", ${cancelledLegsSql('payment.booking_id')} as "cancelledLegs", exists (
     select from payment other where other.booking_id = payment.booking_id and other.id <> $1 and other.status = 'pending'
   ) as "isAnotherOpen"`;
 
@@ -88,18 +95,23 @@ export class PaymentBook {
     ]);
   }
 
-  /** Money that the gateway has taken. Accepting it voids any other attempt. */
-  async receive(
-    bookingId: string,
-    { id, ref, amountYen }: GatewayPaymentDto,
-    isAccepted: boolean,
-  ): Promise<void> {
-    const [{ isAnotherOpen }] = await this.db.query<{ isAnotherOpen: boolean }>(
-      RECEIVE,
-      [id, ref, amountYen, this.clock.now(), isAccepted],
-    );
-    if (isAccepted && isAnotherOpen)
-      await this.closeOpen([bookingId], 'voided');
+  /** Money that the gateway has taken. It counts as accepted unless `refuse` follows. Gives nothing if it was known. */
+  receive({
+    id,
+    ref,
+    amountYen,
+  }: GatewayPaymentDto): Promise<Received | undefined> {
+    return this.db.queryOne<Received>(RECEIVE, [
+      id,
+      ref,
+      amountYen,
+      this.clock.now(),
+    ]);
+  }
+
+  /** For money that can't buy what it was meant for. */
+  async refuse(id: string): Promise<void> {
+    await this.db.em.nativeUpdate(Payment, id, { accepted: false });
   }
 
   /** False when there is no such payment. */

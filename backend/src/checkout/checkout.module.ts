@@ -3,6 +3,7 @@ import { BookingsModule } from '../bookings/bookings.module';
 import { CatalogModule } from '../catalog/catalog.module';
 import { HoldsModule } from '../catalog/holds/holds.module';
 import { ItinerariesModule } from '../itineraries/itineraries.module';
+import { MailModule } from '../mail/mail.module';
 import { NoticesModule } from '../notices/notices.module';
 import { RealtimeModule } from '../realtime/realtime.module';
 import { TicketsModule } from '../tickets/tickets.module';
@@ -41,6 +42,7 @@ import { StaffBookingsService } from './staff/staff-bookings.service';
     CatalogModule,
     HoldsModule,
     ItinerariesModule,
+    MailModule,
     NoticesModule,
     RealtimeModule,
     TicketsModule,

@@ -15,9 +15,11 @@ export class Confirmation {
 
   async confirm(locked: LockedBooking, now: Date): Promise<void> {
     const { booking } = locked;
-    const span = await this.itineraries.writeFromBooking(booking);
-    await this.statements.issue(booking, now);
+    // What reads comes first, so that all the writes go out together.
+    const itinerary = await this.itineraries.planFirst(booking);
     await this.notices.confirmed(booking);
-    await locked.confirm(now, span);
+    await this.itineraries.writeFirst(itinerary);
+    await this.statements.issue(booking, now);
+    await locked.confirm(now, itinerary.span);
   }
 }

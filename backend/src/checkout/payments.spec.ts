@@ -93,6 +93,13 @@ describe('paying', () => {
     expect(await shop.seats(held.departureId)).toEqual({ held: 0, sold: 1 });
   });
 
+  it('attaches no calendar file if the trip is cancelled before the e-mail leaves', async () => {
+    await submitCheckout((await pay().expect(200)).body.checkoutUrl, 'paid');
+    await member.http.post(`/bookings/${held.id}/cancel`).expect(200);
+    const mails = await shop.app.mailTo(member.email);
+    expect(mails.map(({ attachments }) => attachments)).toEqual([[], []]);
+  });
+
   it('refuses a total that the server does not have, and a booking with no names', async () => {
     expect((await pay(1).expect(409)).body.code).toBe('total_changed');
     ({ body: held } = await member.http

@@ -32,10 +32,10 @@ export class Broadcast
 
   /** They arrive together and in order. */
   async publishAll(topic: string, payloads: object[]): Promise<void> {
-    await this.db.query(
+    await this.db.write(CHANNEL, [
       'select count(pg_notify($1, payload)) from unnest((select $2::text[])) payload',
       [CHANNEL, payloads.map((payload) => JSON.stringify([topic, payload]))],
-    );
+    ]);
   }
 
   subscribe<Payload>(

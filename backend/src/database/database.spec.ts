@@ -68,6 +68,65 @@ describe('a transaction', () => {
   });
 });
 
+describe('queued writes', () => {
+  const tally = (table: string, change: string, by: number) =>
+    app.db.write(table, [`update ${table} set n = n ${change} $1`, [by]]);
+  const tallies = () =>
+    app.db.queryOne('select (table one) as one, (table other) as other');
+
+  beforeAll(async () => {
+    for (const table of ['one', 'other'])
+      await app.db.query(`create table ${table} as select 0 as n`);
+  });
+  beforeEach(async () => {
+    for (const table of ['one', 'other']) await tally(table, '*', 0);
+  });
+  afterAll(() => app.db.query('drop table one, other'));
+
+  it('go out as one statement, each with its own values', async () => {
+    await app.db.transaction(async () => {
+      await tally('one', '+', 2);
+      await tally('other', '+', 3);
+    });
+    expect(await tallies()).toEqual({ one: 2, other: 3 });
+    expect(
+      await app.db.query('select from one, other where one.cmin = other.cmin'),
+    ).toHaveLength(1);
+  });
+
+  it('keep their order within a table, and are seen by the next query', async () => {
+    const seen = await app.db.transaction(async () => {
+      await tally('one', '+', 2);
+      await tally('other', '+', 1);
+      await tally('one', '*', 5);
+      return tallies();
+    });
+    expect(seen).toEqual({ one: 10, other: 1 });
+  });
+
+  it('are refused when the transaction fails while they wait their turn', async () => {
+    let late: Promise<PromiseSettledResult<void>[]> | undefined;
+    const failed = app.db.transaction(async () => {
+      await tally('one', '+', 1);
+      late = Promise.allSettled([tally('one', '+', 2)]);
+      await tally('one', '+', 4);
+      throw new Error('Refused.');
+    });
+    await expect(failed).rejects.toThrow('Refused.');
+    expect(await late).toMatchObject([{ status: 'rejected' }]);
+    expect(await tallies()).toEqual({ one: 0, other: 0 });
+  });
+
+  it('fail the transaction when one fails at its end', async () => {
+    expect(await attempt(() => tally('one', '/', 0))).toEqual({
+      failure: 'division by zero',
+      users: 0,
+      mails: 0,
+      effects: 0,
+    });
+  });
+});
+
 test('a running node goes on selling after the next release’s migration has added columns', async () => {
   const agent = await app.signIn('agent');
   const work = async () => {

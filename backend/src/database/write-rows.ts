@@ -1,5 +1,6 @@
 import type { EntityClass } from '@mikro-orm/core';
 import type { Database } from './database';
+import type { Statement } from './sql-values';
 import { tableOf, type Table } from './table';
 
 /** An entity's columns, without its methods. */
@@ -17,7 +18,14 @@ export function byColumn({ columns }: Table, fields: object): object {
   return row;
 }
 
-/** Stores whole rows by one prepared statement, for hot writes. A row whose id is there already is replaced. */
+export function upsertOf(table: Table, rows: object[]): Statement {
+  return [
+    table.upsert,
+    [JSON.stringify(rows.map((row) => byColumn(table, row)))],
+  ];
+}
+
+/** Stores whole rows through `db.write`, for hot writes. A row whose id is there already is replaced. */
 export async function writeRows<Entity extends { id: string }>(
   db: Database,
   entity: EntityClass<Entity>,
@@ -25,7 +33,5 @@ export async function writeRows<Entity extends { id: string }>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const table = tableOf(db, entity);
-  await db.query(table.upsert, [
-    JSON.stringify(rows.map((row) => byColumn(table, row))),
-  ]);
+  await db.write(table.name, upsertOf(table, rows));
 }

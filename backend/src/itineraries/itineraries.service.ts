@@ -27,7 +27,7 @@ import {
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { jsonObject } from '../database/json-sql';
-import type { ItemDraft } from './drafts';
+import type { ContactDraft, ItemDraft } from './drafts';
 import { followEdits, tiedToRuns } from './follow-edits';
 import { followPlans } from './follow-plans';
 import { ItineraryItem } from './itinerary-item.entity';
@@ -47,6 +47,13 @@ const FOR_STAFF = `select id, version, updated_by as "updatedBy", ${isoInstant('
 interface Surroundings {
   lodging: AccommodationDto | null;
   country: string | null;
+}
+
+export interface FirstItinerary {
+  bookingId: string;
+  items: ItemDraft[];
+  contacts: ContactDraft[];
+  span: TripSpan;
 }
 
 /** The lock waits for an edit of the inn, which can't yet see this trip to update it. */
@@ -87,23 +94,32 @@ export class ItinerariesService {
     private readonly announcer: TripAnnouncer,
   ) {}
 
-  /** Writes a booking's first itinerary, in the transaction that confirms it, and gives the trip's span. */
-  async writeFromBooking(booking: Booking): Promise<TripSpan> {
+  /** Call in the transaction that confirms the booking, and give the result to `writeFirst`. */
+  async planFirst(booking: Booking): Promise<FirstItinerary> {
     const { id: bookingId, product } = booking;
     const [{ lodging, country }] = await this.db.query<Surroundings>(
       SURROUNDINGS,
       [product.accommodationId, product.destinationId],
     );
     const items = planItinerary(booking, lodging);
+    const contacts =
+      product.market === 'overseas' ? planContacts(country ?? '', lodging) : [];
+    return {
+      bookingId,
+      items,
+      contacts,
+      span: tripSpanOf(items, booking.timeZone),
+    };
+  }
+
+  async writeFirst({
+    bookingId,
+    items,
+    contacts,
+  }: FirstItinerary): Promise<void> {
     await this.rows.create(bookingId, this.clock.now());
     await this.rows.writeItems([{ bookingId, existing: [], drafts: items }]);
-    if (product.market === 'overseas')
-      await this.rows.writeContacts(
-        bookingId,
-        [],
-        planContacts(country ?? '', lodging),
-      );
-    return tripSpanOf(items, booking.timeZone);
+    await this.rows.writeContacts(bookingId, [], contacts);
   }
 
   /** Rewrites only the items that a change affects, and gives the trip's span. The caller holds the lock and tells the member. */

@@ -93,10 +93,10 @@ export class ItineraryRows {
     actor: Pick<Actor, 'email'>,
     now: Date,
   ): Promise<void> {
-    await this.db.query(
+    await this.db.write('itinerary', [
       `update itinerary set version = version + 1, updated_by = $2, updated_at = $3 ${OF_BOOKINGS}`,
       [bookingIds, actor.email, now],
-    );
+    ]);
   }
 
   /** Gives the ids of the bookings in which anything differs. */

@@ -7,6 +7,7 @@ import { Scheduler } from '../common/scheduler';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { DueWork, type DueQueue } from '../database/due-work';
+import { MailFiles } from './mail-files';
 import { Mail } from './mail.entity';
 
 const SMTP_TIMEOUT_MS = 20_000;
@@ -29,6 +30,7 @@ export class MailSender implements OnModuleInit {
     private readonly clock: Clock,
     private readonly settings: Settings,
     private readonly dueWork: DueWork,
+    private readonly files: MailFiles,
     scheduler: Scheduler,
   ) {
     scheduler.every('forget-stale-mail', HOUR_MS, async () => {
@@ -64,7 +66,7 @@ export class MailSender implements OnModuleInit {
   }
 
   private async send(transport: Transporter, mail: Mail): Promise<void> {
-    const { id, recipient, subject, text, attachments, expiresAt } = mail;
+    const { id, recipient, subject, text, expiresAt } = mail;
     if (expiresAt <= this.clock.now()) {
       log.error({ mailId: id }, 'mail was given up');
     } else {
@@ -76,7 +78,7 @@ export class MailSender implements OnModuleInit {
           messageId: `<${id}@${new URL(this.settings.publicUrl).hostname}>`,
           subject,
           text,
-          attachments,
+          attachments: await this.files.of(mail),
         })
         .catch((error: unknown) => {
           if (!isRefusedForGood(error)) throw error;

@@ -1,11 +1,14 @@
 import { Entity, Property, type Opt } from '@mikro-orm/core';
 import { Row } from '../database/row';
 
-export interface MailAttachment {
+export interface MailFile {
   filename: string;
   contentType: string;
   content: string;
 }
+
+/** A file, or the kind and id from which `MailFiles` makes one. */
+export type MailAttachment = MailFile | { kind: string; id: string };
 
 /** A mail that waits to be sent. It is deleted once the SMTP server has taken or refused it, or at `expiresAt`. */
 @Entity()

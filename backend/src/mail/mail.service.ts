@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { writeRows } from '../database/write-rows';
+import { MailFiles } from './mail-files';
 import { MailSender } from './mail-sender';
 import { Mail, type MailAttachment } from './mail.entity';
 
@@ -31,6 +32,7 @@ export class MailService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly sender: MailSender,
+    private readonly files: MailFiles,
   ) {}
 
   /** Joins the open transaction: the mail goes out only if that commits. */
@@ -65,12 +67,18 @@ export class MailService {
     await this.db.em.nativeDelete(Mail, { topic: topics });
   }
 
-  /** Newest first. With no SMTP server, as in the demo, this is all recent mail. */
-  unsent(recipient?: string): Promise<Mail[]> {
-    return this.db.em.find(Mail, recipient ? { recipient } : {}, {
+  /** Newest first, with the files that they would carry now. With no SMTP server, as in the demo, this is all recent mail. */
+  async unsent(recipient?: string): Promise<Mail[]> {
+    const mails = await this.db.em.find(Mail, recipient ? { recipient } : {}, {
       orderBy: { createdAt: 'desc' },
       limit: 50,
     });
+    return Promise.all(
+      mails.map(async (mail) => ({
+        ...mail,
+        attachments: await this.files.of(mail),
+      })),
+    );
   }
 
   async discardFor(recipients: string[]): Promise<void> {

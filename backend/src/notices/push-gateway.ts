@@ -19,9 +19,9 @@ export class LocalPushGateway implements PushGateway {
   constructor(private readonly db: Database) {}
 
   async push(pushes: Push[]): Promise<void> {
-    await this.db.query(
+    await this.db.write('notice', [
       'update notice set pushed = true where id = any ((select $1::uuid[])::uuid[])',
       [pushes.map(({ noticeId }) => noticeId)],
-    );
+    ]);
   }
 }

@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
 import { readRows } from '../../database/read-rows';
-import { writeRows } from '../../database/write-rows';
-import { moveCounters, movesOf } from './counter-moves';
+import { countedAs, moveCountersSql, type Moved } from './counter-moves';
 import {
   SeatHold,
   type AllotmentClaim,
@@ -10,7 +9,22 @@ import {
   type StockNeeds,
 } from './seat-hold.entity';
 
-const WHOLE_HOLD = 'departure_id as "departureId", seats, claims, state';
+const GIVE_BACK = `delete from seat_hold where id = any ((select $1::uuid[])::uuid[]) returning ${countedAs(-1)}`;
+
+const RELEASE = moveCountersSql(`changed as (${GIVE_BACK})`);
+
+const TAKE = moveCountersSql(`given_back as (${GIVE_BACK}
+  ), replaced as (select ${countedAs(-1)} from seat_hold where id = $2
+  ), taken as (
+    insert into seat_hold (id, departure_id, seats, claims, state) values ($2, $3, $4, $5, $6)
+    on conflict (id) do update
+      set departure_id = excluded.departure_id, seats = excluded.seats, claims = excluded.claims, state = excluded.state
+    returning ${countedAs(1)}
+  ), changed as (table given_back union all table replaced union all table taken)`);
+
+const SELL = moveCountersSql(`changed as (
+  update seat_hold set state = 'sold' where id = $1 and state = 'held'
+  returning departure_id, seats, claims, -1 as held, 1 as sold)`);
 
 /** It rolls back the transaction that asked for too much. */
 export class StockShortage extends Error {
@@ -21,48 +35,39 @@ export class StockShortage extends Error {
 }
 
 /**
- * Every sale moves the held and sold counters here. Call it in a transaction, once if you can and late:
+ * Every sale moves the held and sold counters here. Call it under the booking's lock, once if you can and late:
  * the counters' rows stay locked until the commit.
  */
 @Injectable()
 export class HoldsService {
   constructor(private readonly db: Database) {}
 
-  /** Makes the hold `id`, and gives back the holds that it takes the place of. Throws `StockShortage`. */
+  /** Makes the hold `id` or sets it anew, and gives back the other holds that it takes the place of. Throws `StockShortage`. */
   async take(
     id: string,
-    needs: StockNeeds,
+    { departureId, seats, claims }: StockNeeds,
     state: HoldState,
     inPlaceOf: string[] = [],
   ): Promise<void> {
-    const replaced = await this.remove(inPlaceOf);
-    await writeRows(this.db, SeatHold, [{ ...needs, id, state }]);
-    const short = await moveCounters(this.db, [
-      ...replaced.flatMap((hold) => movesOf(hold, hold.state, -1)),
-      ...movesOf(needs, state, 1),
+    const [{ short }] = await this.db.query<Moved>(TAKE, [
+      inPlaceOf,
+      id,
+      departureId,
+      seats,
+      JSON.stringify(claims),
+      state,
     ]);
     if (short.length > 0) throw new StockShortage(short);
   }
 
   async sell(id: string): Promise<void> {
-    const [hold] = await this.db.query<SeatHold>(
-      `update seat_hold set state = 'sold' where id = $1 and state = 'held' returning ${WHOLE_HOLD}`,
-      [id],
-    );
-    await moveCounters(this.db, [
-      ...movesOf(hold, 'held', -1),
-      ...movesOf(hold, 'sold', 1),
-    ]);
+    const [{ holds }] = await this.db.query<Moved>(SELL, [id]);
+    if (holds === 0) throw new Error('There is no such hold to sell.');
   }
 
   /** The holds are of one departure. */
   async release(ids: string[]): Promise<void> {
-    const holds = await this.remove(ids);
-    if (holds.length > 0)
-      await moveCounters(
-        this.db,
-        holds.flatMap((hold) => movesOf(hold, hold.state, -1)),
-      );
+    if (ids.length > 0) await this.db.query(RELEASE, [ids]);
   }
 
   /** As much of `needs` as the hold does not have already. Plans that share a block stand in for each other. */
@@ -87,13 +92,5 @@ export class HoldsService {
         }))
         .filter(({ quantity }) => quantity > 0),
     };
-  }
-
-  private async remove(ids: string[]): Promise<SeatHold[]> {
-    if (ids.length === 0) return [];
-    return this.db.query<SeatHold>(
-      `delete from seat_hold where id = any ((select $1::uuid[])::uuid[]) returning ${WHOLE_HOLD}`,
-      [ids],
-    );
   }
 }

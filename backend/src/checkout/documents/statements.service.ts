@@ -68,12 +68,18 @@ export class StatementsService {
         'terms_changed',
         'The statement of terms has changed. Read it before agreeing.',
       );
-    await this.db.query(AGREE, [offered.id, version, this.clock.now()]);
+    await this.db.write('statement', [
+      AGREE,
+      [offered.id, version, this.clock.now()],
+    ]);
   }
 
   /** Call under the lock that makes the sale or the change. */
   async issue(booking: Booking, at: Date): Promise<void> {
     const { version, text } = statementOf(booking, this.settings.agency);
-    await this.db.query(ISSUE, [booking.id, version, JSON.stringify(text), at]);
+    await this.db.write('statement', [
+      ISSUE,
+      [booking.id, version, JSON.stringify(text), at],
+    ]);
   }
 }

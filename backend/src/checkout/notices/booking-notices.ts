@@ -6,6 +6,8 @@ import type {
 import { BookingRows } from '../../bookings/booking-rows';
 import type { Booking } from '../../bookings/booking.entity';
 import { Clock } from '../../common/clock';
+import { MailFiles } from '../../mail/mail-files';
+import type { MailFile } from '../../mail/mail.entity';
 import { NoticesService } from '../../notices/notices.service';
 import { UsersService } from '../../users/users.service';
 import { DocumentsService } from '../documents/documents.service';
@@ -17,6 +19,8 @@ import {
   type StrayReason,
 } from './notice-texts';
 
+const CALENDAR_FILE = 'trip-calendar';
+
 /** Tells the member by notice and e-mail, in the transaction that gives cause. */
 @Injectable()
 export class BookingNotices {
@@ -26,23 +30,21 @@ export class BookingNotices {
     private readonly users: UsersService,
     private readonly documents: DocumentsService,
     private readonly notices: NoticesService,
-  ) {}
+    files: MailFiles,
+  ) {
+    files.register(CALENDAR_FILE, (id) => this.calendarFile(id));
+  }
 
-  /** Once its itinerary is written, which the mail carries as a calendar file. */
+  /** The mail carries the itinerary, as it is when the mail leaves, as a calendar file. */
   async confirmed(booking: Booking): Promise<void> {
     const { id: bookingId, userId } = booking;
     const travellers = await this.rows.travellersOf(bookingId);
-    const { locale } = await this.users.get(userId);
-    const { fileName, ...file } = await this.documents.calendarOf(
-      booking,
-      locale,
-    );
     await this.notices.send({
       userId,
       bookingId,
       kind: 'booking_confirmed',
       text: confirmedText(booking, travellers, this.clock.now()),
-      mail: { attachments: [{ ...file, filename: fileName }] },
+      mail: { attachments: [{ kind: CALENDAR_FILE, id: bookingId }] },
     });
   }
 
@@ -65,6 +67,17 @@ export class BookingNotices {
       'payment_refunded',
       strayPaymentText(booking, amountYen, reason, isForChange),
     );
+  }
+
+  private async calendarFile(bookingId: string): Promise<MailFile | null> {
+    const booking = await this.rows.find(bookingId);
+    if (!booking || booking.status === 'cancelled') return null;
+    const { locale } = await this.users.get(booking.userId);
+    const { fileName, ...file } = await this.documents.calendarOf(
+      booking,
+      locale,
+    );
+    return { ...file, filename: fileName };
   }
 
   private send(

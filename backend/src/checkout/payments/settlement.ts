@@ -1,16 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { tripStatusAt, type GatewayPaymentDto } from '@travel-booking/contract';
+import {
+  tripStatusAt,
+  type GatewayPaymentDto,
+  type LegDirection,
+} from '@travel-booking/contract';
 import { BookingLock } from '../../bookings/booking-lock';
-import { BookingRows } from '../../bookings/booking-rows';
 import type { LockedBooking } from '../../bookings/locked-booking';
 import { PaymentBook } from '../../bookings/payment-book';
-import { Payment } from '../../bookings/payment.entity';
 import { RefundBook } from '../../bookings/refund-book';
 import { liveChange } from '../../bookings/trip-plan';
 import { notFound } from '../../common/api-error';
 import { Clock } from '../../common/clock';
-import { Database } from '../../database/database';
-import { readRows } from '../../database/read-rows';
 import { ChangeMaker } from '../changes/change-maker';
 import { ChangeQuoter } from '../changes/change-quoter';
 import { Confirmation } from '../confirmation';
@@ -24,10 +24,8 @@ type Purchase = (() => Promise<void>) | StrayReason;
 @Injectable()
 export class Settlement {
   constructor(
-    private readonly db: Database,
     private readonly clock: Clock,
     private readonly lock: BookingLock,
-    private readonly rows: BookingRows,
     private readonly payments: PaymentBook,
     private readonly refunds: RefundBook,
     private readonly confirmation: Confirmation,
@@ -51,19 +49,17 @@ export class Settlement {
   ): Promise<void> {
     const { booking } = locked;
     const { id: paymentId, amountYen } = reported;
-    const [{ paidAt, changeId }] = await readRows(
-      this.db,
-      Payment,
-      'where id = $1',
-      [paymentId],
-    );
-    if (paidAt) return;
+    const received = await this.payments.receive(reported);
+    if (!received) return;
+    const { changeId, cancelledLegs, isAnotherOpen } = received;
     const purchase = changeId
       ? await this.ofChange(locked, changeId, amountYen)
-      : await this.ofBooking(locked, amountYen);
-    const isKept = typeof purchase === 'function';
-    await this.payments.receive(booking.id, reported, isKept);
-    if (isKept) return purchase();
+      : await this.ofBooking(locked, cancelledLegs, amountYen);
+    if (typeof purchase === 'function') {
+      if (isAnotherOpen) await this.payments.closeOpen([booking.id], 'voided');
+      return purchase();
+    }
+    await this.payments.refuse(paymentId);
     const whole = { bookingId: booking.id, paymentId, amountYen };
     await this.refunds.owe(
       [{ ...whole, method: 'gateway', earlierRefunds: 0 }],
@@ -80,13 +76,14 @@ export class Settlement {
   /** Only a live hold, on runs that still go, whose current total the money equals can keep it. */
   private async ofBooking(
     locked: LockedBooking,
+    cancelledLegs: LegDirection[],
     amountYen: number,
   ): Promise<Purchase> {
-    const { id, status, confirmedAt, totalYen } = locked.booking;
+    const { status, confirmedAt, totalYen } = locked.booking;
     const now = this.clock.now();
     if (tripStatusAt(locked.booking, now) !== 'held')
       return status === 'cancelled' || !confirmedAt ? 'late' : 'duplicate';
-    if ((await this.rows.cancelledLegsOf(id)).length > 0) {
+    if (cancelledLegs.length > 0) {
       await locked.cancel('agent');
       return 'late';
     }
