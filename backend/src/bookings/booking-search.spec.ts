@@ -96,6 +96,19 @@ it('finds a product by the destination that its row shows', async () => {
   }
 });
 
+it('takes a whole address to mean that one alone, if anyone has it', async () => {
+  const { storeBooking } = bookingFixtures(app);
+  const longer = await storeBooking(agent, 'sasaken@example.net');
+  expect(await numbersFor('ken@example.net')).toEqual([longer.number]);
+  const own = await storeBooking(agent, 'ken@example.net');
+  const asContact = await storeBooking(agent, 'other@example.org', {
+    contact: { email: 'ken@example.net', phone: '090-1111-2222' },
+  });
+  expect((await numbersFor(' Ｋen@example.net ')).sort()).toEqual(
+    [own.number, asContact.number].sort(),
+  );
+});
+
 it('pages through a name too common to sort, newest first and each once', async () => {
   const db = app.get(Database);
   const copies = MANY_MATCHES + 20;
@@ -112,4 +125,20 @@ it('pages through a name too common to sort, newest first and each once', async 
       [...first.items, ...second.items].map(({ number }) => number),
     ).toEqual([wanted.number, 'Z0000001', 'Z0000002', 'Z0000003']);
   }
+});
+
+it('finds many matches that lie behind many newer bookings', async () => {
+  await app.db.query(
+    `insert into booking select (jsonb_populate_record(booking, jsonb_build_object(
+       'id', gen_random_uuid(), 'number', 'Y' || lpad(n::text, 7, '0'), 'created_at', created_at + n * interval '1 minute',
+       'contact_email', case when n = 1000 then contact_email end))).*
+     from booking, generate_series(1, $2::int) n where id = $1`,
+    [wanted.id, MANY_MATCHES + 20],
+  );
+  const { items } = await search({ q: 'desk@inn', limit: 3 });
+  expect(items.map(({ number }: any) => number)).toEqual([
+    'Y0001000',
+    wanted.number,
+    'Z0000001',
+  ]);
 });

@@ -10,15 +10,22 @@ import { TRAVELLER_WORDS } from './traveller.entity';
 const MAX_WORDS = 6;
 const TRIGRAM = 3;
 
-/** With this many matches, reading the newest bookings fills a page sooner than sorting the matches. */
+/** With this many matches, reading the newest bookings mostly fills a page sooner than sorting the matches. */
 export const MANY_MATCHES = 1000;
 
 /** A part of a booking that may hold every word of a search. */
 interface Source {
-  /** A query that finds the ids of such bookings through an index. */
-  ids: (values: SqlValues) => string;
+  /** A query that finds the ids of such bookings through an index. It may stop after `most`. */
+  ids: (values: SqlValues, most: number) => string;
   /** Whether the row `booking` is one of them. */
   test: (values: SqlValues) => string;
+}
+
+export interface Matches {
+  /** Then `condition` has to test each booking. Otherwise it lists them. */
+  areMany: boolean;
+  /** SQL on the row `booking`. */
+  condition: (values: SqlValues) => string;
 }
 
 const isAscii = (word: string): boolean => /^[ -~]*$/.test(word);
@@ -107,10 +114,26 @@ function productOrInn(typed: string): Source {
   return {
     ids: (
       values,
-    ) => `select unnest(array(select id from booking where product_id = found.id limit ${MANY_MATCHES}))
+      most,
+    ) => `select unnest(array(select id from booking where product_id = found.id limit ${most}))
       from (${products(values)}) found`,
     test: (values) => `booking.product_id in (${products(values)})`,
   };
+}
+
+/** Addresses are so alike that their trigrams narrow little, so a whole one is looked up as it stands. */
+function wholeAddress(typed: string): Source[] {
+  const address = plainWidth(typed).toLowerCase();
+  if (!/^\S+@\S+\.\S+$/.test(address)) return [];
+  const tests: Source['test'][] = [
+    (values) => `booking.contact_email = ${values.add(address, 'text')}`,
+    (values) =>
+      `booking.user_id = (select id from account where email = ${values.add(address, 'text')})`,
+  ];
+  return tests.map((test) => ({
+    ids: (values) => `select id from booking where ${test(values)}`,
+    test,
+  }));
 }
 
 function sourcesFor(typed: string): Source[] {
@@ -127,27 +150,48 @@ function sourcesFor(typed: string): Source[] {
   ].filter((source) => source !== false);
 }
 
+async function idsFrom(
+  db: Database,
+  sources: Source[],
+  most: number,
+): Promise<string[]> {
+  if (sources.length === 0) return [];
+  const values = new SqlValues();
+  // `materialized` hides the limit, for which the planner would trade the indexes for a scan.
+  const found = await db.query<{ id: string }>(
+    ...values.statement(`with found (id) as materialized (${sources.map(({ ids }) => ids(values, most)).join(' union all ')})
+      select id from found limit ${most}`),
+  );
+  return found.map(({ id }) => id);
+}
+
 /**
- * An SQL condition on the row `booking`: that its number and contact, its member, one of its
- * travellers, or its product or inn holds every word typed. Its cost doesn't grow with the matches.
+ * The bookings whose contact or member has exactly the address typed. With none, those whose number and contact,
+ * member, traveller, or product or inn holds every word typed. It stops looking at `many`.
  */
+export async function findMatches(
+  db: Database,
+  typed: string,
+  many: number = MANY_MATCHES,
+): Promise<Matches> {
+  for (const sources of [wholeAddress(typed), sourcesFor(typed)]) {
+    const ids = await idsFrom(db, sources, many);
+    if (ids.length === 0) continue;
+    const areMany = ids.length === many;
+    const condition: Matches['condition'] = (values) =>
+      areMany
+        ? `(${sources.map(({ test }) => test(values)).join(' or ')})`
+        : `booking.id = any(${values.add(ids, 'uuid[]')})`;
+    return { areMany, condition };
+  }
+  return { areMany: false, condition: () => 'false' };
+}
+
+/** An SQL condition on the row `booking`: that `findMatches` finds it. */
 export async function bookingMatches(
   db: Database,
   typed: string,
   values: SqlValues,
 ): Promise<string> {
-  const sources = sourcesFor(typed);
-  if (sources.length === 0) return 'false';
-  const asked = new SqlValues();
-  // `materialized` hides the limit, for which the planner would trade the indexes for a scan.
-  const found = await db.query<{ id: string }>(
-    ...asked.statement(`with found (id) as materialized (${sources.map(({ ids }) => ids(asked)).join(' union all ')})
-      select id from found limit ${MANY_MATCHES}`),
-  );
-  return found.length < MANY_MATCHES
-    ? `booking.id = any(${values.add(
-        found.map(({ id }) => id),
-        'uuid[]',
-      )})`
-    : `(${sources.map(({ test }) => test(values)).join(' or ')})`;
+  return (await findMatches(db, typed)).condition(values);
 }

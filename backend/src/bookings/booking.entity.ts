@@ -41,6 +41,11 @@ export const BOOKING_WORDS = `translate(' ' || lower(number) || ' ' || coalesce(
   expression: `create index booking_search on booking using gin (${BOOKING_WORDS} gin_trgm_ops) with (gin_pending_list_limit = 128)`,
 })
 @Index({
+  name: 'booking_by_contact',
+  expression:
+    'create index booking_by_contact on booking (contact_email) where contact_email is not null',
+})
+@Index({
   name: 'booking_request_key',
   expression:
     'create unique index booking_request_key on booking (created_by, request_key) where request_key is not null',

@@ -8,7 +8,11 @@ import {
 } from '@travel-booking/contract';
 import { BookingRows } from '../../bookings/booking-rows';
 import { PAYMENT_JSON } from '../../bookings/booking-sql';
-import { bookingMatches } from '../../bookings/booking-search';
+import {
+  findMatches,
+  MANY_MATCHES,
+  type Matches,
+} from '../../bookings/booking-search';
 import { BookingViews } from '../../bookings/booking-views';
 import type { Booking } from '../../bookings/booking.entity';
 import {
@@ -47,6 +51,10 @@ const FOR_AGENTS = `select (${MEMBER} where account.id = asked.user_id),
   from unnest((select $1::uuid[]), (select $2::uuid[])) with ordinality as asked (id, user_id, turn)
   order by turn`;
 
+const NEWEST_FIRST = 'order by created_at desc, id desc';
+
+type Listed = Pick<Booking, 'id' | 'createdAt'>;
+
 /** What agents read. */
 @Injectable()
 export class BookingLookup {
@@ -57,22 +65,12 @@ export class BookingLookup {
   ) {}
 
   async search(query: StaffBookingQueryDto): Promise<StaffBookingPageDto> {
-    const after = readCursor<[string, string]>(query, [cursorInstant, idRule]);
-    const values = new SqlValues();
-    const conditions = [
-      query.q
-        ? await bookingMatches(this.db, query.q, values)
-        : `cancel_reason is distinct from 'released'`,
-      query.status && `status = ${values.add(query.status, 'text')}`,
-      query.departureId &&
-        `departure_id = ${values.add(query.departureId, 'uuid')}`,
-      after &&
-        `(created_at, id) < (${values.add(after[0], 'timestamptz')}, ${values.add(after[1], 'uuid')})`,
-    ];
-    const rows = await this.db.query<{ id: string; createdAt: Date }>(
-      ...values.statement(`select id, created_at as "createdAt" from booking where ${conditions.filter(Boolean).join(' and ')}
-       order by created_at desc, id desc limit ${values.add(pageSize(query) + 1, 'integer')}`),
-    );
+    const rows = query.q
+      ? await this.newestMatches(query, query.q)
+      : await this.newest(
+          query,
+          () => `cancel_reason is distinct from 'released'`,
+        );
     const { items, nextCursor } = toPage(rows, query, ({ createdAt, id }) => [
       createdAt,
       id,
@@ -92,6 +90,46 @@ export class BookingLookup {
     );
     if (!found) throw notFound('member');
     return found.member;
+  }
+
+  /**
+   * Sorting the matches suits a rare word, and reading the newest bookings a common one. Each way is given
+   * more rows in turn until one fills the page, so many matches that are all old cost no more than sorting them.
+   */
+  private async newestMatches(
+    query: StaffBookingQueryDto,
+    typed: string,
+  ): Promise<Listed[]> {
+    for (let reach = MANY_MATCHES; ; reach *= 4) {
+      const { areMany, condition } = await findMatches(this.db, typed, reach);
+      if (!areMany || query.departureId) return this.newest(query, condition);
+      const rows = await this.newest(query, condition, reach);
+      if (rows.length > pageSize(query)) return rows;
+    }
+  }
+
+  /** A page and one more. With `reach`, it looks at no more bookings than that. */
+  private newest(
+    query: StaffBookingQueryDto,
+    condition: Matches['condition'],
+    reach?: number,
+  ): Promise<Listed[]> {
+    const after = readCursor<[string, string]>(query, [cursorInstant, idRule]);
+    const values = new SqlValues();
+    const older = after
+      ? `where (created_at, id) < (${values.add(after[0], 'timestamptz')}, ${values.add(after[1], 'uuid')})`
+      : '';
+    const within = reach ? `${NEWEST_FIRST} limit ${reach}` : '';
+    const conditions = [
+      condition(values),
+      query.status && `status = ${values.add(query.status, 'text')}`,
+      query.departureId &&
+        `departure_id = ${values.add(query.departureId, 'uuid')}`,
+    ];
+    return this.db.query<Listed>(
+      ...values.statement(`select id, created_at as "createdAt" from (select * from booking ${older} ${within}) booking
+        where ${conditions.filter(Boolean).join(' and ')} ${NEWEST_FIRST} limit ${values.add(pageSize(query) + 1, 'integer')}`),
+    );
   }
 
   private async describeMany(bookings: Booking[]): Promise<StaffBookingDto[]> {
