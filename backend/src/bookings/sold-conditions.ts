@@ -29,9 +29,16 @@ export type SoldJourney = Omit<Journey<BookedLegDto>, 'includedLegs'> & {
 };
 
 export function journeyOf(booking: SoldJourney): Journey<BookedLegDto> {
-  const { conditions, outboundLeg, returnLeg } = booking;
+  const { departureDate, timeZone, product, outline, conditions } = booking;
+  const { outboundLeg, returnLeg, returnDaysLater } = booking;
   return {
-    ...booking,
+    departureDate,
+    timeZone,
+    product,
+    outline,
+    outboundLeg,
+    returnLeg,
+    returnDaysLater,
     includedLegs:
       conditions?.includedLegs ??
       [outboundLeg, returnLeg].flatMap((leg) => (leg?.isDefault ? leg : [])),

@@ -6,9 +6,8 @@ import type { Actor } from '../common/access';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
-import { followPlans } from './follow-plans';
+import { PlanFollower } from './follow-plans';
 import { ItineraryRows } from './itinerary-rows';
-import { planItinerary } from './plan-itinerary';
 import { TripAnnouncer, type TripNews } from './trip-announcer';
 
 /** A title that an agent has already given the longer new name is left alone. */
@@ -87,12 +86,13 @@ export class InnEdits {
     actor: Actor,
   ): Promise<void> {
     const items = await this.rows.readItems(bookings.map(({ id }) => id));
+    const follower = new PlanFollower();
     const rewrites = bookings.map((booking) => {
       const existing = items.get(booking.id)!;
-      const drafts = followPlans(
+      const drafts = follower.follow(
         existing,
-        planItinerary(booking, before),
-        planItinerary(booking, after),
+        [booking, before],
+        [booking, after],
       );
       return { bookingId: booking.id, existing, drafts };
     });

@@ -15,7 +15,7 @@ import { BookingLock } from '../bookings/booking-lock';
 import { BookingRows } from '../bookings/booking-rows';
 import { stockNeeds } from '../bookings/trip-plan';
 import { accommodationFields } from '../catalog/catalog-sql';
-import { Leg } from '../catalog/entities';
+import { Accommodation, Leg } from '../catalog/entities';
 import { HoldsService } from '../catalog/holds/holds.service';
 import type { Actor } from '../common/access';
 import {
@@ -29,7 +29,7 @@ import { Database } from '../database/database';
 import { jsonObject } from '../database/json-sql';
 import type { ContactDraft, ItemDraft } from './drafts';
 import { followEdits, tiedToRuns } from './follow-edits';
-import { followPlans } from './follow-plans';
+import { PlanFollower } from './follow-plans';
 import { ItineraryItem } from './itinerary-item.entity';
 import { ItineraryRows } from './itinerary-rows';
 import { contactsJson, itemsJson } from './itinerary-sql';
@@ -138,16 +138,17 @@ export class ItinerariesService {
     const stored = await this.rows.readItems(
       changes.map(({ before }) => before.id),
     );
+    const follower = new PlanFollower();
     const rewrites = changes.map(({ before, after }) => {
       const { id: bookingId, product, timeZone } = before;
       const lodging =
         lodgings.find((row) => row.lodging.id === product.accommodationId)
           ?.lodging ?? null;
       const existing = stored.get(bookingId)!;
-      const drafts = followPlans(
+      const drafts = follower.follow(
         existing,
-        planItinerary(before, lodging),
-        planItinerary(after, lodging),
+        [before, lodging],
+        [after, lodging],
       );
       return { bookingId, existing, drafts, timeZone };
     });
@@ -240,9 +241,10 @@ export class ItinerariesService {
     existing: ItineraryItem[],
     edit: SaveItineraryDto,
   ): Promise<ItemDraft[]> {
-    const lodgings = await this.db.query<{ id: string }>(
-      'select id from accommodation where id = any ($1)',
-      [edit.items.flatMap(({ accommodationId }) => accommodationId ?? [])],
+    const lodgings = await this.db.em.find(
+      Accommodation,
+      edit.items.flatMap(({ accommodationId }) => accommodationId ?? []),
+      { fields: ['id'] },
     );
     const unclaimedIds = new Set<string>(existing.map(({ id }) => id));
     const fields: FieldProblems = {};

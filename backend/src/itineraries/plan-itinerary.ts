@@ -14,7 +14,7 @@ import { BLANK_ITEM, type ItemDraft } from './drafts';
 
 export type PlannedBooking = SoldJourney &
   Pick<Booking, 'product' | 'roomPlan'>;
-type Lodging = Pick<
+export type Lodging = Pick<
   AccommodationDto,
   'id' | 'name' | 'nameJa' | 'checkInTime' | 'checkOutTime'
 >;
@@ -26,6 +26,14 @@ export const MEALS: Record<MealPlan, Record<Locale, string>> = {
   half_board: { en: 'dinner and breakfast', ja: '夕食・朝食' },
   full_board: { en: 'all three', ja: '3食' },
 };
+
+/** All that `planItinerary` reads, as text. Bookings of one product, day and choices have the same. */
+export function planKey(
+  booking: PlannedBooking,
+  lodging: Lodging | null,
+): string {
+  return JSON.stringify([journeyOf(booking), booking.roomPlan, lodging]);
+}
 
 /** The itinerary of a booking as it was sold: the steps of its journey, as items. */
 export function planItinerary(
