@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { BookingLock } from './booking-lock';
+import { Booking } from './booking.entity';
 
 /** The bookings' part in a data deletion request. Prices, dates and payments stay. */
 @Injectable()
@@ -21,9 +22,10 @@ export class BookingErasure {
   /** Tickets refer to travellers, so erase those first. */
   async eraseFor(userId: string): Promise<void> {
     // A quote names the party too, and can outlast the trip by a few minutes.
-    const quoted = await this.db.query<{ id: string }>(
-      'select id from booking where user_id = $1 and open_change is not null',
-      [userId],
+    const quoted = await this.db.em.find(
+      Booking,
+      { userId, openChange: { $ne: null } },
+      { fields: ['id'], disableIdentityMap: true },
     );
     for (const { id } of quoted) await (await this.lock.lock(id)).dropChange();
     await this.db.query(

@@ -7,6 +7,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
 import { writeRows } from '../database/write-rows';
+import { User } from '../users/user.entity';
 import { memberErased } from '../users/users.service';
 import { BookingAccess } from './booking-access';
 import { Booking } from './booking.entity';
@@ -96,10 +97,10 @@ export class BookingLock {
         `The booking is ${status}.`,
       );
     // An erasure takes the same lock, so it has either finished or will remove this work too.
-    const [{ email }] = await this.db.query<{ email: string }>(
-      'select email from account where id = $1',
-      [userId],
-    );
+    const { email } = await this.db.em.findOneOrFail(User, userId, {
+      fields: ['email'],
+      disableIdentityMap: true,
+    });
     if (isErasedAddress(email)) throw memberErased();
     return locked;
   }

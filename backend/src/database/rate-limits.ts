@@ -5,6 +5,7 @@ import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Scheduler } from '../common/scheduler';
 import { Database } from './database';
+import { RateWindow } from './rate-window.entity';
 
 export interface RateLimit {
   name: string;
@@ -27,7 +28,7 @@ export class RateLimits {
     scheduler: Scheduler,
   ) {
     scheduler.every('forget-rate-windows', HOUR_MS, () =>
-      db.query('delete from rate_window where ends_at < $1', [clock.now()]),
+      db.em.nativeDelete(RateWindow, { endsAt: { $lt: clock.now() } }),
     );
   }
 

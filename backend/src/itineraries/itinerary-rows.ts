@@ -27,9 +27,7 @@ export interface Rewrite {
   drafts: ItemDraft[];
 }
 
-const OF_BOOKING = 'where booking_id = $1';
 const OF_BOOKINGS = 'where booking_id = any ((select $1::uuid[])::uuid[])';
-const IN_ORDER = `${OF_BOOKING} order by position`;
 
 function changedRows({
   bookingId,
@@ -62,14 +60,18 @@ export class ItineraryRows {
   }
 
   async read(bookingId: string): Promise<StoredItinerary> {
-    const { db } = this;
-    const [{ version }] = await readRows(db, Itinerary, OF_BOOKING, [
-      bookingId,
-    ]);
+    const { em } = this.db;
+    const untracked = { disableIdentityMap: true };
+    const inOrder = { ...untracked, orderBy: { position: 'asc' as const } };
+    const { version } = await em.findOneOrFail(
+      Itinerary,
+      { bookingId },
+      untracked,
+    );
     return {
       version,
-      items: await readRows(db, ItineraryItem, IN_ORDER, [bookingId]),
-      contacts: await readRows(db, LocalContact, IN_ORDER, [bookingId]),
+      items: await em.find(ItineraryItem, { bookingId }, inOrder),
+      contacts: await em.find(LocalContact, { bookingId }, inOrder),
     };
   }
 

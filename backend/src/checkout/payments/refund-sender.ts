@@ -41,10 +41,10 @@ export class RefundSender {
 
   /** So that the reply to whoever caused them can say that they are made. */
   async sendAllOf(bookingId: string): Promise<void> {
-    const owed = await this.db.query<{ id: string }>(
-      'select id from refund where booking_id = $1 and next_attempt_at is not null',
-      [bookingId],
-    );
+    const owed = await this.db.em.find(Refund, {
+      bookingId,
+      nextAttemptAt: { $ne: null },
+    });
     await Promise.all(owed.map(({ id }) => this.sendNow(id)));
   }
 }
