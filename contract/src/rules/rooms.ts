@@ -80,11 +80,18 @@ export function roomProblems(
   return problems;
 }
 
+export function takesInfants(
+  { infantsPerAdult }: { infantsPerAdult: number },
+  { adults, infants }: Omit<RoomParty, 'children'>,
+): boolean {
+  return infants <= adults * infantsPerAdult;
+}
+
 export function infantProblems(
-  { adults, infants }: RoomParty,
+  party: RoomParty,
   { infantsPerAdult }: { infantsPerAdult: number },
 ): FieldProblems {
-  if (infants <= adults * infantsPerAdult) return {};
+  if (takesInfants({ infantsPerAdult }, party)) return {};
   return {
     infants:
       infantsPerAdult === 0
@@ -93,7 +100,27 @@ export function infantProblems(
   };
 }
 
-/** A reduction for sharing can take the departure's price down to nothing, and no further. */
+/** The departure's prices with the plan's amount for that many guests. A reduction can take them down to nothing, and no further. */
+export function pricesByGuests(
+  departure: UnitPrices,
+  plan: PlanPrices | null,
+  room: Party,
+): UnitPrices {
+  const amount = plan?.amountsByGuests.find(
+    ({ guests }) => guests === partySize(room),
+  );
+  return {
+    pricePerAdult: Math.max(
+      0,
+      departure.pricePerAdult + (amount?.perAdult ?? 0),
+    ),
+    pricePerChild: Math.max(
+      0,
+      departure.pricePerChild + (amount?.perChild ?? 0),
+    ),
+  };
+}
+
 export function priceRooms(
   departure: UnitPrices,
   legs: readonly (ChoiceExtra | null)[],
@@ -102,14 +129,7 @@ export function priceRooms(
 ): PricedRoom[] {
   const extras = [...legs, plan].filter((choice) => choice !== null);
   return rooms.map(({ adults, children, infants }) => {
-    const { perAdult = 0, perChild = 0 } =
-      plan?.amountsByGuests.find(
-        ({ guests }) => guests === adults + children,
-      ) ?? {};
-    const shared = {
-      pricePerAdult: Math.max(0, departure.pricePerAdult + perAdult),
-      pricePerChild: Math.max(0, departure.pricePerChild + perChild),
-    };
+    const shared = pricesByGuests(departure, plan, { adults, children });
     return { adults, children, infants, ...unitPrices(shared, extras) };
   });
 }
