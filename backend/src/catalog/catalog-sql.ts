@@ -15,7 +15,7 @@ import type {
 } from '@travel-booking/contract';
 import { columns, jsonObject, type SqlFields } from '../database/json-sql';
 
-export function seatsLeftSql(departure: string): string {
+function seatsLeftSql(departure: string): string {
   return `(case when ${departure}.stopped then 0
     else ${departure}.seats_total - ${departure}.seats_held - ${departure}.seats_sold end)`;
 }

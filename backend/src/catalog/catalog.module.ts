@@ -7,10 +7,10 @@ import { ProductShareController } from './products/product-share.controller';
 import { ProductsController } from './products/products.controller';
 import { ProductsService } from './products/products.service';
 import { PriceCalendarService } from './search/price-calendar.service';
-import { EmptySearches } from './search/empty-searches';
 import { SearchController } from './search/search.controller';
 import { SearchService } from './search/search.service';
 import { SuggestionsService } from './search/suggestions.service';
+import { TripFinder } from './search/trip-finder';
 import { DestinationOffers } from './search/destination-offers';
 
 @Module({
@@ -23,7 +23,7 @@ import { DestinationOffers } from './search/destination-offers';
   ],
   providers: [
     SearchService,
-    EmptySearches,
+    TripFinder,
     DestinationOffers,
     PriceCalendarService,
     SuggestionsService,

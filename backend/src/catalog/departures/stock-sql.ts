@@ -1,11 +1,10 @@
 // What is left of a choice, for rows aliased `product`, `departure`, `link`, and `leg` or `plan`.
-// The offer and search both read it from here.
 
 export const FIRST_NIGHT = '(departure.date + product.check_in_day - 1)';
 
 const DURING_STAY = `date >= ${FIRST_NIGHT} and date < ${FIRST_NIGHT} + product.nights`;
 
-export function legDateSql(daysLater: string = '0'): string {
+export function legDateSql(daysLater: string): string {
   return `(departure.date + link.day - 1 + ${daysLater})`;
 }
 
@@ -32,7 +31,7 @@ export function runStatusSql(date: string): string {
 }
 
 /** What is left of a run that is on sale; null when nothing limits it. */
-export function legBlockLeftSql(date: string): string {
+function legBlockLeftSql(date: string): string {
   return `case when leg.has_allotment then greatest(0, (
     select total - held - sold from leg_allotment where leg_id = leg.id and date = ${date})) end`;
 }

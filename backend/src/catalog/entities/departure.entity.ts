@@ -1,11 +1,4 @@
-import {
-  Check,
-  Entity,
-  Index,
-  Property,
-  Unique,
-  type Opt,
-} from '@mikro-orm/core';
+import { Check, Entity, Property, Unique, type Opt } from '@mikro-orm/core';
 import { References, StaffRecord } from '../../database/row';
 import { Product } from './product.entity';
 
@@ -21,14 +14,6 @@ import { Product } from './product.entity';
   expression: 'price_per_adult >= 0 and price_per_child >= 0',
 })
 @Unique({ name: 'departure_once_a_day', properties: ['productId', 'date'] })
-@Index({
-  name: 'departure_cheapest',
-  properties: ['productId', 'pricePerAdult', 'date'],
-})
-@Index({
-  name: 'departure_child_prices',
-  properties: ['productId', 'pricePerChild'],
-})
 export class Departure extends StaffRecord {
   @References(() => Product, { deleteRule: 'cascade' })
   productId!: string;

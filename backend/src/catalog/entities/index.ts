@@ -1,5 +1,6 @@
 export * from './accommodation.entity';
 export * from './allotment.entity';
+export * from './catalog-change.entity';
 export * from './departure-area.entity';
 export * from './departure.entity';
 export * from './destination.entity';

@@ -8,9 +8,10 @@ import {
   type PriceCalendarQueryDto,
 } from '@travel-booking/contract';
 import { Clock } from '../../common/clock';
-import { Database } from '../../database/database';
 import { saleWindow } from '../sale-window';
-import { calendarStatement, type CalendarRow } from './calendar-statement';
+import { dayOf } from './copy/days';
+import { TripFinder } from './trip-finder';
+import { TripSearch } from './trip-search';
 
 const HOLIDAYS: Record<string, { name: string; name_en: string } | undefined> =
   holidays;
@@ -22,12 +23,11 @@ function holidayOn(date: string): HolidayDto | null {
 
 function calendarDay(
   date: string,
-  row: CalendarRow | undefined,
+  lowestTotalYen: number | null | undefined,
 ): PriceCalendarDayDto {
   const holiday = holidayOn(date);
-  if (!row)
+  if (lowestTotalYen === undefined)
     return { date, state: 'no_departure', lowestTotalYen: null, holiday };
-  const { lowestTotalYen } = row;
   return {
     date,
     state: lowestTotalYen === null ? 'sold_out' : 'available',
@@ -39,7 +39,7 @@ function calendarDay(
 @Injectable()
 export class PriceCalendarService {
   constructor(
-    private readonly db: Database,
+    private readonly finder: TripFinder,
     private readonly clock: Clock,
   ) {}
 
@@ -49,10 +49,11 @@ export class PriceCalendarService {
       { dateFrom: dates[0], dateTo: dates.at(-1) },
       this.clock.now(),
     );
-    const rows = await this.db.query<CalendarRow>(
-      ...calendarStatement(query, onSale),
+    const lowest = await this.finder.find((shelf) =>
+      new TripSearch(shelf, query, onSale).lowestPerDay(),
     );
-    const rowOn = new Map(rows.map((row) => [row.date, row]));
-    return { days: dates.map((date) => calendarDay(date, rowOn.get(date))) };
+    return {
+      days: dates.map((date) => calendarDay(date, lowest.get(dayOf(date)))),
+    };
   }
 }
