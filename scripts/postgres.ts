@@ -21,7 +21,7 @@ export interface ThrowawayPostgres {
   stop: () => Promise<void>;
 }
 
-/** The path of a PostgreSQL program such as `pgbench` or `pg_dump`. */
+/** The path of a PostgreSQL program such as `initdb` or `pg_dump`. */
 export function postgresTool(name: string): string {
   const advice =
     'Install the PostgreSQL server (15 or newer), or set PG_BIN to the folder that holds initdb.';
