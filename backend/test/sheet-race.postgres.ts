@@ -78,7 +78,10 @@ it('a sale waits for the import of its blocks, and both are stored', async () =>
 
 it("would deadlock if the rows were written in the file's order (the control)", async () => {
   const { deadlocks } = await sellDuringImport((sql) =>
-    sql.replace(/order by leg_id, date(?=\s+on conflict)/, ''),
+    sql.replace(
+      /order by leg_id, date(?=\s+on conflict)/,
+      'order by leg_id desc, date desc',
+    ),
   );
   expect(deadlocks).toBe(1);
 });
