@@ -13,8 +13,18 @@ const SWEEP_MS = 1000;
 const BATCH = 500;
 
 /** A hold or a quoted change whose time is up. */
-export function isOverdueSql(now: string): string {
+function isOverdueSql(now: string): string {
   return `(status = 'held' and hold_expires_at <= ${now} or change_expires_at <= ${now})`;
+}
+
+/**
+ * Whether there is any. PostgreSQL reckons `min` at one index probe. Its estimate for a count
+ * grows with the table, and then it plans the whole statement afresh for each request.
+ */
+export function isAnyOverdueSql(now: string): string {
+  return `coalesce(
+    (select min(hold_expires_at) from booking where status = 'held' and hold_expires_at <= ${now}),
+    (select min(change_expires_at) from booking where change_expires_at <= ${now})) is not null`;
 }
 
 /** `offset 0` makes it start from the few overdue rows, and never from all that a departure has sold. */

@@ -10,7 +10,7 @@ import {
   type JourneyLeg,
   type OutlineItem,
 } from '@travel-booking/contract';
-import { isOverdueSql } from '../../bookings/hold-expiry';
+import { isAnyOverdueSql } from '../../bookings/hold-expiry';
 import {
   COPIED_CONDITIONS,
   type SoldConditions,
@@ -134,7 +134,7 @@ const READ_PROSPECT = `select
     count(*) filter (where created_at > $7) as "recentlyAbandoned",
     coalesce(sum((adults + children) * extract(epoch from coalesce(cancelled_at, hold_expires_at) - created_at)), 0)::bigint
       as "unpaidSeatSeconds",
-    (select count(*) > 0 from booking where ${isOverdueSql('(select $6::timestamptz)')}) as "hasOverdueHolds"
+    ${isAnyOverdueSql('(select $6::timestamptz)')} as "hasOverdueHolds"
   from booking where user_id = $3 and confirmed_at is null and created_at > $8`;
 
 /** One read, which locks nothing and gives a `HoldProspect`. */
