@@ -149,7 +149,8 @@ export class LockedBooking {
   ): Promise<void> {
     const earlier = holdIdsOf(this.row.openChange);
     await this.save({ openChange: change, changeExpiresAt });
-    await this.books.payments.closeOpen([this.row.id], 'voided');
+    if (earlier.length > 0)
+      await this.books.payments.closeOpen([this.row.id], 'voided');
     await this.books.holds.take(change.holdId, excess, 'held', earlier);
   }
 

@@ -35,7 +35,7 @@ import { ItineraryRows } from './itinerary-rows';
 import { contactsJson, itemsJson } from './itinerary-sql';
 import { LocalContact } from './local-contact.entity';
 import { planContacts } from './plan-contacts';
-import { planItinerary } from './plan-itinerary';
+import { planItinerary, planKey } from './plan-itinerary';
 import { readContact, readItem } from './read-edits';
 import { TripAnnouncer, type TripNews } from './trip-announcer';
 
@@ -124,6 +124,8 @@ export class ItinerariesService {
 
   /** Rewrites only the items that a change affects, and gives the trip's span. The caller holds the lock and tells the member. */
   async followChange(before: Booking, after: Booking): Promise<TripSpan> {
+    if (planKey(before, null) === planKey(after, null))
+      return { startsAt: before.startsAt, endsAt: before.endsAt };
     return (await this.followChanges([{ before, after }])).get(before.id)!;
   }
 

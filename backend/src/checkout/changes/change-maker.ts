@@ -61,7 +61,6 @@ export class ChangeMaker {
       ...before,
       ...plan,
     });
-    await this.statements.issue({ ...before, ...plan }, now);
     await this.announcer.announce(
       before,
       changeNews({
@@ -71,6 +70,7 @@ export class ChangeMaker {
         voidedTickets: voided.length,
       }),
     );
+    await this.statements.issue({ ...before, ...plan }, now);
     await locked.applyChange(change, span);
   }
 

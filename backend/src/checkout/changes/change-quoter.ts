@@ -34,7 +34,7 @@ import { changeLines } from './change-lines';
 import { priceChange } from './change-pricing';
 import { whyNotByMember, type TripState } from './change-rules';
 import { changeParty } from './changed-party';
-import { readTripTickets, voidedBy } from './trip-tickets';
+import { readTripRides, voidedBy } from './trip-tickets';
 
 /** An open quote with less time left than this is made afresh. */
 const WORTH_KEEPING_MS = 10_000;
@@ -134,12 +134,8 @@ export class ChangeQuoter {
   }
 
   async stateOf(booking: Booking): Promise<TripState> {
-    return {
-      booking,
-      cancelledLegs: await this.rows.cancelledLegsOf(booking.id),
-      tickets: await readTripTickets(this.db, booking),
-      now: this.clock.now(),
-    };
+    const rides = await readTripRides(this.db, booking);
+    return { booking, ...rides, now: this.clock.now() };
   }
 
   private async draft(
