@@ -6,7 +6,8 @@ import { ApiError, notFound } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { readRows } from '../database/read-rows';
-import { writeRows } from '../database/write-rows';
+import { tableOf } from '../database/table';
+import { upsertOf } from '../database/write-rows';
 import { User } from '../users/user.entity';
 import { memberErased } from '../users/users.service';
 import { BookingAccess } from './booking-access';
@@ -23,6 +24,10 @@ const BY_ID = 'where id = $1 for no key update';
 const BY_IDS =
   'where id = any ((select $1::uuid[])::uuid[]) order by id for no key update';
 const BY_PAYMENT = `where id = (select booking_id from payment where id = $1 and method = 'gateway') for no key update`;
+
+/** The foreign key would take this lock at the statement's end, and wait for it with the counters locked. */
+const LOCK_MEMBER =
+  'returning (select id from account where id = user_id for key share)';
 
 /** The one lock: every change to a booking, or to what hangs on it, first locks the booking's row here. */
 @Injectable()
@@ -105,11 +110,23 @@ export class BookingLock {
     return locked;
   }
 
-  /** Stores a new held booking and takes its stock. Call in a transaction. Throws `StockShortage`. */
-  async place(booking: Booking): Promise<LockedBooking> {
-    await writeRows(this.db, Booking, [booking]);
-    const needs = stockNeeds(booking, booking);
-    await this.books.holds.take(booking.holdId, needs, 'held');
-    return new LockedBooking(booking, this.books);
+  /**
+   * Stores a new held booking and takes its stock. `complete` runs on it before the commit. Without that it is
+   * one statement, so the counters are never locked while PostgreSQL waits for the node. Throws `StockShortage`.
+   */
+  async place(booking: Booking, complete?: Work<void>): Promise<Booking> {
+    const [insert, values] = upsertOf(tableOf(this.db, Booking), [booking]);
+    const store = (): Promise<void> =>
+      this.books.holds.takeFirst(booking.holdId, stockNeeds(booking, booking), [
+        `${insert} ${LOCK_MEMBER}`,
+        values,
+      ]);
+    if (!complete) return store().then(() => booking);
+    return this.db.transaction(async () => {
+      await store();
+      const locked = new LockedBooking(booking, this.books);
+      await complete(locked);
+      return locked.booking;
+    });
   }
 }

@@ -2,6 +2,7 @@ import { addDays, MINUTE_MS, PRODUCT_TYPES } from '@travel-booking/contract';
 import { submitCheckout } from '../../test/support/booking-fixtures';
 import { atOnce, startShop, type Shop } from '../../test/support/shop';
 import type { TestPerson } from '../../test/support/test-app';
+import { BookingLock } from '../bookings/booking-lock';
 import { Departure, Product, ProductRoomPlan } from '../catalog/entities';
 import { ABANDON_LIMIT } from './holding/hold-prospect';
 
@@ -104,6 +105,27 @@ describe('holding seats', () => {
       195,
     );
     expect(await shop.seats(departureId)).toEqual({ held: 5, sold: 0 });
+  });
+
+  it('keeps nothing of a hold whose seats went after it had read them', async () => {
+    const { db } = shop.app;
+    const departureId = await newDeparture({ seatsTotal: 1 });
+    const rival = await shop.app.signIn();
+    const lock = shop.app.get(BookingLock);
+    const place = lock.place.bind(lock);
+    jest.spyOn(lock, 'place').mockImplementationOnce(async (...given) => {
+      await hold(departureId, 1, 0, rival).expect(201);
+      return place(...given);
+    });
+    const { body } = await hold(departureId, 1, 0, member).expect(409);
+    expect(body.code).toBe('sold_out');
+    for (const table of ['booking', 'seat_hold'])
+      expect(
+        await db.query(`select from ${table} where departure_id = $1`, [
+          departureId,
+        ]),
+      ).toHaveLength(1);
+    expect(await shop.seats(departureId)).toEqual({ held: 1, sold: 0 });
   });
 
   it('would oversell in that race if it checked first and wrote after (the control)', async () => {

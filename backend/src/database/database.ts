@@ -115,6 +115,14 @@ export class Database {
     return (await this.query<ResultRow>(text, values))[0];
   }
 
+  /** For a statement that is a transaction by itself. It may wait on locks, so it takes a transaction's turn. */
+  async queryInTurn(text: string, values: unknown[]): Promise<void> {
+    const run = (): Promise<unknown> => this.query(text, values);
+    await (this.open || !this.transactionTurns
+      ? run()
+      : this.transactionTurns.take(run));
+  }
+
   /**
    * Changes different rows of `table`, by statements that read no other table and whose results aren't needed.
    * In a transaction they wait to go out with other tables' writes, ahead of its next query or its commit.

@@ -12,12 +12,8 @@ const IS_TAKING = 'net.held + net.sold > 0';
 const SUMS = 'sum(held)::int as held, sum(sold)::int as sold';
 const MOVES_ANY = 'having sum(held) <> 0 or sum(sold) <> 0';
 
-/** What a statement of `moveCountersSql` gives. */
-export interface Moved {
-  holds: number;
-  /** The ids of the departure, legs and plans that had too little. If there are any, the caller must roll back. */
-  short: string[];
-}
+/** The code of the error that `refuse_shortage` raises. Its detail lists the departure, legs and plans that had too little. */
+export const SHORTAGE_CODE = 'STOCK';
 
 /** A `seat_hold` row that goes on its state's counters, or comes off them. */
 export function countedAs(sign: 1 | -1): string {
@@ -30,6 +26,7 @@ export function countedAs(sign: 1 | -1): string {
  *
  * The last select runs the parts in its order, so every sale locks plans, the departure, runs and nights
  * in that one order. The plans' lock waits for staff who are joining two blocks.
+ * It gives the number of `holds`, and fails if it takes too much.
  */
 export function moveCountersSql(changes: string): string {
   return `with ${changes}, claim as (
@@ -53,9 +50,9 @@ export function moveCountersSql(changes: string): string {
   ), moved_runs as (${countSql('leg_allotment', 'leg_id', 'runs')}
   ), moved_nights as (${countSql('room_allotment', 'room_plan_id', 'nights')})
   select (select count(*) from changed) as holds, (select count(*) from plan) as plans,
-    array(select id from seats except select id from moved_seats)
+    refuse_shortage(array(select id from seats except select id from moved_seats)
     || array(select id from moved_runs join runs net using (id, date)
       where is_over and ${IS_TAKING} and (select has_allotment from leg where leg.id = net.id))
     || array(select plan.id from moved_nights join nights net using (id, date) join plan on plan.block_id = net.id
-      where is_over and ${IS_TAKING} and has_allotment) as short`;
+      where is_over and ${IS_TAKING} and has_allotment))`;
 }

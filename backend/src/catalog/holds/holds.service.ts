@@ -1,13 +1,9 @@
 import { Injectable } from '@nestjs/common';
+import type { DatabaseError } from 'pg';
 import { Database } from '../../database/database';
-import { readRows } from '../../database/read-rows';
-import { countedAs, moveCountersSql, type Moved } from './counter-moves';
-import {
-  SeatHold,
-  type AllotmentClaim,
-  type HoldState,
-  type StockNeeds,
-} from './seat-hold.entity';
+import type { Statement } from '../../database/sql-values';
+import { countedAs, moveCountersSql, SHORTAGE_CODE } from './counter-moves';
+import type { AllotmentClaim, HoldState, StockNeeds } from './seat-hold.entity';
 
 const GIVE_BACK = `delete from seat_hold where id = any ((select $1::uuid[])::uuid[]) returning ${countedAs(-1)}`;
 
@@ -22,9 +18,26 @@ const TAKE = moveCountersSql(`given_back as (${GIVE_BACK}
     returning ${countedAs(1)}
   ), changed as (table given_back union all table replaced union all table taken)`);
 
+function takeFirstSql([insertOwner, { length }]: Statement): string {
+  const values = [1, 2, 3, 4].map((at) => `$${length + at}`);
+  return moveCountersSql(`owner as (${insertOwner}), changed as (
+    insert into seat_hold (id, departure_id, seats, claims, state) select ${values}, 'held' from owner
+    returning ${countedAs(1)})`);
+}
+
 const SELL = moveCountersSql(`changed as (
   update seat_hold set state = 'sold' where id = $1 and state = 'held'
   returning departure_id, seats, claims, -1 as held, 1 as sold)`);
+
+/** Takes the hold's id and those of other claims. `blocks` has the plans of either that draw on another plan's block. */
+const HELD = `select seats, claims, (
+    select coalesce(json_object_agg(id, same_room_as_id), '{}') from room_plan where same_room_as_id is not null
+      and id = any ($2::uuid[] || array(select id from jsonb_to_recordset(claims) as claim (id uuid)))
+  ) as blocks from seat_hold where id = $1`;
+
+interface Held extends Pick<StockNeeds, 'seats' | 'claims'> {
+  blocks: Record<string, string>;
+}
 
 /** It rolls back the transaction that asked for too much. */
 export class StockShortage extends Error {
@@ -32,6 +45,12 @@ export class StockShortage extends Error {
   constructor(readonly ids: string[]) {
     super('Too little is left.');
   }
+}
+
+function rethrowShortage(error: DatabaseError): never {
+  throw error.code === SHORTAGE_CODE
+    ? new StockShortage(error.detail!.split(' '))
+    : error;
 }
 
 /**
@@ -42,6 +61,27 @@ export class StockShortage extends Error {
 export class HoldsService {
   constructor(private readonly db: Database) {}
 
+  /**
+   * Makes a new hold in the statement that inserts its owner's row, and so needs no transaction.
+   * `insertOwner` runs first and returns one row. Throws `StockShortage`.
+   */
+  async takeFirst(
+    id: string,
+    { departureId, seats, claims }: StockNeeds,
+    insertOwner: Statement,
+  ): Promise<void> {
+    const values = [
+      ...insertOwner[1],
+      id,
+      departureId,
+      seats,
+      JSON.stringify(claims),
+    ];
+    await this.db
+      .queryInTurn(takeFirstSql(insertOwner), values)
+      .catch(rethrowShortage);
+  }
+
   /** Makes the hold `id` or sets it anew, and gives back the other holds that it takes the place of. Throws `StockShortage`. */
   async take(
     id: string,
@@ -49,19 +89,19 @@ export class HoldsService {
     state: HoldState,
     inPlaceOf: string[] = [],
   ): Promise<void> {
-    const [{ short }] = await this.db.query<Moved>(TAKE, [
+    const values = [
       inPlaceOf,
       id,
       departureId,
       seats,
       JSON.stringify(claims),
       state,
-    ]);
-    if (short.length > 0) throw new StockShortage(short);
+    ];
+    await this.db.query(TAKE, values).catch(rethrowShortage);
   }
 
   async sell(id: string): Promise<void> {
-    const [{ holds }] = await this.db.query<Moved>(SELL, [id]);
+    const [{ holds }] = await this.db.query<{ holds: number }>(SELL, [id]);
     if (holds === 0) throw new Error('There is no such hold to sell.');
   }
 
@@ -72,13 +112,12 @@ export class HoldsService {
 
   /** As much of `needs` as the hold does not have already. Plans that share a block stand in for each other. */
   async excessOver(id: string, needs: StockNeeds): Promise<StockNeeds> {
-    const [hold] = await readRows(this.db, SeatHold, 'where id = $1', [id]);
-    const sharing = await this.db.query<{ id: string; blockId: string }>(
-      'select id, same_room_as_id as "blockId" from room_plan where id = any ($1) and same_room_as_id is not null',
-      [[...hold.claims, ...needs.claims].map((claim) => claim.id)],
-    );
+    const [hold] = await this.db.query<Held>(HELD, [
+      id,
+      needs.claims.map((claim) => claim.id),
+    ]);
     const counterOf = (claim: AllotmentClaim): string =>
-      `${sharing.find((plan) => plan.id === claim.id)?.blockId ?? claim.id} ${claim.date}`;
+      `${hold.blocks[claim.id] ?? claim.id} ${claim.date}`;
     const had = new Map(
       hold.claims.map((claim) => [counterOf(claim), claim.quantity]),
     );

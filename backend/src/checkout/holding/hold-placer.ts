@@ -37,7 +37,7 @@ export interface PlacedHold {
   isNew: boolean;
 }
 
-/** Holds stock with one read, which locks nothing, and one short transaction. */
+/** Holds stock with one read, which locks nothing, and one write. */
 @Injectable()
 export class HoldPlacer {
   /** Holds that are stuck behind one departure's row leave connections for everyone else. */
@@ -93,11 +93,7 @@ export class HoldPlacer {
       return { booking, isNew: false };
     }
     const draft = this.admit(request, prospect, now);
-    return this.db.transaction(async () => {
-      const locked = await this.lock.place(draft);
-      await complete?.(locked);
-      return { booking: locked.booking, isNew: true };
-    });
+    return { booking: await this.lock.place(draft, complete), isNew: true };
   }
 
   private admit(
