@@ -1,9 +1,11 @@
 import { FORMATS } from '@travel-booking/contract';
+import { walletPass } from '../backend/test/support/barcode-files';
 import { consoleSteps, DESK } from './support/console-steps';
 import { expect, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
-import { submitPassword } from './support/sign-in-page';
-import { bookTrip } from './support/trip-scenes';
+import { expireSignIn, signInBeside } from './support/sign-in-page';
+import { bookForMember, chooseFiles, passesFor } from './support/ticket-steps';
+import { bookTrip, FAMILY } from './support/trip-scenes';
 
 test.use({ viewport: DESK });
 
@@ -69,12 +71,7 @@ test('after lost replies and a colleague’s edits, the console stores each thin
     await page.route(
       '**/staff/bookings',
       async (route) => {
-        await server
-          .get('database/database', 'Database')
-          .query('update session set expires_at = $2 where user_id = $1', [
-            agent.user.id,
-            server.clock.now(),
-          ]);
+        await expireSignIn(server, agent);
         await route.fallback();
       },
       { times: 1 },
@@ -87,9 +84,7 @@ test('after lost replies and a colleague’s edits, the console stores each thin
     });
     await button('Sign in').click();
     await expect(text(/blocked the sign-in window/)).toBeVisible();
-    const popup = page.waitForEvent('popup');
-    await button('Sign in').click();
-    await submitPassword(await popup, 'agent@example.com');
+    await signInBeside(page, 'agent@example.com');
     agent = await server.as('agent@example.com');
     await expect(field('Name in Latin letters')).toHaveValue('ABE JIRO');
     await button('Confirm booking').click();
@@ -205,4 +200,44 @@ test('after lost replies and a colleague’s edits, the console stores each thin
     await expect(text('Erased member')).toBeVisible();
     await expect(button(/^(Send a notice|Correct details)$/)).toHaveCount(0);
   });
+});
+
+test('a day’s passes and a sheet’s preview outlive an expired sign-in', async ({
+  page,
+  server,
+}) => {
+  const { agent, trip } = await bookForMember(server, { names: FAMILY });
+  const { button, text } = consoleSteps(page);
+  const [hana, taro] = passesFor(trip.itinerary[0], ['SATO/HANA', 'SATO/TARO']);
+  const expireAt = (url: string) =>
+    page.route(
+      url,
+      (route) => expireSignIn(server, agent).then(() => route.fallback()),
+      { times: 1 },
+    );
+
+  await openAs(page, agent, 'staff/tickets');
+  await expireAt('**/staff/barcodes');
+  await chooseFiles(page, 'Choose files', {
+    'hana.pkpass': walletPass(hana),
+    'taro.pkpass': walletPass(taro),
+  });
+  await expect(page.getByText('hana.pkpass and 1 more')).toBeAttached();
+  await signInBeside(page, agent.user.email);
+  await button('Try again').click();
+  await button('Issue 2 tickets').click();
+  await expect(text('Issued 2 tickets')).toBeVisible();
+
+  await page.goto('/app/staff/sheets');
+  await chooseFiles(page, 'Choose a file', {
+    'prices.csv': Buffer.from(
+      `商品コード,出発日,大人料金\nP-1,${trip.departureDate},98700`,
+    ),
+  });
+  await button('Apply 1 row').waitFor();
+  await expireAt('**/staff/sheets/*');
+  await button('Apply 1 row').click();
+  await signInBeside(page, agent.user.email);
+  await button('Apply 1 row').click();
+  await expect(text('1 row was stored.')).toBeVisible();
 });

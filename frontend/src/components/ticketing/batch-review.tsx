@@ -8,15 +8,11 @@ import type {
 } from '../../hooks/ticketing/use-pass-batch';
 import { useLocale } from '../../hooks/use-format';
 import { errorText } from '../../services/error-text';
-import { RequestError } from '../../services/request-error';
 import { colors } from '../../styles';
 import type { PlacedPass } from '../../utils/ticketing/pass-batch';
 import { Banner, Button, Column, ListRow, Row, Section, Text } from '../ui';
 import { DoubtfulPass } from './doubtful-pass';
 import { serviceAndTime } from './leg-text';
-
-/** With these the file itself is at fault, and a second try would end the same way. */
-const FINAL_STATUSES = [413, 415, 422];
 
 function ProgressBar({
   label,
@@ -42,34 +38,44 @@ function ProgressBar({
   );
 }
 
-function FailedFileNotice({
-  file,
-  error,
-  batch,
-}: FailedFile & { batch: PassBatch }): ReactElement {
+function FailedFiles({
+  failed,
+  onRetry,
+  onDismiss,
+}: {
+  failed: FailedFile[];
+  onRetry?: PassBatch['addFiles'];
+  onDismiss: PassBatch['dismissFile'];
+}): ReactElement {
   const { t } = useTranslation();
-  const isFinal =
-    error instanceof RequestError && FINAL_STATUSES.includes(error.status ?? 0);
+  const files = failed.map(({ file }) => file);
   return (
     <Banner
       tone="danger"
-      title={file.name}
-      message={errorText(error, 'ticketing')}
+      title={
+        files.length === 1
+          ? files[0].name
+          : t('ticketing.batch.unread', {
+              name: files[0].name,
+              more: files.length - 1,
+            })
+      }
+      message={errorText(failed[0].error, 'ticketing')}
     >
       <Row gap="xl">
-        {!isFinal && (
+        {onRetry && (
           <Button
             compact
             variant="link"
             label={t('common.retry')}
-            onPress={() => batch.addFiles([file])}
+            onPress={() => onRetry(files)}
           />
         )}
         <Button
           compact
           variant="link"
           label={t('ticketing.batch.dismiss')}
-          onPress={() => batch.dismissFile(file)}
+          onPress={() => files.forEach(onDismiss)}
         />
       </Row>
     </Banner>
@@ -90,7 +96,7 @@ function ReadyBooking({ placed }: { placed: PlacedPass[] }): ReactElement {
 /** What needs the agent comes first: files that failed, then doubtful passes, then the rest. */
 export function BatchReview({ batch }: { batch: PassBatch }): ReactElement {
   const { t } = useTranslation();
-  const { failedFiles, doubtful, ready, issued, leftOut } = batch;
+  const { badFiles, unreadFiles, doubtful, ready, issued, leftOut } = batch;
   return (
     <>
       {issued > 0 && (
@@ -99,8 +105,15 @@ export function BatchReview({ batch }: { batch: PassBatch }): ReactElement {
           title={t('ticketing.issue.done', { count: issued })}
         />
       )}
-      {failedFiles.map((failed, index) => (
-        <FailedFileNotice key={index} {...failed} batch={batch} />
+      {unreadFiles.length > 0 && (
+        <FailedFiles
+          failed={unreadFiles}
+          onRetry={batch.addFiles}
+          onDismiss={batch.dismissFile}
+        />
+      )}
+      {badFiles.map((bad, index) => (
+        <FailedFiles key={index} failed={[bad]} onDismiss={batch.dismissFile} />
       ))}
       {doubtful.length > 0 && (
         <Section

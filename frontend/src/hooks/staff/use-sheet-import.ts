@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { SheetName, SheetResultDto } from '@travel-booking/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { keepPageOpen } from '../../services/device/close-warning';
 import type { NamedFile } from '../../services/device/file-picker';
 import { sendSheet } from '../../services/staff/sheets-service';
 import { useSheetProgress } from '../../stores/sheet-progress.store';
@@ -34,6 +35,8 @@ export function useSheetImport(name: SheetName): SheetImport {
     mutationFn: () => send(preview.variables!, preview.data!.previewToken),
     onSettled: refreshAfterStaffWrite,
   });
+  const isUnapplied = !preview.isIdle && !apply.isSuccess;
+  useEffect(() => (isUnapplied ? keepPageOpen() : undefined), [isUnapplied]);
   return {
     file: preview.variables,
     result: apply.data ?? preview.data,

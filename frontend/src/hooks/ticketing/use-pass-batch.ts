@@ -30,7 +30,10 @@ export interface Progress {
 
 export interface PassBatch extends SortedBatch {
   isEmpty: boolean;
-  failedFiles: FailedFile[];
+  /** A second try would end the same way. */
+  badFiles: FailedFile[];
+  /** The connection or the sign-in failed, and they can be tried again. */
+  unreadFiles: FailedFile[];
   /** In files, while some are being read. */
   reading: Progress | null;
   /** In bookings, while they are being issued. */
@@ -49,6 +52,12 @@ function isRefusal(failure: unknown): failure is RequestError {
   return (
     failure instanceof RequestError &&
     [400, 404, 409].includes(failure.status ?? 0)
+  );
+}
+
+function isBadFile({ error }: FailedFile): boolean {
+  return (
+    error instanceof RequestError && [413, 415, 422].includes(error.status ?? 0)
   );
 }
 
@@ -140,7 +149,8 @@ export function usePassBatch(): PassBatch {
   return {
     ...sorted,
     isEmpty: passes.length + failedFiles.length + reading.total === 0,
-    failedFiles,
+    badFiles: failedFiles.filter(isBadFile),
+    unreadFiles: failedFiles.filter((failed) => !isBadFile(failed)),
     reading: reading.total > 0 ? reading : null,
     issuing: issue.isPending ? issuing : null,
     issue,

@@ -96,6 +96,7 @@ export const ticketDesk = {
     choose: 'Choose files',
     chooseMore: 'Add more files',
     reading: 'Read {{done}} of {{total}} files',
+    unread: 'Not read yet: {{name}} and {{more}} more',
     issuing: 'Issued for {{done}} of {{total}} bookings',
     doubtful_one: '1 pass to check',
     doubtful_other: '{{count}} passes to check',

@@ -101,6 +101,7 @@ export const ticketDesk: typeof english = {
     choose: 'ファイルを選ぶ',
     chooseMore: 'ファイルを追加',
     reading: '読み取り中 {{done}}/{{total}} ファイル',
+    unread: '未読み取り：{{name}} ほか{{more}}件',
     issuing: '発券中 {{done}}/{{total}} 件',
     doubtful_one: '要確認 1枚',
     doubtful_other: '要確認 {{count}}枚',

@@ -69,7 +69,8 @@ export function StaffTicketDeskScreen(): ReactElement {
   const batch = usePassBatch();
   const title = t('ticketing.desk.title');
   const hasWork =
-    batch.reading !== null || batch.doubtful.length + batch.ready.length > 0;
+    batch.reading !== null ||
+    batch.unreadFiles.length + batch.doubtful.length + batch.ready.length > 0;
   useUnsavedGuard(hasWork, confirmDiscard);
   const finish = async (): Promise<void> => {
     if (!hasWork || (await confirmDiscard())) batch.clear();
