@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { articleText, chipFor, destinationField } from './support/articles';
 import { bookingSteps, HANA, KEN } from './support/booking-steps';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { loseNextReply } from './support/lose-reply';
 import { openAs } from './support/sign-in';
 import { submitPassword } from './support/sign-in-page';
 
@@ -292,6 +293,48 @@ test.describe('with no catalog', () => {
         publishedAt: '2099-03-02T00:00:00.000Z',
         workingCopy: { title: 'Half an edit' },
       });
+  });
+
+  test('a translation is begun once, and never in place of a colleague’s', async ({
+    page,
+    server,
+  }) => {
+    const colleague = await server.addAccount('mika@example.com', 'editor');
+    const write = (title: string) =>
+      colleague.post('/staff/articles', { title, body: `<p>${title}</p>` });
+    const { id } = await write('Kyoto in winter');
+    const theirs = await write('冬の京都');
+    const count = async () =>
+      (await colleague.get('/staff/articles')).items.length;
+    // With no timers, the open editor can't catch up by itself.
+    await page.addInitScript(() =>
+      Object.assign(window, { setInterval: () => 0 }),
+    );
+    await openAs(page, await server.as(EDITOR), `staff/articles/${id}`);
+    await page.getByRole('tab', { name: 'Details' }).click();
+    await colleague.put(`/staff/articles/${id}/translation`, {
+      translationId: theirs.id,
+    });
+    await button(page, 'Write a translation').click();
+    await expect(
+      page.getByText('Nothing was done, because someone'),
+    ).toBeInViewport();
+    await expect(page.getByText('冬の京都')).toBeVisible();
+    expect(await count()).toBe(2);
+
+    await button(page, 'Unlink').click();
+    await button(page, 'Write a translation').waitFor();
+    await loseNextReply(page, '**/translation');
+    await button(page, 'Write a translation').click();
+    await expect(
+      page.getByText('We couldn’t reach the server'),
+    ).toBeInViewport();
+    await button(page, 'Write a translation').click();
+    await expect(page).not.toHaveURL(new RegExp(id));
+    expect((await colleague.get(`/staff/articles/${id}`)).translation.id).toBe(
+      articleIdOf(page),
+    );
+    expect(await count()).toBe(3);
   });
 
   test('an edit that the first release left on the device reaches the working copy, and not readers', async ({

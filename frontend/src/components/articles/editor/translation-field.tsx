@@ -1,12 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type {
+  StaffArticleDto,
   StaffArticleRowDto,
   TranslationDto,
 } from '@travel-booking/contract';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { staffArticles } from '../../../services/articles/staff-articles-service';
+import { RequestError } from '../../../services/request-error';
 import { staffSource } from '../../../services/staff/staff-service';
 import type { DraftSession } from '../../../stores/articles/article-draft-session';
 import { startDraft } from '../../../stores/articles/open-article-drafts';
@@ -35,9 +37,24 @@ export function TranslationField({
 
   const open = (articleId: string): void =>
     navigation.dispatch(StackActions.push('StaffArticle', { articleId }));
+  /** A pairing that was neither on screen nor asked for is a colleague's. */
+  const refuseUnseen = (
+    saved: StaffArticleDto,
+    wanted?: string | null,
+  ): void => {
+    const pairedId = saved.translation?.id ?? null;
+    if (pairedId !== (translation?.id ?? null) && pairedId !== wanted)
+      throw new RequestError('changed_meanwhile');
+  };
   const link = (translationId: string | null): Promise<void> =>
-    session.act(({ id }) => staffArticles.linkTranslation(id, translationId));
+    session.act((saved) => {
+      refuseUnseen(saved, translationId);
+      return staffArticles.linkTranslation(saved.id, translationId);
+    });
   const write = async (): Promise<void> => {
+    // Asked first, so that a refusal leaves no stray draft.
+    if (!started.current)
+      await session.act(async (saved) => refuseUnseen(saved));
     const copy = (started.current ??= startDraft(session.state.draft.content));
     await copy.act(({ id }) => link(id));
     started.current = null;
@@ -50,6 +67,7 @@ export function TranslationField({
       label={t('articles.translation.label')}
       hint={t('articles.translation.hint')}
     >
+      <ErrorBanner error={step.error} />
       {translation && (
         <ListRow
           icon="translate"
@@ -83,7 +101,6 @@ export function TranslationField({
           </>
         )}
       </Row>
-      <ErrorBanner error={step.error} />
       {isPicking && (
         <RecordSheet
           title={t('articles.translation.link')}
