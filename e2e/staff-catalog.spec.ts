@@ -27,6 +27,7 @@ test.describe('from an empty database', () => {
       fill,
       pick,
       save,
+      loseReplyTo,
       backTo,
     } = consoleSteps(page);
     const saveAndClose = async (list: string) => {
@@ -190,7 +191,10 @@ test.describe('from an empty database', () => {
     await save('Save 7 dates');
     await expect(text('5 of 5 left')).toHaveCount(7);
     await button('Stop or resume sales').click();
+    await expect(text('No dates are stopped.')).toBeVisible();
     await fill({ 'First date': inDays(15), 'Last date': inDays(16) });
+    await loseReplyTo('Stop 2 dates');
+    await expect(text('No dates are stopped.')).toBeHidden();
     await save('Stop 2 dates');
     await button('Change prices').click();
     await fill({

@@ -63,8 +63,9 @@ export function RangeForm<Range extends WeekdayRange>({
     range: Range,
     allowLeaving: () => void,
   ): Promise<void> => {
-    const { result, isEarlier } = await sendOnce(range, send);
-    refreshAfterStaffWrite();
+    const { result, isEarlier } = await sendOnce(range, send).finally(
+      refreshAfterStaffWrite,
+    );
     if (isEarlier) throw new RequestError('first_went_through');
     showToast(result);
     allowLeaving();
