@@ -20,7 +20,13 @@ interface Drawable {
   render: () => ReactElement;
 }
 
-const FRAME: CSSProperties = { position: 'relative', flex: 1, minHeight: 0 };
+const FRAME: CSSProperties = {
+  position: 'relative',
+  flex: 1,
+  minHeight: 0,
+  // Or the page in front would also cover what follows the navigator, such as a toast.
+  isolation: 'isolate',
+};
 const PAGE: CSSProperties = {
   position: 'absolute',
   inset: 0,
