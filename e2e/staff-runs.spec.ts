@@ -55,8 +55,18 @@ test('an agent writes to a train, retimes it, moves its timetable and cancels it
 
   await button('Write to all').click();
   await fill({ Title: 'Snow is forecast', Message: 'Leave home early.' });
+  await page.evaluate(() => history.back());
+  await button('Keep editing').click();
   await loseReplyTo('Send');
   await save('Send');
+  // A covered element still counts as visible, so this asks what is drawn over the toast.
+  const isBehindPage = await text(/^Sent$/).evaluate((toast) => {
+    toast.style.pointerEvents = 'auto';
+    const { x, y } = toast.getBoundingClientRect();
+    const layers = document.elementsFromPoint(x + 1, y + 1);
+    return layers.find((layer) => layer.closest('#root')) !== toast;
+  });
+  expect.soft(isBehindPage).toBe(false);
   await expect(text('Wrote: Snow is forecast')).toHaveCount(1);
 
   await button('Retime').click();

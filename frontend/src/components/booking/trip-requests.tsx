@@ -18,11 +18,11 @@ import { showToast } from '../../stores/toast.store';
 import {
   Button,
   Column,
-  confirmDiscard,
   ErrorBanner,
   Fact,
   Section,
   Sheet,
+  useGuardedClose,
 } from '../ui';
 import { RequestFields, requestsOf } from './request-fields';
 
@@ -81,14 +81,12 @@ function RequestsSheet({
     showToast(t('booking.requests.saved'));
     onClose();
   });
-  async function leave(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const leave = useGuardedClose(isDirty, onClose);
   return (
     <Sheet
       visible
       title={t('booking.options.wishes')}
-      onClose={() => void leave()}
+      onClose={leave}
       footer={
         <>
           <ErrorBanner error={error} />

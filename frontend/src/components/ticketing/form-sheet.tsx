@@ -3,7 +3,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import type { DtoForm } from '../../hooks/use-dto-form';
 import { errorText } from '../../services/error-text';
 import { RequestError } from '../../services/request-error';
-import { Banner, Button, Column, confirmDiscard, Sheet } from '../ui';
+import { Banner, Button, Column, Sheet, useGuardedClose } from '../ui';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
@@ -23,7 +23,7 @@ interface FormSheetProps<Values extends FieldValues> {
 export function FormSheet<Values extends FieldValues>({
   title,
   dtoForm: { control, submit, submitting, error },
-  hasOtherChanges,
+  hasOtherChanges = false,
   area = 'ticketing',
   destructive,
   submitLabel,
@@ -32,9 +32,7 @@ export function FormSheet<Values extends FieldValues>({
   children,
 }: FormSheetProps<Values>): ReactElement {
   const { isDirty } = useFormState({ control });
-  const leave = async (): Promise<void> => {
-    if (!(isDirty || hasOtherChanges) || (await confirmDiscard())) onClose();
-  };
+  const leave = useGuardedClose(isDirty || hasOtherChanges, onClose);
   const send = submit(async (values) => {
     await onSubmit(values);
     onClose();
@@ -45,7 +43,7 @@ export function FormSheet<Values extends FieldValues>({
     <Sheet
       visible
       title={title}
-      onClose={() => void leave()}
+      onClose={leave}
       footer={
         <Column gap="sm">
           {error && !isShownAtField ? (

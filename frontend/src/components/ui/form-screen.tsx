@@ -23,6 +23,18 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
+/** A sheet's way to close, which asks first if something is unsaved. So does leaving the screen beneath it. */
+export function useGuardedClose(
+  unsaved: boolean,
+  onClose: () => void,
+): () => void {
+  useUnsavedGuard(unsaved, confirmDiscard);
+  return () => {
+    if (unsaved) void confirmDiscard().then((yes) => yes && onClose());
+    else onClose();
+  };
+}
+
 export interface FormScreenProps<Values extends FieldValues> {
   title: string;
   subtitle?: string;

@@ -7,7 +7,7 @@ import type {
   BodyPicture,
   EditorCommand,
 } from '../../../services/articles/rich-text/editor-protocol';
-import { Button, Column, confirmDiscard, Input, Sheet } from '../../ui';
+import { Button, Column, Input, Sheet, useGuardedClose } from '../../ui';
 import { PictureField } from '../picture-field';
 
 interface PictureSheetProps {
@@ -39,20 +39,18 @@ export function PictureSheet({
     });
   };
 
-  const close = async (): Promise<void> => {
-    const isUntouched =
-      !isUploading &&
-      pictureId === selected?.pictureId &&
-      alt === (selected?.alt ?? '') &&
-      caption === (selected?.caption ?? '');
-    if (isUntouched || (await confirmDiscard())) onClose();
-  };
+  const isUntouched =
+    !isUploading &&
+    pictureId === selected?.pictureId &&
+    alt === (selected?.alt ?? '') &&
+    caption === (selected?.caption ?? '');
+  const close = useGuardedClose(!isUntouched, onClose);
 
   return (
     <Sheet
       visible
       title={t(`articles.editor.${selected ? 'edit' : 'insert'}Picture`)}
-      onClose={() => void close()}
+      onClose={close}
       footer={
         <>
           <Button

@@ -28,9 +28,9 @@ import {
   BirthDateField,
   Button,
   Checkbox,
-  confirmDiscard,
   Sheet,
   Text,
+  useGuardedClose,
 } from '../../ui';
 import { NameFields } from '../name-fields';
 import { useBirthDateHint } from '../traveller-fields';
@@ -94,14 +94,12 @@ export function AddTravellerSheet({
       kind: isBaby && !needsSeat ? 'infant' : seated,
     });
   });
-  async function leave(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const leave = useGuardedClose(isDirty, onClose);
   return (
     <Sheet
       visible
       title={t('booking.change.add')}
-      onClose={() => void leave()}
+      onClose={leave}
       footer={<Button label={t('booking.change.addThis')} onPress={add} />}
     >
       <Text variant="small" color="secondaryText">
