@@ -178,13 +178,15 @@ test('an expired session shows on every screen, and a reset elsewhere keeps the 
   const { member, trip, stored } = await memberWithTrip(server);
   await openAs(page, member, `trips/${trip.id}`);
   await expect(page.getByText('Saved for offline')).toBeVisible();
+  // Closed meanwhile, or a request still under way might be the one to learn of the expiry.
+  await page.goto('about:blank');
   await server
     .get('database/database', 'Database')
     .query('update session set expires_at = $2 where user_id = $1', [
       member.user.id,
       new Date(0),
     ]);
-  await page.reload();
+  await page.goto(`/app/trips/${trip.id}`);
   await expect(page.getByText('Please sign in again')).toBeVisible();
   for (const path of ['home', 'messages', 'notices', `messages/${trip.id}`]) {
     await page.goto(`/app/${path}`);
