@@ -14,10 +14,11 @@ export type BarcodeState =
 export function useBarcode(trip: TripDto, ticket: TicketDto): BarcodeState {
   const barcode = trip.status === 'cancelled' ? null : barcodeOf(ticket);
   const isSavedTrip = useSavedTrips((state) => state.trips.includes(trip));
-  const syncing = useSavedTrips((state) => state.syncing);
   const saved = useSavedTrips(
     (state) => barcode && state.barcodes[barcode.sha256],
   );
+  // A pass that has its barcode is not drawn again as a sync starts and ends.
+  const syncing = useSavedTrips((state) => !saved && state.syncing);
   const fetched = useQuery({
     queryKey: ['barcode', barcode?.sha256],
     queryFn: () => fetchBarcode(ticket),

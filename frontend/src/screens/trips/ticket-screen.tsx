@@ -7,37 +7,26 @@ import { TicketView } from '../../components/trips/ticket/ticket-view';
 import { EmptyState, QueryState, Screen } from '../../components/ui';
 import { useParams } from '../../hooks/use-navigation';
 import { usePageTitle } from '../../hooks/use-page-title';
-import { useTrip } from '../../hooks/trips/use-trip';
+import { type TripQuery, useTrip } from '../../hooks/trips/use-trip';
 
-export function TicketScreen(): ReactElement {
+function NoTicket({
+  bookingId,
+  query,
+}: {
+  bookingId: string;
+  query: TripQuery;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { bookingId, ticketId } = useParams<'Ticket'>();
-  const query = useTrip(bookingId);
   const offlineMessage = useOfflineMessage();
-  const title = t('trips.ticket.title');
-  usePageTitle(title);
-  const show = useCallback(
-    ({ id }: TicketDto) => navigation.setParams({ ticketId: id } as never),
-    [navigation],
-  );
-
-  const trip = query.data;
-  const cancelled = trip?.status === 'cancelled';
-  const ticket = trip?.tickets.find(({ id }) => id === ticketId);
-  const item = trip?.itinerary.find(({ id }) => id === ticket?.itineraryItemId);
-  if (trip && ticket && item && !cancelled)
-    return (
-      <TicketView trip={trip} ticket={ticket} item={item} onChange={show} />
-    );
   return (
-    <Screen title={title} offlineMessage={offlineMessage}>
+    <Screen title={t('trips.ticket.title')} offlineMessage={offlineMessage}>
       <QueryState query={query}>
-        {() => (
+        {({ status }) => (
           <EmptyState
             icon="ticket-outline"
             title={t(
-              cancelled
+              status === 'cancelled'
                 ? 'trips.ticket.tripCancelled'
                 : 'trips.ticket.withdrawn',
             )}
@@ -56,4 +45,25 @@ export function TicketScreen(): ReactElement {
       </QueryState>
     </Screen>
   );
+}
+
+export function TicketScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { bookingId, ticketId } = useParams<'Ticket'>();
+  const query = useTrip(bookingId);
+  usePageTitle(t('trips.ticket.title'));
+  const show = useCallback(
+    ({ id }: TicketDto) => navigation.setParams({ ticketId: id } as never),
+    [navigation],
+  );
+
+  const trip = query.data;
+  const ticket = trip?.tickets.find(({ id }) => id === ticketId);
+  const item = trip?.itinerary.find(({ id }) => id === ticket?.itineraryItemId);
+  if (trip && ticket && item && trip.status !== 'cancelled')
+    return (
+      <TicketView trip={trip} ticket={ticket} item={item} onChange={show} />
+    );
+  return <NoTicket bookingId={bookingId} query={query} />;
 }

@@ -46,6 +46,8 @@ export function BarcodeImage({
           accessibilityIgnoresInvertColors
           contentFit="fill"
           cachePolicy="none"
+          // A browser would otherwise wait a frame or two to learn that it is in view.
+          loading="eager"
           transition={0}
           onDisplay={onDisplay}
           style={[StyleSheet.absoluteFill, CRISP]}

@@ -1,5 +1,5 @@
 import type { ItineraryItemDto, TicketDto } from '@travel-booking/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../styles';
@@ -8,7 +8,7 @@ import { Column, Row, Text } from '../../ui';
 import { PassField } from './pass-parts';
 
 /** What staff at a gate look for: what this is, whose it is, and where they board and sit. */
-export function PassHead({
+export const PassHead = memo(function PassHead({
   ticket,
   item,
   isInfant,
@@ -70,7 +70,7 @@ export function PassHead({
       </Column>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   kind: {

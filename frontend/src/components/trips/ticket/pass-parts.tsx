@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../../styles';
@@ -32,7 +32,7 @@ interface PassFieldProps {
 }
 
 /** A small label above a large value; nothing where the ticket has no value. */
-export function PassField({
+export const PassField = memo(function PassField({
   label,
   value,
   large,
@@ -60,10 +60,10 @@ export function PassField({
       </Text>
     </View>
   );
-}
+});
 
 /** The tear-off line. Dashes are drawn one by one, since iOS can't dash a single border. */
-export function Perforation(): ReactElement {
+export const Perforation = memo(function Perforation(): ReactElement {
   return (
     <View aria-hidden style={styles.perforation}>
       <View style={styles.notch} />
@@ -73,7 +73,7 @@ export function Perforation(): ReactElement {
       <View style={styles.notch} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { flexShrink: 1 },
