@@ -102,9 +102,7 @@ export function SearchFormScreen(): ReactElement {
           />
         </AfterFirstFrame>
       </Column>
-      <AfterFirstFrame>
-        <RecentSearches />
-      </AfterFirstFrame>
+      <RecentSearches />
     </Screen>
   );
 }

@@ -7,14 +7,7 @@ import {
   View,
 } from 'react-native';
 import { colors, radius, shadows, sizes, spacing } from '../../../styles';
-import {
-  AfterFirstFrame,
-  Icon,
-  Picture,
-  PictureHeader,
-  Tappable,
-  Text,
-} from '../../ui';
+import { Icon, Picture, PictureHeader, Tappable, Text } from '../../ui';
 
 interface ProductGalleryProps {
   pictureIds: string[];
@@ -49,15 +42,9 @@ export function ProductGallery({
         setShown(Math.round(nativeEvent.contentOffset.x / width))
       }
     >
-      {pictureIds.map((id, index) => (
+      {pictureIds.map((id) => (
         <View key={id} style={[styles.page, { width }]}>
-          {index === 0 ? (
-            <Picture picture={id} style={styles.page} />
-          ) : (
-            <AfterFirstFrame>
-              <Picture picture={id} style={styles.page} />
-            </AfterFirstFrame>
-          )}
+          <Picture picture={id} style={styles.page} />
         </View>
       ))}
     </ScrollView>
