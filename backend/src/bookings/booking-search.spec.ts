@@ -62,6 +62,9 @@ it.each([
   'li o’neil',
   'snow lanterns',
   '灯籠',
+  'oneil snow',
+  'snow lanterns li oneil',
+  '佐藤　灯籠',
 ])('finds the booking by %s', async (q) => {
   expect(await numbersFor(q)).toEqual([wanted.number]);
 });
@@ -74,12 +77,18 @@ it('finds it by either end of its number', async () => {
     expect(await numbersFor(q)).toEqual([wanted.number]);
 });
 
-it.each(['%', '_', '---', '花子', 'alice oneil', 'desk@example.org'])(
-  'finds nothing by %s',
-  async (q) => {
-    expect(await numbersFor(q)).toEqual([]);
-  },
-);
+it.each([
+  '%',
+  '_',
+  '---',
+  '花子',
+  'alice oneil',
+  'alice snow',
+  '--- 花子',
+  'desk@example.org',
+])('finds nothing by %s', async (q) => {
+  expect(await numbersFor(q)).toEqual([]);
+});
 
 it('finds a product by the destination that its row shows', async () => {
   const make = catalogFixtures(app);
@@ -118,7 +127,7 @@ it('pages through a name too common to sort, newest first and each once', async 
      from booking, generate_series(1, $2::int) n where id = $1`,
     [wanted.id, copies],
   );
-  for (const q of ['佐藤花', 'desk@inn', '灯籠']) {
+  for (const q of ['佐藤花', 'desk@inn', '灯籠', '灯籠 佐藤']) {
     const first = await search({ q, limit: 2 });
     const second = await search({ q, limit: 2, cursor: first.nextCursor });
     expect(

@@ -16,7 +16,7 @@ export const MANY_MATCHES = 1000;
 /** A part of a booking that may hold every word of a search. */
 interface Source {
   /** A query that finds the ids of such bookings through an index. It may stop after `most`. */
-  ids: (values: SqlValues, most: number) => string;
+  ids: (values: SqlValues, most: number | 'all') => string;
   /** Whether the row `booking` is one of them. */
   test: (values: SqlValues) => string;
 }
@@ -136,18 +136,45 @@ function wholeAddress(typed: string): Source[] {
   }));
 }
 
-function sourcesFor(typed: string): Source[] {
+function personOrNumber(typed: string): Source[] {
   const words = wordsOf(typed);
   if (words.length === 0) return [];
-  const mayBeTitle =
-    !typed.includes('@') &&
-    words.some((word) => /[a-z]{3}/.test(word) || !isAscii(word));
   return [
     words.every(isAscii) && ownFields(words),
     member(words),
     isLatinName(typed) && traveller(typed),
-    mayBeTitle && productOrInn(typed),
   ].filter((source) => source !== false);
+}
+
+function trip(typed: string): Source[] {
+  const mayBeTitle =
+    !typed.includes('@') &&
+    wordsOf(typed).some((word) => /[a-z]{3}/.test(word) || !isAscii(word));
+  return mayBeTitle ? [productOrInn(typed)] : [];
+}
+
+/** Some words name the person and the rest the trip, in either order: `sato kyoto`. */
+function personOnTrip(typed: string): Source[] {
+  const words = plainWidth(typed).split(' ').slice(0, MAX_WORDS);
+  const both = (who: string, where: string): Source[] =>
+    trip(where).map((onTrip) => {
+      const isTheirs = (values: SqlValues): string =>
+        anyOf(personOrNumber(who), values);
+      return {
+        ids: (values) =>
+          `select id from booking where id = any(array(${onTrip.ids(values, 'all')})) and ${isTheirs(values)}`,
+        test: (values) => `(${onTrip.test(values)} and ${isTheirs(values)})`,
+      };
+    });
+  return words.slice(1).flatMap((_, index) => {
+    const head = words.slice(0, index + 1).join(' ');
+    const tail = words.slice(index + 1).join(' ');
+    return [...both(head, tail), ...both(tail, head)];
+  });
+}
+
+function anyOf(sources: Source[], values: SqlValues): string {
+  return `(${sources.map(({ test }) => test(values)).join(' or ') || 'false'})`;
 }
 
 async function idsFrom(
@@ -167,20 +194,25 @@ async function idsFrom(
 
 /**
  * The bookings whose contact or member has exactly the address typed. With none, those whose number and contact,
- * member, traveller, or product or inn holds every word typed. It stops looking at `many`.
+ * member, traveller, or product or inn holds every word typed. Failing that, those whose person and trip hold
+ * them between them. It stops looking at `many`.
  */
 export async function findMatches(
   db: Database,
   typed: string,
   many: number = MANY_MATCHES,
 ): Promise<Matches> {
-  for (const sources of [wholeAddress(typed), sourcesFor(typed)]) {
+  for (const sources of [
+    wholeAddress(typed),
+    [...personOrNumber(typed), ...trip(typed)],
+    personOnTrip(typed),
+  ]) {
     const ids = await idsFrom(db, sources, many);
     if (ids.length === 0) continue;
     const areMany = ids.length === many;
     const condition: Matches['condition'] = (values) =>
       areMany
-        ? `(${sources.map(({ test }) => test(values)).join(' or ')})`
+        ? anyOf(sources, values)
         : `booking.id = any(${values.add(ids, 'uuid[]')})`;
     return { areMany, condition };
   }
