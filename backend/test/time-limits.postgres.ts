@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client } from 'pg';
+import { catalogFixtures } from './support/catalog-fixtures';
 import { startTestApp, type TestApp } from './support/test-app';
 
 let app: TestApp;
@@ -22,6 +23,8 @@ test('every connection has the time limits, whether it opened before or after th
 
 test('a write behind a lock that is never freed gets 503, and reads go on meanwhile', async () => {
   const { id, http } = await app.signIn();
+  // The next search must first bring the node's copy of the catalog up to date.
+  await catalogFixtures(app).trip();
   const outsider = new Client(app.settings.databaseUrl);
   await outsider.connect();
   try {
@@ -43,6 +46,7 @@ test('a write behind a lock that is never freed gets 503, and reads go on meanwh
     while ((await waiting()) < app.settings.databasePoolSize - 3)
       await sleep(20);
     await http.get('/me').expect(200);
+    expect((await app.guest.get('/products').expect(200)).body.total).toBe(1);
     expect(answered).toEqual([]);
 
     await Promise.race(writes);

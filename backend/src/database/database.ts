@@ -77,6 +77,14 @@ export class Database {
     return this.transactionTurns?.take(run) ?? run();
   }
 
+  /** Reads that all see one moment. No row's lock holds them up, so they take no transaction's turn. */
+  snapshot<Result>(read: () => Promise<Result>): Promise<Result> {
+    return this.runTransaction(
+      read,
+      'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+    );
+  }
+
   /** Starts `effect` once the open transaction has committed, or now if there is none. */
   afterCommit(effect: () => unknown): void {
     if (this.open) {
@@ -159,6 +167,7 @@ export class Database {
 
   private async runTransaction<Result>(
     work: (em: EntityManager) => Promise<Result>,
+    begin: string = 'BEGIN',
   ): Promise<Result> {
     const connection: Client = await this.pool.acquireConnection();
     const opened = new OpenTransaction(
@@ -169,7 +178,7 @@ export class Database {
     );
     let result: Result;
     try {
-      await connection.query('BEGIN');
+      await connection.query(begin);
       result = await this.context.run(opened, work, opened.em);
       await opened.finish();
       const { command } = await connection.query('COMMIT');

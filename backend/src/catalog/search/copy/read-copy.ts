@@ -43,8 +43,7 @@ export function readCopy(
   firstDate: string,
   earlier?: CatalogCopy,
 ): Promise<CatalogCopy> {
-  return db.transaction(async () => {
-    await db.query('set transaction isolation level repeatable read');
+  return db.snapshot(async () => {
     const [{ edition, changedIds, isWatched }] = await db.query<Changes>(
       CHANGES,
       [earlier?.edition],
