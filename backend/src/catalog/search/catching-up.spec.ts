@@ -229,3 +229,23 @@ it('reads again only the products that an edit touches', async () => {
     ),
   ).toEqual([trip.product.id]);
 });
+
+it('keeps a train’s times once for a whole season of stopped dates', async () => {
+  const agent = await shop.app.signIn('agent');
+  const legId = trip.outboundLeg!.id;
+  const [dateFrom, dateTo] = [shop.make.inDays(1), shop.make.inDays(90)];
+  await agent.http
+    .post('/staff/stop-sales')
+    .send({
+      legId,
+      dateFrom,
+      dateTo,
+      weekdays: [0, 1, 2, 3, 4, 5, 6],
+      stopped: true,
+    })
+    .expect(200);
+  const { runs } = (await readCopy(shop.app.db, dateFrom)).legs.get(legId)!;
+  expect(runs!.size).toBe(90);
+  expect(new Set(runs!.values()).size).toBe(1);
+  expect(await found()).toBeUndefined();
+});

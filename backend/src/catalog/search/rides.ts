@@ -62,14 +62,9 @@ export class Rides {
   leastYen(offers: OfferedLeg[]): number {
     if (this.dayParts.length === 0) return 0;
     let least = Infinity;
-    for (const offer of offers) {
-      const { usual, runs } = offer.leg;
-      if (
-        this.suits(usual) ||
-        (runs && [...runs.values()].some((run) => this.suits(run)))
-      )
+    for (const offer of offers)
+      if (offer.leg.services.some((service) => this.suits(service)))
         least = Math.min(least, extraTotal(offer, this.party));
-    }
     return least;
   }
 

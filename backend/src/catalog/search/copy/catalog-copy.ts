@@ -75,6 +75,8 @@ export interface Leg {
   usual: Service;
   /** Null when it always keeps to the timetable. */
   runs: Map<Day, Service> | null;
+  /** The usual one and those of `runs`, each once. */
+  services: Service[];
   firstDay: Day;
   lastDay: Day;
   weekdays: number[];

@@ -112,10 +112,16 @@ function serviceOf(card: LegSummaryDto, isOnSale: boolean): Service {
   };
 }
 
-interface LegRow extends Omit<Leg, 'usual' | 'runs'> {
+interface LegRow extends Omit<Leg, 'usual' | 'runs' | 'services'> {
   card: LegSummaryDto;
-  runs: [Day, Partial<LegSummaryDto>, isOnSale: boolean][] | null;
+  runs: [Day[], Partial<LegSummaryDto>, isOnSale: boolean][] | null;
 }
+
+/** Dates that are alike come together: a stop of sales leaves a row for each of its dates, also once it is lifted. */
+const RUNS = `(select json_agg(alike) from (
+  select json_build_array(array_agg(${daySql('date')}), ${jsonObject(RUN_TIMES)}, not (cancelled or stopped)) as alike
+  from run where leg_id = leg.id and date >= $2
+  group by run.departure_time, run.arrival_time, run.arrival_day_offset, cancelled or stopped) runs)`;
 
 export async function readLegs(
   db: Database,
@@ -127,8 +133,7 @@ export async function readLegs(
     card: jsonObject(legSummaryFields('leg')),
     firstDay: daySql('coalesce(first_date, $2)'),
     lastDay: daySql(`coalesce(last_date, date '${OPEN_ENDED}' + 365)`),
-    runs: `(select json_agg(json_build_array(${daySql('date')}, ${jsonObject(RUN_TIMES)}, not (cancelled or stopped)))
-      from run where leg_id = leg.id and date >= $2)`,
+    runs: RUNS,
   };
   const rows = await db.query<{ leg: LegRow }>(
     `select ${jsonObject(fields)} as leg from leg where ${isAmongIds('id')}`,
@@ -136,16 +141,21 @@ export async function readLegs(
   );
   return rows.map(({ leg }) => {
     const { id, card, runs, firstDay, lastDay, weekdays, hasAllotment } = leg;
-    const services = runs?.map(
-      ([day, times, isOnSale]) =>
-        [day, serviceOf({ ...card, ...times }, isOnSale)] as const,
-    );
+    const usual = serviceOf(card, true);
+    const services = [usual];
+    const byDay = new Map<Day, Service>();
+    for (const [days, times, isOnSale] of runs ?? []) {
+      const service = serviceOf({ ...card, ...times }, isOnSale);
+      services.push(service);
+      for (const day of days) byDay.set(day, service);
+    }
     return [
       id,
       {
         id,
-        usual: serviceOf(card, true),
-        runs: services ? new Map(services) : null,
+        usual,
+        runs: runs && byDay,
+        services,
         firstDay,
         lastDay,
         weekdays,
