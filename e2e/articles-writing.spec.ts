@@ -258,7 +258,7 @@ test.describe('with no catalog', () => {
       { times: 1 },
     );
     await button(page, 'Publish changes').click();
-    await expect(page.getByText('We couldn’t reach the server')).toBeVisible();
+    await expect(page.getByText('Changes published')).toBeVisible();
     await expectStatus(page, 'Saved');
     expect(await live()).toMatchObject({ ...theirs, title: 'Finished' });
 
@@ -324,11 +324,12 @@ test.describe('with no catalog', () => {
 
     await button(page, 'Unlink').click();
     await button(page, 'Write a translation').waitFor();
-    await loseNextReply(page, '**/translation');
+    await page.route('**/translation', (route) => route.abort(), { times: 1 });
     await button(page, 'Write a translation').click();
     await expect(
       page.getByText('We couldn’t reach the server'),
     ).toBeInViewport();
+    await loseNextReply(page, '**/translation');
     await button(page, 'Write a translation').click();
     await expect(page).not.toHaveURL(new RegExp(id));
     expect((await colleague.get(`/staff/articles/${id}`)).translation.id).toBe(

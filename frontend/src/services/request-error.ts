@@ -17,3 +17,8 @@ export function hasErrorCode(
 ): error is RequestError {
   return error instanceof RequestError && codes.includes(error.code);
 }
+
+/** The server said no. After any other failure, a write may have gone through. */
+export function wasRefused(failure: unknown): boolean {
+  return failure instanceof RequestError && (failure.status ?? 500) < 500;
+}

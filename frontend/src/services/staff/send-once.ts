@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { hasErrorCode, RequestError } from '../request-error';
+import { hasErrorCode, wasRefused } from '../request-error';
 
 export type OnceHeaders = Record<'Idempotency-Key', string>;
 
@@ -15,10 +15,6 @@ export type SendOnce = <Input, Result>(
   input: Input,
   send: (input: Input, headers: OnceHeaders) => Promise<Result>,
 ) => Promise<Sent<Input, Result>>;
-
-function wasRefused(failure: unknown): boolean {
-  return failure instanceof RequestError && (failure.status ?? 500) < 500;
-}
 
 /** Every try at one write carries the same key, until one of them is known to have gone through. */
 export function sendingOnce(): SendOnce {

@@ -15,7 +15,7 @@ import {
   staffArticles,
   toContentDto,
 } from '../../services/articles/staff-articles-service';
-import { hasErrorCode } from '../../services/request-error';
+import { hasErrorCode, wasRefused } from '../../services/request-error';
 
 export interface DraftState {
   draft: Draft;
@@ -25,6 +25,8 @@ export interface DraftState {
   isOnDevice: boolean;
   /** Why the last save failed. */
   error: unknown;
+  /** The failure of a write that has since turned out to have gone through. */
+  falseAlarm: unknown;
   /** Fields that someone else changed too. They stay unsent until the editor has chosen. */
   clashes: ClashDto[];
   isDeleted: boolean;
@@ -33,6 +35,9 @@ export interface DraftState {
   /** Counts the times that the text was replaced, so that the text area starts afresh. */
   generation: number;
 }
+
+/** Whether the article shows what a write asked for. */
+type IsDone = (saved: StaffArticleDto) => boolean;
 
 /** The editor and the server spell some markup differently. */
 function comparable(content: ArticleCopyDto, field: ArticleField): string {
@@ -64,6 +69,7 @@ export class DraftSession {
   readonly store: StoreApi<DraftState>;
   private lastRequest: Promise<unknown> = Promise.resolve();
   private isEnded = false;
+  private unanswered?: { failure: unknown; isDone: IsDone };
 
   constructor(draft: Draft, saved: StaffArticleDto | null = null) {
     this.store = createStore<DraftState>(() => ({
@@ -71,6 +77,7 @@ export class DraftSession {
       saved,
       isOnDevice: true,
       error: null,
+      falseAlarm: null,
       clashes: [],
       isDeleted: false,
       arrivals: 0,
@@ -105,6 +112,22 @@ export class DraftSession {
       const reply = await request(await this.sync());
       if (reply) await this.takeIn(reply);
     });
+  }
+
+  /** For a write inside `act`. If its reply is lost, the article tells whether it went through, now or once it can be read. */
+  async outcomeOf(
+    write: Promise<StaffArticleDto>,
+    isDone: IsDone,
+  ): Promise<StaffArticleDto> {
+    try {
+      return await write;
+    } catch (failure) {
+      if (wasRefused(failure)) throw failure;
+      const saved = await this.sync().catch(() => null);
+      if (saved && isDone(saved)) return saved;
+      this.unanswered = { failure, isDone };
+      throw failure;
+    }
   }
 
   /** Puts other content in the working copy. What it replaces stays in the history. */
@@ -240,6 +263,9 @@ export class DraftSession {
         saved: article,
         clashes,
         error: null,
+        falseAlarm: this.unanswered?.isDone(article)
+          ? this.unanswered.failure
+          : this.state.falseAlarm,
         isDeleted: false,
         arrivals: arrivals + Number(arrived.length > 0),
         generation: generation + Number(arrived.includes('body')),

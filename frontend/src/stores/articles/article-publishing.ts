@@ -1,6 +1,10 @@
 import type { StaffArticleDto } from '@travel-booking/contract';
 import { staffArticles } from '../../services/articles/staff-articles-service';
-import { hasErrorCode, RequestError } from '../../services/request-error';
+import {
+  hasErrorCode,
+  RequestError,
+  wasRefused,
+} from '../../services/request-error';
 import type { DraftSession } from './article-draft-session';
 
 export interface Publishing {
@@ -10,11 +14,22 @@ export interface Publishing {
   schedule: (publishedAt: string) => Promise<void>;
   reschedule: (publishedAt: string) => Promise<void>;
   unpublish: () => Promise<void>;
+  pin: (isLead: boolean) => Promise<void>;
   remove: () => Promise<void>;
 }
 
 function refuseIf(isRefused: boolean): void {
   if (isRefused) throw new RequestError('changed_meanwhile');
+}
+
+/** Readers get the working copy at `publishedAt`, or without one, have it now. */
+function isOut(saved: StaffArticleDto, publishedAt?: string): boolean {
+  return (
+    !saved.hasChanges &&
+    (publishedAt
+      ? saved.publishedAt === publishedAt
+      : saved.state === 'published')
+  );
 }
 
 /**
@@ -37,15 +52,14 @@ export function publishingOf(
     { id, version }: StaffArticleDto,
     publishedAt?: string,
   ): Promise<StaffArticleDto> =>
-    staffArticles.publish(id, { version, publishedAt, withChanges: true });
+    session.outcomeOf(
+      staffArticles.publish(id, { version, publishedAt, withChanges: true }),
+      (saved) => isOut(saved, publishedAt),
+    );
 
   return {
     publishNow: () =>
-      asSeen(async (saved) =>
-        saved.state === 'published' && !saved.hasChanges
-          ? saved
-          : publish(saved),
-      ),
+      asSeen(async (saved) => (isOut(saved) ? saved : publish(saved))),
     publishChanges: () =>
       asSeen(async (saved) => {
         refuseIf(saved.state === 'draft');
@@ -53,18 +67,32 @@ export function publishingOf(
       }),
     schedule: (publishedAt) =>
       asSeen(async (saved) => {
-        if (saved.publishedAt === publishedAt && !saved.hasChanges)
-          return saved;
+        if (isOut(saved, publishedAt)) return saved;
         refuseIf(saved.state !== 'draft');
         return publish(saved, publishedAt);
       }),
     reschedule: (publishedAt) =>
-      session.act(({ id }) => staffArticles.reschedule(id, publishedAt)),
+      session.act(({ id }) =>
+        session.outcomeOf(
+          staffArticles.reschedule(id, publishedAt),
+          (saved) => saved.publishedAt === publishedAt,
+        ),
+      ),
     unpublish: () =>
       session.act(async (saved) =>
         saved.state === 'draft'
           ? saved
-          : staffArticles.unpublish(saved.id, saved.version),
+          : session.outcomeOf(
+              staffArticles.unpublish(saved.id, saved.version),
+              ({ state }) => state === 'draft',
+            ),
+      ),
+    pin: (isLead) =>
+      session.act(({ id }) =>
+        session.outcomeOf(
+          staffArticles.pin(id, isLead),
+          (saved) => saved.isLead === isLead,
+        ),
       ),
     remove: async () => {
       const { version, turn } = session.state.draft;
@@ -75,7 +103,9 @@ export function publishingOf(
               void (await staffArticles.remove(saved.id, saved.version)),
           );
       } catch (error) {
-        if (!hasErrorCode(error, 'not_found')) throw error;
+        if (!wasRefused(error)) await session.autosave();
+        if (!session.state.isDeleted && !hasErrorCode(error, 'not_found'))
+          throw error;
       }
       await session.discard();
     },

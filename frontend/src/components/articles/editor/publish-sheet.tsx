@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import {
   AGENCY_ZONE,
   addDays,
@@ -14,7 +13,7 @@ import { useFormat } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
 import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
 import { useIsUploading } from '../../../hooks/articles/use-uploading';
-import { staffArticles } from '../../../services/articles/staff-articles-service';
+import { useArticleStep } from '../../../hooks/articles/use-article-step';
 import { serverNow } from '../../../services/server-clock';
 import type {
   DraftSession,
@@ -120,22 +119,17 @@ export function PublishSheet({
   // What comes in behind the open sheet has not been seen.
   const [publishing] = useState(() => publishingOf(session, arrivals));
   const publishedAt = saved?.publishedAt ?? null;
-  const pin = useMutation({
-    mutationFn: (isLead: boolean) =>
-      session.act(({ id }) => staffArticles.pin(id, isLead)),
-    onSuccess: refreshAfterStaffWrite,
-  });
-  const change = useMutation({
-    mutationFn: (request: () => Promise<void>) => request(),
-    onSuccess: () => {
-      refreshAfterStaffWrite();
-      onClose();
-    },
-  });
-  const move = (request: () => Promise<void>): void =>
-    change.mutate(async () => {
+  const step = useArticleStep(session);
+  const change = (request: () => Promise<void>, onDone?: () => void): void =>
+    step.take(async () => {
       await request();
+      refreshAfterStaffWrite();
+      onDone?.();
+    });
+  const move = (request: () => Promise<void>): void =>
+    change(request, () => {
       showToast(t(`articles.publishing.done.${session.state.draft.state}`));
+      onClose();
     });
   const remove = async (): Promise<void> => {
     const isSure = await confirm({
@@ -144,20 +138,20 @@ export function PublishSheet({
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isSure) change.mutate(() => publishing.remove().then(goBack));
+    if (isSure) change(() => publishing.remove().then(goBack), onClose);
   };
 
   const missing =
     (isUploading && t('articles.publishing.needsPicture')) ||
     (!content.title.trim() && t('articles.publishing.needsTitle')) ||
     (!plainTextOf(content.body) && t('articles.publishing.needsBody'));
-  const isBlocked = Boolean(missing) || change.isPending;
+  const isBlocked = Boolean(missing) || step.isPending;
   const when = publishedAt && format.dateTime(publishedAt, AGENCY_ZONE);
 
   return (
     <Sheet visible title={t('articles.publishing.title')} onClose={onClose}>
       <Column gap="lg">
-        <SaveFailure error={change.error ?? pin.error} />
+        <SaveFailure error={step.error} />
         {state === 'scheduled' && (
           <Banner message={t('articles.desk.goesLive', { when })} />
         )}
@@ -171,8 +165,8 @@ export function PublishSheet({
               label={t('articles.publishing.pin')}
               hint={t('articles.publishing.pinHint')}
               value={saved?.isLead ?? false}
-              disabled={pin.isPending}
-              onChange={(isLead) => pin.mutate(isLead)}
+              disabled={step.isPending}
+              onChange={(isLead) => change(() => publishing.pin(isLead))}
             />
           </>
         ) : (
@@ -181,7 +175,7 @@ export function PublishSheet({
             <Button
               label={t('articles.publishing.now')}
               disabled={Boolean(missing)}
-              busy={change.isPending}
+              busy={step.isPending}
               onPress={() => move(publishing.publishNow)}
             />
             <ScheduleForm
@@ -200,14 +194,14 @@ export function PublishSheet({
           <Button
             variant="outline"
             label={t('articles.publishing.unpublish')}
-            disabled={change.isPending}
+            disabled={step.isPending}
             onPress={() => move(publishing.unpublish)}
           />
         )}
         <Button
           variant="dangerLink"
           label={t('articles.publishing.delete')}
-          disabled={change.isPending}
+          disabled={step.isPending}
           onPress={() => void remove()}
         />
       </Column>

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useArticleStep } from '../../../hooks/articles/use-article-step';
 import { useIsUploading } from '../../../hooks/articles/use-uploading';
 import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
 import { useGoBack } from '../../../hooks/use-navigation';
@@ -80,9 +80,7 @@ export function PendingChanges({
 }): ReactElement {
   const { t } = useTranslation();
   const isUploading = useIsUploading();
-  const step = useMutation({
-    mutationFn: (take: () => Promise<void>) => take(),
-  });
+  const step = useArticleStep(session);
   const publish = async (): Promise<void> => {
     await publishingOf(session, arrivals).publishChanges();
     refreshAfterStaffWrite();
@@ -125,7 +123,7 @@ export function PendingChanges({
           variant="dangerLink"
           label={t('articles.publishing.discard')}
           disabled={step.isPending}
-          onPress={() => step.mutate(discard)}
+          onPress={() => step.take(discard)}
         />
         <Button
           compact
@@ -136,7 +134,7 @@ export function PendingChanges({
           )}
           disabled={isUploading}
           busy={step.isPending}
-          onPress={() => step.mutate(publish)}
+          onPress={() => step.take(publish)}
         />
       </Row>
     </>

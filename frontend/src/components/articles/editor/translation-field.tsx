@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type {
   StaffArticleDto,
   StaffArticleRowDto,
@@ -7,6 +6,7 @@ import type {
 } from '@travel-booking/contract';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useArticleStep } from '../../../hooks/articles/use-article-step';
 import { staffArticles } from '../../../services/articles/staff-articles-service';
 import { RequestError } from '../../../services/request-error';
 import { staffSource } from '../../../services/staff/staff-service';
@@ -31,9 +31,7 @@ export function TranslationField({
   const [isPicking, setPicking] = useState(false);
   // A second try after a failure goes on with the same draft.
   const started = useRef<DraftSession>(null);
-  const step = useMutation({
-    mutationFn: (take: () => Promise<void>) => take(),
-  });
+  const step = useArticleStep(session);
 
   const open = (articleId: string): void =>
     navigation.dispatch(StackActions.push('StaffArticle', { articleId }));
@@ -49,7 +47,10 @@ export function TranslationField({
   const link = (translationId: string | null): Promise<void> =>
     session.act((saved) => {
       refuseUnseen(saved, translationId);
-      return staffArticles.linkTranslation(saved.id, translationId);
+      return session.outcomeOf(
+        staffArticles.linkTranslation(saved.id, translationId),
+        (now) => (now.translation?.id ?? null) === translationId,
+      );
     });
   const write = async (): Promise<void> => {
     // Asked first, so that a refusal leaves no stray draft.
@@ -82,7 +83,7 @@ export function TranslationField({
             {...action}
             variant="dangerLink"
             label={t('articles.translation.unlink')}
-            onPress={() => step.mutate(() => link(null))}
+            onPress={() => step.take(() => link(null))}
           />
         ) : (
           <>
@@ -90,7 +91,7 @@ export function TranslationField({
               {...action}
               variant="link"
               label={t('articles.translation.write')}
-              onPress={() => step.mutate(write)}
+              onPress={() => step.take(write)}
             />
             <Button
               {...action}
@@ -110,7 +111,7 @@ export function TranslationField({
             title: title || t('articles.desk.untitled'),
             subtitle: t(`articles.languages.${locale}`),
           })}
-          onPick={({ id }) => step.mutate(() => link(id))}
+          onPick={({ id }) => step.take(() => link(id))}
           onClose={() => setPicking(false)}
         />
       )}
