@@ -2,12 +2,12 @@ import { parseProblem } from '@travel-booking/contract';
 import { currentLocale, i18n, type Words } from './i18n';
 import { RequestError } from './request-error';
 
-type Area = keyof Words;
+export type ErrorArea = keyof Words;
 
 function lookUp(
   table: 'errors' | 'problems',
   code: string | undefined,
-  preferred?: Area,
+  preferred?: ErrorArea,
 ): string | undefined {
   const areas = Object.keys(i18n.getResourceBundle('en', 'translation'));
   for (const area of preferred ? [preferred, ...areas] : areas) {
@@ -22,7 +22,7 @@ function lookUp(
 }
 
 /** Words for a failed request, from the `errors` of `area`, or of any area that knows the code. */
-export function errorText(error: unknown, area?: Area): string {
+export function errorText(error: unknown, area?: ErrorArea): string {
   const code = error instanceof RequestError ? error.code : undefined;
   return lookUp('errors', code, area) ?? i18n.t('common.errors.unknown');
 }

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHoldAgain } from '../../hooks/booking/use-hold-again';
 import { useOnline } from '../../hooks/use-online';
-import { errorText } from '../../services/error-text';
-import { Banner, Button, Card, EmptyState, Screen } from '../ui';
+import { Button, Card, EmptyState, ErrorBanner, Screen } from '../ui';
 import { BookingSummary } from './booking-summary';
 import { RefundLines } from './refund-lines';
 
@@ -28,9 +27,7 @@ export function EndedHold({ booking }: { booking: BookingDto }): ReactElement {
       offlineMessage={t('booking.offline')}
       footer={
         <>
-          {again.error ? (
-            <Banner tone="danger" message={errorText(again.error, 'booking')} />
-          ) : null}
+          <ErrorBanner error={again.error} area="booking" />
           <Button
             label={t('booking.ended.holdAgain')}
             busy={again.busy}

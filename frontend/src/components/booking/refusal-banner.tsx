@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { errorText, problemText } from '../../services/error-text';
+import { problemText } from '../../services/error-text';
 import { hasErrorCode } from '../../services/request-error';
-import { Banner } from '../ui';
+import { Banner, ErrorBanner } from '../ui';
 
 /** Why a request failed. A refused room or party has no input to show its problem beside, so it is given here. */
 export function RefusalBanner({
@@ -13,10 +13,9 @@ export function RefusalBanner({
   const [problem] = hasErrorCode(error, 'invalid_input')
     ? Object.values(error.fields)
     : [];
-  return (
-    <Banner
-      tone="danger"
-      message={problem ? problemText(problem) : errorText(error, 'booking')}
-    />
+  return problem ? (
+    <Banner tone="danger" message={problemText(problem)} />
+  ) : (
+    <ErrorBanner error={error} area="booking" />
   );
 }

@@ -1,14 +1,7 @@
 import type { ReactElement } from 'react';
-import { errorText } from '../../services/error-text';
-import { Banner } from '../ui';
+import { ErrorBanner } from '../ui';
 
 /** A failure in the console's words, where a member's would say "your trip". */
-export function StaffErrorBanner({
-  error,
-}: {
-  error: unknown;
-}): ReactElement | null {
-  return error ? (
-    <Banner tone="danger" message={errorText(error, 'staff')} />
-  ) : null;
+export function StaffErrorBanner({ error }: { error: unknown }): ReactElement {
+  return <ErrorBanner error={error} area="staff" />;
 }

@@ -7,10 +7,18 @@ import type {
   Progress,
 } from '../../hooks/ticketing/use-pass-batch';
 import { useLocale } from '../../hooks/use-format';
-import { errorText } from '../../services/error-text';
 import { colors } from '../../styles';
 import type { PlacedPass } from '../../utils/ticketing/pass-batch';
-import { Banner, Button, Column, ListRow, Row, Section, Text } from '../ui';
+import {
+  Banner,
+  Button,
+  Column,
+  ErrorBanner,
+  ListRow,
+  Row,
+  Section,
+  Text,
+} from '../ui';
 import { DoubtfulPass } from './doubtful-pass';
 import { serviceAndTime } from './leg-text';
 
@@ -50,8 +58,9 @@ function FailedFiles({
   const { t } = useTranslation();
   const files = failed.map(({ file }) => file);
   return (
-    <Banner
-      tone="danger"
+    <ErrorBanner
+      error={failed[0].error}
+      area="ticketing"
       title={
         files.length === 1
           ? files[0].name
@@ -60,7 +69,6 @@ function FailedFiles({
               more: files.length - 1,
             })
       }
-      message={errorText(failed[0].error, 'ticketing')}
     >
       <Row gap="xl">
         {onRetry && (
@@ -78,7 +86,7 @@ function FailedFiles({
           onPress={() => files.forEach(onDismiss)}
         />
       </Row>
-    </Banner>
+    </ErrorBanner>
   );
 }
 
@@ -173,9 +181,7 @@ export function BatchBar({
     );
   return (
     <>
-      {issue.error && (
-        <Banner tone="danger" message={errorText(issue.error, 'ticketing')} />
-      )}
+      <ErrorBanner error={issue.error} area="ticketing" />
       <Row wrap>
         <Button
           variant="outline"

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import type { DtoForm } from '../../hooks/use-dto-form';
-import { errorText } from '../../services/error-text';
 import { RequestError } from '../../services/request-error';
-import { Banner, Button, Column, Sheet, useGuardedClose } from '../ui';
+import { Button, Column, ErrorBanner, Sheet, useGuardedClose } from '../ui';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
@@ -47,7 +46,7 @@ export function FormSheet<Values extends FieldValues>({
       footer={
         <Column gap="sm">
           {error && !isShownAtField ? (
-            <Banner tone="danger" message={errorText(error, area)} />
+            <ErrorBanner error={error} area={area} />
           ) : null}
           <Button
             variant={destructive ? 'danger' : undefined}

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { TicketDesk } from '../../hooks/ticketing/use-ticketing';
-import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';
-import { Banner, Button, Row, Text } from '../ui';
+import { Button, ErrorBanner, Row, Text } from '../ui';
 
 /** Issues every draft at once, as soon as none needs checking. */
 export function IssueBar({
@@ -26,9 +25,7 @@ export function IssueBar({
 
   return (
     <>
-      {error && (
-        <Banner tone="danger" message={errorText(error, 'ticketing')} />
-      )}
+      <ErrorBanner error={error} area="ticketing" />
       {count > 0 && (
         <Row wrap>
           <Text

@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useBarcodeReader } from '../../hooks/ticketing/use-ticketing';
 import { pickDocument } from '../../services/device/file-picker';
 import { pickPhoto } from '../../services/device/photo-library';
-import { errorText } from '../../services/error-text';
 import { showToast } from '../../stores/toast.store';
-import { Banner, Button, Card, Column, Row, Text } from '../ui';
+import { Button, Card, Column, ErrorBanner, Row, Text } from '../ui';
 import { PasteSheet } from './paste-sheet';
 
 /** Takes in what the airline or railway sent. */
@@ -64,12 +63,7 @@ export function PassIntake({
             style={styles.other}
           />
         </Row>
-        {reader.error && (
-          <Banner
-            tone="danger"
-            message={errorText(reader.error, 'ticketing')}
-          />
-        )}
+        <ErrorBanner error={reader.error} area="ticketing" />
       </Column>
       {pasting && (
         <PasteSheet onRead={accept} onClose={() => setPasting(false)} />

@@ -9,7 +9,6 @@ import { useDtoForm } from '../../hooks/use-dto-form';
 import { useLocale } from '../../hooks/use-format';
 import { useBarcodeReader } from '../../hooks/ticketing/use-ticketing';
 import { pickDocument } from '../../services/device/file-picker';
-import { errorText } from '../../services/error-text';
 import { RequestError } from '../../services/request-error';
 import {
   lacksNumber,
@@ -25,7 +24,7 @@ import {
   PLAIN_INPUT,
   TimeField,
 } from '../staff';
-import { Banner, Button, Row, Text, TextField } from '../ui';
+import { Button, ErrorBanner, Row, Text, TextField } from '../ui';
 import { BarcodeThumbnail } from './barcode-thumbnail';
 import { FormSheet } from './form-sheet';
 import { serviceAndTime } from './leg-text';
@@ -131,9 +130,7 @@ export function TicketSheet({
           />
         )}
       </Row>
-      {reader.error && (
-        <Banner tone="danger" message={errorText(reader.error, 'ticketing')} />
-      )}
+      <ErrorBanner error={reader.error} area="ticketing" />
       <FieldRow>
         {codeField('ticketNumber')}
         {codeField('reservationNumber')}

@@ -12,9 +12,16 @@ import { useOpenTicket } from '../../hooks/trips/use-open-ticket';
 import { usePassAdder } from '../../hooks/trips/use-own-passes';
 import { pickDocument } from '../../services/device/file-picker';
 import { pickPhoto } from '../../services/device/photo-library';
-import { errorText } from '../../services/error-text';
 import { hasErrorCode, RequestError } from '../../services/request-error';
-import { Banner, Button, Column, ListRow, Sheet, Text } from '../ui';
+import {
+  Banner,
+  Button,
+  Column,
+  ErrorBanner,
+  ListRow,
+  Sheet,
+  Text,
+} from '../ui';
 
 interface AddPassProps {
   trip: TripDto;
@@ -150,7 +157,7 @@ function AddPassSheet({
         </Column>
       )}
       {error && !mismatch && !isUnnamed && (
-        <Banner tone="danger" message={errorText(error, 'trips')} />
+        <ErrorBanner error={error} area="trips" />
       )}
     </Sheet>
   );

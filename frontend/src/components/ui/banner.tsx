@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../hooks/use-online';
-import { errorText } from '../../services/error-text';
+import { useSignedInSince } from '../../hooks/use-signed-in-since';
+import { type ErrorArea, errorText } from '../../services/error-text';
 import { colors, radius, spacing } from '../../styles';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
@@ -59,20 +60,31 @@ export function Banner({
   );
 }
 
+interface ErrorBannerProps extends Pick<BannerProps, 'title' | 'children'> {
+  error: unknown;
+  /** Whose words come first, where several areas know the code. */
+  area?: ErrorArea;
+  onRetry?: () => void;
+}
+
 /** Says why a request failed; nothing while `error` is empty. */
 export function ErrorBanner({
   error,
+  area,
   onRetry,
-}: {
-  error: unknown;
-  onRetry?: () => void;
-}): ReactElement | null {
+  ...banner
+}: ErrorBannerProps): ReactElement | null {
   const { t } = useTranslation();
+  const isSignedInSince = useSignedInSince(error);
   if (!error) return null;
+  // Signing in doesn't repeat the request, and silence would pass for success.
   return (
     <Banner
-      tone="danger"
-      message={errorText(error)}
+      {...banner}
+      tone={isSignedInSince ? 'info' : 'danger'}
+      message={
+        isSignedInSince ? t('common.signIn.again') : errorText(error, area)
+      }
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   );

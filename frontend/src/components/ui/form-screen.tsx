@@ -5,10 +5,9 @@ import { StyleSheet } from 'react-native';
 import type { DtoForm } from '../../hooks/use-dto-form';
 import { useUnsavedGuard } from '../../hooks/use-unsaved-guard';
 import { revealFocusedField } from '../../services/device/page';
-import { errorText } from '../../services/error-text';
 import { i18n } from '../../services/i18n';
 import { AfterFirstFrame } from './after-first-frame';
-import { Banner } from './banner';
+import { Banner, ErrorBanner } from './banner';
 import { Button } from './button';
 import { confirm } from './confirm';
 import { Screen } from './screen';
@@ -75,14 +74,10 @@ export function FormScreen<Values extends FieldValues>({
       footer={
         <>
           {notice}
-          {error || (hasProblems && !notice) ? (
-            <Banner
-              tone="danger"
-              message={
-                error ? errorText(error) : t('common.errors.invalid_input')
-              }
-            />
-          ) : null}
+          <ErrorBanner error={error} />
+          {hasProblems && !error && !notice && (
+            <Banner tone="danger" message={t('common.errors.invalid_input')} />
+          )}
           <Button
             label={submitLabel ?? t('common.save')}
             busy={submitting}

@@ -56,6 +56,7 @@ export const common = {
     escorted_tour: 'Escorted tour',
   },
   signIn: {
+    again: 'You’re signed in again. Try once more to finish.',
     title: 'Sign in',
     action: 'Sign in',
     welcome: 'Your trips, in one place',

@@ -56,6 +56,7 @@ export const common: typeof english = {
     escorted_tour: '添乗員同行ツアー',
   },
   signIn: {
+    again: 'ログインしました。もう一度操作して完了してください。',
     title: 'ログイン',
     action: 'ログイン',
     welcome: '旅のすべてを、ひとつに',

@@ -15,6 +15,7 @@ import {
   Banner,
   Button,
   confirm,
+  ErrorBanner,
   QueryState,
   RowSkeletons,
   Screen,
@@ -72,12 +73,7 @@ function CancelForm({ booking }: { booking: BookingDto }): ReactElement {
         data &&
         !tooLate && (
           <>
-            {cancel.error && (
-              <Banner
-                tone="danger"
-                message={errorText(cancel.error, 'booking')}
-              />
-            )}
+            <ErrorBanner error={cancel.error} area="booking" />
             <Button
               variant="danger"
               label={t('booking.cancel.action')}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ProductInputDto } from '@travel-booking/contract';
 import { renderScreen } from '../../../test/render';
 import { RequestError } from '../../services/request-error';
@@ -8,6 +8,7 @@ import {
   staffLegs,
   staffProducts,
 } from '../../services/staff/staff-catalog-service';
+import { useSession } from '../../stores/session.store';
 import { ProductScreen } from './product-screens';
 
 const id = (n: number) =>
@@ -30,12 +31,15 @@ const PRODUCT: any = {
   ],
 };
 
-test('a longer stay moves the return train, and a refusal opens the tab that it is about', async () => {
+beforeEach(() => {
   jest.spyOn(staffProducts, 'get').mockResolvedValue(PRODUCT);
   for (const records of [staffDestinations, staffAreas, staffLegs])
     jest
       .spyOn(records, 'get')
       .mockReturnValue(new Promise<never>(() => undefined));
+});
+
+test('a longer stay moves the return train, and a refusal opens the tab that it is about', async () => {
   const update = jest.spyOn(staffProducts, 'update').mockRejectedValue(
     new RequestError('invalid_input', 400, {
       accommodationId: 'needed_to_publish',
@@ -56,4 +60,17 @@ test('a longer stay moves the return train, and a refusal opens the tab that it 
   });
   expect(await screen.findByText('Add this before publishing.')).toBeVisible();
   expect(screen.getByRole('tab', { name: 'Stay (check)' })).toBeSelected();
+});
+
+test('once signed in again, a form stops saying that the session ended, and asks for the save', async () => {
+  jest
+    .spyOn(staffProducts, 'update')
+    .mockRejectedValue(new RequestError('token_expired', 401));
+  renderScreen(<ProductScreen />, { params: { id: PRODUCT.id } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+  await screen.findByText(/Your session had ended/);
+
+  act(() => useSession.setState({ status: 'signed-in' }));
+  expect(screen.queryByText(/Your session had ended/)).toBeNull();
+  expect(screen.getByText(/You’re signed in again/)).toBeVisible();
 });
