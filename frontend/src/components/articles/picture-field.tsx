@@ -1,13 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { PictureDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { PICTURE_UPLOAD } from '../../hooks/articles/use-uploading';
-import { pickPhoto } from '../../services/device/photo-library';
-import { errorText } from '../../services/error-text';
-import { uploadPicture } from '../../services/pictures-service';
-import { RequestError } from '../../services/request-error';
+import { usePictureUpload } from '../../hooks/articles/use-picture-upload';
 import { colors, radius, spacing } from '../../styles';
 import {
   Button,
@@ -41,24 +36,11 @@ export function PictureField({
   ...frame
 }: PictureFieldProps): ReactElement {
   const { t } = useTranslation();
-  const upload = useMutation({
-    mutationKey: PICTURE_UPLOAD,
-    mutationFn: uploadPicture,
-    onSuccess: onChange,
-  });
-  const pick = useMutation({
-    mutationFn: () =>
-      pickPhoto().catch(() => {
-        throw new RequestError('picture_format');
-      }),
-    onSuccess: (photo) => void (photo && upload.mutate(photo)),
-  });
-  const failure = pick.error ?? upload.error;
-  const choose = (): void => pick.mutate();
+  const upload = usePictureUpload(onChange);
   const named = (action: string): string => `${frame.label}: ${action}`;
 
   return (
-    <FieldFrame {...frame} error={failure ? errorText(failure) : error}>
+    <FieldFrame {...frame} error={upload.problem ?? error}>
       {value ? (
         <>
           <Picture
@@ -76,7 +58,7 @@ export function PictureField({
               label={t('articles.picture.replace')}
               accessibilityLabel={named(t('articles.picture.replace'))}
               busy={upload.isPending}
-              onPress={choose}
+              onPress={upload.choose}
             />
             <Button
               compact
@@ -92,7 +74,7 @@ export function PictureField({
           aria-label={named(t('articles.picture.choose'))}
           aria-busy={upload.isPending}
           disabled={upload.isPending}
-          onPress={choose}
+          onPress={upload.choose}
           style={styles.well}
         >
           {upload.isPending ? (
@@ -107,6 +89,17 @@ export function PictureField({
             {t('articles.picture.formats')}
           </Text>
         </Tappable>
+      )}
+      {upload.retry && (
+        <Row>
+          <Button
+            compact
+            variant="link"
+            label={t('common.retry')}
+            accessibilityLabel={named(t('common.retry'))}
+            onPress={upload.retry}
+          />
+        </Row>
       )}
     </FieldFrame>
   );

@@ -2,6 +2,7 @@ export const articleEditor = {
   picture: {
     choose: 'Choose a picture',
     replace: 'Replace',
+    notUploaded: 'The picture wasn’t uploaded.',
     uploading: 'Uploading…',
     formats: 'JPEG, PNG or WebP, up to 15 MB',
   },

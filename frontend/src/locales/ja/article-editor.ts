@@ -4,6 +4,7 @@ export const articleEditor: typeof english = {
   picture: {
     choose: '写真を選ぶ',
     replace: '差し替える',
+    notUploaded: '写真をアップロードできませんでした。',
     uploading: 'アップロード中…',
     formats: 'JPEG・PNG・WebP、15 MBまで',
   },
