@@ -13,7 +13,7 @@ const SETTINGS: [keyof AgencyLegalDto, string][] = [
   ['privacyUrl', 'AGENCY_PRIVACY_URL'],
 ];
 
-/** Tells staff what the public page about the agency lacks, and which setting gives it. */
+/** Tells staff what the agency's public page and statements of terms lack, and which setting gives it. */
 export function MissingParticulars(): ReactElement | null {
   const { t } = useTranslation();
   // An answer that an earlier release saved has no `legal`.

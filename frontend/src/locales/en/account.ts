@@ -28,7 +28,7 @@ export const account = {
   },
   legal: {
     title: 'About us, terms and privacy',
-    missing: 'The public page about the agency is incomplete',
+    missing: 'The agency’s particulars are incomplete',
     missingHint: 'Ask whoever runs the server to set:',
     registrationNumber: 'Registration number',
     address: 'Address',

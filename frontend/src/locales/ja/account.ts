@@ -30,7 +30,7 @@ export const account: typeof english = {
   },
   legal: {
     title: '会社情報・約款・個人情報',
-    missing: '会社情報のページに未設定の項目があります',
+    missing: '会社情報に未設定の項目があります',
     missingHint: 'サーバーの管理者に設定を依頼してください。',
     registrationNumber: '旅行業登録番号',
     address: '所在地',
