@@ -2,6 +2,7 @@ import type { SheetFormat } from '@travel-booking/contract';
 import { buffer } from 'node:stream/consumers';
 import Papa from 'papaparse';
 import { NEEDS_APOSTROPHE } from './table-file';
+import { textWidth } from './text-width';
 
 export type WrittenCell = string | number | null;
 
@@ -68,7 +69,7 @@ async function writeWorkbook({
       columns: columns.map(({ header, type, width = 12 }) => ({
         header,
         numFmt: NUMBER_FORMATS[type],
-        width: Math.max(width, header.replace(/[^ -~]/g, '  ').length + 2),
+        width: Math.max(width, textWidth(header) + 2),
       })),
     }),
   );

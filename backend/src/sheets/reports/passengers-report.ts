@@ -8,7 +8,7 @@ import {
   type SeatPreference,
   type TravellerKind,
 } from '@travel-booking/contract';
-import { Leg } from '../../catalog/entities';
+import { Leg, Run } from '../../catalog/entities';
 import { notFound } from '../../common/api-error';
 import { Database } from '../../database/database';
 import { Riders } from '../../runs/riders';
@@ -17,6 +17,7 @@ import { reportOf, type DateSpan, type ReportColumn } from './report';
 
 const COLUMNS = {
   date: ['Date', '運行日', 'date', 11],
+  status: ['Status', '運行状況', 'text', 7],
   booking: ['Booking', '予約番号', 'text', 11],
   name: ['Name', '氏名', 'text', 18],
   kind: ['Fare', '区分', 'text', 6],
@@ -30,6 +31,17 @@ const COLUMNS = {
   ticketNumber: ['Ticket', '券番号', 'text', 15],
   phone: ['Telephone', '電話番号', 'text', 14],
 } satisfies Record<string, ReportColumn>;
+
+const STATUSES = {
+  rail: {
+    running: { en: 'Runs', ja: '運行' },
+    cancelled: { en: 'Cancelled', ja: '運休' },
+  },
+  flight: {
+    running: { en: 'Runs', ja: '運航' },
+    cancelled: { en: 'Cancelled', ja: '欠航' },
+  },
+} satisfies Record<Leg['mode'], Record<string, Words>>;
 
 const KINDS: Record<TravellerKind, Words> = {
   adult: { en: 'Adult', ja: '大人' },
@@ -63,9 +75,17 @@ export class PassengersReport {
       dateTo,
       MAX_REPORT_ROWS + 1,
     );
+    const cancelledRuns = await this.db.em.find(Run, {
+      legId,
+      cancelled: true,
+      date: { $gte: dateFrom, $lte: dateTo },
+    });
+    const cancelledDates = new Set(cancelledRuns.map(({ date }) => date));
+    const { running, cancelled } = STATUSES[leg.mode];
     const rows = parties.flatMap(({ date, party }) =>
       party.travellers.map((traveller) => ({
         date,
+        status: (cancelledDates.has(date) ? cancelled : running)[locale],
         booking: party.number,
         name: traveller.nameLatin,
         kind: KINDS[traveller.kind][locale],

@@ -5,13 +5,14 @@ import {
   type ReportDto,
 } from '@travel-booking/contract';
 import { ApiError } from '../../common/api-error';
+import { textWidth } from '../files/text-width';
 import type { WrittenCell } from '../files/write-table';
 
 export type ReportColumn = [
   en: string,
   ja: string,
   type: ReportColumnDto['type'],
-  width: number,
+  leastWidth: number,
 ];
 
 export type ReportRow<Columns> = Record<keyof Columns, WrittenCell>;
@@ -19,6 +20,17 @@ export type ReportRow<Columns> = Record<keyof Columns, WrittenCell>;
 export interface DateSpan {
   dateFrom: string;
   dateTo: string;
+}
+
+/** Longer text, such as a request, wraps. */
+const WIDEST_COLUMN = 24;
+
+function widthFor(cells: WrittenCell[], leastWidth: number): number {
+  const widest = cells.reduce<number>(
+    (width, cell) => Math.max(width, textWidth(`${cell ?? ''}`)),
+    leastWidth,
+  );
+  return Math.min(widest, WIDEST_COLUMN);
 }
 
 export function reportOf<Columns extends Record<string, ReportColumn>>(
@@ -39,12 +51,13 @@ export function reportOf<Columns extends Record<string, ReportColumn>>(
     keys.map((key) => row[key]);
   return {
     title,
-    columns: Object.entries(columns).map(([key, [en, ja, type, width]]) => ({
-      key,
-      header: { en, ja }[locale],
-      type,
-      width,
-    })),
+    columns: Object.entries(columns).map(
+      ([key, [en, ja, type, leastWidth]]) => {
+        const header = { en, ja }[locale];
+        const cells = [header, ...rows.map((row) => row[key])];
+        return { key, header, type, width: widthFor(cells, leastWidth) };
+      },
+    ),
     rows: rows.map(cellsOf),
     totals: totals ? cellsOf(totals) : null,
   };

@@ -144,6 +144,38 @@ describe('the lists of guests', () => {
     ]);
   });
 
+  test("a train's says on which dates it is cancelled", async () => {
+    const legId = trip.returnLeg!.id;
+    const statusAfter = async (date: string, status: string) => {
+      await agent.http
+        .put(`/staff/legs/${legId}/runs/${date}`)
+        .send({ status })
+        .expect(200);
+      const [row] = await report('passengers', {
+        legId,
+        ...dates,
+        language: 'ja',
+      });
+      return row.status;
+    };
+    expect(await statusAfter('2027-02-09', 'cancelled')).toBe('運行');
+    expect(await statusAfter('2027-02-08', 'cancelled')).toBe('運休');
+    expect(await statusAfter('2027-02-08', 'running')).toBe('運行');
+  });
+
+  test('a column is as wide as its Japanese, and only long text wraps', async () => {
+    const { body } = await agent.http.get('/staff/reports/rooms').query({
+      accommodationId: trip.accommodation!.id,
+      ...dates,
+      language: 'ja',
+    });
+    expect(
+      Object.fromEntries(
+        body.columns.map(({ key, width }: any) => [key, width]),
+      ),
+    ).toMatchObject({ night: 10, room: 10, arrivalTime: 8, request: 24 });
+  });
+
   test("a member's text stays text, a telephone keeps its zero, and the export is recorded", async () => {
     const exporter = await app.signIn('agent');
     const file = (format: string) =>
