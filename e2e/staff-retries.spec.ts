@@ -2,6 +2,7 @@ import { FORMATS } from '@travel-booking/contract';
 import { walletPass } from '../backend/test/support/barcode-files';
 import { consoleSteps, DESK } from './support/console-steps';
 import { expect, test } from './support/fixtures';
+import { loseNextReply } from './support/lose-reply';
 import { openAs } from './support/sign-in';
 import { expireSignIn, signInBeside } from './support/sign-in-page';
 import { bookForMember, chooseFiles, passesFor } from './support/ticket-steps';
@@ -229,11 +230,13 @@ test('a day’s passes and a sheet’s preview outlive an expired sign-in', asyn
   await expect(text('Issued 2 tickets')).toBeVisible();
 
   await page.goto('/app/staff/sheets');
+  await loseNextReply(page, '**/staff/sheets/*');
   await chooseFiles(page, 'Choose a file', {
     'prices.csv': Buffer.from(
       `商品コード,出発日,大人料金\nP-1,${trip.departureDate},98700`,
     ),
   });
+  await button('Try again').click();
   await button('Apply 1 row').waitFor();
   await expireAt('**/staff/sheets/*');
   await button('Apply 1 row').click();

@@ -3,6 +3,7 @@ import type { SheetName, SheetResultDto } from '@travel-booking/contract';
 import { useEffect, useState } from 'react';
 import { keepPageOpen } from '../../services/device/close-warning';
 import type { NamedFile } from '../../services/device/file-picker';
+import { hasErrorCode, wasRefused } from '../../services/request-error';
 import { sendSheet } from '../../services/staff/sheets-service';
 import { useSheetProgress } from '../../stores/sheet-progress.store';
 import { refreshAfterStaffWrite } from './use-staff-records';
@@ -20,6 +21,8 @@ export interface SheetImport {
   /** An apply failed, perhaps after the server had stored it. */
   isUnsure: boolean;
   preview: (file: NamedFile) => void;
+  /** Sends the same file again, after a preview that failed through no fault of the file's. */
+  retry?: () => void;
   apply: () => void;
 }
 
@@ -37,6 +40,10 @@ export function useSheetImport(name: SheetName): SheetImport {
   });
   const isUnapplied = !preview.isIdle && !apply.isSuccess;
   useEffect(() => (isUnapplied ? keepPageOpen() : undefined), [isUnapplied]);
+  const mayRetry =
+    preview.isError &&
+    (!wasRefused(preview.error) ||
+      hasErrorCode(preview.error, 'token_expired'));
   return {
     file: preview.variables,
     result: apply.data ?? preview.data,
@@ -49,6 +56,7 @@ export function useSheetImport(name: SheetName): SheetImport {
       apply.reset();
       preview.mutate(file);
     },
+    retry: mayRetry ? () => preview.mutate(preview.variables) : undefined,
     apply: () => apply.mutate(),
   };
 }

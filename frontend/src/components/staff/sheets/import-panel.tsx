@@ -127,7 +127,7 @@ export function ImportPanel({ name }: { name: SheetName }): ReactElement {
       />
       {file && <Text bold>{file.name}</Text>}
       {isBusy && <Progress name={name} sent={job.sent} />}
-      <ErrorBanner error={job.error} />
+      <ErrorBanner error={job.error} onRetry={job.retry} />
       {!isBusy && result && result.ignoredColumns.length > 0 && (
         <Banner
           tone="warning"
