@@ -162,6 +162,7 @@ function OpenRecordForm<
       title={title}
       subtitle={subtitle?.(record)}
       dtoForm={{ ...state, submitting: state.submitting || isUploading }}
+      hasOtherChanges={isUploading}
       onSubmit={save}
       notice={
         notice ||

@@ -38,6 +38,8 @@ export interface FormScreenProps<Values extends FieldValues> {
   title: string;
   subtitle?: string;
   dtoForm: DtoForm<Values>;
+  /** Something outside the form's fields would be lost by leaving. */
+  hasOtherChanges?: boolean;
   /** Call `allowLeaving` before navigating away from saved work. */
   onSubmit: (values: Values, allowLeaving: () => void) => Promise<unknown>;
   submitLabel?: string;
@@ -53,6 +55,7 @@ export function FormScreen<Values extends FieldValues>({
   title,
   subtitle,
   dtoForm: { control, submit, submitting, error },
+  hasOtherChanges = false,
   onSubmit,
   submitLabel,
   notice,
@@ -61,7 +64,10 @@ export function FormScreen<Values extends FieldValues>({
 }: FormScreenProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { isDirty, errors, submitCount } = useFormState({ control });
-  const allowLeaving = useUnsavedGuard(isDirty, confirmDiscard);
+  const allowLeaving = useUnsavedGuard(
+    isDirty || hasOtherChanges,
+    confirmDiscard,
+  );
   const hasProblems = submitCount > 0 && Object.keys(errors).length > 0;
   // A refused save focuses the first faulty field, and then the banner grows over it.
   useEffect(() => {

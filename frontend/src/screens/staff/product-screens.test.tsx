@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ProductInputDto } from '@travel-booking/contract';
 import { renderScreen } from '../../../test/render';
+import * as dialog from '../../components/ui/confirm';
+import { PICTURE_UPLOAD } from '../../hooks/articles/use-uploading';
 import { RequestError } from '../../services/request-error';
 import {
   staffAreas,
@@ -73,4 +75,24 @@ test('once signed in again, a form stops saying that the session ended, and asks
   act(() => useSession.setState({ status: 'signed-in' }));
   expect(screen.queryByText(/Your session had ended/)).toBeNull();
   expect(screen.getByText(/You’re signed in again/)).toBeVisible();
+});
+
+test('leaving while a picture is on its way asks first', async () => {
+  const confirm = jest.spyOn(dialog, 'confirm').mockResolvedValue(false);
+  const { navigation, queryClient } = renderScreen(<ProductScreen />, {
+    params: { id: PRODUCT.id },
+    otherRoutes: ['Staff'],
+  });
+  const save = await screen.findByRole('button', { name: 'Save' });
+  void queryClient
+    .getMutationCache()
+    .build(queryClient, {
+      mutationKey: PICTURE_UPLOAD,
+      mutationFn: () => new Promise(() => undefined),
+    })
+    .execute(undefined);
+  await waitFor(() => expect(save).toBeBusy());
+
+  act(() => navigation.reset({ routes: [{ name: 'Staff' }] }));
+  expect(confirm).toHaveBeenCalledTimes(1);
 });
