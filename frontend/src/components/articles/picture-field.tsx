@@ -2,7 +2,10 @@ import type { PictureDto } from '@travel-booking/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { usePictureUpload } from '../../hooks/articles/use-picture-upload';
+import {
+  type PictureUpload,
+  usePictureUpload,
+} from '../../hooks/articles/use-picture-upload';
 import { colors, radius, spacing } from '../../styles';
 import {
   Button,
@@ -27,16 +30,16 @@ interface PictureFieldProps extends FieldFrameProps {
   onChange: (picture: PictureDto | null) => void;
 }
 
-/** Picks a photo, uploads it and shows it. For a list of pictures, add one with no value at its end. */
-export function PictureField({
+/** A `PictureField` for a sheet, whose owner keeps the upload so that it outlives a sign-in. */
+export function UploadField({
+  upload,
   value,
   whole,
   onChange,
   error,
   ...frame
-}: PictureFieldProps): ReactElement {
+}: PictureFieldProps & { upload: PictureUpload }): ReactElement {
   const { t } = useTranslation();
-  const upload = usePictureUpload(onChange);
   const named = (action: string): string => `${frame.label}: ${action}`;
 
   return (
@@ -103,6 +106,11 @@ export function PictureField({
       )}
     </FieldFrame>
   );
+}
+
+/** Picks a photo, uploads it and shows it. For a list of pictures, add one with no value at its end. */
+export function PictureField(props: PictureFieldProps): ReactElement {
+  return <UploadField {...props} upload={usePictureUpload(props.onChange)} />;
 }
 
 const styles = StyleSheet.create({

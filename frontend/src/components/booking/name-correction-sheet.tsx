@@ -16,37 +16,6 @@ import {
 import { Button, Column, ErrorBanner, ListRow, Sheet, Text } from '../ui';
 import { NameFields } from './name-fields';
 
-function NameForm({
-  bookingId,
-  traveller,
-  onSaved,
-}: {
-  bookingId: string;
-  traveller: TravellerDto;
-  onSaved: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const queryClient = useQueryClient();
-  const { id, familyName, givenName } = traveller;
-  const { control, submit, submitting, error } = useCheckedForm<NameEntry>(
-    (value) => ({ value, fields: nameProblems(value) }),
-    { familyName, givenName },
-  );
-  const save = submit(async (name) => {
-    await correctName(bookingId, id, nameInput(name));
-    refreshEverything(queryClient);
-    showToast(t('booking.correction.saved'));
-    onSaved();
-  });
-  return (
-    <Column>
-      <NameFields control={control} family="familyName" given="givenName" />
-      <ErrorBanner error={error} />
-      <Button label={t('common.save')} busy={submitting} onPress={save} />
-    </Column>
-  );
-}
-
 export function NameCorrectionSheet({
   trip,
   onClose,
@@ -57,6 +26,23 @@ export function NameCorrectionSheet({
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<TravellerDto | null>(null);
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { form, control, submit, submitting, error } =
+    useCheckedForm<NameEntry>(
+      (value) => ({ value, fields: nameProblems(value) }),
+      { familyName: '', givenName: '' },
+    );
+  const choose = (traveller: TravellerDto): void => {
+    const { familyName, givenName } = traveller;
+    form.reset({ familyName, givenName });
+    setChosen(traveller);
+  };
+  const save = async ({ id }: TravellerDto, name: NameEntry): Promise<void> => {
+    await correctName(trip.id, id, nameInput(name));
+    refreshEverything(queryClient);
+    showToast(t('booking.correction.saved'));
+    onClose();
+  };
   const messageAgency = (): void => {
     onClose();
     navigation.navigate('Thread', { bookingId: trip.id });
@@ -82,7 +68,15 @@ export function NameCorrectionSheet({
         {t('booking.correction.intro')}
       </Text>
       {chosen ? (
-        <NameForm bookingId={trip.id} traveller={chosen} onSaved={onClose} />
+        <Column>
+          <NameFields control={control} family="familyName" given="givenName" />
+          <ErrorBanner error={error} />
+          <Button
+            label={t('common.save')}
+            busy={submitting}
+            onPress={submit((name) => save(chosen, name))}
+          />
+        </Column>
       ) : (
         <View>
           {trip.travellers.map((traveller) =>
@@ -100,7 +94,7 @@ export function NameCorrectionSheet({
                 key={traveller.id}
                 icon="account-edit-outline"
                 title={traveller.nameLatin}
-                onPress={() => setChosen(traveller)}
+                onPress={() => choose(traveller)}
               />
             ),
           )}

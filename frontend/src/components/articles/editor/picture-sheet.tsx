@@ -1,6 +1,7 @@
 import { ARTICLE_LIMITS } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePictureUpload } from '../../../hooks/articles/use-picture-upload';
 import { useIsUploading } from '../../../hooks/articles/use-uploading';
 import { problemText } from '../../../services/error-text';
 import type {
@@ -8,7 +9,7 @@ import type {
   EditorCommand,
 } from '../../../services/articles/rich-text/editor-protocol';
 import { Button, Column, Input, Sheet, useGuardedClose } from '../../ui';
-import { PictureField } from '../picture-field';
+import { UploadField } from '../picture-field';
 
 interface PictureSheetProps {
   /** The picture to change; null to insert one. */
@@ -27,6 +28,7 @@ export function PictureSheet({
   const [alt, setAlt] = useState(selected?.alt ?? '');
   const [caption, setCaption] = useState(selected?.caption ?? '');
   const [wasSubmitted, setSubmitted] = useState(false);
+  const upload = usePictureUpload(({ id }) => setPictureId(id));
   const isUploading = useIsUploading();
   const required = wasSubmitted ? problemText('required') : undefined;
 
@@ -69,7 +71,8 @@ export function PictureSheet({
       }
     >
       <Column>
-        <PictureField
+        <UploadField
+          upload={upload}
           hideLabel
           whole
           label={t('articles.editor.picture')}

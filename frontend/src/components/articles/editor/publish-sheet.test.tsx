@@ -5,6 +5,7 @@ import { staffArticles } from '../../../services/articles/staff-articles-service
 import { RequestError } from '../../../services/request-error';
 import { publishingOf } from '../../../stores/articles/article-publishing';
 import { openDraft } from '../../../stores/articles/open-article-drafts';
+import { DateInput } from '../../ui';
 import { PublishSheet } from './publish-sheet';
 
 const NO_REPLY = /We couldn’t reach the server/;
@@ -83,4 +84,16 @@ test('the error of a pin goes when the article turns out to be pinned', async ()
   await act(() => session.autosave());
   await waitFor(() => expect(screen.getByRole('switch')).toBeChecked());
   expect(screen.queryByText(NO_REPLY)).toBeNull();
+});
+
+test('the chosen time outlives a sign-in', async () => {
+  const { session } = await losing('publish', DRAFT, {});
+  const { navigation } = renderScreen(<OpenSheet session={session} />, {
+    otherRoutes: ['SignIn'],
+  });
+  const time = () => screen.UNSAFE_getAllByType(DateInput)[1].props;
+  act(() => time().onChange('18:30'));
+  act(() => navigation.navigate('SignIn'));
+  act(() => navigation.goBack());
+  expect(time().value).toBe('18:30');
 });

@@ -1,20 +1,11 @@
-import {
-  AGENCY_ZONE,
-  addDays,
-  instantInZone,
-  isCalendarDate,
-  plainTextOf,
-  todayInJapan,
-} from '@travel-booking/contract';
+import { AGENCY_ZONE, plainTextOf } from '@travel-booking/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/use-format';
 import { useGoBack } from '../../../hooks/use-navigation';
 import { refreshAfterStaffWrite } from '../../../hooks/staff/use-staff-records';
 import { useIsUploading } from '../../../hooks/articles/use-uploading';
 import { useArticleStep } from '../../../hooks/articles/use-article-step';
-import { serverNow } from '../../../services/server-clock';
 import type {
   DraftSession,
   DraftState,
@@ -26,76 +17,13 @@ import {
   Button,
   Column,
   confirm,
-  DateInput,
   Divider,
-  Row,
   Sheet,
   SwitchRow,
   Text,
 } from '../../ui';
 import { SaveFailure } from './save-notices';
-
-const USUAL_TIME = '09:00';
-
-interface ScheduleFormProps {
-  scheduledAt: string | null;
-  disabled: boolean;
-  onSchedule: (instant: string) => void;
-}
-
-function ScheduleForm({
-  scheduledAt,
-  disabled,
-  onSchedule,
-}: ScheduleFormProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const today = todayInJapan(new Date(serverNow()));
-  const [date, setDate] = useState(
-    scheduledAt ? todayInJapan(new Date(scheduledAt)) : addDays(today, 1),
-  );
-  const [time, setTime] = useState(
-    scheduledAt ? format.time(scheduledAt, AGENCY_ZONE) : USUAL_TIME,
-  );
-  const instant =
-    isCalendarDate(date) && time
-      ? instantInZone(date, time, AGENCY_ZONE)
-      : null;
-  const isToCome = instant !== null && instant > new Date(serverNow());
-  return (
-    <Column>
-      <Text bold>{t('articles.publishing.when')}</Text>
-      <Row wrap align="flex-start" gap="md">
-        <Column style={styles.date}>
-          <DateInput
-            label={t('articles.publishing.date')}
-            min={today}
-            value={date}
-            onChange={setDate}
-            error={isToCome ? undefined : t('articles.publishing.notFuture')}
-          />
-        </Column>
-        <Column style={styles.time}>
-          <DateInput
-            mode="time"
-            label={t('articles.publishing.time')}
-            value={time}
-            onChange={setTime}
-          />
-        </Column>
-      </Row>
-      <Button
-        variant="secondary"
-        icon="clock-outline"
-        label={t(
-          `articles.publishing.${scheduledAt ? 'reschedule' : 'schedule'}`,
-        )}
-        disabled={disabled || !isToCome}
-        onPress={() => instant && onSchedule(instant.toISOString())}
-      />
-    </Column>
-  );
-}
+import { ScheduleForm, type TypedTime } from './schedule-form';
 
 interface PublishSheetProps {
   session: DraftSession;
@@ -119,6 +47,7 @@ export function PublishSheet({
   // What comes in behind the open sheet has not been seen.
   const [publishing] = useState(() => publishingOf(session, arrivals));
   const publishedAt = saved?.publishedAt ?? null;
+  const [typedTime, setTypedTime] = useState<TypedTime>();
   const step = useArticleStep(session);
   const change = (request: () => Promise<void>, onDone?: () => void): void =>
     step.take(async () => {
@@ -180,7 +109,9 @@ export function PublishSheet({
             />
             <ScheduleForm
               scheduledAt={publishedAt}
+              typed={typedTime}
               disabled={isBlocked}
+              onType={setTypedTime}
               onSchedule={(instant) =>
                 move(() =>
                   publishing[publishedAt ? 'reschedule' : 'schedule'](instant),
@@ -208,8 +139,3 @@ export function PublishSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 2, flexBasis: 170 },
-  time: { flexGrow: 1 },
-});
