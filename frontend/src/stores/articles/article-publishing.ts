@@ -71,13 +71,21 @@ export function publishingOf(
         refuseIf(saved.state !== 'draft');
         return publish(saved, publishedAt);
       }),
-    reschedule: (publishedAt) =>
-      session.act(({ id }) =>
-        session.outcomeOf(
+    reschedule: (publishedAt) => {
+      const seenAt = session.state.saved?.publishedAt;
+      return session.act(({ id, state, publishedAt: storedAt }) => {
+        // A time that was neither on screen nor asked for is a colleague's.
+        refuseIf(
+          state === 'scheduled' &&
+            storedAt !== seenAt &&
+            storedAt !== publishedAt,
+        );
+        return session.outcomeOf(
           staffArticles.reschedule(id, publishedAt),
           (saved) => saved.publishedAt === publishedAt,
-        ),
-      ),
+        );
+      });
+    },
     unpublish: () =>
       session.act(async (saved) =>
         saved.state === 'draft'

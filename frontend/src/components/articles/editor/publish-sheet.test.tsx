@@ -97,3 +97,18 @@ test('the chosen time outlives a sign-in', async () => {
   act(() => navigation.goBack());
   expect(time().value).toBe('18:30');
 });
+
+test('a time that a colleague has just set is shown before it is replaced', async () => {
+  const mine = '2027-02-02T00:00:00.000Z';
+  const { session } = await losing('reschedule', SCHEDULED, {});
+  const at = (publishedAt) => ({ ...session.state.saved!, publishedAt });
+  const theirs = at('2027-03-01T00:00:00.000Z');
+  jest.mocked(staffArticles.get).mockResolvedValue(theirs);
+  jest.mocked(staffArticles.reschedule).mockResolvedValue(at(mine));
+  const { reschedule } = publishingOf(session, 0);
+
+  await expect(reschedule(mine)).rejects.toThrow('changed_meanwhile');
+  expect(session.state.saved).toEqual(theirs);
+  await reschedule(mine);
+  expect(session.state.saved!.publishedAt).toBe(mine);
+});
