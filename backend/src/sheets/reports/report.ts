@@ -23,7 +23,7 @@ export interface DateSpan {
 }
 
 /** Longer text, such as a request, wraps. */
-const WIDEST_COLUMN = 24;
+const WIDEST_COLUMN = 32;
 
 function widthFor(cells: WrittenCell[], leastWidth: number): number {
   const widest = cells.reduce<number>(

@@ -7,12 +7,15 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { useHasTableWidth } from '../../../hooks/staff/use-table-width';
 import { useFormat } from '../../../hooks/use-format';
 import { colors, spacing } from '../../../styles';
 import { Button, Text } from '../../ui';
 
 const ROWS_AT_ONCE = 100;
 const POINTS_PER_CHARACTER = 8;
+/** At a desk, wider columns wrap down to this many characters before the table scrolls. */
+const NARROWEST_WRAPPED = 13;
 
 export function ReportTable({
   columns,
@@ -23,6 +26,16 @@ export function ReportTable({
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
+  const pointsFor = (characters: number): number =>
+    characters * POINTS_PER_CHARACTER * fontScale + 2 * spacing.sm;
+  const widths = columns.map(({ width }) => ({
+    width: pointsFor(width),
+    minWidth: pointsFor(Math.min(width, NARROWEST_WRAPPED)),
+  }));
+  const leastWidth = widths.reduce((sum, { minWidth }) => sum + minWidth, 0);
+  const table = useHasTableWidth()
+    ? [styles.fitted, { minWidth: leastWidth }]
+    : styles.table;
   const textOf = (cell: unknown, { type }: ReportColumnDto): string =>
     type === 'yen' && typeof cell === 'number'
       ? format.yen(cell)
@@ -40,14 +53,7 @@ export function ReportTable({
         <View
           key={column.key}
           role={key === 'header' ? 'columnheader' : 'cell'}
-          style={[
-            styles.cell,
-            {
-              width:
-                column.width * POINTS_PER_CHARACTER * fontScale +
-                2 * spacing.sm,
-            },
-          ]}
+          style={[styles.cell, widths[index]]}
         >
           <Text
             selectable
@@ -64,8 +70,8 @@ export function ReportTable({
   );
   return (
     <>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
-        <View role="table" style={styles.table}>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={table}>
+        <View role="table" style={table}>
           {line(
             columns.map(({ header }) => header),
             'header',
@@ -87,11 +93,12 @@ export function ReportTable({
 
 const styles = StyleSheet.create({
   table: { flexGrow: 1 },
+  fitted: { width: '100%' },
   row: {
     flexDirection: 'row',
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
   marked: { backgroundColor: colors.fill },
-  cell: { flexGrow: 1, padding: spacing.sm },
+  cell: { flexGrow: 1, flexShrink: 1, padding: spacing.sm },
 });
