@@ -20,7 +20,6 @@ import {
   Divider,
   Sheet,
   SwitchRow,
-  Text,
 } from '../../ui';
 import { SaveFailure } from './save-notices';
 import { ScheduleForm, type TypedTime } from './schedule-form';
