@@ -6,6 +6,7 @@ import { built, type DemoServer } from './support/demo-server';
 import { findTrip, findTrips, seatsOf } from './support/departures';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { openAs } from './support/sign-in';
+import { signInBeside } from './support/sign-in-page';
 
 async function startBooking(
   page: Page,
@@ -138,7 +139,7 @@ test('a payment whose reply never reached the phone still ends in the confirmati
   page,
   server,
 }) => {
-  const { steps, paymentsOf } = await startBooking(page, server);
+  const { steps, paymentsOf, member } = await startBooking(page, server);
   await steps.enterNames([HANA]);
   await steps.enterContact();
   await steps.review();
@@ -179,6 +180,13 @@ test('a payment whose reply never reached the phone still ends in the confirmati
   await steps.button('Correct a name').click();
   await steps.button('SATO HANA').click();
   await steps.field('Family name').fill('Satoh');
+  await page.route(
+    '**/travellers/**',
+    (route) => route.fulfill({ status: 401, json: { code: 'token_expired' } }),
+    { times: 1 },
+  );
+  await steps.button('Save').click();
+  await signInBeside(page, member.user.email);
   await steps.button('Save').click();
   await expect(page.getByText('SATOH HANA', { exact: true })).toBeVisible();
 });
