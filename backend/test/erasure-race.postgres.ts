@@ -3,6 +3,7 @@ import { BookingErasure } from '../src/bookings/booking-erasure';
 import { BookingNotices } from '../src/checkout/notices/booking-notices';
 import { UsersService } from '../src/users/users.service';
 import { submitCheckout } from './support/booking-fixtures';
+import { untilHoldingUpAnother } from './support/locks';
 import { startShop, type Shop } from './support/shop';
 
 /** Longer than PostgreSQL waits before it looks for a deadlock, so that the webhook is the one to lose. */
@@ -14,13 +15,6 @@ beforeAll(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 afterAll(() => shop.close());
-
-/** Called inside a transaction, it waits until another one waits for its locks. */
-async function untilHoldingUpAnother() {
-  const heldUp =
-    'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
-  while ((await shop.app.db.query(heldUp)).length === 0) await sleep(20);
-}
 
 /** The erasure starts when the webhook has locked the booking, and before it writes the member's notice. */
 async function eraseBesideLateWebhook() {
@@ -42,7 +36,7 @@ async function eraseBesideLateWebhook() {
     .spyOn(notices, 'strayPayment')
     .mockImplementationOnce(async (...told) => {
       reach();
-      await untilHoldingUpAnother();
+      await untilHoldingUpAnother(shop.app.db);
       await sleep(PAUSE_MS);
       return tell(...told);
     });
@@ -85,7 +79,7 @@ describe('a store sale during the erasure of its address', () => {
     const reached = new Promise<void>((resolve) => (reach = resolve));
     jest.spyOn(users, 'anonymise').mockImplementationOnce(async (id) => {
       reach();
-      await untilHoldingUpAnother();
+      await untilHoldingUpAnother(shop.app.db);
       return anonymise(id);
     });
     const [sale] = await Promise.all([

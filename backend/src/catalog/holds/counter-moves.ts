@@ -12,6 +12,12 @@ const IS_TAKING = 'net.held + net.sold > 0';
 const SUMS = 'sum(held)::int as held, sum(sold)::int as sold';
 const MOVES_ANY = 'having sum(held) <> 0 or sum(sold) <> 0';
 
+/**
+ * Every sale locks in this one order, by counting each part's rows in turn. A part that is only joined
+ * may be skipped, and PostgreSQL then runs it last, in an order of its own.
+ */
+const LOCK_ORDER = ['plan', 'moved_seats', 'moved_runs', 'moved_nights'];
+
 /** The code of the error that `refuse_shortage` raises. Its detail lists the departure, legs and plans that had too little. */
 export const SHORTAGE_CODE = 'STOCK';
 
@@ -24,8 +30,7 @@ export function countedAs(sign: 1 | -1): string {
  * One statement that changes holds of one departure and moves the counters to match. `changes` are its first parts.
  * They end in `changed`, which has each hold's needs, and in `held` and `sold` how often they add to that counter.
  *
- * The last select runs the parts in its order, so every sale locks plans, the departure, runs and nights
- * in that one order. The plans' lock waits for staff who are joining two blocks.
+ * The plans' lock waits for staff who are joining two blocks.
  * It gives the number of `holds`, and fails if it takes too much.
  */
 export function moveCountersSql(changes: string): string {
@@ -49,7 +54,7 @@ export function moveCountersSql(changes: string): string {
     returning departure.id
   ), moved_runs as (${countSql('leg_allotment', 'leg_id', 'runs')}
   ), moved_nights as (${countSql('room_allotment', 'room_plan_id', 'nights')})
-  select (select count(*) from changed) as holds, (select count(*) from plan) as plans,
+  select (select count(*) from changed) as holds, array[${LOCK_ORDER.map((part) => `(select count(*) from ${part})`)}] as locked,
     refuse_shortage(array(select id from seats except select id from moved_seats)
     || array(select id from moved_runs join runs net using (id, date)
       where is_over and ${IS_TAKING} and (select has_allotment from leg where leg.id = net.id))
