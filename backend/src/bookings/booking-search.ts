@@ -153,24 +153,35 @@ function trip(typed: string): Source[] {
   return mayBeTitle ? [productOrInn(typed)] : [];
 }
 
+function theirsOnTrip(who: string, where: string): Source[] {
+  const people = personOrNumber(who);
+  if (people.length === 0) return [];
+  return trip(where).map((onTrip) => ({
+    // `exists` spares looking for the person when the words name no trip.
+    ids: (
+      values,
+    ) => `select id from booking where exists (${onTrip.ids(values, 1)}) and ${onTrip.test(values)}
+      and id = any(array(${idsOf(people, values, 'all')}))`,
+    test: (values) => `(${onTrip.test(values)} and ${anyOf(people, values)})`,
+  }));
+}
+
 /** Some words name the person and the rest the trip, in either order: `sato kyoto`. */
 function personOnTrip(typed: string): Source[] {
   const words = plainWidth(typed).split(' ').slice(0, MAX_WORDS);
-  const both = (who: string, where: string): Source[] =>
-    trip(where).map((onTrip) => {
-      const isTheirs = (values: SqlValues): string =>
-        anyOf(personOrNumber(who), values);
-      return {
-        ids: (values) =>
-          `select id from booking where id = any(array(${onTrip.ids(values, 'all')})) and ${isTheirs(values)}`,
-        test: (values) => `(${onTrip.test(values)} and ${isTheirs(values)})`,
-      };
-    });
   return words.slice(1).flatMap((_, index) => {
     const head = words.slice(0, index + 1).join(' ');
     const tail = words.slice(index + 1).join(' ');
-    return [...both(head, tail), ...both(tail, head)];
+    return [...theirsOnTrip(head, tail), ...theirsOnTrip(tail, head)];
   });
+}
+
+function idsOf(
+  sources: Source[],
+  values: SqlValues,
+  most: number | 'all',
+): string {
+  return sources.map(({ ids }) => ids(values, most)).join(' union all ');
 }
 
 function anyOf(sources: Source[], values: SqlValues): string {
@@ -186,7 +197,7 @@ async function idsFrom(
   const values = new SqlValues();
   // `materialized` hides the limit, for which the planner would trade the indexes for a scan.
   const found = await db.query<{ id: string }>(
-    ...values.statement(`with found (id) as materialized (${sources.map(({ ids }) => ids(values, most)).join(' union all ')})
+    ...values.statement(`with found (id) as materialized (${idsOf(sources, values, most)})
       select id from found limit ${most}`),
   );
   return found.map(({ id }) => id);
