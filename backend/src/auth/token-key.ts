@@ -8,6 +8,6 @@ export const TOKEN_CHECKS = {
 };
 
 /** jsonwebtoken takes a key object, which its wrappers' types omit; text would be parsed on every request. */
-export function tokenKey(settings: Settings): Buffer {
+export function tokenKey(settings: Pick<Settings, 'jwtSecret'>): Buffer {
   return createSecretKey(Buffer.from(settings.jwtSecret)) as unknown as Buffer;
 }
