@@ -249,3 +249,14 @@ it('keeps a train’s times once for a whole season of stopped dates', async () 
   expect(new Set(runs!.values()).size).toBe(1);
   expect(await found()).toBeUndefined();
 });
+
+it('holds a train only once a product on sale offers it', async () => {
+  const { id } = await shop.make.leg({ departureTime: '06:00' });
+  const { legs } = await readCopy(shop.app.db, shop.make.inDays(1));
+  expect(legs.has(id)).toBe(false);
+  expect(await found({ timeOfDay: ['early'] })).toBeUndefined();
+  await shop.make.offerLeg(trip.product, id, 'outbound');
+  expect(await found({ timeOfDay: ['early'] })).toMatchObject({
+    options: { outboundLegId: id },
+  });
+});

@@ -28,6 +28,7 @@ export interface CatalogCopy {
   places: Map<string, Place>;
   inns: Map<string, Inn>;
   plans: Map<string, Plan>;
+  /** Those that a published product offers, or did. */
   legs: Map<string, Leg>;
   /** The published ones. */
   products: Map<string, Product>;

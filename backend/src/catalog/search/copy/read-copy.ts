@@ -21,10 +21,13 @@ const CHANGES = `select ${EDITION} as edition,
   (select count(*) >= ${WATCHED_TABLES} from pg_trigger where tgname = 'note_catalog_change') as "isWatched"`;
 
 const PRODUCTS_USING = `select array(
-  select id from product where $1::uuid[] is null or accommodation_id = any ($1)
+  select id from product where $1::uuid[] is null or id = any ($1) or accommodation_id = any ($1)
   union select product_id from product_leg where leg_id = any ($1)
-  union select product_id from product_room_plan where room_plan_id = any ($2) and $1 is not null
-  union select unnest($1)) as ids`;
+  union select product_id from product_room_plan where room_plan_id = any ($2) and $1 is not null) as ids`;
+
+/** An agency may import a whole railway's timetable and sell a few of its trains. */
+const LEGS_OFFERED = `select array(select distinct leg_id from product_leg join product on product.id = product_id
+  where published and product.id = any ($1)) as ids`;
 
 function updated<Value>(
   earlier: Map<string, Value> | undefined,
@@ -50,21 +53,25 @@ export function readCopy(
     );
     const inns = await readInns(db, changedIds);
     const plans = await readPlans(db, changedIds, firstDate);
-    const legs = await readLegs(db, changedIds, firstDate);
-    const parts = {
-      firstDate,
-      inns: updated(earlier?.inns, changedIds, inns),
-      plans: updated(earlier?.plans, changedIds, plans),
-      legs: updated(earlier?.legs, changedIds, legs),
-    };
     const [{ ids }] = await db.query<{ ids: string[] }>(PRODUCTS_USING, [
       changedIds,
       plans.map(([id]) => id),
     ]);
+    const legs = updated(earlier?.legs, changedIds, []);
+    const [offered] = await db.query<{ ids: string[] }>(LEGS_OFFERED, [ids]);
+    const lacking = offered.ids.filter((id) => !legs.has(id));
+    for (const [id, leg] of await readLegs(db, lacking, firstDate))
+      legs.set(id, leg);
+    const parts = {
+      firstDate,
+      inns: updated(earlier?.inns, changedIds, inns),
+      plans: updated(earlier?.plans, changedIds, plans),
+      legs,
+    };
     const fresh = await readProducts(db, ids, parts);
     const products = updated(
       earlier?.products,
-      changedIds && ids,
+      changedIds && changedIds.concat(ids),
       fresh.map((product) => [product.id, product]),
     );
     const places = await readPlaces(db);

@@ -24,7 +24,7 @@ import type { Inn, Leg, Place, Plan, Service } from './catalog-copy';
 import { daySql, MINUTES_A_DAY, type Day } from './days';
 import { print } from './printed';
 
-// The records that products share. `ids` are those that have changed, or null for all.
+// The records that products share. `ids` are those to read, or null for all.
 
 function isAmongIds(column: string): string {
   return `($1::uuid[] is null or ${column} = any ($1))`;
@@ -125,7 +125,7 @@ const RUNS = `(select json_agg(alike) from (
 
 export async function readLegs(
   db: Database,
-  ids: string[] | null,
+  ids: string[],
   firstDate: string,
 ): Promise<[string, Leg][]> {
   const fields: SqlFields<LegRow> = {
@@ -136,7 +136,7 @@ export async function readLegs(
     runs: RUNS,
   };
   const rows = await db.query<{ leg: LegRow }>(
-    `select ${jsonObject(fields)} as leg from leg where ${isAmongIds('id')}`,
+    `select ${jsonObject(fields)} as leg from leg where id = any ($1)`,
     [ids, firstDate],
   );
   return rows.map(({ leg }) => {
