@@ -234,7 +234,7 @@ describe('product search', () => {
     expect(await search()).toMatchObject([shown]);
   });
 
-  it('reads a card once while only prices and seats change', async () => {
+  it('shows a sale without reading the catalog again', async () => {
     const productId = await sell([{ pricePerAdult: 40_000 }]);
     await search();
     await app.db.em.nativeUpdate(Departure, { productId }, { seatsSold: 1 });
