@@ -184,7 +184,10 @@ test('Acceptance check 4: the member writes, the agent replies, and the member g
   await openAs(page, member, `trips/${trip.id}`);
   await button(page, 'Message agency').click();
   await expect(
-    page.getByText(/Staff reply \d\d:\d\d–\d\d:\d\d/).last(),
+    page
+      .getByText(/Staff reply \d\d:\d\d–\d\d:\d\d/)
+      .filter({ visible: true })
+      .last(),
   ).toBeVisible();
   await write(page, 'Can we check in <b>late</b>?');
   await expect(bubble(page, 'check in')).toContainText('Sent');
@@ -193,7 +196,9 @@ test('Acceptance check 4: the member writes, the agent replies, and the member g
   await expect(waiting).toContainText('Unanswered');
   await expectAccessible(desk);
   await waiting.click();
-  await expect(desk.getByText(trip.number).last()).toBeVisible();
+  await expect(
+    desk.getByText(trip.number).filter({ visible: true }).last(),
+  ).toBeVisible();
   await expect(bubble(page, 'check in')).toContainText('Read');
 
   await button(page, 'Back').last().click();
@@ -255,7 +260,9 @@ test.describe(() => {
   }) => {
     const { trip } = await familyWithTickets(page, server);
     await page.goto(`/app/trips/${trip.id}?tab=tickets`);
-    await expect(page.getByText('Saved for offline').last()).toBeVisible();
+    await expect(
+      page.getByText('Saved for offline').filter({ visible: true }).last(),
+    ).toBeVisible();
     const openTicket = () =>
       page.getByRole('button', { name: /SATO TARO/ }).click();
     await openTicket();
@@ -376,7 +383,9 @@ test('Acceptance check 9: a destination chip opens the Search form prefilled', a
     )
   ).items;
   await page.goto('/app/articles');
-  await expect(page.getByText('Kanazawa is better wet').last()).toBeVisible();
+  await expect(
+    page.getByText('Kanazawa is better wet').filter({ visible: true }).last(),
+  ).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('link', { name: /Kyoto before breakfast/ }).click();
 

@@ -120,11 +120,15 @@ for (const locale of ['en', 'ja'] as const) {
 
         await steps.review();
         await expect(
-          page.getByText(localized(room, 'name', locale)).first(),
+          page
+            .getByText(localized(room, 'name', locale))
+            .filter({ visible: true })
+            .first(),
         ).toBeVisible();
         await expect(
           page
             .getByText(`${localized(trip.accommodation!, 'name', locale)} · `)
+            .filter({ visible: true })
             .first(),
         ).toBeVisible();
         await steps.pay();

@@ -56,7 +56,9 @@ test('pending messages go with their member’s sign-out, and are never sent as 
   const thread = button(page, new RegExp(trip.number));
   await expect(thread).toBeVisible();
   await context.setOffline(true);
-  await expect(page.getByText('You’re offline').last()).toBeVisible();
+  await expect(
+    page.getByText('You’re offline').filter({ visible: true }).last(),
+  ).toBeVisible();
   await thread.click();
   await write(page, 'A private matter');
   await expect(page.getByText('Earlier messages will appear')).toBeVisible();
@@ -127,13 +129,17 @@ test('a notice from the composer and a reminder are listed without permission, a
 
   const itinerary = await agent.get(`/staff/itineraries/${trip.id}`);
   const input = toItineraryInput(itinerary);
-  await expect(page.getByText(input.items[0].title).last()).toBeVisible();
+  await expect(
+    page.getByText(input.items[0].title).filter({ visible: true }).last(),
+  ).toBeVisible();
   input.items[0].title = 'A later train';
   await agent.put(`/staff/itineraries/${trip.id}`, {
     ...input,
     version: itinerary.version,
   });
-  await expect(page.getByText('A later train').last()).toBeVisible();
+  await expect(
+    page.getByText('A later train').filter({ visible: true }).last(),
+  ).toBeVisible();
 });
 
 test('an editor’s new coupon reaches the trips to its destination', async ({

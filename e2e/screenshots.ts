@@ -53,7 +53,11 @@ async function takeScreenshots() {
 
   const reader = await open('ja-JP');
   await reader.goto('/app/articles');
-  await reader.getByText('金沢は、雨の日がいい').first().click();
+  await reader
+    .getByText('金沢は、雨の日がいい')
+    .filter({ visible: true })
+    .first()
+    .click();
   await shoot(reader);
 
   await browser.close();

@@ -324,7 +324,10 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
 
       await bookingSteps(page).complete();
       await expect(
-        page.getByText(`Day 1 · ${en.date(date)}`).last(),
+        page
+          .getByText(`Day 1 · ${en.date(date)}`)
+          .filter({ visible: true })
+          .last(),
       ).toBeVisible();
       const { items } = await member.get('/bookings');
       expect(items).toMatchObject([{ departureDate: date }]);

@@ -227,7 +227,9 @@ test.describe('from an empty database', () => {
     await booking.enterNames([HANA, KEN]);
     await booking.enterContact();
     await booking.chooseLeg('outbound', 0, 'Green Car');
-    await expect(phone.getByText('¥105,000').first()).toBeVisible();
+    await expect(
+      phone.getByText('¥105,000').filter({ visible: true }).first(),
+    ).toBeVisible();
     await booking.review();
     await booking.pay();
     const number = await booking.bookingNumber();

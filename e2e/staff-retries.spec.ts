@@ -190,7 +190,10 @@ test('after lost replies and a colleague’s edits, the console stores each thin
     await button('Yes, cancel it').click();
     await expect(text(/^Nothing was done/)).toBeVisible();
     await expect(
-      sheet.getByText(FORMATS.en.yen(totalYen)).first(),
+      sheet
+        .getByText(FORMATS.en.yen(totalYen))
+        .filter({ visible: true })
+        .first(),
     ).toBeVisible();
     expect((await member.get(`/bookings/${id}`)).status).toBe('confirmed');
 
