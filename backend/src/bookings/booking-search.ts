@@ -185,7 +185,7 @@ function idsOf(
 }
 
 function anyOf(sources: Source[], values: SqlValues): string {
-  return `(${sources.map(({ test }) => test(values)).join(' or ') || 'false'})`;
+  return `(${sources.map(({ test }) => test(values)).join(' or ')})`;
 }
 
 async function idsFrom(

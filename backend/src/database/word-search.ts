@@ -1,3 +1,4 @@
+import { Index } from '@mikro-orm/core';
 import { plainWidth } from '@travel-booking/contract';
 import { containsPattern } from '../common/paging';
 import type { SqlValues } from './sql-values';
@@ -15,6 +16,25 @@ export function textOf(...columns: string[]): string {
 /** SQL for a text's characters, whose index finds what is too short for a trigram: 京都, 沖縄. */
 export function charactersOf(text: string): string {
   return `string_to_array(lower(${text}), null)`;
+}
+
+/** The two indexes that answer `holdsEveryWord` on these columns. They are named after the first. */
+export function WordIndexes(
+  table: string,
+  ...columns: string[]
+): ClassDecorator {
+  const text = textOf(...columns);
+  const keys = {
+    search: `${text} gin_trgm_ops`,
+    characters: charactersOf(text),
+  };
+  return (entity) => {
+    for (const [kind, key] of Object.entries(keys)) {
+      const name = `${table}_${columns[0]}_${kind}`;
+      const expression = `create index ${name} on ${table} using gin (${key})`;
+      Index({ name, expression })(entity);
+    }
+  };
 }
 
 /** The conditions under which `text` holds every word of `q`. */

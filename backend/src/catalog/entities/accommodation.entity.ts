@@ -1,21 +1,12 @@
 import { Entity, Index, Property, type Opt } from '@mikro-orm/core';
 import type { Facility } from '@travel-booking/contract';
 import { References, StaffRecord } from '../../database/row';
-import { charactersOf, textOf } from '../../database/word-search';
+import { WordIndexes } from '../../database/word-search';
 import { Picture } from '../../media/picture.entity';
-
-const NAMES = textOf('name', 'name_ja');
 
 @Entity()
 @Index({ name: 'accommodation_by_name', properties: ['name', 'id'] })
-@Index({
-  name: 'accommodation_name_search',
-  expression: `create index accommodation_name_search on accommodation using gin (${NAMES} gin_trgm_ops)`,
-})
-@Index({
-  name: 'accommodation_name_characters',
-  expression: `create index accommodation_name_characters on accommodation using gin (${charactersOf(NAMES)})`,
-})
+@WordIndexes('accommodation', 'name', 'name_ja')
 export class Accommodation extends StaffRecord {
   @Property({ type: 'text' })
   name!: string;

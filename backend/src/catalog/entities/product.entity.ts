@@ -8,12 +8,10 @@ import type {
   ProductType,
 } from '@travel-booking/contract';
 import { References, StaffRecord } from '../../database/row';
-import { charactersOf, textOf } from '../../database/word-search';
+import { WordIndexes } from '../../database/word-search';
 import { Accommodation } from './accommodation.entity';
 import { DepartureArea } from './departure-area.entity';
 import { Destination } from './destination.entity';
-
-const TITLES = textOf('title', 'title_ja');
 
 @Entity()
 @Check({
@@ -35,14 +33,7 @@ const TITLES = textOf('title', 'title_ja');
     'create index product_on_sale on product (departure_area_id, market, destination_id) where published',
 })
 @Index({ name: 'product_by_title', properties: ['title', 'id'] })
-@Index({
-  name: 'product_title_search',
-  expression: `create index product_title_search on product using gin (${TITLES} gin_trgm_ops)`,
-})
-@Index({
-  name: 'product_title_characters',
-  expression: `create index product_title_characters on product using gin (${charactersOf(TITLES)})`,
-})
+@WordIndexes('product', 'title', 'title_ja')
 export class Product extends StaffRecord {
   @Property({ type: 'text', unique: true, defaultRaw: 'next_product_code()' })
   code!: string & Opt;
